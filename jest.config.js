@@ -1,0 +1,45 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+/** Packages that are published only as ES modules or as untranspiled React Native source. */
+const TRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@rnmapbox',
+  'd3-',
+  'internmap',
+  'flatbush',
+  'flatqueue',
+  'kdbush',
+];
+
+const sharedConfig = {
+  transform: { ...expoPreset.transform, '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`],
+  modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/setUpPropertyTests.ts'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'app',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/setUpPropertyTests.ts',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/test/setUpApp.ts'],
+    },
+  ],
+};

@@ -1,0 +1,44 @@
+/** A WGS 84 position in degrees: latitude positive north, longitude positive east. */
+export interface GeoPoint {
+  latitude: number;
+  longitude: number;
+}
+
+export const EARTH_MEAN_RADIUS_KM = 6371.0088;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const KM_PER_DEGREE = EARTH_MEAN_RADIUS_KM * RADIANS_PER_DEGREE;
+
+/** Maps an angle to the range [0, 360). */
+export function normalizeDegrees(angleDeg: number): number {
+  'worklet';
+  return ((angleDeg % 360) + 360) % 360;
+}
+
+/** Maps an angle or a longitude to the range [-180, 180). */
+export function wrapDegrees(angleDeg: number): number {
+  'worklet';
+  return normalizeDegrees(angleDeg + 180) - 180;
+}
+
+/** Great-circle distance by the haversine formula. */
+export function computeDistanceKm(origin: GeoPoint, destination: GeoPoint): number {
+  const originLatitude = origin.latitude * RADIANS_PER_DEGREE;
+  const destinationLatitude = destination.latitude * RADIANS_PER_DEGREE;
+  const longitudeDelta = (destination.longitude - origin.longitude) * RADIANS_PER_DEGREE;
+  const haversine =
+    Math.sin((destinationLatitude - originLatitude) / 2) ** 2 +
+    Math.cos(originLatitude) * Math.cos(destinationLatitude) * Math.sin(longitudeDelta / 2) ** 2;
+  return 2 * EARTH_MEAN_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** Initial great-circle bearing, clockwise from north, in the range [0, 360). */
+export function computeBearingDeg(origin: GeoPoint, destination: GeoPoint): number {
+  const originLatitude = origin.latitude * RADIANS_PER_DEGREE;
+  const destinationLatitude = destination.latitude * RADIANS_PER_DEGREE;
+  const longitudeDelta = (destination.longitude - origin.longitude) * RADIANS_PER_DEGREE;
+  const east = Math.sin(longitudeDelta) * Math.cos(destinationLatitude);
+  const north =
+    Math.cos(originLatitude) * Math.sin(destinationLatitude) -
+    Math.sin(originLatitude) * Math.cos(destinationLatitude) * Math.cos(longitudeDelta);
+  return normalizeDegrees(Math.atan2(east, north) / RADIANS_PER_DEGREE);
+}
