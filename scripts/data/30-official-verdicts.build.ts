@@ -1,0 +1,20 @@
+// Packs data/municipality_verdicts.csv into one string per eclipse.
+import { z } from 'zod';
+
+import type { OfficialVerdictData } from '../../src/db/officialVerdicts';
+import { readSourceCsv } from './readSourceCsv';
+import { writeGeneratedJson } from './generatedFiles';
+
+const rowSchema = z.object({
+  eclipse_id: z.iso.date(),
+  municipality_code: z.string().regex(/^\d{5}$/),
+  verdict: z.enum(['total', 'annular', 'partial', 'limit']),
+  obscuration_percent: z.string().regex(/^(\d{1,2}(\.\d)?)?$/),
+});
+
+const tables: OfficialVerdictData = {};
+for (const row of readSourceCsv('municipality_verdicts.csv', rowSchema)) {
+  tables[row.eclipse_id] ??= ';';
+  tables[row.eclipse_id] += `${row.municipality_code}${row.verdict[0]}${row.obscuration_percent};`;
+}
+writeGeneratedJson('officialVerdicts.json', tables);
