@@ -5,7 +5,7 @@ import { ELEMENTS_RANGE_MS, getReferenceTimeMs } from './besselianElements';
 import type { GeocentricPosition } from './geocentricPosition';
 import { computeLocalShadow, computeSeparation, type LocalShadow } from './localShadow';
 
-const TIME_TOLERANCE_MS = 10;
+const TIME_TOLERANCE_MS = 1;
 const MAX_ITERATION_COUNT = 20;
 
 /**
@@ -66,9 +66,8 @@ function computeContactStepMs(shadow: LocalShadow, radius: number, direction: -1
 export function solveMaximum(
   elements: BesselianElements,
   position: GeocentricPosition,
-  initialTimeMs = getReferenceTimeMs(elements),
 ): LocalShadow {
-  const initialShadow = computeLocalShadow(elements, position, initialTimeMs);
+  const initialShadow = computeLocalShadow(elements, position, getReferenceTimeMs(elements));
   return iterateTime(elements, initialShadow, computeMaximumStepMs);
 }
 

@@ -1,8 +1,12 @@
+import type { PathLine } from '../../db/eclipsePaths';
+import { RADIANS_PER_DEGREE } from '../../utils/geodesy';
 import { EARTH_EQUATORIAL_RADIUS_KM } from './geocentricPosition';
 import type { LocalShadow } from './localShadow';
 
-/** North is the left of the shadow's motion. */
-export type PathLine = 'northLimit' | 'centreLine' | 'southLimit';
+export interface CrossTrackGradient {
+  leftBearingDeg: number;
+  offsetPerKm: number;
+}
 
 const UMBRA_RADII_FROM_AXIS: Record<PathLine, number> = {
   northLimit: 1,
@@ -20,17 +24,17 @@ export function computeCrossTrackOffset(maximum: LocalShadow, line: PathLine): n
   return offsetFromAxis - UMBRA_RADII_FROM_AXIS[line] * Math.abs(maximum.umbraRadius);
 }
 
-/** The change in `computeCrossTrackOffset` for each kilometre on the ground. */
-export function computeCrossTrackGradient(maximum: LocalShadow): { east: number; north: number } {
+/** The direction on the ground in which `computeCrossTrackOffset` grows fastest, and its rate. */
+export function computeCrossTrackGradient(maximum: LocalShadow): CrossTrackGradient {
   const { uRate, vRate, sinH, cosH } = maximum;
   const { sinD, cosD } = maximum.axis;
   const { sinLatitude, cosLatitude } = maximum.position;
-  const scale = Math.sqrt(uRate * uRate + vRate * vRate) * EARTH_EQUATORIAL_RADIUS_KM;
-  // The left of the motion is (-v′, u′); project it on the observer's east and north.
+  // The left of the motion is (-v′, u′); these are its components along the ground.
+  const east = uRate * sinH * sinD - vRate * cosH;
+  const north =
+    uRate * (cosLatitude * cosD + sinLatitude * cosH * sinD) + vRate * sinLatitude * sinH;
   return {
-    east: (uRate * sinH * sinD - vRate * cosH) / scale,
-    north:
-      (uRate * (cosLatitude * cosD + sinLatitude * cosH * sinD) + vRate * sinLatitude * sinH) /
-      scale,
+    leftBearingDeg: Math.atan2(east, north) / RADIANS_PER_DEGREE,
+    offsetPerKm: Math.hypot(east, north) / Math.hypot(uRate, vRate) / EARTH_EQUATORIAL_RADIUS_KM,
   };
 }

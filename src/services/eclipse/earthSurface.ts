@@ -26,6 +26,10 @@ export interface EarthChord {
   halfChordSquared: number;
 }
 
+export function getAxisRay({ x, y }: ShadowAxis): ShadowRay {
+  return { xi: x, eta: y, xiSlope: 0, etaSlope: 0 };
+}
+
 export function computeEarthChord({ sinD, cosD }: ShadowAxis, ray: ShadowRay): EarthChord {
   const { xi, eta, xiSlope, etaSlope } = ray;
   const z = eta * cosD;
@@ -69,6 +73,5 @@ export function convertVerticalToPoint(axis: ShadowAxis, vertical: FundamentalVe
 
 /** Where the shadow axis meets the ground at sea level, or the point of the limb nearest to it. */
 export function computeAxisPoint(axis: ShadowAxis): GeoPoint {
-  const ray = { xi: axis.x, eta: axis.y, xiSlope: 0, etaSlope: 0 };
-  return convertVerticalToPoint(axis, computeVertical(axis, ray, 1));
+  return convertVerticalToPoint(axis, computeVertical(axis, getAxisRay(axis), 1));
 }

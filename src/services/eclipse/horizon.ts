@@ -16,7 +16,7 @@ export const SIN_HORIZON_ALTITUDE = Math.sin(HORIZON_ALTITUDE_DEG * RADIANS_PER_
 /** The refraction formula peaks at this altitude and has no meaning below it. */
 const MIN_REFRACTION_ALTITUDE_DEG = -1.9;
 
-const CROSSING_TOLERANCE_MS = 10;
+const CROSSING_TOLERANCE_MS = 1;
 
 export interface HorizonCrossings {
   sunrise: LocalShadow | null;

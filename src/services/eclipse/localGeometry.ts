@@ -10,6 +10,7 @@ import {
 import { computeCoverage } from './coverage';
 import { computeGeocentricPosition } from './geocentricPosition';
 import { type HorizonCrossings, isSunUp, solveHorizonCrossings } from './horizon';
+import { getCentralType } from './localShadow';
 import { computeSunPosition, type SunPosition } from './sunPosition';
 import type { LocalEclipseType, Observer } from './types';
 
@@ -78,7 +79,7 @@ export function computeLocalGeometry(
   const crossings = solveHorizonCrossings(elements, outerContacts);
   const visibleIntervals = getVisibleIntervals(outerContacts, crossings);
   const visibleCentralInterval = innerContacts && clipToIntervals(innerContacts, visibleIntervals);
-  const centralType = maximum.umbraRadius < 0 ? 'total' : 'annular';
+  const centralType = getCentralType(maximum);
   const nonCentralType = visibleIntervals.length > 0 ? 'partial' : 'none';
   const { magnitude, obscuration } = computeCoverage(maximum);
 

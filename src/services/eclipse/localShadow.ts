@@ -69,3 +69,8 @@ export function computeLocalShadow(
 export function computeSeparation({ u, v }: LocalShadow): number {
   return Math.sqrt(u * u + v * v);
 }
+
+/** The type of the central phase for an observer inside the umbral cone. */
+export function getCentralType(shadow: LocalShadow): 'total' | 'annular' {
+  return shadow.umbraRadius < 0 ? 'total' : 'annular';
+}

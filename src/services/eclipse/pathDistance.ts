@@ -3,8 +3,9 @@ import type { GeoPoint } from '../../utils/geodesy';
 import { solveMaximum } from './contacts';
 import { computeCrossTrackOffset } from './crossTrack';
 import { computeGeocentricPosition } from './geocentricPosition';
-import { isSunUp } from './horizon';
-import { findNearestLinePoint } from './nearestLinePoint';
+import { computeLocalGeometry } from './localGeometry';
+import { getCentralType, type LocalShadow } from './localShadow';
+import { findNearestLinePoint, type LinePoint } from './nearestLinePoint';
 import type { LimitSide, Observer } from './types';
 
 /** A spot within this distance of a limit of the visible path is "on the limit". */
@@ -12,33 +13,67 @@ export const LIMIT_ZONE_KM = 2;
 
 export interface LimitDistance {
   side: LimitSide;
-  /** Ground distance, positive inside the path. */
+  /** Ground distance, positive where a central phase is visible. */
   distanceKm: number;
   /** The type of the central phase at that point of the limit. */
   centralType: 'total' | 'annular';
 }
 
+interface LimitPoint {
+  side: LimitSide;
+  nearest: LinePoint;
+}
+
+function solveMaximumAt(eclipse: Eclipse, observer: Observer): LocalShadow {
+  return solveMaximum(eclipse.besselianElements, computeGeocentricPosition(observer));
+}
+
+function findNearerLimit(eclipse: Eclipse, observer: Observer): LimitPoint | null {
+  const north = findNearestLinePoint(eclipse, observer, 'northLimit');
+  const south = findNearestLinePoint(eclipse, observer, 'southLimit');
+  if (north && (!south || north.distanceKm <= south.distanceKm)) {
+    return { side: 'north', nearest: north };
+  }
+  return south && { side: 'south', nearest: south };
+}
+
+/** True if it is the horizon, and not this limit, that keeps a spot out of the visible path. */
+function isBeyondPathEnd(eclipse: Eclipse, observer: Observer, limit: LimitPoint): boolean {
+  if (limit.nearest.isLineEnd) return true;
+  const maximum = solveMaximumAt(eclipse, observer);
+  return limit.side === 'north'
+    ? computeCrossTrackOffset(maximum, 'northLimit') < 0
+    : computeCrossTrackOffset(maximum, 'southLimit') > 0;
+}
+
+/**
+ * The ground distance to the nearer limit of the visible path. Returns null for a partial eclipse,
+ * and beyond the sunrise and sunset ends unless a limit is within `LIMIT_ZONE_KM`.
+ */
 export function computeLimitDistance(eclipse: Eclipse, observer: Observer): LimitDistance | null {
-  if (eclipse.type === 'partial') return null;
-  const maximum = solveMaximum(eclipse.besselianElements, computeGeocentricPosition(observer));
-  const side = computeCrossTrackOffset(maximum, 'centreLine') > 0 ? 'north' : 'south';
-  const nearest = findNearestLinePoint(eclipse.besselianElements, observer, `${side}Limit`);
-  if (!nearest || !isSunUp(nearest.maximum)) return null;
-  const isInside = computeCrossTrackOffset(maximum, `${side}Limit`) < 0 === (side === 'north');
+  const limit = findNearerLimit(eclipse, observer);
+  if (!limit) return null;
+  const { point, distanceKm } = limit.nearest;
+  const isInside = Boolean(computeLocalGeometry(eclipse, observer)?.visibleCentralInterval);
+  if (!isInside && distanceKm > LIMIT_ZONE_KM && isBeyondPathEnd(eclipse, observer, limit)) {
+    return null;
+  }
   return {
-    side,
-    distanceKm: isInside ? nearest.distanceKm : -nearest.distanceKm,
-    centralType: nearest.maximum.umbraRadius < 0 ? 'total' : 'annular',
+    side: limit.side,
+    distanceKm: isInside ? distanceKm : -distanceKm,
+    centralType: getCentralType(
+      solveMaximumAt(eclipse, { ...point, elevationM: observer.elevationM }),
+    ),
   };
 }
 
+/** At sea level. Returns null for a partial eclipse and beyond the ends of the visible line. */
 export function findNearestCentreLinePoint(
   eclipse: Eclipse,
   point: GeoPoint,
 ): { point: GeoPoint; distanceKm: number } | null {
-  if (eclipse.type === 'partial') return null;
-  const observer = { ...point, elevationM: 0 };
-  const nearest = findNearestLinePoint(eclipse.besselianElements, observer, 'centreLine');
-  if (!nearest || !isSunUp(nearest.maximum)) return null;
+  const observer = { latitude: point.latitude, longitude: point.longitude, elevationM: 0 };
+  const nearest = findNearestLinePoint(eclipse, observer, 'centreLine');
+  if (!nearest || nearest.isLineEnd) return null;
   return { point: nearest.point, distanceKm: nearest.distanceKm };
 }
