@@ -1,0 +1,12 @@
+import { getCountryName } from './countries';
+
+test('a country has a name in each language', () => {
+  expect([getCountryName('MA', 'en'), getCountryName('MA', 'es')]).toEqual([
+    'Morocco',
+    'Marruecos',
+  ]);
+});
+
+test('an unknown code stands for itself', () => {
+  expect(getCountryName('ZZ', 'en')).toBe('ZZ');
+});

@@ -1,0 +1,44 @@
+import { createLazyLoader } from '../utils/createLazyLoader';
+import type { GeoPoint } from '../utils/geodesy';
+import { findNearbyPolygons, type PolygonIndex } from './polygonIndex';
+
+export interface MunicipalityMatch {
+  /** Five-digit INE code. */
+  code: string;
+  /** Distance to the municipality's polygon; 0 inside it. */
+  distanceKm: number;
+}
+
+/** The label of each polygon is its INE code as a number. */
+const loadPolygons = createLazyLoader<PolygonIndex>(() =>
+  require('../../data/generated/municipalityPolygons.json'),
+);
+
+/** `records` has a line break on both sides of each record, which is a code, a space and a name. */
+const loadNames = createLazyLoader<{ records: string }>(() =>
+  require('../../data/generated/municipalityNames.json'),
+);
+
+export function formatMunicipalityCode(numericCode: number): string {
+  return String(numericCode).padStart(5, '0');
+}
+
+/** Returns the Spanish municipalities within `maxDistanceKm` (at most 3), nearest first. */
+export function findNearbyMunicipalities(
+  point: GeoPoint,
+  maxDistanceKm: number,
+): MunicipalityMatch[] {
+  return findNearbyPolygons(loadPolygons(), point, maxDistanceKm).map(({ label, distanceKm }) => ({
+    code: formatMunicipalityCode(label),
+    distanceKm,
+  }));
+}
+
+/** Returns the official name, which has both forms where it is bilingual: "Alacant/Alicante". */
+export function getMunicipalityName(municipalityCode: string): string {
+  const { records } = loadNames();
+  const key = `\n${municipalityCode} `;
+  const keyIndex = records.indexOf(key);
+  if (keyIndex === -1) throw new Error(`Unknown municipalityCode "${municipalityCode}"`);
+  return records.slice(keyIndex + key.length, records.indexOf('\n', keyIndex + 1));
+}

@@ -1,0 +1,42 @@
+import { loadGazetteer } from './gazetteer';
+import { findTerritorialTimeZone, getNauticalTimeZone } from './timeZones';
+import { getUtcOffsetMinutes } from './utcOffsets';
+
+const AUGUST_2027_MS = Date.UTC(2027, 7, 2);
+
+test.each([
+  ['Europe/Madrid', '2027-08-02', 120],
+  ['Europe/Madrid', '2028-01-26', 60],
+  ['Europe/Madrid', '2035-09-02', 120],
+  ['Africa/Casablanca', '2026-08-12', 60],
+  ['Africa/Casablanca', '2027-08-02', 0],
+  ['Africa/Cairo', '2027-08-02', 180],
+  ['Asia/Kathmandu', '2027-08-02', 345],
+  ['Etc/GMT+3', '2027-08-02', -180],
+])('%s on %s is %i minutes ahead of UTC', (timeZone, date, expectedMinutes) => {
+  expect(getUtcOffsetMinutes(timeZone, Date.parse(date))).toBe(expectedMinutes);
+});
+
+test('a new offset applies from the millisecond of the transition', () => {
+  const transitionMs = Date.parse('2027-03-28T01:00:00Z');
+  expect(getUtcOffsetMinutes('Europe/Madrid', transitionMs - 1)).toBe(60);
+  expect(getUtcOffsetMinutes('Europe/Madrid', transitionMs)).toBe(120);
+});
+
+test('an unknown zone is named in the error', () => {
+  expect(() => getUtcOffsetMinutes('Europe/Atlantis', AUGUST_2027_MS)).toThrow('Europe/Atlantis');
+});
+
+test('every zone of the gazetteer and of a world grid has an offset', () => {
+  const timeZones = new Set(loadGazetteer().regions.map(([, timeZone]) => timeZone));
+  for (let latitude = -90; latitude <= 90; latitude++) {
+    for (let longitude = -180; longitude <= 180; longitude++) {
+      timeZones.add(
+        findTerritorialTimeZone({ latitude, longitude }) ?? getNauticalTimeZone(longitude),
+      );
+    }
+  }
+  for (const timeZone of timeZones) {
+    expect(Math.abs(getUtcOffsetMinutes(timeZone, AUGUST_2027_MS))).toBeLessThanOrEqual(14 * 60);
+  }
+});

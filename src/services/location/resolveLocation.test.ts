@@ -1,0 +1,104 @@
+import fc from 'fast-check';
+
+import { observerLocationSchema } from '../../db/observerLocation';
+import { searchPlaces } from '../search/searchPlaces';
+import { createPlaceLocation, resolveCoordinates } from './resolveLocation';
+
+const MADRID = { latitude: 40.4168, longitude: -3.7038 };
+const MID_ATLANTIC = { latitude: 30, longitude: -40 };
+
+describe('municipality', () => {
+  test.each([
+    ['central Madrid', 40.4168, -3.7038, '28079'],
+    ['the hills of Málaga, nearer to another town', 36.83, -4.42, '29067'],
+    ['the seafront of Ceuta, outside its polygon', 35.88919, -5.32042, '51001'],
+    ['the exclave of Llívia', 42.464, 1.98, '17094'],
+    ['Las Palmas', 28.1, -15.43, '35016'],
+    ['the centre of Mislata, inside the polygon of a neighbour', 39.475, -0.418, '46169'],
+  ])('%s has its code', (_, latitude, longitude, expectedCode) => {
+    expect(resolveCoordinates({ latitude, longitude }).municipalityCode).toBe(expectedCode);
+  });
+
+  test.each([
+    ['Gibraltar airport', 36.151, -5.347],
+    ['Morocco beside Melilla', 35.266, -2.935],
+    ['Portugal across the river from Tui', 42.033, -8.645],
+    ['the sea 5 km off Cádiz', 36.53, -6.37],
+  ])('%s has none', (_, latitude, longitude) => {
+    expect(resolveCoordinates({ latitude, longitude })).toMatchObject({
+      municipalityCode: null,
+      municipalityName: null,
+    });
+  });
+});
+
+describe('time zone', () => {
+  test.each([
+    ['Badajoz', 38.88, -6.97, 'Europe/Madrid'],
+    ['Elvas', 38.88, -7.16, 'Europe/Lisbon'],
+    ['Fnideq', 35.85, -5.35, 'Africa/Casablanca'],
+    ['Sydney', -33.87, 151.21, 'Australia/Sydney'],
+    ['the sea between València and Mallorca', 39.924, 1.4271, 'Europe/Madrid'],
+    ['the mid-Atlantic', 30, -40, 'Etc/GMT+3'],
+    ['the southern Indian Ocean', -35, 90, 'Etc/GMT-6'],
+    ['the origin of the coordinates', 0, 0, 'Etc/GMT'],
+  ])('%s has its zone', (_, latitude, longitude, expectedZone) => {
+    expect(resolveCoordinates({ latitude, longitude }).timeZone).toBe(expectedZone);
+  });
+});
+
+describe('elevation', () => {
+  test('comes from the position fix, even when that is 0', () => {
+    expect(resolveCoordinates(MADRID, { elevationM: 0, accuracyM: 12 })).toMatchObject({
+      elevationM: 0,
+      accuracyM: 12,
+    });
+  });
+
+  test('comes from a nearby place when the fix has none', () => {
+    const { elevationM } = resolveCoordinates(MADRID, { elevationM: null, accuracyM: 900 });
+    expect(Math.abs(elevationM - 650)).toBeLessThan(40);
+  });
+
+  test('is 0 with no place within 10 km', () => {
+    expect(resolveCoordinates({ latitude: 25.5, longitude: 31.5 }).elevationM).toBe(0);
+  });
+});
+
+describe('title', () => {
+  test('is the city and not one of its districts', () => {
+    const { place } = resolveCoordinates({ latitude: 40.434, longitude: -3.704 });
+    expect(place?.name.en).toBe('Madrid');
+  });
+
+  test('is absent with no town within 50 km', () => {
+    expect(resolveCoordinates(MID_ATLANTIC).place).toBeNull();
+  });
+});
+
+test('any valid point resolves to a valid location', () => {
+  const anyPoint = fc.record({
+    latitude: fc.double({ min: -90, max: 90, noNaN: true }),
+    longitude: fc.double({ min: -180, max: 180, noNaN: true }),
+  });
+  fc.assert(
+    fc.property(
+      anyPoint,
+      (point) => observerLocationSchema.safeParse(resolveCoordinates(point)).success,
+    ),
+  );
+});
+
+test('a point out of range is named in the error', () => {
+  expect(() => resolveCoordinates({ latitude: 91, longitude: 0 })).toThrow('latitude 91');
+});
+
+test('a searched place keeps its name, municipality and time zone', () => {
+  expect(createPlaceLocation(searchPlaces('Cádiz')[0])).toMatchObject({
+    kind: 'place',
+    place: { name: { en: 'Cádiz', es: 'Cádiz' }, countryCode: 'ES' },
+    municipalityCode: '11012',
+    municipalityName: 'Cádiz',
+    timeZone: 'Europe/Madrid',
+  });
+});

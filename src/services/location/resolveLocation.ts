@@ -1,0 +1,95 @@
+import { findNearestPlace, getPlace, type NearestPlace, type Place } from '../../db/gazetteer';
+import { findNearbyMunicipalities, getMunicipalityName } from '../../db/municipalities';
+import type { ObserverLocation } from '../../db/observerLocation';
+import { findTerritorialTimeZone, getNauticalTimeZone } from '../../db/timeZones';
+import type { GeoPoint } from '../../utils/geodesy';
+
+export interface FixDetails {
+  elevationM: number | null;
+  accuracyM: number | null;
+}
+
+const TITLE_RADIUS_KM = 50;
+const ELEVATION_RADIUS_KM = 10;
+const OFFSHORE_TIME_ZONE_RADIUS_KM = 300;
+
+/** The municipality polygons omit some seafronts, and their borders are off by up to 800 m. */
+const MUNICIPALITY_MARGIN_KM = 1;
+
+/** This close to the centre of a town, the town's municipality is likelier than the polygon's. */
+const TOWN_CENTRE_RADIUS_KM = 0.4;
+
+const SPANISH_TIME_ZONES = ['Europe/Madrid', 'Africa/Ceuta', 'Atlantic/Canary'];
+
+function estimateElevationM(point: GeoPoint): number {
+  const nearest = findNearestPlace(
+    point,
+    ELEVATION_RADIUS_KM,
+    ({ id }) => getPlace(id).elevationM !== null,
+  );
+  return nearest?.place.elevationM ?? 0;
+}
+
+function resolveTimeZone(point: GeoPoint): string {
+  return (
+    findTerritorialTimeZone(point) ??
+    findNearestPlace(point, OFFSHORE_TIME_ZONE_RADIUS_KM)?.place.timeZone ??
+    getNauticalTimeZone(point.longitude)
+  );
+}
+
+function findMunicipalityCode(point: GeoPoint, nearestTown: NearestPlace | null): string | null {
+  const codes = findNearbyMunicipalities(point, MUNICIPALITY_MARGIN_KM).map(({ code }) => code);
+  const isInTownCentre = nearestTown !== null && nearestTown.distanceKm <= TOWN_CENTRE_RADIUS_KM;
+  const townCode = isInTownCentre ? nearestTown.place.municipalityCode : null;
+  return codes.find((code) => code === townCode) ?? codes[0] ?? null;
+}
+
+function describeMunicipality(
+  municipalityCode: string | null,
+): Pick<ObserverLocation, 'municipalityCode' | 'municipalityName'> {
+  return {
+    municipalityCode,
+    municipalityName: municipalityCode === null ? null : getMunicipalityName(municipalityCode),
+  };
+}
+
+function describePlace({ name, regionName, countryCode }: Place): ObserverLocation['place'] {
+  return { name, regionName, countryCode };
+}
+
+/** The place keeps its own municipality and time zone, whichever polygon its point lies in. */
+export function createPlaceLocation(place: Place): ObserverLocation {
+  return {
+    latitude: place.latitude,
+    longitude: place.longitude,
+    elevationM: place.elevationM ?? estimateElevationM(place),
+    timeZone: place.timeZone,
+    ...describeMunicipality(place.municipalityCode),
+    kind: 'place',
+    place: describePlace(place),
+    accuracyM: null,
+  };
+}
+
+/** Describes a map tap, typed coordinates or, with `fix`, the position of the phone. */
+export function resolveCoordinates(point: GeoPoint, fix?: FixDetails): ObserverLocation {
+  const { latitude, longitude } = point;
+  if (!(Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180)) {
+    throw new RangeError(`point is out of range: latitude ${latitude}, longitude ${longitude}`);
+  }
+  const nearestTown = findNearestPlace(point, TITLE_RADIUS_KM, (row) => !row.isDistrict);
+  const timeZone = resolveTimeZone(point);
+  // Zone borders are far more precise than municipal ones, so the zone decides what is Spain.
+  const isInSpain = SPANISH_TIME_ZONES.includes(timeZone);
+  return {
+    latitude,
+    longitude,
+    elevationM: fix?.elevationM ?? estimateElevationM(point),
+    timeZone,
+    ...describeMunicipality(isInSpain ? findMunicipalityCode(point, nearestTown) : null),
+    kind: 'coordinates',
+    place: nearestTown && describePlace(nearestTown.place),
+    accuracyM: fix?.accuracyM ?? null,
+  };
+}

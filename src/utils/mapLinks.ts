@@ -1,0 +1,26 @@
+const DEGREES = String.raw`(-?\d+(?:\.\d+)?)`;
+const PAIR = String.raw`${DEGREES}(?:,|%2C)(?:\+|%20| )?${DEGREES}`;
+
+/** A marker comes before a viewport centre, because one link can hold both. */
+const COORDINATE_PATTERNS = [
+  `!3d${DEGREES}!4d${DEGREES}`, // Google Maps marker.
+  `[?&]mlat=${DEGREES}&mlon=${DEGREES}`, // OpenStreetMap marker.
+  `[?&](?:q|query|coordinate|destination|daddr)=${PAIR}`, // Google Maps, Apple Maps, Android.
+  `/(?:place|search)/${PAIR}`, // Google Maps.
+  `^geo:(?!0,0\\?)${PAIR}`, // RFC 5870. Android writes "geo:0,0?q=" before an address.
+  `(?:/@|[?&]ll=)${PAIR}`, // Google Maps and Apple Maps viewport.
+  `#map=[\\d.]+/${DEGREES}/${DEGREES}`, // OpenStreetMap viewport.
+].map((source) => new RegExp(source, 'i'));
+
+export function isLink(text: string): boolean {
+  return /^(?:https?:\/\/|geo:)/i.test(text);
+}
+
+/** Returns the position in a maps link as "latitude, longitude", or null if it holds none. */
+export function extractLinkCoordinates(link: string): string | null {
+  for (const pattern of COORDINATE_PATTERNS) {
+    const match = pattern.exec(link);
+    if (match) return `${match[1]}, ${match[2]}`;
+  }
+  return null;
+}

@@ -1,0 +1,146 @@
+import type { GeoPoint } from './geodesy';
+
+export type CoordinateErrorReason =
+  | 'latitudeOutOfRange'
+  | 'longitudeOutOfRange'
+  | 'minutesOutOfRange'
+  | 'secondsOutOfRange'
+  /** The text has several readings, or its signs and hemisphere letters contradict each other. */
+  | 'ambiguousCoordinates'
+  /** The text is not a pair of angles, which is also the state while one is being typed. */
+  | 'incompleteCoordinates';
+
+export type CoordinateResult =
+  | { kind: 'coordinates'; point: GeoPoint }
+  /** `value` is the offending angle, minutes or seconds, or else the whole text. */
+  | { kind: 'invalid'; reason: CoordinateErrorReason; value: string };
+
+interface Angle {
+  text: string;
+  sign: string;
+  hemisphere: string;
+  /** Degrees, then minutes and seconds where given. */
+  parts: string[];
+}
+
+const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
+const ANGLE_PATTERN = new RegExp(
+  `^([NSEWO])? ?([+-])? ?(${NUMBER})` +
+    `(?:(?: ?° ?|[: ])(${NUMBER})(?:(?: ?' ?|[: ])(${NUMBER})(?: ?")?| ?')?| ?°)?` +
+    ` ?([NSEWO])?$`,
+);
+const COORDINATE_TEXT_PATTERN = /^(?=.*\d)[\d\s.,;:/°'"+NSEWO-]+$/;
+const LABELLED_PAIR_PATTERN = /^LAT[A-Z]*[.:= ]*(.+?)[,; ]*(?:LON|LNG)[A-Z]*[.:= ]*(.+)$/;
+
+/** What may stand between the two angles, tried in this order. The last one matches no text. */
+const SEPARATOR_PATTERNS = [/ ?[;/] ?|, | ,/g, / /g, /(?=[+NSEWO-])|(?<=[NSEWO])/g];
+const BARE_COMMA_PATTERN = /,/g;
+
+const LATITUDE_HEMISPHERES = ['N', 'S'];
+/** O is "oeste", Spanish for west. */
+const NEGATIVE_HEMISPHERES = ['S', 'W', 'O'];
+
+function normalizeSymbols(text: string): string {
+  return text
+    .replace(/[º˚]/g, '°')
+    .replace(/[′’‘´`]/g, "'")
+    .replace(/[″”“]|''/g, '"')
+    .replace(/[−–—‐‑]/g, '-')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\s()[\]]+/g, ' ')
+    .replace(/[\s.,;]+$/, '')
+    .trim()
+    .toUpperCase()
+    .replace(LABELLED_PAIR_PATTERN, '$1; $2');
+}
+
+function parseAngle(text: string): Angle | null {
+  const match = ANGLE_PATTERN.exec(text);
+  if (!match) return null;
+  const [, leadingHemisphere, sign = '', degrees, minutes, seconds, trailingHemisphere] = match;
+  const parts = [degrees, minutes, seconds].filter((part) => part !== undefined);
+  const hasInnerFraction = parts.slice(0, -1).some((part) => /[.,]/.test(part));
+  if (hasInnerFraction || (leadingHemisphere && trailingHemisphere)) return null;
+  return { text, sign, hemisphere: leadingHemisphere ?? trailingHemisphere ?? '', parts };
+}
+
+/** Both angles have a hemisphere or neither has; without degree signs their precision is equal. */
+function isConsistentPair(first: Angle, second: Angle): boolean {
+  const hasDegreeSigns = first.text.includes('°') && second.text.includes('°');
+  return (
+    Boolean(first.hemisphere) === Boolean(second.hemisphere) &&
+    (hasDegreeSigns || first.parts.length === second.parts.length)
+  );
+}
+
+function findPairsAtSeparator(text: string, separatorPattern: RegExp): [Angle, Angle][] {
+  return [...text.matchAll(separatorPattern)].flatMap(({ 0: separator, index }) => {
+    const first = parseAngle(text.slice(0, index).trim());
+    const second = parseAngle(text.slice(index + separator.length).trim());
+    return first && second && isConsistentPair(first, second) ? [[first, second]] : [];
+  });
+}
+
+/** Returns every way to read `text` as two angles, using the first separator that gives any. */
+function findPairs(text: string): [Angle, Angle][] {
+  for (const separatorPattern of SEPARATOR_PATTERNS) {
+    const pairs = findPairsAtSeparator(text, separatorPattern);
+    if (pairs.length > 0) return pairs;
+  }
+  // In "36,5" the comma is a decimal mark, and the longitude is still to come.
+  return parseAngle(text) ? [] : findPairsAtSeparator(text, BARE_COMMA_PATTERN);
+}
+
+function parseDecimal(text: string): number {
+  return Number(text.replace(',', '.'));
+}
+
+function convertToDegrees({ sign, hemisphere, parts }: Angle): number {
+  const magnitude = parts.reduce((sum, part, index) => sum + parseDecimal(part) / 60 ** index, 0);
+  const isNegative = sign === '-' || NEGATIVE_HEMISPHERES.includes(hemisphere);
+  return isNegative && magnitude > 0 ? -magnitude : magnitude;
+}
+
+/** "-6.3 W" is east if read strictly and west as it is usually meant. */
+function isNegatedTwice({ sign, hemisphere }: Angle): boolean {
+  return sign === '-' && NEGATIVE_HEMISPHERES.includes(hemisphere);
+}
+
+function createError(reason: CoordinateErrorReason, value: string): CoordinateResult {
+  return { kind: 'invalid', reason, value };
+}
+
+function validatePoint(latitude: Angle, longitude: Angle): CoordinateResult {
+  for (const { parts } of [latitude, longitude]) {
+    const [, minutes = '0', seconds = '0'] = parts;
+    if (parseDecimal(minutes) >= 60) return createError('minutesOutOfRange', minutes);
+    if (parseDecimal(seconds) >= 60) return createError('secondsOutOfRange', seconds);
+  }
+  const point = { latitude: convertToDegrees(latitude), longitude: convertToDegrees(longitude) };
+  if (Math.abs(point.latitude) > 90) return createError('latitudeOutOfRange', latitude.text);
+  if (Math.abs(point.longitude) > 180) return createError('longitudeOutOfRange', longitude.text);
+  return { kind: 'coordinates', point };
+}
+
+/**
+ * Parses a latitude and a longitude in decimal degrees, degrees and minutes, or degrees, minutes
+ * and seconds. The latitude comes first unless hemisphere letters say otherwise. Returns null if
+ * `text` does not resemble coordinates.
+ */
+export function parseCoordinates(text: string): CoordinateResult | null {
+  const normalizedText = normalizeSymbols(text);
+  if (!COORDINATE_TEXT_PATTERN.test(normalizedText)) return null;
+
+  const pairs = findPairs(normalizedText);
+  if (pairs.length === 0) return createError('incompleteCoordinates', text.trim());
+
+  const [first, second] = pairs[0];
+  const isFirstLatitude = LATITUDE_HEMISPHERES.includes(first.hemisphere);
+  const isSecondLatitude = LATITUDE_HEMISPHERES.includes(second.hemisphere);
+  const hasRepeatedAxis = first.hemisphere !== '' && isFirstLatitude === isSecondLatitude;
+  if (pairs.length > 1 || hasRepeatedAxis || pairs[0].some(isNegatedTwice)) {
+    return createError('ambiguousCoordinates', text.trim());
+  }
+
+  return isSecondLatitude ? validatePoint(second, first) : validatePoint(first, second);
+}
