@@ -1,0 +1,53 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Linking } from 'react-native';
+
+import { App } from '../src/components/App';
+import { expoHaptics } from '../src/services/device/expoHaptics';
+import { expoScreenWakeLock } from '../src/services/device/expoScreenWakeLock';
+import type { Services } from '../src/services/services';
+import { createSeededStorage, type LaunchOptions } from './launchOptions';
+import { ScenarioPanel } from './panel/ScenarioPanel';
+import { createScenarioStore } from './scenario';
+import { createStandIns } from './standIns/createStandIns';
+
+/** A prepared launch runs on stand-ins and memory alone, and hides the panel. */
+async function createPreparedApp(options: LaunchOptions): Promise<ReactElement> {
+  const scenario = createScenarioStore(options.scenario);
+  const standIns = createStandIns(scenario, await createSeededStorage(options), randomUUID);
+  return <App services={standIns} initialRoutes={options.routes} />;
+}
+
+/** An ordinary launch keeps its data, and uses the adapters that need no key or permission. */
+function createInteractiveApp(): ReactElement {
+  const scenario = createScenarioStore();
+  const standIns = createStandIns(scenario, AsyncStorage, randomUUID);
+  const services: Services = {
+    ...standIns,
+    haptics: expoHaptics,
+    screenWakeLock: expoScreenWakeLock,
+  };
+  return (
+    <>
+      <App services={services} />
+      <ScenarioPanel scenario={scenario} standIns={standIns} />
+    </>
+  );
+}
+
+/** The URL's fragment, if it has one, holds `LaunchOptions` as JSON. */
+async function createApp(): Promise<ReactElement> {
+  const launchJson = (await Linking.getInitialURL())?.split('#launch=')[1];
+  return launchJson
+    ? createPreparedApp(JSON.parse(decodeURIComponent(launchJson)))
+    : createInteractiveApp();
+}
+
+export function DevApp(): ReactElement | null {
+  const [app, setApp] = useState<ReactElement | null>(null);
+  useEffect(() => {
+    void createApp().then(setApp);
+  }, []);
+  return app;
+}

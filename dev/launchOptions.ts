@@ -1,0 +1,54 @@
+import type { Route } from '../src/components/navigation/routes';
+import type { ObserverLocation } from '../src/db/observerLocation';
+import { savedPlaceCollection } from '../src/db/savedPlaces';
+import {
+  createDefaultSettings,
+  type Settings,
+  SETTINGS_RECORD_ID,
+  settingsCollection,
+} from '../src/db/settings';
+import type { KeyValueStorage } from '../src/db/storage/keyValueStorage';
+import { RecordStorage } from '../src/db/storage/recordStorage';
+import { Formatter } from '../src/services/i18n/formatter';
+import { formatLocationTitle } from '../src/services/i18n/labels';
+import type { Scenario } from './scenario';
+import { createMemoryStorage } from './standIns/fakeStorage';
+
+/** A prepared start of the app, for tests and screenshots. It is plain JSON. */
+export interface LaunchOptions {
+  scenario?: Partial<Scenario>;
+  /** First launch is complete unless these say otherwise. */
+  settings?: Partial<Settings>;
+  /** Their ids are `place-0`, `place-1` and so on. Alerts are off unless enabled here. */
+  savedPlaces?: { location: ObserverLocation; label?: string; alertsEnabled?: boolean }[];
+  /** Raw storage items, written last. */
+  storageItems?: Record<string, string>;
+  /** Screens above Home. */
+  routes?: Route[];
+}
+
+export async function createSeededStorage(options: LaunchOptions): Promise<KeyValueStorage> {
+  const storage = createMemoryStorage();
+  const records = new RecordStorage(storage);
+  const settings = {
+    ...createDefaultSettings('sample-install-id'),
+    hasCompletedFirstLaunch: true,
+    ...options.settings,
+  };
+  const format = new Formatter(settings.language === 'es' ? 'es' : 'en', settings.use24h);
+
+  await records.writeRecord(settingsCollection, SETTINGS_RECORD_ID, settings);
+  for (const [index, { location, label, alertsEnabled }] of (options.savedPlaces ?? []).entries()) {
+    const id = `place-${index}`;
+    await records.writeRecord(savedPlaceCollection, id, {
+      id,
+      label: label ?? formatLocationTitle(format, location),
+      location,
+      alertsEnabled: alertsEnabled ?? false,
+      createdAtMs: index,
+    });
+  }
+  for (const [key, text] of Object.entries(options.storageItems ?? {}))
+    await storage.setItem(key, text);
+  return storage;
+}

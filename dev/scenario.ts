@@ -1,0 +1,69 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { PositionFix } from '../src/services/device/locationProvider';
+import type { PermissionStatus } from '../src/services/device/permissionStatus';
+
+/** The state of the simulated phone. Every stand-in reads it on each call. */
+export interface Scenario {
+  /** ISO 8601 time at which the clock starts; null for the real time. */
+  time: string | null;
+  isClockRunning: boolean;
+  /** Null when there is no satellite reception. */
+  position: Omit<PositionFix, 'timeMs'> | null;
+  isLocationServiceEnabled: boolean;
+  locationPermission: PermissionStatus;
+  notificationPermission: PermissionStatus;
+  motionPermission: PermissionStatus;
+  /** The user's answer to a permission prompt. */
+  promptAnswer: 'granted' | 'denied';
+  hasExactAlarmPermission: boolean;
+  /** `timeout` never answers a request; `error` refuses it. */
+  connectivity: 'online' | 'offline' | 'timeout' | 'error';
+  magnetometer: 'calibrated' | 'disturbed' | 'missing';
+  /** Where the phone points, clockwise from magnetic north. */
+  headingDeg: number;
+  /** 0 when the phone lies flat and 90 when it is upright. */
+  tiltDeg: number;
+  isStorageWritable: boolean;
+}
+
+export type ScenarioStore = StoreApi<Scenario>;
+
+export const SAMPLE_POSITIONS = {
+  tarifa: { latitude: 36.0139, longitude: -5.607, elevationM: 15, accuracyM: 8 },
+  barcelona: { latitude: 41.3874, longitude: 2.1686, elevationM: 20, accuracyM: 8 },
+  madrid: { latitude: 40.4168, longitude: -3.7038, elevationM: 657, accuracyM: 8 },
+  limit: { latitude: 36.77703, longitude: -4.99905, elevationM: 700, accuracyM: 8 },
+  approximate: { latitude: 36.52, longitude: -6.28, elevationM: null, accuracyM: 3000 },
+};
+
+const DEFAULT_SCENARIO: Scenario = {
+  time: null,
+  isClockRunning: true,
+  position: SAMPLE_POSITIONS.tarifa,
+  isLocationServiceEnabled: true,
+  locationPermission: 'granted',
+  notificationPermission: 'granted',
+  motionPermission: 'granted',
+  promptAnswer: 'granted',
+  hasExactAlarmPermission: true,
+  connectivity: 'online',
+  magnetometer: 'calibrated',
+  headingDeg: 62,
+  tiltDeg: 0,
+  isStorageWritable: true,
+};
+
+export function createScenarioStore(overrides: Partial<Scenario> = {}): ScenarioStore {
+  return createStore(() => ({ ...DEFAULT_SCENARIO, ...overrides }));
+}
+
+/** Simulates a system prompt, which appears only while the permission is undetermined. */
+export function answerPermissionPrompt(
+  scenario: ScenarioStore,
+  permission: 'locationPermission' | 'notificationPermission' | 'motionPermission',
+): PermissionStatus {
+  const { promptAnswer, [permission]: status } = scenario.getState();
+  if (status === 'undetermined') scenario.setState({ [permission]: promptAnswer });
+  return scenario.getState()[permission];
+}

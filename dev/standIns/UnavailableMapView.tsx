@@ -1,0 +1,3 @@
+export function UnavailableMapView(): null {
+  return null;
+}

@@ -1,0 +1,51 @@
+import type { KeyValueStorage } from '../../src/db/storage/keyValueStorage';
+import type { Services } from '../../src/services/services';
+import type { ScenarioStore } from '../scenario';
+import { createFakeAlertScheduler, type FakeAlertScheduler } from './fakeAlertScheduler';
+import { createFakeClock } from './fakeClock';
+import { createFakeForecastClient, type FakeForecastClient } from './fakeForecastClient';
+import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
+import { createFakeHeadingProvider, type FakeHeadingProvider } from './fakeHeadingProvider';
+import { createFakeLocationProvider } from './fakeLocationProvider';
+import { createFakeScreenWakeLock, type FakeScreenWakeLock } from './fakeScreenWakeLock';
+import { createFakeSpeechSynthesizer, type FakeSpeechSynthesizer } from './fakeSpeechSynthesizer';
+import { createFallibleStorage } from './fakeStorage';
+import { createFakeTelemetry, type FakeTelemetry } from './fakeTelemetry';
+import { createFakeWidgetPublisher, type FakeWidgetPublisher } from './fakeWidgetPublisher';
+import { UnavailableMapView } from './UnavailableMapView';
+
+export interface StandIns extends Services {
+  alertScheduler: FakeAlertScheduler;
+  forecastClient: FakeForecastClient;
+  haptics: FakeHaptics;
+  headingProvider: FakeHeadingProvider;
+  screenWakeLock: FakeScreenWakeLock;
+  speechSynthesizer: FakeSpeechSynthesizer;
+  telemetry: FakeTelemetry;
+  widgetPublisher: FakeWidgetPublisher;
+}
+
+export function createStandIns(
+  scenario: ScenarioStore,
+  storage: KeyValueStorage,
+  createId: () => string,
+): StandIns {
+  const clock = createFakeClock(scenario);
+  return {
+    alertScheduler: createFakeAlertScheduler(scenario, clock),
+    // A change of scenario is a visit to the phone's settings and a return to the app.
+    appLifecycle: { subscribeToForeground: (listener) => scenario.subscribe(() => listener()) },
+    clock,
+    createId,
+    forecastClient: createFakeForecastClient(scenario),
+    haptics: createFakeHaptics(),
+    headingProvider: createFakeHeadingProvider(scenario),
+    locationProvider: createFakeLocationProvider(scenario, clock),
+    OnlineMapView: UnavailableMapView,
+    screenWakeLock: createFakeScreenWakeLock(),
+    speechSynthesizer: createFakeSpeechSynthesizer(),
+    storage: createFallibleStorage(scenario, storage),
+    telemetry: createFakeTelemetry(scenario),
+    widgetPublisher: createFakeWidgetPublisher(),
+  };
+}

@@ -1,0 +1,16 @@
+import type { Clock } from '../../src/services/device/clock';
+import type { ScenarioStore } from '../scenario';
+
+export function createFakeClock(scenario: ScenarioStore): Clock {
+  let realStartMs = Date.now();
+  scenario.subscribe(({ time }, previous) => {
+    if (time !== previous.time) realStartMs = Date.now();
+  });
+  return {
+    getTimeMs() {
+      const { time, isClockRunning } = scenario.getState();
+      if (time === null) return Date.now();
+      return Date.parse(time) + (isClockRunning ? Date.now() - realStartMs : 0);
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import type { ScreenWakeLock } from '../../src/services/device/screenWakeLock';
+
+export interface FakeScreenWakeLock extends ScreenWakeLock {
+  isHeld(): boolean;
+}
+
+export function createFakeScreenWakeLock(): FakeScreenWakeLock {
+  let lockCount = 0;
+  return {
+    acquireLock() {
+      lockCount += 1;
+      return () => void (lockCount -= 1);
+    },
+    isHeld: () => lockCount > 0,
+  };
+}

@@ -1,0 +1,69 @@
+import { execFileSync } from 'node:child_process';
+
+import { type Browser, chromium, type Page } from 'playwright-core';
+
+import type { LaunchOptions } from '../../dev/launchOptions';
+
+/** Metro builds the bundle during the first page load. */
+const LOAD_TIMEOUT_MS = 300_000;
+const ACTION_TIMEOUT_MS = 30_000;
+
+export interface AppPage {
+  page: Page;
+  /** Console errors, uncaught exceptions and requests to any other origin. */
+  problems: string[];
+}
+
+/** Launches the Chromium that CHROMIUM_PATH names, else the one on PATH. */
+export function launchChromium(): Promise<Browser> {
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  return chromium.launch({ executablePath });
+}
+
+/** Opens the dev entry as a touch phone, and resolves once the app has drawn text. */
+export async function openApp(
+  browser: Browser,
+  serverUrl: string,
+  options: LaunchOptions,
+  viewport = { width: 390, height: 844 },
+): Promise<AppPage> {
+  const page = await browser.newPage({
+    viewport,
+    deviceScaleFactor: 2,
+    hasTouch: true,
+    isMobile: true,
+    colorScheme: 'dark',
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+
+  const problems: string[] = [];
+  page.on('pageerror', (error) => problems.push(`exception: ${error.message}`));
+  page.on('console', (message) => {
+    if (message.type() === 'error') problems.push(`console: ${message.text()}`);
+  });
+  await page.route(
+    (url) => url.origin !== new URL(serverUrl).origin,
+    (route) => {
+      problems.push(`request: ${route.request().url()}`);
+      return route.abort();
+    },
+  );
+
+  const launchOptions = {
+    ...options,
+    scenario: { time: '2027-01-10T12:00:00Z', ...options.scenario },
+  };
+  await page.goto(`${serverUrl}/#launch=${encodeURIComponent(JSON.stringify(launchOptions))}`, {
+    timeout: LOAD_TIMEOUT_MS,
+  });
+  await page
+    .getByRole('button')
+    .filter({ visible: true })
+    .first()
+    .waitFor()
+    .catch((error: Error) => {
+      throw new Error(`The app did not render: ${[...problems, error.message].join('\n')}`);
+    });
+  return { page, problems };
+}

@@ -1,0 +1,119 @@
+import { getEclipsePath } from '../../src/db/eclipsePaths';
+import { getEclipse } from '../../src/db/eclipses';
+import type { ObserverLocation } from '../../src/db/observerLocation';
+import { computeLocalGeometry } from '../../src/services/eclipse/localGeometry';
+import { computeLimitDistance } from '../../src/services/eclipse/pathDistance';
+import type { SunPosition } from '../../src/services/eclipse/sunPosition';
+import { CONTACT_NAMES } from '../../src/services/eclipse/types';
+import {
+  createPlaceLocation,
+  resolveCoordinates,
+} from '../../src/services/location/resolveLocation';
+import { computeUnfilteredInterval } from '../../src/services/safety/unfilteredInterval';
+import { searchLocations } from '../../src/services/search/searchLocations';
+import { getCircumstances } from '../../src/services/verdict/circumstances';
+import { findNearestSafeTown } from '../../src/services/verdict/safeTown';
+import { parseQuery, type PointQuery, type Query } from './querySchema';
+
+function formatUtc(timeMs: number | undefined): string | null {
+  return timeMs === undefined ? null : new Date(Math.round(timeMs)).toISOString();
+}
+
+function describeContact(contact: SunPosition | null | undefined): object | null {
+  if (!contact) return null;
+  const { timeMs, altitudeDeg, azimuthDeg } = contact;
+  return { utc: formatUtc(timeMs), altitudeDeg, azimuthDeg };
+}
+
+function describeLocation({ place, latitude, longitude }: ObserverLocation): object {
+  return { name: place?.name.en ?? null, latitude, longitude };
+}
+
+function answerGeometry({ eclipseId, latitude, longitude, elevationM }: PointQuery): object {
+  const eclipse = getEclipse(eclipseId);
+  const observer = { latitude, longitude, elevationM: elevationM ?? 0 };
+  const geometry = computeLocalGeometry(eclipse, observer);
+  return {
+    visibleType: geometry?.visibleType ?? 'none',
+    magnitude: geometry?.magnitude ?? null,
+    obscuration: geometry?.obscuration ?? null,
+    limitDistanceKm: (geometry && computeLimitDistance(eclipse, observer))?.distanceKm ?? null,
+    sunriseUtc: formatUtc(geometry?.sunrise?.timeMs),
+    sunsetUtc: formatUtc(geometry?.sunset?.timeMs),
+    contacts: Object.fromEntries(
+      CONTACT_NAMES.map((name) => [name, describeContact(geometry?.contacts[name])]),
+    ),
+  };
+}
+
+function answerVerdict(query: PointQuery): object {
+  const eclipse = getEclipse(query.eclipseId);
+  const location = resolveCoordinates(query, {
+    elevationM: query.elevationM ?? null,
+    accuracyM: null,
+  });
+  const { verdict, source, utcOffsetMinutes, visible, centralPhase } = getCircumstances(
+    eclipse,
+    location,
+  );
+  const interval = computeUnfilteredInterval(eclipse, location, 'positionFix');
+  const safeTown = findNearestSafeTown(eclipse, location);
+  return {
+    verdict,
+    source,
+    municipalityCode: location.municipalityCode,
+    timeZone: location.timeZone,
+    utcOffsetMinutes,
+    obscurationPercent: visible?.obscurationPercent ?? null,
+    centralDurationS: centralPhase?.durationS ?? null,
+    shownContacts: CONTACT_NAMES.filter((name) =>
+      visible?.events.some((event) => event.name === name),
+    ),
+    endsAtSunset: visible?.endsAtSunset ?? false,
+    unfilteredInterval: interval && {
+      startUtc: formatUtc(interval.startMs),
+      endUtc: formatUtc(interval.endMs),
+    },
+    nearestSafeTown: safeTown && {
+      ...describeLocation(safeTown.location),
+      distanceKm: safeTown.distanceKm,
+    },
+  };
+}
+
+function answerSearch(text: string): object {
+  const result = searchLocations(text);
+  if (result.kind === 'invalid') {
+    return { error: `text is invalid (${result.reason}): ${JSON.stringify(result.value)}` };
+  }
+  const locations =
+    result.kind === 'places'
+      ? result.places.map(createPlaceLocation)
+      : [resolveCoordinates(result.point)];
+  return locations.map((location) => ({
+    ...describeLocation(location),
+    countryCode: location.place?.countryCode ?? null,
+    municipalityCode: location.municipalityCode,
+  }));
+}
+
+function dispatchQuery(query: Query): object {
+  switch (query.query) {
+    case 'geometry':
+      return answerGeometry(query);
+    case 'verdict':
+      return answerVerdict(query);
+    case 'search':
+      return answerSearch(query.text);
+    case 'path':
+      return getEclipsePath(query.eclipseId);
+  }
+}
+
+export function answerQuery(line: string): object {
+  try {
+    return dispatchQuery(parseQuery(line));
+  } catch (error) {
+    return { error: error instanceof Error ? error.message : String(error) };
+  }
+}

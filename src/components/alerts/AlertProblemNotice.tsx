@@ -1,0 +1,3 @@
+export function AlertProblemNotice(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AlertSettingsSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AlertSync(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FirstLaunchSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CloudCoverCredit(): null {
+  return null;
+}

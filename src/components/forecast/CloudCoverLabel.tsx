@@ -1,0 +1,6 @@
+import type { Eclipse } from '../../db/eclipses';
+import type { ObserverLocation } from '../../db/observerLocation';
+
+export function CloudCoverLabel(_props: { eclipse: Eclipse; location: ObserverLocation }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StorageNotice(): null {
+  return null;
+}

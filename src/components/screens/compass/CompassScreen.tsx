@@ -1,0 +1,3 @@
+export function CompassScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RehearsalScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UsageReporter(): null {
+  return null;
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { type ColorToken, CONTROL_RADIUS, MIN_TOUCH_SIZE, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';
+
+const LABEL_COLORS: Record<ButtonVariant, ColorToken> = {
+  primary: 'textOnFill',
+  secondary: 'textPrimary',
+  danger: 'danger',
+  text: 'accent',
+};
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  /** Replaces the icon with a spinner. */
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isBusy = false,
+  isDisabled = false,
+  style,
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const labelColor = LABEL_COLORS[variant];
+  const fillStyle =
+    variant === 'primary'
+      ? { backgroundColor: colors.accentFill, borderColor: colors.accentFill }
+      : { backgroundColor: colors.surface, borderColor: colors.border };
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={isDisabled}
+      aria-busy={isBusy}
+      aria-label={label}
+      style={[styles.button, variant !== 'text' && [styles.filled, fillStyle], style]}
+    >
+      {isBusy && <ActivityIndicator size="small" color={colors[labelColor]} />}
+      {!isBusy && icon && <Icon name={icon} size={18} color={labelColor} />}
+      <AppText variant="button" color={labelColor} isCentered style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
+  filled: {
+    minHeight: 52,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    borderRadius: CONTROL_RADIUS,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,49 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { CARD_RADIUS, useTheme } from './theme';
+
+interface CardProps extends ViewProps {
+  isPadded?: boolean;
+}
+
+export function Card({ isPadded = false, style, ...viewProps }: CardProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.card,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+        isPadded && styles.padded,
+        style,
+      ]}
+      {...viewProps}
+    />
+  );
+}
+
+export function Divider(): ReactElement {
+  const { colors } = useTheme();
+  return <View style={{ height: 1, backgroundColor: colors.border }} />;
+}
+
+/** A card with a divider between each two children. */
+export function ListCard({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Card>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child, index) => (
+          <Fragment key={child.key}>
+            {index > 0 && <Divider />}
+            {child}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: CARD_RADIUS, borderWidth: 1, overflow: 'hidden' },
+  padded: { padding: 16, gap: 12 },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { type ColorToken, useTheme } from './theme';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorToken;
+  /** Follows the title on its line, such as the star of the primary place. */
+  titleAccessory?: ReactNode;
+  subtitle?: string | null;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isSelected?: boolean;
+  onPress?(): void;
+  onLongPress?(): void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  titleAccessory,
+  subtitle,
+  leading,
+  trailing,
+  isSelected,
+  onPress,
+  onLongPress,
+}: ListRowProps): ReactElement {
+  const { colors } = useTheme();
+  const content = (
+    <>
+      {leading && <View style={styles.leading}>{leading}</View>}
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <AppText variant="label" color={titleColor} style={styles.title}>
+            {title}
+          </AppText>
+          {titleAccessory}
+        </View>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-selected={isSelected}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={({ pressed }) => [
+        styles.row,
+        (pressed || isSelected) && { backgroundColor: colors.surfacePressed },
+      ]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+  },
+  leading: { minWidth: 28, alignItems: 'center' },
+  text: { flex: 1, gap: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { FONTS, MIN_TOUCH_SIZE, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+interface PillProps {
+  label: string;
+  onPress(): void;
+  accessibilityLabel?: string;
+  leading?: ReactNode;
+  trailingIcon?: IconName;
+  isSelected?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A rounded control: one option of a choice, or the opener of a menu. */
+export function Pill({
+  label,
+  onPress,
+  accessibilityLabel,
+  leading,
+  trailingIcon,
+  isSelected,
+  style,
+}: PillProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={accessibilityLabel ?? label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[
+        styles.pill,
+        {
+          backgroundColor: colors.surface,
+          borderColor: isSelected ? colors.accent : colors.border,
+        },
+        style,
+      ]}
+    >
+      {leading}
+      <AppText
+        color={isSelected ? 'accent' : 'textPrimary'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size={15} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1, fontFamily: FONTS.medium, fontSize: 14 },
+});

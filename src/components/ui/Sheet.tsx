@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { SCREEN_MARGIN, useTheme } from './theme';
+
+interface SheetProps {
+  title: string;
+  /** Called for the close button, a tap outside and Android's back button. */
+  onClose(): void;
+  /** Fixed below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet that is open while it is mounted. */
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { backgroundColor: colors.scrim }]}
+      >
+        <Pressable
+          accessible={false}
+          onPress={onClose}
+          style={{ flexGrow: 1, minHeight: insets.top + 16 }}
+        />
+        <Animated.View
+          entering={SlideInDown.duration(240)}
+          style={[
+            styles.sheet,
+            {
+              backgroundColor: colors.background,
+              borderColor: colors.border,
+              paddingBottom: insets.bottom,
+            },
+          ]}
+        >
+          <View style={styles.titleLine}>
+            <AppText variant="title" role="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              color="textSecondary"
+              onPress={onClose}
+            />
+          </View>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+  },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: 8,
+    paddingVertical: 12,
+  },
+  title: { flex: 1 },
+  content: { gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
+  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 16 },
+});

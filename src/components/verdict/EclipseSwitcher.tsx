@@ -1,0 +1,91 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Eclipse } from '../../db/eclipses';
+import type { ObserverLocation } from '../../db/observerLocation';
+import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
+import { useFormatter } from '../../hooks/useFormatter';
+import { getCircumstances } from '../../services/verdict/circumstances';
+import { getPastEclipses, getUpcomingEclipses } from '../../services/verdict/eclipseSchedule';
+import { MS_PER_MINUTE } from '../../utils/time';
+import { ListCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Pill } from '../ui/Pill';
+import { Section } from '../ui/Section';
+import { Sheet } from '../ui/Sheet';
+import { VerdictSummary } from './VerdictChip';
+import { VerdictGlyph } from './VerdictGlyph';
+
+interface EclipseChoiceProps {
+  eclipse: Eclipse;
+  /** When given, each eclipse is listed with this spot's verdict. */
+  location?: ObserverLocation | null;
+  onEclipseChange(eclipse: Eclipse): void;
+}
+
+export function EclipseSheet({
+  eclipse: selectedEclipse,
+  location,
+  onEclipseChange,
+  onClose,
+}: EclipseChoiceProps & { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const nowMs = useCurrentTimeMs(MS_PER_MINUTE);
+  const sections = [
+    { title: t('common.switcher.upcoming'), eclipses: getUpcomingEclipses(nowMs) },
+    { title: t('common.switcher.past'), eclipses: getPastEclipses(nowMs) },
+  ].filter(({ eclipses }) => eclipses.length > 0);
+
+  function renderRow(eclipse: Eclipse): ReactElement {
+    return (
+      <ListRow
+        key={eclipse.id}
+        title={format.formatEclipseDate(eclipse.id)}
+        subtitle={t(`common.eclipseName.${eclipse.type}`)}
+        leading={<VerdictGlyph verdict={eclipse.type} size={28} />}
+        trailing={
+          location && <VerdictSummary circumstances={getCircumstances(eclipse, location)} />
+        }
+        isSelected={eclipse.id === selectedEclipse.id}
+        onPress={() => {
+          onClose();
+          onEclipseChange(eclipse);
+        }}
+      />
+    );
+  }
+
+  return (
+    <Sheet title={t('common.switcher.title')} onClose={onClose}>
+      {sections.map(({ title, eclipses }) => (
+        <Section key={title} title={title}>
+          <ListCard>{eclipses.map(renderRow)}</ListCard>
+        </Section>
+      ))}
+    </Sheet>
+  );
+}
+
+/** A pill with the eclipse's date, and optionally its type, that opens the list of eclipses. */
+export function EclipseSwitcher({
+  showsType = false,
+  ...choiceProps
+}: EclipseChoiceProps & { showsType?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { id, type } = choiceProps.eclipse;
+  const date = useFormatter().formatEclipseDate(id);
+  return (
+    <>
+      <Pill
+        label={showsType ? `${t(`common.eclipseType.${type}`)} · ${date}` : date}
+        accessibilityLabel={t('common.switcher.open', { date })}
+        leading={showsType && <VerdictGlyph verdict={type} size={22} />}
+        trailingIcon="chevron-down"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <EclipseSheet {...choiceProps} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { formatVerdictSummary } from '../../services/i18n/labels';
+import type { Circumstances, Verdict } from '../../services/verdict/types';
+import { AppText } from '../ui/AppText';
+import { applyOpacity, useTheme, VERDICT_COLOR_TOKENS } from '../ui/theme';
+
+export function VerdictChip({ verdict }: { verdict: Verdict }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const colorToken = VERDICT_COLOR_TOKENS[verdict];
+  return (
+    <View style={[styles.chip, { backgroundColor: applyOpacity(colors[colorToken], 0.13) }]}>
+      <AppText variant="captionStrong" color={colorToken} maxFontSizeMultiplier={1.4}>
+        {t(`common.verdict.${verdict}`)}
+      </AppText>
+    </View>
+  );
+}
+
+/** The end of a list row: the chip over the duration, the obscuration or the mismatch. */
+export function VerdictSummary({ circumstances }: { circumstances: Circumstances }): ReactElement {
+  const summary = formatVerdictSummary(useFormatter(), circumstances);
+  return (
+    <View style={styles.summary}>
+      <VerdictChip verdict={circumstances.verdict} />
+      {summary !== null && (
+        <AppText
+          variant="caption"
+          color={circumstances.mismatch ? 'verdictLimit' : 'textSecondary'}
+          maxFontSizeMultiplier={1.4}
+          style={styles.summaryText}
+        >
+          {summary}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { paddingHorizontal: 10, paddingVertical: 2, borderRadius: 12 },
+  summary: { alignItems: 'flex-end', gap: 2, maxWidth: '42%' },
+  summaryText: { textAlign: 'right' },
+});

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { LANGUAGES } from '../utils/language';
+import type { Collection } from './storage/recordCodec';
+
+export const ALERT_KINDS = [
+  'dayBefore',
+  'hourBefore',
+  'tenMinBefore',
+  'totalityStart',
+  'totalityEnd',
+] as const;
+
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
+const settingsSchema = z.object({
+  alertKinds: z.array(z.enum(ALERT_KINDS)),
+  use24h: z.boolean(),
+  language: z.enum(['system', ...LANGUAGES]),
+  theme: z.enum(['system', 'dark', 'light']),
+  isVoiceEnabled: z.boolean(),
+  analyticsEnabled: z.boolean(),
+  hasCompletedFirstLaunch: z.boolean(),
+  installId: z.string(),
+  /** Stored here and not on each place, so that one write changes the primary place. */
+  primaryPlaceId: z.string().nullable(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const SETTINGS_RECORD_ID = 'current';
+
+export const settingsCollection: Collection<Settings> = {
+  name: 'settings',
+  version: 1,
+  schema: settingsSchema,
+};
+
+export function createDefaultSettings(installId: string): Settings {
+  return {
+    alertKinds: [...ALERT_KINDS],
+    use24h: true,
+    language: 'system',
+    theme: 'system',
+    isVoiceEnabled: true,
+    analyticsEnabled: true,
+    hasCompletedFirstLaunch: false,
+    installId,
+    primaryPlaceId: null,
+  };
+}

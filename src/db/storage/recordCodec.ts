@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+/** A kind of stored record. Each record has its own key, so damage to one never reaches another. */
+export interface Collection<Value> {
+  name: string;
+  /** The format version that this release writes. */
+  version: number;
+  schema: z.ZodType<Value>;
+}
+
+export type DecodedRecord<Value> =
+  { status: 'valid'; value: Value } | { status: 'damaged' } | { status: 'newer' };
+
+const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown().optional() });
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+export function encodeRecord<Value>(collection: Collection<Value>, value: Value): string {
+  return JSON.stringify({ version: collection.version, data: value });
+}
+
+export function decodeRecord<Value>(
+  collection: Collection<Value>,
+  text: string,
+): DecodedRecord<Value> {
+  const envelope = envelopeSchema.safeParse(parseJson(text));
+  if (!envelope.success) return { status: 'damaged' };
+  if (envelope.data.version > collection.version) return { status: 'newer' };
+
+  const record = collection.schema.safeParse(envelope.data.data);
+  return record.success ? { status: 'valid', value: record.data } : { status: 'damaged' };
+}

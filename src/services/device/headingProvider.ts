@@ -1,0 +1,1 @@
+export type HeadingProvider = object;

@@ -1,0 +1,117 @@
+import { UTCDateMini } from '@date-fns/utc';
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { es } from 'date-fns/locale/es';
+import type { TFunction } from 'i18next';
+
+import { type GeoPoint, normalizeDegrees } from '../../utils/geodesy';
+import type { Language } from '../../utils/language';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../../utils/time';
+import { i18nByLanguage } from './i18n';
+
+const DATE_LOCALES = { en: enGB, es };
+const COMPASS_POINT_WIDTH_DEG = 22.5;
+
+export type DateStyle = 'short' | 'long' | 'day' | 'dayLong';
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** Writes numbers, times and directions in one language, whatever the phone's own time zone. */
+export class Formatter {
+  readonly t: TFunction;
+  private readonly compassPoints: string[];
+  private readonly decimalSeparator: string;
+
+  constructor(
+    readonly language: Language,
+    private readonly use24h: boolean,
+  ) {
+    this.t = i18nByLanguage[language].getFixedT(language);
+    this.compassPoints = this.t('common.compassPoints').split(' ');
+    this.decimalSeparator = this.t('common.decimalSeparator');
+  }
+
+  formatNumber(value: number, fractionDigits = 0): string {
+    return value.toFixed(fractionDigits).replace('.', this.decimalSeparator);
+  }
+
+  /** "86.3%"; 100 has no decimals. */
+  formatPercent(percent: number, fractionDigits = 1): string {
+    const value = this.formatNumber(percent, percent === 100 ? 0 : fractionDigits);
+    return this.t('common.percent', { value });
+  }
+
+  /** "10:45:26", rounded to the nearest second. */
+  formatTime(timeMs: number, utcOffsetMinutes: number): string {
+    const roundedMs = Math.round(timeMs / MS_PER_SECOND) * MS_PER_SECOND;
+    return this.formatPattern(roundedMs, utcOffsetMinutes, this.use24h ? 'HH:mm:ss' : 'h:mm:ss a');
+  }
+
+  /** "10:45": the minute that `formatTime` shows. */
+  formatShortTime(timeMs: number, utcOffsetMinutes: number): string {
+    const roundedMs = Math.round(timeMs / MS_PER_SECOND) * MS_PER_SECOND;
+    return this.formatPattern(roundedMs, utcOffsetMinutes, this.use24h ? 'HH:mm' : 'h:mm a');
+  }
+
+  formatDate(timeMs: number, utcOffsetMinutes: number, style: DateStyle): string {
+    return this.formatPattern(timeMs, utcOffsetMinutes, this.t(`common.datePattern.${style}`));
+  }
+
+  /** The catalogue (UTC) date that names an eclipse. */
+  formatEclipseDate(eclipseId: string, style: DateStyle = 'short'): string {
+    return this.formatDate(Date.parse(eclipseId), 0, style);
+  }
+
+  /** "UTC+2", "UTC−3:30". */
+  formatUtcOffset(utcOffsetMinutes: number): string {
+    const sign = utcOffsetMinutes < 0 ? '−' : '+';
+    const hours = Math.floor(Math.abs(utcOffsetMinutes) / 60);
+    const minutes = Math.abs(utcOffsetMinutes) % 60;
+    return `UTC${sign}${hours}${minutes === 0 ? '' : `:${padTwoDigits(minutes)}`}`;
+  }
+
+  /** "2 min 05 s", "47 s". */
+  formatDuration(durationS: number): string {
+    const totalSeconds = Math.round(durationS);
+    if (totalSeconds < 60) return `${totalSeconds} s`;
+    return `${Math.floor(totalSeconds / 60)} min ${padTwoDigits(totalSeconds % 60)} s`;
+  }
+
+  /** "350 m", "4.2 km", "69 km". The sign is dropped. */
+  formatDistance(distanceKm: number): string {
+    const absoluteKm = Math.abs(distanceKm);
+    const metres = Math.round(absoluteKm * 100) * 10;
+    if (metres < 1000) return `${metres} m`;
+    return `${this.formatNumber(absoluteKm, absoluteKm < 9.95 ? 1 : 0)} km`;
+  }
+
+  /** "WSW". */
+  formatCompassPoint(azimuthDeg: number): string {
+    const index = Math.round(normalizeDegrees(azimuthDeg) / COMPASS_POINT_WIDTH_DEG);
+    return this.compassPoints[index % this.compassPoints.length];
+  }
+
+  /** "WSW 245°". */
+  formatAzimuth(azimuthDeg: number): string {
+    return `${this.formatCompassPoint(azimuthDeg)} ${normalizeDegrees(Math.round(azimuthDeg))}°`;
+  }
+
+  /** "37° high". */
+  formatAltitude(altitudeDeg: number): string {
+    return this.t('common.altitude', { degrees: Math.round(altitudeDeg) });
+  }
+
+  /** "36.1375° N, 5.8460° W". */
+  formatCoordinates({ latitude, longitude }: GeoPoint, fractionDigits = 4): string {
+    const formatAxis = (valueDeg: number, directionDeg: number): string =>
+      `${this.formatNumber(Math.abs(valueDeg), fractionDigits)}° ${this.formatCompassPoint(directionDeg)}`;
+    return `${formatAxis(latitude, latitude < 0 ? 180 : 0)}, ${formatAxis(longitude, longitude < 0 ? 270 : 90)}`;
+  }
+
+  private formatPattern(timeMs: number, utcOffsetMinutes: number, pattern: string): string {
+    const localDate = new UTCDateMini(timeMs + utcOffsetMinutes * MS_PER_MINUTE);
+    return format(localDate, pattern, { locale: DATE_LOCALES[this.language] });
+  }
+}

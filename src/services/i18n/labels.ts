@@ -1,0 +1,64 @@
+import { getCountryName } from '../../db/countries';
+import type { ObserverLocation } from '../../db/observerLocation';
+import type { Circumstances, VisibleEvent } from '../verdict/types';
+import type { Formatter } from './formatter';
+
+type PlaceNames = NonNullable<ObserverLocation['place']>;
+
+/** "Cádiz, Spain". */
+export function formatRegion(format: Formatter, place: PlaceNames): string {
+  const countryName = getCountryName(place.countryCode, format.language);
+  return place.regionName ? `${place.regionName[format.language]}, ${countryName}` : countryName;
+}
+
+/** "Tarifa", or "Near Barbate" for coordinates. */
+export function formatLocationTitle(format: Formatter, location: ObserverLocation): string {
+  if (!location.place) return format.t('common.remoteSpot');
+  const name = location.place.name[format.language];
+  return location.kind === 'place' ? name : format.t('common.near', { name });
+}
+
+/** The region of a gazetteer place, else the coordinates. */
+export function formatLocationSubtitle(format: Formatter, location: ObserverLocation): string {
+  return location.kind === 'place' && location.place
+    ? formatRegion(format, location.place)
+    : format.formatCoordinates(location);
+}
+
+/** "Totality begins", "Ends at sunset". */
+export function formatEventTitle(
+  { t }: Formatter,
+  { name, timeMs }: VisibleEvent,
+  { centralPhase, visible }: Circumstances,
+): string {
+  const isRing = centralPhase?.type === 'annular';
+  switch (name) {
+    case 'c2':
+      return t(isRing ? 'common.event.ringStart' : 'common.event.totalityStart');
+    case 'c3':
+      return t(isRing ? 'common.event.ringEnd' : 'common.event.totalityEnd');
+    case 'sunrise':
+      return t(
+        timeMs === visible?.interval.startMs
+          ? 'common.event.sunrise'
+          : 'common.event.interimSunrise',
+      );
+    case 'sunset':
+      return t(
+        timeMs === visible?.interval.endMs ? 'common.event.sunset' : 'common.event.interimSunset',
+      );
+    default:
+      return t(`common.event.${name}`);
+  }
+}
+
+/** The line beside a verdict chip: a mismatch, else the central duration, else the obscuration. */
+export function formatVerdictSummary(
+  format: Formatter,
+  { mismatch, centralPhase, visible }: Circumstances,
+): string | null {
+  if (mismatch) return format.t(`common.mismatch.${mismatch}`);
+  if (centralPhase) return format.formatDuration(centralPhase.durationS);
+  if (!visible) return null;
+  return format.t('common.covered', { percent: format.formatPercent(visible.obscurationPercent) });
+}

@@ -1,0 +1,33 @@
+import { about } from './en/about';
+import { alerts } from './en/alerts';
+import { common } from './en/common';
+import { compare } from './en/compare';
+import { compass } from './en/compass';
+import { detail } from './en/detail';
+import { forecast } from './en/forecast';
+import { guide } from './en/guide';
+import { home } from './en/home';
+import { map } from './en/map';
+import { places } from './en/places';
+import { safety } from './en/safety';
+import { search } from './en/search';
+import { settings } from './en/settings';
+import { widget } from './en/widget';
+
+export const en = {
+  about,
+  alerts,
+  common,
+  compare,
+  compass,
+  detail,
+  forecast,
+  guide,
+  home,
+  map,
+  places,
+  safety,
+  search,
+  settings,
+  widget,
+};

@@ -1,0 +1,33 @@
+import { about } from './es/about';
+import { alerts } from './es/alerts';
+import { common } from './es/common';
+import { compare } from './es/compare';
+import { compass } from './es/compass';
+import { detail } from './es/detail';
+import { forecast } from './es/forecast';
+import { guide } from './es/guide';
+import { home } from './es/home';
+import { map } from './es/map';
+import { places } from './es/places';
+import { safety } from './es/safety';
+import { search } from './es/search';
+import { settings } from './es/settings';
+import { widget } from './es/widget';
+
+export const es = {
+  about,
+  alerts,
+  common,
+  compare,
+  compass,
+  detail,
+  forecast,
+  guide,
+  home,
+  map,
+  places,
+  safety,
+  search,
+  settings,
+  widget,
+};

@@ -1,0 +1,3 @@
+import type { compass as english } from '../en/compass';
+
+export const compass: typeof english = {};

@@ -1,0 +1,3 @@
+import type { forecast as english } from '../en/forecast';
+
+export const forecast: typeof english = {};

@@ -1,0 +1,57 @@
+import type { MultiPolygon } from 'geojson';
+import type { ComponentType } from 'react';
+
+import type { Eclipse } from '../../db/eclipses';
+import type { GeoPoint } from '../../utils/geodesy';
+import type { Verdict } from '../verdict/types';
+
+/** A north-up Web Mercator view of its centre. The world is 512 × 2^zoom points wide. */
+export interface MapCamera extends GeoPoint {
+  zoom: number;
+}
+
+/** The layers that the user can switch off. The band, its limits and its centre line stay. */
+export interface MapLayerVisibility {
+  durationContours: boolean;
+  obscurationContours: boolean;
+  timeMarks: boolean;
+}
+
+export interface MapMarker {
+  id: string;
+  kind: 'pin' | 'user' | 'savedPlace' | 'safeTown';
+  point: GeoPoint;
+  label?: string;
+  /** Colours the marker. */
+  verdict?: Verdict;
+}
+
+/** The Moon's shadow on the ground at one instant of the playback. */
+export interface MapShadow {
+  umbra: MultiPolygon | null;
+  penumbra: MultiPolygon | null;
+}
+
+export interface MapViewProps {
+  eclipse: Eclipse;
+  /** The offset in which the time marks are labelled. */
+  utcOffsetMinutes: number;
+  layers: MapLayerVisibility;
+  markers: MapMarker[];
+  shadow: MapShadow | null;
+  /** The map moves to each new object, unless it is the one that `onCameraChange` reported. */
+  camera: MapCamera;
+  /** Points at the top and the bottom that controls cover; labels and credits avoid them. */
+  coveredInsets: { top: number; bottom: number };
+  /** Called when a gesture, including its inertia, has ended. */
+  onCameraChange(camera: MapCamera): void;
+  onPress(point: GeoPoint): void;
+  onLongPress(point: GeoPoint): void;
+  /** Called by an online renderer once it has drawn its tiles. */
+  onLoad?(): void;
+  /** Called by an online renderer that has no token or is refused. */
+  onError?(): void;
+}
+
+/** A renderer. It fills its parent and reads the theme and the language from context. */
+export type MapView = ComponentType<MapViewProps>;

@@ -1,0 +1,38 @@
+import type { OfficialVerdict } from '../../db/officialVerdicts';
+import { LIMIT_ZONE_KM } from '../eclipse/pathDistance';
+import type { LocalEclipseType } from '../eclipse/types';
+import type { Circumstances, Verdict, VerdictMismatch } from './types';
+
+interface VerdictInputs {
+  /** The computed type of the part above the horizon. */
+  visibleType: LocalEclipseType;
+  limitDistanceKm: number | null;
+  officialVerdict: OfficialVerdict['verdict'] | null;
+}
+
+export function isCentralVerdict(verdict: Verdict): verdict is 'total' | 'annular' {
+  return verdict === 'total' || verdict === 'annular';
+}
+
+function findMismatch(official: Verdict, computed: Verdict): VerdictMismatch | null {
+  if (isCentralVerdict(official) === isCentralVerdict(computed)) return null;
+  return isCentralVerdict(official) ? 'spotOutsidePath' : 'spotInsidePath';
+}
+
+/** The order of precedence: not visible, on the limit, the official row, the computation. */
+export function decideVerdict({
+  visibleType,
+  limitDistanceKm,
+  officialVerdict,
+}: VerdictInputs): Pick<Circumstances, 'verdict' | 'source' | 'mismatch'> {
+  if (visibleType === 'none') return { verdict: 'none', source: 'computed', mismatch: null };
+  if (officialVerdict === 'limit') return { verdict: 'limit', source: 'official', mismatch: null };
+  if (limitDistanceKm !== null && Math.abs(limitDistanceKm) <= LIMIT_ZONE_KM) {
+    return { verdict: 'limit', source: 'computed', mismatch: null };
+  }
+  if (officialVerdict !== null) {
+    const mismatch = findMismatch(officialVerdict, visibleType);
+    return { verdict: officialVerdict, source: 'official', mismatch };
+  }
+  return { verdict: visibleType, source: 'computed', mismatch: null };
+}

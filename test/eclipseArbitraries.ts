@@ -1,0 +1,78 @@
+import fc from 'fast-check';
+
+import { getEclipsePath, getPathFeatures, type PathLine } from '../src/db/eclipsePaths';
+import { type Eclipse, getEclipses } from '../src/db/eclipses';
+import { computeDestination } from '../src/services/eclipse/greatCircle';
+import type { Observer } from '../src/services/eclipse/types';
+import type { GeoPoint } from '../src/utils/geodesy';
+
+export interface EclipseObserver {
+  eclipse: Eclipse;
+  observer: Observer;
+}
+
+const RESOLUTION = 1_000_000;
+
+export const CENTRAL_ECLIPSES = getEclipses().filter(({ type }) => type !== 'partial');
+
+/** Uniformly distributed, whereas `fc.double` favours values near 0. */
+export function createUniformArbitrary(minimum: number, maximum: number): fc.Arbitrary<number> {
+  return fc
+    .noBias(fc.integer({ min: 0, max: RESOLUTION }))
+    .map((step) => minimum + ((maximum - minimum) * step) / RESOLUTION);
+}
+
+export function getLinePoints(eclipse: Eclipse, line: PathLine): GeoPoint[] {
+  return getPathFeatures(getEclipsePath(eclipse.id), line)
+    .flatMap(({ geometry }) => geometry.coordinates.flat())
+    .map(([longitude, latitude]) => ({ latitude, longitude }));
+}
+
+/** Observers at sea level within `radiusKm` of one of `points`. */
+export function createNearbyArbitrary(
+  points: GeoPoint[],
+  radiusKm: number,
+): fc.Arbitrary<Observer> {
+  return fc
+    .tuple(
+      fc.noBias(fc.integer({ min: 0, max: points.length - 1 })),
+      createUniformArbitrary(0, 360),
+      createUniformArbitrary(0, radiusKm),
+    )
+    .map(([index, bearingDeg, distanceKm]) => ({
+      ...computeDestination(points[index], bearingDeg, distanceKm),
+      elevationM: 0,
+    }));
+}
+
+/** Observers at sea level within `radiusKm` of a limit of any central eclipse. */
+export function createNearLimitArbitrary(radiusKm: number): fc.Arbitrary<EclipseObserver> {
+  return fc.oneof(
+    ...CENTRAL_ECLIPSES.map((eclipse) => {
+      const limitPoints = [
+        ...getLinePoints(eclipse, 'northLimit'),
+        ...getLinePoints(eclipse, 'southLimit'),
+      ];
+      return createNearbyArbitrary(limitPoints, radiusKm).map((observer) => ({
+        eclipse,
+        observer,
+      }));
+    }),
+  );
+}
+
+/** Any eclipse from anywhere, with the poles and the antimeridian drawn often. */
+export const anywhereArbitrary: fc.Arbitrary<EclipseObserver> = fc.record({
+  eclipse: fc.constantFrom(...getEclipses()),
+  observer: fc.record({
+    latitude: fc.oneof(
+      { arbitrary: createUniformArbitrary(-90, 90), weight: 9 },
+      { arbitrary: fc.constantFrom(-90, 0, 90), weight: 1 },
+    ),
+    longitude: fc.oneof(
+      { arbitrary: createUniformArbitrary(-180, 180), weight: 9 },
+      { arbitrary: fc.constantFrom(-180, 0, 180), weight: 1 },
+    ),
+    elevationM: createUniformArbitrary(-400, 8800),
+  }),
+});
