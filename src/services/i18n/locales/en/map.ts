@@ -1,1 +1,9 @@
-export const map = {};
+export const map = {
+  open: 'Path map',
+  line: {
+    centreLine: 'Centre line',
+    northLimit: 'Northern limit',
+    southLimit: 'Southern limit',
+    limitStrip: 'On the limit',
+  },
+};
