@@ -1,3 +1,5 @@
-export function CloudCoverCredit(): null {
+import type { Eclipse } from '../../db/eclipses';
+
+export function CloudCoverCredit(_props: { eclipse: Eclipse }): null {
   return null;
 }
