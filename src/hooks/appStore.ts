@@ -5,11 +5,8 @@ import { type SavedPlace, savedPlaceCollection } from '../db/savedPlaces';
 import { type Settings, SETTINGS_RECORD_ID, settingsCollection } from '../db/settings';
 import { RecordStorage, type StorageStatus } from '../db/storage/recordStorage';
 import { loadUserData, sortSavedPlaces, type UserData } from '../db/userData';
-import {
-  findSavedPlace,
-  MAX_SAVED_PLACE_COUNT,
-  truncateLabel,
-} from '../services/places/savedPlaceRules';
+import { truncateLabel } from '../services/places/placeLabel';
+import { findSavedPlace, MAX_SAVED_PLACE_COUNT } from '../services/places/savedPlaceRules';
 import type { Services } from '../services/services';
 
 /** The user's data. Each action changes the state at once and queues its write. */

@@ -1,3 +1,53 @@
-export function StorageNotice(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppState } from '../../hooks/useAppState';
+import { Notice } from '../ui/Notice';
+
+/** One notice for each kind of storage fault, and nothing while there is none. */
+export function StorageNotice(): ReactElement {
+  const { t } = useTranslation();
+  const records = useAppState((state) => state.records);
+  const status = useAppState((state) => state.storageStatus);
+
+  return (
+    <>
+      {status.failedWriteCount > 0 && (
+        <Notice
+          icon="alert-circle-outline"
+          color="danger"
+          title={t('places.storage.failedWrite.title')}
+          message={t('places.storage.failedWrite.message')}
+          action={{ label: t('common.retry'), onPress: () => void records.retryFailedWrites() }}
+        />
+      )}
+      {status.failedReadCount > 0 && (
+        <Notice
+          icon="alert-circle-outline"
+          color="danger"
+          title={t('places.storage.failedRead.title')}
+          message={t('places.storage.failedRead.message')}
+        />
+      )}
+      {status.damagedRecordCount > 0 && (
+        <Notice
+          icon="warning-outline"
+          color="accent"
+          title={t('places.storage.damaged.title', { count: status.damagedRecordCount })}
+          message={t('places.storage.damaged.message')}
+          action={{
+            label: t('places.storage.damaged.acknowledge'),
+            onPress: () => void records.archiveDamagedRecords(),
+          }}
+        />
+      )}
+      {status.newerRecordCount > 0 && (
+        <Notice
+          icon="arrow-up-circle-outline"
+          title={t('places.storage.newerVersion.title')}
+          message={t('places.storage.newerVersion.message')}
+        />
+      )}
+    </>
+  );
 }

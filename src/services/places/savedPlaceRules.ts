@@ -3,7 +3,6 @@ import type { UserData } from '../../db/userData';
 import { computeDistanceKm, type GeoPoint } from '../../utils/geodesy';
 
 export const MAX_SAVED_PLACE_COUNT = 200;
-export const MAX_LABEL_LENGTH = 40;
 
 /** Two position fixes taken at one spot differ by less than this. */
 const SAME_SPOT_RADIUS_KM = 0.025;
@@ -18,11 +17,4 @@ export function findSavedPlace(savedPlaces: SavedPlace[], point: GeoPoint): Save
 /** The chosen place while it exists, else the oldest. */
 export function getPrimaryPlace({ savedPlaces, settings }: UserData): SavedPlace | null {
   return savedPlaces.find(({ id }) => id === settings.primaryPlaceId) ?? savedPlaces[0] ?? null;
-}
-
-/** Cuts a generated label to MAX_LABEL_LENGTH code points. */
-export function truncateLabel(label: string): string {
-  const codePoints = [...label];
-  if (codePoints.length <= MAX_LABEL_LENGTH) return label;
-  return `${codePoints.slice(0, MAX_LABEL_LENGTH - 1).join('')}…`;
 }

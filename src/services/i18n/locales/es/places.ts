@@ -1,3 +1,54 @@
 import type { places as english } from '../en/places';
 
-export const places: typeof english = {};
+export const places: typeof english = {
+  save: 'Guardar lugar',
+  edit: 'Editar lugar guardado',
+  saved: 'Guardado. Toca otra vez el marcador para cambiarle el nombre.',
+  removed: 'Has quitado {{label}}',
+  undo: 'Deshacer',
+  limitReached: 'Puedes guardar hasta {{limit}} lugares. Quita alguno para hacer sitio.',
+  sheet: {
+    title: 'Lugar guardado',
+    name: 'Nombre',
+    length: '{{length}} / {{limit}}',
+    error: {
+      empty: 'Ponle un nombre a este lugar.',
+      tooLong: 'Usa {{limit}} caracteres como máximo.',
+    },
+    keepName: 'Mantener el nombre anterior',
+    makePrimary: 'Elegir como lugar principal',
+    isPrimary: 'Tu lugar principal',
+    primaryHint: 'El inicio y el widget cuentan los días para su eclipse.',
+    remove: 'Quitar de mis lugares',
+  },
+  storage: {
+    failedWrite: {
+      title: 'Tus últimos cambios no se han guardado',
+      message: 'Puede que el móvil no tenga espacio. Libera un poco antes de cerrar Umbrario.',
+      toast: 'No se ha podido guardar el cambio en el móvil.',
+    },
+    failedRead: {
+      title: 'No se han podido cargar algunos datos',
+      message:
+        'Siguen como estaban. Cierra Umbrario y vuelve a abrirlo. Hasta entonces, puede que algunos cambios no se conserven.',
+    },
+    newerVersion: {
+      title: 'Hay datos de una versión más reciente',
+      message:
+        'Siguen como estaban. Actualiza Umbrario para verlos. Hasta entonces, puede que algunos cambios no se conserven.',
+    },
+    damaged: {
+      title_one: 'Hay {{count}} elemento dañado',
+      title_other: 'Hay {{count}} elementos dañados',
+      message:
+        'Lo demás está a salvo y queda una copia en el móvil. Revisa tus lugares y tus ajustes.',
+      acknowledge: 'Entendido',
+    },
+  },
+  crash: {
+    title: 'Algo ha fallado',
+    message:
+      'Tus lugares guardados están a salvo. Si hay un eclipse en curso, no te quites las gafas de eclipse.',
+    action: 'Volver al inicio',
+  },
+};
