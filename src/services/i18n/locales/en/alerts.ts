@@ -1,1 +1,94 @@
-export const alerts = {};
+export const alerts = {
+  title: 'Alerts',
+  channelName: 'Eclipse alerts',
+  kind: {
+    dayBefore: 'The day before',
+    hourBefore: 'One hour before',
+    tenMinBefore: 'Ten minutes before',
+    totalityStart: 'Totality begins',
+    totalityEnd: 'Glasses back on',
+  },
+  kindHint: {
+    totalityStart: 'Only where the eclipse is total',
+    totalityEnd: 'Shortly before totality ends',
+  },
+  settingsNote: 'Turn alerts on or off for each place on its own screen. They need no signal.',
+  place: {
+    switch: 'Alerts for this place',
+    unsaved: 'Saves this place too',
+    off: 'They need no signal',
+    scheduled_one: '{{count}} alert scheduled',
+    scheduled_other: '{{count}} alerts scheduled',
+    scheduling: 'Scheduling…',
+    notScheduled: 'None scheduled',
+    localTime: 'Local time · {{offset}}',
+    otherEclipse: 'These alerts are for the next eclipse here, on {{date}}.',
+    reason: {
+      permission: 'Notifications are not allowed',
+      leftOut: 'No room: too many places have alerts',
+      failed: 'They could not be scheduled',
+      kindsOff: 'The alerts still to come are off in Settings',
+      noneLeft: 'No alerts left for this eclipse',
+      noEclipse: 'No eclipse ahead is visible from here',
+    },
+  },
+  test: {
+    send: 'Send a test alert',
+    sent: 'The test alert arrives in {{seconds}} seconds. Lock your phone to check that you hear it.',
+    denied: 'Notifications are not allowed.',
+    failed: 'The test alert could not be scheduled.',
+  },
+  problem: {
+    denied: {
+      title: 'Notifications are off',
+      message: 'No eclipse alerts are scheduled. Allow notifications and they are set at once.',
+    },
+    undetermined: {
+      title: 'Alerts need your permission',
+      message: 'No eclipse alerts are scheduled until you allow notifications.',
+      action: 'Allow notifications',
+    },
+    inexact: {
+      title: 'Alerts may arrive late',
+      message: 'Allow “Alarms & reminders” so that your phone does not delay them.',
+    },
+    failed: {
+      title: 'Alerts could not be updated',
+      message: 'Your phone refused the change, so some may be missing.',
+    },
+    leftOut: {
+      title_one: 'No room for the alerts of {{count}} place',
+      title_other: 'No room for the alerts of {{count}} places',
+      message:
+        'Left out: {{places}}. A phone holds a limited number of alerts. Turn them off for another place to make room.',
+      more: '{{places}} and {{count}} more',
+    },
+  },
+  notification: {
+    dayBefore: {
+      title: '{{place}}: eclipse tomorrow',
+      body: 'It begins at {{time}} ({{offset}}). Pack certified ISO 12312-2 eclipse glasses.',
+    },
+    hourBefore: {
+      title: '{{place}}: eclipse in one hour',
+      body: 'It begins at {{time}} ({{offset}}). Find a clear view to the {{direction}}.',
+    },
+    tenMinBefore: {
+      title: '{{place}}: eclipse in ten minutes',
+      body: 'It begins at {{time}} ({{offset}}). Look at the Sun only through eclipse glasses.',
+    },
+    noSafeMoment: 'There is no safe moment without them.',
+    totalityStart: {
+      title: '{{place}}: totality begins',
+      body: 'Keep your glasses on until the Sun is fully covered.',
+    },
+    totalityEnd: {
+      title: 'Glasses on now · {{place}}',
+      body: 'Totality is about to end. Do not wait for the first sunlight.',
+    },
+    test: {
+      title: 'Test alert',
+      body: 'Your eclipse alerts will look and sound like this.',
+    },
+  },
+};

@@ -1,3 +1,96 @@
 import type { alerts as english } from '../en/alerts';
 
-export const alerts: typeof english = {};
+export const alerts: typeof english = {
+  title: 'Avisos',
+  channelName: 'Avisos del eclipse',
+  kind: {
+    dayBefore: 'El día anterior',
+    hourBefore: 'Una hora antes',
+    tenMinBefore: 'Diez minutos antes',
+    totalityStart: 'Inicio de la totalidad',
+    totalityEnd: 'Ponte las gafas',
+  },
+  kindHint: {
+    totalityStart: 'Solo donde el eclipse es total',
+    totalityEnd: 'Poco antes del fin de la totalidad',
+  },
+  settingsNote: 'Los avisos de cada lugar se activan en su pantalla. No necesitan cobertura.',
+  place: {
+    switch: 'Avisos de este lugar',
+    unsaved: 'También guarda el lugar',
+    off: 'No necesitan cobertura',
+    scheduled_one: '{{count}} aviso programado',
+    scheduled_other: '{{count}} avisos programados',
+    scheduling: 'Programando…',
+    notScheduled: 'Ninguno programado',
+    localTime: 'Hora local · {{offset}}',
+    otherEclipse: 'Estos avisos son del próximo eclipse que se verá aquí, el {{date}}.',
+    reason: {
+      permission: 'Las notificaciones no están permitidas',
+      leftOut: 'No caben: hay demasiados lugares con avisos',
+      failed: 'No se han podido programar',
+      kindsOff: 'Los avisos que quedan están desactivados en Ajustes',
+      noneLeft: 'No quedan avisos de este eclipse',
+      noEclipse: 'Ningún eclipse futuro se verá desde aquí',
+    },
+  },
+  test: {
+    send: 'Enviar un aviso de prueba',
+    sent: 'El aviso llegará en {{seconds}} segundos. Bloquea el móvil para comprobar que lo oyes.',
+    denied: 'Las notificaciones no están permitidas.',
+    failed: 'No se ha podido programar el aviso de prueba.',
+  },
+  problem: {
+    denied: {
+      title: 'Notificaciones desactivadas',
+      message: 'No hay ningún aviso programado. Se programarán en cuanto las permitas.',
+    },
+    undetermined: {
+      title: 'Los avisos necesitan tu permiso',
+      message: 'No se programará ningún aviso hasta que permitas las notificaciones.',
+      action: 'Permitir notificaciones',
+    },
+    inexact: {
+      title: 'Los avisos pueden llegar tarde',
+      message: 'Permite «Alarmas y recordatorios» para que el móvil no los retrase.',
+    },
+    failed: {
+      title: 'No se han actualizado los avisos',
+      message: 'El móvil ha rechazado el cambio y puede que falte alguno.',
+    },
+    leftOut: {
+      title_one: 'No caben los avisos de {{count}} lugar',
+      title_other: 'No caben los avisos de {{count}} lugares',
+      message:
+        'Sin avisos: {{places}}. El móvil admite un número limitado. Desactiva los de otro lugar para hacer sitio.',
+      more: '{{places}} y {{count}} más',
+    },
+  },
+  notification: {
+    dayBefore: {
+      title: '{{place}}: eclipse mañana',
+      body: 'Hora de inicio: {{time}} ({{offset}}). Prepara unas gafas de eclipse con certificado ISO 12312-2.',
+    },
+    hourBefore: {
+      title: '{{place}}: eclipse en una hora',
+      body: 'Hora de inicio: {{time}} ({{offset}}). Busca una vista despejada hacia el {{direction}}.',
+    },
+    tenMinBefore: {
+      title: '{{place}}: eclipse en diez minutos',
+      body: 'Hora de inicio: {{time}} ({{offset}}). Mira al Sol solo con gafas de eclipse.',
+    },
+    noSafeMoment: 'No hay ningún momento seguro sin ellas.',
+    totalityStart: {
+      title: '{{place}}: empieza la totalidad',
+      body: 'Sigue con las gafas puestas hasta que el Sol esté cubierto del todo.',
+    },
+    totalityEnd: {
+      title: 'Ponte las gafas ya · {{place}}',
+      body: 'La totalidad está a punto de acabar. No esperes al primer rayo de sol.',
+    },
+    test: {
+      title: 'Aviso de prueba',
+      body: 'Así se verán y sonarán tus avisos del eclipse.',
+    },
+  },
+};

@@ -1,0 +1,49 @@
+import type { Eclipse } from '../../db/eclipses';
+import { ALERT_KINDS, type AlertKind } from '../../db/settings';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../utils/time';
+import { computeUnfilteredInterval } from '../safety/unfilteredInterval';
+import { getCircumstances, type VerdictLocation } from '../verdict/circumstances';
+
+/** How long before the end of unfiltered viewing a notification says "glasses on". */
+export const FILTER_WARNING_LEAD_MS = 15 * MS_PER_SECOND;
+
+export interface AlertTime {
+  kind: AlertKind;
+  fireAtMs: number;
+}
+
+type FireTimes = Partial<Record<AlertKind, number>>;
+
+function computeAdvanceFireTimes(eclipse: Eclipse, location: VerdictLocation): FireTimes {
+  const { visible } = getCircumstances(eclipse, location);
+  if (!visible) return {};
+  const { startMs } = visible.interval;
+  return {
+    dayBefore: startMs - MS_PER_DAY,
+    hourBefore: startMs - MS_PER_HOUR,
+    tenMinBefore: startMs - 10 * MS_PER_MINUTE,
+  };
+}
+
+/** `centralPhase` is clipped to the horizon, so a sunrise or sunset stands in for C2 or C3. */
+function computeTotalityFireTimes(eclipse: Eclipse, location: VerdictLocation): FireTimes {
+  const { centralPhase } = getCircumstances(eclipse, location);
+  if (centralPhase?.type !== 'total') return {};
+  const { endMs } = computeUnfilteredInterval(eclipse, location, 'positionFix') ?? centralPhase;
+  return {
+    totalityStart: centralPhase.startMs,
+    totalityEnd: Math.max(endMs - FILTER_WARNING_LEAD_MS, centralPhase.startMs),
+  };
+}
+
+/** Every alert that `eclipse` has at `location`, in time order, whatever the clock and settings. */
+export function computeAlertTimes(eclipse: Eclipse, location: VerdictLocation): AlertTime[] {
+  const fireTimes = {
+    ...computeAdvanceFireTimes(eclipse, location),
+    ...computeTotalityFireTimes(eclipse, location),
+  };
+  return ALERT_KINDS.flatMap((kind) => {
+    const fireAtMs = fireTimes[kind];
+    return fireAtMs === undefined ? [] : [{ kind, fireAtMs: Math.round(fireAtMs) }];
+  });
+}
