@@ -50,6 +50,9 @@ export async function openApp(
     },
   );
 
+  // Without Metro's sockets, an edit to the source cannot reload a page that is in use.
+  await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+
   const launchOptions = {
     ...options,
     scenario: { time: '2027-01-10T12:00:00Z', ...options.scenario },

@@ -52,6 +52,24 @@ export function formatEventTitle(
   }
 }
 
+/** "C2 · 37° high · E 95°", or for a sunset "C3, C4 below horizon · WSW 246°". */
+export function formatEventDetails(
+  format: Formatter,
+  { name, altitudeDeg, azimuthDeg }: VisibleEvent,
+  { visible }: Circumstances,
+): string {
+  const azimuth = format.formatAzimuth(azimuthDeg);
+  if (name !== 'sunrise' && name !== 'sunset') {
+    return [format.t(`common.contact.${name}`), format.formatAltitude(altitudeDeg), azimuth].join(
+      ' · ',
+    );
+  }
+  const contacts =
+    visible?.belowHorizonContacts.map((contact) => format.t(`common.contact.${contact}`)) ?? [];
+  if (contacts.length === 0) return azimuth;
+  return `${format.t('common.belowHorizon', { contacts: contacts.join(', ') })} · ${azimuth}`;
+}
+
 /** The line beside a verdict chip: a mismatch, else the central duration, else the obscuration. */
 export function formatVerdictSummary(
   format: Formatter,

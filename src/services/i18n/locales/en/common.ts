@@ -52,6 +52,7 @@ export const common = {
     interimSunset: 'Sunset',
   },
   contact: { c1: 'C1', c2: 'C2', max: 'Max', c3: 'C3', c4: 'C4' },
+  belowHorizon: '{{contacts}} below horizon',
   switcher: {
     title: 'Choose an eclipse',
     open: 'Change eclipse, now {{date}}',

@@ -52,6 +52,7 @@ export const common: typeof english = {
     interimSunset: 'Puesta de Sol',
   },
   contact: { c1: 'C1', c2: 'C2', max: 'Máx.', c3: 'C3', c4: 'C4' },
+  belowHorizon: '{{contacts}} bajo el horizonte',
   switcher: {
     title: 'Elige un eclipse',
     open: 'Cambiar de eclipse, ahora {{date}}',
