@@ -1,0 +1,88 @@
+import type { PopulatedRegion } from '../../../src/db/basemapRegions';
+import type { Eclipse } from '../../../src/db/eclipses';
+import { findLargestPlaces, type Place } from '../../../src/db/gazetteer';
+import { WORLD_BOUNDS } from '../../../src/db/gazetteerFormat';
+import { computeLocalGeometry } from '../../../src/services/eclipse/localGeometry';
+import {
+  computeLimitDistance,
+  findNearestCentreLinePoint,
+} from '../../../src/services/eclipse/pathDistance';
+import { computeDistanceKm, type GeoPoint } from '../../../src/utils/geodesy';
+
+const PLACE_COUNT = 60_000;
+const CANDIDATE_COUNT = 300;
+/** The app's main audience, whose part of a path is preferred to a more populous one. */
+const PREFERRED_COUNTRY_CODE = 'ES';
+const CLUSTER_RADIUS_KM = 600;
+const FRAMED_POPULATION_FRACTION = 0.9;
+/** The least radius, as a multiple of the distance from the centre line to a limit. */
+const BAND_MARGIN_FACTOR = 1.3;
+const MIN_RADIUS_KM = 150;
+/** Without towns in a central path, only the obscuration contours say anything. */
+const WIDE_RADIUS_KM = 2500;
+
+const places = findLargestPlaces(WORLD_BOUNDS, PLACE_COUNT);
+
+function sumPopulation(cluster: Place[]): number {
+  return cluster.reduce((sum, { population }) => sum + population, 0);
+}
+
+function findLargestCluster(candidates: Place[]): Place[] {
+  return candidates
+    .slice(0, CANDIDATE_COUNT)
+    .map((centre) =>
+      candidates.filter((place) => computeDistanceKm(centre, place) <= CLUSTER_RADIUS_KM),
+    )
+    .reduce((largest, cluster) =>
+      sumPopulation(cluster) > sumPopulation(largest) ? cluster : largest,
+    );
+}
+
+/** The distance from `centre` within which `FRAMED_POPULATION_FRACTION` of the cluster lives. */
+function computeFramedRadiusKm(centre: GeoPoint, cluster: Place[]): number {
+  let remainingPopulation = sumPopulation(cluster) * FRAMED_POPULATION_FRACTION;
+  const outermostPlace = [...cluster]
+    .sort((first, second) => computeDistanceKm(centre, first) - computeDistanceKm(centre, second))
+    .find(({ population }) => (remainingPopulation -= population) <= 0);
+  return outermostPlace ? computeDistanceKm(centre, outermostPlace) : 0;
+}
+
+function frameCluster(eclipse: Eclipse, cluster: Place[]): PopulatedRegion {
+  return cluster
+    .slice(0, CANDIDATE_COUNT)
+    .map((place) => findNearestCentreLinePoint(eclipse, place)?.point ?? place)
+    .map(({ latitude, longitude }) => {
+      const centre = { latitude, longitude, elevationM: 0 };
+      const halfWidthKm = computeLimitDistance(eclipse, centre)?.distanceKm ?? 0;
+      const radiusKm = Math.max(
+        computeFramedRadiusKm(centre, cluster),
+        halfWidthKm * BAND_MARGIN_FACTOR,
+        MIN_RADIUS_KM,
+      );
+      return { latitude, longitude, radiusKm };
+    })
+    .reduce((smallest, region) => (region.radiusKm < smallest.radiusKm ? region : smallest));
+}
+
+function findRegion(eclipse: Eclipse): PopulatedRegion {
+  const placesInPath = places.filter(
+    (place) => computeLocalGeometry(eclipse, { ...place, elevationM: 0 })?.visibleCentralInterval,
+  );
+  if (placesInPath.length === 0) return { ...eclipse.greatest, radiusKm: WIDE_RADIUS_KM };
+  const preferredPlaces = placesInPath.filter(
+    ({ countryCode }) => countryCode === PREFERRED_COUNTRY_CODE,
+  );
+  return frameCluster(
+    eclipse,
+    findLargestCluster(preferredPlaces.length > 0 ? preferredPlaces : placesInPath),
+  );
+}
+
+export function computePopulatedRegion(eclipse: Eclipse): PopulatedRegion {
+  const { latitude, longitude, radiusKm } = findRegion(eclipse);
+  return {
+    latitude: Number(latitude.toFixed(3)),
+    longitude: Number(longitude.toFixed(3)),
+    radiusKm: Math.round(radiusKm),
+  };
+}

@@ -1,0 +1,109 @@
+import type { MapMarker } from '../../services/map/mapView';
+import { darkTheme, lightTheme, type Theme, VERDICT_COLOR_TOKENS } from '../ui/theme';
+
+export interface FillStyle {
+  color: string;
+  opacity: number;
+}
+
+/** Lengths are in points. */
+export interface LineStyle extends FillStyle {
+  width: number;
+  dash?: [length: number, gap: number];
+}
+
+export interface MarkerStyle {
+  color: string;
+  radius: number;
+  outlineColor: string;
+  outlineWidth: number;
+  /** 0 for a marker without a halo. */
+  haloRadius: number;
+  haloOpacity: number;
+}
+
+function createMapStyle({ isDark, colors }: Theme) {
+  const pickColor = (darkColor: string, lightColor: string): string =>
+    isDark ? darkColor : lightColor;
+  const createLine = (
+    color: string,
+    width: number,
+    opacity = 1,
+    dash?: LineStyle['dash'],
+  ): LineStyle => ({ color, width, opacity, dash });
+  const borderColor = pickColor('#66729F', '#A39FB0');
+  const riverColor = pickColor('#23406E', '#B4CDE6');
+
+  return {
+    sea: colors.mapSea,
+    land: colors.mapLand,
+    urbanArea: pickColor('#283152', '#E6DFCE'),
+    coast: createLine(colors.mapCoast, 0.8),
+    border: createLine(borderColor, 0.8, 0.8),
+    disputedBorder: createLine(borderColor, 0.8, 0.8, [3, 3]),
+    river: createLine(riverColor, 0.9),
+    majorRoad: createLine(pickColor('#364168', '#D2C8B0'), 1),
+    minorRoad: createLine(pickColor('#2A3355', '#E0D8C5'), 0.7),
+
+    /** More saturated than `mapPath`, which would turn grey over the blue of the map. */
+    band: { color: pickColor('#FF9A14', '#FFBE55'), opacity: isDark ? 0.17 : 0.44 },
+    /** Replaces `land` under the band, so that land and sea stay distinct there. */
+    landUnderBand: pickColor('#2B2830', '#FFFFFF'),
+    limit: createLine(colors.mapPath, 2),
+    centreLine: createLine(colors.textPrimary, 1.4, 0.9, [6, 5]),
+    limitStrip: { color: colors.verdictLimit, opacity: isDark ? 0.2 : 0.15 },
+    durationContour: createLine(colors.mapPath, 0.8, isDark ? 0.38 : 0.5),
+    obscurationContour: createLine(colors.verdictPartial, 0.9, 0.55, [2, 3]),
+    timeMark: { color: colors.textPrimary, radius: 3 },
+    umbra: { color: colors.moon, opacity: isDark ? 0.72 : 0.62 },
+    umbraOutline: createLine(pickColor(colors.textPrimary, colors.moon), 1.25),
+    penumbra: { color: colors.moon, opacity: isDark ? 0.3 : 0.12 },
+    penumbraOutline: createLine(colors.textSecondary, 1, 0.6),
+
+    labelColors: {
+      limit: colors.accent,
+      centreLine: colors.textPrimary,
+      limitStrip: colors.verdictLimit,
+      durationContour: colors.accent,
+      obscurationContour: colors.verdictPartial,
+      timeMark: colors.textPrimary,
+      marker: colors.textPrimary,
+      city: colors.textPrimary,
+      town: pickColor('#CFD2DE', '#3B4159'),
+    },
+    labelHalo: { color: pickColor('#0E1222', '#FDFAF2'), opacity: 0.75, width: 1.5 },
+  };
+}
+
+/** The paint of every map layer in one theme, shared by both renderers. */
+export type MapStyle = ReturnType<typeof createMapStyle>;
+
+const DARK_STYLE = createMapStyle(darkTheme);
+const LIGHT_STYLE = createMapStyle(lightTheme);
+
+export function getMapStyle({ isDark }: Theme): MapStyle {
+  return isDark ? DARK_STYLE : LIGHT_STYLE;
+}
+
+const USER_POSITION_COLOR = '#2F80ED';
+
+const MARKER_SIZES = {
+  pin: { radius: 7, outlineWidth: 2.5, haloRadius: 17 },
+  user: { radius: 5.5, outlineWidth: 2.5, haloRadius: 14 },
+  savedPlace: { radius: 4.5, outlineWidth: 2, haloRadius: 0 },
+  safeTown: { radius: 4.5, outlineWidth: 2, haloRadius: 0 },
+};
+
+/** The outline lies outside `radius`. */
+export function getMarkerStyle(
+  { colors }: Theme,
+  { kind, verdict }: Pick<MapMarker, 'kind' | 'verdict'>,
+): MarkerStyle {
+  const verdictColor = verdict ? colors[VERDICT_COLOR_TOKENS[verdict]] : colors.accent;
+  return {
+    ...MARKER_SIZES[kind],
+    color: kind === 'user' ? USER_POSITION_COLOR : verdictColor,
+    outlineColor: '#FFFFFF',
+    haloOpacity: 0.25,
+  };
+}
