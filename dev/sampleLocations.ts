@@ -1,12 +1,10 @@
 import type { ObserverLocation } from '../src/db/observerLocation';
-import { createPlaceLocation, resolveCoordinates } from '../src/services/location/resolveLocation';
+import { getResultLocations } from '../src/services/search/resultLocations';
 import { searchLocations } from '../src/services/search/searchLocations';
 
 /** The first result of Search for a name or for coordinates, such as "36.83, -4.42". */
 export function findLocation(text: string): ObserverLocation {
-  const result = searchLocations(text);
-  if (result.kind === 'coordinates') return resolveCoordinates(result.point);
-  if (result.kind === 'places' && result.places.length > 0)
-    return createPlaceLocation(result.places[0]);
-  throw new Error(`No search result for text "${text}"`);
+  const location = getResultLocations(searchLocations(text)).at(0);
+  if (!location) throw new Error(`No search result for text "${text}"`);
+  return location;
 }

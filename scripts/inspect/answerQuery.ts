@@ -5,11 +5,9 @@ import { computeLocalGeometry } from '../../src/services/eclipse/localGeometry';
 import { computeLimitDistance } from '../../src/services/eclipse/pathDistance';
 import type { SunPosition } from '../../src/services/eclipse/sunPosition';
 import { CONTACT_NAMES } from '../../src/services/eclipse/types';
-import {
-  createPlaceLocation,
-  resolveCoordinates,
-} from '../../src/services/location/resolveLocation';
+import { resolveCoordinates } from '../../src/services/location/resolveLocation';
 import { computeUnfilteredInterval } from '../../src/services/safety/unfilteredInterval';
+import { getResultLocations } from '../../src/services/search/resultLocations';
 import { searchLocations } from '../../src/services/search/searchLocations';
 import { getCircumstances } from '../../src/services/verdict/circumstances';
 import { findNearestSafeTown } from '../../src/services/verdict/safeTown';
@@ -86,11 +84,7 @@ function answerSearch(text: string): object {
   if (result.kind === 'invalid') {
     return { error: `text is invalid (${result.reason}): ${JSON.stringify(result.value)}` };
   }
-  const locations =
-    result.kind === 'places'
-      ? result.places.map(createPlaceLocation)
-      : [resolveCoordinates(result.point)];
-  return locations.map((location) => ({
+  return getResultLocations(result).map((location) => ({
     ...describeLocation(location),
     countryCode: location.place?.countryCode ?? null,
     municipalityCode: location.municipalityCode,

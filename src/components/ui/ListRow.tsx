@@ -10,6 +10,8 @@ interface ListRowProps {
   /** Follows the title on its line, such as the star of the primary place. */
   titleAccessory?: ReactNode;
   subtitle?: string | null;
+  /** Shown below the subtitle. */
+  footer?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   isSelected?: boolean;
@@ -22,6 +24,7 @@ export function ListRow({
   titleColor,
   titleAccessory,
   subtitle,
+  footer,
   leading,
   trailing,
   isSelected,
@@ -44,6 +47,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {footer}
       </View>
       {trailing}
     </>

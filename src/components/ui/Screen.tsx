@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False when the children bring their own list. */
   isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -18,6 +19,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
@@ -28,6 +30,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <ScrollView
+          ref={scrollRef}
           contentContainerStyle={[styles.content, { paddingBottom }]}
           keyboardShouldPersistTaps="handled"
         >

@@ -46,6 +46,7 @@ function computeCircumstances(eclipse: Eclipse, location: VerdictLocation): Circ
   return {
     eclipseId: eclipse.id,
     ...decision,
+    geometricType: geometry?.geometricType ?? 'none',
     utcOffsetMinutes: getUtcOffsetMinutes(timeZone, (visible?.peak ?? eclipse.greatest).timeMs),
     visible: visible && {
       ...visible,

@@ -53,6 +53,8 @@ export interface Circumstances {
   verdict: Verdict;
   source: VerdictSource;
   mismatch: VerdictMismatch | null;
+  /** The computed type if the Earth were transparent. It explains what the horizon hides. */
+  geometricType: LocalEclipseType;
   /** Offset of the spot's time zone at the time of the eclipse. */
   utcOffsetMinutes: number;
   /** Null exactly when the verdict is `none`. */

@@ -1,15 +1,117 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getEclipse } from '../../../db/eclipses';
-import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/Screen';
-import { EclipseSwitcher } from '../../verdict/EclipseSwitcher';
+import type { SavedPlace } from '../../../db/savedPlaces';
+import { useAppState, usePrimaryPlace } from '../../../hooks/useAppState';
+import { useHomeEclipse } from '../../../hooks/useHomeEclipse';
+import { AlertProblemNotice } from '../../alerts/AlertProblemNotice';
+import { CloudCoverCredit } from '../../forecast/CloudCoverCredit';
+import { PathPreview } from '../../map/PathPreview';
+import type { ScreenProps } from '../../navigation/routes';
+import { SavedPlaceSheet } from '../../places/SavedPlaceSheet';
+import { StorageNotice } from '../../places/StorageNotice';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { darkTheme, MIN_TOUCH_SIZE, SCREEN_MARGIN, useTheme } from '../../ui/theme';
+import { EclipseSummary } from './EclipseSummary';
+import { LocationActions } from './LocationActions';
+import { NoPlacesCard } from './NoPlacesCard';
+import { SavedPlaceRow } from './SavedPlaceRow';
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const savedPlaces = useAppState((state) => state.savedPlaces);
+  const primaryPlace = usePrimaryPlace();
+  const primaryLocation = primaryPlace?.location ?? null;
+  const homeEclipse = useHomeEclipse(primaryLocation);
+  const { eclipse, chosenEclipseId } = homeEclipse;
+  const [editedPlaceId, setEditedPlaceId] = useState<string | null>(null);
+  const editedPlace = savedPlaces.find(({ id }) => id === editedPlaceId);
+
+  const openPlace = useCallback(
+    ({ location }: SavedPlace) =>
+      navigation.navigate('PlaceDetail', { location, eclipseId: chosenEclipseId }),
+    [navigation, chosenEclipseId],
+  );
+  const editPlace = useCallback(({ id }: SavedPlace) => setEditedPlaceId(id), []);
+
+  const header = (
+    <>
+      <EclipseSummary {...homeEclipse} primaryLocation={primaryLocation} />
+      <View style={styles.controls}>
+        <StorageNotice />
+        <AlertProblemNotice />
+        <LocationActions chosenEclipseId={chosenEclipseId} />
+        <PathPreview
+          eclipse={eclipse}
+          location={primaryLocation}
+          onPress={() => navigation.navigate('Map', { eclipseId: chosenEclipseId })}
+        />
+      </View>
+      <View style={styles.listTitle}>
+        <AppText variant="heading" role="heading">
+          {t('home.places')}
+        </AppText>
+        {savedPlaces.length > 1 && (
+          <Button
+            variant="text"
+            label={t('home.compare')}
+            onPress={() => navigation.navigate('Compare', { eclipseId: eclipse.id })}
+          />
+        )}
+      </View>
+    </>
+  );
+
   return (
-    <Screen header={null}>
-      <EclipseSwitcher eclipse={getEclipse('2027-08-02')} onEclipseChange={() => undefined} />
-      <EmptyState icon="search" title="Umbrario" />
-    </Screen>
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      {/* The status bar lies on the night sky in both themes. */}
+      {isFocused && <StatusBar style="light" />}
+      <View style={{ height: insets.top, backgroundColor: darkTheme.colors.background }} />
+      <FlatList
+        data={savedPlaces}
+        bounces={false}
+        ListHeaderComponent={header}
+        ListEmptyComponent={NoPlacesCard}
+        ListFooterComponent={<CloudCoverCredit eclipse={eclipse} />}
+        ListFooterComponentStyle={styles.footer}
+        contentContainerStyle={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
+        renderItem={({ item, index }) => (
+          <SavedPlaceRow
+            savedPlace={item}
+            eclipse={eclipse}
+            isPrimary={item === primaryPlace}
+            isFirst={index === 0}
+            isLast={index === savedPlaces.length - 1}
+            onOpen={openPlace}
+            onEdit={editPlace}
+          />
+        )}
+      />
+      {editedPlace && (
+        <SavedPlaceSheet savedPlace={editedPlace} onClose={() => setEditedPlaceId(null)} />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  controls: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
+  listTitle: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginHorizontal: SCREEN_MARGIN,
+    marginTop: 8,
+  },
+  footer: { marginHorizontal: SCREEN_MARGIN },
+});

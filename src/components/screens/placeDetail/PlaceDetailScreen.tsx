@@ -1,3 +1,119 @@
-export function PlaceDetailScreen(): null {
-  return null;
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+
+import type { Eclipse } from '../../../db/eclipses';
+import { useCurrentTimeMs } from '../../../hooks/useCurrentTimeMs';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useKeepScreenAwake } from '../../../hooks/useKeepScreenAwake';
+import { useLocationTitle } from '../../../hooks/useLocationTitle';
+import { formatLocationSubtitle } from '../../../services/i18n/labels';
+import { isApproximateLocation } from '../../../services/places/locationAccuracy';
+import { getCircumstances } from '../../../services/verdict/circumstances';
+import { getEclipseStatus, selectEclipse } from '../../../services/verdict/eclipseSchedule';
+import { MS_PER_MINUTE } from '../../../utils/time';
+import { AlertProblemNotice } from '../../alerts/AlertProblemNotice';
+import { PlaceAlertsSection } from '../../alerts/PlaceAlertsSection';
+import { LiveBanner } from '../../guide/LiveBanner';
+import type { ScreenProps } from '../../navigation/routes';
+import { SavePlaceButton } from '../../places/SavePlaceButton';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { EclipseSwitcher } from '../../verdict/EclipseSwitcher';
+import { ActionBar } from './ActionBar';
+import { NotVisibleState } from './NotVisibleState';
+import { SkyCard } from './SkyCard';
+import { VisibleEclipseDetails } from './VisibleEclipseDetails';
+
+export function PlaceDetailScreen({ navigation, route }: ScreenProps<'PlaceDetail'>): ReactElement {
+  const { location, eclipseId } = route.params;
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const title = useLocationTitle(location);
+  const nowMs = useCurrentTimeMs(MS_PER_MINUTE);
+  const scrollRef = useRef<ScrollView>(null);
+
+  const eclipse = selectEclipse(eclipseId, location, nowMs);
+  const { visible } = getCircumstances(eclipse, location);
+  useKeepScreenAwake(getEclipseStatus(eclipse, nowMs) === 'active');
+
+  const changeEclipse = ({ id }: Eclipse): void => navigation.setParams({ eclipseId: id });
+  const switcher = (
+    <EclipseSwitcher eclipse={eclipse} location={location} onEclipseChange={changeEclipse} />
+  );
+  const params = { location, eclipseId: eclipse.id };
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={
+        <ScreenHeader title={title} subtitle={formatLocationSubtitle(format, location)}>
+          <SavePlaceButton location={location} />
+        </ScreenHeader>
+      }
+      footer={
+        <ActionBar
+          actions={[
+            {
+              icon: 'compass-outline',
+              label: t('detail.action.compass'),
+              onPress: () => navigation.push('Compass', params),
+            },
+            {
+              icon: 'cloud-outline',
+              label: t('detail.action.forecast'),
+              onPress: () => navigation.push('Forecast', params),
+            },
+            {
+              icon: 'map-outline',
+              label: t('detail.action.map'),
+              onPress: () => navigation.push('Map', params),
+            },
+            {
+              icon: 'notifications-outline',
+              label: t('detail.action.alerts'),
+              onPress: () => scrollRef.current?.scrollToEnd(),
+            },
+          ]}
+        />
+      }
+    >
+      <LiveBanner eclipse={eclipse} location={location} />
+      {isApproximateLocation(location) && (
+        <Notice
+          icon="locate-outline"
+          color="verdictLimit"
+          title={t('detail.approximate.title', {
+            accuracy: format.formatDistance((location.accuracyM ?? 0) / 1000),
+          })}
+          message={t('detail.approximate.message')}
+        />
+      )}
+      <AlertProblemNotice />
+      {visible ? (
+        <>
+          <SkyCard key={eclipse.id} eclipse={eclipse} location={location} visible={visible}>
+            {switcher}
+          </SkyCard>
+          <VisibleEclipseDetails eclipse={eclipse} location={location} visible={visible} />
+        </>
+      ) : (
+        <>
+          <View style={styles.switcher}>{switcher}</View>
+          <NotVisibleState
+            eclipse={eclipse}
+            location={location}
+            nowMs={nowMs}
+            onEclipseChange={changeEclipse}
+          />
+        </>
+      )}
+      <PlaceAlertsSection eclipse={eclipse} location={location} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  switcher: { alignItems: 'center' },
+});

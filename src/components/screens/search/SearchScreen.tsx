@@ -1,3 +1,58 @@
-export function SearchScreen(): null {
-  return null;
+import { type ReactElement, useCallback, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
+
+import { getEclipse } from '../../../db/eclipses';
+import type { ObserverLocation } from '../../../db/observerLocation';
+import { useSearch } from '../../../hooks/useSearch';
+import type { ScreenProps } from '../../navigation/routes';
+import { ListCard } from '../../ui/Card';
+import { Screen } from '../../ui/Screen';
+import { SearchField } from './SearchField';
+import { SearchMessage } from './SearchMessage';
+import { SearchResultRow } from './SearchResultRow';
+
+export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
+  const { eclipseId } = route.params;
+  const [text, setText] = useState('');
+  const { query, result, locations } = useSearch(text);
+  const eclipse = eclipseId === undefined ? null : getEclipse(eclipseId);
+
+  const openLocation = useCallback(
+    (location: ObserverLocation) => {
+      Keyboard.dismiss();
+      navigation.navigate('PlaceDetail', { location, eclipseId });
+    },
+    [navigation, eclipseId],
+  );
+
+  function openMap(): void {
+    Keyboard.dismiss();
+    navigation.navigate('Map', { eclipseId });
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <Screen header={<SearchField text={text} onTextChange={setText} />}>
+        {locations.length > 0 ? (
+          <ListCard>
+            {/* Index keys let each keystroke update the rows in place instead of mounting new ones. */}
+            {locations.map((location, index) => (
+              <SearchResultRow
+                key={index}
+                location={location}
+                eclipse={eclipse}
+                onSelect={openLocation}
+              />
+            ))}
+          </ListCard>
+        ) : (
+          <SearchMessage query={query} result={result} onPickOnMap={openMap} />
+        )}
+      </Screen>
+    </KeyboardAvoidingView>
+  );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

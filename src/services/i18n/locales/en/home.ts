@@ -1,1 +1,29 @@
-export const home = {};
+export const home = {
+  appName: 'Umbrario',
+  settings: 'Settings',
+  daysToGo: 'days to go',
+  tomorrow: 'Tomorrow',
+  today: 'Today',
+  search: 'Search a town',
+  useLocation: 'Use my location',
+  locating: 'Locating…',
+  position: {
+    timeout: {
+      title: 'No position yet',
+      message: 'Step outside with a clear view of the sky and try again, or search a town.',
+    },
+    unavailable: {
+      title: 'Location is switched off',
+      message: 'Turn on your phone’s location and try again, or search a town.',
+    },
+    denied: 'Location access is off. Search a town or use the map.',
+  },
+  places: 'Your places',
+  primaryPlace: 'Primary place',
+  compare: 'Compare',
+  empty: 'No places yet — add your location or search a town.',
+  finished: {
+    title: 'The last eclipse in this almanac has passed',
+    message: 'Update Umbrario for eclipses after {{date}}. You can still look back at past ones.',
+  },
+};

@@ -1,3 +1,31 @@
 import type { home as english } from '../en/home';
 
-export const home: typeof english = {};
+export const home: typeof english = {
+  appName: 'Umbrario',
+  settings: 'Ajustes',
+  daysToGo: 'días para el eclipse',
+  tomorrow: 'Mañana',
+  today: 'Hoy',
+  search: 'Buscar lugar',
+  useLocation: 'Mi ubicación',
+  locating: 'Localizando…',
+  position: {
+    timeout: {
+      title: 'Aún no hay posición',
+      message: 'Sal a cielo abierto y vuelve a intentarlo, o busca una localidad.',
+    },
+    unavailable: {
+      title: 'La ubicación está desactivada',
+      message: 'Activa la ubicación del móvil y vuelve a intentarlo, o busca una localidad.',
+    },
+    denied: 'Sin acceso a tu ubicación. Busca una localidad o usa el mapa.',
+  },
+  places: 'Tus lugares',
+  primaryPlace: 'Lugar principal',
+  compare: 'Comparar',
+  empty: 'Aún no hay lugares: añade tu ubicación o busca una localidad.',
+  finished: {
+    title: 'Ya ha pasado el último eclipse de este almanaque',
+    message: 'Actualiza Umbrario para ver los posteriores al {{date}}. Los pasados siguen aquí.',
+  },
+};

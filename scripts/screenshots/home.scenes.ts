@@ -1,0 +1,35 @@
+import { findLocation } from '../../dev/sampleLocations';
+import type { Scene } from './scene';
+
+const savedPlaces = ['Tarifa', 'Luxor', 'Madrid', '36.83, -4.42', '36.77703, -4.99905'].map(
+  (text) => ({ location: findLocation(text) }),
+);
+
+const requestPosition: Scene['runSteps'] = (page, t) =>
+  page.getByRole('button', { name: t('home.useLocation') }).click();
+
+export const scenes: Scene[] = [
+  { name: 'home-empty' },
+  { name: 'home-places', savedPlaces },
+  { name: 'home-final-week', savedPlaces, scenario: { time: '2027-07-28T10:00:00Z' } },
+  { name: 'home-tomorrow', savedPlaces, scenario: { time: '2027-08-01T10:00:00Z' } },
+  { name: 'home-today', savedPlaces, scenario: { time: '2027-08-02T08:20:00Z' } },
+  {
+    name: 'home-partial',
+    savedPlaces,
+    runSteps: (page) => page.getByRole('button', { name: /^14 .* 2029/ }).click(),
+  },
+  {
+    name: 'home-hybrid',
+    savedPlaces,
+    runSteps: (page) => page.getByRole('button', { name: /^14 .* 2031/ }).click(),
+  },
+  { name: 'home-finished', savedPlaces, scenario: { time: '2036-01-01T12:00:00Z' } },
+  { name: 'home-locating', scenario: { position: null }, runSteps: requestPosition },
+  {
+    name: 'home-location-off',
+    scenario: { isLocationServiceEnabled: false },
+    runSteps: requestPosition,
+  },
+  { name: 'home-location-denied', scenario: { locationPermission: 'denied' } },
+];

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ObserverLocation } from '../../../db/observerLocation';
+import { useFormatter } from '../../../hooks/useFormatter';
+import type { HomeEclipse } from '../../../hooks/useHomeEclipse';
+import { getDaysUntilEclipse, getLocalEclipseDateMs } from '../../../services/verdict/countdown';
+import { LiveBanner } from '../../guide/LiveBanner';
+import { AppText } from '../../ui/AppText';
+import { DayCountdown } from './DayCountdown';
+import { EclipseStrip } from './EclipseStrip';
+import { HomeHero } from './HomeHero';
+
+interface EclipseSummaryProps extends HomeEclipse {
+  primaryLocation: ObserverLocation | null;
+}
+
+/** The countdown, name and date of Home's eclipse, or the note that the catalogue has ended. */
+export function EclipseSummary({
+  primaryLocation,
+  nowMs,
+  upcomingEclipses,
+  nextEclipse,
+  eclipse,
+  chooseEclipse,
+}: EclipseSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormatter();
+
+  if (upcomingEclipses.length === 0) {
+    return (
+      <HomeHero eclipseType={eclipse.type}>
+        <AppText variant="headline" role="heading">
+          {t('home.finished.title')}
+        </AppText>
+        <AppText color="textSecondary">
+          {t('home.finished.message', { date: format.formatEclipseDate(eclipse.id) })}
+        </AppText>
+      </HomeHero>
+    );
+  }
+  return (
+    <HomeHero
+      eclipseType={eclipse.type}
+      banner={primaryLocation && <LiveBanner eclipse={nextEclipse} location={primaryLocation} />}
+      countdown={<DayCountdown dayCount={getDaysUntilEclipse(eclipse, primaryLocation, nowMs)} />}
+    >
+      <AppText variant="headline" role="heading">
+        {t(`common.eclipseName.${eclipse.type}`)}
+      </AppText>
+      <AppText color="textSecondary">
+        {format.formatDate(getLocalEclipseDateMs(eclipse, primaryLocation), 0, 'long')}
+      </AppText>
+      <EclipseStrip
+        eclipses={upcomingEclipses}
+        selectedEclipse={eclipse}
+        onSelect={chooseEclipse}
+      />
+    </HomeHero>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import type { EclipseType } from '../../../db/eclipses';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { EclipseArtwork } from '../../sky/EclipseArtwork';
+import { Stars } from '../../sky/Stars';
+import { AppText } from '../../ui/AppText';
+import { IconButton } from '../../ui/IconButton';
+import { darkTheme, SCREEN_MARGIN, ThemeContext } from '../../ui/theme';
+
+const STAR_FIELD_HEIGHT = 280;
+
+interface HomeHeroProps {
+  eclipseType: EclipseType;
+  /** Leads the screen on the day of an eclipse. */
+  banner?: ReactNode;
+  /** Shown beside the drawing. */
+  countdown?: ReactNode;
+  children: ReactNode;
+}
+
+/** The night sky at the top of Home. It is dark in both themes. */
+export function HomeHero({
+  eclipseType,
+  banner,
+  countdown,
+  children,
+}: HomeHeroProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { width } = useWindowDimensions();
+  const artworkSize = Math.min(width, 480) * 1.02;
+  const stageHeight = artworkSize * 0.41;
+  return (
+    <ThemeContext value={darkTheme}>
+      <View style={styles.hero}>
+        <Svg width={width} height={STAR_FIELD_HEIGHT} style={StyleSheet.absoluteFill} aria-hidden>
+          <Stars width={width} height={STAR_FIELD_HEIGHT} />
+        </Svg>
+        <View style={styles.foreground}>
+          <View style={styles.titleBar}>
+            <AppText variant="title">{t('home.appName')}</AppText>
+            <IconButton
+              icon="settings-outline"
+              label={t('home.settings')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </View>
+          {banner}
+        </View>
+        <View style={[styles.stage, { minHeight: stageHeight }]}>
+          <View
+            style={[
+              styles.artwork,
+              { top: (stageHeight - artworkSize) / 2 - 8, right: -artworkSize * 0.3 },
+            ]}
+          >
+            <EclipseArtwork type={eclipseType} size={artworkSize} />
+          </View>
+          {countdown}
+        </View>
+        {children}
+      </View>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    overflow: 'hidden',
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: 16,
+    borderBottomLeftRadius: 28,
+    borderBottomRightRadius: 28,
+    backgroundColor: darkTheme.colors.background,
+  },
+  foreground: { zIndex: 1 },
+  titleBar: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -10,
+  },
+  stage: { justifyContent: 'center' },
+  artwork: { position: 'absolute', pointerEvents: 'none' },
+});

@@ -1,0 +1,77 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Eclipse } from '../../../db/eclipses';
+import type { SavedPlace } from '../../../db/savedPlaces';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { formatLocationSubtitle } from '../../../services/i18n/labels';
+import { getCircumstances } from '../../../services/verdict/circumstances';
+import { CloudCoverLabel } from '../../forecast/CloudCoverLabel';
+import { Icon } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { CARD_RADIUS, SCREEN_MARGIN, useTheme } from '../../ui/theme';
+import { VerdictSummary } from '../../verdict/VerdictChip';
+import { VerdictGlyph } from '../../verdict/VerdictGlyph';
+
+interface SavedPlaceRowProps {
+  savedPlace: SavedPlace;
+  eclipse: Eclipse;
+  isPrimary: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+  onOpen(savedPlace: SavedPlace): void;
+  onEdit(savedPlace: SavedPlace): void;
+}
+
+/** One row of a virtualised list, drawn as its slice of a card. */
+export const SavedPlaceRow = memo(function SavedPlaceRow({
+  savedPlace,
+  eclipse,
+  isPrimary,
+  isFirst,
+  isLast,
+  onOpen,
+  onEdit,
+}: SavedPlaceRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const format = useFormatter();
+  const { label, location } = savedPlace;
+  const circumstances = getCircumstances(eclipse, location);
+  return (
+    <View
+      style={[
+        styles.row,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+        isFirst && styles.first,
+        isLast && styles.last,
+      ]}
+    >
+      <ListRow
+        title={label}
+        titleAccessory={
+          isPrimary && (
+            <View role="img" aria-label={t('home.primaryPlace')}>
+              <Icon name="star" size={13} color="accent" />
+            </View>
+          )
+        }
+        subtitle={formatLocationSubtitle(format, location)}
+        footer={<CloudCoverLabel eclipse={eclipse} location={location} />}
+        leading={
+          <VerdictGlyph verdict={circumstances.mismatch ? 'limit' : circumstances.verdict} />
+        }
+        trailing={<VerdictSummary circumstances={circumstances} />}
+        onPress={() => onOpen(savedPlace)}
+        onLongPress={() => onEdit(savedPlace)}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: SCREEN_MARGIN, overflow: 'hidden', borderWidth: 1, borderTopWidth: 0 },
+  first: { borderTopWidth: 1, borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
+  last: { borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
+});

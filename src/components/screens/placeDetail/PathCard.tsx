@@ -1,0 +1,74 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Eclipse } from '../../../db/eclipses';
+import type { ObserverLocation } from '../../../db/observerLocation';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { formatLocationTitle, formatVerdictSummary } from '../../../services/i18n/labels';
+import { formatLimitDistance } from '../../../services/i18n/verdictText';
+import { getCircumstances } from '../../../services/verdict/circumstances';
+import { findNearestSafeTown, type SafeTown } from '../../../services/verdict/safeTown';
+import { LocationMap } from '../../map/LocationMap';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { AppText } from '../../ui/AppText';
+import { ListCard } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { VerdictGlyph } from '../../verdict/VerdictGlyph';
+
+function SafeTownRow({ eclipse, town }: { eclipse: Eclipse; town: SafeTown }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const navigation = useAppNavigation();
+  const circumstances = getCircumstances(eclipse, town.location);
+  const route = `${format.formatDistance(town.distanceKm)} ${format.formatCompassPoint(town.bearingDeg)}`;
+  return (
+    <ListRow
+      title={`${formatLocationTitle(format, town.location)} · ${route}`}
+      subtitle={t('detail.safeTown', { duration: formatVerdictSummary(format, circumstances) })}
+      leading={<VerdictGlyph verdict={circumstances.verdict} />}
+      trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+      onPress={() =>
+        navigation.push('PlaceDetail', { location: town.location, eclipseId: eclipse.id })
+      }
+    />
+  );
+}
+
+/** The spot on a small map, with its distance to the limit and the nearest safe town. */
+export function PathCard({
+  eclipse,
+  location,
+}: {
+  eclipse: Eclipse;
+  location: ObserverLocation;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const navigation = useAppNavigation();
+  const { limit } = getCircumstances(eclipse, location);
+  const safeTown = useMemo(() => findNearestSafeTown(eclipse, location), [eclipse, location]);
+  return (
+    <Section
+      title={t('detail.path')}
+      accessory={
+        limit && (
+          <AppText variant="caption" color="textSecondary">
+            {formatLimitDistance(format, limit)}
+          </AppText>
+        )
+      }
+    >
+      <ListCard>
+        <LocationMap
+          eclipse={eclipse}
+          location={location}
+          safeTown={safeTown?.location ?? null}
+          onPress={() => navigation.push('Map', { location, eclipseId: eclipse.id })}
+        />
+        {safeTown && <SafeTownRow eclipse={eclipse} town={safeTown} />}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,120 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Eclipse } from '../../../db/eclipses';
+import type { ObserverLocation } from '../../../db/observerLocation';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useServices } from '../../../hooks/useServices';
+import { computeSkyState } from '../../../services/eclipse/skyState';
+import { formatEventTitle } from '../../../services/i18n/labels';
+import { getCircumstances } from '../../../services/verdict/circumstances';
+import {
+  buildTimelineStops,
+  findAdjacentFraction,
+  getStopFraction,
+  resolveTimelinePosition,
+} from '../../../services/verdict/eventTimeline';
+import type { VisibleEclipse } from '../../../services/verdict/types';
+import { SkyView } from '../../sky/SkyView';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { Slider } from '../../ui/Slider';
+import { darkTheme, ThemeContext, VERDICT_COLOR_TOKENS } from '../../ui/theme';
+
+const SKY_HEIGHT = 184;
+const SUN_RADIUS = 36;
+
+interface SkyCardProps {
+  eclipse: Eclipse;
+  location: ObserverLocation;
+  visible: VisibleEclipse;
+  /** Shown over the top right corner of the sky. */
+  children: ReactNode;
+}
+
+/** The sky drawing with its time slider. It starts at the deepest visible moment. */
+export function SkyCard({ eclipse, location, visible, children }: SkyCardProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const { haptics } = useServices();
+  const circumstances = getCircumstances(eclipse, location);
+  const { centralPhase, utcOffsetMinutes } = circumstances;
+  const stops = buildTimelineStops(visible.events, centralPhase);
+  const [position, setPosition] = useState(() =>
+    resolveTimelinePosition(stops, getStopFraction(stops, visible.peak.timeMs)),
+  );
+
+  function moveSlider(fraction: number): void {
+    const nextPosition = resolveTimelinePosition(stops, fraction);
+    if (nextPosition.event && nextPosition.event !== position.event) haptics.playTick();
+    setPosition(nextPosition);
+  }
+
+  const sky = computeSkyState(eclipse, location, position.timeMs);
+  const time = format.formatTime(position.timeMs, utcOffsetMinutes);
+  const caption = position.event
+    ? formatEventTitle(format, position.event, circumstances)
+    : `${format.formatAltitude(Math.max(0, sky.apparentAltitudeDeg))} · ${format.formatAzimuth(sky.azimuthDeg)}`;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.sky}>
+        <SkyView
+          eclipse={eclipse}
+          location={location}
+          timeMs={position.timeMs}
+          sunRadius={SUN_RADIUS}
+          sunCentreY={SKY_HEIGHT / 2 + 6}
+        />
+        {children}
+      </View>
+      <ThemeContext value={darkTheme}>
+        <View style={styles.readout} aria-hidden>
+          <AppText variant="captionStrong" style={styles.time}>
+            {time}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.caption}>
+            {caption}
+          </AppText>
+        </View>
+        <View style={styles.slider}>
+          <Slider
+            fraction={position.fraction}
+            onFractionChange={moveSlider}
+            onStep={(direction) =>
+              moveSlider(findAdjacentFraction(stops, position.fraction, direction))
+            }
+            label={t('detail.timeSlider')}
+            valueText={`${time}, ${caption}`}
+            marks={stops.map(({ fraction }) => fraction)}
+            highlight={
+              centralPhase
+                ? {
+                    start: getStopFraction(stops, centralPhase.startMs),
+                    end: getStopFraction(stops, centralPhase.endMs),
+                    color: VERDICT_COLOR_TOKENS[centralPhase.type],
+                  }
+                : undefined
+            }
+          />
+        </View>
+      </ThemeContext>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: darkTheme.colors.background },
+  sky: { height: SKY_HEIGHT, alignItems: 'flex-end', padding: 8 },
+  readout: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: 12,
+    paddingHorizontal: 18,
+    paddingTop: 10,
+  },
+  time: { fontVariant: ['tabular-nums'] },
+  caption: { flexShrink: 1 },
+  slider: { paddingHorizontal: 10, marginTop: -4 },
+});

@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ObserverLocation } from '../../../db/observerLocation';
+import { useFormatter } from '../../../hooks/useFormatter';
+import {
+  formatHeadlineFigure,
+  formatSpotMismatch,
+  formatVerdictExplanation,
+} from '../../../services/i18n/verdictText';
+import type { Circumstances, VerdictSource, VisibleEclipse } from '../../../services/verdict/types';
+import { AppText } from '../../ui/AppText';
+import { ListCard } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { VERDICT_COLOR_TOKENS } from '../../ui/theme';
+
+interface VerdictBannerProps {
+  location: ObserverLocation;
+  circumstances: Circumstances;
+  visible: VisibleEclipse;
+}
+
+function SourceLabel({ source }: { source: VerdictSource }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.source}>
+      <Icon
+        name={source === 'official' ? 'shield-checkmark' : 'calculator-outline'}
+        size={16}
+        color="textSecondary"
+      />
+      <View style={styles.sourceText}>
+        <AppText variant="captionStrong" color="textSecondary">
+          {t(`detail.source.${source}`)}
+        </AppText>
+        {source === 'official' && (
+          <AppText variant="caption" color="textSecondary">
+            {t('detail.source.officialMethod')}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Two parts of equal weight: the municipality's verdict and the computation for the spot. */
+function MismatchBanner({ location, circumstances }: VerdictBannerProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const { verdict } = circumstances;
+  return (
+    <ListCard>
+      <View style={styles.mismatchPart}>
+        <AppText variant="title" role="heading" color={VERDICT_COLOR_TOKENS[verdict]}>
+          {t('detail.mismatch.official', {
+            municipality: location.municipalityName,
+            verdict: t(`common.verdict.${verdict}`),
+          })}
+        </AppText>
+        <SourceLabel source="official" />
+      </View>
+      <View style={styles.mismatchPart}>
+        <AppText variant="title" role="heading" color="verdictLimit">
+          {formatSpotMismatch(format, circumstances)}
+        </AppText>
+        <SourceLabel source="computed" />
+      </View>
+    </ListCard>
+  );
+}
+
+export function VerdictBanner(props: VerdictBannerProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const { circumstances, visible } = props;
+  const { verdict, source, mismatch } = circumstances;
+  if (mismatch) return <MismatchBanner {...props} />;
+
+  const figure = verdict === 'limit' ? null : formatHeadlineFigure(format, circumstances, visible);
+  const explanation = formatVerdictExplanation(format, circumstances);
+  return (
+    <View style={styles.banner}>
+      <View style={styles.headline}>
+        <AppText
+          variant="display"
+          role="heading"
+          color={VERDICT_COLOR_TOKENS[verdict]}
+          style={styles.verdict}
+        >
+          {t(`common.verdict.${verdict}`)}
+        </AppText>
+        {figure && (
+          <View accessible style={styles.figure}>
+            <AppText variant="headline">{figure.value}</AppText>
+            <AppText variant="caption" color="textSecondary" style={styles.figureCaption}>
+              {figure.caption}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <SourceLabel source={source} />
+      {explanation !== null && <AppText>{explanation}</AppText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { gap: 8 },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  verdict: { flexShrink: 0 },
+  figure: { flex: 1, alignItems: 'flex-end' },
+  figureCaption: { textAlign: 'right' },
+  source: { flexDirection: 'row', gap: 6 },
+  sourceText: { flex: 1 },
+  mismatchPart: { gap: 6, padding: 16 },
+});

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { BackButton } from '../../ui/ScreenHeader';
+import { CONTROL_RADIUS, FONTS, SCREEN_MARGIN, useTheme } from '../../ui/theme';
+
+interface SearchFieldProps {
+  text: string;
+  onTextChange(text: string): void;
+}
+
+/** The field has no maxLength, which would cut a pasted link in the middle of a number. */
+export function SearchField({ text, onTextChange }: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  return (
+    <View style={styles.header}>
+      <BackButton />
+      <View style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.accent }]}>
+        <Icon name="search" size={18} color="textSecondary" />
+        <TextInput
+          value={text}
+          onChangeText={onTextChange}
+          aria-label={t('search.label')}
+          placeholder={t('search.placeholder')}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.accent}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          returnKeyType="search"
+          autoFocus
+          autoCorrect={false}
+          autoComplete="off"
+          maxFontSizeMultiplier={1.5}
+          style={[styles.input, { color: colors.textPrimary }]}
+        />
+        {text !== '' && (
+          <IconButton
+            icon="close-circle"
+            label={t('search.clear')}
+            color="textSecondary"
+            onPress={() => onTextChange('')}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 4,
+    paddingRight: SCREEN_MARGIN,
+    paddingVertical: 8,
+  },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingLeft: 14,
+    borderRadius: CONTROL_RADIUS,
+    borderWidth: 1,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  type InvalidQueryReason,
+  MAX_QUERY_LENGTH,
+  type SearchResult,
+} from '../../../services/search/searchLocations';
+import { EmptyState } from '../../ui/EmptyState';
+
+const TITLE_KEYS = {
+  latitudeOutOfRange: 'coordinates',
+  longitudeOutOfRange: 'coordinates',
+  minutesOutOfRange: 'coordinates',
+  secondsOutOfRange: 'coordinates',
+  ambiguousCoordinates: 'coordinates',
+  incompleteCoordinates: 'incomplete',
+  linkWithoutCoordinates: 'link',
+  tooLong: 'length',
+} as const satisfies Record<InvalidQueryReason, string>;
+
+interface SearchMessageProps {
+  query: string;
+  result: SearchResult;
+  onPickOnMap(): void;
+}
+
+/** What Search shows instead of rows: the invitation, "no match", or the fault in the query. */
+export function SearchMessage({ query, result, onPickOnMap }: SearchMessageProps): ReactElement {
+  const { t } = useTranslation();
+  const action = { label: t('search.pickOnMap'), onPress: onPickOnMap };
+  if (result.kind === 'invalid') {
+    return (
+      <EmptyState
+        icon="locate-outline"
+        title={t(`search.invalidTitle.${TITLE_KEYS[result.reason]}`)}
+        message={t(`search.invalid.${result.reason}`, {
+          value: result.value,
+          limit: MAX_QUERY_LENGTH,
+        })}
+        action={action}
+      />
+    );
+  }
+  const state = query === '' ? 'start' : 'noMatch';
+  return (
+    <EmptyState
+      icon={query === '' ? 'search' : 'map-outline'}
+      title={t(`search.${state}.title`)}
+      message={t(`search.${state}.message`, { query })}
+      action={action}
+    />
+  );
+}

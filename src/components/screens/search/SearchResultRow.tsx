@@ -1,0 +1,43 @@
+import { memo, type ReactElement, useDeferredValue } from 'react';
+
+import type { Eclipse } from '../../../db/eclipses';
+import type { ObserverLocation } from '../../../db/observerLocation';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { formatLocationSubtitle, formatLocationTitle } from '../../../services/i18n/labels';
+import { getCircumstances } from '../../../services/verdict/circumstances';
+import { Icon } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { VerdictSummary } from '../../verdict/VerdictChip';
+
+interface SearchResultRowProps {
+  location: ObserverLocation;
+  /** Null until the user has chosen an eclipse. */
+  eclipse: Eclipse | null;
+  onSelect(location: ObserverLocation): void;
+}
+
+export const SearchResultRow = memo(function SearchResultRow({
+  location,
+  eclipse,
+  onSelect,
+}: SearchResultRowProps): ReactElement {
+  const format = useFormatter();
+  // The initial value of null puts the row on screen before its verdict is computed.
+  const chipEclipse = useDeferredValue(eclipse, null);
+  return (
+    <ListRow
+      title={formatLocationTitle(format, location)}
+      subtitle={formatLocationSubtitle(format, location)}
+      leading={
+        <Icon
+          name={location.kind === 'place' ? 'location-outline' : 'locate-outline'}
+          color="textSecondary"
+        />
+      }
+      trailing={
+        chipEclipse && <VerdictSummary circumstances={getCircumstances(chipEclipse, location)} />
+      }
+      onPress={() => onSelect(location)}
+    />
+  );
+});

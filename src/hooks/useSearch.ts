@@ -1,0 +1,26 @@
+import { useDeferredValue, useEffect, useMemo } from 'react';
+
+import type { ObserverLocation } from '../db/observerLocation';
+import { getResultLocations } from '../services/search/resultLocations';
+import {
+  preloadSearchIndex,
+  searchLocations,
+  type SearchResult,
+} from '../services/search/searchLocations';
+
+interface Search {
+  /** The trimmed text that `result` answers. It trails the field, so typing is never held up. */
+  query: string;
+  result: SearchResult;
+  locations: ObserverLocation[];
+}
+
+export function useSearch(text: string): Search {
+  // The data loads while the keyboard opens, before the first keystroke.
+  useEffect(() => preloadSearchIndex(), []);
+  const query = useDeferredValue(text.trim());
+  return useMemo(() => {
+    const result = searchLocations(query);
+    return { query, result, locations: getResultLocations(result) };
+  }, [query]);
+}
