@@ -2,11 +2,22 @@ import { z } from 'zod';
 
 import { observerLocationSchema } from './observerLocation';
 import type { Collection } from './storage/recordCodec';
+import { getUtcOffsetMinutes } from './utcOffsets';
+
+/** A record with any other zone counts as damaged, since no time could be shown for it. */
+function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    getUtcOffsetMinutes(timeZone, 0);
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 const savedPlaceSchema = z.object({
   id: z.string().min(1),
   label: z.string().min(1),
-  location: observerLocationSchema,
+  location: observerLocationSchema.refine(({ timeZone }) => isKnownTimeZone(timeZone)),
   alertsEnabled: z.boolean(),
   createdAtMs: z.number(),
 });

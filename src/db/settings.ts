@@ -13,11 +13,14 @@ export const ALERT_KINDS = [
 
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
+export const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
+export const THEME_SETTINGS = ['system', 'dark', 'light'] as const;
+
 const settingsSchema = z.object({
   alertKinds: z.array(z.enum(ALERT_KINDS)),
   use24h: z.boolean(),
-  language: z.enum(['system', ...LANGUAGES]),
-  theme: z.enum(['system', 'dark', 'light']),
+  language: z.enum(LANGUAGE_SETTINGS),
+  theme: z.enum(THEME_SETTINGS),
   isVoiceEnabled: z.boolean(),
   analyticsEnabled: z.boolean(),
   hasCompletedFirstLaunch: z.boolean(),

@@ -17,14 +17,22 @@ export function sortSavedPlaces(savedPlaces: SavedPlace[]): SavedPlace[] {
   return [...savedPlaces].sort((first, second) => first.createdAtMs - second.createdAtMs);
 }
 
+async function loadSettings(records: RecordStorage, createId: () => string): Promise<Settings> {
+  const settings = await records.readRecord(settingsCollection, SETTINGS_RECORD_ID);
+  if (settings) return settings;
+  const defaults = createDefaultSettings(createId());
+  // An unusable record may hold an opt-out, which the default must not override.
+  return records.isRecordUnusable(settingsCollection, SETTINGS_RECORD_ID)
+    ? { ...defaults, analyticsEnabled: false }
+    : defaults;
+}
+
 export async function loadUserData(
   records: RecordStorage,
   createId: () => string,
 ): Promise<UserData> {
-  const settings = await records.readRecord(settingsCollection, SETTINGS_RECORD_ID);
-  const savedPlaces = await records.readRecords(savedPlaceCollection);
   return {
-    settings: settings ?? createDefaultSettings(createId()),
-    savedPlaces: sortSavedPlaces(savedPlaces),
+    settings: await loadSettings(records, createId),
+    savedPlaces: sortSavedPlaces(await records.readRecords(savedPlaceCollection)),
   };
 }

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import type { ObserverLocation } from '../db/observerLocation';
 import { type SavedPlace, savedPlaceCollection } from '../db/savedPlaces';
@@ -20,15 +21,23 @@ export interface AppState extends UserData {
   restorePlace(savedPlace: SavedPlace): SavedPlace | null;
   updatePlace(id: string, changes: Partial<Pick<SavedPlace, 'label' | 'alertsEnabled'>>): void;
   deletePlace(id: string): void;
+  /** Also deletes damaged records and their backups, since they hold positions. */
+  deleteAllPlaces(): void;
 }
 
 export type AppStore = StoreApi<AppState>;
 
-export async function loadAppStore({ storage, clock, createId }: Services): Promise<AppStore> {
+export async function loadAppStore({
+  storage,
+  clock,
+  createId,
+}: Pick<Services, 'storage' | 'clock' | 'createId'>): Promise<AppStore> {
   let store: AppStore | undefined;
-  const records = new RecordStorage(storage, () =>
-    store?.setState({ storageStatus: records.getStatus() }),
-  );
+  const records = new RecordStorage(storage, () => {
+    const storageStatus = records.getStatus();
+    if (!shallow(storageStatus, store?.getState().storageStatus))
+      store?.setState({ storageStatus });
+  });
   const userData = await loadUserData(records, createId);
 
   store = createStore<AppState>((set, get) => {
@@ -75,6 +84,12 @@ export async function loadAppStore({ storage, clock, createId }: Services): Prom
       deletePlace(id) {
         set({ savedPlaces: get().savedPlaces.filter((savedPlace) => savedPlace.id !== id) });
         void records.deleteRecord(savedPlaceCollection, id);
+      },
+      deleteAllPlaces() {
+        const { savedPlaces } = get();
+        set({ savedPlaces: [] });
+        for (const { id } of savedPlaces) void records.deleteRecord(savedPlaceCollection, id);
+        void records.purgeDamagedRecords(settingsCollection);
       },
     };
   });

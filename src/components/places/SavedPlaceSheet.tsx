@@ -11,6 +11,7 @@ import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { LabelField } from './LabelField';
+import { FailedWriteNotice } from './StorageNotice';
 import { useRemovePlace } from './useRemovePlace';
 
 interface SavedPlaceSheetProps {
@@ -61,6 +62,7 @@ export function SavedPlaceSheet({ savedPlace, onClose }: SavedPlaceSheetProps): 
       }
     >
       <LabelField text={text} onTextChange={setText} onSubmit={submitLabel} />
+      <FailedWriteNotice />
       <ListCard>
         <ListRow
           title={t(isPrimary ? 'places.sheet.isPrimary' : 'places.sheet.makePrimary')}

@@ -4,6 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { useAppState } from '../../hooks/useAppState';
 import { Notice } from '../ui/Notice';
 
+export function FailedWriteNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const records = useAppState((state) => state.records);
+  const hasFailedWrites = useAppState((state) => state.storageStatus.failedWriteCount > 0);
+  if (!hasFailedWrites) return null;
+  return (
+    <Notice
+      icon="alert-circle-outline"
+      color="danger"
+      title={t('places.storage.failedWrite.title')}
+      message={t('places.storage.failedWrite.message')}
+      action={{ label: t('common.retry'), onPress: () => void records.retryFailedWrites() }}
+    />
+  );
+}
+
 /** One notice for each kind of storage fault, and nothing while there is none. */
 export function StorageNotice(): ReactElement {
   const { t } = useTranslation();
@@ -12,15 +28,7 @@ export function StorageNotice(): ReactElement {
 
   return (
     <>
-      {status.failedWriteCount > 0 && (
-        <Notice
-          icon="alert-circle-outline"
-          color="danger"
-          title={t('places.storage.failedWrite.title')}
-          message={t('places.storage.failedWrite.message')}
-          action={{ label: t('common.retry'), onPress: () => void records.retryFailedWrites() }}
-        />
-      )}
+      <FailedWriteNotice />
       {status.failedReadCount > 0 && (
         <Notice
           icon="alert-circle-outline"

@@ -1,5 +1,32 @@
-import type { ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
 
-export function CrashBoundary({ children }: { children: ReactNode }): ReactNode {
-  return children;
+import { useTelemetry } from '../../hooks/useTelemetry';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+
+function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {
+  const { t } = useTranslation();
+  const telemetry = useTelemetry();
+
+  useEffect(() => {
+    void telemetry.reportError(error, 'render');
+  }, [telemetry, error]);
+
+  return (
+    <Screen header={null}>
+      <EmptyState
+        icon="construct-outline"
+        title={t('places.crash.title')}
+        message={t('places.crash.message')}
+        action={{ label: t('places.crash.action'), onPress: () => resetErrorBoundary() }}
+      />
+    </Screen>
+  );
+}
+
+/** Reports a rendering error and offers to mount `children` again, which restarts the navigator. */
+export function CrashBoundary({ children }: { children: ReactNode }): ReactElement {
+  return <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
 }

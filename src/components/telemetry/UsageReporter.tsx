@@ -1,3 +1,38 @@
+import { type NavigationContainerRef, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useAppStore } from '../../hooks/useAppState';
+import { useTelemetry } from '../../hooks/useTelemetry';
+import { installUncaughtErrorHandler } from '../../services/telemetry/uncaughtErrors';
+import { getChangeEvents } from '../../services/telemetry/usageEvents';
+import type { RouteParams } from '../navigation/routes';
+
+/** Derives every usage event from the store and the navigator, so that no screen tracks its own. */
 export function UsageReporter(): null {
+  const telemetry = useTelemetry();
+  const store = useAppStore();
+  // Outside any screen, useNavigation returns the container.
+  const container = useNavigation<NavigationContainerRef<RouteParams>>();
+
+  useEffect(() => installUncaughtErrorHandler(telemetry), [telemetry]);
+
+  useEffect(() => {
+    const savedPlaceCount = store.getState().savedPlaces.length;
+    void telemetry.trackEvent({ name: 'app_opened', savedPlaceCount });
+    return store.subscribe((current, previous) => {
+      for (const event of getChangeEvents(previous, current)) void telemetry.trackEvent(event);
+    });
+  }, [telemetry, store]);
+
+  useEffect(() => {
+    let trackedRouteKey: string | undefined;
+    return container.addListener('state', () => {
+      const route = container.getCurrentRoute();
+      if (!route || route.key === trackedRouteKey) return;
+      trackedRouteKey = route.key;
+      void telemetry.trackEvent({ name: 'screen_viewed', screen: route.name });
+    });
+  }, [telemetry, container]);
+
   return null;
 }

@@ -5,6 +5,10 @@ import { type Collection, decodeRecord, encodeRecord } from './recordCodec';
 
 const BACKUP_PREFIX = 'damaged/';
 
+function getRecordKey({ name }: { name: string }, id: string): string {
+  return `${name}/${id}`;
+}
+
 export interface StorageStatus {
   /** Records that failed validation and that the user has not acknowledged. */
   damagedRecordCount: number;
@@ -12,17 +16,23 @@ export interface StorageStatus {
   newerRecordCount: number;
   /** Reads that the storage rejected. Those records are never changed. */
   failedReadCount: number;
+  /** Records whose latest change is not stored yet. */
   failedWriteCount: number;
+  /** Rises with every rejected write, also one that repeats an earlier failure. */
+  writeErrorCount: number;
 }
 
 /** Versioned records over key-value storage. Operations run in call order and never reject. */
 export class RecordStorage {
   private readonly enqueue = pLimit(1);
+  /** Damaged text that is still at its own key, with no backup yet. */
   private readonly damagedTexts = new Map<string, string>();
+  private readonly unacknowledgedKeys = new Set<string>();
   private readonly newerKeys = new Set<string>();
   private readonly unreadableKeys = new Set<string>();
   /** The text that each key should hold; null for a deletion. */
   private readonly failedWrites = new Map<string, string | null>();
+  private writeErrorCount = 0;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -31,20 +41,27 @@ export class RecordStorage {
 
   getStatus(): StorageStatus {
     return {
-      damagedRecordCount: this.damagedTexts.size,
+      damagedRecordCount: this.unacknowledgedKeys.size,
       newerRecordCount: this.newerKeys.size,
       failedReadCount: this.unreadableKeys.size,
       failedWriteCount: this.failedWrites.size,
+      writeErrorCount: this.writeErrorCount,
     };
   }
 
+  /** True when a read of this record returned null although the record may exist. */
+  isRecordUnusable<Value>(collection: Collection<Value>, id: string): boolean {
+    const key = getRecordKey(collection, id);
+    return this.damagedTexts.has(key) || this.isKeyProtected(key);
+  }
+
   readRecord<Value>(collection: Collection<Value>, id: string): Promise<Value | null> {
-    return this.runInOrder(() => this.readKey(collection, `${collection.name}/${id}`));
+    return this.runInOrder(() => this.readKey(collection, getRecordKey(collection, id)));
   }
 
   readRecords<Value>(collection: Collection<Value>): Promise<Value[]> {
     return this.runInOrder(async () => {
-      const keys = await this.listKeys(`${collection.name}/`);
+      const keys = await this.listKeys(getRecordKey(collection, ''));
       const values = await Promise.all(keys.map((key) => this.readKey(collection, key)));
       return values.filter((value) => value !== null);
     });
@@ -52,11 +69,11 @@ export class RecordStorage {
 
   writeRecord<Value>(collection: Collection<Value>, id: string, value: Value): Promise<void> {
     const text = encodeRecord(collection, value);
-    return this.runInOrder(() => this.writeKey(`${collection.name}/${id}`, text));
+    return this.runInOrder(() => this.writeKey(getRecordKey(collection, id), text));
   }
 
   deleteRecord<Value>(collection: Collection<Value>, id: string): Promise<void> {
-    return this.runInOrder(() => this.writeKey(`${collection.name}/${id}`, null));
+    return this.runInOrder(() => this.writeKey(getRecordKey(collection, id), null));
   }
 
   retryFailedWrites(): Promise<void> {
@@ -65,11 +82,34 @@ export class RecordStorage {
     });
   }
 
-  /** Moves each damaged record to its backup key, so that it is no longer reported. */
+  /** Acknowledges the damaged records and moves each one to its backup key. */
   archiveDamagedRecords(): Promise<void> {
     return this.runInOrder(async () => {
-      for (const key of [...this.damagedTexts.keys()]) await this.writeKey(key, null);
+      this.unacknowledgedKeys.clear();
+      for (const key of [...this.damagedTexts.keys()]) {
+        await this.writeKey(key, this.failedWrites.get(key) ?? null);
+      }
     });
+  }
+
+  /** Deletes the damaged records and backups of every collection except `keptCollection`. */
+  purgeDamagedRecords<Value>(keptCollection: Collection<Value>): Promise<void> {
+    const keptPrefix = getRecordKey(keptCollection, '');
+    return this.runInOrder(async () => {
+      for (const key of [...this.damagedTexts.keys()]) {
+        if (key.startsWith(keptPrefix)) continue;
+        this.damagedTexts.delete(key);
+        this.unacknowledgedKeys.delete(key);
+        await this.writeKey(key, null);
+      }
+      for (const key of await this.listKeys(BACKUP_PREFIX)) {
+        if (!key.startsWith(BACKUP_PREFIX + keptPrefix)) await this.writeKey(key, null);
+      }
+    });
+  }
+
+  private isKeyProtected(key: string): boolean {
+    return this.newerKeys.has(key) || this.unreadableKeys.has(key);
   }
 
   private runInOrder<Result>(operation: () => Promise<Result>): Promise<Result> {
@@ -98,13 +138,17 @@ export class RecordStorage {
 
     const record = decodeRecord(collection, text);
     if (record.status === 'valid') return record.value;
-    if (record.status === 'newer') this.newerKeys.add(key);
-    else this.damagedTexts.set(key, text);
+    if (record.status === 'newer') {
+      this.newerKeys.add(key);
+    } else {
+      this.damagedTexts.set(key, text);
+      this.unacknowledgedKeys.add(key);
+    }
     return null;
   }
 
   private async writeKey(key: string, text: string | null): Promise<void> {
-    if (this.newerKeys.has(key) || this.unreadableKeys.has(key)) return;
+    if (this.isKeyProtected(key)) return;
     try {
       const damagedText = this.damagedTexts.get(key);
       if (damagedText !== undefined) await this.storage.setItem(BACKUP_PREFIX + key, damagedText);
@@ -113,6 +157,7 @@ export class RecordStorage {
       this.failedWrites.delete(key);
     } catch {
       this.failedWrites.set(key, text);
+      this.writeErrorCount += 1;
     }
   }
 }

@@ -1,3 +1,128 @@
-export function CompareScreen(): null {
-  return null;
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getEclipse } from '../../../db/eclipses';
+import { useAppState, usePrimaryPlace } from '../../../hooks/useAppState';
+import {
+  buildComparison,
+  DEFAULT_SORT_ORDER,
+  sortComparisonRows,
+} from '../../../services/places/comparison';
+import { CloudCoverCredit } from '../../forecast/CloudCoverCredit';
+import type { ScreenProps } from '../../navigation/routes';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { SCREEN_MARGIN } from '../../ui/theme';
+import { EclipseSwitcher } from '../../verdict/EclipseSwitcher';
+import { BestPlaceHeadline } from './BestPlaceHeadline';
+import { ComparisonCard } from './ComparisonCard';
+import { SortBar } from './SortBar';
+
+export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const savedPlaces = useAppState((state) => state.savedPlaces);
+  const primaryPlace = usePrimaryPlace();
+  const [order, setOrder] = useState(DEFAULT_SORT_ORDER);
+  const { eclipseId } = route.params;
+  const eclipse = getEclipse(eclipseId);
+  const { rows, bestRow } = useMemo(
+    () => buildComparison(eclipse, savedPlaces),
+    [eclipse, savedPlaces],
+  );
+  const sortedRows = useMemo(() => sortComparisonRows(rows, order), [rows, order]);
+
+  const addPlaceAction = {
+    label: t('compare.addPlace'),
+    onPress: () => navigation.navigate('Search', { eclipseId }),
+  };
+  const header = (
+    <ScreenHeader
+      title={t('compare.title')}
+      subtitle={t('compare.placeCount', { count: savedPlaces.length })}
+    >
+      <View style={styles.switcher}>
+        <EclipseSwitcher
+          eclipse={eclipse}
+          location={primaryPlace?.location}
+          onEclipseChange={({ id }) => navigation.setParams({ eclipseId: id })}
+        />
+      </View>
+    </ScreenHeader>
+  );
+
+  if (rows.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="bookmark-outline"
+          title={t('compare.empty.title')}
+          message={t('compare.empty.message')}
+          action={addPlaceAction}
+        />
+      </Screen>
+    );
+  }
+
+  if (!bestRow) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="eye-off-outline"
+          title={t('compare.noneVisible.title')}
+          message={t('compare.noneVisible.message')}
+          action={{
+            label: t('compare.noneVisible.action'),
+            onPress: () => navigation.navigate('Map', { eclipseId }),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <FlatList
+        data={sortedRows}
+        keyExtractor={({ savedPlace }) => savedPlace.id}
+        renderItem={({ item }) => (
+          <ComparisonCard
+            row={item}
+            eclipse={eclipse}
+            isPrimary={item.savedPlace === primaryPlace}
+          />
+        )}
+        windowSize={7}
+        contentContainerStyle={[styles.list, { paddingBottom: SCREEN_MARGIN + insets.bottom }]}
+        ListHeaderComponent={
+          rows.length > 1 ? (
+            <View style={styles.block}>
+              <BestPlaceHeadline row={bestRow} />
+              <SortBar order={order} onOrderChange={setOrder} />
+            </View>
+          ) : null
+        }
+        ListFooterComponent={
+          <View style={styles.block}>
+            <Button variant="secondary" icon="add" {...addPlaceAction} />
+            <AppText variant="caption" color="textSecondary">
+              {t('compare.legend')}
+            </AppText>
+            <CloudCoverCredit eclipse={eclipse} />
+          </View>
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  switcher: { marginRight: 12 },
+  list: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+  block: { gap: 12 },
+});

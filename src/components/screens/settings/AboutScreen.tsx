@@ -1,3 +1,108 @@
-export function AboutScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { APP_VERSION } from '../../../utils/appVersion';
+import { EclipseArtwork } from '../../sky/EclipseArtwork';
+import { AppText } from '../../ui/AppText';
+import { Card, ListCard } from '../../ui/Card';
+import { Icon, type IconName } from '../../ui/Icon';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Section } from '../../ui/Section';
+import { darkTheme, ThemeContext } from '../../ui/theme';
+import { CreditList } from './CreditList';
+
+const TOPIC_ICONS = {
+  'accuracy.calculation': 'calculator-outline',
+  'accuracy.lunarLimb': 'moon-outline',
+  'accuracy.horizon': 'sunny-outline',
+  'verdicts.derivation': 'shield-checkmark-outline',
+  'verdicts.precedence': 'locate-outline',
+  'privacy.position': 'lock-closed-outline',
+  'privacy.forecast': 'cloud-outline',
+  'privacy.map': 'map-outline',
+  'privacy.reports': 'stats-chart-outline',
+} as const satisfies Record<string, IconName>;
+
+function Topic({ name }: { name: keyof typeof TOPIC_ICONS }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible style={styles.topic}>
+      <Icon name={TOPIC_ICONS[name]} size={20} color="accent" />
+      <View style={styles.topicText}>
+        <AppText variant="button">{t(`about.${name}.title`)}</AppText>
+        <AppText color="textSecondary">{t(`about.${name}.text`)}</AppText>
+      </View>
+    </View>
+  );
 }
+
+function Masthead(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ThemeContext value={darkTheme}>
+      <Card style={styles.masthead}>
+        <View style={styles.artwork}>
+          <EclipseArtwork type="total" size={220} />
+        </View>
+        <AppText variant="headline">Umbrario</AppText>
+        <AppText color="textSecondary" isCentered>
+          {t('about.tagline')}
+        </AppText>
+        <AppText variant="captionStrong" color="accent">
+          {t('about.version', { version: APP_VERSION })}
+        </AppText>
+      </Card>
+    </ThemeContext>
+  );
+}
+
+export function AboutScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<ScreenHeader title={t('about.title')} />}>
+      <Masthead />
+      <Section title={t('about.accuracy.title')}>
+        <ListCard>
+          <Topic name="accuracy.calculation" />
+          <Topic name="accuracy.lunarLimb" />
+          <Topic name="accuracy.horizon" />
+        </ListCard>
+      </Section>
+      <Section title={t('about.verdicts.title')}>
+        <ListCard>
+          <Topic name="verdicts.derivation" />
+          <Topic name="verdicts.precedence" />
+        </ListCard>
+      </Section>
+      <Section title={t('about.privacy.title')}>
+        <ListCard>
+          <Topic name="privacy.position" />
+          <Topic name="privacy.forecast" />
+          <Topic name="privacy.map" />
+          <Topic name="privacy.reports" />
+        </ListCard>
+        <AppText variant="caption" color="textSecondary">
+          {t('about.privacy.note')}
+        </AppText>
+      </Section>
+      <Section title={t('about.credits.title')}>
+        <CreditList />
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  masthead: {
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 24,
+    paddingBottom: 20,
+    backgroundColor: darkTheme.colors.background,
+  },
+  artwork: { marginTop: -20, marginBottom: -36 },
+  topic: { flexDirection: 'row', gap: 12, padding: 16 },
+  topicText: { flex: 1, gap: 4 },
+});

@@ -1,1 +1,88 @@
-export const about = {};
+export const about = {
+  title: 'About Umbrario',
+  tagline: 'From umbra and horario: the shadow’s timetable.',
+  version: 'Version {{version}}',
+  accuracy: {
+    title: 'How accurate the times are',
+    calculation: {
+      title: 'Calculated on your phone',
+      text: 'Times come from NASA’s eclipse elements and an up-to-date figure for the Earth’s rotation. Away from the limits they agree within half a second with a separate calculation from JPL’s ephemeris.',
+    },
+    lunarLimb: {
+      title: 'The Moon has valleys',
+      text: 'Real totality can start later or end earlier than listed, usually by a few seconds and by much more near a limit. The live guide allows for this. What you see always overrides the clock.',
+    },
+    horizon: {
+      title: 'A level horizon',
+      text: 'Sunrise and sunset ignore hills and buildings. Check your view with the compass beforehand.',
+    },
+  },
+  verdicts: {
+    title: 'Official verdicts',
+    derivation: {
+      title: 'Read at the town centre',
+      text: 'For the eclipses of August 2026, August 2027 and January 2028, each Spanish municipality’s verdict is derived from the maps of the National Geographic Institute (IGN), read at the town centre. The 2027 and 2028 maps are accurate to about 1 km.',
+    },
+    precedence: {
+      title: 'When your spot differs',
+      text: 'A limit can cross a municipality. The official verdict stands, and Umbrario also tells you what it calculates for your exact spot. Within 2 km of a limit it says “On the limit”. Everywhere else the verdict is calculated.',
+    },
+  },
+  privacy: {
+    title: 'What leaves your phone',
+    position: {
+      title: 'Never your places or searches',
+      text: 'They stay on your phone with your exact position. There is no account, no advertising and no tracking across apps.',
+    },
+    forecast: {
+      title: 'A rounded point, for the forecast',
+      text: 'In the final week Open-Meteo receives the spot rounded to about 11 km.',
+    },
+    map: {
+      title: 'The area you view on the map',
+      text: 'Mapbox sees which area you view on the Map screen when you are online. The small map previews are drawn offline.',
+    },
+    reports: {
+      title: 'Usage reports, if switched on',
+      text: 'PostHog receives which screens and features are used, and where in the code an error occurred, under a random identifier.',
+    },
+    note: 'Like any server, these three services also see your IP address.',
+  },
+  credits: {
+    title: 'Credits',
+    linkFailed: 'That link could not be opened.',
+    eclipses: {
+      title: 'Eclipse predictions',
+      text: 'Eclipse Predictions by Fred Espenak, NASA’s GSFC',
+    },
+    verdicts: {
+      title: 'Official verdicts',
+      text: 'Official astronomical information provided by the National Geographic Institute based on calculations made by the National Astronomical Observatory. Derived work, CC BY 4.0',
+    },
+    municipalities: {
+      title: 'Spanish municipalities',
+      text: 'National Geographic Institute (IGN), CC BY 4.0',
+    },
+    rotation: {
+      title: 'The Earth’s rotation',
+      text: 'Delta T from the IERS and the US Naval Observatory',
+    },
+    ephemeris: { title: 'Reference ephemeris', text: 'DE421, NASA Jet Propulsion Laboratory' },
+    places: { title: 'Place names', text: 'GeoNames, CC BY 4.0' },
+    countries: { title: 'Country names', text: 'Unicode CLDR, Unicode licence' },
+    coastline: {
+      title: 'Coastlines and time zone borders',
+      text: '© OpenStreetMap contributors, ODbL',
+    },
+    offlineMap: { title: 'Offline map', text: 'Natural Earth, public domain' },
+    onlineMap: { title: 'Online map', text: '© Mapbox, © OpenStreetMap' },
+    timeZones: { title: 'Time zones', text: 'IANA Time Zone Database, public domain' },
+    forecast: { title: 'Cloud forecast', text: 'Weather data by Open-Meteo.com, CC BY 4.0' },
+    compass: {
+      title: 'Compass',
+      text: 'World Magnetic Model, NOAA NCEI and the British Geological Survey',
+    },
+    fonts: { title: 'Typefaces', text: 'Fraunces and Inter, SIL Open Font License' },
+    icons: { title: 'Icons', text: 'Ionicons, MIT licence' },
+  },
+};

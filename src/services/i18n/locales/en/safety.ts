@@ -1,1 +1,32 @@
-export const safety = {};
+export const safety = {
+  welcomeTitle: 'Welcome to Umbrario',
+  title: 'Eye safety',
+  intro: 'First, your eyes: the Sun can harm them for good without any pain.',
+  rules: {
+    certifiedFilters: {
+      title: 'Use only certified filters',
+      message: 'Look for ISO 12312-2 on your eclipse glasses.',
+    },
+    sunglasses: {
+      title: 'Sunglasses are not safe',
+      message: 'However dark. Nor are X-ray film or smoked glass.',
+    },
+    noSafeMoment: {
+      title: 'Annular or partial: no safe moment',
+      message: 'Keep your filters on whenever you look.',
+    },
+    optics: {
+      title: 'Cameras and binoculars need their own filter',
+      message: 'It goes on the front. Never look through them with eclipse glasses.',
+    },
+    damagedFilters: {
+      title: 'Discard damaged filters',
+      message: 'Check for scratches, creases and pinholes first.',
+    },
+    children: {
+      title: 'Supervise children',
+      message: 'Stay with them and check that their glasses fit.',
+    },
+  },
+  acknowledge: 'I understand',
+};

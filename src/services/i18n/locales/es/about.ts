@@ -1,3 +1,96 @@
 import type { about as english } from '../en/about';
 
-export const about: typeof english = {};
+export const about: typeof english = {
+  title: 'Acerca de Umbrario',
+  tagline: 'De umbra y horario: el horario de la sombra.',
+  version: 'Versión {{version}}',
+  accuracy: {
+    title: 'La precisión de las horas',
+    calculation: {
+      title: 'Se calculan en tu móvil',
+      text: 'Parten de los elementos de eclipses de la NASA y de un valor actualizado de la rotación terrestre. Lejos de los límites, difieren menos de medio segundo de un cálculo independiente con las efemérides del JPL.',
+    },
+    lunarLimb: {
+      title: 'La Luna tiene valles',
+      text: 'La totalidad real puede empezar después o acabar antes de lo indicado: normalmente unos segundos, y mucho más cerca de un límite. La guía en directo lo tiene en cuenta. Lo que ves manda siempre sobre el reloj.',
+    },
+    horizon: {
+      title: 'Un horizonte llano',
+      text: 'La salida y la puesta del Sol no tienen en cuenta montes ni edificios. Comprueba antes las vistas con la brújula.',
+    },
+  },
+  verdicts: {
+    title: 'Veredictos oficiales',
+    derivation: {
+      title: 'Se refieren al centro urbano',
+      text: 'Para los eclipses de agosto de 2026, agosto de 2027 y enero de 2028, el veredicto de cada municipio español se obtiene de los mapas del Instituto Geográfico Nacional (IGN), en el centro urbano. Los de 2027 y 2028 tienen una precisión de 1 km aproximadamente.',
+    },
+    precedence: {
+      title: 'Si tu punto es distinto',
+      text: 'Un límite puede cruzar un municipio. El veredicto oficial prevalece, y Umbrario te dice además qué calcula para tu punto exacto. A menos de 2 km de un límite indica «En el límite». En el resto del mundo, el veredicto se calcula.',
+    },
+  },
+  privacy: {
+    title: 'Qué sale de tu móvil',
+    position: {
+      title: 'Nunca tus lugares ni tus búsquedas',
+      text: 'Se quedan en tu móvil, igual que tu posición exacta. No hay cuentas, anuncios ni seguimiento entre aplicaciones.',
+    },
+    forecast: {
+      title: 'Un punto aproximado, para la previsión',
+      text: 'Durante la última semana, Open-Meteo recibe el punto redondeado a unos 11 km.',
+    },
+    map: {
+      title: 'La zona que miras en el mapa',
+      text: 'Con conexión, Mapbox ve qué zona miras en la pantalla del mapa. Las vistas previas se dibujan sin conexión.',
+    },
+    reports: {
+      title: 'Informes de uso, si están activados',
+      text: 'PostHog recibe qué pantallas y funciones se usan y en qué parte del código ha habido un error, con un identificador aleatorio.',
+    },
+    note: 'Como cualquier servidor, estos tres servicios ven también tu dirección IP.',
+  },
+  credits: {
+    title: 'Créditos',
+    linkFailed: 'No se ha podido abrir el enlace.',
+    eclipses: {
+      title: 'Predicción de eclipses',
+      text: 'Eclipse Predictions by Fred Espenak, NASA’s GSFC',
+    },
+    verdicts: {
+      title: 'Veredictos oficiales',
+      text: 'Información astronómica oficial proporcionada por el Instituto Geográfico Nacional a partir de cálculos realizados por el Observatorio Astronómico Nacional. Obra derivada, CC BY 4.0',
+    },
+    municipalities: {
+      title: 'Municipios de España',
+      text: 'Instituto Geográfico Nacional (IGN), CC BY 4.0',
+    },
+    rotation: {
+      title: 'Rotación terrestre',
+      text: 'Delta T del IERS y del Observatorio Naval de EE. UU.',
+    },
+    ephemeris: {
+      title: 'Efemérides de referencia',
+      text: 'DE421, Jet Propulsion Laboratory de la NASA',
+    },
+    places: { title: 'Topónimos', text: 'GeoNames, CC BY 4.0' },
+    countries: { title: 'Nombres de países', text: 'Unicode CLDR, licencia Unicode' },
+    coastline: {
+      title: 'Costas y límites de husos horarios',
+      text: '© Colaboradores de OpenStreetMap, ODbL',
+    },
+    offlineMap: { title: 'Mapa sin conexión', text: 'Natural Earth, dominio público' },
+    onlineMap: { title: 'Mapa con conexión', text: '© Mapbox, © OpenStreetMap' },
+    timeZones: { title: 'Husos horarios', text: 'Base de datos de la IANA, dominio público' },
+    forecast: {
+      title: 'Previsión de nubes',
+      text: 'Datos meteorológicos de Open-Meteo.com, CC BY 4.0',
+    },
+    compass: {
+      title: 'Brújula',
+      text: 'World Magnetic Model, de NOAA NCEI y el British Geological Survey',
+    },
+    fonts: { title: 'Tipografías', text: 'Fraunces e Inter, SIL Open Font License' },
+    icons: { title: 'Iconos', text: 'Ionicons, licencia MIT' },
+  },
+};

@@ -1,3 +1,38 @@
 import type { compare as english } from '../en/compare';
 
-export const compare: typeof english = {};
+export const compare: typeof english = {
+  title: 'Comparar',
+  placeCount_one: '{{count}} lugar',
+  placeCount_other: '{{count}} lugares',
+  best: {
+    total: 'La totalidad más larga',
+    annular: 'El anillo más largo',
+    partial: 'Donde más se cubre el Sol',
+  },
+  noneVisible: {
+    title: 'No se ve desde tus lugares',
+    message: 'Elige otro eclipse o busca un sitio en el mapa.',
+    action: 'Abrir el mapa',
+  },
+  sort: {
+    duration: 'Duración',
+    start: 'Inicio',
+    altitude: 'Altura del Sol',
+    limit: 'Límite',
+    name: 'Nombre',
+    choose: 'Ordenar por: {{key}}',
+    ascending: 'Ordenado por: {{key}}, ascendente',
+    descending: 'Ordenado por: {{key}}, descendente',
+  },
+  start: 'inicio, {{offset}}',
+  altitude: 'altura del Sol',
+  insideLimit: 'dentro del límite',
+  outsideLimit: 'fuera del límite',
+  legend:
+    'El inicio es el primer momento visible, en la hora de cada lugar. La altura del Sol es la del máximo del eclipse.',
+  addPlace: 'Añadir un lugar',
+  empty: {
+    title: 'Aún no hay nada que comparar',
+    message: 'Guarda dos o más lugares para saber desde cuál se verá mejor.',
+  },
+};

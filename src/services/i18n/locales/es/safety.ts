@@ -1,3 +1,34 @@
 import type { safety as english } from '../en/safety';
 
-export const safety: typeof english = {};
+export const safety: typeof english = {
+  welcomeTitle: 'Esto es Umbrario',
+  title: 'Protege tus ojos',
+  intro: 'Lo primero es tu vista: el Sol puede dañarla para siempre sin causar dolor.',
+  rules: {
+    certifiedFilters: {
+      title: 'Usa solo filtros certificados',
+      message: 'Busca la norma ISO 12312-2 en tus gafas de eclipse.',
+    },
+    sunglasses: {
+      title: 'Las gafas de sol no protegen',
+      message: 'Por oscuras que sean. Tampoco las radiografías ni los cristales ahumados.',
+    },
+    noSafeMoment: {
+      title: 'Anular o parcial: ningún momento es seguro',
+      message: 'Usa el filtro siempre que mires.',
+    },
+    optics: {
+      title: 'Las cámaras y los prismáticos necesitan su propio filtro',
+      message: 'Va delante del objetivo. Nunca mires por ellos con gafas de eclipse.',
+    },
+    damagedFilters: {
+      title: 'Tira los filtros dañados',
+      message: 'Comprueba antes que no tengan arañazos, dobleces ni agujeros.',
+    },
+    children: {
+      title: 'Vigila a los niños',
+      message: 'Quédate con ellos y comprueba que las gafas les ajustan bien.',
+    },
+  },
+  acknowledge: 'Entendido',
+};

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Icon, type IconName } from '../ui/Icon';
+import { Sheet } from '../ui/Sheet';
+import { applyOpacity, darkTheme, useTheme } from '../ui/theme';
+import { EclipseGlassesDrawing } from './EclipseGlassesDrawing';
+import { UsageReportSwitch } from './UsageReportSwitch';
+
+const RULES = [
+  { key: 'certifiedFilters', icon: 'shield-checkmark-outline' },
+  { key: 'sunglasses', icon: 'glasses-outline' },
+  { key: 'noSafeMoment', icon: 'ellipse-outline' },
+  { key: 'optics', icon: 'camera-outline' },
+  { key: 'damagedFilters', icon: 'trash-outline' },
+  { key: 'children', icon: 'people-outline' },
+] as const satisfies { key: string; icon: IconName }[];
+
+interface SafetySheetProps {
+  title: string;
+  onClose(): void;
+}
+
+/** The usage-report switch is in the fixed footer, so that it is seen without scrolling. */
+export function SafetySheet({ title, onClose }: SafetySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <Card>
+            <UsageReportSwitch />
+          </Card>
+          <Button label={t('safety.acknowledge')} onPress={onClose} />
+        </>
+      }
+    >
+      <Card style={styles.sky}>
+        <EclipseGlassesDrawing height={116} />
+      </Card>
+      <AppText color="textSecondary">{t('safety.intro')}</AppText>
+      {RULES.map(({ key, icon }) => (
+        <View key={key} accessible style={styles.rule}>
+          <View style={[styles.badge, { backgroundColor: applyOpacity(colors.sun, 0.14) }]}>
+            <Icon name={icon} size={20} color="accent" />
+          </View>
+          <View style={styles.ruleText}>
+            <AppText variant="button">{t(`safety.rules.${key}.title`)}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {t(`safety.rules.${key}.message`)}
+            </AppText>
+          </View>
+        </View>
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sky: { backgroundColor: darkTheme.colors.background },
+  rule: { flexDirection: 'row', alignItems: 'flex-start', gap: 14 },
+  badge: {
+    width: 40,
+    height: 40,
+    borderRadius: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  ruleText: { flex: 1, gap: 1 },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { ListCard } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { useShowToast } from '../../ui/Toast';
+
+const CREDITS = [
+  { key: 'eclipses', url: 'https://eclipse.gsfc.nasa.gov/' },
+  { key: 'verdicts', url: 'https://eclipses.ign.es/' },
+  { key: 'municipalities', url: 'https://www.ign.es/' },
+  { key: 'rotation', url: 'https://www.iers.org/' },
+  { key: 'ephemeris', url: 'https://ssd.jpl.nasa.gov/' },
+  { key: 'places', url: 'https://www.geonames.org/' },
+  { key: 'countries', url: 'https://cldr.unicode.org/' },
+  { key: 'coastline', url: 'https://www.openstreetmap.org/copyright' },
+  { key: 'offlineMap', url: 'https://www.naturalearthdata.com/' },
+  { key: 'onlineMap', url: 'https://www.mapbox.com/about/maps/' },
+  { key: 'timeZones', url: 'https://www.iana.org/time-zones' },
+  { key: 'forecast', url: 'https://open-meteo.com/' },
+  { key: 'compass', url: 'https://www.ncei.noaa.gov/products/world-magnetic-model' },
+  { key: 'fonts', url: 'https://openfontlicense.org/' },
+  { key: 'icons', url: 'https://ionic.io/ionicons' },
+] as const;
+
+export function CreditList(): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+
+  function openLink(url: string): void {
+    Linking.openURL(url).catch(() => showToast({ message: t('about.credits.linkFailed') }));
+  }
+
+  return (
+    <ListCard>
+      {CREDITS.map(({ key, url }) => (
+        <ListRow
+          key={key}
+          title={t(`about.credits.${key}.title`)}
+          subtitle={t(`about.credits.${key}.text`)}
+          trailing={<Icon name="open-outline" size={16} color="textSecondary" />}
+          onPress={() => openLink(url)}
+        />
+      ))}
+    </ListCard>
+  );
+}
