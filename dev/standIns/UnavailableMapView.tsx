@@ -1,3 +1,9 @@
-export function UnavailableMapView(): null {
+import { useEffect } from 'react';
+
+import type { MapViewProps } from '../../src/services/map/mapView';
+
+/** Reports an error and draws nothing, as the Mapbox renderer does without an access token. */
+export function UnavailableMapView({ onError }: MapViewProps): null {
+  useEffect(() => onError?.(), [onError]);
   return null;
 }

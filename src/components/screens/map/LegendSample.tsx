@@ -1,0 +1,120 @@
+import type { ReactElement } from 'react';
+import Svg, { Circle, Ellipse, Line, Rect } from 'react-native-svg';
+
+import type { MapScreenLayers } from '../../../services/map/mapContent';
+import { getMapStyle, getMarkerStyle, type LineStyle, type MarkerStyle } from '../../map/mapStyle';
+import { type Theme, useTheme } from '../../ui/theme';
+
+const WIDTH = 48;
+const HEIGHT = 36;
+const CENTRE_X = WIDTH / 2;
+const CENTRE_Y = HEIGHT / 2;
+const STRIP_HEIGHT = 20;
+
+export type LegendSampleKind =
+  keyof MapScreenLayers | 'band' | 'centreLine' | 'limitStrip' | 'shadow' | 'user';
+
+function renderLine({ color, width, opacity, dash }: LineStyle, y = CENTRE_Y): ReactElement {
+  return (
+    <Line
+      key={y}
+      x1={0}
+      x2={WIDTH}
+      y1={y}
+      y2={y}
+      stroke={color}
+      strokeWidth={width}
+      strokeOpacity={opacity}
+      strokeDasharray={dash}
+    />
+  );
+}
+
+function renderStrip({ color, opacity }: { color: string; opacity: number }): ReactElement {
+  const y = CENTRE_Y - STRIP_HEIGHT / 2;
+  return <Rect y={y} width={WIDTH} height={STRIP_HEIGHT} fill={color} opacity={opacity} />;
+}
+
+function renderMarker(marker: MarkerStyle, x = CENTRE_X): ReactElement {
+  const centre = { cx: x, cy: CENTRE_Y };
+  return (
+    <>
+      <Circle {...centre} r={marker.haloRadius} fill={marker.color} opacity={marker.haloOpacity} />
+      <Circle {...centre} r={marker.radius + marker.outlineWidth} fill={marker.outlineColor} />
+      <Circle {...centre} r={marker.radius} fill={marker.color} />
+    </>
+  );
+}
+
+function renderSample(kind: LegendSampleKind, theme: Theme): ReactElement | ReactElement[] {
+  const style = getMapStyle(theme);
+  const edges = [CENTRE_Y - STRIP_HEIGHT / 2, CENTRE_Y + STRIP_HEIGHT / 2];
+  const contourRows = [CENTRE_Y - 8, CENTRE_Y, CENTRE_Y + 8];
+  switch (kind) {
+    case 'band':
+      return (
+        <>
+          {renderStrip(style.band)}
+          {edges.map((y) => renderLine(style.limit, y))}
+        </>
+      );
+    case 'centreLine':
+      return renderLine(style.centreLine);
+    case 'limitStrip':
+      return (
+        <>
+          {renderStrip(style.limitStrip)}
+          {renderLine(style.limit)}
+        </>
+      );
+    case 'shadow':
+      return (
+        <Ellipse
+          cx={CENTRE_X}
+          cy={CENTRE_Y}
+          rx={15}
+          ry={11}
+          fill={style.umbra.color}
+          fillOpacity={style.umbra.opacity}
+          stroke={style.umbraOutline.color}
+          strokeWidth={style.umbraOutline.width}
+        />
+      );
+    case 'user':
+      return renderMarker(getMarkerStyle(theme, { kind: 'user' }));
+    case 'durationContours':
+      return contourRows.map((y) => renderLine(style.durationContour, y));
+    case 'obscurationContours':
+      return contourRows.map((y) => renderLine(style.obscurationContour, y));
+    case 'timeMarks':
+      return (
+        <>
+          {renderLine(style.centreLine)}
+          <Circle
+            cx={CENTRE_X}
+            cy={CENTRE_Y}
+            r={style.timeMark.radius}
+            fill={style.timeMark.color}
+          />
+        </>
+      );
+    case 'savedPlaces':
+      return (
+        <>
+          {renderMarker(getMarkerStyle(theme, { kind: 'savedPlace', verdict: 'total' }), 15)}
+          {renderMarker(getMarkerStyle(theme, { kind: 'savedPlace', verdict: 'partial' }), 33)}
+        </>
+      );
+  }
+}
+
+/** One layer on a patch of land, in the map's own paint. */
+export function LegendSample({ kind }: { kind: LegendSampleKind }): ReactElement {
+  const theme = useTheme();
+  return (
+    <Svg width={WIDTH} height={HEIGHT} aria-hidden>
+      <Rect width={WIDTH} height={HEIGHT} rx={8} fill={getMapStyle(theme).land} />
+      {renderSample(kind, theme)}
+    </Svg>
+  );
+}

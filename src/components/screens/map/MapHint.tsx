@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { MapPanel } from './MapPanel';
+
+/** Takes the place of the pin card until the first pin. */
+export function MapHint(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MapPanel>
+      <View style={styles.hint}>
+        <Icon name="location-outline" size={18} color="accent" />
+        <AppText color="textSecondary" style={styles.text}>
+          {t('map.hint')}
+        </AppText>
+      </View>
+    </MapPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../ui/AppText';
+import { Icon, type IconName } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { MIN_TOUCH_SIZE, useTheme } from '../../ui/theme';
+
+interface MapNoticeProps {
+  title: string;
+  message?: string;
+  /** A spinner is shown without it. */
+  icon?: IconName;
+  onRetry?(): void;
+  onDismiss(): void;
+}
+
+/** A compact notice that floats over the map. */
+export function MapNotice({
+  title,
+  message,
+  icon,
+  onRetry,
+  onDismiss,
+}: MapNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors.surface, borderColor: colors.border }]}
+    >
+      {icon ? (
+        <Icon name={icon} size={18} color="textSecondary" />
+      ) : (
+        <ActivityIndicator size="small" color={colors.textSecondary} />
+      )}
+      <View accessible style={styles.text}>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={1.4}>
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+            {message}
+          </AppText>
+        )}
+      </View>
+      {onRetry && (
+        <IconButton icon="refresh" label={t('common.retry')} color="accent" onPress={onRetry} />
+      )}
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        color="textSecondary"
+        onPress={onDismiss}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
+    paddingRight: 2,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    borderWidth: 1,
+  },
+  text: { flexShrink: 1, paddingLeft: 10, paddingRight: 4, paddingVertical: 4 },
+});

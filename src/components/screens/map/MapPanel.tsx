@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN, useTheme } from '../../ui/theme';
+
+const VERTICAL_PADDING = 14;
+const CORNER_RADIUS = 24;
+
+/** The surface at the bottom edge of the map that holds the pin card or the playback controls. */
+export function MapPanel({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.panel,
+        {
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+          paddingBottom: Math.max(VERTICAL_PADDING, insets.bottom),
+        },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: 10,
+    // The side borders lie off screen, so only the top edge and its corners are drawn.
+    marginHorizontal: -1,
+    paddingTop: VERTICAL_PADDING,
+    paddingHorizontal: SCREEN_MARGIN,
+    borderTopLeftRadius: CORNER_RADIUS,
+    borderTopRightRadius: CORNER_RADIUS,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+  },
+});

@@ -1,0 +1,124 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Eclipse } from '../../../db/eclipses';
+import type { ObserverLocation } from '../../../db/observerLocation';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useLocationTitle } from '../../../hooks/useLocationTitle';
+import { type Playback, usePlaybackTimeMs } from '../../../hooks/usePlayback';
+import { computePinObscurationPercent, selectSpeedFactor } from '../../../services/map/playback';
+import { interpolateLinear } from '../../../utils/math';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { Slider } from '../../ui/Slider';
+import { MIN_TOUCH_SIZE, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { MapPanel } from './MapPanel';
+
+/** A screen reader crosses the slider in this many steps. */
+const STEP_COUNT = 20;
+
+interface PinCoverageProps {
+  eclipse: Eclipse;
+  pin: ObserverLocation;
+  timeMs: number;
+}
+
+function PinCoverage({ eclipse, pin, timeMs }: PinCoverageProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const title = useLocationTitle(pin);
+  const percent = computePinObscurationPercent(eclipse, pin, timeMs);
+  return (
+    <View accessible style={styles.row}>
+      <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.fill}>
+        {title}
+      </AppText>
+      <AppText variant="captionStrong" style={styles.tabular}>
+        {percent === null
+          ? t('map.playback.belowHorizon')
+          : t('common.covered', { percent: format.formatPercent(percent) })}
+      </AppText>
+    </View>
+  );
+}
+
+interface PlaybackPanelProps {
+  playback: Playback;
+  eclipse: Eclipse;
+  pin: ObserverLocation | null;
+  utcOffsetMinutes: number;
+}
+
+export function PlaybackPanel({
+  playback,
+  eclipse,
+  pin,
+  utcOffsetMinutes,
+}: PlaybackPanelProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const format = useFormatter();
+  const timeMs = usePlaybackTimeMs(playback);
+  const { interval, isPlaying, seekToTime } = playback;
+  if (interval === null || timeMs === null) return null;
+
+  const { startMs, endMs } = interval;
+  const time = format.formatTime(timeMs, utcOffsetMinutes);
+  const offset = format.formatUtcOffset(utcOffsetMinutes);
+  const speed = t('map.playback.speed', { factor: selectSpeedFactor(interval) });
+  const fraction = (timeMs - startMs) / (endMs - startMs);
+
+  return (
+    <MapPanel>
+      <View style={styles.row}>
+        <Touchable
+          aria-label={t(isPlaying ? 'map.playback.pause' : 'map.playback.play')}
+          onPress={isPlaying ? playback.pausePlayback : playback.startPlayback}
+          style={[styles.playButton, { backgroundColor: colors.accentFill }]}
+        >
+          <Icon name={isPlaying ? 'pause' : 'play'} size={20} color="textOnFill" />
+        </Touchable>
+        <View style={styles.fill}>
+          <AppText variant="figure">{time}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {`${offset} · ${speed}`}
+          </AppText>
+        </View>
+        <IconButton
+          icon="close"
+          label={t('map.playback.close')}
+          hasBackground
+          onPress={playback.closePlayback}
+        />
+      </View>
+      <View style={styles.slider}>
+        <Slider
+          fraction={fraction}
+          highlight={{ start: 0, end: fraction, color: 'accent' }}
+          label={t('map.playback.slider')}
+          valueText={`${time} ${offset}`}
+          onFractionChange={(position) => seekToTime(interpolateLinear(startMs, endMs, position))}
+          onStep={(direction) => seekToTime(timeMs + (direction * (endMs - startMs)) / STEP_COUNT)}
+        />
+      </View>
+      {pin && <PinCoverage eclipse={eclipse} pin={pin} timeMs={timeMs} />}
+    </MapPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  fill: { flex: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
+  playButton: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  slider: { marginVertical: -8 },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { MapCamera } from '../../../services/map/mapView';
+import { computeScaleBar } from '../../../services/map/scaleBar';
+import { AppText } from '../../ui/AppText';
+import { applyOpacity, useTheme } from '../../ui/theme';
+
+const MAX_BAR_WIDTH = 100;
+
+interface ScaleBarProps {
+  camera: MapCamera;
+  /** The offset of the time marks, such as "UTC+2"; absent while none are drawn. */
+  offsetLabel?: string;
+}
+
+export function ScaleBar({ camera, offsetLabel }: ScaleBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { width, label } = computeScaleBar(camera, MAX_BAR_WIDTH);
+  return (
+    <View style={[styles.plate, { backgroundColor: applyOpacity(colors.surface, 0.85) }]}>
+      <View style={styles.labels}>
+        <AppText
+          aria-label={t('map.scale', { distance: label })}
+          variant="captionStrong"
+          maxFontSizeMultiplier={1.2}
+          style={styles.text}
+        >
+          {label}
+        </AppText>
+        {offsetLabel !== undefined && (
+          <AppText
+            aria-label={t('map.timesIn', { offset: offsetLabel })}
+            color="textSecondary"
+            maxFontSizeMultiplier={1.2}
+            style={styles.text}
+          >
+            {offsetLabel}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.bar, { width, borderColor: colors.textSecondary }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: {
+    paddingHorizontal: 8,
+    paddingTop: 3,
+    paddingBottom: 6,
+    borderRadius: 8,
+    pointerEvents: 'none',
+  },
+  labels: { flexDirection: 'row', justifyContent: 'space-between', gap: 10 },
+  text: { fontSize: 11, lineHeight: 16 },
+  bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
+});

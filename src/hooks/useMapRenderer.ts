@@ -1,0 +1,36 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import { MS_PER_SECOND } from '../utils/time';
+
+export const ONLINE_MAP_TIMEOUT_MS = 8 * MS_PER_SECOND;
+
+/** The offline renderer is shown in every status but `online`. */
+export type MapRendererStatus = 'loading' | 'retrying' | 'online' | 'offline';
+
+export interface MapRenderer {
+  status: MapRendererStatus;
+  handleLoad(): void;
+  handleError(): void;
+  retryLoad(): void;
+}
+
+/** Tracks the online renderer. An error after it has loaded also returns to the offline one. */
+export function useMapRenderer(): MapRenderer {
+  const [status, setStatus] = useState<MapRendererStatus>('loading');
+
+  // A load event can follow an error, and then means that every request has ended, not succeeded.
+  const handleLoad = useCallback(
+    () => setStatus((previous) => (previous === 'offline' ? previous : 'online')),
+    [],
+  );
+  const handleError = useCallback(() => setStatus('offline'), []);
+  const retryLoad = useCallback(() => setStatus('retrying'), []);
+
+  useEffect(() => {
+    if (status !== 'loading' && status !== 'retrying') return;
+    const timer = setTimeout(handleError, ONLINE_MAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [status, handleError]);
+
+  return { status, handleLoad, handleError, retryLoad };
+}

@@ -1,0 +1,87 @@
+import type { Eclipse } from '../../db/eclipses';
+import type { ObserverLocation } from '../../db/observerLocation';
+import type { SavedPlace } from '../../db/savedPlaces';
+import { getUtcOffsetMinutes } from '../../db/utcOffsets';
+import type { GeoPoint } from '../../utils/geodesy';
+import type { PositionFix } from '../device/locationProvider';
+import { resolveCoordinates } from '../location/resolveLocation';
+import { findSavedPlace } from '../places/savedPlaceRules';
+import { getCircumstances } from '../verdict/circumstances';
+import type { Verdict } from '../verdict/types';
+import type { MapLayerVisibility, MapMarker } from './mapView';
+import { findTappedPoint } from './viewport';
+
+/** The switches of the legend. */
+export interface MapScreenLayers extends MapLayerVisibility {
+  savedPlaces: boolean;
+}
+
+interface MarkerSources {
+  savedPlaces: SavedPlace[];
+  pin: ObserverLocation | null;
+  fix: PositionFix | null;
+}
+
+function getMarkerVerdict(eclipse: Eclipse, location: ObserverLocation): Verdict {
+  const { verdict, mismatch } = getCircumstances(eclipse, location);
+  // A marker has one colour, so a mismatch takes the colour of an uncertain verdict.
+  return mismatch ? 'limit' : verdict;
+}
+
+/** In drawing order. The pin replaces the marker of a saved place and takes over its label. */
+export function buildMarkers(
+  eclipse: Eclipse,
+  { savedPlaces, pin, fix }: MarkerSources,
+): MapMarker[] {
+  const pinnedPlace = pin && findSavedPlace(savedPlaces, pin);
+  const markers: MapMarker[] = savedPlaces
+    .filter((savedPlace) => savedPlace !== pinnedPlace)
+    .map(({ id, label, location }) => ({
+      id,
+      kind: 'savedPlace',
+      point: location,
+      label,
+      verdict: getMarkerVerdict(eclipse, location),
+    }));
+  if (pin) {
+    const label = pinnedPlace?.label;
+    markers.push({
+      id: 'pin',
+      kind: 'pin',
+      point: pin,
+      label,
+      verdict: getMarkerVerdict(eclipse, pin),
+    });
+  }
+  if (fix) markers.push({ id: 'user', kind: 'user', point: fix });
+  return markers;
+}
+
+/** The saved place or the user's position under a tap, else the tapped coordinates. */
+export function resolveTap(
+  point: GeoPoint,
+  zoom: number,
+  { savedPlaces, fix }: MarkerSources,
+): ObserverLocation {
+  const savedLocations = savedPlaces.map(({ location }) => location);
+  const savedLocation = findTappedPoint(savedLocations, point, zoom);
+  if (savedLocation) return savedLocation;
+  const tappedFix = fix && findTappedPoint([fix], point, zoom);
+  return tappedFix ? resolveCoordinates(tappedFix, tappedFix) : resolveCoordinates(point);
+}
+
+/**
+ * The offset in which the map shows times: the pin's, else the primary place's if it sees the
+ * eclipse, else the one at the centre of the view.
+ */
+export function selectUtcOffsetMinutes(
+  eclipse: Eclipse,
+  pin: ObserverLocation | null,
+  primaryLocation: ObserverLocation | null,
+  viewCentre: GeoPoint,
+): number {
+  if (pin) return getCircumstances(eclipse, pin).utcOffsetMinutes;
+  const primaryCircumstances = primaryLocation && getCircumstances(eclipse, primaryLocation);
+  if (primaryCircumstances?.visible) return primaryCircumstances.utcOffsetMinutes;
+  return getUtcOffsetMinutes(resolveCoordinates(viewCentre).timeZone, eclipse.greatest.timeMs);
+}

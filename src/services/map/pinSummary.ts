@@ -1,0 +1,58 @@
+import type { Eclipse } from '../../db/eclipses';
+import type { ObserverLocation } from '../../db/observerLocation';
+import { computeBearingDeg } from '../../utils/geodesy';
+import { MS_PER_SECOND } from '../../utils/time';
+import { computeLocalGeometry } from '../eclipse/localGeometry';
+import { findNearestCentreLinePoint } from '../eclipse/pathDistance';
+import { getCircumstances } from '../verdict/circumstances';
+import type { Circumstances } from '../verdict/types';
+
+/** The nearest point of the centre line, as seen from a pin. */
+export interface CentreLineComparison {
+  distanceKm: number;
+  bearingDeg: number;
+  /** Visible duration of the central phase at that point. */
+  durationS: number;
+  /** `durationS` minus the pin's duration; null when the pin has no listed central phase. */
+  gainS: number | null;
+}
+
+/** The data of the card for a pinned location. */
+export interface PinSummary {
+  location: ObserverLocation;
+  circumstances: Circumstances;
+  /** Null for a partial eclipse, for the verdict `none` and beyond the ends of the line. */
+  centreLine: CentreLineComparison | null;
+  /** True if the verdict is `none` only because the Sun is below the horizon. */
+  isBelowHorizon: boolean;
+}
+
+function compareWithCentreLine(
+  eclipse: Eclipse,
+  location: ObserverLocation,
+  { centralPhase }: Circumstances,
+): CentreLineComparison | null {
+  const nearest = findNearestCentreLinePoint(eclipse, location);
+  if (!nearest) return null;
+  const observer = { ...nearest.point, elevationM: 0 };
+  const interval = computeLocalGeometry(eclipse, observer)?.visibleCentralInterval;
+  if (!interval) return null;
+  const durationS = (interval.endMs - interval.startMs) / MS_PER_SECOND;
+  return {
+    distanceKm: nearest.distanceKm,
+    bearingDeg: computeBearingDeg(location, nearest.point),
+    durationS,
+    gainS: centralPhase && durationS - centralPhase.durationS,
+  };
+}
+
+export function computePinSummary(eclipse: Eclipse, location: ObserverLocation): PinSummary {
+  const circumstances = getCircumstances(eclipse, location);
+  const isVisible = circumstances.visible !== null;
+  return {
+    location,
+    circumstances,
+    centreLine: isVisible ? compareWithCentreLine(eclipse, location, circumstances) : null,
+    isBelowHorizon: !isVisible && computeLocalGeometry(eclipse, location) !== null,
+  };
+}

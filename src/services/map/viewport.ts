@@ -1,0 +1,111 @@
+import type { Eclipse } from '../../db/eclipses';
+import type { GeoPoint } from '../../utils/geodesy';
+import { clamp } from '../../utils/math';
+import { findCoarseLinePoint } from '../eclipse/coarseLinePoint';
+import { fitCamera, type MapSize, REGIONAL_ZOOM } from './camera';
+import type { MapCamera } from './mapView';
+import { getWorldWidth, projectPoint, unprojectPoint, wrapWorldOffset } from './mercator';
+
+/** The map screen in points: its size, and what its controls cover at the top and the bottom. */
+export interface MapViewport {
+  size: MapSize;
+  insets: { top: number; bottom: number };
+}
+
+/** Points from the top left corner of the map. */
+export interface ScreenPoint {
+  x: number;
+  y: number;
+}
+
+/** The least distance between a pin's centre and a control or the screen edge. */
+const PIN_MARGIN = 20;
+const FRAMING_MARGIN = 48;
+const MARKER_HIT_RADIUS = 22;
+/** Shows several obscuration contours, which are all that a partial eclipse has. */
+const PARTIAL_ECLIPSE_ZOOM = 2.5;
+
+/** Uses the copy of the world that is nearest to the camera. */
+export function projectToScreen(point: GeoPoint, camera: MapCamera, size: MapSize): ScreenPoint {
+  const worldWidth = getWorldWidth(camera.zoom);
+  const centre = projectPoint(camera);
+  const { x, y } = projectPoint(point);
+  return {
+    x: size.width / 2 + wrapWorldOffset(x - centre.x) * worldWidth,
+    y: size.height / 2 + (y - centre.y) * worldWidth,
+  };
+}
+
+export function unprojectFromScreen(
+  { x, y }: ScreenPoint,
+  camera: MapCamera,
+  size: MapSize,
+): GeoPoint {
+  const worldWidth = getWorldWidth(camera.zoom);
+  const centre = projectPoint(camera);
+  return unprojectPoint({
+    x: centre.x + (x - size.width / 2) / worldWidth,
+    y: centre.y + (y - size.height / 2) / worldWidth,
+  });
+}
+
+/** True if `point` is on screen and outside the insets. */
+export function isPointInView(
+  point: GeoPoint,
+  camera: MapCamera,
+  { size, insets }: MapViewport,
+): boolean {
+  const { x, y } = projectToScreen(point, camera, size);
+  return x >= 0 && x <= size.width && y >= insets.top && y <= size.height - insets.bottom;
+}
+
+/** Pans as little as possible to clear `point` of the insets. Returns `camera` if it is clear. */
+export function revealPoint(
+  point: GeoPoint,
+  camera: MapCamera,
+  { size, insets }: MapViewport,
+): MapCamera {
+  const { x, y } = projectToScreen(point, camera, size);
+  const offsetX = x - clamp(x, PIN_MARGIN, size.width - PIN_MARGIN);
+  const offsetY = y - clamp(y, insets.top + PIN_MARGIN, size.height - insets.bottom - PIN_MARGIN);
+  if (offsetX === 0 && offsetY === 0) return camera;
+  const centre = { x: size.width / 2 + offsetX, y: size.height / 2 + offsetY };
+  return { ...unprojectFromScreen(centre, camera, size), zoom: camera.zoom };
+}
+
+/** Frames `point` together with the nearest part of the centre line, at regional zoom or less. */
+export function getPinCamera(
+  eclipse: Eclipse,
+  point: GeoPoint,
+  { size, insets }: MapViewport,
+): MapCamera {
+  const centreLine = findCoarseLinePoint(eclipse.id, 'centreLine', point);
+  if (!centreLine) return fitCamera([point], size, insets, PARTIAL_ECLIPSE_ZOOM);
+  const margins = {
+    top: insets.top + FRAMING_MARGIN,
+    bottom: insets.bottom + PIN_MARGIN,
+    left: FRAMING_MARGIN,
+    right: FRAMING_MARGIN,
+  };
+  return fitCamera([point, centreLine.point], size, margins, REGIONAL_ZOOM);
+}
+
+/** The candidate nearest to a tap, if it lies within a touch target of it. */
+export function findTappedPoint<Candidate extends GeoPoint>(
+  candidates: Candidate[],
+  tapPoint: GeoPoint,
+  zoom: number,
+): Candidate | null {
+  const tap = projectPoint(tapPoint);
+  let nearest: Candidate | null = null;
+  let nearestDistance = MARKER_HIT_RADIUS / getWorldWidth(zoom);
+  for (const candidate of candidates) {
+    const { x, y } = projectPoint(candidate);
+    const distance = Math.hypot(wrapWorldOffset(x - tap.x), y - tap.y);
+    if (distance <= nearestDistance) {
+      nearest = candidate;
+      nearestDistance = distance;
+    }
+  }
+  return nearest;
+}
