@@ -1,3 +1,39 @@
-export function CompassScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { getEclipse } from '../../../db/eclipses';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useLocationTitle } from '../../../hooks/useLocationTitle';
+import { getCircumstances } from '../../../services/verdict/circumstances';
+import type { ScreenProps } from '../../navigation/routes';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { SafetyFooter } from './SafetyFooter';
+import { SunFinder } from './SunFinder';
+
+export function CompassScreen({ route, navigation }: ScreenProps<'Compass'>): ReactElement {
+  const { location, eclipseId } = route.params;
+  const format = useFormatter();
+  const { t } = format;
+  const subtitle = `${useLocationTitle(location)} · ${format.formatEclipseDate(eclipseId)}`;
+  const circumstances = getCircumstances(getEclipse(eclipseId), location);
+  const { visible } = circumstances;
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('compass.title')} subtitle={subtitle} />}
+      footer={visible && <SafetyFooter />}
+    >
+      {visible ? (
+        <SunFinder location={location} circumstances={circumstances} visible={visible} />
+      ) : (
+        <EmptyState
+          icon="eye-off-outline"
+          title={t('compass.notVisible.title')}
+          message={t('compass.notVisible.message')}
+          action={{ label: t('compass.notVisible.action'), onPress: () => navigation.goBack() }}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,1 +1,69 @@
-export const compass = {};
+export const compass = {
+  title: 'Where to look',
+  event: {
+    c1: 'Start',
+    c2: 'C2',
+    max: 'Maximum',
+    c3: 'C3',
+    c4: 'End',
+    sunrise: 'Sunrise',
+    sunset: 'Sunset',
+  },
+  turnLeft: 'Turn {{degrees}}° left',
+  turnRight: 'Turn {{degrees}}° right',
+  aligned: 'Straight ahead',
+  bearings: 'Facing {{heading}} · Sun at {{azimuth}}',
+  status: {
+    waiting: { title: 'Finding north…', message: 'Hold the phone in front of you' },
+    disturbed: {
+      title: 'Move phone in a figure eight',
+      message: 'Keep it away from magnets, cars and railings',
+    },
+    sideways: {
+      title: 'Straighten the phone',
+      message: 'Hold it flat or upright, not on its side',
+    },
+  },
+  dial: 'Compass dial. The arrow points to {{azimuth}}.',
+  fists_zero: 'under one fist at arm’s length',
+  fists_one: 'about {{count}} fist at arm’s length',
+  fists_other: 'about {{count}} fists at arm’s length',
+  horizon: 'Horizon',
+  overhead: 'Overhead',
+  tilt: 'Phone tilt {{degrees}}°',
+  tiltHint: 'Tip the top of the phone up to {{degrees}}°: it then points to where the Sun will be.',
+  altitude: {
+    low: {
+      title: 'You need a clear horizon',
+      message: 'The Sun will be very low in the {{direction}}. Even a distant hill can hide it.',
+    },
+    overhead: {
+      title: 'Almost overhead',
+      message: 'Direction hardly matters. Only a roof or a tree above you can hide the Sun.',
+    },
+  },
+  trueBearing: 'Clockwise from true north',
+  magneticBearing: '{{degrees}}° on a hand compass',
+  access: {
+    undetermined: {
+      title: 'Turn on the live compass',
+      message: 'It uses the motion sensors to show which way you face. Nothing leaves this phone.',
+    },
+    denied: {
+      title: 'Motion access is off',
+      message: 'Allow it in Settings to see the live compass.',
+    },
+    noSensor: {
+      title: 'This phone has no compass',
+      message: 'Use these numbers with a map or a hand compass.',
+    },
+  },
+  allowMotion: 'Allow motion sensors',
+  remote: 'You are {{distance}} from this spot. Check the skyline once you are there.',
+  safety: 'Never look at the Sun without certified filters.',
+  notVisible: {
+    title: 'Not visible from here',
+    message: 'This spot does not see this eclipse, so there is no direction to check.',
+    action: 'Back to the place',
+  },
+};

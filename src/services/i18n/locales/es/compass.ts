@@ -1,3 +1,70 @@
 import type { compass as english } from '../en/compass';
 
-export const compass: typeof english = {};
+export const compass: typeof english = {
+  title: 'Dónde estará el Sol',
+  event: {
+    c1: 'Inicio',
+    c2: 'C2',
+    max: 'Máximo',
+    c3: 'C3',
+    c4: 'Fin',
+    sunrise: 'Amanecer',
+    sunset: 'Ocaso',
+  },
+  turnLeft: 'Gira {{degrees}}° a la izquierda',
+  turnRight: 'Gira {{degrees}}° a la derecha',
+  aligned: 'Justo enfrente',
+  bearings: 'Rumbo {{heading}} · Sol al {{azimuth}}',
+  status: {
+    waiting: { title: 'Buscando el norte…', message: 'Sujeta el móvil frente a ti' },
+    disturbed: {
+      title: 'Mueve el móvil en forma de ocho',
+      message: 'Aléjalo de imanes, coches y barandillas',
+    },
+    sideways: { title: 'Endereza el móvil', message: 'Sujétalo plano o vertical, no de lado' },
+  },
+  dial: 'Brújula. La flecha señala al {{azimuth}}.',
+  fists_zero: 'menos de un puño con el brazo estirado',
+  fists_one: '{{count}} puño con el brazo estirado',
+  fists_other: 'unos {{count}} puños con el brazo estirado',
+  horizon: 'Horizonte',
+  overhead: 'Cénit',
+  tilt: 'Inclinación del móvil: {{degrees}}°',
+  tiltHint: 'Levanta el borde superior hasta {{degrees}}°: señalará dónde estará el Sol.',
+  altitude: {
+    low: {
+      title: 'Necesitas un horizonte despejado',
+      message: 'El Sol estará muy bajo, al {{direction}}. Hasta un monte lejano puede taparlo.',
+    },
+    overhead: {
+      title: 'Casi en la vertical',
+      message:
+        'La dirección apenas importa. Solo un techo o un árbol sobre ti pueden tapar el Sol.',
+    },
+  },
+  trueBearing: 'Desde el norte geográfico, en sentido horario',
+  magneticBearing: '{{degrees}}° en una brújula de mano',
+  access: {
+    undetermined: {
+      title: 'Activa la brújula',
+      message:
+        'Usa los sensores de movimiento para saber hacia dónde te orientas. Nada sale de este móvil.',
+    },
+    denied: {
+      title: 'Sin acceso a los sensores',
+      message: 'Permítelo en Ajustes para ver la brújula.',
+    },
+    noSensor: {
+      title: 'Este móvil no tiene brújula',
+      message: 'Usa estos datos con un mapa o una brújula de mano.',
+    },
+  },
+  allowMotion: 'Permitir los sensores',
+  remote: 'Estás a {{distance}} de este lugar. Comprueba el horizonte cuando llegues.',
+  safety: 'No mires nunca al Sol sin filtros certificados.',
+  notVisible: {
+    title: 'No se ve desde aquí',
+    message: 'Este eclipse no se ve desde este lugar, así que no hay dirección que comprobar.',
+    action: 'Volver al lugar',
+  },
+};

@@ -1,0 +1,131 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import type { LiveCompass } from '../../../hooks/useLiveCompass';
+import { computeFistCount } from '../../../services/compass/sunTarget';
+import { clamp } from '../../../utils/math';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { useTheme } from '../../ui/theme';
+import { useElementSize } from '../../ui/useElementSize';
+
+const ZENITH_DEG = 90;
+const TRACK_HEIGHT = 8;
+const MARKER_WIDTH = 8;
+const MARKER_HEIGHT = 24;
+
+interface AltitudeCardProps {
+  altitudeDeg: number;
+  /** Adds the phone's tilt. Absent where the sensors cannot run. */
+  compass?: LiveCompass;
+}
+
+interface TiltMarkerProps {
+  tiltDeg: SharedValue<number>;
+  trackWidth: number;
+}
+
+function TiltMarker({ tiltDeg, trackWidth }: TiltMarkerProps): ReactElement {
+  const { colors } = useTheme();
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: clamp(tiltDeg.get() / ZENITH_DEG, 0, 1) * trackWidth }],
+  }));
+  return (
+    <Animated.View
+      style={[
+        styles.marker,
+        { backgroundColor: colors.textPrimary, borderColor: colors.surface },
+        positionStyle,
+      ]}
+    />
+  );
+}
+
+function TiltReadout({ compass, altitudeDeg }: Required<AltitudeCardProps>): ReactElement {
+  const { t } = useFormatter();
+  const { colors } = useTheme();
+  const tiltDeg = useStore(compass.guidanceStore, (guidance) => guidance.tiltDeg);
+  return (
+    <View style={styles.readout}>
+      <View style={styles.legend}>
+        <View style={[styles.legendMark, { backgroundColor: colors.textPrimary }]} />
+        <AppText variant="captionStrong" style={styles.tilt}>
+          {t('compass.tilt', { degrees: String(tiltDeg).replace('-', '−') })}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="textSecondary">
+        {t('compass.tiltHint', { degrees: Math.round(altitudeDeg) })}
+      </AppText>
+    </View>
+  );
+}
+
+/** The Sun's height and the phone's tilt on one scale, from the horizon to the zenith. */
+export function AltitudeCard({ altitudeDeg, compass }: AltitudeCardProps): ReactElement {
+  const format = useFormatter();
+  const { t } = format;
+  const { colors } = useTheme();
+  const [trackSize, handleTrackLayout] = useElementSize();
+  return (
+    <Card isPadded style={styles.card}>
+      <View style={styles.summary}>
+        <AppText variant="headline">{format.formatAltitude(altitudeDeg)}</AppText>
+        <AppText variant="caption" color="textSecondary" style={styles.fists}>
+          {t('compass.fists', { count: computeFistCount(altitudeDeg) })}
+        </AppText>
+      </View>
+      <View aria-hidden>
+        <View style={styles.bar} onLayout={handleTrackLayout}>
+          <View style={[styles.track, { backgroundColor: colors.border }]}>
+            <View
+              style={[
+                styles.fill,
+                { width: `${(altitudeDeg / ZENITH_DEG) * 100}%`, backgroundColor: colors.sun },
+              ]}
+            />
+          </View>
+          {compass && <TiltMarker tiltDeg={compass.tiltDeg} trackWidth={trackSize?.width ?? 0} />}
+        </View>
+        <View style={styles.scale}>
+          <AppText variant="caption" color="textSecondary" style={styles.scaleStart}>
+            {t('compass.horizon')}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {ZENITH_DEG / 2}°
+          </AppText>
+          <AppText variant="caption" color="textSecondary" style={styles.scaleEnd}>
+            {t('compass.overhead')}
+          </AppText>
+        </View>
+      </View>
+      {compass && <TiltReadout compass={compass} altitudeDeg={altitudeDeg} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 4, paddingTop: 12 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  fists: { flex: 1, textAlign: 'right' },
+  bar: { height: MARKER_HEIGHT, justifyContent: 'center' },
+  track: { height: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
+  fill: { height: TRACK_HEIGHT, minWidth: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
+  marker: {
+    position: 'absolute',
+    left: -MARKER_WIDTH / 2,
+    width: MARKER_WIDTH,
+    height: MARKER_HEIGHT,
+    borderRadius: MARKER_WIDTH / 2,
+    borderWidth: 2,
+  },
+  scale: { flexDirection: 'row' },
+  scaleStart: { flex: 1 },
+  scaleEnd: { flex: 1, textAlign: 'right' },
+  readout: { marginTop: 6, gap: 2 },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  legendMark: { width: 4, height: 14, borderRadius: 2 },
+  tilt: { flex: 1, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { useLiveCompass } from '../../../hooks/useLiveCompass';
+import type { MagneticReference } from '../../../services/compass/magneticReference';
+import type { VisibleEvent } from '../../../services/verdict/types';
+import { AltitudeCard } from './AltitudeCard';
+import { CompassDial } from './CompassDial';
+import { GuidanceHeadline } from './GuidanceHeadline';
+
+interface LiveInstrumentsProps {
+  events: VisibleEvent[];
+  target: VisibleEvent;
+  reference: MagneticReference;
+}
+
+export function LiveInstruments({ events, target, reference }: LiveInstrumentsProps): ReactElement {
+  const compass = useLiveCompass(target.azimuthDeg, reference);
+  return (
+    <>
+      <GuidanceHeadline compass={compass} azimuthDeg={target.azimuthDeg} />
+      <CompassDial compass={compass} events={events} azimuthDeg={target.azimuthDeg} />
+      <AltitudeCard compass={compass} altitudeDeg={target.altitudeDeg} />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import type { VisibleEvent } from '../../../services/verdict/types';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { AltitudeCard } from './AltitudeCard';
+
+interface StaticBearingProps {
+  /** Why the live compass cannot run. */
+  status: 'undetermined' | 'denied' | 'noSensor';
+  target: VisibleEvent;
+  magneticBearingDeg: number;
+  onRequestPermission(): void;
+}
+
+/** The Sun's position as numbers alone. */
+export function StaticBearing({
+  status,
+  target,
+  magneticBearingDeg,
+  onRequestPermission,
+}: StaticBearingProps): ReactElement {
+  const format = useFormatter();
+  const { t } = format;
+  return (
+    <>
+      <View style={styles.bearing}>
+        <AppText variant="hero" color="accent" role="heading" isCentered style={styles.azimuth}>
+          {format.formatAzimuth(target.azimuthDeg)}
+        </AppText>
+        <AppText color="textSecondary" isCentered>
+          {t('compass.trueBearing')}
+        </AppText>
+        <AppText color="textSecondary" isCentered>
+          {t('compass.magneticBearing', { degrees: magneticBearingDeg })}
+        </AppText>
+      </View>
+      <AltitudeCard altitudeDeg={target.altitudeDeg} />
+      <Notice
+        icon="compass-outline"
+        title={t(`compass.access.${status}.title`)}
+        message={t(`compass.access.${status}.message`)}
+      />
+      {status === 'undetermined' && (
+        <Button label={t('compass.allowMotion')} onPress={onRequestPermission} />
+      )}
+      {status === 'denied' && (
+        <Button label={t('common.openSettings')} onPress={() => void Linking.openSettings()} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bearing: { flexGrow: 1, maxHeight: 260, justifyContent: 'center' },
+  azimuth: { fontSize: 56, lineHeight: 68 },
+});

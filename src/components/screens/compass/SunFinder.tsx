@@ -1,0 +1,82 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import type { ObserverLocation } from '../../../db/observerLocation';
+import { useCompassAccess } from '../../../hooks/useCompassAccess';
+import { useCurrentTimeMs } from '../../../hooks/useCurrentTimeMs';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useKeepScreenAwake } from '../../../hooks/useKeepScreenAwake';
+import { usePermittedPosition } from '../../../hooks/usePermittedPosition';
+import {
+  computeMagneticBearingDeg,
+  computeMagneticReference,
+} from '../../../services/compass/magneticReference';
+import { classifyAltitude, computeRemoteDistanceKm } from '../../../services/compass/sunTarget';
+import type { Circumstances, EventName, VisibleEclipse } from '../../../services/verdict/types';
+import { MS_PER_DAY } from '../../../utils/time';
+import { AppText } from '../../ui/AppText';
+import { Notice } from '../../ui/Notice';
+import { EventPicker } from './EventPicker';
+import { LiveInstruments } from './LiveInstruments';
+import { StaticBearing } from './StaticBearing';
+
+interface SunFinderProps {
+  location: ObserverLocation;
+  circumstances: Circumstances;
+  visible: VisibleEclipse;
+}
+
+/** The Compass screen's content for a location that sees the eclipse. */
+export function SunFinder({ location, circumstances, visible }: SunFinderProps): ReactElement {
+  const format = useFormatter();
+  const { t } = format;
+  const { status, requestPermission } = useCompassAccess();
+  const phonePosition = usePermittedPosition();
+  const nowMs = useCurrentTimeMs(MS_PER_DAY);
+  const [targetName, setTargetName] = useState<EventName | null>(null);
+  useKeepScreenAwake(true);
+
+  const reference = useMemo(
+    () => computeMagneticReference(location, phonePosition, nowMs),
+    [location, phonePosition, nowMs],
+  );
+  const target = visible.events.find(({ name }) => name === targetName) ?? visible.peak;
+  const altitudeClass = classifyAltitude(target.altitudeDeg);
+  const remoteDistanceKm = computeRemoteDistanceKm(location, phonePosition);
+
+  return (
+    <>
+      <EventPicker
+        circumstances={circumstances}
+        events={visible.events}
+        selectedEvent={target}
+        onSelect={({ name }) => setTargetName(name)}
+      />
+      {status === 'granted' && (
+        <LiveInstruments events={visible.events} target={target} reference={reference} />
+      )}
+      {status !== 'granted' && status !== 'checking' && (
+        <StaticBearing
+          status={status}
+          target={target}
+          magneticBearingDeg={computeMagneticBearingDeg(target.azimuthDeg, location, nowMs)}
+          onRequestPermission={requestPermission}
+        />
+      )}
+      {altitudeClass !== 'medium' && (
+        <Notice
+          icon={altitudeClass === 'low' ? 'warning-outline' : 'arrow-up-circle-outline'}
+          color={altitudeClass === 'low' ? 'verdictAnnular' : undefined}
+          title={t(`compass.altitude.${altitudeClass}.title`)}
+          message={t(`compass.altitude.${altitudeClass}.message`, {
+            direction: format.formatCompassPoint(target.azimuthDeg),
+          })}
+        />
+      )}
+      {remoteDistanceKm !== null && (
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('compass.remote', { distance: format.formatDistance(remoteDistanceKm) })}
+        </AppText>
+      )}
+    </>
+  );
+}
