@@ -13,6 +13,8 @@ interface MapCanvasProps extends Omit<MapViewProps, 'shadow' | 'onLoad' | 'onErr
   playback: Playback;
 }
 
+function ignoreCameraChange(): void {}
+
 /** The two renderers. The online one loads behind the offline one, which it then replaces. */
 export function MapCanvas({ renderer, playback, ...mapProps }: MapCanvasProps): ReactElement {
   const { OnlineMapView } = useServices();
@@ -32,7 +34,7 @@ export function MapCanvas({ renderer, playback, ...mapProps }: MapCanvasProps): 
             {...mapProps}
             shadow={isOnline ? shadow : null}
             // While it is hidden, it follows the camera and must not move it.
-            onCameraChange={(camera) => isOnline && onCameraChange(camera)}
+            onCameraChange={isOnline ? onCameraChange : ignoreCameraChange}
             onLoad={renderer.handleLoad}
             onError={renderer.handleError}
           />

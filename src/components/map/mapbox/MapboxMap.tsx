@@ -1,0 +1,64 @@
+import { Camera, MapView } from '@rnmapbox/maps';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import { MIN_ZOOM } from '../../../services/map/camera';
+import type { MapViewProps } from '../../../services/map/mapView';
+import { useTheme } from '../../ui/theme';
+import { MarkerLayers } from './MarkerLayers';
+import { PathLayers } from './PathLayers';
+import { ShadowLayers } from './ShadowLayers';
+import { convertToGeoPoint, useMapboxCamera } from './useMapboxCamera';
+
+const DARK_STYLE_URL = 'mapbox://styles/mapbox/dark-v11';
+const LIGHT_STYLE_URL = 'mapbox://styles/mapbox/light-v11';
+/** Shows single streets. The bundled lines are no more precise than that. */
+const MAX_STREET_ZOOM = 16;
+const LOGO_OFFSET = { left: 12, bottom: 4 };
+const LOGO_WIDTH = 92;
+
+/** Requires an access token to be set. */
+export function MapboxMap(props: MapViewProps): ReactElement {
+  const { eclipse, utcOffsetMinutes, layers, markers, shadow, coveredInsets } = props;
+  const { isDark, colors } = useTheme();
+  const { language } = useFormatter();
+  const { cameraRef, defaultSettings, handleCameraChanged } = useMapboxCamera(
+    props.camera,
+    props.onCameraChange,
+  );
+  const labelLocale = useMemo(() => ({ locale: language }), [language]);
+  const creditBottom = coveredInsets.bottom + LOGO_OFFSET.bottom;
+
+  return (
+    <MapView
+      style={StyleSheet.absoluteFill}
+      styleURL={isDark ? DARK_STYLE_URL : LIGHT_STYLE_URL}
+      projection="mercator"
+      localizeLabels={labelLocale}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      // Android cannot fade or slide a SurfaceView with the screen transition.
+      surfaceView={false}
+      tintColor={colors.textSecondary}
+      logoPosition={{ left: LOGO_OFFSET.left, bottom: creditBottom }}
+      attributionPosition={{ left: LOGO_OFFSET.left + LOGO_WIDTH, bottom: creditBottom }}
+      onPress={({ geometry }) => props.onPress(convertToGeoPoint(geometry.coordinates))}
+      onLongPress={({ geometry }) => props.onLongPress(convertToGeoPoint(geometry.coordinates))}
+      onCameraChanged={handleCameraChanged}
+      onDidFinishLoadingMap={props.onLoad}
+      onMapLoadingError={props.onError}
+    >
+      <Camera
+        ref={cameraRef}
+        defaultSettings={defaultSettings}
+        minZoomLevel={MIN_ZOOM}
+        maxZoomLevel={MAX_STREET_ZOOM}
+      />
+      <PathLayers eclipse={eclipse} utcOffsetMinutes={utcOffsetMinutes} layers={layers} />
+      <ShadowLayers shadow={shadow} />
+      <MarkerLayers markers={markers} />
+    </MapView>
+  );
+}

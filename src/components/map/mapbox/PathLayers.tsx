@@ -1,0 +1,207 @@
+import {
+  CircleLayer,
+  FillLayer,
+  LineLayer,
+  ShapeSource,
+  SymbolLayer,
+  type SymbolLayerStyle,
+} from '@rnmapbox/maps';
+import { type ComponentProps, memo, type ReactElement, useMemo } from 'react';
+
+import type { PathFeatureKind } from '../../../db/eclipsePaths';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { buildPathSource } from '../../../services/map/mapbox/pathSource';
+import type { MapLayerVisibility, MapViewProps } from '../../../services/map/mapView';
+import { MIN_ZOOM_BY_LAYER, TIME_MARK_STEPS } from '../../../services/map/zoomThresholds';
+import { useTheme } from '../../ui/theme';
+import { getMapStyle, type MapStyle } from '../mapStyle';
+import {
+  createFillStyle,
+  createLabelStyle,
+  createLineStyle,
+  createVisibilityStyle,
+} from './layerStyles';
+
+/** The lowest label layer of both base styles. Fills go below it, so place names stay legible. */
+const FIRST_BASE_LABEL_LAYER_ID = 'road-label-simple';
+const LINE_LABEL_SIZE = 13;
+const SMALL_LABEL_SIZE = 11;
+const LABEL_SPACING = 320;
+/** In ems from the line; negative is above it. */
+const LABEL_OFFSETS = { above: -0.9, on: 0, below: 0.9 };
+
+type Filter = NonNullable<ComponentProps<typeof LineLayer>['filter']>;
+
+function createKindFilter(kind: PathFeatureKind): Filter {
+  return ['==', ['get', 'kind'], kind];
+}
+
+function renderFills(style: MapStyle): ReactElement[] {
+  return [
+    <FillLayer
+      key="band"
+      id="eclipse-band"
+      belowLayerID={FIRST_BASE_LABEL_LAYER_ID}
+      filter={createKindFilter('pathPolygon')}
+      style={createFillStyle(style.band)}
+    />,
+    <FillLayer
+      key="limitStrip"
+      id="eclipse-limitStrip"
+      belowLayerID={FIRST_BASE_LABEL_LAYER_ID}
+      filter={createKindFilter('limitStrip')}
+      minZoomLevel={MIN_ZOOM_BY_LAYER.limitStrip}
+      style={createFillStyle(style.limitStrip)}
+    />,
+  ];
+}
+
+interface LabelledLine {
+  kind: PathFeatureKind;
+  /** Names the paint and the label colour in `MapStyle`. */
+  paint: 'obscurationContour' | 'durationContour' | 'centreLine' | 'limit';
+  labelPosition: keyof typeof LABEL_OFFSETS;
+  minZoom?: number;
+  /** The user's switch for this line. */
+  layer?: keyof MapLayerVisibility;
+}
+
+/** In drawing order. Mapbox gives the labels of later layers priority in a collision. */
+const LINES: LabelledLine[] = [
+  {
+    kind: 'obscurationContour',
+    paint: 'obscurationContour',
+    labelPosition: 'on',
+    layer: 'obscurationContours',
+  },
+  {
+    kind: 'durationContour',
+    paint: 'durationContour',
+    labelPosition: 'on',
+    minZoom: MIN_ZOOM_BY_LAYER.durationContour,
+    layer: 'durationContours',
+  },
+  {
+    kind: 'centreLine',
+    paint: 'centreLine',
+    labelPosition: 'above',
+    minZoom: MIN_ZOOM_BY_LAYER.centreLine,
+  },
+  { kind: 'northLimit', paint: 'limit', labelPosition: 'above' },
+  { kind: 'southLimit', paint: 'limit', labelPosition: 'below' },
+];
+
+function createLineLabelStyle(
+  style: MapStyle,
+  color: string,
+  position: LabelledLine['labelPosition'],
+): SymbolLayerStyle {
+  return {
+    ...createLabelStyle(style, color, position === 'on' ? SMALL_LABEL_SIZE : LINE_LABEL_SIZE),
+    symbolPlacement: 'line',
+    symbolSpacing: LABEL_SPACING,
+    textOffset: [0, LABEL_OFFSETS[position]],
+  };
+}
+
+function renderLines(style: MapStyle, layers: MapLayerVisibility): ReactElement[] {
+  return LINES.map(({ kind, paint, minZoom, layer }) => (
+    <LineLayer
+      key={kind}
+      id={`eclipse-${kind}`}
+      filter={createKindFilter(kind)}
+      minZoomLevel={minZoom}
+      style={{
+        ...createLineStyle(style[paint]),
+        ...createVisibilityStyle(!layer || layers[layer]),
+      }}
+    />
+  ));
+}
+
+function renderLineLabels(style: MapStyle, layers: MapLayerVisibility): ReactElement[] {
+  return [
+    <SymbolLayer
+      key="limitStrip-label"
+      id="eclipse-limitStrip-label"
+      filter={createKindFilter('limitStrip')}
+      minZoomLevel={MIN_ZOOM_BY_LAYER.limitStrip}
+      style={createLineLabelStyle(style, style.labelColors.limitStrip, 'on')}
+    />,
+    ...LINES.map(({ kind, paint, labelPosition, minZoom, layer }) => (
+      <SymbolLayer
+        key={`${kind}-label`}
+        id={`eclipse-${kind}-label`}
+        filter={createKindFilter(kind)}
+        minZoomLevel={minZoom}
+        style={{
+          ...createLineLabelStyle(style, style.labelColors[paint], labelPosition),
+          ...createVisibilityStyle(!layer || layers[layer]),
+        }}
+      />
+    )),
+  ];
+}
+
+/** One pair of layers per step, because a filter sees only whole zoom levels. */
+function renderTimeMarks(style: MapStyle, isVisible: boolean): ReactElement[] {
+  const visibility = createVisibilityStyle(isVisible);
+  return TIME_MARK_STEPS.flatMap(({ minZoom, intervalMinutes }, index) => {
+    const id = `eclipse-timeMark-${intervalMinutes}`;
+    const zoomRange = { minZoomLevel: minZoom, maxZoomLevel: TIME_MARK_STEPS[index + 1]?.minZoom };
+    const filter: Filter = [
+      'all',
+      createKindFilter('timeMark'),
+      ['==', ['%', ['get', 'epochMinute'], intervalMinutes], 0],
+    ];
+    return [
+      <CircleLayer
+        key={id}
+        id={id}
+        filter={filter}
+        {...zoomRange}
+        style={{
+          circleColor: style.timeMark.color,
+          circleRadius: style.timeMark.radius,
+          ...visibility,
+        }}
+      />,
+      <SymbolLayer
+        key={`${id}-label`}
+        id={`${id}-label`}
+        filter={filter}
+        {...zoomRange}
+        style={{
+          ...createLabelStyle(style, style.labelColors.timeMark, SMALL_LABEL_SIZE),
+          textAnchor: 'top',
+          textOffset: [0, 0.6],
+          ...visibility,
+        }}
+      />,
+    ];
+  });
+}
+
+/** Memoised, because `ShapeSource` serialises the whole path on each render. */
+export const PathLayers = memo(function PathLayers({
+  eclipse,
+  utcOffsetMinutes,
+  layers,
+}: Pick<MapViewProps, 'eclipse' | 'utcOffsetMinutes' | 'layers'>): ReactElement {
+  const style = getMapStyle(useTheme());
+  const format = useFormatter();
+  const shape = useMemo(
+    () => buildPathSource(eclipse.id, format, utcOffsetMinutes),
+    [eclipse.id, format, utcOffsetMinutes],
+  );
+  return (
+    <ShapeSource id="eclipse-path" shape={shape}>
+      {[
+        ...renderFills(style),
+        ...renderLines(style, layers),
+        ...renderTimeMarks(style, layers.timeMarks),
+        ...renderLineLabels(style, layers),
+      ]}
+    </ShapeSource>
+  );
+});

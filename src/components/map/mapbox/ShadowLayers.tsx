@@ -1,0 +1,33 @@
+import { FillLayer, LineLayer, ShapeSource } from '@rnmapbox/maps';
+import { memo, type ReactElement } from 'react';
+
+import { buildShadowSource } from '../../../services/map/mapbox/shadowSource';
+import type { MapViewProps } from '../../../services/map/mapView';
+import { useTheme } from '../../ui/theme';
+import { getMapStyle } from '../mapStyle';
+import { createFillStyle, createLineStyle } from './layerStyles';
+
+/** Stays mounted without a shadow, which keeps its layers below the markers. */
+export const ShadowLayers = memo(function ShadowLayers({
+  shadow,
+}: Pick<MapViewProps, 'shadow'>): ReactElement {
+  const style = getMapStyle(useTheme());
+  return (
+    <ShapeSource id="eclipse-shadow" shape={buildShadowSource(shadow)}>
+      {(['penumbra', 'umbra'] as const).flatMap((kind) => [
+        <FillLayer
+          key={kind}
+          id={`eclipse-${kind}`}
+          filter={['==', ['get', 'kind'], kind]}
+          style={createFillStyle(style[kind])}
+        />,
+        <LineLayer
+          key={`${kind}Outline`}
+          id={`eclipse-${kind}Outline`}
+          filter={['==', ['get', 'kind'], `${kind}Outline`]}
+          style={createLineStyle(style[`${kind}Outline`])}
+        />,
+      ])}
+    </ShapeSource>
+  );
+});

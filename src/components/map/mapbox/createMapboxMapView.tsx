@@ -1,0 +1,41 @@
+import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import type { MapView, MapViewProps } from '../../../services/map/mapView';
+import { useTheme } from '../../ui/theme';
+import { MapboxMap } from './MapboxMap';
+
+/**
+ * Returns the online renderer. Mapbox is configured when it first mounts. Without `accessToken` it
+ * reports an error and calls nothing, because Mapbox's Android SDK then throws.
+ */
+export function createMapboxMapView(accessToken: string | undefined): MapView {
+  const token = accessToken?.trim();
+  let isConfigured = false;
+
+  async function configureMapbox(): Promise<void> {
+    if (isConfigured) return;
+    if (!token) throw new Error('accessToken is missing or empty');
+    await setAccessToken(token);
+    setTelemetryEnabled(false);
+    isConfigured = true;
+  }
+
+  return function MapboxMapView(props: MapViewProps): ReactElement | null {
+    const { onError } = props;
+    const { isDark } = useTheme();
+    const { language } = useFormatter();
+    const [isReady, setIsReady] = useState(isConfigured);
+
+    useEffect(() => {
+      configureMapbox().then(
+        () => setIsReady(true),
+        () => onError?.(),
+      );
+    }, [onError]);
+
+    // On iOS a new base style resets the projection and the label language, so the map remounts.
+    return isReady ? <MapboxMap key={`${isDark} ${language}`} {...props} /> : null;
+  };
+}

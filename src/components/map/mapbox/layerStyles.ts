@@ -1,0 +1,43 @@
+import type { FillLayerStyle, LineLayerStyle, SymbolLayerStyle } from '@rnmapbox/maps';
+
+import type { FillStyle, LineStyle, MapStyle } from '../mapStyle';
+
+/** Mapbox draws text only in fonts that it hosts. These are the fonts of its own base styles. */
+const LABEL_FONTS = ['DIN Pro Medium', 'Arial Unicode MS Regular'];
+
+export function createFillStyle({ color, opacity }: FillStyle): FillLayerStyle {
+  // Antialiasing draws an outline, which would show the cut at the antimeridian.
+  return { fillColor: color, fillOpacity: opacity, fillAntialias: false };
+}
+
+export function createLineStyle({ color, opacity, width, dash }: LineStyle): LineLayerStyle {
+  return {
+    lineColor: color,
+    lineOpacity: opacity,
+    lineWidth: width,
+    lineJoin: 'round',
+    // Mapbox measures dashes in line widths.
+    ...(dash && { lineDasharray: dash.map((length) => length / width) }),
+  };
+}
+
+/** Draws each feature's `label` property. */
+export function createLabelStyle(
+  { labelHalo }: MapStyle,
+  color: string,
+  size: number,
+): SymbolLayerStyle {
+  return {
+    textField: ['get', 'label'],
+    textFont: LABEL_FONTS,
+    textSize: size,
+    textColor: color,
+    textHaloColor: labelHalo.color,
+    textHaloWidth: labelHalo.width,
+  };
+}
+
+/** Hides a layer without unmounting it: a remounted layer would be drawn above all others. */
+export function createVisibilityStyle(isVisible: boolean): { visibility: 'visible' | 'none' } {
+  return { visibility: isVisible ? 'visible' : 'none' };
+}
