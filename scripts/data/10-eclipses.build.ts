@@ -6,7 +6,7 @@ import { Catalogue } from '@astronomy-bundle/solar-eclipse/catalogue';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 
-import type { BesselianElements, Cubic, Eclipse, GreatestEclipse } from '../../src/db/eclipses';
+import type { BesselianElements, Eclipse, GreatestEclipse } from '../../src/db/eclipses';
 import {
   computeShadowAxis,
   getReferenceTimeMs,
@@ -26,9 +26,8 @@ const deltaTRowSchema = z.object({
   delta_t_s: z.coerce.number(),
 });
 
-function padToCubic([constant, linear, quadratic = 0, cubic = 0]: number[]): Cubic {
-  return [constant, linear, quadratic, cubic];
-}
+const quadraticSchema = z.tuple([z.number(), z.number(), z.number()]);
+const cubicSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
 
 function readElements(eclipseId: string, deltaTS: number): BesselianElements {
   const source = Catalogue.getBesselianElements(eclipseId);
@@ -38,12 +37,12 @@ function readElements(eclipseId: string, deltaTS: number): BesselianElements {
   return {
     t0Ms: Math.round((greatestMs - timeOfDayMs) / MS_PER_DAY) * MS_PER_DAY + timeOfDayMs,
     deltaTS,
-    x: padToCubic(source.x),
-    y: padToCubic(source.y),
-    d: padToCubic(source.d),
-    mu: padToCubic(source.mu),
-    l1: padToCubic(source.l1),
-    l2: padToCubic(source.l2),
+    x: cubicSchema.parse(source.x),
+    y: cubicSchema.parse(source.y),
+    d: quadraticSchema.parse(source.d),
+    mu: quadraticSchema.parse(source.mu),
+    l1: quadraticSchema.parse(source.l1),
+    l2: quadraticSchema.parse(source.l2),
     tanF1: source.tanF1,
     tanF2: source.tanF2,
   };

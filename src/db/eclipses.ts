@@ -6,6 +6,9 @@ export type EclipseType = 'total' | 'annular' | 'hybrid' | 'partial';
 /** The coefficients of t⁰ to t³, where t is in hours from `BesselianElements.t0Ms`. */
 export type Cubic = [number, number, number, number];
 
+/** The coefficients of t⁰ to t². */
+export type Quadratic = [number, number, number];
+
 /**
  * The Moon's shadow on the fundamental plane, which passes through the Earth's centre at right
  * angles to the shadow axis. Lengths are in equatorial Earth radii.
@@ -20,13 +23,13 @@ export interface BesselianElements {
   /** Position of the shadow axis, positive north. */
   y: Cubic;
   /** Declination of the shadow axis, in degrees. */
-  d: Cubic;
+  d: Quadratic;
   /** Hour angle of the shadow axis at the ephemeris meridian, in degrees. */
-  mu: Cubic;
+  mu: Quadratic;
   /** Radius of the penumbra. */
-  l1: Cubic;
+  l1: Quadratic;
   /** Radius of the umbra: negative for a total eclipse and positive for an annular one. */
-  l2: Cubic;
+  l2: Quadratic;
   /** Tangent of the half-angle of the penumbral cone. */
   tanF1: number;
   /** Tangent of the half-angle of the umbral cone. */

@@ -16,8 +16,8 @@ const OBSCURATION_LEVELS_PERCENT = [10, 20, 30, 40, 50, 60, 70, 80, 90, 95, 99];
 
 /** Contours are finer where the offline map has town-level detail. */
 const DETAILED_REGION = { west: -20, east: 56, south: 8, north: 46 };
-const DURATION_TOLERANCE_KM = { detailed: 0.05, elsewhere: 0.15 };
-const OBSCURATION_TOLERANCE_KM = { detailed: 0.1, elsewhere: 1 };
+const DURATION_TOLERANCE_KM = { detailed: 0.03, elsewhere: 0.1 };
+const OBSCURATION_TOLERANCE_KM = { detailed: 0.05, elsewhere: 0.3 };
 
 function selectToleranceKm(
   { detailed, elsewhere }: { detailed: number; elsewhere: number },

@@ -20,7 +20,7 @@ export interface TraceOptions {
 
 const MIN_STEP_KM = 0.02;
 const MAX_STEP_KM = 250;
-const STEP_GROWTH = 2;
+const STEP_GROWTH = 1.25;
 const STEP_REDUCTION = 0.85;
 /** A sharper turn is taken only at the smallest step, where it is a corner of the contour. */
 const MAX_SMOOTH_TURN_DEG = 20;

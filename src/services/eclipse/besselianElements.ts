@@ -1,6 +1,6 @@
 // The formulas in this directory follow Bessel's method, as set out in the Explanatory Supplement
 // to the Astronomical Almanac and in Meeus, Elements of Solar Eclipses. See docs/calculation.md.
-import type { BesselianElements, Cubic } from '../../db/eclipses';
+import type { BesselianElements } from '../../db/eclipses';
 import { RADIANS_PER_DEGREE } from '../../utils/geodesy';
 import { MS_PER_HOUR, MS_PER_SECOND } from '../../utils/time';
 
@@ -26,36 +26,32 @@ export interface ShadowAxis {
   l2: number;
 }
 
-function evaluateCubic(cubic: Cubic, t: number): number {
-  return cubic[0] + t * (cubic[1] + t * (cubic[2] + t * cubic[3]));
-}
-
-function evaluateCubicRate(cubic: Cubic, t: number): number {
-  return cubic[1] + t * (2 * cubic[2] + t * 3 * cubic[3]);
-}
-
 /** The reference hour in UTC, which stays within 0.9 s of Universal Time. */
 export function getReferenceTimeMs(elements: BesselianElements): number {
   return elements.t0Ms - elements.deltaTS * MS_PER_SECOND;
 }
 
-/** Evaluates the elements at the UTC instant `timeMs`. */
+/**
+ * Evaluates the elements at the UTC instant `timeMs`. This is the solver's innermost function, and
+ * a call for each polynomial would cost more than the arithmetic, so they are written out.
+ */
 export function computeShadowAxis(elements: BesselianElements, timeMs: number): ShadowAxis {
+  const { x, y, d, mu, l1, l2 } = elements;
   const t = (timeMs - getReferenceTimeMs(elements)) / MS_PER_HOUR;
-  const d = evaluateCubic(elements.d, t) * RADIANS_PER_DEGREE;
+  const declination = (d[0] + t * (d[1] + t * d[2])) * RADIANS_PER_DEGREE;
   // The ephemeris meridian lies east of Greenwich by the Earth's rotation during delta T.
-  const muDeg = evaluateCubic(elements.mu, t) - ROTATION_DEG_PER_SECOND * elements.deltaTS;
+  const meridianShiftDeg = ROTATION_DEG_PER_SECOND * elements.deltaTS;
   return {
-    x: evaluateCubic(elements.x, t),
-    y: evaluateCubic(elements.y, t),
-    xRate: evaluateCubicRate(elements.x, t),
-    yRate: evaluateCubicRate(elements.y, t),
-    sinD: Math.sin(d),
-    cosD: Math.cos(d),
-    dRate: evaluateCubicRate(elements.d, t) * RADIANS_PER_DEGREE,
-    mu: muDeg * RADIANS_PER_DEGREE,
-    muRate: evaluateCubicRate(elements.mu, t) * RADIANS_PER_DEGREE,
-    l1: evaluateCubic(elements.l1, t),
-    l2: evaluateCubic(elements.l2, t),
+    x: x[0] + t * (x[1] + t * (x[2] + t * x[3])),
+    y: y[0] + t * (y[1] + t * (y[2] + t * y[3])),
+    xRate: x[1] + t * (2 * x[2] + t * 3 * x[3]),
+    yRate: y[1] + t * (2 * y[2] + t * 3 * y[3]),
+    sinD: Math.sin(declination),
+    cosD: Math.cos(declination),
+    dRate: (d[1] + t * 2 * d[2]) * RADIANS_PER_DEGREE,
+    mu: (mu[0] + t * (mu[1] + t * mu[2]) - meridianShiftDeg) * RADIANS_PER_DEGREE,
+    muRate: (mu[1] + t * 2 * mu[2]) * RADIANS_PER_DEGREE,
+    l1: l1[0] + t * (l1[1] + t * l1[2]),
+    l2: l2[0] + t * (l2[1] + t * l2[2]),
   };
 }
