@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { App } from '../src/components/App';
 import { expoHaptics } from '../src/services/device/expoHaptics';
 import { expoScreenWakeLock } from '../src/services/device/expoScreenWakeLock';
+import { expoSpeechSynthesizer } from '../src/services/device/expoSpeechSynthesizer';
 import type { Services } from '../src/services/services';
 import { createSeededStorage, type LaunchOptions } from './launchOptions';
 import { ScenarioPanel } from './panel/ScenarioPanel';
@@ -27,6 +28,7 @@ function createInteractiveApp(): ReactElement {
     ...standIns,
     haptics: expoHaptics,
     screenWakeLock: expoScreenWakeLock,
+    speechSynthesizer: expoSpeechSynthesizer,
   };
   return (
     <>

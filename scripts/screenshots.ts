@@ -65,6 +65,7 @@ async function captureScene(
     VIEWPORTS[options.size[0]],
   );
   await runSteps?.(page, i18nByLanguage[language].t);
+  await page.waitForLoadState('networkidle');
   for (const size of options.size) {
     await page.setViewportSize(VIEWPORTS[size]);
     for (const theme of THEMES.filter((candidate) => options.theme.includes(candidate))) {

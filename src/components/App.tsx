@@ -8,6 +8,7 @@ import { type AppStore, loadAppStore } from '../hooks/appStore';
 import { AppStoreContext } from '../hooks/useAppState';
 import { ServicesContext } from '../hooks/useServices';
 import type { Services } from '../services/services';
+import { ForecastProvider } from './forecast/ForecastProvider';
 import { AppNavigator } from './navigation/AppNavigator';
 import type { Route } from './navigation/routes';
 import { PreferencesProvider } from './PreferencesProvider';
@@ -43,7 +44,9 @@ export function App({ services, initialRoutes = [] }: AppProps): ReactElement | 
             <PreferencesProvider>
               <CrashBoundary>
                 <ToastProvider>
-                  <AppNavigator initialRoutes={initialRoutes} />
+                  <ForecastProvider>
+                    <AppNavigator initialRoutes={initialRoutes} />
+                  </ForecastProvider>
                 </ToastProvider>
               </CrashBoundary>
             </PreferencesProvider>

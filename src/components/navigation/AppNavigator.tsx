@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { AlertSync } from '../alerts/AlertSync';
 import { FirstLaunchSheet } from '../firstLaunch/FirstLaunchSheet';
+import { FailedWriteMonitor } from '../places/FailedWriteMonitor';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { CompassScreen } from '../screens/compass/CompassScreen';
 import { ForecastScreen } from '../screens/forecast/ForecastScreen';
@@ -47,6 +48,7 @@ export function AppNavigator({ initialRoutes }: { initialRoutes: Route[] }): Rea
       <AlertSync />
       <WidgetSync />
       <UsageReporter />
+      <FailedWriteMonitor />
     </NavigationContainer>
   );
 }

@@ -36,8 +36,9 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
       >
         <Pressable
           accessible={false}
+          tabIndex={-1}
           onPress={onClose}
-          style={{ flexGrow: 1, minHeight: insets.top + 16 }}
+          style={[styles.dismissArea, { minHeight: insets.top + 16 }]}
         />
         <Animated.View
           entering={SlideInDown.duration(240)}
@@ -73,6 +74,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
 
 const styles = StyleSheet.create({
   scrim: { flex: 1 },
+  dismissArea: { flexGrow: 1, outlineWidth: 0, outlineStyle: 'solid' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: 28,

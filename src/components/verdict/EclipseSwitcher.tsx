@@ -13,6 +13,7 @@ import { ListRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
+import { darkTheme, ThemeContext, useTheme } from '../ui/theme';
 import { VerdictSummary } from './VerdictChip';
 import { VerdictGlyph } from './VerdictGlyph';
 
@@ -67,24 +68,34 @@ export function EclipseSheet({
   );
 }
 
+interface EclipseSwitcherProps extends EclipseChoiceProps {
+  showsType?: boolean;
+  /** Keeps the pill dark in both themes, for use over the sky drawing. */
+  isOnSky?: boolean;
+}
+
 /** A pill with the eclipse's date, and optionally its type, that opens the list of eclipses. */
 export function EclipseSwitcher({
   showsType = false,
+  isOnSky = false,
   ...choiceProps
-}: EclipseChoiceProps & { showsType?: boolean }): ReactElement {
+}: EclipseSwitcherProps): ReactElement {
   const { t } = useTranslation();
+  const theme = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const { id, type } = choiceProps.eclipse;
   const date = useFormatter().formatEclipseDate(id);
   return (
     <>
-      <Pill
-        label={showsType ? `${t(`common.eclipseType.${type}`)} · ${date}` : date}
-        accessibilityLabel={t('common.switcher.open', { date })}
-        leading={showsType && <VerdictGlyph verdict={type} size={22} />}
-        trailingIcon="chevron-down"
-        onPress={() => setIsOpen(true)}
-      />
+      <ThemeContext value={isOnSky ? darkTheme : theme}>
+        <Pill
+          label={showsType ? `${t(`common.eclipseType.${type}`)} · ${date}` : date}
+          accessibilityLabel={t('common.switcher.open', { date })}
+          leading={showsType && <VerdictGlyph verdict={type} size={22} />}
+          trailingIcon="chevron-down"
+          onPress={() => setIsOpen(true)}
+        />
+      </ThemeContext>
       {isOpen && <EclipseSheet {...choiceProps} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -25,7 +25,13 @@ export const expoLocationProvider: LocationProvider = {
     createPositionFix(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
   watchFixes(listener) {
     const pendingSubscription = Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.High, timeInterval: WATCH_INTERVAL_MS, distanceInterval: 0 },
+      {
+        accuracy: Location.Accuracy.High,
+        timeInterval: WATCH_INTERVAL_MS,
+        distanceInterval: 0,
+        // Screens start a watch by themselves, so it must never open Android's dialog.
+        mayShowUserSettingsDialog: false,
+      },
       (location) => listener(createPositionFix(location)),
       // A refused watch reports no fixes, which callers already handle as "no position".
     ).catch(() => null);

@@ -18,6 +18,11 @@ export interface FilterRule {
   hasUnfilteredInterval: boolean;
 }
 
+/** Keeps a quantity on one line inside a sentence. */
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 /** The large number beside the verdict: the central duration, else the obscuration. */
 export function formatHeadlineFigure(
   format: Formatter,
@@ -55,11 +60,11 @@ export function formatLimitDistance(
 /** What the computation says of a spot whose official verdict differs. */
 export function formatSpotMismatch(format: Formatter, circumstances: Circumstances): string {
   const { verdict, limit, computedCentralPhase, geometricType } = circumstances;
-  const distance = limit && format.formatDistance(limit.distanceKm);
+  const distance = limit && preventLineBreaks(format.formatDistance(limit.distanceKm));
   if (computedCentralPhase) {
     return format.t(`detail.mismatch.${distance ? 'insideBy' : 'inside'}`, {
       distance,
-      duration: format.formatDuration(computedCentralPhase.durationS),
+      duration: preventLineBreaks(format.formatDuration(computedCentralPhase.durationS)),
       phase: format.t(`detail.phase.${computedCentralPhase.type}`),
     });
   }

@@ -39,6 +39,14 @@ export function getStopFraction(stops: TimelineStop[], timeMs: number): number {
   return stops.find(({ event }) => event.timeMs >= timeMs)?.fraction ?? 1;
 }
 
+/** The deepest moment, or just inside it at sunrise or sunset, when the disc is out of sight. */
+export function getInitialFraction(stops: TimelineStop[], peak: VisibleEvent): number {
+  const peakFraction = getStopFraction(stops, peak.timeMs);
+  if (peak.name === 'sunrise') return Math.min(1, peakFraction + 2 * SNAP_FRACTION);
+  if (peak.name === 'sunset') return Math.max(0, peakFraction - 2 * SNAP_FRACTION);
+  return peakFraction;
+}
+
 /** Snaps to an event near `fraction`, and interpolates the time between events elsewhere. */
 export function resolveTimelinePosition(stops: TimelineStop[], fraction: number): TimelinePosition {
   const nearbyStop = stops.find((stop) => Math.abs(stop.fraction - fraction) <= SNAP_FRACTION);

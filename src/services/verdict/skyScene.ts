@@ -3,7 +3,7 @@ import { clamp } from '../../utils/math';
 import { computeSkyState } from '../eclipse/skyState';
 import { getCircumstances, type VerdictLocation } from './circumstances';
 
-const SUN_ANGULAR_RADIUS_DEG = 0.267;
+export const SUN_ANGULAR_RADIUS_DEG = 0.267;
 /** Below this altitude the sky takes on sunset colours. */
 const SUNSET_COLOR_ALTITUDE_DEG = 11;
 /** The corona fades in, and the last sunlight glares, above this obscuration. */

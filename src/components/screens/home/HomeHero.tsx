@@ -9,7 +9,7 @@ import { EclipseArtwork } from '../../sky/EclipseArtwork';
 import { Stars } from '../../sky/Stars';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';
-import { darkTheme, SCREEN_MARGIN, ThemeContext } from '../../ui/theme';
+import { darkTheme, SCREEN_MARGIN, ThemeContext, useTheme } from '../../ui/theme';
 
 const STAR_FIELD_HEIGHT = 280;
 
@@ -31,12 +31,13 @@ export function HomeHero({
 }: HomeHeroProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { isDark } = useTheme();
   const { width } = useWindowDimensions();
   const artworkSize = Math.min(width, 480) * 1.02;
   const stageHeight = artworkSize * 0.41;
   return (
     <ThemeContext value={darkTheme}>
-      <View style={styles.hero}>
+      <View style={[styles.hero, !isDark && styles.heroOnLight]}>
         <Svg width={width} height={STAR_FIELD_HEIGHT} style={StyleSheet.absoluteFill} aria-hidden>
           <Stars width={width} height={STAR_FIELD_HEIGHT} />
         </Svg>
@@ -55,7 +56,7 @@ export function HomeHero({
           <View
             style={[
               styles.artwork,
-              { top: (stageHeight - artworkSize) / 2 - 8, right: -artworkSize * 0.3 },
+              { top: (stageHeight - artworkSize) / 2 - 8, right: -artworkSize * 0.285 },
             ]}
           >
             <EclipseArtwork type={eclipseType} size={artworkSize} />
@@ -72,11 +73,9 @@ const styles = StyleSheet.create({
   hero: {
     overflow: 'hidden',
     paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: 16,
-    borderBottomLeftRadius: 28,
-    borderBottomRightRadius: 28,
     backgroundColor: darkTheme.colors.background,
   },
+  heroOnLight: { paddingBottom: 20, borderBottomLeftRadius: 28, borderBottomRightRadius: 28 },
   foreground: { zIndex: 1 },
   titleBar: {
     minHeight: 60,

@@ -104,7 +104,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  controls: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
+  controls: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 16 },
   listTitle: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

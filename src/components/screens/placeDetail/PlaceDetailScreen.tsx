@@ -40,7 +40,12 @@ export function PlaceDetailScreen({ navigation, route }: ScreenProps<'PlaceDetai
 
   const changeEclipse = ({ id }: Eclipse): void => navigation.setParams({ eclipseId: id });
   const switcher = (
-    <EclipseSwitcher eclipse={eclipse} location={location} onEclipseChange={changeEclipse} />
+    <EclipseSwitcher
+      eclipse={eclipse}
+      location={location}
+      isOnSky={visible !== null}
+      onEclipseChange={changeEclipse}
+    />
   );
   const params = { location, eclipseId: eclipse.id };
 

@@ -12,9 +12,11 @@ import { getCircumstances } from '../../../services/verdict/circumstances';
 import {
   buildTimelineStops,
   findAdjacentFraction,
+  getInitialFraction,
   getStopFraction,
   resolveTimelinePosition,
 } from '../../../services/verdict/eventTimeline';
+import { SUN_ANGULAR_RADIUS_DEG } from '../../../services/verdict/skyScene';
 import type { VisibleEclipse } from '../../../services/verdict/types';
 import { SkyView } from '../../sky/SkyView';
 import { AppText } from '../../ui/AppText';
@@ -24,6 +26,9 @@ import { darkTheme, ThemeContext, VERDICT_COLOR_TOKENS } from '../../ui/theme';
 
 const SKY_HEIGHT = 184;
 const SUN_RADIUS = 36;
+const HIGH_SUN_CENTRE_Y = 98;
+/** A low Sun sinks towards this line, so that the ground never fills the drawing. */
+const HORIZON_Y = SKY_HEIGHT - 2;
 
 interface SkyCardProps {
   eclipse: Eclipse;
@@ -42,7 +47,7 @@ export function SkyCard({ eclipse, location, visible, children }: SkyCardProps):
   const { centralPhase, utcOffsetMinutes } = circumstances;
   const stops = buildTimelineStops(visible.events, centralPhase);
   const [position, setPosition] = useState(() =>
-    resolveTimelinePosition(stops, getStopFraction(stops, visible.peak.timeMs)),
+    resolveTimelinePosition(stops, getInitialFraction(stops, visible.peak)),
   );
 
   function moveSlider(fraction: number): void {
@@ -52,10 +57,13 @@ export function SkyCard({ eclipse, location, visible, children }: SkyCardProps):
   }
 
   const sky = computeSkyState(eclipse, location, position.timeMs);
+  const lowSunCentreY = HORIZON_Y - (sky.apparentAltitudeDeg / SUN_ANGULAR_RADIUS_DEG) * SUN_RADIUS;
   const time = format.formatTime(position.timeMs, utcOffsetMinutes);
+  const altitude = format.formatAltitude(Math.max(0, sky.apparentAltitudeDeg));
+  const sunPosition = `${altitude} · ${format.formatAzimuth(sky.azimuthDeg)}`;
   const caption = position.event
     ? formatEventTitle(format, position.event, circumstances)
-    : `${format.formatAltitude(Math.max(0, sky.apparentAltitudeDeg))} · ${format.formatAzimuth(sky.azimuthDeg)}`;
+    : sunPosition;
 
   return (
     <Card style={styles.card}>
@@ -65,7 +73,7 @@ export function SkyCard({ eclipse, location, visible, children }: SkyCardProps):
           location={location}
           timeMs={position.timeMs}
           sunRadius={SUN_RADIUS}
-          sunCentreY={SKY_HEIGHT / 2 + 6}
+          sunCentreY={Math.max(HIGH_SUN_CENTRE_Y, lowSunCentreY)}
         />
         {children}
       </View>

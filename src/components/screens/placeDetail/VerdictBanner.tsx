@@ -9,11 +9,17 @@ import {
   formatSpotMismatch,
   formatVerdictExplanation,
 } from '../../../services/i18n/verdictText';
-import type { Circumstances, VerdictSource, VisibleEclipse } from '../../../services/verdict/types';
+import type {
+  Circumstances,
+  Verdict,
+  VerdictSource,
+  VisibleEclipse,
+} from '../../../services/verdict/types';
 import { AppText } from '../../ui/AppText';
 import { ListCard } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { VERDICT_COLOR_TOKENS } from '../../ui/theme';
+import { VerdictGlyph } from '../../verdict/VerdictGlyph';
 
 interface VerdictBannerProps {
   location: ObserverLocation;
@@ -44,29 +50,39 @@ function SourceLabel({ source }: { source: VerdictSource }): ReactElement {
   );
 }
 
+function MismatchPart({ verdict, text }: { verdict: Verdict; text: string }): ReactElement {
+  return (
+    <View style={styles.mismatchPart}>
+      <VerdictGlyph verdict={verdict} />
+      <AppText
+        variant="title"
+        role="heading"
+        color={VERDICT_COLOR_TOKENS[verdict]}
+        style={styles.mismatchText}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 /** Two parts of equal weight: the municipality's verdict and the computation for the spot. */
 function MismatchBanner({ location, circumstances }: VerdictBannerProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormatter();
   const { verdict } = circumstances;
+  const officialText = t('detail.mismatch.official', {
+    municipality: location.municipalityName,
+    verdict: t(`common.verdict.${verdict}`),
+  });
   return (
-    <ListCard>
-      <View style={styles.mismatchPart}>
-        <AppText variant="title" role="heading" color={VERDICT_COLOR_TOKENS[verdict]}>
-          {t('detail.mismatch.official', {
-            municipality: location.municipalityName,
-            verdict: t(`common.verdict.${verdict}`),
-          })}
-        </AppText>
-        <SourceLabel source="official" />
-      </View>
-      <View style={styles.mismatchPart}>
-        <AppText variant="title" role="heading" color="verdictLimit">
-          {formatSpotMismatch(format, circumstances)}
-        </AppText>
-        <SourceLabel source="computed" />
-      </View>
-    </ListCard>
+    <View style={styles.banner}>
+      <ListCard>
+        <MismatchPart verdict={verdict} text={officialText} />
+        <MismatchPart verdict="limit" text={formatSpotMismatch(format, circumstances)} />
+      </ListCard>
+      <SourceLabel source="official" />
+    </View>
   );
 }
 
@@ -113,5 +129,6 @@ const styles = StyleSheet.create({
   figureCaption: { textAlign: 'right' },
   source: { flexDirection: 'row', gap: 6 },
   sourceText: { flex: 1 },
-  mismatchPart: { gap: 6, padding: 16 },
+  mismatchPart: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14 },
+  mismatchText: { flex: 1, fontSize: 20, lineHeight: 26 },
 });

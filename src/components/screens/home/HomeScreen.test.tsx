@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+
+import { findLocation } from '../../../../dev/sampleLocations';
+import { SAMPLE_POSITIONS } from '../../../../dev/scenario';
+import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
+import { POSITION_TIMEOUT_MS } from '../../../services/places/requestPosition';
+
+const savedPlaces = [{ location: findLocation('Tarifa') }];
+
+test('without places Home shows the empty state', async () => {
+  await renderApp();
+  expect(screen.getByText('No places yet — add your location or search a town.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['2027-01-10T12:00:00Z', '204'],
+  ['2027-08-01T12:00:00Z', 'Tomorrow'],
+  ['2027-08-01T22:30:00Z', 'Today'],
+])('at %s the countdown for Tarifa reads %s', async (time, expected) => {
+  await renderApp({ savedPlaces, scenario: { time } });
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('the strip changes the chips of the saved places', async () => {
+  await renderApp({ savedPlaces: [{ location: findLocation('Sevilla') }] });
+  await pressButton(/^26 Jan 2028/);
+  expect(screen.getByRole('button', { name: 'Sevilla' })).toHaveTextContent(/Annular/);
+});
+
+test('a chip shows when the spot differs from the official verdict', async () => {
+  await renderApp({ savedPlaces: [{ location: findLocation('36.83, -4.42') }] });
+  expect(screen.getByText('Spot outside the path')).toBeOnTheScreen();
+});
+
+test('Home moves on while it is open, also from a chosen eclipse', async () => {
+  await renderApp({ savedPlaces, scenario: { time: '2027-08-02T23:59:30Z' } });
+  await pressButton(/^2 Aug 2027/);
+  await advanceTime(31_000);
+  expect(screen.getByText('Wednesday 26 January 2028')).toBeOnTheScreen();
+});
+
+test('after the last eclipse Home says so', async () => {
+  await renderApp({ savedPlaces, scenario: { time: '2036-01-01T00:00:00Z' } });
+  expect(screen.getByText('The last eclipse in this almanac has passed')).toBeOnTheScreen();
+});
+
+describe('Use my location', () => {
+  test('opens the spot of the fix', async () => {
+    await renderApp({ scenario: { locationPermission: 'undetermined' } });
+    await pressButton('Use my location');
+    expect(screen.getByRole('heading', { name: 'Near Tarifa' })).toBeOnTheScreen();
+  });
+
+  test('labels an approximate fix with its accuracy', async () => {
+    await renderApp({ scenario: { position: SAMPLE_POSITIONS.approximate } });
+    await pressButton('Use my location');
+    expect(screen.getByText('Approximate position, within 3.0 km')).toBeOnTheScreen();
+  });
+
+  test('times out without reception', async () => {
+    await renderApp({ scenario: { position: null } });
+    await pressButton('Use my location');
+    expect(screen.getByText('Locating…')).toBeOnTheScreen();
+    await advanceTime(POSITION_TIMEOUT_MS);
+    expect(screen.getByText('No position yet')).toBeOnTheScreen();
+  });
+
+  test('says when location services are off', async () => {
+    await renderApp({ scenario: { isLocationServiceEnabled: false } });
+    await pressButton('Use my location');
+    expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
+  });
+
+  test('hides once the permission is denied', async () => {
+    await renderApp({ scenario: { locationPermission: 'undetermined', promptAnswer: 'denied' } });
+    await pressButton('Use my location');
+    expect(screen.queryByText('Use my location')).not.toBeOnTheScreen();
+  });
+
+  test('returns when the permission is granted in the system settings', async () => {
+    const app = await renderApp({ scenario: { locationPermission: 'denied' } });
+    await app.changeScenario({ locationPermission: 'granted' });
+    expect(screen.getByText('Use my location')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,92 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { findLocation } from '../../../../dev/sampleLocations';
+import { pressButton, renderApp } from '../../../../test/renderApp';
+
+function openPlace(text, eclipseId?, options = {}) {
+  return renderApp({
+    ...options,
+    routes: [{ name: 'PlaceDetail', params: { location: findLocation(text), eclipseId } }],
+  });
+}
+
+test('a place opens on its own next eclipse', async () => {
+  await openPlace('Madrid');
+  expect(screen.getByRole('button', { name: 'Change eclipse, now 2 Aug 2027' })).toBeOnTheScreen();
+});
+
+test('the table of times names its date and offset', async () => {
+  await openPlace('Tangier');
+  expect(screen.getByText('Mon 2 Aug · local time, UTC+0')).toBeOnTheScreen();
+});
+
+test('an officially total spot outside the path shows both statements', async () => {
+  await openPlace('36.83, -4.42');
+  expect(screen.getByText('Málaga: Total (official)')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^This spot is 3\.\d km outside the path: no totality here$/),
+  ).toBeOnTheScreen();
+});
+
+test('an officially partial spot inside the path shows both statements', async () => {
+  await openPlace('36.783, -2.243');
+  expect(screen.getByText('Almería: Partial (official)')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^By calculation this spot is 3\.\d km inside the path/),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['annular', 'Sevilla', '2028-01-26'],
+  ['partial', 'Madrid', '2027-08-02'],
+  ['limit', '36.77703, -4.99905', '2027-08-02'],
+  ['mismatched', '36.83, -4.42', '2027-08-02'],
+])('a spot that is %s has no safe moment', async (_title, text, eclipseId) => {
+  await openPlace(text, eclipseId);
+  expect(screen.getByText('There is no safe moment')).toBeOnTheScreen();
+});
+
+test('a total spot 3 km from the limit keeps filters on', async () => {
+  await openPlace('36.755, -4.99905');
+  expect(screen.getByText('Keep your glasses on here')).toBeOnTheScreen();
+});
+
+test('an eclipse in progress at dawn begins at sunrise', async () => {
+  await openPlace('Madrid', '2030-06-01');
+  expect(screen.getByText('Begins at sunrise')).toBeOnTheScreen();
+});
+
+test('an eclipse that is not visible leads to the next one that is', async () => {
+  await openPlace('Madrid', '2027-02-06');
+  await pressButton('Next one here: 2 Aug 2027');
+  expect(screen.getByRole('heading', { name: 'Partial' })).toBeOnTheScreen();
+});
+
+test('the safe town opens its own details', async () => {
+  await openPlace('36.77703, -4.99905');
+  await pressButton(/^Yunquera/);
+  expect(screen.getByRole('heading', { name: 'Total' })).toBeOnTheScreen();
+});
+
+test('the switcher opens a past eclipse', async () => {
+  await openPlace('Madrid');
+  await pressButton(/^Change eclipse/);
+  await pressButton(/^12 Aug 2026/);
+  expect(screen.getAllByText('99.9%')[0]).toBeOnTheScreen();
+});
+
+test('a screen reader steps the slider to the next contact', async () => {
+  await openPlace('Cádiz');
+  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '10:48:20, Totality ends' });
+});
+
+test.each([
+  ['2027-08-01T09:00:00Z', false],
+  ['2027-08-02T09:00:00Z', true],
+])('at %s the screen is kept awake: %s', async (time, isHeld) => {
+  const app = await openPlace('Cádiz', '2027-08-02', { scenario: { time } });
+  expect(app.screenWakeLock.isHeld()).toBe(isHeld);
+});

@@ -1,0 +1,51 @@
+import { Formatter } from './formatter';
+
+const english = new Formatter('en', true);
+const spanish = new Formatter('es', true);
+const TIME_MS = Date.parse('2027-08-02T08:45:25.6Z');
+
+test('a time is rounded to the second in the given offset', () => {
+  expect(english.formatTime(TIME_MS, 120)).toBe('10:45:26');
+});
+
+test('the 12-hour clock adds the day period', () => {
+  expect(new Formatter('en', false).formatTime(TIME_MS, 600)).toBe('6:45:26 PM');
+});
+
+test('a Spanish long date is written in Spanish', () => {
+  expect(spanish.formatEclipseDate('2027-08-02', 'long')).toBe('lunes, 2 de agosto de 2027');
+});
+
+test.each([
+  [0, 'UTC+0'],
+  [330, 'UTC+5:30'],
+  [-210, 'UTC−3:30'],
+])('an offset of %i minutes is %s', (minutes, expected) => {
+  expect(english.formatUtcOffset(minutes)).toBe(expected);
+});
+
+test.each([
+  [47.2, '47 s'],
+  [59.6, '1 min 00 s'],
+  [125, '2 min 05 s'],
+])('a duration of %d s is %s', (durationS, expected) => {
+  expect(english.formatDuration(durationS)).toBe(expected);
+});
+
+test.each([
+  [-0.354, '350 m'],
+  [0.998, '1.0 km'],
+  [9.97, '10 km'],
+])('a distance of %d km is %s', (distanceKm, expected) => {
+  expect(english.formatDistance(distanceKm)).toBe(expected);
+});
+
+test('an azimuth just below 360 degrees is north at 0', () => {
+  expect(english.formatAzimuth(359.7)).toBe('N 0°');
+});
+
+test('Spanish coordinates use decimal commas and O for west', () => {
+  expect(spanish.formatCoordinates({ latitude: 36.1375, longitude: -5.846 })).toBe(
+    '36,1375° N, 5,8460° O',
+  );
+});

@@ -1,0 +1,97 @@
+import fc from 'fast-check';
+
+import { findLocation } from '../../../dev/sampleLocations';
+import { createPointArbitrary } from '../../../test/arbitraries';
+import { getEclipse, getEclipses } from '../../db/eclipses';
+import { getCircumstances } from './circumstances';
+
+const compute = (text, eclipseId = '2027-08-02') =>
+  getCircumstances(getEclipse(eclipseId), findLocation(text));
+const getEventNames = ({ visible }) => visible.events.map(({ name }) => name);
+
+test('a total spot lists all five contacts', () => {
+  expect(getEventNames(compute('Cádiz'))).toEqual(['c1', 'c2', 'max', 'c3', 'c4']);
+});
+
+test.each([
+  ['on the limit', '36.77703, -4.99905'],
+  ['officially total but outside the path', '36.83, -4.42'],
+  ['officially partial but inside the path', '36.783, -2.243'],
+])('a spot %s lists no C2 or C3', (_title, text) => {
+  expect(getEventNames(compute(text))).toEqual(['c1', 'max', 'c4']);
+});
+
+test('an officially partial spot inside the path does not read 100%', () => {
+  expect(compute('36.783, -2.243').visible.obscurationPercent).toBe(99.9);
+});
+
+test('the official obscuration replaces the computed one', () => {
+  expect(compute('40.58, -3.7', '2026-08-12').visible.obscurationPercent).toBe(99.9);
+});
+
+test('sunset shortens the ring in Barcelona to 5 min 44 s', () => {
+  expect(compute('41.3874, 2.1686', '2028-01-26').centralPhase.durationS).toBeCloseTo(344, -0.3);
+});
+
+test('contacts after sunset are reported as below the horizon', () => {
+  expect(compute('Barcelona', '2028-01-26').visible.belowHorizonContacts).toEqual(['c3', 'c4']);
+});
+
+test('a ring entirely below the horizon is a partial eclipse', () => {
+  expect(compute('Maó', '2028-01-26')).toMatchObject({
+    verdict: 'partial',
+    geometricType: 'annular',
+  });
+});
+
+test('the deepest moment is sunset when the maximum follows it', () => {
+  expect(compute('Maó', '2028-01-26').visible.peak.name).toBe('sunset');
+});
+
+test('sunrise replaces a first contact below the horizon', () => {
+  expect(getEventNames(compute('Madrid', '2030-06-01'))).toEqual(['sunrise', 'max', 'c4']);
+});
+
+test('an eclipse is visible when the Sun rises and sets between two contacts', () => {
+  expect(getEventNames(compute('69.55376, -89.52145', '2029-01-14'))).toEqual([
+    'sunrise',
+    'sunset',
+  ]);
+});
+
+test('Tangier is on UTC+0 in August 2027', () => {
+  expect(compute('Tangier').utcOffsetMinutes).toBe(0);
+});
+
+describe('anywhere on Earth', () => {
+  const circumstancesArbitrary = fc
+    .tuple(fc.constantFrom(...getEclipses()), createPointArbitrary(-90, 90, -180, 180))
+    .map(([eclipse, point]) =>
+      getCircumstances(eclipse, {
+        ...point,
+        elevationM: 0,
+        timeZone: 'Europe/Madrid',
+        municipalityCode: null,
+      }),
+    );
+  const assertProperty = (predicate) =>
+    fc.assert(fc.property(circumstancesArbitrary, predicate), { numRuns: 3000 });
+
+  test('there is a visible part exactly when the verdict is not none', () => {
+    assertProperty(({ verdict, visible }) => (verdict === 'none') === (visible === null));
+  });
+
+  test('every listed event has a finite time and an altitude of at least 0', () => {
+    assertProperty(({ visible }) =>
+      (visible?.events ?? []).every(
+        ({ timeMs, altitudeDeg }) => Number.isFinite(timeMs) && altitudeDeg >= 0,
+      ),
+    );
+  });
+
+  test('only a total verdict reads 100%', () => {
+    assertProperty(
+      ({ verdict, visible }) => verdict === 'total' || (visible?.obscurationPercent ?? 0) < 100,
+    );
+  });
+});

@@ -1,0 +1,22 @@
+import { findLocation } from '../../../dev/sampleLocations';
+import { getEclipse } from '../../db/eclipses';
+import { getDaysUntilEclipse, getLocalEclipseDateMs } from './countdown';
+
+test.each([
+  ['2027-01-10T12:00:00Z', 204],
+  ['2027-08-01T21:59:00Z', 1],
+  ['2027-08-01T22:00:00Z', 0],
+  ['2027-08-02T23:00:00Z', 0],
+])('at %s Cádiz counts %i calendar days', (time, dayCount) => {
+  expect(
+    getDaysUntilEclipse(getEclipse('2027-08-02'), findLocation('Cádiz'), Date.parse(time)),
+  ).toBe(dayCount);
+});
+
+test('Wellington sees the eclipse of 2035-03-09 on 10 March', () => {
+  const dateMs = getLocalEclipseDateMs(
+    getEclipse('2035-03-09'),
+    findLocation('Wellington, New Zealand'),
+  );
+  expect(dateMs).toBe(Date.parse('2035-03-10'));
+});

@@ -1,0 +1,17 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime, pressButton } from './renderApp';
+
+/** Opens Search from Home and types `text`. */
+export async function searchFromHome(text: string) {
+  await pressButton('Search a town');
+  fireEvent.changeText(screen.getByPlaceholderText('Town or coordinates'), text);
+  await advanceTime();
+}
+
+/** Searches from Home and opens the first row whose text matches `rowName`. */
+export async function openFromSearch(text: string, rowName: RegExp) {
+  await searchFromHome(text);
+  fireEvent.press(screen.getAllByRole('button', { name: rowName })[0]);
+  await advanceTime();
+}
