@@ -11,5 +11,6 @@ export function createFakeHaptics(): FakeHaptics {
     playedEffects,
     playTick: () => void playedEffects.push('tick'),
     playConfirmation: () => void playedEffects.push('confirmation'),
+    playVibration: (pattern) => void playedEffects.push(pattern),
   };
 }

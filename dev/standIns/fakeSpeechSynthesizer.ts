@@ -1,11 +1,30 @@
-import type { Clock } from '../../src/services/device/clock';
-import type { ScenarioStore } from '../scenario';
+import type { SpeechSynthesizer } from '../../src/services/device/speechSynthesizer';
+import type { Language } from '../../src/utils/language';
 
-export type FakeSpeechSynthesizer = object;
+export interface Utterance {
+  text: string;
+  language: Language;
+  /** Whether `stopSpeech` was called since the previous utterance. */
+  isInterrupting: boolean;
+}
 
-export function createFakeSpeechSynthesizer(
-  _scenario?: ScenarioStore,
-  _clock?: Clock,
-): FakeSpeechSynthesizer {
-  return {};
+export interface FakeSpeechSynthesizer extends SpeechSynthesizer {
+  /** Oldest first. */
+  utterances: Utterance[];
+}
+
+export function createFakeSpeechSynthesizer(): FakeSpeechSynthesizer {
+  const utterances: Utterance[] = [];
+  let isInterrupting = false;
+  return {
+    utterances,
+    async speakText(text, language) {
+      utterances.push({ text, language, isInterrupting });
+      isInterrupting = false;
+      return 'finished';
+    },
+    stopSpeech() {
+      isInterrupting = true;
+    },
+  };
 }

@@ -1,6 +1,118 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import type { Eclipse } from '../../db/eclipses';
 import type { ObserverLocation } from '../../db/observerLocation';
+import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
+import { useFormatter } from '../../hooks/useFormatter';
+import { getLiveGuideKey, useLiveGuide } from '../../hooks/useLiveGuide';
+import { useLocationTitle } from '../../hooks/useLocationTitle';
+import { formatCountdown, formatInstruction } from '../../services/guide/guideLabels';
+import { isEclipseDay } from '../../services/guide/guideSchedule';
+import { isLivePhase } from '../../services/guide/guideState';
+import { getCircumstances } from '../../services/verdict/circumstances';
+import { MS_PER_MINUTE } from '../../utils/time';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { CARD_RADIUS, FONTS, useTheme } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+import { getInstructionStyle } from './instructionStyle';
+import { useOpenGuide } from './useOpenGuide';
 
-export function LiveBanner(_props: { eclipse: Eclipse; location: ObserverLocation }): null {
-  return null;
+interface LiveBannerProps {
+  eclipse: Eclipse;
+  location: ObserverLocation;
 }
+
+function BannerCard({ eclipse, location }: LiveBannerProps): ReactElement | null {
+  const format = useFormatter();
+  const { t } = format;
+  const theme = useTheme();
+  const placeTitle = useLocationTitle(location);
+  const openGuide = useOpenGuide(eclipse.id, location);
+  const { state } = useLiveGuide(eclipse, location);
+  const countdown = formatCountdown(format, state);
+  if (!countdown) return null;
+
+  const { title, message } = formatInstruction(format, state);
+  const { icon, backgroundColor, borderColor, titleColor, messageColor } = getInstructionStyle(
+    state,
+    theme,
+  );
+  const status = `${t(`guide.phase.${state.phase}`)} · ${placeTitle}`;
+  return (
+    <Touchable
+      testID="live-banner"
+      aria-label={[t('guide.banner.open'), status, countdown.sentence, title, message].join('. ')}
+      onPress={openGuide}
+      style={[styles.banner, { backgroundColor: theme.colors.surface, borderColor }]}
+    >
+      <View style={styles.summary}>
+        <View style={styles.line}>
+          {isLivePhase(state.phase) && (
+            <View style={[styles.liveDot, { backgroundColor: theme.colors.danger }]} />
+          )}
+          <AppText variant="captionStrong" numberOfLines={1} style={styles.fill}>
+            {status}
+          </AppText>
+          <AppText variant="captionStrong" color="accent" maxFontSizeMultiplier={1.3}>
+            {t('guide.title')}
+          </AppText>
+          <Icon name="chevron-forward" size={14} color="accent" />
+        </View>
+        <View style={styles.countdownLine}>
+          <AppText color="textSecondary" style={styles.fill}>
+            {countdown.label}
+          </AppText>
+          <AppText allowFontScaling={false} style={styles.countdown}>
+            {countdown.value}
+          </AppText>
+        </View>
+      </View>
+      <View style={[styles.instruction, { backgroundColor, borderColor: theme.colors.border }]}>
+        <Icon name={icon} size={26} color={titleColor} />
+        <View style={styles.fill}>
+          <AppText variant="heading" color={titleColor}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color={messageColor}>
+            {message}
+          </AppText>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+/** The live state on the day of the eclipse, and nothing on any other day. It opens the guide. */
+export function LiveBanner({ eclipse, location }: LiveBannerProps): ReactElement | null {
+  const nowMs = useCurrentTimeMs(MS_PER_MINUTE);
+  if (!isEclipseDay(getCircumstances(eclipse, location), nowMs)) return null;
+  return (
+    <BannerCard key={getLiveGuideKey(eclipse, location)} eclipse={eclipse} location={location} />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: CARD_RADIUS, borderWidth: 1.5, overflow: 'hidden' },
+  summary: { gap: 2, paddingHorizontal: 16, paddingTop: 14, paddingBottom: 8 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  liveDot: { width: 8, height: 8, borderRadius: 4, marginRight: 3 },
+  fill: { flex: 1 },
+  countdownLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  countdown: {
+    fontFamily: FONTS.semiBold,
+    fontSize: 32,
+    lineHeight: 42,
+    fontVariant: ['tabular-nums'],
+    letterSpacing: -0.5,
+  },
+  instruction: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+  },
+});

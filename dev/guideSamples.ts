@@ -1,0 +1,51 @@
+import type { Route } from '../src/components/navigation/routes';
+import { getEclipse } from '../src/db/eclipses';
+import type { ObserverLocation } from '../src/db/observerLocation';
+import { computeUnfilteredInterval } from '../src/services/safety/unfilteredInterval';
+import { getCircumstances } from '../src/services/verdict/circumstances';
+import type { TimeInterval } from '../src/utils/time';
+import type { LaunchOptions } from './launchOptions';
+import { findLocation } from './sampleLocations';
+import type { Scenario } from './scenario';
+
+/** A spot and an eclipse that is visible from it. */
+export interface GuideSample {
+  location: ObserverLocation;
+  eclipseId: string;
+  startMs: number;
+  peakMs: number;
+  endMs: number;
+}
+
+export function createGuideSample(searchText: string, eclipseId = '2027-08-02'): GuideSample {
+  const location = findLocation(searchText);
+  const { visible } = getCircumstances(getEclipse(eclipseId), location);
+  if (!visible) throw new Error(`Eclipse ${eclipseId} is not visible from "${searchText}"`);
+  return { location, eclipseId, ...visible.interval, peakMs: visible.peak.timeMs };
+}
+
+/** The interval for a user with a position fix, in whole milliseconds. */
+export function getSampleInterval({ eclipseId, location }: GuideSample): TimeInterval {
+  const interval = computeUnfilteredInterval(getEclipse(eclipseId), location, 'positionFix');
+  if (!interval) throw new Error(`No unfiltered interval at latitude ${location.latitude}`);
+  return { startMs: Math.ceil(interval.startMs), endMs: Math.ceil(interval.endMs) };
+}
+
+/** Opens `routeName` at `timeMs`, with the phone at the spot unless `scenario` says otherwise. */
+export function createGuideLaunch(
+  { location, eclipseId }: GuideSample,
+  timeMs: number,
+  scenario: Partial<Scenario> = {},
+  routeName: 'Guide' | 'Rehearsal' | 'PlaceDetail' = 'Guide',
+): LaunchOptions {
+  const { latitude, longitude, elevationM } = location;
+  const route: Route = { name: routeName, params: { location, eclipseId } };
+  return {
+    routes: [route],
+    scenario: {
+      time: new Date(timeMs).toISOString(),
+      position: { latitude, longitude, elevationM, accuracyM: 8 },
+      ...scenario,
+    },
+  };
+}

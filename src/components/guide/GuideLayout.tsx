@@ -1,0 +1,96 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { darkTheme, SCREEN_MARGIN, ThemeContext, useTheme } from '../ui/theme';
+import { useElementSize } from '../ui/useElementSize';
+import { GuideSky, type SkyMoment } from './GuideSky';
+import { MuteButton } from './MuteButton';
+
+/** The largest text scale of the parts that do not scroll and must stay on screen. */
+export const FIXED_TEXT_SCALE = 1.25;
+
+const DETAILS_HEIGHT_FRACTION = 0.235;
+/** A pinned prompt takes this much from the details and the rest from the sky. */
+const PROMPT_ALLOWANCE = 40;
+
+interface GuideLayoutProps {
+  title: string;
+  subtitle: string;
+  sky: SkyMoment;
+  /** Drawn on the sky, below the Sun. */
+  headline: ReactNode;
+  /** Always visible, below the sky. */
+  instruction: ReactNode;
+  /** Always visible, below the instruction. */
+  prompt?: ReactNode;
+  /** Covers `children` and nothing else. */
+  sheet?: ReactNode;
+  /** Sizes the details to `children` instead of to a fraction of the window. */
+  areDetailsCompact?: boolean;
+  /** The details, which scroll. */
+  children: ReactNode;
+}
+
+/** The frame of the live guide and the rehearsal. When space is short, the sky shrinks first. */
+export function GuideLayout(props: GuideLayoutProps): ReactElement {
+  const { title, subtitle, sky, headline, instruction, prompt, sheet, children } = props;
+  const { colors, isDark } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { height: windowHeight } = useWindowDimensions();
+  const [headerSize, handleHeaderLayout] = useElementSize();
+  const [sunAreaSize, handleSunAreaLayout] = useElementSize();
+  const detailsHeight =
+    windowHeight * DETAILS_HEIGHT_FRACTION + insets.bottom - (prompt ? PROMPT_ALLOWANCE : 0);
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      {isFocused && <StatusBar style="light" />}
+      <ThemeContext value={darkTheme}>
+        <View style={[styles.stage, !isDark && styles.roundedStage]}>
+          {headerSize && sunAreaSize && (
+            <GuideSky {...sky} sunAreaTop={headerSize.height} sunAreaSize={sunAreaSize} />
+          )}
+          <View onLayout={handleHeaderLayout} style={{ paddingTop: insets.top }}>
+            <ScreenHeader title={title} subtitle={subtitle}>
+              <MuteButton />
+            </ScreenHeader>
+          </View>
+          <View onLayout={handleSunAreaLayout} style={styles.sunArea} />
+          {headline}
+        </View>
+      </ThemeContext>
+      <View style={styles.pinned}>
+        {instruction}
+        {prompt}
+      </View>
+      <View style={[styles.details, !props.areDetailsCompact && { height: detailsHeight }]}>
+        <ScrollView
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
+        >
+          {children}
+        </ScrollView>
+        {sheet}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  stage: {
+    flexGrow: 1,
+    paddingBottom: 6,
+    overflow: 'hidden',
+    backgroundColor: darkTheme.colors.background,
+  },
+  roundedStage: { borderBottomLeftRadius: 28, borderBottomRightRadius: 28 },
+  sunArea: { flexGrow: 1, minHeight: 1 },
+  pinned: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 10 },
+  details: { flexShrink: 1, overflow: 'hidden' },
+  content: { gap: 10, paddingHorizontal: SCREEN_MARGIN },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { formatInstruction } from '../../services/guide/guideLabels';
+import type { GuideState } from '../../services/guide/guideState';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { CARD_RADIUS, FONTS, useTheme } from '../ui/theme';
+import { FIXED_TEXT_SCALE } from './GuideLayout';
+import { getInstructionStyle } from './instructionStyle';
+
+export function InstructionCard({ state }: { state: GuideState }): ReactElement {
+  const { title, message } = formatInstruction(useFormatter(), state);
+  const { icon, backgroundColor, borderColor, titleColor, messageColor } = getInstructionStyle(
+    state,
+    useTheme(),
+  );
+  return (
+    <View accessible testID="instruction" style={[styles.card, { backgroundColor, borderColor }]}>
+      <Icon name={icon} size={36} color={titleColor} />
+      <View style={styles.text}>
+        <AppText color={titleColor} maxFontSizeMultiplier={FIXED_TEXT_SCALE} style={styles.title}>
+          {title}
+        </AppText>
+        <AppText
+          color={messageColor}
+          maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 100,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: CARD_RADIUS,
+    borderWidth: 2,
+  },
+  text: { flex: 1, gap: 2 },
+  title: { fontFamily: FONTS.semiBold, fontSize: 25, lineHeight: 31, letterSpacing: -0.3 },
+  message: { fontSize: 14, lineHeight: 19 },
+});

@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import type { ObserverLocation } from '../../db/observerLocation';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { LiveGuide } from '../../hooks/useLiveGuide';
+import type { PositionFix } from '../../services/device/locationProvider';
+import { MAX_FIX_ACCURACY_M } from '../../services/safety/presence';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { MIN_TOUCH_SIZE } from '../ui/theme';
+import { FIXED_TEXT_SCALE } from './GuideLayout';
+
+interface PresencePromptProps {
+  guide: LiveGuide;
+  location: ObserverLocation;
+  onUseFix(fix: PositionFix): void;
+}
+
+function Prompt({ text, children }: { text: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.prompt}>
+      <AppText variant="button" isCentered maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+        {text}
+      </AppText>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+/** The next action for a user who is elsewhere, or whose position is not confirmed. */
+export function PresencePrompt({ guide, location, onUseFix }: PresencePromptProps): ReactElement {
+  const format = useFormatter();
+  const { t } = format;
+  const { presence, instruction } = guide.state;
+  const { permission, requestPermission } = guide.locationAccess;
+
+  if (presence.status === 'elsewhere') {
+    const distance = format.formatDistance(presence.distanceKm);
+    return (
+      <Prompt text={t('guide.presence.elsewhere', { distance })}>
+        <Button
+          label={t('guide.presence.useActualPosition')}
+          icon="navigate"
+          style={styles.button}
+          onPress={() => onUseFix(presence.fix)}
+        />
+      </Prompt>
+    );
+  }
+
+  const locationButton = permission !== null && permission !== 'granted' && (
+    <Button
+      label={t('guide.presence.useLocation')}
+      variant="secondary"
+      style={styles.button}
+      onPress={permission === 'denied' ? () => Linking.openSettings() : requestPermission}
+    />
+  );
+  if (instruction.reason === 'fixRequired') {
+    const text = t(
+      locationButton ? 'guide.presence.needsLocation' : 'guide.presence.waitingForFix',
+    );
+    return <Prompt text={text}>{locationButton}</Prompt>;
+  }
+
+  const spotAccuracyM = location.accuracyM ?? 0;
+  const question =
+    spotAccuracyM > MAX_FIX_ACCURACY_M
+      ? t('guide.presence.approximateQuestion', {
+          distance: format.formatDistance(spotAccuracyM / 1000),
+        })
+      : t('guide.presence.question');
+  return (
+    <Prompt text={question}>
+      {locationButton}
+      <Button
+        label={t('guide.presence.confirm')}
+        style={styles.button}
+        onPress={guide.confirmPresence}
+      />
+    </Prompt>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { gap: 8 },
+  actions: { flexDirection: 'row', gap: 10 },
+  button: { flex: 1, minHeight: MIN_TOUCH_SIZE + 4 },
+});

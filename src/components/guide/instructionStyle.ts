@@ -1,0 +1,40 @@
+import type { GuideState } from '../../services/guide/guideState';
+import type { IconName } from '../ui/Icon';
+import { type ColorToken, darkTheme, type Theme } from '../ui/theme';
+
+export interface InstructionStyle {
+  icon: IconName;
+  backgroundColor: string;
+  borderColor: string;
+  titleColor: ColorToken;
+  messageColor: ColorToken;
+}
+
+function createFilledStyle(icon: IconName, color: string): InstructionStyle {
+  return {
+    icon,
+    backgroundColor: color,
+    borderColor: color,
+    titleColor: 'textOnFill',
+    messageColor: 'textOnFill',
+  };
+}
+
+/** "Glasses off" is filled and "glasses on" is outlined, so that they differ in more than hue. */
+export function getInstructionStyle(
+  { instruction, intervalStage }: GuideState,
+  { colors }: Theme,
+): InstructionStyle {
+  if (instruction.viewing === 'unfiltered') {
+    return createFilledStyle('eye-outline', colors.unfilteredViewing);
+  }
+  // The light theme's `danger` is a text colour, too dark behind `textOnFill`.
+  if (intervalStage === 'justEnded') return createFilledStyle('warning', darkTheme.colors.danger);
+  return {
+    icon: 'glasses',
+    backgroundColor: colors.surface,
+    borderColor: colors.accent,
+    titleColor: 'accent',
+    messageColor: 'textPrimary',
+  };
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import type { Eclipse } from '../../../db/eclipses';
+import type { ObserverLocation } from '../../../db/observerLocation';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useKeepScreenAwake } from '../../../hooks/useKeepScreenAwake';
+import { useLocationTitle } from '../../../hooks/useLocationTitle';
+import { useRehearsal } from '../../../hooks/useRehearsal';
+import { formatCountdown } from '../../../services/guide/guideLabels';
+import type { VisibleEclipse } from '../../../services/verdict/types';
+import { Countdown, StatusHeadline } from '../../guide/GuideHeadline';
+import { GuideLayout } from '../../guide/GuideLayout';
+import { RehearsalCard } from '../../guide/RehearsalCard';
+import { VoiceTestRow } from '../../guide/VoiceTestRow';
+import { Button } from '../../ui/Button';
+
+interface RehearsalViewProps {
+  eclipse: Eclipse;
+  location: ObserverLocation;
+  visible: VisibleEclipse;
+}
+
+export function RehearsalView({ eclipse, location, visible }: RehearsalViewProps): ReactElement {
+  const format = useFormatter();
+  const { t } = format;
+  const rehearsal = useRehearsal(eclipse, location, visible);
+  const { state, isPlaying } = rehearsal;
+  useKeepScreenAwake(isPlaying);
+
+  const countdown = isPlaying ? formatCountdown(format, state) : null;
+  const idleStatus = rehearsal.stepName === 'ready' ? 'ready' : 'finished';
+  return (
+    <GuideLayout
+      title={t('guide.rehearsal.title')}
+      subtitle={t('guide.rehearsal.subtitle', { place: useLocationTitle(location) })}
+      sky={{ eclipse, location, timeMs: state.nowMs }}
+      headline={
+        countdown ? (
+          <Countdown {...countdown} />
+        ) : (
+          <StatusHeadline
+            label={t(`guide.rehearsal.${idleStatus}Label`)}
+            title={t(`guide.rehearsal.${idleStatus}Title`)}
+          />
+        )
+      }
+      instruction={<RehearsalCard rehearsal={rehearsal} />}
+      areDetailsCompact
+    >
+      {isPlaying ? (
+        <Button
+          label={t('guide.rehearsal.stop')}
+          icon="stop"
+          variant="secondary"
+          onPress={rehearsal.stopRehearsal}
+        />
+      ) : (
+        <Button
+          label={t(idleStatus === 'ready' ? 'guide.rehearsal.start' : 'guide.rehearsal.restart')}
+          icon="play"
+          onPress={rehearsal.startRehearsal}
+        />
+      )}
+      <VoiceTestRow />
+    </GuideLayout>
+  );
+}

@@ -1,0 +1,52 @@
+import type { TimeInterval } from '../../utils/time';
+import type { Circumstances, VisibleEvent } from '../verdict/types';
+
+/** A bound of the unfiltered interval. */
+export interface FilterChange {
+  kind: 'unfilteredStart' | 'unfilteredEnd';
+  timeMs: number;
+}
+
+/** A visible contact, a sunrise or sunset, or a change of filter. */
+export type Milestone = FilterChange | { kind: EventKind; timeMs: number; event: VisibleEvent };
+
+type EventKind =
+  | 'c1'
+  | 'totalityStart'
+  | 'ringStart'
+  | 'max'
+  | 'totalityEnd'
+  | 'ringEnd'
+  | 'c4'
+  | 'sunrise'
+  | 'sunset';
+
+function getEventKind({ name }: VisibleEvent, isRing: boolean): EventKind {
+  if (name === 'c2') return isRing ? 'ringStart' : 'totalityStart';
+  if (name === 'c3') return isRing ? 'ringEnd' : 'totalityEnd';
+  return name;
+}
+
+/**
+ * What the guide announces, in time order. The bounds of `unfilteredInterval` replace C2 and C3,
+ * and the maximum is listed only where there is no central phase.
+ */
+export function listMilestones(
+  { visible, centralPhase }: Circumstances,
+  unfilteredInterval: TimeInterval | null,
+): Milestone[] {
+  const isRing = centralPhase?.type === 'annular';
+  const eventMilestones = (visible?.events ?? [])
+    .filter(({ name }) => !(centralPhase && name === 'max'))
+    .filter(({ name }) => !(unfilteredInterval && (name === 'c2' || name === 'c3')))
+    .map((event) => ({ kind: getEventKind(event, isRing), timeMs: event.timeMs, event }));
+  if (!unfilteredInterval) return eventMilestones;
+
+  // The sort is stable, so a change of filter precedes a sunrise or sunset at the same instant.
+  const milestones: Milestone[] = [
+    { kind: 'unfilteredStart', timeMs: unfilteredInterval.startMs },
+    { kind: 'unfilteredEnd', timeMs: unfilteredInterval.endMs },
+    ...eventMilestones,
+  ];
+  return milestones.sort((first, second) => first.timeMs - second.timeMs);
+}
