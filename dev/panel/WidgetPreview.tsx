@@ -1,5 +1,108 @@
-import type { FakeWidgetPublisher } from '../standIns/fakeWidgetPublisher';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
-export function WidgetPreview(_props: { publisher: FakeWidgetPublisher; nowMs: number }): null {
-  return null;
+import { AppText } from '../../src/components/ui/AppText';
+import { darkTheme, VERDICT_COLOR_TOKENS } from '../../src/components/ui/theme';
+import { VerdictGlyph } from '../../src/components/verdict/VerdictGlyph';
+import type { WidgetEntry } from '../../src/services/widget/widgetPublisher';
+import { MS_PER_SECOND } from '../../src/utils/time';
+import { type FakeWidgetPublisher, findWidgetEntry } from '../standIns/fakeWidgetPublisher';
+
+/** The sizes of iOS's small and medium widgets on a 375-point screen. */
+const WIDGET_HEIGHT = 155;
+const MEDIUM_WIDTH = 329;
+const PADDING = 16;
+const MAX_VALUE_FONT_SIZE = 46;
+/** The mean width of a character of the display font, as a fraction of its size. */
+const CHARACTER_WIDTH = 0.57;
+
+/** "1:05:09" or "5:09", as both systems' timers write it. */
+function formatCountdown(remainingMs: number): string {
+  const time = new Date(Math.max(0, remainingMs)).toISOString().slice(11, 19);
+  return time.replace(/^(00:)?0?/, '');
 }
+
+interface WidgetTileProps {
+  entry: WidgetEntry;
+  timeMs: number;
+  isSmall: boolean;
+}
+
+function WidgetTile({ entry, timeMs, isSmall }: WidgetTileProps): ReactElement {
+  const { glyph, title, countdownEndMs, caption, detail } = entry;
+  const value =
+    countdownEndMs === undefined ? entry.value : formatCountdown(countdownEndMs - timeMs);
+  const textWidth = (isSmall ? WIDGET_HEIGHT : MEDIUM_WIDTH - 120) - 2 * PADDING;
+  const fontSize = Math.min(MAX_VALUE_FONT_SIZE, textWidth / (value.length * CHARACTER_WIDTH));
+  return (
+    <View style={[styles.tile, { maxWidth: isSmall ? WIDGET_HEIGHT : MEDIUM_WIDTH }]}>
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <AppText variant="captionStrong" color={VERDICT_COLOR_TOKENS[glyph]} numberOfLines={1}>
+            {title}
+          </AppText>
+          {isSmall && <VerdictGlyph verdict={glyph} size={26} />}
+        </View>
+        <AppText variant="display" style={{ fontSize, lineHeight: fontSize * 1.15 }}>
+          {value}
+        </AppText>
+        <AppText variant="captionStrong">{caption}</AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.detail}>
+          {detail}
+        </AppText>
+      </View>
+      {!isSmall && <VerdictGlyph verdict={glyph} size={104} />}
+    </View>
+  );
+}
+
+interface WidgetPreviewProps {
+  publisher: FakeWidgetPublisher;
+  /** The scenario's clock when the panel was drawn. The preview runs on from there. */
+  nowMs: number;
+}
+
+/** An imitation of both sizes, showing the published timeline at the scenario's clock. */
+export function WidgetPreview({ publisher, nowMs }: WidgetPreviewProps): ReactElement {
+  const timeline = useStore(publisher.timeline);
+  const [timeMs, setTimeMs] = useState(nowMs);
+
+  useEffect(() => {
+    const clockOffsetMs = nowMs - Date.now();
+    const timer = setInterval(() => setTimeMs(Date.now() + clockOffsetMs), MS_PER_SECOND / 4);
+    return () => clearInterval(timer);
+  }, [nowMs]);
+
+  const entry = findWidgetEntry(timeline, timeMs);
+  if (!entry) return <AppText color="textSecondary">No timeline has been published.</AppText>;
+  return (
+    <View style={styles.tiles}>
+      <WidgetTile entry={entry} timeMs={timeMs} isSmall />
+      <WidgetTile entry={entry} timeMs={timeMs} isSmall={false} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: 12 },
+  tile: {
+    height: WIDGET_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    padding: PADDING,
+    borderRadius: 22,
+    borderWidth: 1,
+    borderColor: darkTheme.colors.track,
+    backgroundColor: darkTheme.colors.background,
+  },
+  text: { flex: 1, alignSelf: 'stretch' },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: 'auto',
+  },
+  detail: { fontSize: 12, lineHeight: 15 },
+});

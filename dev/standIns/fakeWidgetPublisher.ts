@@ -1,11 +1,22 @@
-import type { Clock } from '../../src/services/device/clock';
-import type { ScenarioStore } from '../scenario';
+import { createStore, type StoreApi } from 'zustand';
 
-export type FakeWidgetPublisher = object;
+import type { WidgetEntry, WidgetPublisher } from '../../src/services/widget/widgetPublisher';
 
-export function createFakeWidgetPublisher(
-  _scenario?: ScenarioStore,
-  _clock?: Clock,
-): FakeWidgetPublisher {
-  return {};
+export interface FakeWidgetPublisher extends WidgetPublisher {
+  /** The timeline that was published last. */
+  timeline: StoreApi<WidgetEntry[]>;
+}
+
+/** The entry that a home screen shows at `timeMs`. */
+export function findWidgetEntry(entries: WidgetEntry[], timeMs: number): WidgetEntry | undefined {
+  return entries.findLast(({ startMs }) => startMs <= timeMs) ?? entries[0];
+}
+
+export function createFakeWidgetPublisher(): FakeWidgetPublisher {
+  const timeline = createStore<WidgetEntry[]>(() => []);
+  return {
+    timeline,
+    dailyEntryLimit: Infinity,
+    publishTimeline: async (entries) => timeline.setState(entries, true),
+  };
 }

@@ -1,3 +1,74 @@
-export function AlertProblemNotice(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  useAlertStatus,
+  useReconcileAlerts,
+  useRequestAlertPermission,
+} from '../../hooks/useAlertStatus';
+import { type AlertProblem, listAlertProblems } from '../../services/alerts/alertStatus';
+import type { IconName } from '../ui/Icon';
+import { type Action, Notice } from '../ui/Notice';
+import { useSystemSettingsAction } from './useSystemSettingsAction';
+
+const MAX_NAMED_PLACE_COUNT = 5;
+
+type ActionableProblemType = Exclude<AlertProblem['type'], 'leftOut'>;
+
+const PROBLEM_ICONS: Record<ActionableProblemType, IconName> = {
+  denied: 'notifications-off-outline',
+  undetermined: 'notifications-outline',
+  inexact: 'alarm-outline',
+  failed: 'alert-circle-outline',
+};
+
+function ActionableNotice({ type }: { type: ActionableProblemType }): ReactElement {
+  const { t } = useTranslation();
+  const actions: Record<ActionableProblemType, Action> = {
+    denied: useSystemSettingsAction('notifications'),
+    undetermined: {
+      label: t('alerts.problem.undetermined.action'),
+      onPress: useRequestAlertPermission(),
+    },
+    inexact: useSystemSettingsAction('exactAlarms'),
+    failed: { label: t('common.retry'), onPress: useReconcileAlerts() },
+  };
+  return (
+    <Notice
+      icon={PROBLEM_ICONS[type]}
+      color={type === 'failed' ? 'danger' : 'accent'}
+      title={t(`alerts.problem.${type}.title`)}
+      message={t(`alerts.problem.${type}.message`)}
+      action={actions[type]}
+    />
+  );
+}
+
+function LeftOutNotice({ placeLabels }: { placeLabels: string[] }): ReactElement {
+  const { t } = useTranslation();
+  const namedPlaces = placeLabels.slice(0, MAX_NAMED_PLACE_COUNT).join(', ');
+  const unnamedCount = placeLabels.length - MAX_NAMED_PLACE_COUNT;
+  const places =
+    unnamedCount > 0
+      ? t('alerts.problem.leftOut.more', { places: namedPlaces, count: unnamedCount })
+      : namedPlaces;
+  return (
+    <Notice
+      icon="notifications-off-outline"
+      title={t('alerts.problem.leftOut.title', { count: placeLabels.length })}
+      message={t('alerts.problem.leftOut.message', { places })}
+    />
+  );
+}
+
+/** One notice for each reason why an alert may not arrive. Renders nothing when all is well. */
+export function AlertProblemNotice(): ReactElement[] {
+  const status = useAlertStatus();
+  return (status ? listAlertProblems(status) : []).map((problem) =>
+    problem.type === 'leftOut' ? (
+      <LeftOutNotice key={problem.type} placeLabels={problem.placeLabels} />
+    ) : (
+      <ActionableNotice key={problem.type} type={problem.type} />
+    ),
+  );
 }

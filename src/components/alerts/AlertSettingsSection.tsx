@@ -1,3 +1,51 @@
-export function AlertSettingsSection(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ALERT_KINDS, type AlertKind } from '../../db/settings';
+import { useAppState } from '../../hooks/useAppState';
+import { AppText } from '../ui/AppText';
+import { ListCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Section } from '../ui/Section';
+import { SwitchRow } from '../ui/SwitchRow';
+import { ALERT_KIND_ICONS } from './alertKindIcons';
+import { TestAlertRow } from './TestAlertRow';
+
+export function AlertSettingsSection(): ReactElement {
+  const { t } = useTranslation();
+  const alertKinds = useAppState((state) => state.settings.alertKinds);
+  const updateSettings = useAppState((state) => state.updateSettings);
+
+  function setKindEnabled(changedKind: AlertKind, isEnabled: boolean): void {
+    updateSettings({
+      alertKinds: ALERT_KINDS.filter((kind) =>
+        kind === changedKind ? isEnabled : alertKinds.includes(kind),
+      ),
+    });
+  }
+
+  return (
+    <Section title={t('alerts.title')}>
+      <ListCard>
+        {ALERT_KINDS.map((kind) => (
+          <SwitchRow
+            key={kind}
+            title={t(`alerts.kind.${kind}`)}
+            subtitle={
+              kind === 'totalityStart' || kind === 'totalityEnd'
+                ? t(`alerts.kindHint.${kind}`)
+                : undefined
+            }
+            leading={<Icon name={ALERT_KIND_ICONS[kind]} color="textSecondary" />}
+            value={alertKinds.includes(kind)}
+            onValueChange={(isEnabled) => setKindEnabled(kind, isEnabled)}
+          />
+        ))}
+        <TestAlertRow />
+      </ListCard>
+      <AppText variant="caption" color="textSecondary">
+        {t('alerts.settingsNote')}
+      </AppText>
+    </Section>
+  );
 }

@@ -19,11 +19,9 @@ export const alerts = {
     off: 'They need no signal',
     scheduled_one: '{{count}} alert scheduled',
     scheduled_other: '{{count}} alerts scheduled',
-    scheduling: 'Scheduling…',
-    notScheduled: 'None scheduled',
-    localTime: 'Local time · {{offset}}',
     otherEclipse: 'These alerts are for the next eclipse here, on {{date}}.',
     reason: {
+      scheduling: 'Scheduling…',
       permission: 'Notifications are not allowed',
       leftOut: 'No room: too many places have alerts',
       failed: 'They could not be scheduled',
@@ -39,6 +37,7 @@ export const alerts = {
     failed: 'The test alert could not be scheduled.',
   },
   problem: {
+    settingsUnavailable: 'Open your phone’s Settings app and choose Umbrario.',
     denied: {
       title: 'Notifications are off',
       message: 'No eclipse alerts are scheduled. Allow notifications and they are set at once.',

@@ -1,1 +1,17 @@
-export const widget = {};
+export const widget = {
+  dayToGo: 'day to go',
+  daysToGo: 'days to go',
+  today: 'Today',
+  ended: 'Ended',
+  nextEclipse: 'Next eclipse',
+  noPlace: 'No place saved',
+  addPlace: 'Add a place for times',
+  notVisible: 'Not visible from here',
+  noEclipse: 'No later eclipse',
+  openApp: 'Open the app to see it',
+  updateApp: 'Update the app for more',
+  filterRule: {
+    total: 'Glasses on before totality ends',
+    annular: 'Keep glasses on',
+  },
+};

@@ -21,11 +21,9 @@ export const alerts: typeof english = {
     off: 'No necesitan cobertura',
     scheduled_one: '{{count}} aviso programado',
     scheduled_other: '{{count}} avisos programados',
-    scheduling: 'Programando…',
-    notScheduled: 'Ninguno programado',
-    localTime: 'Hora local · {{offset}}',
     otherEclipse: 'Estos avisos son del próximo eclipse que se verá aquí, el {{date}}.',
     reason: {
+      scheduling: 'Programando…',
       permission: 'Las notificaciones no están permitidas',
       leftOut: 'No caben: hay demasiados lugares con avisos',
       failed: 'No se han podido programar',
@@ -41,6 +39,7 @@ export const alerts: typeof english = {
     failed: 'No se ha podido programar el aviso de prueba.',
   },
   problem: {
+    settingsUnavailable: 'Abre los ajustes del móvil y elige Umbrario.',
     denied: {
       title: 'Notificaciones desactivadas',
       message: 'No hay ningún aviso programado. Se programarán en cuanto las permitas.',

@@ -1,3 +1,19 @@
 import type { widget as english } from '../en/widget';
 
-export const widget: typeof english = {};
+export const widget: typeof english = {
+  dayToGo: 'día para el eclipse',
+  daysToGo: 'días para el eclipse',
+  today: 'Hoy',
+  ended: 'Terminado',
+  nextEclipse: 'Próximo eclipse',
+  noPlace: 'Sin lugares',
+  addPlace: 'Añade un lugar',
+  notVisible: 'No se ve desde aquí',
+  noEclipse: 'No hay más eclipses',
+  openApp: 'Abre la app para verlo',
+  updateApp: 'Actualiza la app',
+  filterRule: {
+    total: 'Ponte las gafas antes de que acabe',
+    annular: 'Gafas siempre puestas',
+  },
+};

@@ -1,0 +1,10 @@
+import type { AlertKind } from '../../db/settings';
+import type { IconName } from '../ui/Icon';
+
+export const ALERT_KIND_ICONS: Record<AlertKind, IconName> = {
+  dayBefore: 'calendar-clear-outline',
+  hourBefore: 'time-outline',
+  tenMinBefore: 'hourglass-outline',
+  totalityStart: 'ellipse-outline',
+  totalityEnd: 'glasses-outline',
+};
