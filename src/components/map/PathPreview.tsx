@@ -1,10 +1,102 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
 import type { Eclipse } from '../../db/eclipses';
 import type { ObserverLocation } from '../../db/observerLocation';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { MapSize } from '../../services/map/camera';
+import type { MapMarker } from '../../services/map/mapView';
+import { getPathPreviewCamera } from '../../services/map/offline/previewCameras';
+import { buildPathPreviewFrame } from '../../services/map/offline/staticFrames';
+import { getCircumstances } from '../../services/verdict/circumstances';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { useTheme } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+import { useElementSize } from '../ui/useElementSize';
+import { StaticMap } from './offline/StaticMap';
 
-export function PathPreview(_props: {
+const HEIGHT = 132;
+const PILL_MARGIN = 10;
+const PILL_HEIGHT = 36;
+/** The width that labels leave free for the pill, in either language. */
+const PILL_CLEARANCE = 180;
+
+interface PathPreviewProps {
   eclipse: Eclipse;
   location: ObserverLocation | null;
   onPress(): void;
-}): null {
-  return null;
 }
+
+const PreviewPicture = memo(function PreviewPicture({
+  eclipse,
+  location,
+  size,
+}: Omit<PathPreviewProps, 'onPress'> & { size: MapSize }): ReactElement {
+  const format = useFormatter();
+  const markers: MapMarker[] = location
+    ? [
+        {
+          id: 'pin',
+          kind: 'pin',
+          point: location,
+          verdict: getCircumstances(eclipse, location).verdict,
+        },
+      ]
+    : [];
+  const { width, height } = size;
+  const staticFrame = buildPathPreviewFrame({
+    eclipse,
+    camera: getPathPreviewCamera(eclipse, location, size),
+    size,
+    format,
+    markers,
+    coveredBoxes: [[width - PILL_CLEARANCE, height - PILL_MARGIN - PILL_HEIGHT, width, height]],
+  });
+  return <StaticMap {...staticFrame} markers={markers} />;
+});
+
+/** Home's card: a picture of the path that opens the map. */
+export function PathPreview({ eclipse, location, onPress }: PathPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [size, handleLayout] = useElementSize();
+  return (
+    <Card>
+      <Touchable
+        aria-label={t('map.open')}
+        onPress={onPress}
+        onLayout={handleLayout}
+        style={{ height: HEIGHT, backgroundColor: colors.mapSea }}
+      >
+        {size && <PreviewPicture eclipse={eclipse} location={location} size={size} />}
+        <View
+          style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.border }]}
+        >
+          <AppText variant="captionStrong" maxFontSizeMultiplier={1.3}>
+            {t('map.open')}
+          </AppText>
+          <Icon name="chevron-forward" size={14} />
+        </View>
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    position: 'absolute',
+    right: PILL_MARGIN,
+    bottom: PILL_MARGIN,
+    height: PILL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: 14,
+    paddingRight: 10,
+    borderRadius: PILL_HEIGHT / 2,
+    borderWidth: 1,
+  },
+});

@@ -1,4 +1,6 @@
 import type { MapMarker } from '../../services/map/mapView';
+import type { LabelKind } from '../../services/map/offline/labelLayout';
+import { clamp } from '../../utils/math';
 import { darkTheme, lightTheme, type Theme, VERDICT_COLOR_TOKENS } from '../ui/theme';
 
 export interface FillStyle {
@@ -22,7 +24,35 @@ export interface MarkerStyle {
   haloOpacity: number;
 }
 
-function createMapStyle({ isDark, colors }: Theme) {
+type LineLayer =
+  | 'coast'
+  | 'lakeShore'
+  | 'border'
+  | 'disputedBorder'
+  | 'river'
+  | 'majorRoad'
+  | 'minorRoad'
+  | 'bandOutline'
+  | 'limit'
+  | 'centreLine'
+  | 'durationContour'
+  | 'obscurationContour'
+  | 'umbraOutline'
+  | 'penumbraOutline';
+
+type FillLayer = 'urbanArea' | 'band' | 'limitStrip' | 'umbra' | 'penumbra';
+
+/** The paint of every map layer in one theme, shared by both renderers. */
+export interface MapStyle extends Record<LineLayer, LineStyle>, Record<FillLayer, FillStyle> {
+  sea: string;
+  land: string;
+  landUnderBand: string;
+  timeMark: { color: string; radius: number };
+  labelColors: Record<LabelKind, string>;
+  labelHalo: LineStyle;
+}
+
+function createMapStyle({ isDark, colors }: Theme): MapStyle {
   const pickColor = (darkColor: string, lightColor: string): string =>
     isDark ? darkColor : lightColor;
   const createLine = (
@@ -37,8 +67,9 @@ function createMapStyle({ isDark, colors }: Theme) {
   return {
     sea: colors.mapSea,
     land: colors.mapLand,
-    urbanArea: pickColor('#283152', '#E6DFCE'),
+    urbanArea: { color: pickColor('#8E9BD0', '#8A7B55'), opacity: isDark ? 0.11 : 0.13 },
     coast: createLine(colors.mapCoast, 0.8),
+    lakeShore: createLine(colors.mapCoast, 0.5),
     border: createLine(borderColor, 0.8, 0.8),
     disputedBorder: createLine(borderColor, 0.8, 0.8, [3, 3]),
     river: createLine(riverColor, 0.9),
@@ -49,6 +80,8 @@ function createMapStyle({ isDark, colors }: Theme) {
     band: { color: pickColor('#FF9A14', '#FFBE55'), opacity: isDark ? 0.17 : 0.44 },
     /** Replaces `land` under the band, so that land and sea stay distinct there. */
     landUnderBand: pickColor('#2B2830', '#FFFFFF'),
+    /** Closes the band at its sunrise and sunset ends. */
+    bandOutline: createLine(colors.mapPath, 0.8, 0.6),
     limit: createLine(colors.mapPath, 2),
     centreLine: createLine(colors.textPrimary, 1.4, 0.9, [6, 5]),
     limitStrip: { color: colors.verdictLimit, opacity: isDark ? 0.2 : 0.15 },
@@ -75,14 +108,21 @@ function createMapStyle({ isDark, colors }: Theme) {
   };
 }
 
-/** The paint of every map layer in one theme, shared by both renderers. */
-export type MapStyle = ReturnType<typeof createMapStyle>;
-
 const DARK_STYLE = createMapStyle(darkTheme);
 const LIGHT_STYLE = createMapStyle(lightTheme);
 
 export function getMapStyle({ isDark }: Theme): MapStyle {
   return isDark ? DARK_STYLE : LIGHT_STYLE;
+}
+
+/** The limits thin out on a world view, where the band is only a few points wide. */
+export function getLimitWidth(zoom: number): number {
+  return clamp(0.6 + zoom * 0.3, 0.8, DARK_STYLE.limit.width);
+}
+
+/** Roads and rivers widen from regional zoom to town zoom. */
+export function getRoadWidthFactor(zoom: number): number {
+  return clamp(1 + (zoom - 6) * 0.3, 0.7, 2.4);
 }
 
 const USER_POSITION_COLOR = '#2F80ED';

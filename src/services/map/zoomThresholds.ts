@@ -4,6 +4,7 @@ export const MIN_ZOOM_BY_LAYER = {
   durationContour: 4,
   /** Further out, the band is too narrow for a line between its limits. */
   centreLine: 2.2,
+  lineLabel: 2.2,
 };
 
 /** From each `minZoom` on, time marks are drawn at multiples of `intervalMinutes`. */

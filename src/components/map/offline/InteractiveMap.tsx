@@ -1,0 +1,100 @@
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+
+import type { MapSize } from '../../../services/map/camera';
+import type { MapViewProps } from '../../../services/map/mapView';
+import { planFlight } from '../../../services/map/offline/cameraFlight';
+import {
+  constrainCamera,
+  isSameCamera,
+  projectCamera,
+  type ScreenPoint,
+  unprojectCamera,
+  type WorldCamera,
+} from '../../../services/map/offline/worldCamera';
+import type { GeoPoint } from '../../../utils/geodesy';
+import { animateCamera } from './animateCamera';
+import { CameraFrame } from './CameraFrame';
+import { FrameLayer } from './FrameLayer';
+import { LiveMarker } from './LiveMarker';
+import { TapRipple } from './TapRipple';
+import { useFrameQueue } from './useFrameQueue';
+import { useMapGestures } from './useMapGestures';
+
+export function InteractiveMap({ map, size }: { map: MapViewProps; size: MapSize }): ReactElement {
+  const [initialCamera] = useState(() => constrainCamera(projectCamera(map.camera), size));
+  const liveCamera = useSharedValue(initialCamera);
+  const tapPoint = useSharedValue<ScreenPoint | null>(null);
+  const { frames, requestFrame, handleFrameShown } = useFrameQueue(liveCamera, initialCamera);
+
+  // The gestures outlive a render, so they reach the current callbacks through a ref.
+  const mapRef = useRef(map);
+  useEffect(() => {
+    mapRef.current = map;
+  });
+  /** The camera that the parent last set or was told of, and its projection. */
+  const agreedCameraRef = useRef({ camera: map.camera, worldCamera: initialCamera });
+
+  useEffect(() => {
+    if (map.camera === agreedCameraRef.current.camera) return;
+    const legs = planFlight(
+      liveCamera.get(),
+      constrainCamera(projectCamera(map.camera), size),
+      size,
+    );
+    agreedCameraRef.current = { camera: map.camera, worldCamera: legs[legs.length - 1].target };
+    animateCamera(liveCamera, legs, requestFrame);
+  }, [map.camera, size, liveCamera, requestFrame]);
+
+  const gesture = useMapGestures(liveCamera, size, {
+    onSettle: useCallback(
+      (worldCamera: WorldCamera) => {
+        requestFrame(worldCamera);
+        if (isSameCamera(worldCamera, agreedCameraRef.current.worldCamera)) return;
+        agreedCameraRef.current = { camera: unprojectCamera(worldCamera), worldCamera };
+        mapRef.current.onCameraChange(agreedCameraRef.current.camera);
+      },
+      [requestFrame],
+    ),
+    onPress: useCallback((point: GeoPoint) => mapRef.current.onPress(point), []),
+    onLongPress: useCallback((point: GeoPoint) => mapRef.current.onLongPress(point), []),
+    onTapStart: useCallback(
+      (point: ScreenPoint) => {
+        'worklet';
+        tapPoint.set(point);
+      },
+      [tapPoint],
+    ),
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <View style={styles.layers}>
+          {frames.map(({ id, camera }) => (
+            <FrameLayer
+              key={id}
+              frameId={id}
+              drawnCamera={camera}
+              liveCamera={liveCamera}
+              onShown={handleFrameShown}
+            >
+              <CameraFrame map={map} camera={camera} size={size} />
+            </FrameLayer>
+          ))}
+          <TapRipple tapPoint={tapPoint} />
+          {map.markers.map((marker) => (
+            <LiveMarker key={marker.id} marker={marker} liveCamera={liveCamera} size={size} />
+          ))}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Layers are replaced during a gesture, so none of them may be the target of its touches.
+  layers: { flex: 1, pointerEvents: 'none' },
+});

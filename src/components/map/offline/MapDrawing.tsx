@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import type { MapFrame } from '../../../services/map/offline/mapFrame';
+import { MapShapes } from './MapShapes';
+
+interface MapDrawingProps {
+  frame: MapFrame;
+  /** SVG elements above the frame's shapes. */
+  children?: ReactNode;
+}
+
+/** One SVG for a frame. Its overscan extends beyond the parent on every side. */
+export function MapDrawing({ frame, children }: MapDrawingProps): ReactElement {
+  const { size, overscan } = frame.viewport;
+  const width = Math.ceil(size.width + 2 * overscan);
+  const height = Math.ceil(size.height + 2 * overscan);
+  return (
+    <View style={{ position: 'absolute', left: -overscan, top: -overscan, width, height }}>
+      <Svg width={width} height={height} viewBox={`${-overscan} ${-overscan} ${width} ${height}`}>
+        <MapShapes frame={frame} />
+        {children}
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import { memo, type ReactElement } from 'react';
+import { G, Path, type PathProps, Rect } from 'react-native-svg';
+
+import type { BasemapShape } from '../../../services/map/offline/basemapFrame';
+import type { MapFrame } from '../../../services/map/offline/mapFrame';
+import type { PathShape } from '../../../services/map/offline/pathFrame';
+import { getZoom } from '../../../services/map/offline/worldCamera';
+import { useTheme } from '../../ui/theme';
+import { getLimitWidth, getMapStyle, getRoadWidthFactor, type LineStyle } from '../mapStyle';
+import { getFillProps, getStrokeProps } from './svgPaint';
+
+function drawShapes<Shape extends string>(
+  pathData: Partial<Record<Shape, string>>,
+  paints: [Shape, PathProps][],
+): ReactElement[] {
+  return paints
+    .filter(([shape]) => pathData[shape])
+    .map(([shape, paint]) => <Path key={shape} d={pathData[shape]} {...paint} />);
+}
+
+/** The sea is drawn over the land's details, which trims them to the coast. */
+export const MapShapes = memo(function MapShapes({ frame }: { frame: MapFrame }): ReactElement {
+  const style = getMapStyle(useTheme());
+  const { basemap, path, viewport } = frame;
+  const { size, overscan } = viewport;
+  const zoom = getZoom(viewport.camera);
+  const getBasemapStroke = (line: LineStyle, widthFactor = 1): PathProps =>
+    getStrokeProps({ ...line, width: line.width * widthFactor }, basemap.scale);
+  const water: PathProps = { fill: style.sea, fillRule: 'evenodd' };
+
+  return (
+    <>
+      <Rect
+        x={-overscan}
+        y={-overscan}
+        width={size.width + 2 * overscan}
+        height={size.height + 2 * overscan}
+        fill={style.land}
+      />
+      {drawShapes<PathShape>(path.pathData, [['band', { fill: style.landUnderBand }]])}
+      <G transform={`scale(${basemap.scale})`}>
+        {drawShapes<BasemapShape>(basemap.pathData, [
+          ['urbanAreas', { ...getFillProps(style.urbanArea), fillRule: 'evenodd' }],
+          ['rivers', getBasemapStroke(style.river, getRoadWidthFactor(zoom))],
+          ['minorRoads', getBasemapStroke(style.minorRoad, getRoadWidthFactor(zoom))],
+          ['majorRoads', getBasemapStroke(style.majorRoad, getRoadWidthFactor(zoom))],
+          ['lakes', water],
+          ['lakeShores', getBasemapStroke(style.lakeShore)],
+          ['borders', getBasemapStroke(style.border)],
+          ['disputedBorders', getBasemapStroke(style.disputedBorder)],
+          ['sea', water],
+          ['coast', getBasemapStroke(style.coast)],
+        ])}
+      </G>
+      {drawShapes<PathShape>(path.pathData, [
+        ['band', getFillProps(style.band)],
+        ['limitStrip', getFillProps(style.limitStrip)],
+        ['obscurationContour', getStrokeProps(style.obscurationContour)],
+        ['durationContour', getStrokeProps(style.durationContour)],
+        ['bandOutline', getStrokeProps(style.bandOutline)],
+        ['limit', getStrokeProps({ ...style.limit, width: getLimitWidth(zoom) })],
+        ['centreLine', getStrokeProps(style.centreLine)],
+      ])}
+    </>
+  );
+});

@@ -1,0 +1,140 @@
+import type { BoundingBox } from 'lineclip';
+
+import { type FontWeight, measureTextWidth } from '../../../db/basemapGlyphs';
+import { isContained, isOverlapping } from './viewport';
+import type { ScreenPoint } from './worldCamera';
+
+export const LABEL_FONTS = {
+  marker: { size: 13, weight: 'semiBold' },
+  city: { size: 13, weight: 'medium' },
+  town: { size: 11.5, weight: 'medium' },
+  limit: { size: 12, weight: 'semiBold' },
+  centreLine: { size: 12, weight: 'semiBold' },
+  limitStrip: { size: 11, weight: 'semiBold' },
+  durationContour: { size: 11, weight: 'medium' },
+  obscurationContour: { size: 11, weight: 'medium' },
+  timeMark: { size: 11, weight: 'medium' },
+} satisfies Record<string, { size: number; weight: FontWeight }>;
+
+export type LabelKind = keyof typeof LABEL_FONTS;
+
+/** Where the centre of a text goes, and its clockwise rotation about that centre. */
+export interface LabelPosition extends ScreenPoint {
+  angleRad: number;
+}
+
+export interface MapLabel extends LabelPosition {
+  kind: LabelKind;
+  text: string;
+  /** The point that the text names, where it is marked with a dot. */
+  dot?: ScreenPoint;
+}
+
+export type LabelSide = 'right' | 'left' | 'above' | 'below';
+
+/** Each label is up to three SVG elements: its dot, its halo and its text. */
+export const MAX_LABEL_COUNT = 80;
+export const DOT_RADIUS = 3;
+const TEXT_PADDING = 2;
+const SEGMENT_WIDTH = 4;
+const POINT_GAP = 3.5;
+
+export function measureLabel(kind: LabelKind, text: string): { width: number; height: number } {
+  const { size, weight } = LABEL_FONTS[kind];
+  return { width: measureTextWidth(text, size, weight), height: size };
+}
+
+export function getSquareAround({ x, y }: ScreenPoint, radius: number): BoundingBox {
+  return [x - radius, y - radius, x + radius, y + radius];
+}
+
+/** Boxes that cover a rotated rectangle: one if it is level, else one for each short section of it. */
+function coverStrip(position: LabelPosition, width: number, height: number): BoundingBox[] {
+  const sectionCount = position.angleRad === 0 ? 1 : Math.ceil(width / height);
+  const sectionWidth = width / sectionCount;
+  const cos = Math.cos(position.angleRad);
+  const sin = Math.sin(position.angleRad);
+  const halfWidth = (Math.abs(cos) * sectionWidth + Math.abs(sin) * height) / 2 + TEXT_PADDING;
+  const halfHeight = (Math.abs(sin) * sectionWidth + Math.abs(cos) * height) / 2 + TEXT_PADDING;
+  const boxes: BoundingBox[] = [];
+  for (let index = 0; index < sectionCount; index++) {
+    const offset = (index + 0.5) * sectionWidth - width / 2;
+    const x = position.x + offset * cos;
+    const y = position.y + offset * sin;
+    boxes.push([x - halfWidth, y - halfHeight, x + halfWidth, y + halfHeight]);
+  }
+  return boxes;
+}
+
+/** Positions for a level text on each of `sides` of a disc. */
+export function listPositionsAround(
+  kind: LabelKind,
+  text: string,
+  { x, y }: ScreenPoint,
+  radius: number,
+  sides: LabelSide[],
+): LabelPosition[] {
+  const { width, height } = measureLabel(kind, text);
+  const offsetX = radius + POINT_GAP + width / 2;
+  const offsetY = radius + POINT_GAP + height / 2;
+  const positions = {
+    right: { x: x + offsetX, y, angleRad: 0 },
+    left: { x: x - offsetX, y, angleRad: 0 },
+    above: { x, y: y - offsetY, angleRad: 0 },
+    below: { x, y: y + offsetY, angleRad: 0 },
+  };
+  return sides.map((side) => positions[side]);
+}
+
+/** Collects labels in order of priority, and refuses each that would overlap an earlier one. */
+export class LabelLayout {
+  readonly labels: MapLabel[] = [];
+  private readonly occupiedBoxes: BoundingBox[] = [];
+
+  /** Every label lies wholly inside `area`. */
+  constructor(readonly area: BoundingBox) {}
+
+  reserveBox(box: BoundingBox): void {
+    this.occupiedBoxes.push(box);
+  }
+
+  reserveSegment(start: ScreenPoint, end: ScreenPoint): void {
+    const offsetX = end.x - start.x;
+    const offsetY = end.y - start.y;
+    const centre = {
+      x: start.x + offsetX / 2,
+      y: start.y + offsetY / 2,
+      angleRad: Math.atan2(offsetY, offsetX),
+    };
+    this.occupiedBoxes.push(...coverStrip(centre, Math.hypot(offsetX, offsetY), SEGMENT_WIDTH));
+  }
+
+  isFree(box: BoundingBox): boolean {
+    return (
+      isContained(box, this.area) &&
+      !this.occupiedBoxes.some((occupiedBox) => isOverlapping(box, occupiedBox))
+    );
+  }
+
+  /** Adds the label at the first free one of `positions`, and returns whether there was one. */
+  addLabel(
+    kind: LabelKind,
+    text: string,
+    positions: Iterable<LabelPosition>,
+    dot?: ScreenPoint,
+  ): boolean {
+    const dotBoxes = dot ? [getSquareAround(dot, DOT_RADIUS)] : [];
+    if (this.labels.length >= MAX_LABEL_COUNT || !dotBoxes.every((box) => this.isFree(box))) {
+      return false;
+    }
+    const { width, height } = measureLabel(kind, text);
+    for (const position of positions) {
+      const boxes = coverStrip(position, width, height);
+      if (!boxes.every((box) => this.isFree(box))) continue;
+      this.occupiedBoxes.push(...boxes, ...dotBoxes);
+      this.labels.push({ ...position, kind, text, dot });
+      return true;
+    }
+    return false;
+  }
+}

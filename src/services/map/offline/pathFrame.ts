@@ -1,0 +1,113 @@
+import {
+  getEclipsePath,
+  getPathFeatures,
+  type PathFeature,
+  type PathFeatureProperties,
+} from '../../../db/eclipsePaths';
+import type { MapLayerVisibility } from '../mapView';
+import { MIN_ZOOM_BY_LAYER } from '../zoomThresholds';
+import {
+  clipLines,
+  clipOutline,
+  clipRings,
+  countVertices,
+  formatPathData,
+  type ScreenLine,
+} from './screenGeometry';
+import type { Viewport } from './viewport';
+import { getZoom } from './worldCamera';
+
+export type PathShape =
+  | 'band'
+  | 'bandOutline'
+  | 'limitStrip'
+  | 'obscurationContour'
+  | 'durationContour'
+  | 'limit'
+  | 'centreLine';
+
+/** The part of one feature that is in view. */
+export interface VisibleFeature {
+  shape: PathShape;
+  properties: PathFeatureProperties;
+  lines: ScreenLine[];
+}
+
+export interface PathFrame {
+  features: VisibleFeature[];
+  /** SVG path data in points; a shape with nothing in view is absent. */
+  pathData: Partial<Record<PathShape, string>>;
+  vertexCount: number;
+}
+
+function selectShape(
+  { kind }: PathFeatureProperties,
+  zoom: number,
+  layers: MapLayerVisibility,
+): PathShape | null {
+  switch (kind) {
+    case 'pathPolygon':
+      return 'band';
+    case 'northLimit':
+    case 'southLimit':
+      return 'limit';
+    case 'centreLine':
+    case 'limitStrip':
+      return zoom >= MIN_ZOOM_BY_LAYER[kind] ? kind : null;
+    case 'durationContour':
+      return layers.durationContours && zoom >= MIN_ZOOM_BY_LAYER[kind] ? kind : null;
+    case 'obscurationContour':
+      return layers.obscurationContours ? kind : null;
+    case 'timeMark':
+      return null;
+  }
+}
+
+function clipFeature({ geometry }: PathFeature, viewport: Viewport): ScreenLine[] {
+  if (geometry.type === 'Point') return [];
+  return geometry.type === 'MultiPolygon'
+    ? clipRings(geometry, viewport)
+    : clipLines(geometry, viewport);
+}
+
+function assembleFrame(features: VisibleFeature[]): PathFrame {
+  const frame: PathFrame = { features, pathData: {}, vertexCount: 0 };
+  for (const { shape, lines } of features) {
+    if (lines.length === 0) continue;
+    frame.pathData[shape] = (frame.pathData[shape] ?? '') + formatPathData(lines);
+    // The band is filled twice: under the sea and over it.
+    frame.vertexCount += countVertices(lines) * (shape === 'band' ? 2 : 1);
+  }
+  return frame;
+}
+
+/** The band and the lines of an eclipse that are in view. Time marks are drawn as labels. */
+export function buildPathFrame(
+  eclipseId: string,
+  viewport: Viewport,
+  layers: MapLayerVisibility,
+): PathFrame {
+  const path = getEclipsePath(eclipseId);
+  const zoom = getZoom(viewport.camera);
+  const features: VisibleFeature[] = [];
+  for (const feature of path.features) {
+    const { properties } = feature;
+    const shape = selectShape(properties, zoom, layers);
+    if (shape) features.push({ shape, properties, lines: clipFeature(feature, viewport) });
+  }
+  for (const { properties, geometry } of getPathFeatures(path, 'pathPolygon')) {
+    features.push({ shape: 'bandOutline', properties, lines: clipOutline(geometry, viewport) });
+  }
+  return assembleFrame(features);
+}
+
+/** The band alone. */
+export function buildBandFrame(eclipseId: string, viewport: Viewport): PathFrame {
+  return assembleFrame(
+    getPathFeatures(getEclipsePath(eclipseId), 'pathPolygon').map(({ properties, geometry }) => ({
+      shape: 'band',
+      properties,
+      lines: clipRings(geometry, viewport),
+    })),
+  );
+}

@@ -1,0 +1,131 @@
+import type { MultiLineString, MultiPolygon, Position } from 'geojson';
+import lineclip, { type BoundingBox, type Point } from 'lineclip';
+
+import { projectPoint } from '../mercator';
+import { getWorldWindows, isContained, isOverlapping, type Viewport } from './viewport';
+
+/** A line or a ring in the coordinates of a drawing. */
+export type ScreenLine = Point[];
+
+interface WorldLine {
+  points: Point[];
+  bounds: BoundingBox;
+}
+
+type Geometry = MultiLineString | MultiPolygon;
+
+/** A vertex is dropped when it is nearer than this to the previous one, in points along x and y. */
+const MIN_VERTEX_SPACING = 2.5;
+
+const linesByGeometry = new WeakMap<Geometry, WorldLine[]>();
+
+export function computeBounds(points: Point[]): BoundingBox {
+  const bounds: BoundingBox = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const point of points) {
+    if (point[0] < bounds[0]) bounds[0] = point[0];
+    if (point[1] < bounds[1]) bounds[1] = point[1];
+    if (point[0] > bounds[2]) bounds[2] = point[0];
+    if (point[1] > bounds[3]) bounds[3] = point[1];
+  }
+  return bounds;
+}
+
+function projectLine(positions: Position[]): WorldLine {
+  const points = positions.map((position): Point => {
+    const { x, y } = projectPoint({ latitude: position[1], longitude: position[0] });
+    return [x, y];
+  });
+  return { points, bounds: computeBounds(points) };
+}
+
+function getWorldLines(geometry: Geometry): WorldLine[] {
+  let lines = linesByGeometry.get(geometry);
+  if (!lines) {
+    const { type, coordinates } = geometry;
+    lines = (type === 'MultiPolygon' ? coordinates.flat() : coordinates).map(projectLine);
+    linesByGeometry.set(geometry, lines);
+  }
+  return lines;
+}
+
+function isOnAntimeridian(point: Point): boolean {
+  return point[0] === 0 || point[0] === 1;
+}
+
+function convertLine(points: Point[], originX: number, originY: number, scale: number): ScreenLine {
+  const line: ScreenLine = [];
+  let previousX = Infinity;
+  let previousY = Infinity;
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index];
+    const x = (point[0] - originX) * scale;
+    const y = (point[1] - originY) * scale;
+    const isNear = Math.abs(x - previousX) + Math.abs(y - previousY) < MIN_VERTEX_SPACING;
+    if (isNear && index < points.length - 1 && !isOnAntimeridian(point)) continue;
+    line.push([x, y]);
+    previousX = x;
+    previousY = y;
+  }
+  return line;
+}
+
+function clipToViewport(
+  lines: WorldLine[],
+  viewport: Viewport,
+  clipLine: (points: Point[], bounds: BoundingBox) => Point[][],
+): ScreenLine[] {
+  const scale = 1 / viewport.camera.resolution;
+  return getWorldWindows(viewport).flatMap(({ bounds, originX, originY }) =>
+    lines
+      .filter((line) => isOverlapping(line.bounds, bounds))
+      .flatMap((line) =>
+        isContained(line.bounds, bounds) ? [line.points] : clipLine(line.points, bounds),
+      )
+      .filter((points) => points.length > 1)
+      .map((points) => convertLine(points, originX, originY, scale)),
+  );
+}
+
+/** The parts of a line geometry that are in view. */
+export function clipLines(geometry: MultiLineString, viewport: Viewport): ScreenLine[] {
+  return clipToViewport(getWorldLines(geometry), viewport, lineclip.polyline);
+}
+
+/** The rings of a polygon geometry, clipped to the view, for filling. */
+export function clipRings(geometry: MultiPolygon, viewport: Viewport): ScreenLine[] {
+  return clipToViewport(getWorldLines(geometry), viewport, (points, bounds) => [
+    lineclip.polygon(points, bounds),
+  ]);
+}
+
+function splitAtAntimeridian({ points, bounds }: WorldLine): WorldLine[] {
+  if (bounds[0] > 0 && bounds[2] < 1) return [{ points, bounds }];
+  const parts: Point[][] = [[points[0]]];
+  for (let index = 1; index < points.length; index++) {
+    if (isOnAntimeridian(points[index - 1]) && isOnAntimeridian(points[index])) parts.push([]);
+    parts[parts.length - 1].push(points[index]);
+  }
+  return parts.map((part) => ({ points: part, bounds }));
+}
+
+/** The outline of a polygon geometry in view, without the edges where it was cut in two. */
+export function clipOutline(geometry: MultiPolygon, viewport: Viewport): ScreenLine[] {
+  const lines = getWorldLines(geometry).flatMap(splitAtAntimeridian);
+  return clipToViewport(lines, viewport, lineclip.polyline);
+}
+
+export function countVertices(lines: ScreenLine[]): number {
+  return lines.reduce((sum, line) => sum + line.length, 0);
+}
+
+/** SVG path data to a tenth of a point. A fill closes each line by itself. */
+export function formatPathData(lines: ScreenLine[]): string {
+  let pathData = '';
+  for (const line of lines) {
+    for (let index = 0; index < line.length; index++) {
+      const point = line[index];
+      pathData += `${index === 0 ? 'M' : 'L'}${Math.round(point[0] * 10) / 10} ${Math.round(point[1] * 10) / 10}`;
+    }
+  }
+  return pathData;
+}

@@ -1,0 +1,68 @@
+import type { BoundingBox } from 'lineclip';
+
+import { MAX_BASEMAP_LEVEL } from '../../../db/basemap';
+import type { Eclipse } from '../../../db/eclipses';
+import type { Formatter } from '../../i18n/formatter';
+import type { MapSize } from '../camera';
+import type { MapCamera, MapMarker } from '../mapView';
+import { type LabelOptions, layOutFrameLabels } from './frameLabels';
+import type { MapLabel } from './labelLayout';
+import { buildMapFrame, type MapFrame } from './mapFrame';
+import type { Viewport } from './viewport';
+import { constrainCamera, projectCamera } from './worldCamera';
+
+export interface StaticFrame {
+  frame: MapFrame;
+  labels: MapLabel[];
+}
+
+export interface StaticFrameOptions {
+  eclipse: Eclipse;
+  camera: MapCamera;
+  size: MapSize;
+  format: Formatter;
+  markers: MapMarker[];
+  coveredBoxes: BoundingBox[];
+  connector?: LabelOptions['connector'];
+}
+
+/** Keeps labels out of the rounded corners of a card. */
+const CARD_INSETS = { top: 4, bottom: 4, left: 8, right: 8 };
+
+function createViewport({ camera, size }: StaticFrameOptions): Viewport {
+  return { camera: constrainCamera(projectCamera(camera), size), size, overscan: 0 };
+}
+
+/** Home's picture. It loads neither the gazetteer nor the finest level of the basemap. */
+export function buildPathPreviewFrame(options: StaticFrameOptions): StaticFrame {
+  const isPartial = options.eclipse.type === 'partial';
+  const frame = buildMapFrame(
+    options.eclipse.id,
+    createViewport(options),
+    { durationContours: true, obscurationContours: isPartial, timeMarks: false },
+    MAX_BASEMAP_LEVEL - 1,
+  );
+  const labelOptions = {
+    ...options,
+    insets: CARD_INSETS,
+    timeMarkUtcOffsetMinutes: null,
+    hasTowns: false,
+  };
+  return { frame, labels: isPartial ? layOutFrameLabels(frame, labelOptions) : [] };
+}
+
+/** Place Detail's picture, with towns and the names of lines. */
+export function buildLocationMapFrame(options: StaticFrameOptions): StaticFrame {
+  const frame = buildMapFrame(options.eclipse.id, createViewport(options), {
+    durationContours: true,
+    obscurationContours: true,
+    timeMarks: false,
+  });
+  const labels = layOutFrameLabels(frame, {
+    ...options,
+    insets: CARD_INSETS,
+    timeMarkUtcOffsetMinutes: null,
+    hasTowns: true,
+  });
+  return { frame, labels };
+}

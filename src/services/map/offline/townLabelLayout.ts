@@ -1,0 +1,74 @@
+import type { BoundingBox } from 'lineclip';
+
+import { findLargestPlaces } from '../../../db/gazetteer';
+import type { Language } from '../../../utils/language';
+import { getMetresPerPoint } from '../camera';
+import { unprojectPoint } from '../mercator';
+import { DOT_RADIUS, type LabelLayout, type LabelSide, listPositionsAround } from './labelLayout';
+import { getScreenPoint, type Viewport } from './viewport';
+import { convertScreenToWorld, type ScreenPoint, unprojectCamera } from './worldCamera';
+
+export interface Town extends ScreenPoint {
+  name: string;
+  kind: 'city' | 'town';
+}
+
+/** A marker's disc in a drawing. */
+export interface MarkerDisc extends ScreenPoint {
+  radius: number;
+  label?: string;
+}
+
+export const POINT_LABEL_SIDES: LabelSide[] = ['right', 'left', 'below', 'above'];
+
+const CANDIDATE_COUNT = 110;
+/** The least distance between two towns, in points. */
+const TOWN_SPACING = 50;
+/** The least population that is labelled at 1 km per point, and its growth with that scale. */
+const MIN_POPULATION_AT_1_KM = 8000;
+const MIN_POPULATION_EXPONENT = 1.4;
+/** A place with this many times the least population is set in larger type. */
+const CITY_POPULATION_FACTOR = 12;
+const MIN_CITY_POPULATION = 20_000;
+const VILLAGE_POPULATION = 500;
+
+/** The places worth a label in `area`, most populous first and well apart. */
+export function findTowns(viewport: Viewport, area: BoundingBox, language: Language): Town[] {
+  const { camera, size } = viewport;
+  const kmPerPoint = getMetresPerPoint(unprojectCamera(camera)) / 1000;
+  const minPopulation = MIN_POPULATION_AT_1_KM * kmPerPoint ** MIN_POPULATION_EXPONENT;
+  const cityPopulation = Math.max(MIN_CITY_POPULATION, minPopulation * CITY_POPULATION_FACTOR);
+  const northWest = unprojectPoint(convertScreenToWorld(camera, size, { x: area[0], y: area[1] }));
+  const southEast = unprojectPoint(convertScreenToWorld(camera, size, { x: area[2], y: area[3] }));
+  const bounds = {
+    west: northWest.longitude,
+    south: southEast.latitude,
+    east: northWest.longitude + Math.min(1, (area[2] - area[0]) * camera.resolution) * 360,
+    north: northWest.latitude,
+  };
+
+  const towns: Town[] = [];
+  for (const place of findLargestPlaces(bounds, CANDIDATE_COUNT)) {
+    // Villages of unknown population count as 0, and appear once the least is that of a village.
+    if (place.population < minPopulation && minPopulation > VILLAGE_POPULATION) break;
+    const { x, y } = getScreenPoint(viewport, place);
+    if (towns.some((town) => (town.x - x) ** 2 + (town.y - y) ** 2 < TOWN_SPACING ** 2)) continue;
+    const kind = place.population >= cityPopulation ? 'city' : 'town';
+    towns.push({ x, y, kind, name: place.name[language] });
+  }
+  return towns;
+}
+
+/** A town under a marker is named beside that marker, unless the marker has its own label. */
+export function addTownLabels(layout: LabelLayout, towns: Town[], markers: MarkerDisc[]): void {
+  for (const town of towns) {
+    const { kind, name, x, y } = town;
+    const marker = markers.find(
+      (disc) => Math.max(Math.abs(disc.x - x), Math.abs(disc.y - y)) < disc.radius + DOT_RADIUS,
+    );
+    if (marker?.label) continue;
+    const disc = marker ?? { x, y, radius: DOT_RADIUS };
+    const positions = listPositionsAround(kind, name, disc, disc.radius, POINT_LABEL_SIDES);
+    layout.addLabel(kind, name, positions, marker ? undefined : { x, y });
+  }
+}
