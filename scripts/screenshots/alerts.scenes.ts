@@ -1,0 +1,55 @@
+import { findLocation } from '../../dev/sampleLocations';
+import type { Scene } from './scene';
+
+const tarifa = findLocation('Tarifa');
+const savedTarifa = [{ location: tarifa, alertsEnabled: true }];
+const tarifaDetail: Scene['routes'] = [{ name: 'PlaceDetail', params: { location: tarifa } }];
+
+/** More total places than the limit of pending alerts allows. */
+const MANY_TOWNS =
+  'Tarifa Cádiz Ceuta Melilla Algeciras Marbella Estepona Barbate Tangier Tétouan Oran Luxor Sfax Benghazi';
+
+const scrollToAlerts: Scene['runSteps'] = (page, t) =>
+  page.getByRole('button', { name: t('detail.action.alerts'), exact: true }).click();
+
+export const scenes: Scene[] = [
+  { name: 'alerts-unsaved', routes: tarifaDetail, runSteps: scrollToAlerts },
+  {
+    name: 'alerts-scheduled',
+    savedPlaces: savedTarifa,
+    routes: tarifaDetail,
+    runSteps: scrollToAlerts,
+  },
+  {
+    name: 'alerts-other-eclipse',
+    savedPlaces: savedTarifa,
+    settings: { use24h: false },
+    routes: [{ name: 'PlaceDetail', params: { location: tarifa, eclipseId: '2028-01-26' } }],
+    runSteps: scrollToAlerts,
+  },
+  {
+    name: 'alerts-denied',
+    savedPlaces: savedTarifa,
+    scenario: { notificationPermission: 'denied' },
+    routes: tarifaDetail,
+  },
+  {
+    name: 'alerts-not-asked',
+    savedPlaces: savedTarifa,
+    scenario: { notificationPermission: 'undetermined' },
+  },
+  {
+    name: 'alerts-inexact-and-left-out',
+    savedPlaces: MANY_TOWNS.split(' ').map((town) => ({
+      location: findLocation(town),
+      alertsEnabled: true,
+    })),
+    scenario: { hasExactAlarmPermission: false },
+    routes: tarifaDetail,
+  },
+  {
+    name: 'alerts-test',
+    routes: [{ name: 'Settings' }],
+    runSteps: (page, t) => page.getByRole('button', { name: t('alerts.test.send') }).click(),
+  },
+];

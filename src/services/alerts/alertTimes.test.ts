@@ -1,0 +1,80 @@
+import fc from 'fast-check';
+
+import { findLocation } from '../../../dev/sampleLocations';
+import { BARCELONA, MADRID, TARIFA } from '../../../test/alertFixtures';
+import { createNearLimitArbitrary } from '../../../test/eclipseArbitraries';
+import { type Eclipse, getEclipse } from '../../db/eclipses';
+import { computeUnfilteredInterval } from '../safety/unfilteredInterval';
+import { getCircumstances, type VerdictLocation } from '../verdict/circumstances';
+import { computeAlertTimes } from './alertTimes';
+
+const ECLIPSE_2027 = getEclipse('2027-08-02');
+const ADVANCE_KINDS = ['dayBefore', 'hourBefore', 'tenMinBefore'];
+
+function getFireTimes(eclipse: Eclipse, location: VerdictLocation) {
+  return Object.fromEntries(
+    computeAlertTimes(eclipse, location).map(({ kind, fireAtMs }) => [kind, fireAtMs]),
+  );
+}
+
+test('advance alerts fire a day, an hour and ten minutes before C1', () => {
+  const c1Ms = Math.round(getCircumstances(ECLIPSE_2027, TARIFA).visible!.events[0].timeMs);
+  expect(getFireTimes(ECLIPSE_2027, TARIFA)).toMatchObject({
+    dayBefore: c1Ms - 86_400_000,
+    hourBefore: c1Ms - 3_600_000,
+    tenMinBefore: c1Ms - 600_000,
+  });
+});
+
+test('advance alerts count back from sunrise where C1 is below the horizon', () => {
+  const earlyLocation = findLocation('30, -38');
+  const [firstEvent] = getCircumstances(ECLIPSE_2027, earlyLocation).visible!.events;
+  expect(firstEvent.name).toBe('sunrise');
+  expect(getFireTimes(ECLIPSE_2027, earlyLocation).tenMinBefore).toBe(
+    Math.round(firstEvent.timeMs) - 600_000,
+  );
+});
+
+test('the start alert fires at C2', () => {
+  const c2 = getCircumstances(ECLIPSE_2027, TARIFA).visible!.events[1];
+  expect(getFireTimes(ECLIPSE_2027, TARIFA).totalityStart).toBe(Math.round(c2.timeMs));
+});
+
+test('the end alert fires 15 s before the unfiltered interval ends', () => {
+  const { endMs } = computeUnfilteredInterval(ECLIPSE_2027, TARIFA, 'positionFix')!;
+  expect(getFireTimes(ECLIPSE_2027, TARIFA).totalityEnd).toBe(Math.round(endMs) - 15_000);
+});
+
+test('without an unfiltered interval, the end alert fires 15 s before C3', () => {
+  const location = { ...findLocation('36.757, -4.99905'), municipalityCode: null };
+  const { endMs } = getCircumstances(ECLIPSE_2027, location).centralPhase!;
+  expect(computeUnfilteredInterval(ECLIPSE_2027, location, 'positionFix')).toBeNull();
+  expect(getFireTimes(ECLIPSE_2027, location).totalityEnd).toBe(Math.round(endMs) - 15_000);
+});
+
+test.each([
+  ['a partial spot', '2027-08-02', MADRID],
+  ['an annular spot', '2028-01-26', BARCELONA],
+  ['a spot on the limit', '2027-08-02', findLocation('36.77703, -4.99905')],
+  ['an officially total spot outside the path', '2027-08-02', findLocation('36.83, -4.42')],
+  ['an officially partial spot inside the path', '2027-08-02', findLocation('36.783, -2.243')],
+])('%s has no totality alerts', (_description, eclipseId, location) => {
+  expect(Object.keys(getFireTimes(getEclipse(eclipseId), location))).toEqual(ADVANCE_KINDS);
+});
+
+test('an eclipse that is not visible has no alerts', () => {
+  expect(computeAlertTimes(getEclipse('2028-07-22'), MADRID)).toEqual([]);
+});
+
+test('near any limit, alerts are in time order and none follows the last visible moment', () => {
+  fc.assert(
+    fc.property(createNearLimitArbitrary(15), ({ eclipse, observer }) => {
+      const location = { ...observer, timeZone: 'Etc/GMT', municipalityCode: null };
+      const times = computeAlertTimes(eclipse, location).map(({ fireAtMs }) => fireAtMs);
+      const endMs = getCircumstances(eclipse, location).visible?.interval.endMs ?? -Infinity;
+      expect(times).toEqual([...times].sort((first, second) => first - second));
+      expect(times.filter((timeMs) => timeMs > endMs)).toEqual([]);
+    }),
+    { numRuns: 300 },
+  );
+});

@@ -1,0 +1,99 @@
+import {
+  BARCELONA,
+  createTotalLocations,
+  createUserData,
+  ENGLISH,
+  JANUARY_2027,
+  MADRID,
+  SPANISH,
+  TARIFA,
+} from '../../../test/alertFixtures';
+import type { UserData } from '../../db/userData';
+import { computeExpectedAlerts } from './expectedAlerts';
+
+function computeResults(userData: UserData, time = JANUARY_2027, format = ENGLISH) {
+  return computeExpectedAlerts(userData, format, Date.parse(time));
+}
+
+function listLeftOutIds(userData: UserData) {
+  return computeResults(userData)
+    .filter(({ omissionReason }) => omissionReason === 'leftOut')
+    .map(({ savedPlace }) => savedPlace.id);
+}
+
+test('a place with alerts turned off has none', () => {
+  const userData = createUserData([TARIFA]);
+  userData.savedPlaces[0].alertsEnabled = false;
+  expect(computeResults(userData)).toEqual([]);
+});
+
+test('alerts are for the next eclipse at the place, not the current eclipse', () => {
+  const [{ alerts }] = computeResults(createUserData([MADRID]));
+  expect(alerts.map(({ target }) => target?.eclipseId)).toEqual(Array(3).fill('2027-08-02'));
+});
+
+test('only the kinds that are turned on are expected', () => {
+  const [{ alerts }] = computeResults(createUserData([TARIFA], { alertKinds: ['hourBefore'] }));
+  expect(alerts.map(({ kind }) => kind)).toEqual(['hourBefore']);
+});
+
+test('an alert whose time has passed is not expected', () => {
+  const [{ alerts }] = computeResults(createUserData([TARIFA]), '2027-08-02T08:00:00Z');
+  expect(alerts.map(({ kind }) => kind)).toEqual(['totalityStart', 'totalityEnd']);
+});
+
+test.each([
+  ['kindsOff', JANUARY_2027, { alertKinds: [] }],
+  ['noneLeft', '2027-08-02T09:00:00Z', {}],
+  ['noEclipse', '2036-01-01T00:00:00Z', {}],
+])('a place without alerts gives the reason %s', (reason, time, settings) => {
+  expect(computeResults(createUserData([TARIFA], settings), time)[0].omissionReason).toBe(reason);
+});
+
+test.each([ENGLISH, SPANISH])('every alert names its place in $language', (format) => {
+  const [{ alerts }] = computeResults(createUserData([TARIFA]), JANUARY_2027, format);
+  expect(alerts.filter(({ title }) => title.includes('Place 0'))).toHaveLength(5);
+});
+
+test('a label that looks like a translation placeholder stays text', () => {
+  const userData = createUserData([TARIFA]);
+  userData.savedPlaces[0].label = '{{time}} $t(common.back) $& <b>';
+  expect(computeResults(userData)[0].alerts[0].title).toBe(
+    '{{time}} $t(common.back) $& <b>: eclipse tomorrow',
+  );
+});
+
+test('an advance alert gives the local start time and its offset', () => {
+  const [{ alerts }] = computeResults(createUserData([TARIFA]));
+  expect(alerts[0].body).toContain('It begins at 09:40 (UTC+2).');
+});
+
+test('the start alert says to keep the glasses on', () => {
+  const [{ alerts }] = computeResults(createUserData([TARIFA]));
+  expect(alerts[3].body).toBe('Keep your glasses on until the Sun is fully covered.');
+});
+
+test('the last alert of an annular eclipse says that there is no safe moment', () => {
+  const [{ alerts }] = computeResults(createUserData([BARCELONA]), '2027-09-01T00:00:00Z');
+  expect(alerts.at(-1)?.body).toContain('no safe moment');
+});
+
+describe('the limit of pending alerts', () => {
+  test('leaves out the newest places, whole', () => {
+    expect(listLeftOutIds(createUserData(createTotalLocations(14)))).toEqual([
+      'place-12',
+      'place-13',
+    ]);
+  });
+
+  test('never leaves out the primary place', () => {
+    const userData = createUserData(createTotalLocations(13), { primaryPlaceId: 'place-12' });
+    expect(listLeftOutIds(userData)).toEqual(['place-11']);
+  });
+
+  test('prefers a place whose eclipse comes sooner', () => {
+    const sydney = { ...TARIFA, latitude: -33.87, longitude: 151.21, municipalityCode: null };
+    const userData = createUserData([MADRID, sydney, ...createTotalLocations(11)]);
+    expect(listLeftOutIds(userData)).toEqual(['place-1']);
+  });
+});

@@ -1,0 +1,190 @@
+import fc from 'fast-check';
+
+import { findLocation } from '../../../dev/sampleLocations';
+import { findWidgetEntry } from '../../../dev/standIns/fakeWidgetPublisher';
+import {
+  BARCELONA,
+  createSavedPlace,
+  ENGLISH,
+  JANUARY_2027,
+  MADRID,
+  TARIFA,
+} from '../../../test/alertFixtures';
+import { createUniformArbitrary } from '../../../test/eclipseArbitraries';
+import type { ObserverLocation } from '../../db/observerLocation';
+import { getDaysUntilEclipse } from '../verdict/countdown';
+import { findNextEclipse } from '../verdict/eclipseSchedule';
+import { buildWidgetTimeline } from './widgetTimeline';
+
+function buildTimeline(
+  location: ObserverLocation | null,
+  time = JANUARY_2027,
+  dailyEntryLimit = Infinity,
+) {
+  return buildWidgetTimeline({
+    primaryPlace: location && createSavedPlace(location),
+    format: ENGLISH,
+    nowMs: Date.parse(time),
+    dailyEntryLimit,
+  });
+}
+
+/** What the widget shows at `time`, from a timeline that was published in January 2027. */
+function getEntry(location: ObserverLocation | null, time: string, dailyEntryLimit?: number) {
+  return findWidgetEntry(buildTimeline(location, JANUARY_2027, dailyEntryLimit), Date.parse(time));
+}
+
+function listCountdownCaptions(location: ObserverLocation, time: string, date: string) {
+  return buildTimeline(location, time)
+    .filter(({ countdownEndMs }) => countdownEndMs)
+    .filter(({ countdownEndMs }) => new Date(countdownEndMs!).toISOString().startsWith(date))
+    .map(({ caption }) => caption);
+}
+
+test('it starts with the days to go at the primary place', () => {
+  expect(buildTimeline(TARIFA)[0]).toEqual({
+    startMs: Date.parse(JANUARY_2027),
+    glyph: 'total',
+    title: 'Place 0',
+    value: '204',
+    caption: 'days to go',
+    detail: 'Total · 2 Aug 2027',
+  });
+});
+
+test('the day count changes at midnight at the place', () => {
+  expect(getEntry(TARIFA, '2027-07-31T21:59:59Z')).toMatchObject({ value: '2' });
+  expect(getEntry(TARIFA, '2027-07-31T22:00:00Z')).toMatchObject({
+    value: '1',
+    caption: 'day to go',
+  });
+});
+
+test('a partial spot counts down to its three contacts', () => {
+  expect(listCountdownCaptions(MADRID, JANUARY_2027, '2027-08-02')).toEqual([
+    'Eclipse begins',
+    'Maximum',
+    'Eclipse ends',
+  ]);
+});
+
+test('a contact below the horizon is replaced by sunset', () => {
+  expect(listCountdownCaptions(BARCELONA, JANUARY_2027, '2028-01-26')).toEqual([
+    'Eclipse begins',
+    'Ring begins',
+    'Maximum',
+    'Ends at sunset',
+  ]);
+});
+
+test('a timeline built during the eclipse starts at the next contact', () => {
+  expect(listCountdownCaptions(TARIFA, '2027-08-02T08:49:00Z', '2027-08-02')).toEqual([
+    'Totality ends',
+    'Eclipse ends',
+  ]);
+});
+
+test('a countdown during totality carries the filter rule', () => {
+  expect(getEntry(TARIFA, '2027-08-02T08:49:00Z')?.detail).toBe('Glasses on before totality ends');
+});
+
+test('a countdown during the ring says to keep the glasses on', () => {
+  expect(getEntry(BARCELONA, '2028-01-26T16:55:00Z')?.detail).toBe('Keep glasses on');
+});
+
+test('after the last contact it names the next eclipse', () => {
+  expect(getEntry(TARIFA, '2027-08-02T12:00:00Z')).toMatchObject({
+    value: 'Ended',
+    detail: expect.stringContaining('26 Jan 2028'),
+  });
+});
+
+test('once the eclipse is past it counts the days to the next one', () => {
+  expect(getEntry(TARIFA, '2027-08-03T10:00:00Z')?.value).toBe('176');
+});
+
+test('after the eclipse after next it asks for the app to be opened', () => {
+  expect(getEntry(TARIFA, '2028-01-27T00:00:00Z')?.detail).toBe('Open the app to see it');
+});
+
+test('an officially total spot outside the path is not shown as total', () => {
+  expect(buildTimeline(findLocation('36.83, -4.42'))[0]).toMatchObject({
+    glyph: 'partial',
+    detail: 'Spot outside the path · 2 Aug 2027',
+  });
+});
+
+test('with no place saved it shows the current eclipse', () => {
+  expect(buildTimeline(null)[0]).toMatchObject({
+    title: 'No place saved',
+    detail: 'Annular · 6 Feb 2027',
+  });
+});
+
+test('with no place saved it asks for one on the day', () => {
+  expect(getEntry(null, '2027-02-06T15:00:00Z')).toMatchObject({
+    value: 'Today',
+    caption: 'Add a place for times',
+  });
+});
+
+test('after the whole catalogue it has one entry', () => {
+  expect(buildTimeline(TARIFA, '2036-01-01T00:00:00Z')).toMatchObject([
+    { caption: 'No later eclipse' },
+  ]);
+});
+
+describe('beyond the daily entry limit', () => {
+  test('it shows the date of the eclipse', () => {
+    expect(getEntry(TARIFA, '2027-05-01T12:00:00Z', 60)?.value).toBe('2 Aug 2027');
+  });
+
+  test('the final month still counts the days', () => {
+    expect(getEntry(TARIFA, '2027-07-03T12:00:00Z', 60)?.value).toBe('30');
+  });
+});
+
+describe('at any time and place', () => {
+  /** Havana, Santiago, Cairo and Nuuk change their clocks at or near midnight. */
+  const towns = ['Tarifa', 'Havana', 'Santiago', 'Cairo', 'Nuuk', 'Auckland', 'Honolulu'];
+  const locationArbitrary = fc.constantFrom(null, ...towns.map(findLocation));
+  const timeArbitrary = createUniformArbitrary(Date.UTC(2026, 0), Date.UTC(2036, 0)).map((timeMs) =>
+    new Date(timeMs).toISOString(),
+  );
+
+  test('entries start now and follow each other at whole milliseconds', () => {
+    fc.assert(
+      fc.property(locationArbitrary, timeArbitrary, (location, time) => {
+        const startTimes = buildTimeline(location, time).map(({ startMs }) => startMs);
+        expect(startTimes[0]).toBe(Date.parse(time));
+        expect(startTimes).toEqual([...new Set(startTimes.map(Math.round))].sort((a, b) => a - b));
+      }),
+      { numRuns: 50 },
+    );
+  });
+
+  test('each day count is the one that Home shows, from its first millisecond to its last', () => {
+    fc.assert(
+      fc.property(locationArbitrary, timeArbitrary, (location, time) => {
+        const getHomeValue = (timeMs: number) =>
+          String(getDaysUntilEclipse(findNextEclipse(location, timeMs)!, location, timeMs));
+        const wrongEntries = buildTimeline(location, time).filter(
+          ({ startMs, value, caption }, index, entries) =>
+            caption.endsWith('to go') &&
+            [startMs, entries[index + 1].startMs - 1].some((atMs) => getHomeValue(atMs) !== value),
+        );
+        expect(wrongEntries).toEqual([]);
+      }),
+      { numRuns: 30 },
+    );
+  });
+
+  test('a limit of 60 days gives at most 150 entries', () => {
+    fc.assert(
+      fc.property(locationArbitrary, timeArbitrary, (location, time) => {
+        expect(buildTimeline(location, time, 60).length).toBeLessThanOrEqual(150);
+      }),
+      { numRuns: 50 },
+    );
+  });
+});

@@ -1,0 +1,48 @@
+import { findLocation } from '../dev/sampleLocations';
+import { createScenarioStore, type Scenario } from '../dev/scenario';
+import { createFakeAlertScheduler } from '../dev/standIns/fakeAlertScheduler';
+import { createFakeClock } from '../dev/standIns/fakeClock';
+import type { ObserverLocation } from '../src/db/observerLocation';
+import type { SavedPlace } from '../src/db/savedPlaces';
+import { createDefaultSettings, type Settings } from '../src/db/settings';
+import type { UserData } from '../src/db/userData';
+import { Formatter } from '../src/services/i18n/formatter';
+
+export const JANUARY_2027 = '2027-01-10T12:00:00Z';
+export const ENGLISH = new Formatter('en', true);
+export const SPANISH = new Formatter('es', true);
+
+export const TARIFA = findLocation('Tarifa');
+export const MADRID = findLocation('Madrid');
+export const BARCELONA = findLocation('Barcelona');
+
+/** Distinct spots near the centre line of 2027, each with five alerts. */
+export function createTotalLocations(count: number): ObserverLocation[] {
+  return Array.from({ length: count }, (_, index) => ({
+    ...TARIFA,
+    longitude: TARIFA.longitude + index / 100,
+  }));
+}
+
+export function createSavedPlace(location: ObserverLocation, index = 0): SavedPlace {
+  const id = `place-${index}`;
+  return { id, label: `Place ${index}`, location, alertsEnabled: true, createdAtMs: index };
+}
+
+/** One saved place with alerts for each location, named "Place 0", "Place 1" and so on. */
+export function createUserData(
+  locations: ObserverLocation[],
+  settings: Partial<Settings> = {},
+): UserData {
+  return {
+    settings: { ...createDefaultSettings('install-id'), ...settings },
+    savedPlaces: locations.map(createSavedPlace),
+  };
+}
+
+/** A fake scheduler on a stopped clock. */
+export function createSchedulerFixture(overrides: Partial<Scenario> = {}) {
+  const scenario = createScenarioStore({ time: JANUARY_2027, isClockRunning: false, ...overrides });
+  const clock = createFakeClock(scenario);
+  return { scenario, clock, scheduler: createFakeAlertScheduler(scenario, clock) };
+}
