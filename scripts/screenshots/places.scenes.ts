@@ -94,4 +94,10 @@ export const scenes: Scene[] = [
     runSteps: (page, t) => clickButton(page, t('settings.deleteAll.title')),
   },
   { name: 'about', routes: [{ name: 'About' }] },
+  {
+    name: 'about-credits',
+    routes: [{ name: 'About' }],
+    runSteps: (page, t) =>
+      page.getByText(t('about.credits.rotation.text')).scrollIntoViewIfNeeded(),
+  },
 ];

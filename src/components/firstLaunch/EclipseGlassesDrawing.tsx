@@ -56,7 +56,6 @@ export function EclipseGlassesDrawing({ height }: { height: number }): ReactElem
             <Rect x={-32} y={-20} width={64} height={40} rx={10} fill={colors.moon} />
             <Circle r={19} fill="url(#glassesGlow)" />
             <Path d={CRESCENT_PATH} fill={colors.verdictAnnular} />
-            <Circle cx={5} cy={-3.5} r={11} fill={colors.moon} />
           </G>
         ))}
       </G>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -20,6 +20,9 @@ const RULES = [
   { key: 'children', icon: 'people-outline' },
 ] as const satisfies { key: string; icon: IconName }[];
 
+/** Of the window, so that a small phone keeps its room for the rules. */
+const DRAWING_HEIGHT_FRACTION = 0.135;
+
 interface SafetySheetProps {
   title: string;
   onClose(): void;
@@ -29,6 +32,7 @@ interface SafetySheetProps {
 export function SafetySheet({ title, onClose }: SafetySheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { height: windowHeight } = useWindowDimensions();
   return (
     <Sheet
       title={title}
@@ -43,7 +47,7 @@ export function SafetySheet({ title, onClose }: SafetySheetProps): ReactElement 
       }
     >
       <Card style={styles.sky}>
-        <EclipseGlassesDrawing height={116} />
+        <EclipseGlassesDrawing height={windowHeight * DRAWING_HEIGHT_FRACTION} />
       </Card>
       <AppText color="textSecondary">{t('safety.intro')}</AppText>
       {RULES.map(({ key, icon }) => (

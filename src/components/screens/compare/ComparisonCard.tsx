@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
 
 import type { Eclipse } from '../../../db/eclipses';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -24,19 +24,32 @@ function DurationBar({ row }: { row: ComparisonRow }): ReactElement {
   const color = colors[VERDICT_COLOR_TOKENS[circumstances.verdict]];
   return (
     <View style={styles.duration}>
-      <AppText variant="title" color={circumstances.mismatch ? 'verdictLimit' : 'textPrimary'}>
+      <AppText
+        variant="title"
+        color={circumstances.mismatch ? 'verdictLimit' : 'textPrimary'}
+        style={styles.summary}
+      >
         {summary}
       </AppText>
-      <View style={[styles.track, { backgroundColor: colors.border }]}>
-        <View style={[styles.bar, { width: `${barFraction * 100}%`, backgroundColor: color }]} />
-      </View>
+      {barFraction > 0 && (
+        <View style={[styles.track, { backgroundColor: colors.border }]}>
+          <View style={[styles.bar, { width: `${barFraction * 100}%`, backgroundColor: color }]} />
+        </View>
+      )}
     </View>
   );
 }
 
-function Figure({ value, caption }: { value: string; caption: string }): ReactElement {
+interface FigureProps {
+  value: string;
+  caption: string;
+  /** Fixed, so that the columns of all cards line up. */
+  width: DimensionValue;
+}
+
+function Figure({ value, caption, width }: FigureProps): ReactElement {
   return (
-    <View style={styles.figure}>
+    <View style={[styles.figure, { width }]}>
       <AppText variant="button" style={styles.figureValue}>
         {value}
       </AppText>
@@ -55,15 +68,18 @@ function Figures({ circumstances }: { circumstances: Circumstances }): ReactElem
   return (
     <View style={styles.figures}>
       <Figure
-        value={format.formatTime(visible.interval.startMs, utcOffsetMinutes)}
+        width="34%"
+        value={format.formatShortTime(visible.interval.startMs, utcOffsetMinutes)}
         caption={t('compare.start', { offset: format.formatUtcOffset(utcOffsetMinutes) })}
       />
       <Figure
+        width="28%"
         value={`${format.formatNumber(visible.peak.altitudeDeg)}°`}
         caption={t('compare.altitude')}
       />
       {limit && (
         <Figure
+          width="38%"
           value={format.formatDistance(limit.distanceKm)}
           caption={t(limit.distanceKm >= 0 ? 'compare.insideLimit' : 'compare.outsideLimit')}
         />
@@ -83,9 +99,10 @@ export const ComparisonCard = memo(function ComparisonCard({
   eclipse,
   isPrimary,
 }: ComparisonCardProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { label, location } = row.savedPlace;
-  const { verdict, visible } = row.circumstances;
+  const { verdict, mismatch, visible } = row.circumstances;
   return (
     <Touchable
       testID="comparison-card"
@@ -93,12 +110,16 @@ export const ComparisonCard = memo(function ComparisonCard({
     >
       <Card style={styles.card}>
         <View style={styles.titleLine}>
-          <VerdictGlyph verdict={verdict} size={28} />
+          <VerdictGlyph verdict={mismatch ? 'limit' : verdict} size={28} />
           <View style={styles.name}>
             <AppText variant="label" style={styles.label}>
               {label}
             </AppText>
-            {isPrimary && <Icon name="star" size={14} color="accent" />}
+            {isPrimary && (
+              <View role="img" aria-label={t('home.primaryPlace')}>
+                <Icon name="star" size={13} color="accent" />
+              </View>
+            )}
           </View>
           <VerdictChip verdict={verdict} />
         </View>
@@ -111,14 +132,15 @@ export const ComparisonCard = memo(function ComparisonCard({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingHorizontal: 16, paddingVertical: 14 },
+  card: { gap: 8, paddingHorizontal: 16, paddingVertical: 12 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   label: { flexShrink: 1 },
-  duration: { gap: 6 },
-  track: { height: 6, borderRadius: 3 },
-  bar: { height: 6, borderRadius: 3 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8 },
-  figure: { minWidth: 76 },
+  duration: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1, fontSize: 20, lineHeight: 26 },
+  track: { width: '44%', height: 8, borderRadius: 4 },
+  bar: { height: 8, borderRadius: 4 },
+  figures: { flexDirection: 'row' },
+  figure: { paddingRight: 2 },
   figureValue: { fontVariant: ['tabular-nums'] },
 });

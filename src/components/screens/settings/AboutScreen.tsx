@@ -29,11 +29,13 @@ function Topic({ name }: { name: keyof typeof TOPIC_ICONS }): ReactElement {
   const { t } = useTranslation();
   return (
     <View accessible style={styles.topic}>
-      <Icon name={TOPIC_ICONS[name]} size={20} color="accent" />
-      <View style={styles.topicText}>
-        <AppText variant="button">{t(`about.${name}.title`)}</AppText>
-        <AppText color="textSecondary">{t(`about.${name}.text`)}</AppText>
+      <View style={styles.topicTitleLine}>
+        <Icon name={TOPIC_ICONS[name]} size={20} color="accent" />
+        <AppText variant="button" style={styles.topicTitle}>
+          {t(`about.${name}.title`)}
+        </AppText>
       </View>
+      <AppText color="textSecondary">{t(`about.${name}.text`)}</AppText>
     </View>
   );
 }
@@ -103,6 +105,7 @@ const styles = StyleSheet.create({
     backgroundColor: darkTheme.colors.background,
   },
   artwork: { marginTop: -20, marginBottom: -36 },
-  topic: { flexDirection: 'row', gap: 12, padding: 16 },
-  topicText: { flex: 1, gap: 4 },
+  topic: { gap: 6, padding: 16 },
+  topicTitleLine: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  topicTitle: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 export const about = {
   title: 'About Umbrario',
-  tagline: 'From umbra and horario: the shadow’s timetable.',
+  tagline: 'The timetable of the Moon’s shadow',
   version: 'Version {{version}}',
   accuracy: {
     title: 'How accurate the times are',

@@ -9,7 +9,7 @@ export const compare = {
   },
   noneVisible: {
     title: 'Not visible from your places',
-    message: 'Choose another eclipse, or find a spot on the map.',
+    message: 'Choose another eclipse, or open the map to find a spot that sees this one.',
     action: 'Open the map',
   },
   sort: {

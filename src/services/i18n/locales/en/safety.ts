@@ -1,7 +1,7 @@
 export const safety = {
   welcomeTitle: 'Welcome to Umbrario',
   title: 'Eye safety',
-  intro: 'First, your eyes: the Sun can harm them for good without any pain.',
+  intro: 'Six rules before you look. The Sun can harm your eyes for good, without pain.',
   rules: {
     certifiedFilters: {
       title: 'Use only certified filters',
@@ -9,7 +9,7 @@ export const safety = {
     },
     sunglasses: {
       title: 'Sunglasses are not safe',
-      message: 'However dark. Nor are X-ray film or smoked glass.',
+      message: 'However dark they are. Nor is X-ray film or smoked glass.',
     },
     noSafeMoment: {
       title: 'Annular or partial: no safe moment',

@@ -2,7 +2,7 @@ import type { about as english } from '../en/about';
 
 export const about: typeof english = {
   title: 'Acerca de Umbrario',
-  tagline: 'De umbra y horario: el horario de la sombra.',
+  tagline: 'El horario de la sombra de la Luna',
   version: 'Versión {{version}}',
   accuracy: {
     title: 'La precisión de las horas',

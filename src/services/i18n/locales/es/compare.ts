@@ -25,7 +25,7 @@ export const compare: typeof english = {
     descending: 'Ordenado por: {{key}}, descendente',
   },
   start: 'inicio, {{offset}}',
-  altitude: 'altura del Sol',
+  altitude: 'de altura',
   insideLimit: 'dentro del límite',
   outsideLimit: 'fuera del límite',
   legend:

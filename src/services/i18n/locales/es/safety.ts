@@ -3,7 +3,7 @@ import type { safety as english } from '../en/safety';
 export const safety: typeof english = {
   welcomeTitle: 'Esto es Umbrario',
   title: 'Protege tus ojos',
-  intro: 'Lo primero es tu vista: el Sol puede dañarla para siempre sin causar dolor.',
+  intro: 'Seis normas antes de mirar. El Sol puede dañar la vista para siempre, sin dolor.',
   rules: {
     certifiedFilters: {
       title: 'Usa solo filtros certificados',
