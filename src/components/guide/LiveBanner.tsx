@@ -30,7 +30,7 @@ function BannerCard({ eclipse, location }: LiveBannerProps): ReactElement | null
   const theme = useTheme();
   const placeTitle = useLocationTitle(location);
   const openGuide = useOpenGuide(eclipse.id, location);
-  const { state } = useLiveGuide(eclipse, location);
+  const { state, isReminderMissing } = useLiveGuide(eclipse, location);
   const countdown = formatCountdown(format, state);
   if (!countdown) return null;
 
@@ -76,7 +76,7 @@ function BannerCard({ eclipse, location }: LiveBannerProps): ReactElement | null
             {title}
           </AppText>
           <AppText variant="caption" color={messageColor}>
-            {message}
+            {isReminderMissing ? `${message} ${t('guide.speech.keepScreenOpen')}` : message}
           </AppText>
         </View>
       </View>

@@ -1,0 +1,58 @@
+import { setAudioModeAsync } from 'expo-audio';
+import { speak, stop } from 'expo-speech';
+import { Platform } from 'react-native';
+
+import { expoSpeechSynthesizer } from './expoSpeechSynthesizer';
+
+jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn() }));
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  jest.mocked(setAudioModeAsync).mockResolvedValue();
+  jest.mocked(speak).mockImplementation((_text, options) => (options?.onDone as () => void)());
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
+it('overrides the silent switch before it speaks', async () => {
+  const outcome = expoSpeechSynthesizer.speakText('Glasses on', 'en');
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ playsInSilentMode: true }),
+  );
+  expect(speak).not.toHaveBeenCalled();
+  expect(await outcome).toBe('finished');
+});
+
+it('speaks even when the audio mode cannot be set', async () => {
+  jest.mocked(setAudioModeAsync).mockRejectedValue(new Error('Session is busy'));
+  expect(await expoSpeechSynthesizer.speakText('Glasses on', 'en')).toBe('finished');
+});
+
+it('cancels an utterance that has not reached the native queue', async () => {
+  const outcome = expoSpeechSynthesizer.speakText('Glasses off', 'en');
+  expoSpeechSynthesizer.stopSpeech();
+  expect(await outcome).toBe('stopped');
+  expect(speak).not.toHaveBeenCalled();
+});
+
+it('empties the native queue on stop', () => {
+  expoSpeechSynthesizer.stopSpeech();
+  expect(stop).toHaveBeenCalled();
+});
+
+it('reports an engine error', async () => {
+  jest.mocked(speak).mockImplementation((_text, options) => options?.onError?.(new Error()));
+  expect(await expoSpeechSynthesizer.speakText('Glasses on', 'en')).toBe('failed');
+});
+
+it.each([
+  ['ios', 'es-ES'],
+  ['android', 'es'],
+] as const)('names the language for %s as %s', async (platform, language) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  await expoSpeechSynthesizer.speakText('Gafas puestas', 'es');
+  expect(speak).toHaveBeenCalledWith('Gafas puestas', expect.objectContaining({ language }));
+});
