@@ -23,8 +23,6 @@ export interface PinSummary {
   circumstances: Circumstances;
   /** Null for a partial eclipse, for the verdict `none` and beyond the ends of the line. */
   centreLine: CentreLineComparison | null;
-  /** True if the verdict is `none` only because the Sun is below the horizon. */
-  isBelowHorizon: boolean;
 }
 
 function compareWithCentreLine(
@@ -53,6 +51,5 @@ export function computePinSummary(eclipse: Eclipse, location: ObserverLocation):
     location,
     circumstances,
     centreLine: isVisible ? compareWithCentreLine(eclipse, location, circumstances) : null,
-    isBelowHorizon: !isVisible && computeLocalGeometry(eclipse, location) !== null,
   };
 }

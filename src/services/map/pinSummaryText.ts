@@ -1,18 +1,14 @@
 import type { Formatter } from '../i18n/formatter';
+import { type Figure, formatSpotMismatch } from '../i18n/verdictText';
 import type { Circumstances } from '../verdict/types';
 import type { CentreLineComparison, PinSummary } from './pinSummary';
 
 /** Within this distance a direction to the centre line is of no use. */
 const CENTRE_LINE_TOLERANCE_KM = 0.5;
 
-export interface PinFigure {
-  value: string;
-  label: string;
-}
-
 export interface PinSummaryText {
   /** Duration or obscuration, start time, and limit distance or altitude; empty for `none`. */
-  figures: PinFigure[];
+  figures: Figure[];
   /** The official verdict and the computation for the exact spot, where they differ. */
   mismatch: { official: string; computed: string } | null;
   /** The way to the centre line and what it gains. */
@@ -21,26 +17,26 @@ export interface PinSummaryText {
   notVisibleReason: string | null;
 }
 
-function formatFigures(format: Formatter, circumstances: Circumstances): PinFigure[] {
+function formatFigures(format: Formatter, circumstances: Circumstances): Figure[] {
   const { t } = format;
   const { visible, centralPhase, limit, utcOffsetMinutes } = circumstances;
   if (!visible) return [];
   const extent = centralPhase
     ? {
         value: format.formatDuration(centralPhase.durationS),
-        label: t(`map.card.duration.${centralPhase.type}`),
+        caption: t(`detail.duration.${centralPhase.type}.whole`),
       }
-    : { value: format.formatPercent(visible.obscurationPercent), label: t('map.card.covered') };
+    : { value: format.formatPercent(visible.obscurationPercent), caption: t('map.card.covered') };
   const start = {
     value: format.formatTime((centralPhase ?? visible.interval).startMs, utcOffsetMinutes),
-    label: t('map.card.begins', { offset: format.formatUtcOffset(utcOffsetMinutes) }),
+    caption: t('map.card.begins', { offset: format.formatUtcOffset(utcOffsetMinutes) }),
   };
   const position = limit
     ? {
         value: format.formatDistance(limit.distanceKm),
-        label: t(limit.distanceKm >= 0 ? 'map.card.insideLimit' : 'map.card.outsideLimit'),
+        caption: t(limit.distanceKm >= 0 ? 'map.card.insideLimit' : 'map.card.outsideLimit'),
       }
-    : { value: `${Math.round(visible.peak.altitudeDeg)}°`, label: t('map.card.altitude') };
+    : { value: `${Math.round(visible.peak.altitudeDeg)}°`, caption: t('map.card.altitude') };
   return [extent, start, position];
 }
 
@@ -49,18 +45,14 @@ function formatMismatch(
   { location, circumstances }: PinSummary,
 ): PinSummaryText['mismatch'] {
   const { t } = format;
-  const { mismatch, verdict, computedCentralPhase } = circumstances;
+  const { mismatch, verdict } = circumstances;
   if (!mismatch) return null;
   return {
-    official: t('map.card.officialVerdict', {
+    official: t('detail.mismatch.official', {
       municipality: location.municipalityName,
       verdict: t(`common.verdict.${verdict}`),
     }),
-    computed: computedCentralPhase
-      ? t(`map.card.spotInsidePath.${computedCentralPhase.type}`, {
-          duration: format.formatDuration(computedCentralPhase.durationS),
-        })
-      : t(`map.card.spotOutsidePath.${verdict === 'annular' ? 'annular' : 'total'}`),
+    computed: formatSpotMismatch(format, circumstances),
   };
 }
 
@@ -88,13 +80,12 @@ function formatCentreLine(
 }
 
 export function formatPinSummary(format: Formatter, summary: PinSummary): PinSummaryText {
-  const { circumstances, centreLine, isBelowHorizon } = summary;
+  const { circumstances, centreLine } = summary;
+  const notVisibleKey = circumstances.geometricType === 'none' ? 'outsideShadow' : 'belowHorizon';
   return {
     figures: formatFigures(format, circumstances),
     mismatch: formatMismatch(format, summary),
     centreLine: centreLine && formatCentreLine(format, centreLine),
-    notVisibleReason: circumstances.visible
-      ? null
-      : format.t(isBelowHorizon ? 'map.card.belowHorizon' : 'map.card.outsideShadow'),
+    notVisibleReason: circumstances.visible ? null : format.t(`detail.notVisible.${notVisibleKey}`),
   };
 }

@@ -74,11 +74,8 @@ export function revealPoint(
 }
 
 /** Frames `point` together with the nearest part of the centre line, at regional zoom or less. */
-export function getPinCamera(
-  eclipse: Eclipse,
-  point: GeoPoint,
-  { size, insets }: MapViewport,
-): MapCamera {
+export function getPinCamera(eclipse: Eclipse, point: GeoPoint, viewport: MapViewport): MapCamera {
+  const { size, insets } = viewport;
   const centreLine = findCoarseLinePoint(eclipse.id, 'centreLine', point);
   if (!centreLine) return fitCamera([point], size, insets, PARTIAL_ECLIPSE_ZOOM);
   const margins = {
@@ -87,7 +84,9 @@ export function getPinCamera(
     left: FRAMING_MARGIN,
     right: FRAMING_MARGIN,
   };
-  return fitCamera([point, centreLine.point], size, margins, REGIONAL_ZOOM);
+  const camera = fitCamera([point, centreLine.point], size, margins, REGIONAL_ZOOM);
+  // Two points on opposite sides of the world do not both fit, even at the least zoom.
+  return revealPoint(point, camera, viewport);
 }
 
 /** The candidate nearest to a tap, if it lies within a touch target of it. */

@@ -43,11 +43,11 @@ function MismatchLine(props: { icon: IconName; color: ColorToken; text: string }
 function FigureRow({ figures }: Pick<PinSummaryText, 'figures'>): ReactElement {
   return (
     <View style={styles.spread}>
-      {figures.map(({ value, label }) => (
-        <View key={label} accessible>
+      {figures.map(({ value, caption }) => (
+        <View key={caption} accessible>
           <AppText variant="figure">{value}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {label}
+            {caption}
           </AppText>
         </View>
       ))}

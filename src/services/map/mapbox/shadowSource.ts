@@ -2,17 +2,17 @@ import type { Feature, FeatureCollection, MultiLineString, MultiPolygon, Positio
 
 import type { MapShadow } from '../mapView';
 
-function isOnAntimeridian([longitude]: Position): boolean {
-  return Math.abs(longitude) === 180;
+function isOnWorldEdge([longitude, latitude]: Position): boolean {
+  return Math.abs(longitude) === 180 || Math.abs(latitude) === 90;
 }
 
-/** The rings of `polygon` without the edges that were added by its cut at the antimeridian. */
+/** The rings of `polygon` without the edges that close it along the antimeridian or a pole. */
 function traceOutline(polygon: MultiPolygon): MultiLineString {
   const lines: Position[][] = [];
   for (const ring of polygon.coordinates.flat()) {
     let line: Position[] = [];
     ring.forEach((position, index) => {
-      if (index === 0 || (isOnAntimeridian(position) && isOnAntimeridian(ring[index - 1]))) {
+      if (index === 0 || (isOnWorldEdge(position) && isOnWorldEdge(ring[index - 1]))) {
         line = [];
         lines.push(line);
       }

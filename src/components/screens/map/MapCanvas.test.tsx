@@ -1,0 +1,101 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
+import { queryOfflineMapProps, renderMapScreen } from '../../../../test/renderMapScreen';
+import { ONLINE_MAP_TIMEOUT_MS } from '../../../hooks/useMapRenderer';
+import { MAX_ZOOM } from '../../../services/map/camera';
+
+const NOTICE = 'Map needs a connection';
+const CAMERA = { latitude: 25.7, longitude: 32.6, zoom: 9 };
+const PIN = expect.objectContaining({ kind: 'pin' });
+
+describe('renderer switch', () => {
+  it('shows the offline map without a notice while the online one loads', async () => {
+    await renderMapScreen(undefined, { behaviour: 'hang' });
+    await advanceTime(ONLINE_MAP_TIMEOUT_MS - 1);
+    expect(queryOfflineMapProps()).not.toBeNull();
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+
+  it('replaces the offline map once the online one has loaded', async () => {
+    await renderMapScreen();
+    await advanceTime(ONLINE_MAP_TIMEOUT_MS);
+    expect(queryOfflineMapProps()).toBeNull();
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+
+  it('keeps the offline map, with a notice, after 8 s without tiles', async () => {
+    const { map } = await renderMapScreen(undefined, { behaviour: 'hang' });
+    await advanceTime(8000);
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+    expect(queryOfflineMapProps()).not.toBeNull();
+    expect(map.isMounted()).toBe(false);
+  });
+
+  it('shows the notice at once on a refusal', async () => {
+    await renderMapScreen(undefined, { behaviour: 'fail' });
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  it('shows the notice with the stand-in of the dev entry', async () => {
+    await renderApp({ routes: [{ name: 'Map', params: {} }] });
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  it('ignores a load event that follows an error', async () => {
+    const { map } = await renderMapScreen(undefined, { behaviour: 'hang' });
+    const { onError, onLoad } = map.getProps();
+    act(() => {
+      onError?.();
+      onLoad?.();
+    });
+    expect(queryOfflineMapProps()).not.toBeNull();
+  });
+
+  it('shows a retry in progress and then its result', async () => {
+    const { map } = await renderMapScreen(undefined, { behaviour: 'fail' });
+    map.behaviour = 'hang';
+    await pressButton('Try again');
+    expect(screen.getByText('Loading streets…')).toBeOnTheScreen();
+    map.emitLoad();
+    expect(queryOfflineMapProps()).toBeNull();
+  });
+
+  it('lets the user dismiss the notice', async () => {
+    await renderMapScreen(undefined, { behaviour: 'fail' });
+    await pressButton('Close');
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+
+  it('carries the camera and the pin from the offline map to the online one', async () => {
+    const { map } = await renderMapScreen(undefined, { behaviour: 'hang' });
+    act(() => queryOfflineMapProps()?.onCameraChange(CAMERA));
+    act(() => queryOfflineMapProps()?.onPress(CAMERA));
+    map.emitLoad();
+    expect(map.getProps().camera).toBe(CAMERA);
+    expect(map.getProps().markers).toContainEqual(PIN);
+  });
+
+  it('carries the camera and the pin back when the connection is lost', async () => {
+    const { map } = await renderMapScreen();
+    map.emitCameraChange(CAMERA);
+    map.emitPress(CAMERA);
+    map.emitError();
+    expect(queryOfflineMapProps()?.camera).toBe(CAMERA);
+    expect(queryOfflineMapProps()?.markers).toContainEqual(PIN);
+  });
+
+  it('limits a street zoom to what the offline map draws', async () => {
+    const { map } = await renderMapScreen();
+    map.emitCameraChange({ ...CAMERA, zoom: 15 });
+    map.emitError();
+    expect(queryOfflineMapProps()?.camera).toEqual({ ...CAMERA, zoom: MAX_ZOOM });
+  });
+
+  it('does not let the hidden online map move the camera', async () => {
+    const { map } = await renderMapScreen(undefined, { behaviour: 'hang' });
+    const { camera } = map.getProps();
+    map.emitCameraChange(CAMERA);
+    expect(queryOfflineMapProps()?.camera).toBe(camera);
+  });
+});

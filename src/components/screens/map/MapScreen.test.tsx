@@ -1,0 +1,249 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { findLocation } from '../../../../dev/sampleLocations';
+import { SAMPLE_POSITIONS } from '../../../../dev/scenario';
+import type { FakeMap } from '../../../../test/FakeMapView';
+import { advanceTime, pressButton } from '../../../../test/renderApp';
+import { layOutBottomPanel, MAP_SIZE, renderMapScreen } from '../../../../test/renderMapScreen';
+import { isPointInView, unprojectFromScreen } from '../../../services/map/viewport';
+import { POSITION_TIMEOUT_MS } from '../../../services/places/requestPosition';
+import type { GeoPoint } from '../../../utils/geodesy';
+import { PlaceDetailScreen } from '../placeDetail/PlaceDetailScreen';
+
+const eclipseId = '2027-08-02';
+const tarifa = findLocation('Tarifa');
+const NEAR_BARBATE = { latitude: 36.1375, longitude: -5.846 };
+const HINT = 'Tap anywhere to see its eclipse';
+
+function findMarker(map: FakeMap, kind: string) {
+  return map.getProps().markers.find((marker) => marker.kind === kind);
+}
+
+function isInView(map: FakeMap, point: GeoPoint) {
+  const { camera, coveredInsets } = map.getProps();
+  return isPointInView(point, camera, { size: MAP_SIZE, insets: coveredInsets });
+}
+
+function getPlaceDetailParams() {
+  return screen.UNSAFE_getByType(PlaceDetailScreen).props.route.params;
+}
+
+async function chooseEclipse(date: string) {
+  await pressButton(/^Change eclipse/);
+  await pressButton(new RegExp(`^${date}`));
+}
+
+describe('opening', () => {
+  it('shows the current eclipse and a hint without a saved place', async () => {
+    const { map } = await renderMapScreen({});
+    expect(map.getProps().eclipse.id).toBe('2027-02-06');
+    expect(screen.getByText(HINT)).toBeOnTheScreen();
+  });
+
+  it('shows the next eclipse of the primary place', async () => {
+    const { map } = await renderMapScreen({}, { savedPlaces: [{ location: tarifa }] });
+    expect(map.getProps().eclipse.id).toBe(eclipseId);
+  });
+
+  it('frames and pins the location that it came from', async () => {
+    const luxor = findLocation('Luxor');
+    const { map } = await renderMapScreen({ location: luxor });
+    expect(isInView(map, luxor)).toBe(true);
+    expect(findMarker(map, 'pin')).toMatchObject({ point: luxor, verdict: 'total' });
+    expect(screen.getByRole('heading', { name: 'Luxor' })).toBeOnTheScreen();
+  });
+});
+
+describe('pin', () => {
+  it('shows the card on a tap', async () => {
+    const { map } = await renderMapScreen();
+    map.emitPress(NEAR_BARBATE);
+    for (const text of [/^Near /, 'Total', '4 min 24 s', '10:45:02', '69 km', /^Centre line /]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+    expect(screen.queryByText(HINT)).toBeNull();
+  });
+
+  it('shows both parts of a mismatch and no plain verdict', async () => {
+    const { map } = await renderMapScreen();
+    map.emitPress({ latitude: 36.83, longitude: -4.42 });
+    expect(screen.getByText('Málaga: Total (official)')).toBeOnTheScreen();
+    expect(screen.getByText(/outside the path: no totality here/)).toBeOnTheScreen();
+    expect(screen.queryByText('Total')).toBeNull();
+  });
+
+  it('shows a card where the eclipse is not visible', async () => {
+    const { map } = await renderMapScreen();
+    map.emitPress({ latitude: -50, longitude: -140 });
+    expect(screen.getByText('Not visible')).toBeOnTheScreen();
+  });
+
+  it('is removed with its card', async () => {
+    const { map } = await renderMapScreen({ location: tarifa });
+    await pressButton('Remove the pin');
+    expect(findMarker(map, 'pin')).toBeUndefined();
+    expect(screen.queryByRole('button', { name: 'See all times' })).toBeNull();
+  });
+
+  it('leaves the camera alone when it is clear of the card', async () => {
+    const { map } = await renderMapScreen();
+    const { camera } = map.getProps();
+    map.emitPress(unprojectFromScreen({ x: 160, y: 200 }, camera, MAP_SIZE));
+    layOutBottomPanel(210);
+    expect(map.getProps().camera).toBe(camera);
+  });
+
+  it('is moved clear of the card that appears over it', async () => {
+    const { map } = await renderMapScreen();
+    const point = unprojectFromScreen({ x: 160, y: 560 }, map.getProps().camera, MAP_SIZE);
+    map.emitPress(point);
+    layOutBottomPanel(260);
+    expect(isInView(map, point)).toBe(true);
+  });
+
+  it('leads from the card to Place Detail with the eclipse shown', async () => {
+    await renderMapScreen({ location: tarifa, eclipseId: '2028-01-26' });
+    await pressButton('See all times');
+    expect(getPlaceDetailParams()).toEqual({ location: tarifa, eclipseId: '2028-01-26' });
+  });
+
+  it('leads from a long-press to Place Detail for those coordinates', async () => {
+    const { map } = await renderMapScreen();
+    map.emitLongPress(NEAR_BARBATE);
+    await advanceTime();
+    expect(getPlaceDetailParams()).toMatchObject({ location: NEAR_BARBATE, eclipseId });
+  });
+});
+
+describe('saved places', () => {
+  const savedPlaces = [{ location: findLocation('Cádiz'), label: 'Roof terrace' }];
+
+  it('are markers with their label and verdict', async () => {
+    const { map } = await renderMapScreen({}, { savedPlaces });
+    expect(findMarker(map, 'savedPlace')).toMatchObject({
+      label: 'Roof terrace',
+      verdict: 'total',
+    });
+  });
+
+  it('are pinned by a tap on their marker', async () => {
+    const { map } = await renderMapScreen({}, { savedPlaces });
+    const { location } = savedPlaces[0];
+    map.emitPress({ latitude: location.latitude + 0.02, longitude: location.longitude });
+    expect(screen.getByRole('heading', { name: 'Roof terrace' })).toBeOnTheScreen();
+    expect(findMarker(map, 'pin')?.point).toEqual(location);
+  });
+
+  it('can be switched off', async () => {
+    const { map } = await renderMapScreen({}, { savedPlaces });
+    await pressButton('Legend and layers');
+    fireEvent.press(screen.getByRole('switch', { name: 'Your places' }));
+    expect(findMarker(map, 'savedPlace')).toBeUndefined();
+  });
+});
+
+describe('legend', () => {
+  it('switches a layer off', async () => {
+    const { map } = await renderMapScreen();
+    await pressButton('Legend and layers');
+    fireEvent.press(screen.getByRole('switch', { name: 'Duration' }));
+    expect(map.getProps().layers).toMatchObject({ durationContours: false, timeMarks: true });
+  });
+
+  it('names the offset of the time marks, which is that of the pin', async () => {
+    const { map } = await renderMapScreen({ location: findLocation('Luxor') });
+    await pressButton('Legend and layers');
+    expect(screen.getByText('Maximum, in UTC+3')).toBeOnTheScreen();
+    expect(map.getProps().utcOffsetMinutes).toBe(180);
+  });
+
+  it('offers no path layers for a partial eclipse', async () => {
+    await renderMapScreen({ eclipseId: '2029-01-14' });
+    await pressButton('Legend and layers');
+    expect(screen.queryByRole('switch', { name: 'Duration' })).toBeNull();
+    expect(screen.getByText(/has no path/)).toBeOnTheScreen();
+  });
+});
+
+describe('framing', () => {
+  it('shows the whole path', async () => {
+    const { map } = await renderMapScreen({ location: tarifa });
+    await pressButton('Show the whole path');
+    expect([tarifa, findLocation('Jeddah')].map((point) => isInView(map, point))).toEqual([
+      true,
+      true,
+    ]);
+  });
+
+  it('keeps a pin that sees the newly chosen eclipse', async () => {
+    const { map } = await renderMapScreen({ location: findLocation('Cádiz') });
+    await chooseEclipse('26 Jan 2028');
+    expect(findMarker(map, 'pin')?.verdict).toBe('annular');
+  });
+
+  it('leaves a pin that misses the newly chosen eclipse for the populated path', async () => {
+    const { map } = await renderMapScreen({ location: tarifa });
+    await chooseEclipse('22 Jul 2028');
+    expect(findMarker(map, 'pin')).toBeUndefined();
+    expect(isInView(map, findLocation('Sydney'))).toBe(true);
+  });
+
+  it('updates the scale bar after a gesture', async () => {
+    const { map } = await renderMapScreen();
+    map.emitCameraChange({ ...NEAR_BARBATE, zoom: 11 });
+    expect(screen.getByLabelText('Scale: 2 km')).toBeOnTheScreen();
+  });
+});
+
+describe('position', () => {
+  it('is marked and followed where the permission is granted', async () => {
+    const { app, map } = await renderMapScreen();
+    await app.changeScenario({ position: SAMPLE_POSITIONS.madrid });
+    expect(findMarker(map, 'user')?.point).toMatchObject(SAMPLE_POSITIONS.madrid);
+  });
+
+  it('is not asked for on opening', async () => {
+    const scenario = { locationPermission: 'undetermined' } as const;
+    const { app } = await renderMapScreen(undefined, { scenario });
+    expect(await app.locationProvider.getPermissionStatus()).toBe('undetermined');
+  });
+
+  it('is centred and pinned by its button', async () => {
+    const position = SAMPLE_POSITIONS.barcelona;
+    const { map } = await renderMapScreen(undefined, { scenario: { position } });
+    await pressButton('Go to my position');
+    expect(isInView(map, position)).toBe(true);
+    expect(findMarker(map, 'pin')?.point).toMatchObject(position);
+  });
+
+  it('shows the search for a fix and then its timeout', async () => {
+    await renderMapScreen(undefined, { scenario: { position: null } });
+    await pressButton('Go to my position');
+    expect(screen.getByText('Finding your position…')).toBeOnTheScreen();
+    await advanceTime(POSITION_TIMEOUT_MS);
+    expect(screen.getByText('No position yet')).toBeOnTheScreen();
+  });
+
+  it('is found by a retry once location is switched on', async () => {
+    const scenario = { isLocationServiceEnabled: false };
+    const { app, map } = await renderMapScreen(undefined, { scenario });
+    await pressButton('Go to my position');
+    expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
+    await app.changeScenario({ isLocationServiceEnabled: true });
+    await pressButton('Try again');
+    expect(findMarker(map, 'pin')).toBeDefined();
+  });
+
+  it('has no button and no notice while the permission is denied', async () => {
+    await renderMapScreen(undefined, { scenario: { locationPermission: 'denied' } });
+    expect(screen.queryByRole('button', { name: 'Go to my position' })).toBeNull();
+    expect(screen.queryByText('Location is not allowed')).toBeNull();
+  });
+
+  it('explains why the button goes when the prompt is refused', async () => {
+    const scenario = { locationPermission: 'undetermined', promptAnswer: 'denied' } as const;
+    await renderMapScreen(undefined, { scenario });
+    await pressButton('Go to my position');
+    expect(screen.getByText('Location is not allowed')).toBeOnTheScreen();
+  });
+});

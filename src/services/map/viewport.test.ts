@@ -1,0 +1,80 @@
+import fc from 'fast-check';
+
+import { getEclipses } from '../../db/eclipses';
+import { REGIONAL_ZOOM } from './camera';
+import {
+  findTappedPoint,
+  getPinCamera,
+  isPointInView,
+  projectToScreen,
+  revealPoint,
+  unprojectFromScreen,
+} from './viewport';
+
+const VIEWPORT = { size: { width: 360, height: 640 }, insets: { top: 60, bottom: 270 } };
+const CAMERA = { latitude: 36, longitude: -5.6, zoom: REGIONAL_ZOOM };
+
+const cameraArbitrary = fc.record({
+  latitude: fc.integer({ min: -70, max: 70 }),
+  longitude: fc.integer({ min: -180, max: 180 }),
+  zoom: fc.integer({ min: 2, max: 16 }),
+});
+const screenPointArbitrary = fc.record({ x: fc.nat(360), y: fc.nat(640) });
+
+describe('projectToScreen', () => {
+  it('inverts unprojectFromScreen', () => {
+    fc.assert(
+      fc.property(cameraArbitrary, screenPointArbitrary, (camera, expected) => {
+        const point = unprojectFromScreen(expected, camera, VIEWPORT.size);
+        const { x, y } = projectToScreen(point, camera, VIEWPORT.size);
+        expect(Math.hypot(x - expected.x, y - expected.y)).toBeLessThan(0.01);
+      }),
+    );
+  });
+});
+
+describe('revealPoint', () => {
+  it('brings every point of the screen clear of the insets', () => {
+    fc.assert(
+      fc.property(cameraArbitrary, screenPointArbitrary, (camera, screenPoint) => {
+        const point = unprojectFromScreen(screenPoint, camera, VIEWPORT.size);
+        expect(isPointInView(point, revealPoint(point, camera, VIEWPORT), VIEWPORT)).toBe(true);
+      }),
+    );
+  });
+
+  it('returns the same camera object for a point that is clear', () => {
+    expect(revealPoint(CAMERA, CAMERA, VIEWPORT)).toBe(CAMERA);
+  });
+});
+
+describe('getPinCamera', () => {
+  it('keeps the pin in view at regional zoom or less', () => {
+    fc.assert(
+      fc.property(fc.constantFrom(...getEclipses()), cameraArbitrary, (eclipse, point) => {
+        const camera = getPinCamera(eclipse, point, VIEWPORT);
+        expect(isPointInView(point, camera, VIEWPORT)).toBe(true);
+        expect(camera.zoom).toBeLessThanOrEqual(REGIONAL_ZOOM);
+      }),
+    );
+  });
+});
+
+describe('findTappedPoint', () => {
+  const createPoint = (offsetX: number) =>
+    unprojectFromScreen({ x: 180 + offsetX, y: 320 }, CAMERA, VIEWPORT.size);
+
+  it('returns the nearest candidate within a touch target', () => {
+    const candidates = [20, -8, 15].map(createPoint);
+    expect(findTappedPoint(candidates, CAMERA, CAMERA.zoom)).toBe(candidates[1]);
+  });
+
+  it('returns null beyond a touch target', () => {
+    expect(findTappedPoint([createPoint(23)], CAMERA, CAMERA.zoom)).toBeNull();
+  });
+
+  it('finds a candidate across the antimeridian', () => {
+    const candidate = { latitude: -17, longitude: 179.99 };
+    expect(findTappedPoint([candidate], { latitude: -17, longitude: -179.99 }, 6)).toBe(candidate);
+  });
+});
