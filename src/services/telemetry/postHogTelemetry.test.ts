@@ -35,7 +35,7 @@ async function setUpTelemetry(
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const telemetry = createPostHogTelemetry({
-    endpoint: `http://127.0.0.1:${(server.address() as AddressInfo).port}/i/v0/e/`,
+    endpoint: `http://127.0.0.1:${(server.address() as AddressInfo).port}/`,
     apiKey: 'phc_test',
     retryDelaysMs: [0, 0, 0],
     ...options,

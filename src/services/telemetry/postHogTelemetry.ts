@@ -1,10 +1,11 @@
 import { APP_VERSION } from '../../utils/appVersion';
 import { createTelemetry, type Report, type Telemetry } from './telemetry';
 
+const CAPTURE_PATH = '/i/v0/e/';
 const REQUEST_TIMEOUT_MS = 10_000;
 
 interface PostHogOptions {
-  /** The full capture URL, such as `https://eu.i.posthog.com/i/v0/e/`. */
+  /** The ingestion host, such as `https://eu.i.posthog.com`. */
   endpoint: string | undefined;
   /** The project's public, write-only key. */
   apiKey: string | undefined;
@@ -81,6 +82,6 @@ export function createPostHogTelemetry({
         $process_person_profile: false,
       },
     };
-    await postJson(endpoint, body, signal, timeoutMs);
+    await postJson(endpoint.replace(/\/$/, '') + CAPTURE_PATH, body, signal, timeoutMs);
   }, retryDelaysMs);
 }

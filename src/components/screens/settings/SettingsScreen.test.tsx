@@ -121,7 +121,7 @@ describe('About', () => {
     for (const credit of [
       /Eclipse Predictions by Fred Espenak, NASA’s GSFC/,
       /Official astronomical information provided by the National Geographic Institute/,
-      /GeoNames, CC BY 4.0/,
+      /GeoNames, CC\sBY\s4\.0/,
       /© OpenStreetMap contributors, ODbL/,
       /Weather data by Open-Meteo.com/,
     ]) {

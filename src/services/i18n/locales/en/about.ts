@@ -6,7 +6,7 @@ export const about = {
     title: 'How accurate the times are',
     calculation: {
       title: 'Calculated on your phone',
-      text: 'Times come from NASA’s eclipse elements and an up-to-date figure for the Earth’s rotation. Away from the limits they agree within half a second with a separate calculation from JPL’s ephemeris.',
+      text: 'Times come from NASA’s eclipse elements and an up-to-date figure for the Earth’s rotation. At 308 test spots they agree with a separate calculation from JPL’s ephemeris to within 0.6 seconds, and usually to a tenth.',
     },
     lunarLimb: {
       title: 'The Moon has valleys',
@@ -25,7 +25,7 @@ export const about = {
     },
     precedence: {
       title: 'When your spot differs',
-      text: 'A limit can cross a municipality. The official verdict stands, and Umbrario also tells you what it calculates for your exact spot. Within 2 km of a limit it says “On the limit”. Everywhere else the verdict is calculated.',
+      text: 'A limit can cross a municipality. The official verdict stands, and Umbrario also tells you what it calculates for your exact spot. Within 2 km of a limit it says “On the limit”. Where there is no official verdict, the calculation applies.',
     },
   },
   privacy: {
@@ -57,18 +57,18 @@ export const about = {
     },
     verdicts: {
       title: 'Official verdicts',
-      text: 'Official astronomical information provided by the National Geographic Institute based on calculations made by the National Astronomical Observatory. Derived work, CC BY 4.0',
+      text: 'Official astronomical information provided by the National Geographic Institute based on calculations made by the National Astronomical Observatory. Derived work, CC\u00A0BY\u00A04.0',
     },
     municipalities: {
       title: 'Spanish municipalities',
-      text: 'National Geographic Institute (IGN), CC BY 4.0',
+      text: 'National Geographic Institute (IGN), CC\u00A0BY\u00A04.0',
     },
     rotation: {
       title: 'The Earth’s rotation',
       text: 'Delta T from the IERS and the US Naval Observatory',
     },
     ephemeris: { title: 'Reference ephemeris', text: 'DE421, NASA Jet Propulsion Laboratory' },
-    places: { title: 'Place names', text: 'GeoNames, CC BY 4.0' },
+    places: { title: 'Place names', text: 'GeoNames, CC\u00A0BY\u00A04.0' },
     countries: { title: 'Country names', text: 'Unicode CLDR, Unicode licence' },
     coastline: {
       title: 'Coastlines and time zone borders',
@@ -77,7 +77,10 @@ export const about = {
     offlineMap: { title: 'Offline map', text: 'Natural Earth, public domain' },
     onlineMap: { title: 'Online map', text: '© Mapbox, © OpenStreetMap' },
     timeZones: { title: 'Time zones', text: 'IANA Time Zone Database, public domain' },
-    forecast: { title: 'Cloud forecast', text: 'Weather data by Open-Meteo.com, CC BY 4.0' },
+    forecast: {
+      title: 'Cloud forecast',
+      text: 'Weather data by Open-Meteo.com, CC\u00A0BY\u00A04.0',
+    },
     compass: {
       title: 'Compass',
       text: 'World Magnetic Model, NOAA NCEI and the British Geological Survey',

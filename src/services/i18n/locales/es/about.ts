@@ -8,7 +8,7 @@ export const about: typeof english = {
     title: 'La precisión de las horas',
     calculation: {
       title: 'Se calculan en tu móvil',
-      text: 'Parten de los elementos de eclipses de la NASA y de un valor actualizado de la rotación terrestre. Lejos de los límites, difieren menos de medio segundo de un cálculo independiente con las efemérides del JPL.',
+      text: 'Parten de los elementos de eclipses de la NASA y de un valor actualizado de la rotación terrestre. En 308 puntos de prueba difieren menos de 0,6 segundos de un cálculo independiente con las efemérides del JPL, y casi siempre menos de una décima.',
     },
     lunarLimb: {
       title: 'La Luna tiene valles',
@@ -20,14 +20,14 @@ export const about: typeof english = {
     },
   },
   verdicts: {
-    title: 'Veredictos oficiales',
+    title: 'Datos oficiales',
     derivation: {
       title: 'Se refieren al centro urbano',
-      text: 'Para los eclipses de agosto de 2026, agosto de 2027 y enero de 2028, el veredicto de cada municipio español se obtiene de los mapas del Instituto Geográfico Nacional (IGN), en el centro urbano. Los de 2027 y 2028 tienen una precisión de 1 km aproximadamente.',
+      text: 'Para los eclipses de agosto de 2026, agosto de 2027 y enero de 2028, el dato de cada municipio español se obtiene de los mapas del Instituto Geográfico Nacional (IGN), en el centro urbano. Los de 2027 y 2028 tienen una precisión de 1 km aproximadamente.',
     },
     precedence: {
       title: 'Si tu punto es distinto',
-      text: 'Un límite puede cruzar un municipio. El veredicto oficial prevalece, y Umbrario te dice además qué calcula para tu punto exacto. A menos de 2 km de un límite indica «En el límite». En el resto del mundo, el veredicto se calcula.',
+      text: 'Un límite puede cruzar un municipio. El dato oficial prevalece, y Umbrario te dice además qué calcula para tu punto exacto. A menos de 2 km de un límite indica «En el límite». Donde no hay dato oficial, se usa el cálculo.',
     },
   },
   privacy: {
@@ -58,12 +58,12 @@ export const about: typeof english = {
       text: 'Eclipse Predictions by Fred Espenak, NASA’s GSFC',
     },
     verdicts: {
-      title: 'Veredictos oficiales',
-      text: 'Información astronómica oficial proporcionada por el Instituto Geográfico Nacional a partir de cálculos realizados por el Observatorio Astronómico Nacional. Obra derivada, CC BY 4.0',
+      title: 'Datos oficiales',
+      text: 'Información astronómica oficial proporcionada por el Instituto Geográfico Nacional a partir de cálculos realizados por el Observatorio Astronómico Nacional. Obra derivada, CC\u00A0BY\u00A04.0',
     },
     municipalities: {
       title: 'Municipios de España',
-      text: 'Instituto Geográfico Nacional (IGN), CC BY 4.0',
+      text: 'Instituto Geográfico Nacional (IGN), CC\u00A0BY\u00A04.0',
     },
     rotation: {
       title: 'Rotación terrestre',
@@ -73,7 +73,7 @@ export const about: typeof english = {
       title: 'Efemérides de referencia',
       text: 'DE421, Jet Propulsion Laboratory de la NASA',
     },
-    places: { title: 'Topónimos', text: 'GeoNames, CC BY 4.0' },
+    places: { title: 'Topónimos', text: 'GeoNames, CC\u00A0BY\u00A04.0' },
     countries: { title: 'Nombres de países', text: 'Unicode CLDR, licencia Unicode' },
     coastline: {
       title: 'Costas y límites de husos horarios',
@@ -84,7 +84,7 @@ export const about: typeof english = {
     timeZones: { title: 'Husos horarios', text: 'Base de datos de la IANA, dominio público' },
     forecast: {
       title: 'Previsión de nubes',
-      text: 'Datos meteorológicos de Open-Meteo.com, CC BY 4.0',
+      text: 'Datos meteorológicos de Open-Meteo.com, CC\u00A0BY\u00A04.0',
     },
     compass: {
       title: 'Brújula',
