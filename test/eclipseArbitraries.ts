@@ -22,6 +22,18 @@ export function createUniformArbitrary(minimum: number, maximum: number): fc.Arb
     .map((step) => minimum + ((maximum - minimum) * step) / RESOLUTION);
 }
 
+export function createPointArbitrary(
+  south: number,
+  north: number,
+  west: number,
+  east: number,
+): fc.Arbitrary<GeoPoint> {
+  return fc.record({
+    latitude: createUniformArbitrary(south, north),
+    longitude: createUniformArbitrary(west, east),
+  });
+}
+
 export function getLinePoints(eclipse: Eclipse, line: PathLine): GeoPoint[] {
   return getPathFeatures(getEclipsePath(eclipse.id), line)
     .flatMap(({ geometry }) => geometry.coordinates.flat())

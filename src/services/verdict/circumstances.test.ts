@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { findLocation } from '../../../dev/sampleLocations';
-import { createPointArbitrary } from '../../../test/arbitraries';
+import { createPointArbitrary } from '../../../test/eclipseArbitraries';
 import { getEclipse, getEclipses } from '../../db/eclipses';
 import { getCircumstances } from './circumstances';
 

@@ -1,0 +1,86 @@
+import type { CDPSession, Page } from 'playwright-core';
+
+import { interpolateLinear } from '../../src/utils/math';
+
+export interface TouchPoint {
+  x: number;
+  y: number;
+}
+
+const MOVE_STEP_COUNT = 20;
+const STEP_INTERVAL_MS = 16;
+const LONG_PRESS_MS = 900;
+/** A finger that rests this long before it lifts starts no inertia. */
+const REST_MS = 150;
+
+/** Sends real touch events, which Playwright's own API does only for a tap. */
+export class TouchScreen {
+  private constructor(
+    private readonly page: Page,
+    private readonly session: CDPSession,
+  ) {}
+
+  static async attachToPage(page: Page): Promise<TouchScreen> {
+    return new TouchScreen(page, await page.context().newCDPSession(page));
+  }
+
+  async tapPoint(point: TouchPoint, tapCount = 1): Promise<void> {
+    // Sent together, so that a busy machine cannot stretch the gap between two taps.
+    await Promise.all(
+      Array.from({ length: tapCount }).flatMap(() => [
+        this.sendEvent('touchStart', [point]),
+        this.sendEvent('touchEnd', []),
+      ]),
+    );
+  }
+
+  async holdPoint(point: TouchPoint): Promise<void> {
+    await this.sendEvent('touchStart', [point]);
+    await this.page.waitForTimeout(LONG_PRESS_MS);
+    await this.sendEvent('touchEnd', []);
+  }
+
+  async pressFingers(points: TouchPoint[]): Promise<void> {
+    await this.sendEvent('touchStart', points);
+  }
+
+  async moveFingers(starts: TouchPoint[], ends: TouchPoint[]): Promise<void> {
+    for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
+      const points = starts.map(({ x, y }, index) => ({
+        x: interpolateLinear(x, ends[index].x, step / MOVE_STEP_COUNT),
+        y: interpolateLinear(y, ends[index].y, step / MOVE_STEP_COUNT),
+      }));
+      await this.sendEvent('touchMove', points);
+      await this.page.waitForTimeout(STEP_INTERVAL_MS);
+    }
+  }
+
+  async liftFingers(): Promise<void> {
+    await this.sendEvent('touchEnd', []);
+  }
+
+  /** Drags one finger or pinches two, and comes to rest before lifting them. */
+  async dragFingers(starts: TouchPoint[], ends: TouchPoint[]): Promise<void> {
+    await this.pressFingers(starts);
+    await this.moveFingers(starts, ends);
+    await this.restFingers(ends);
+    await this.liftFingers();
+  }
+
+  /** A resting finger still reports tiny movements, which bring its velocity down to zero. */
+  async restFingers(points: TouchPoint[]): Promise<void> {
+    await this.page.waitForTimeout(REST_MS);
+    await this.moveFingers(
+      points,
+      points.map(({ x, y }) => ({ x: x + 0.5, y })),
+    );
+  }
+
+  private async sendEvent(
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
+    points: TouchPoint[],
+  ): Promise<void> {
+    const touchPoints = points.map((point, id) => ({ ...point, id }));
+    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+}

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../ui/AppText';
+import type { ColorToken } from '../ui/theme';
+
+interface TimeRowProps {
+  glyph: ReactNode;
+  title: string;
+  details: string;
+  time: string;
+  timeColor: ColorToken;
+}
+
+/** One row of a table of times. The details run under the time, so they fit a narrow phone. */
+export function TimeRow({ glyph, title, details, time, timeColor }: TimeRowProps): ReactElement {
+  return (
+    <View accessible style={styles.row}>
+      {glyph}
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <AppText variant="label" style={styles.title}>
+            {title}
+          </AppText>
+          <AppText variant="figure" color={timeColor}>
+            {time}
+          </AppText>
+        </View>
+        <AppText variant="caption" color="textSecondary">
+          {details}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 14,
+    paddingRight: 16,
+    paddingVertical: 9,
+  },
+  text: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 6,
+  },
+  title: { fontSize: 15 },
+});

@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { cpSync, readFileSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
+import { before, test } from 'node:test';
+
+import { createTemporaryDirectory, REPOSITORY_DIRECTORY, runCli } from './expoCli';
+
+// Prebuild rewrites package.json, so it runs in a copy. It only generates text and needs no SDK.
+const projectDirectory = createTemporaryDirectory();
+
+before(() => {
+  for (const name of ['app.json', 'package.json', 'index.ts', 'assets', 'modules']) {
+    cpSync(path.join(REPOSITORY_DIRECTORY, name), path.join(projectDirectory, name), {
+      recursive: true,
+    });
+  }
+  symlinkSync(
+    path.join(REPOSITORY_DIRECTORY, 'node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+  );
+  runCli('expo', ['prebuild', '--no-install'], projectDirectory);
+});
+
+const readProjectFile = (relativePath: string) =>
+  readFileSync(path.join(projectDirectory, relativePath), 'utf8');
+const readManifest = () => readProjectFile('android/app/src/main/AndroidManifest.xml');
+const listMatches = (text: string, pattern: RegExp) =>
+  [...text.matchAll(pattern)].map((match) => match[1]).sort();
+
+test('Android asks only for the permissions in use', () => {
+  assert.deepEqual(
+    listMatches(readManifest(), /<uses-permission android:name="android\.permission\.(\w+)"\/>/g),
+    [
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'HIGH_SAMPLING_RATE_SENSORS',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'SCHEDULE_EXACT_ALARM',
+      'VIBRATE',
+    ],
+  );
+});
+
+test('Android does not back up saved positions', () => {
+  assert.match(readManifest(), /android:allowBackup="false"/);
+});
+
+test('the Android manifest declares the widget provider', () => {
+  assert.match(readManifest(), /<receiver android:name="[\w.]+EclipseWidgetProvider"/);
+});
+
+test('Android autolinking includes the widget module', () => {
+  const modules = runCli(
+    'expo-modules-autolinking',
+    ['resolve', '--platform', 'android', '--json'],
+    projectDirectory,
+  );
+  assert.match(modules, /EclipseWidgetModule/);
+});
+
+test('iOS asks only for location while in use and for motion', () => {
+  assert.deepEqual(
+    listMatches(readProjectFile('ios/Umbrario/Info.plist'), /<key>(\w+)UsageDescription</g),
+    ['NSLocationWhenInUse', 'NSMotion'],
+  );
+});
+
+for (const language of ['en', 'es']) {
+  test(`iOS has both permission texts for language ${language}`, () => {
+    const strings = readProjectFile(`ios/Umbrario/Supporting/${language}.lproj/InfoPlist.strings`);
+    assert.deepEqual(listMatches(strings, /(\w+)UsageDescription/g), [
+      'NSLocationWhenInUse',
+      'NSMotion',
+    ]);
+  });
+}
+
+test('iOS may send time-sensitive notifications', () => {
+  assert.match(readProjectFile('ios/Umbrario/Umbrario.entitlements'), /time-sensitive/);
+});
+
+test('the iOS widget extension holds the widget', () => {
+  assert.match(readProjectFile('ios/ExpoWidgetsTarget/index.swift'), /EclipseWidget\(\)/);
+});
