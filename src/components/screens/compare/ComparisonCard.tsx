@@ -111,21 +111,23 @@ export const ComparisonCard = memo(function ComparisonCard({
       <Card style={styles.card}>
         <View style={styles.titleLine}>
           <VerdictGlyph verdict={mismatch ? 'limit' : verdict} size={28} />
-          <View style={styles.name}>
-            <AppText variant="label" style={styles.label}>
-              {label}
-            </AppText>
-            {isPrimary && (
-              <View role="img" aria-label={t('home.primaryPlace')}>
-                <Icon name="star" size={13} color="accent" />
-              </View>
-            )}
+          <View style={styles.nameColumn}>
+            <View style={styles.name}>
+              <AppText variant="label" style={styles.label}>
+                {label}
+              </AppText>
+              {isPrimary && (
+                <View role="img" aria-label={t('home.primaryPlace')}>
+                  <Icon name="star" size={13} color="accent" />
+                </View>
+              )}
+            </View>
+            {visible && <CloudCoverLabel eclipse={eclipse} location={location} />}
           </View>
           <VerdictChip verdict={verdict} />
         </View>
         {visible && <DurationBar row={row} />}
         <Figures circumstances={row.circumstances} />
-        {visible && <CloudCoverLabel eclipse={eclipse} location={location} />}
       </Card>
     </Touchable>
   );
@@ -134,7 +136,8 @@ export const ComparisonCard = memo(function ComparisonCard({
 const styles = StyleSheet.create({
   card: { gap: 8, paddingHorizontal: 16, paddingVertical: 12 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  nameColumn: { flex: 1 },
+  name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   label: { flexShrink: 1 },
   duration: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, fontSize: 20, lineHeight: 26 },
