@@ -1,5 +1,10 @@
-import type { Eclipse } from '../../db/eclipses';
+import type { ReactElement } from 'react';
 
-export function CloudCoverCredit(_props: { eclipse: Eclipse }): null {
-  return null;
+import type { Eclipse } from '../../db/eclipses';
+import { useHasSavedCloudCover } from '../../hooks/useForecast';
+import { OpenMeteoLink } from './OpenMeteoLink';
+
+/** Goes under a list of saved places, and appears only while a row shows cloud cover. */
+export function CloudCoverCredit({ eclipse }: { eclipse: Eclipse }): ReactElement | null {
+  return useHasSavedCloudCover(eclipse) ? <OpenMeteoLink /> : null;
 }

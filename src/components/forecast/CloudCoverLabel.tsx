@@ -1,6 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import type { Eclipse } from '../../db/eclipses';
 import type { ObserverLocation } from '../../db/observerLocation';
+import { useForecast } from '../../hooks/useForecast';
+import { useFormatter } from '../../hooks/useFormatter';
+import { getPeakCloudPercent } from '../../services/forecast/forecastState';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { SKY_CONDITION_ICONS } from './skyConditionIcons';
 
-export function CloudCoverLabel(_props: { eclipse: Eclipse; location: ObserverLocation }): null {
-  return null;
+interface CloudCoverLabelProps {
+  eclipse: Eclipse;
+  location: ObserverLocation;
 }
+
+/** The cloud cover at the maximum, for a list row. It renders nothing while there is no value. */
+export function CloudCoverLabel({ eclipse, location }: CloudCoverLabelProps): ReactElement | null {
+  const format = useFormatter();
+  const { state } = useForecast(eclipse, location);
+  const cloudPercent = getPeakCloudPercent(state);
+  if (state.status !== 'ready' || cloudPercent === null) return null;
+
+  const { condition, isStale } = state.summary;
+  const icon = SKY_CONDITION_ICONS[condition];
+  const percent = format.formatPercent(cloudPercent, 0);
+  return (
+    <View
+      accessible
+      aria-label={format.t(isStale ? 'forecast.staleRowLabel' : 'forecast.rowLabel', { percent })}
+      style={styles.label}
+    >
+      <Icon name={icon.name} size={15} color={isStale ? 'textSecondary' : icon.color} />
+      <AppText variant="caption" color={isStale ? 'textSecondary' : 'textPrimary'}>
+        {isStale ? `${percent} · ${format.t('forecast.staleMark')}` : percent}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

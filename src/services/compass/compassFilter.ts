@@ -1,7 +1,7 @@
 import { wrapDegrees } from '../../utils/geodesy';
 import { interpolateLinear } from '../../utils/math';
 import type { MagneticReference } from './magneticReference';
-import { computeMagneticHeadingDeg, computeTiltDeg } from './orientation';
+import { computeMagneticHeadingDeg, computeTiltDeg, isSideways } from './orientation';
 import type { SensorSample } from './sensorSample';
 import { computeLength, interpolateVector } from './vector';
 
@@ -65,8 +65,9 @@ export function computeNextReading(
   const { upG, magneticFieldUt } = smoothedSample;
   const magneticHeadingDeg = computeMagneticHeadingDeg(upG, magneticFieldUt);
   const previousHeadingDeg = previous?.headingDeg ?? 0;
+  // The raw sample shows a roll before the smoothed one, whose heading is wrong in the meantime.
   const turnDeg =
-    magneticHeadingDeg === null
+    magneticHeadingDeg === null || isSideways(sample.upG)
       ? 0
       : wrapDegrees(magneticHeadingDeg + reference.declinationDeg - previousHeadingDeg);
   const undisturbedStatus = magneticHeadingDeg === null ? 'sideways' : 'reliable';

@@ -35,7 +35,7 @@ function roundWithDeadband(angleDeg: number, displayedDeg: number): number {
 
 export function computeNextGuidance(
   previous: CompassGuidance,
-  reading: CompassReading,
+  reading: Pick<CompassReading, 'status' | 'headingDeg' | 'tiltDeg'>,
   targetAzimuthDeg: number,
 ): CompassGuidance {
   const headingDeg = normalizeDegrees(roundWithDeadband(reading.headingDeg, previous.headingDeg));

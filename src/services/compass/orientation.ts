@@ -9,8 +9,13 @@ import {
 
 const RIGHT_AXIS: Vector = { x: 1, y: 0, z: 0 };
 
-/** The cosine of 70°. A phone whose x axis is steeper than that lies on its side. */
-const MIN_FORWARD_LENGTH = 0.34;
+/** The sine of 70°, the steepest slope of the x axis that still gives a steady heading. */
+const MAX_SIDEWAYS_SLOPE = 0.94;
+
+/** Also true in free fall, where there is no vertical. */
+export function isSideways(upG: Vector): boolean {
+  return Math.abs(upG.x) >= MAX_SIDEWAYS_SLOPE * computeLength(upG);
+}
 
 /**
  * The direction that the user faces, clockwise from magnetic north; null for a phone on its side.
@@ -19,12 +24,9 @@ const MIN_FORWARD_LENGTH = 0.34;
  * of a flat phone and the back of an upright one, with no discontinuity at any tilt between them.
  */
 export function computeMagneticHeadingDeg(upG: Vector, magneticField: Vector): number | null {
-  const upLength = computeLength(upG);
-  if (upLength === 0) return null;
-  const up = scaleVector(upG, 1 / upLength);
+  if (isSideways(upG)) return null;
+  const up = scaleVector(upG, 1 / computeLength(upG));
   const forward = computeCrossProduct(up, RIGHT_AXIS);
-  if (computeLength(forward) < MIN_FORWARD_LENGTH) return null;
-
   const east = computeCrossProduct(magneticField, up);
   const north = computeCrossProduct(up, east);
   const heading = Math.atan2(computeDotProduct(forward, east), computeDotProduct(forward, north));

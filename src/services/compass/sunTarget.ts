@@ -17,14 +17,12 @@ export function classifyAltitude(altitudeDeg: number): AltitudeClass {
   return altitudeDeg < MIN_OVERHEAD_ALTITUDE_DEG ? 'medium' : 'overhead';
 }
 
-/** Zero below three quarters of a fist, which must not read as a whole one. */
 export function computeFistCount(altitudeDeg: number): number {
-  const fistCount = altitudeDeg / FIST_WIDTH_DEG;
-  return fistCount < 0.75 ? 0 : Math.round(fistCount);
+  return Math.round(altitudeDeg / FIST_WIDTH_DEG);
 }
 
 /** The azimuths that the Sun crosses during `events`: `sweepDeg` clockwise from `startDeg`. */
-export function computeAzimuthRange(events: VisibleEvent[]): {
+export function computeAzimuthRange(events: Pick<VisibleEvent, 'azimuthDeg'>[]): {
   startDeg: number;
   sweepDeg: number;
 } {

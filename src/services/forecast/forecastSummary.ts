@@ -54,7 +54,7 @@ function getHour(snapshot: ForecastSnapshot, timeMs: number): ForecastHour {
 
 export function summarizeForecast(
   snapshot: ForecastSnapshot,
-  { peak, interval }: VisibleEclipse,
+  { peak, interval }: Pick<VisibleEclipse, 'peak' | 'interval'>,
   nowMs: number,
 ): ForecastSummary {
   const firstHourMs = roundToHourMs(peak.timeMs) - CHART_MARGIN_HOURS * MS_PER_HOUR;

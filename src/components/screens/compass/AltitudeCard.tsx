@@ -5,7 +5,8 @@ import { useStore } from 'zustand';
 
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { LiveCompass } from '../../../hooks/useLiveCompass';
-import { computeFistCount } from '../../../services/compass/sunTarget';
+import { classifyAltitude, computeFistCount } from '../../../services/compass/sunTarget';
+import type { VisibleEvent } from '../../../services/verdict/types';
 import { clamp } from '../../../utils/math';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -18,7 +19,7 @@ const MARKER_WIDTH = 8;
 const MARKER_HEIGHT = 24;
 
 interface AltitudeCardProps {
-  altitudeDeg: number;
+  target: VisibleEvent;
   /** Adds the phone's tilt. Absent where the sensors cannot run. */
   compass?: LiveCompass;
 }
@@ -44,7 +45,7 @@ function TiltMarker({ tiltDeg, trackWidth }: TiltMarkerProps): ReactElement {
   );
 }
 
-function TiltReadout({ compass, altitudeDeg }: Required<AltitudeCardProps>): ReactElement {
+function TiltReadout({ compass, target }: Required<AltitudeCardProps>): ReactElement {
   const { t } = useFormatter();
   const { colors } = useTheme();
   const tiltDeg = useStore(compass.guidanceStore, (guidance) => guidance.tiltDeg);
@@ -57,25 +58,38 @@ function TiltReadout({ compass, altitudeDeg }: Required<AltitudeCardProps>): Rea
         </AppText>
       </View>
       <AppText variant="caption" color="textSecondary">
-        {t('compass.tiltHint', { degrees: Math.round(altitudeDeg) })}
+        {t('compass.tiltHint', { degrees: Math.round(target.altitudeDeg) })}
       </AppText>
     </View>
   );
 }
 
 /** The Sun's height and the phone's tilt on one scale, from the horizon to the zenith. */
-export function AltitudeCard({ altitudeDeg, compass }: AltitudeCardProps): ReactElement {
+export function AltitudeCard({ target, compass }: AltitudeCardProps): ReactElement {
   const format = useFormatter();
   const { t } = format;
   const { colors } = useTheme();
   const [trackSize, handleTrackLayout] = useElementSize();
+  const { altitudeDeg, azimuthDeg } = target;
+  const altitudeClass = classifyAltitude(altitudeDeg);
+  const isLow = altitudeClass === 'low';
   return (
-    <Card isPadded style={styles.card}>
+    <Card isPadded style={[styles.card, isLow && { borderColor: colors.verdictAnnular }]}>
       <View style={styles.summary}>
         <AppText variant="headline">{format.formatAltitude(altitudeDeg)}</AppText>
-        <AppText variant="caption" color="textSecondary" style={styles.fists}>
-          {t('compass.fists', { count: computeFistCount(altitudeDeg) })}
-        </AppText>
+        {altitudeClass === 'medium' ? (
+          <AppText variant="caption" color="textSecondary" style={styles.remark}>
+            {t('compass.fists', { count: computeFistCount(altitudeDeg) })}
+          </AppText>
+        ) : (
+          <AppText
+            variant="captionStrong"
+            color={isLow ? 'verdictAnnular' : 'accent'}
+            style={styles.remark}
+          >
+            {t(`compass.altitude.${altitudeClass}.title`)}
+          </AppText>
+        )}
       </View>
       <View aria-hidden>
         <View style={styles.bar} onLayout={handleTrackLayout}>
@@ -101,7 +115,14 @@ export function AltitudeCard({ altitudeDeg, compass }: AltitudeCardProps): React
           </AppText>
         </View>
       </View>
-      {compass && <TiltReadout compass={compass} altitudeDeg={altitudeDeg} />}
+      {altitudeClass !== 'medium' && (
+        <AppText variant="caption" style={styles.advice}>
+          {t(`compass.altitude.${altitudeClass}.message`, {
+            direction: format.formatCompassPoint(azimuthDeg),
+          })}
+        </AppText>
+      )}
+      {compass && <TiltReadout compass={compass} target={target} />}
     </Card>
   );
 }
@@ -109,7 +130,7 @@ export function AltitudeCard({ altitudeDeg, compass }: AltitudeCardProps): React
 const styles = StyleSheet.create({
   card: { gap: 4, paddingTop: 12 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  fists: { flex: 1, textAlign: 'right' },
+  remark: { flex: 1, textAlign: 'right' },
   bar: { height: MARKER_HEIGHT, justifyContent: 'center' },
   track: { height: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
   fill: { height: TRACK_HEIGHT, minWidth: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
@@ -124,6 +145,7 @@ const styles = StyleSheet.create({
   scale: { flexDirection: 'row' },
   scaleStart: { flex: 1 },
   scaleEnd: { flex: 1, textAlign: 'right' },
+  advice: { marginTop: 6 },
   readout: { marginTop: 6, gap: 2 },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   legendMark: { width: 4, height: 14, borderRadius: 2 },

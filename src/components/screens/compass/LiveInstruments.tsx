@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useLiveCompass } from '../../../hooks/useLiveCompass';
 import type { MagneticReference } from '../../../services/compass/magneticReference';
 import type { VisibleEvent } from '../../../services/verdict/types';
+import { AppText } from '../../ui/AppText';
 import { AltitudeCard } from './AltitudeCard';
 import { CompassDial } from './CompassDial';
 import { GuidanceHeadline } from './GuidanceHeadline';
@@ -14,12 +16,16 @@ interface LiveInstrumentsProps {
 }
 
 export function LiveInstruments({ events, target, reference }: LiveInstrumentsProps): ReactElement {
+  const { t } = useTranslation();
   const compass = useLiveCompass(target.azimuthDeg, reference);
   return (
     <>
       <GuidanceHeadline compass={compass} azimuthDeg={target.azimuthDeg} />
       <CompassDial compass={compass} events={events} azimuthDeg={target.azimuthDeg} />
-      <AltitudeCard compass={compass} altitudeDeg={target.altitudeDeg} />
+      <AltitudeCard compass={compass} target={target} />
+      <AppText variant="caption" color="textSecondary" isCentered>
+        {t('compass.arcHint')}
+      </AppText>
     </>
   );
 }

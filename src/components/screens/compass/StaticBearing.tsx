@@ -38,7 +38,7 @@ export function StaticBearing({
           {t('compass.magneticBearing', { degrees: magneticBearingDeg })}
         </AppText>
       </View>
-      <AltitudeCard altitudeDeg={target.altitudeDeg} />
+      <AltitudeCard target={target} />
       <Notice
         icon="compass-outline"
         title={t(`compass.access.${status}.title`)}
@@ -56,5 +56,5 @@ export function StaticBearing({
 
 const styles = StyleSheet.create({
   bearing: { flexGrow: 1, maxHeight: 260, justifyContent: 'center' },
-  azimuth: { fontSize: 56, lineHeight: 68 },
+  azimuth: { fontSize: 52, lineHeight: 64 },
 });

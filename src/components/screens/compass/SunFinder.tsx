@@ -10,11 +10,10 @@ import {
   computeMagneticBearingDeg,
   computeMagneticReference,
 } from '../../../services/compass/magneticReference';
-import { classifyAltitude, computeRemoteDistanceKm } from '../../../services/compass/sunTarget';
+import { computeRemoteDistanceKm } from '../../../services/compass/sunTarget';
 import type { Circumstances, EventName, VisibleEclipse } from '../../../services/verdict/types';
 import { MS_PER_DAY } from '../../../utils/time';
 import { AppText } from '../../ui/AppText';
-import { Notice } from '../../ui/Notice';
 import { EventPicker } from './EventPicker';
 import { LiveInstruments } from './LiveInstruments';
 import { StaticBearing } from './StaticBearing';
@@ -40,7 +39,6 @@ export function SunFinder({ location, circumstances, visible }: SunFinderProps):
     [location, phonePosition, nowMs],
   );
   const target = visible.events.find(({ name }) => name === targetName) ?? visible.peak;
-  const altitudeClass = classifyAltitude(target.altitudeDeg);
   const remoteDistanceKm = computeRemoteDistanceKm(location, phonePosition);
 
   return (
@@ -60,16 +58,6 @@ export function SunFinder({ location, circumstances, visible }: SunFinderProps):
           target={target}
           magneticBearingDeg={computeMagneticBearingDeg(target.azimuthDeg, location, nowMs)}
           onRequestPermission={requestPermission}
-        />
-      )}
-      {altitudeClass !== 'medium' && (
-        <Notice
-          icon={altitudeClass === 'low' ? 'warning-outline' : 'arrow-up-circle-outline'}
-          color={altitudeClass === 'low' ? 'verdictAnnular' : undefined}
-          title={t(`compass.altitude.${altitudeClass}.title`)}
-          message={t(`compass.altitude.${altitudeClass}.message`, {
-            direction: format.formatCompassPoint(target.azimuthDeg),
-          })}
         />
       )}
       {remoteDistanceKm !== null && (

@@ -18,31 +18,31 @@ export const compass: typeof english = {
   status: {
     waiting: { title: 'Buscando el norte…', message: 'Sujeta el móvil frente a ti' },
     disturbed: {
-      title: 'Mueve el móvil en forma de ocho',
+      title: 'Traza un ocho con el móvil',
       message: 'Aléjalo de imanes, coches y barandillas',
     },
     sideways: { title: 'Endereza el móvil', message: 'Sujétalo plano o vertical, no de lado' },
   },
   dial: 'Brújula. La flecha señala al {{azimuth}}.',
-  fists_zero: 'menos de un puño con el brazo estirado',
-  fists_one: '{{count}} puño con el brazo estirado',
-  fists_other: 'unos {{count}} puños con el brazo estirado',
+  fists_one: '{{count}} puño, con el\nbrazo estirado',
+  fists_other: '{{count}} puños, con el\nbrazo estirado',
   horizon: 'Horizonte',
   overhead: 'Cénit',
   tilt: 'Inclinación del móvil: {{degrees}}°',
-  tiltHint: 'Levanta el borde superior hasta {{degrees}}°: señalará dónde estará el Sol.',
+  tiltHint: 'A {{degrees}}°, su borde superior señala dónde estará el Sol.',
   altitude: {
     low: {
-      title: 'Necesitas un horizonte despejado',
-      message: 'El Sol estará muy bajo, al {{direction}}. Hasta un monte lejano puede taparlo.',
+      title: 'Necesitas el\nhorizonte libre',
+      message: 'El Sol estará muy bajo. Hasta un monte lejano al {{direction}} puede taparlo.',
     },
     overhead: {
-      title: 'Casi en la vertical',
+      title: 'Casi en\nla vertical',
       message:
         'La dirección apenas importa. Solo un techo o un árbol sobre ti pueden tapar el Sol.',
     },
   },
-  trueBearing: 'Desde el norte geográfico, en sentido horario',
+  arcHint: 'El arco dorado es el recorrido del Sol en el eclipse.',
+  trueBearing: 'Desde el norte geográfico',
   magneticBearing: '{{degrees}}° en una brújula de mano',
   access: {
     undetermined: {
@@ -52,7 +52,7 @@ export const compass: typeof english = {
     },
     denied: {
       title: 'Sin acceso a los sensores',
-      message: 'Permítelo en Ajustes para ver la brújula.',
+      message: 'La brújula los necesita. Puedes permitirlos en Ajustes.',
     },
     noSensor: {
       title: 'Este móvil no tiene brújula',

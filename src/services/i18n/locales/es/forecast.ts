@@ -1,3 +1,82 @@
 import type { forecast as english } from '../en/forecast';
 
-export const forecast: typeof english = {};
+export const forecast: typeof english = {
+  title: 'Previsión de nubes',
+  condition: {
+    clear: 'Despejado',
+    mostlyClear: 'Poco nuboso',
+    partlyCloudy: 'Nubes y claros',
+    mostlyCloudy: 'Muy nuboso',
+    overcast: 'Cubierto',
+    highCloud: 'Nubes altas',
+    unknown: 'Aún sin dato',
+  },
+  peakCloud: '{{percent}} a las {{time}}, cerca {{peak}}',
+  peakCloudMissing: 'La previsión no tiene dato para las {{time}}, cerca {{peak}}',
+  peakName: {
+    total: 'de la totalidad',
+    annular: 'del anillo',
+    max: 'del máximo',
+    sunrise: 'del amanecer',
+    sunset: 'del ocaso',
+  },
+  peakMarker: {
+    total: 'Totalidad {{time}}',
+    annular: 'Anillo {{time}}',
+    max: 'Máximo {{time}}',
+    sunrise: 'Amanecer {{time}}',
+    sunset: 'Ocaso {{time}}',
+  },
+  totalCloud: 'Nubosidad total',
+  localTime: 'Hora local, {{offset}}',
+  eclipseInterval: 'Eclipse de {{start}} a {{end}}',
+  layers: 'Nubes por altura',
+  layerUnit: '% del cielo',
+  layer: {
+    highPercent: { name: 'Altas', effect: 'un velo fino' },
+    midPercent: { name: 'Medias', effect: 'atenúan el Sol' },
+    lowPercent: { name: 'Bajas', effect: 'tapan el Sol' },
+  },
+  hourValue: '{{name}} a las {{time}}: {{value}}',
+  missingValue: 'sin dato',
+  age: {
+    now: 'Actualizada ahora mismo',
+    minutes: 'Actualizada hace {{count}} min',
+    hours: 'Actualizada hace {{count}} h',
+    days_one: 'Actualizada hace {{count}} día',
+    days_other: 'Actualizada hace {{count}} días',
+    unknown: 'Actualizada antes de cambiar la hora',
+  },
+  privacy: 'Para {{coordinates}}. Tu posición exacta no sale de este móvil.',
+  credit: 'Datos meteorológicos de Open-Meteo.com',
+  stale: 'Previsión desactualizada',
+  lastForecast: 'Esta es la última previsión',
+  failure: {
+    offline: 'Sin conexión.',
+    timeout: 'La conexión va demasiado lenta.',
+    refused: 'El servicio meteorológico no está disponible.',
+    malformed: 'La previsión ha llegado incompleta.',
+  },
+  nextTry: 'Nuevo intento en {{count}} min.',
+  loading: 'Consultando la previsión…',
+  needsConnection: 'La previsión necesita conexión',
+  worksOffline: 'Las horas del eclipse y la brújula siguen funcionando.',
+  notOpen: {
+    title: 'Habrá previsión a partir del {{date}}',
+    message:
+      'La previsión de nubes solo es útil la última semana. Mientras tanto, comprueba que nada te tapará la vista.',
+    action: 'Comprobar la vista',
+  },
+  past: {
+    title: 'Este eclipse ya ha pasado',
+    message: 'Elige un eclipse posterior para ver su previsión.',
+  },
+  notVisible: {
+    title: 'No se ve desde aquí',
+    message: 'Este eclipse no se ve desde este lugar, haga el tiempo que haga.',
+  },
+  backToPlace: 'Volver al lugar',
+  rowLabel: '{{percent}} de nubes en el máximo',
+  staleRowLabel: '{{percent}} de nubes en el máximo, dato desactualizado',
+  staleMark: 'antiguo',
+};

@@ -1,0 +1,26 @@
+import { getEclipse } from '../src/db/eclipses';
+import { forecastCollection, type ForecastHour } from '../src/db/forecastSnapshots';
+import { encodeRecord } from '../src/db/storage/recordCodec';
+import { buildForecastRequest } from '../src/services/forecast/forecastWindow';
+import type { GeoPoint } from '../src/utils/geodesy';
+import { createSampleHours } from './standIns/fakeForecastClient';
+
+/** The `storageItems` of a phone that fetched the sample forecast for `location` at `fetchedAt`. */
+export function createStoredForecast(
+  eclipseId: string,
+  location: GeoPoint,
+  fetchedAt: string,
+  changeHour = (hour: ForecastHour): ForecastHour => hour,
+): Record<string, string> {
+  const request = buildForecastRequest(getEclipse(eclipseId), location);
+  const pointKey = request.point.key;
+  const fetchedAtMs = Date.parse(fetchedAt);
+  return {
+    [`${forecastCollection.name}/${pointKey}`]: encodeRecord(forecastCollection, {
+      pointKey,
+      eclipseId,
+      lastRequest: { timeMs: fetchedAtMs, outcome: 'success' },
+      snapshot: { fetchedAtMs, hours: createSampleHours(request).map(changeHour) },
+    }),
+  };
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet } from 'react-native';
+
+import { AppText } from '../ui/AppText';
+import { MIN_TOUCH_SIZE } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+
+const OPEN_METEO_URL = 'https://open-meteo.com/';
+
+function openWebsite(): void {
+  // The call rejects on a phone without a browser, where the visible credit still names the source.
+  Linking.openURL(OPEN_METEO_URL).catch(() => undefined);
+}
+
+/** The attribution that Open-Meteo's licence requires beside its data. */
+export function OpenMeteoLink(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Touchable role="link" onPress={openWebsite} style={styles.link}>
+      <AppText variant="caption" color="textSecondary" style={styles.text}>
+        {t('forecast.credit')}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin keeps the touch target from spacing the text apart from its neighbours.
+  link: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -8,
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+  },
+  text: { textDecorationLine: 'underline' },
+});

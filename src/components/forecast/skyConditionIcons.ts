@@ -1,0 +1,13 @@
+import type { SkyCondition } from '../../services/forecast/forecastSummary';
+import type { IconName } from '../ui/Icon';
+import type { ColorToken } from '../ui/theme';
+
+export const SKY_CONDITION_ICONS: Record<SkyCondition, { name: IconName; color: ColorToken }> = {
+  clear: { name: 'sunny', color: 'sun' },
+  mostlyClear: { name: 'partly-sunny', color: 'sun' },
+  highCloud: { name: 'partly-sunny-outline', color: 'sun' },
+  partlyCloudy: { name: 'partly-sunny', color: 'textSecondary' },
+  mostlyCloudy: { name: 'cloudy', color: 'textSecondary' },
+  overcast: { name: 'cloud', color: 'textSecondary' },
+  unknown: { name: 'cloud-outline', color: 'textSecondary' },
+};

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '../../../hooks/useFormatter';
+import {
+  formatFailure,
+  formatSnapshotAge,
+  getNamedPeak,
+} from '../../../services/forecast/forecastLabels';
+import type { ReadyForecast } from '../../../services/forecast/forecastState';
+import { RoundedPoint } from '../../../services/forecast/roundedPoint';
+import type { Circumstances } from '../../../services/verdict/types';
+import type { GeoPoint } from '../../../utils/geodesy';
+import { OpenMeteoLink } from '../../forecast/OpenMeteoLink';
+import { SKY_CONDITION_ICONS } from '../../forecast/skyConditionIcons';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { type Action, Notice } from '../../ui/Notice';
+import { CloudLayerTable } from './CloudLayerTable';
+import { TotalCloudChart } from './TotalCloudChart';
+
+interface HeadlineProps {
+  forecast: ReadyForecast;
+  circumstances: Circumstances;
+}
+
+interface ForecastReportProps extends HeadlineProps {
+  location: GeoPoint;
+  /** Absent while the request limit forbids a retry. */
+  retryAction?: Action;
+}
+
+function ForecastHeadline({ forecast, circumstances }: HeadlineProps): ReactElement {
+  const format = useFormatter();
+  const { condition, peakHour } = forecast.summary;
+  const { kind } = getNamedPeak(forecast.visible, circumstances.centralPhase);
+  const time = format.formatShortTime(peakHour.timeMs, circumstances.utcOffsetMinutes);
+  const peak = format.t(`forecast.peakName.${kind}`);
+  return (
+    <View>
+      <View style={styles.headline}>
+        <AppText variant="display" role="heading" style={styles.condition}>
+          {format.t(`forecast.condition.${condition}`)}
+        </AppText>
+        <Icon {...SKY_CONDITION_ICONS[condition]} size={44} />
+      </View>
+      <AppText color="textSecondary">
+        {peakHour.totalPercent === null
+          ? format.t('forecast.peakCloudMissing', { time, peak })
+          : format.t('forecast.peakCloud', {
+              percent: format.formatPercent(peakHour.totalPercent, 0),
+              time,
+              peak,
+            })}
+      </AppText>
+    </View>
+  );
+}
+
+export function ForecastReport({
+  forecast,
+  circumstances,
+  location,
+  retryAction,
+}: ForecastReportProps): ReactElement {
+  const format = useFormatter();
+  const { summary, failure } = forecast;
+  const age = formatSnapshotAge(format, summary.ageMs);
+  const coordinates = format.formatCoordinates(new RoundedPoint(location), 1);
+  const hasNotice = failure !== null || summary.isStale;
+  return (
+    <>
+      <ForecastHeadline forecast={forecast} circumstances={circumstances} />
+      {hasNotice && (
+        <Notice
+          icon={summary.isStale ? 'time-outline' : 'cloud-offline-outline'}
+          color={summary.isStale ? 'accent' : undefined}
+          title={format.t(summary.isStale ? 'forecast.stale' : 'forecast.lastForecast')}
+          message={failure ? `${age}. ${formatFailure(format, failure)}` : `${age}.`}
+          action={retryAction}
+        />
+      )}
+      <TotalCloudChart forecast={forecast} circumstances={circumstances} />
+      <CloudLayerTable summary={summary} utcOffsetMinutes={circumstances.utcOffsetMinutes} />
+      <View>
+        <AppText variant="caption" color="textSecondary">
+          {!hasNotice && `${age}. `}
+          {format.t('forecast.privacy', { coordinates })}
+        </AppText>
+        <OpenMeteoLink />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  condition: { flex: 1, fontSize: 38, lineHeight: 48 },
+});

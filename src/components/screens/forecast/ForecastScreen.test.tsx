@@ -1,0 +1,128 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import type { LaunchOptions } from '../../../../dev/launchOptions';
+import { createStoredForecast } from '../../../../dev/sampleForecasts';
+import { findLocation } from '../../../../dev/sampleLocations';
+import type { Scenario } from '../../../../dev/scenario';
+import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
+import { MS_PER_MINUTE } from '../../../utils/time';
+
+const ECLIPSE_ID = '2027-08-02';
+const location = findLocation('Cádiz');
+
+function renderForecast(
+  scenario: Partial<Scenario> = {},
+  options: LaunchOptions = {},
+  eclipseId = ECLIPSE_ID,
+) {
+  return renderApp({
+    ...options,
+    scenario: { time: '2027-07-28T10:00:00Z', ...scenario },
+    routes: [{ name: 'Forecast', params: { location, eclipseId } }],
+  });
+}
+
+test('the headline describes the local hour nearest to totality', async () => {
+  await renderForecast();
+  expect(screen.getByRole('heading', { name: 'Mostly clear' })).toBeOnTheScreen();
+  expect(screen.getByText('14% cloud at 11:00, near totality')).toBeOnTheScreen();
+});
+
+test('the chart marks the eclipse in local time', async () => {
+  await renderForecast();
+  expect(screen.getByText('Totality 10:45')).toBeOnTheScreen();
+  expect(screen.getByText('Eclipse from 09:40 to 11:59')).toBeOnTheScreen();
+});
+
+test.each(['High at 11:00: 10%', 'Middle at 11:00: 2%', 'Low at 11:00: 6%'])(
+  'the layer table has "%s"',
+  async (label) => {
+    await renderForecast();
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  },
+);
+
+test('a missing value shows as missing', async () => {
+  const storageItems = createStoredForecast(ECLIPSE_ID, location, '2027-07-28T09:50Z', (hour) => ({
+    ...hour,
+    totalPercent: null,
+  }));
+  await renderForecast({}, { savedPlaces: [{ location }], storageItems });
+  expect(screen.getByLabelText('Total cloud at 11:00: no data')).toHaveTextContent('–');
+  expect(screen.getByText('No figure yet')).toBeOnTheScreen();
+});
+
+test('the credit opens Open-Meteo', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderForecast();
+  fireEvent.press(screen.getByRole('link', { name: 'Weather data by Open-Meteo.com' }));
+  expect(openUrl).toHaveBeenCalledWith('https://open-meteo.com/');
+});
+
+test.each([
+  ['Forecast opens on 26 Jul 2027', '2027-07-25T12:00:00Z', ECLIPSE_ID],
+  ['This eclipse is over', '2027-08-03T12:00:00Z', ECLIPSE_ID],
+  ['Not visible from here', '2028-07-20T12:00:00Z', '2028-07-22'],
+])('"%s" makes no request', async (title, time, eclipseId) => {
+  const { forecastClient } = await renderForecast({ time }, {}, eclipseId);
+  expect(screen.getByText(title)).toBeOnTheScreen();
+  expect(forecastClient.requests).toEqual([]);
+});
+
+test('the forecast loads when the window opens while the screen is showing', async () => {
+  await renderForecast({ time: '2027-07-25T23:59:30+02:00' });
+  await advanceTime(MS_PER_MINUTE);
+  expect(screen.getByText('Mostly clear')).toBeOnTheScreen();
+});
+
+test('offline without a snapshot, the forecast needs a connection', async () => {
+  await renderForecast({ connectivity: 'offline' });
+  expect(screen.getByText('Forecast needs a connection')).toBeOnTheScreen();
+});
+
+test('the forecast loads on a return to the app with a connection', async () => {
+  const { changeScenario } = await renderForecast({ connectivity: 'offline' });
+  await changeScenario({ connectivity: 'online' });
+  expect(screen.getByText('Mostly clear')).toBeOnTheScreen();
+});
+
+test('a request shows as loading until it times out after 10 s', async () => {
+  await renderForecast({ connectivity: 'timeout' });
+  expect(screen.getByText('Fetching the forecast…')).toBeOnTheScreen();
+  await advanceTime(10_000);
+  expect(screen.getByText('Forecast needs a connection')).toBeOnTheScreen();
+});
+
+test('after a timeout the user can try again at once', async () => {
+  const { changeScenario } = await renderForecast({ connectivity: 'timeout' });
+  await advanceTime(10_000);
+  await changeScenario({ connectivity: 'online' });
+  await pressButton('Try again');
+  expect(screen.getByText('Mostly clear')).toBeOnTheScreen();
+});
+
+test('a refusal says when the next try is instead of offering one', async () => {
+  await renderForecast({ connectivity: 'error' });
+  expect(screen.getByText(/not available\. Next try in 30 min\./)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});
+
+test('a snapshot older than 6 h is marked as out of date', async () => {
+  const { changeScenario } = await renderForecast();
+  await changeScenario({ connectivity: 'offline', time: '2027-07-28T16:01:00Z' });
+  expect(screen.getByText('Out of date')).toBeOnTheScreen();
+});
+
+test('an open screen refetches once in 30 minutes', async () => {
+  const { forecastClient } = await renderForecast();
+  await advanceTime(59 * MS_PER_MINUTE);
+  expect(forecastClient.requests).toHaveLength(2);
+});
+
+test('a closed screen makes no more requests', async () => {
+  const { forecastClient } = await renderForecast();
+  await pressButton('Back');
+  await advanceTime(31 * MS_PER_MINUTE);
+  expect(forecastClient.requests).toHaveLength(1);
+});

@@ -1,0 +1,14 @@
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/time';
+import { Formatter } from '../i18n/formatter';
+import { formatSnapshotAge } from './forecastLabels';
+
+test.each([
+  [MS_PER_MINUTE - 1, 'Updated just now'],
+  [MS_PER_HOUR - 1, 'Updated 59 min ago'],
+  [MS_PER_HOUR, 'Updated 1 h ago'],
+  [MS_PER_DAY, 'Updated 1 day ago'],
+  [3 * MS_PER_DAY, 'Updated 3 days ago'],
+  [null, 'Updated before the clock was changed'],
+])('an age of %s ms reads "%s"', (ageMs, expectedText) => {
+  expect(formatSnapshotAge(new Formatter('en', true), ageMs)).toBe(expectedText);
+});
