@@ -8,7 +8,7 @@ import type { LaunchOptions } from './launchOptions';
 import { findLocation } from './sampleLocations';
 import type { Scenario } from './scenario';
 
-/** A spot and an eclipse that is visible from it. */
+/** A spot and an eclipse that is visible from it. Times are in whole milliseconds. */
 export interface GuideSample {
   location: ObserverLocation;
   eclipseId: string;
@@ -21,7 +21,13 @@ export function createGuideSample(searchText: string, eclipseId = '2027-08-02'):
   const location = findLocation(searchText);
   const { visible } = getCircumstances(getEclipse(eclipseId), location);
   if (!visible) throw new Error(`Eclipse ${eclipseId} is not visible from "${searchText}"`);
-  return { location, eclipseId, ...visible.interval, peakMs: visible.peak.timeMs };
+  return {
+    location,
+    eclipseId,
+    startMs: Math.ceil(visible.interval.startMs),
+    peakMs: Math.ceil(visible.peak.timeMs),
+    endMs: Math.ceil(visible.interval.endMs),
+  };
 }
 
 /** The interval for a user with a position fix, in whole milliseconds. */

@@ -8,6 +8,7 @@ import type { Scene } from './scene';
 const tarifa = createGuideSample('Tarifa');
 const madrid = createGuideSample('Madrid');
 const seville = createGuideSample('Sevilla', '2028-01-26');
+const barcelona = createGuideSample('Barcelona', '2028-01-26');
 const onLimit = createGuideSample('36.77703, -4.99905');
 const nearLimit = createGuideSample('34.665, -5.5');
 const fixRequired = createGuideSample('34.70, -5.5');
@@ -42,6 +43,10 @@ export const scenes: Scene[] = [
   { name: 'guide-just-ended', ...createGuideLaunch(tarifa, endMs + 11 * MS_PER_SECOND) },
   { name: 'guide-after', ...createGuideLaunch(tarifa, tarifa.endMs + MS_PER_MINUTE) },
   { name: 'guide-ring', ...createGuideLaunch(seville, seville.peakMs) },
+  {
+    name: 'guide-ring-setting',
+    ...createGuideLaunch(barcelona, barcelona.endMs - 3 * MS_PER_MINUTE),
+  },
   { name: 'guide-sunset', ...createGuideLaunch(seville, seville.endMs + MS_PER_MINUTE) },
   { name: 'guide-madrid', ...createGuideLaunch(madrid, madrid.peakMs - 3 * MS_PER_MINUTE) },
   { name: 'guide-limit', ...createGuideLaunch(onLimit, onLimit.peakMs - 2 * MS_PER_MINUTE) },

@@ -76,7 +76,7 @@ export function useRehearsal(
       nowMs: frame?.eclipseTimeMs ?? visible.peak.timeMs,
       isGuideReady: false,
     }),
-    progress: clamp(elapsedMs / REHEARSAL_DURATION_MS, 0, 1),
+    progress: isFinished ? 1 : clamp(elapsedMs / REHEARSAL_DURATION_MS, 0, 1),
     isPlaying: frame !== null,
     startRehearsal() {
       setIsFinished(false);

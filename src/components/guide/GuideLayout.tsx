@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { darkTheme, SCREEN_MARGIN, ThemeContext, useTheme } from '../ui/theme';
+import { darkTheme, SCREEN_MARGIN, type Theme, ThemeContext, useTheme } from '../ui/theme';
 import { useElementSize } from '../ui/useElementSize';
 import { GuideSky, type SkyMoment } from './GuideSky';
 import { MuteButton } from './MuteButton';
@@ -13,9 +13,15 @@ import { MuteButton } from './MuteButton';
 /** The largest text scale of the parts that do not scroll and must stay on screen. */
 export const FIXED_TEXT_SCALE = 1.25;
 
+/** Secondary text needs more contrast on a daylight sky than on the dark background. */
+const SKY_THEME: Theme = {
+  ...darkTheme,
+  colors: { ...darkTheme.colors, textSecondary: '#D3D8E8' },
+};
+
 const DETAILS_HEIGHT_FRACTION = 0.235;
 /** A pinned prompt takes this much from the details and the rest from the sky. */
-const PROMPT_ALLOWANCE = 40;
+const PROMPT_ALLOWANCE = 16;
 
 interface GuideLayoutProps {
   title: string;
@@ -50,7 +56,7 @@ export function GuideLayout(props: GuideLayoutProps): ReactElement {
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       {isFocused && <StatusBar style="light" />}
-      <ThemeContext value={darkTheme}>
+      <ThemeContext value={SKY_THEME}>
         <View style={[styles.stage, !isDark && styles.roundedStage]}>
           {headerSize && sunAreaSize && (
             <GuideSky {...sky} sunAreaTop={headerSize.height} sunAreaSize={sunAreaSize} />

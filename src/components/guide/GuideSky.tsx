@@ -4,6 +4,8 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { Eclipse } from '../../db/eclipses';
 import type { ObserverLocation } from '../../db/observerLocation';
+import { computeSkyScene } from '../../services/verdict/skyScene';
+import { interpolateLinear } from '../../utils/math';
 import { SkyView } from '../sky/SkyView';
 import { darkTheme } from '../ui/theme';
 import type { Size } from '../ui/useElementSize';
@@ -11,7 +13,10 @@ import type { Size } from '../ui/useElementSize';
 const SUN_RADIUS_PER_HEIGHT = 0.27;
 const SUN_RADIUS_PER_WIDTH = 0.17;
 /** How far the sky continues behind the countdown. */
-const SKY_OVERLAP = 72;
+const SKY_OVERLAP = 84;
+const HORIZON_MARGIN = 16;
+const HEADER_SHADE_OPACITY = 0.55;
+const FADE_STEP_COUNT = 8;
 
 export interface SkyMoment {
   eclipse: Eclipse;
@@ -25,6 +30,22 @@ interface GuideSkyProps extends SkyMoment {
   sunAreaSize: Size;
 }
 
+/** A smoothstep fade, because the two ends of a linear one show as bands. */
+function createFadeStops(
+  startY: number,
+  endY: number,
+  startOpacity: number,
+  endOpacity: number,
+): { y: number; opacity: number }[] {
+  return Array.from({ length: FADE_STEP_COUNT + 1 }, (_, index) => {
+    const fraction = index / FADE_STEP_COUNT;
+    return {
+      y: interpolateLinear(startY, endY, fraction),
+      opacity: interpolateLinear(startOpacity, endOpacity, fraction ** 2 * (3 - 2 * fraction)),
+    };
+  });
+}
+
 /** The sky, darkened behind the header and the countdown so that both stay legible by day. */
 export function GuideSky({ sunAreaTop, sunAreaSize, ...moment }: GuideSkyProps): ReactElement {
   const gradientId = useId();
@@ -33,17 +54,19 @@ export function GuideSky({ sunAreaTop, sunAreaSize, ...moment }: GuideSkyProps):
     sunAreaSize.height * SUN_RADIUS_PER_HEIGHT,
     width * SUN_RADIUS_PER_WIDTH,
   );
-  const sunCentreY = sunAreaTop + sunAreaSize.height / 2;
   const sunAreaBottom = sunAreaTop + sunAreaSize.height;
+  const sunAreaCentreY = sunAreaTop + sunAreaSize.height / 2;
   const height = sunAreaBottom + SKY_OVERLAP;
+
+  // A low Sun moves down to the horizon, which stays at the foot of the area.
+  const horizonLimitY = sunAreaBottom - HORIZON_MARGIN;
+  const { horizonY } = computeSkyScene(moment.eclipse, moment.location, moment.timeMs);
+  const sunCentreY = Math.max(sunAreaCentreY, horizonLimitY - horizonY * sunRadius);
+
+  const fadeStartY = Math.max(sunAreaCentreY, Math.min(sunCentreY + sunRadius / 2, horizonLimitY));
   const shadeStops = [
-    { y: 0, opacity: 0.7 },
-    { y: sunAreaTop, opacity: 0.4 },
-    { y: sunCentreY - sunRadius, opacity: 0 },
-    { y: sunCentreY + sunRadius, opacity: 0 },
-    { y: sunAreaBottom, opacity: 0.62 },
-    { y: height - SKY_OVERLAP / 2, opacity: 0.88 },
-    { y: height, opacity: 1 },
+    ...createFadeStops(0, sunAreaCentreY, HEADER_SHADE_OPACITY, 0),
+    ...createFadeStops(fadeStartY, height, 0, 1),
   ];
 
   return (

@@ -5,9 +5,9 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { formatInstruction } from '../../services/guide/guideLabels';
 import type { GuideState } from '../../services/guide/guideState';
 import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
 import { CARD_RADIUS, FONTS, useTheme } from '../ui/theme';
 import { FIXED_TEXT_SCALE } from './GuideLayout';
+import { InstructionIcon } from './InstructionIcon';
 import { getInstructionStyle } from './instructionStyle';
 
 export function InstructionCard({ state }: { state: GuideState }): ReactElement {
@@ -18,7 +18,7 @@ export function InstructionCard({ state }: { state: GuideState }): ReactElement 
   );
   return (
     <View accessible testID="instruction" style={[styles.card, { backgroundColor, borderColor }]}>
-      <Icon name={icon} size={36} color={titleColor} />
+      <InstructionIcon name={icon} size={36} color={titleColor} />
       <View style={styles.text}>
         <AppText color={titleColor} maxFontSizeMultiplier={FIXED_TEXT_SCALE} style={styles.title}>
           {title}

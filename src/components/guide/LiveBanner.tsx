@@ -16,6 +16,7 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { CARD_RADIUS, FONTS, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { InstructionIcon } from './InstructionIcon';
 import { getInstructionStyle } from './instructionStyle';
 import { useOpenGuide } from './useOpenGuide';
 
@@ -70,13 +71,13 @@ function BannerCard({ eclipse, location }: LiveBannerProps): ReactElement | null
         </View>
       </View>
       <View style={[styles.instruction, { backgroundColor, borderColor: theme.colors.border }]}>
-        <Icon name={icon} size={26} color={titleColor} />
+        <InstructionIcon name={icon} size={26} color={titleColor} />
         <View style={styles.fill}>
           <AppText variant="heading" color={titleColor}>
             {title}
           </AppText>
           <AppText variant="caption" color={messageColor}>
-            {isReminderMissing ? `${message} ${t('guide.speech.keepScreenOpen')}` : message}
+            {isReminderMissing ? `${message} ${t('guide.reminder.advice')}` : message}
           </AppText>
         </View>
       </View>

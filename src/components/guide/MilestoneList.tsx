@@ -7,10 +7,12 @@ import type { FilterChange, Milestone } from '../../services/guide/milestones';
 import { getCircumstances } from '../../services/verdict/circumstances';
 import { AppText } from '../ui/AppText';
 import { ListCard } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
 import { EventRow } from '../verdict/EventRow';
+import { TimeRow } from '../verdict/TimeRow';
 import { VerdictGlyph } from '../verdict/VerdictGlyph';
+import { InstructionIcon } from './InstructionIcon';
+
+const GLYPH_SIZE = 28;
 
 interface MilestoneListProps {
   eclipse: Eclipse;
@@ -25,21 +27,18 @@ function FilterChangeRow({
 }: FilterChange & { utcOffsetMinutes: number }): ReactElement {
   const format = useFormatter();
   return (
-    <ListRow
-      title={format.t(`guide.milestone.${kind}`)}
-      subtitle={format.t(`guide.milestone.${kind}Detail`)}
-      leading={
+    <TimeRow
+      glyph={
         kind === 'unfilteredStart' ? (
-          <VerdictGlyph verdict="total" size={28} />
+          <VerdictGlyph verdict="total" size={GLYPH_SIZE} />
         ) : (
-          <Icon name="glasses" size={26} color="accent" />
+          <InstructionIcon name="eclipseGlasses" size={GLYPH_SIZE} color="sun" />
         )
       }
-      trailing={
-        <AppText variant="figure" color="verdictTotal" maxFontSizeMultiplier={1.3}>
-          {format.formatTime(timeMs, utcOffsetMinutes)}
-        </AppText>
-      }
+      title={format.t(`guide.milestone.${kind}`)}
+      details={format.t(`guide.milestone.${kind}Detail`)}
+      time={format.formatTime(timeMs, utcOffsetMinutes)}
+      timeColor="verdictTotal"
     />
   );
 }

@@ -5,7 +5,7 @@ import type { ObserverLocation } from '../../db/observerLocation';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { LiveGuide } from '../../hooks/useLiveGuide';
 import type { PositionFix } from '../../services/device/locationProvider';
-import { MAX_FIX_ACCURACY_M } from '../../services/safety/presence';
+import { isApproximateLocation } from '../../services/places/locationAccuracy';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { MIN_TOUCH_SIZE } from '../ui/theme';
@@ -64,13 +64,11 @@ export function PresencePrompt({ guide, location, onUseFix }: PresencePromptProp
     return <Prompt text={text}>{locationButton}</Prompt>;
   }
 
-  const spotAccuracyM = location.accuracyM ?? 0;
-  const question =
-    spotAccuracyM > MAX_FIX_ACCURACY_M
-      ? t('guide.presence.approximateQuestion', {
-          distance: format.formatDistance(spotAccuracyM / 1000),
-        })
-      : t('guide.presence.question');
+  const question = isApproximateLocation(location)
+    ? t('guide.presence.approximateQuestion', {
+        distance: format.formatDistance((location.accuracyM ?? 0) / 1000),
+      })
+    : t('guide.presence.question');
   return (
     <Prompt text={question}>
       {locationButton}

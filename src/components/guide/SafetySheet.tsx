@@ -58,6 +58,9 @@ export function SafetySheet({ milestone, isAnnular }: SafetySheetProps): ReactEl
         </View>
         <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 8 }]}>
           <AppText>{t(`guide.safetySheet.${rule}`)}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t('guide.safetySheet.optics')}
+          </AppText>
         </ScrollView>
       </View>
     </Animated.View>
@@ -82,5 +85,5 @@ const styles = StyleSheet.create({
     paddingTop: 6,
   },
   title: { flex: 1 },
-  content: { paddingHorizontal: SCREEN_MARGIN },
+  content: { gap: 10, paddingHorizontal: SCREEN_MARGIN },
 });

@@ -1,16 +1,16 @@
 import type { GuideState } from '../../services/guide/guideState';
-import type { IconName } from '../ui/Icon';
 import { type ColorToken, darkTheme, type Theme } from '../ui/theme';
+import type { InstructionIconName } from './InstructionIcon';
 
 export interface InstructionStyle {
-  icon: IconName;
+  icon: InstructionIconName;
   backgroundColor: string;
   borderColor: string;
   titleColor: ColorToken;
   messageColor: ColorToken;
 }
 
-function createFilledStyle(icon: IconName, color: string): InstructionStyle {
+function createFilledStyle(icon: InstructionIconName, color: string): InstructionStyle {
   return {
     icon,
     backgroundColor: color,
@@ -29,9 +29,10 @@ export function getInstructionStyle(
     return createFilledStyle('eye-outline', colors.unfilteredViewing);
   }
   // The light theme's `danger` is a text colour, too dark behind `textOnFill`.
-  if (intervalStage === 'justEnded') return createFilledStyle('warning', darkTheme.colors.danger);
+  if (intervalStage === 'justEnded')
+    return createFilledStyle('eclipseGlasses', darkTheme.colors.danger);
   return {
-    icon: 'glasses',
+    icon: 'eclipseGlasses',
     backgroundColor: colors.surface,
     borderColor: colors.accent,
     titleColor: 'accent',

@@ -26,7 +26,7 @@ function listUtterances(
   const getSampleState = createStateGetter(sample);
   const utterances: string[] = [];
   let previous: GuideState | null = null;
-  let nowMs = Math.ceil(sample.startMs) - 2 * MS_PER_MINUTE;
+  let nowMs = sample.startMs - 2 * MS_PER_MINUTE;
   while (nowMs < sample.endMs + MS_PER_MINUTE) {
     const state = getSampleState(nowMs, overrides);
     const cue = planCue(previous, state, false);

@@ -71,7 +71,7 @@ export function formatCueSpeech(
     case 'approach': {
       const text = formatApproach(format, state, cue.milestone, cue.leadMs);
       return isReminderMissing && cue.milestone.kind === 'unfilteredStart'
-        ? `${text} ${format.t('guide.speech.keepScreenOpen')}`
+        ? `${text} ${format.t('guide.reminder.advice')}`
         : text;
     }
     case 'arrival':

@@ -1,9 +1,9 @@
 import { computeDistanceKm, type GeoPoint } from '../../utils/geodesy';
 import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../utils/time';
 import type { PositionFix } from '../device/locationProvider';
+import { MAX_PRECISE_ACCURACY_M } from '../places/locationAccuracy';
 
-export const SPOT_RADIUS_M = 250;
-export const MAX_FIX_ACCURACY_M = 250;
+const SPOT_RADIUS_M = 250;
 export const MAX_FIX_AGE_MS = 10 * MS_PER_MINUTE;
 export const CONFIRMATION_LIFETIME_MS = 3 * MS_PER_HOUR;
 
@@ -34,15 +34,14 @@ function isCurrent({ timeMs }: { timeMs: number }, maxAgeMs: number, nowMs: numb
 }
 
 function isAccurate({ accuracyM }: PositionFix): boolean {
-  return accuracyM !== null && accuracyM <= MAX_FIX_ACCURACY_M;
+  return accuracyM !== null && accuracyM <= MAX_PRECISE_ACCURACY_M;
 }
 
 /** A coarse fix excludes `spot` only if its whole circle of uncertainty does. */
 function isSpotExcluded(fix: PositionFix, spot: GeoPoint): boolean {
   const uncertaintyM = isAccurate(fix) ? 0 : (fix.accuracyM ?? 0);
-  const isWithinReach =
-    computeDistanceKm(fix, spot) * METRES_PER_KM <= SPOT_RADIUS_M + uncertaintyM;
-  return !isWithinReach;
+  const distanceM = computeDistanceKm(fix, spot) * METRES_PER_KM;
+  return Number.isNaN(distanceM) || distanceM > SPOT_RADIUS_M + uncertaintyM;
 }
 
 /**

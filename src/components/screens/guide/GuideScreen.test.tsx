@@ -128,6 +128,12 @@ describe('presence', () => {
     expect(screen.queryByRole('button', { name: 'I am here' })).toBeNull();
   });
 
+  it('warns before "I am here" when the spot came from an approximate fix', async () => {
+    const sample = { ...tarifa, location: { ...tarifa.location, accuracyM: 3000 } };
+    await renderApp(createGuideLaunch(sample, APPROACH_MS, { position: null }));
+    expect(screen.getByText(/This spot may be 3.0 km out/)).toBeOnTheScreen();
+  });
+
   it('overrides "I am here" with a coarse fix from elsewhere', async () => {
     const app = await openGuide(tarifa.peakMs, { position: null });
     await pressButton('I am here');

@@ -30,7 +30,7 @@ export function RehearsalScreen({ route, navigation }: ScreenProps<'Rehearsal'>)
   return (
     <Screen header={<ScreenHeader title={t('guide.rehearsal.title')} />}>
       <EmptyState
-        icon="glasses"
+        icon="time-outline"
         title={t('guide.rehearsal.unavailableTitle')}
         message={t('guide.rehearsal.unavailableMessage')}
         action={

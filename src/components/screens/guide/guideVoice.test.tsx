@@ -95,6 +95,12 @@ it('keeps speaking while another screen is above the guide', async () => {
   expect(app.speechSynthesizer.utterances.at(-1)?.text).toBe('Glasses on! Glasses on now.');
 });
 
+it('keeps the display on while another screen is above the guide', async () => {
+  const launch = createGuideLaunch(tarifa, tarifa.peakMs);
+  const app = await renderApp({ ...launch, routes: [...launch.routes!, { name: 'About' }] });
+  expect(app.screenWakeLock.isHeld()).toBe(true);
+});
+
 it('plays the voice test without interrupting', async () => {
   const app = await openGuide(tarifa.startMs - 30 * MS_PER_MINUTE);
   await pressButton(/Test the voice/);

@@ -87,7 +87,7 @@ export const guide = {
   },
   early: {
     title: 'The live guide starts at {{time}}',
-    message: 'Come back on {{date}}, an hour before the eclipse. It will speak each step.',
+    message: 'On {{date}}, from an hour before the eclipse, it speaks each step aloud.',
   },
   presence: {
     question: 'Are you at this exact spot?',
@@ -102,6 +102,7 @@ export const guide = {
   reminder: {
     title: 'Keep this screen open',
     message: 'Without notifications, a locked phone cannot tell you to put your glasses back on.',
+    advice: 'Keep this screen open.',
     allow: 'Allow notifications',
   },
   milestone: {
@@ -112,17 +113,20 @@ export const guide = {
   },
   safetySheet: {
     title: 'Protect your eyes',
-    filterRule: 'Look at the Sun only through certified ISO 12312-2 filters, never sunglasses.',
-    annular: 'An annular eclipse has no safe moment. Use ISO 12312-2 filters throughout.',
-    unfilteredStart: 'Keep your ISO 12312-2 filters on while any part of the Sun still shines.',
+    optics: 'Cameras and binoculars need their own solar filter.',
+    filterRule:
+      'Look at the Sun only through certified ISO\u00A012312-2 filters, never sunglasses.',
+    annular: 'An annular eclipse has no safe moment. Use ISO\u00A012312-2 filters throughout.',
+    unfilteredStart:
+      'Keep your ISO\u00A012312-2 filters on while any part of the Sun still shines.',
     unfilteredEnd:
-      'Put your ISO 12312-2 filters back on at the first sunlight, even if it is early.',
+      'Put your ISO\u00A012312-2 filters back on at the first sunlight, even if it is early.',
   },
   voice: {
     mute: 'Mute the voice',
     unmute: 'Turn the voice on',
     test: 'Test the voice',
-    testHint: 'Turn the volume up. It speaks even on silent.',
+    testHint: 'Turn the volume up first',
     mutedHint: 'The guide is muted and will only vibrate.',
     failed: 'This phone could not speak. Check its text-to-speech settings.',
   },
@@ -132,7 +136,6 @@ export const guide = {
     unfilteredStart: 'Glasses off, if the Sun is fully covered.',
     endWarning: '{{countdown}}. Get ready.',
     unfilteredEnd: 'Glasses on! Glasses on now.',
-    keepScreenOpen: 'Keep this screen open.',
     advice: {
       filtered: 'Keep your glasses on.',
       waitForCue: 'Keep your glasses on until I tell you.',

@@ -33,7 +33,7 @@ export const guide: typeof english = {
     sunrise: 'El Sol sale en',
     sunset: 'El Sol se pone en',
     unfilteredStart: 'Totalidad segura en',
-    unfilteredEnd: 'Gafas puestas en',
+    unfilteredEnd: 'Ponte las gafas en',
   },
   duration: {
     days_one: '{{count}} día',
@@ -58,11 +58,11 @@ export const guide: typeof english = {
     afterTotality: 'Vuelve la luz del Sol. Lleva las gafas el resto del eclipse.',
     guideNotReady: 'Mantén esta pantalla abierta para seguir la totalidad.',
     annular: 'En un eclipse anular no hay ningún momento seguro, ni en el anillo.',
-    partial: 'Aquí el Sol nunca se cubre del todo: no hay ningún momento seguro.',
-    limit: 'Este punto está en el límite de la franja: no hay ningún momento seguro.',
-    mismatch: 'El dato oficial y este punto no coinciden: no hay ningún momento seguro.',
+    partial: 'Aquí el Sol no se cubre del todo: no hay ningún momento seguro.',
+    limit: 'En el límite de la franja no hay ningún momento seguro.',
+    mismatch: 'El dato oficial y el cálculo difieren: no hay momento seguro.',
     nearLimit: 'Tan cerca del borde de la franja no hay ningún momento seguro.',
-    fixRequired: 'Tan cerca del borde, solo el GPS puede confirmar un momento seguro.',
+    fixRequired: 'Tan cerca del borde, hace falta que el GPS confirme tu posición.',
     unconfirmed: 'Llévalas, incluso en la totalidad, hasta confirmar tu posición.',
     elsewhere: 'Estas horas no valen para el lugar donde estás.',
     notVisible: 'Nunca mires al Sol sin filtros homologados.',
@@ -92,7 +92,7 @@ export const guide: typeof english = {
   },
   early: {
     title: 'Inicio de la guía en directo: {{time}}',
-    message: 'Vuelve el {{date}}, una hora antes del eclipse. Te dirá cada paso en voz alta.',
+    message: 'El {{date}}, desde una hora antes, te dirá cada paso en voz alta.',
   },
   presence: {
     question: '¿Estás justo en este punto?',
@@ -107,26 +107,31 @@ export const guide: typeof english = {
   reminder: {
     title: 'Mantén esta pantalla abierta',
     message: 'Sin notificaciones, el móvil bloqueado no puede avisarte de que te pongas las gafas.',
+    advice: 'Mantén esta pantalla abierta.',
     allow: 'Permitir notificaciones',
   },
   milestone: {
     unfilteredStart: 'Totalidad segura',
     unfilteredStartDetail: 'Tras el último destello',
-    unfilteredEnd: 'Gafas puestas',
+    unfilteredEnd: 'Ponte las gafas',
     unfilteredEndDetail: 'Aviso 15 s antes',
   },
   safetySheet: {
     title: 'Protege tus ojos',
-    filterRule: 'Mira al Sol solo con filtros homologados ISO 12312-2, nunca con gafas de sol.',
-    annular: 'En un eclipse anular no hay ningún momento seguro. Usa siempre filtros ISO 12312-2.',
-    unfilteredStart: 'Mantén los filtros ISO 12312-2 mientras brille cualquier parte del Sol.',
-    unfilteredEnd: 'Ponte los filtros ISO 12312-2 al primer destello, aunque llegue antes de hora.',
+    optics: 'Cámaras y prismáticos necesitan su propio filtro.',
+    filterRule:
+      'Mira al Sol solo con filtros homologados ISO\u00A012312-2, nunca con gafas de sol.',
+    annular:
+      'En un eclipse anular no hay ningún momento seguro. Usa siempre filtros ISO\u00A012312-2.',
+    unfilteredStart: 'Mantén los filtros ISO\u00A012312-2 mientras brille cualquier parte del Sol.',
+    unfilteredEnd:
+      'Ponte los filtros ISO\u00A012312-2 al primer destello, aunque llegue antes de hora.',
   },
   voice: {
     mute: 'Silenciar la voz',
     unmute: 'Activar la voz',
     test: 'Probar la voz',
-    testHint: 'Sube el volumen. Suena incluso en silencio.',
+    testHint: 'Sube antes el volumen',
     mutedHint: 'La guía está silenciada y solo vibrará.',
     failed: 'El móvil no ha podido hablar. Revisa sus ajustes de síntesis de voz.',
   },
@@ -136,7 +141,6 @@ export const guide: typeof english = {
     unfilteredStart: 'Gafas fuera, si el Sol está cubierto del todo.',
     endWarning: '{{countdown}}. Prepárate.',
     unfilteredEnd: '¡Ponte las gafas! Ponte las gafas ya.',
-    keepScreenOpen: 'Mantén esta pantalla abierta.',
     advice: {
       filtered: 'Sigue con las gafas puestas.',
       waitForCue: 'Sigue con las gafas puestas hasta que te avise.',
