@@ -82,7 +82,7 @@ function SkyLayers({ scene, width, height, sunRadius, sunCentreY }: SkyLayersPro
             cy={moon.y}
             r={moon.radius}
             fill={darkTheme.colors.moon}
-            opacity={scene.obscuration ** 30}
+            opacity={Math.max(beadOpacity, scene.obscuration ** 30)}
           />
           <Path d={buildCrescentPath(sunRadius, moon)} fill={sunColor} fillRule="evenodd" />
           {beadOpacity > 0 && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
@@ -20,18 +20,19 @@ interface EmptyStateProps {
 /** An empty, offline, denied or error state: a drawing, one sentence and one next action. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const gradientId = useId();
   return (
     <View style={styles.container}>
       <View style={styles.drawing}>
         <Svg width={DRAWING_SIZE} height={DRAWING_SIZE} viewBox="-74 -74 148 148">
           <Defs>
-            <RadialGradient id="emptyStateGlow">
+            <RadialGradient id={gradientId}>
               <Stop offset={0.5} stopColor={colors.sun} stopOpacity={0.3} />
               <Stop offset={0.7} stopColor={colors.sun} stopOpacity={0.08} />
               <Stop offset={1} stopColor={colors.sun} stopOpacity={0} />
             </RadialGradient>
           </Defs>
-          <Circle r={74} fill="url(#emptyStateGlow)" />
+          <Circle r={74} fill={`url(#${gradientId})`} />
           <Circle
             r={64}
             fill="none"

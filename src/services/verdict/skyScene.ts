@@ -7,7 +7,7 @@ export const SUN_ANGULAR_RADIUS_DEG = 0.267;
 /** Below this altitude the sky takes on sunset colours. */
 const SUNSET_COLOR_ALTITUDE_DEG = 11;
 /** The corona fades in, and the last sunlight glares, above this obscuration. */
-const DIAMOND_RING_OBSCURATION = 0.985;
+const DIAMOND_RING_OBSCURATION = 0.997;
 /** Just above 1, so that the drawing at C2 and at C3 still shows the bead. */
 const COVERED_MAGNITUDE = 1.0002;
 /** The width of sunlight, in solar radii, that is drawn where totality is not promised. */
