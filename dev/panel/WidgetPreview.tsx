@@ -12,10 +12,10 @@ import { type FakeWidgetPublisher, findWidgetEntry } from '../standIns/fakeWidge
 /** The sizes of iOS's small and medium widgets on a 375-point screen. */
 const WIDGET_HEIGHT = 155;
 const MEDIUM_WIDTH = 329;
-const PADDING = 16;
+const PADDING = 14;
 const MAX_VALUE_FONT_SIZE = 46;
-/** The mean width of a character of the display font, as a fraction of its size. */
-const CHARACTER_WIDTH = 0.57;
+/** The widest mean width of a character of the display font, as a fraction of its size. */
+const CHARACTER_WIDTH = 0.64;
 
 /** "1:05:09" or "5:09", as both systems' timers write it. */
 function formatCountdown(remainingMs: number): string {
@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginBottom: 'auto',
   },
-  detail: { fontSize: 12, lineHeight: 15 },
+  detail: { fontSize: 12, lineHeight: 15, letterSpacing: -0.2 },
 });

@@ -86,7 +86,7 @@ export function EclipseWidget(
     <HStack
       spacing={16}
       modifiers={[
-        padding({ all: 16 }),
+        padding({ all: 14 }),
         frame({ maxWidth: Infinity, maxHeight: Infinity }),
         // iOS 16 has neither content margins nor container backgrounds.
         environment.widgetContentMargins

@@ -12,7 +12,7 @@ import {
   SPANISH,
   TARIFA,
 } from '../../../test/alertFixtures';
-import { ALERT_KINDS } from '../../db/settings';
+import { ALERT_KINDS, type AlertKind } from '../../db/settings';
 import type { UserData } from '../../db/userData';
 import type { Alert } from './alertScheduler';
 import { computeExpectedAlerts } from './expectedAlerts';
@@ -146,7 +146,7 @@ describe('after any sequence of changes and scheduler failures', () => {
     deletedIndexes: fc.uniqueArray(indexArbitrary, { maxLength: 5 }),
     mutedIndex: indexArbitrary,
     primaryIndex: indexArbitrary,
-    alertKinds: fc.oneof(fc.constant([...ALERT_KINDS]), fc.subarray([...ALERT_KINDS])),
+    alertKinds: fc.oneof(fc.constant<AlertKind[]>([...ALERT_KINDS]), fc.subarray([...ALERT_KINDS])),
     format: fc.constantFrom(ENGLISH, SPANISH),
     phone: fc.record({
       time: fc.constantFrom(...TIMES),

@@ -39,7 +39,7 @@ test.each(['getAllKeys', 'getItem'] as const)(
   async (method) => {
     const { alertScheduler, storage, widgetPublisher, refresh } = await createFixture();
     await refresh();
-    storage[method] = () => Promise.reject(new Error('The phone is locked'));
+    jest.spyOn(storage, method).mockRejectedValue(new Error('The phone is locked'));
     expect(await refresh()).toBe(false);
     expect(alertScheduler.getScheduledAlerts()).toHaveLength(5);
     expect(widgetPublisher.timeline.getState()[0].title).toBe('Tarifa');

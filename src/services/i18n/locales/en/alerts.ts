@@ -9,7 +9,7 @@ export const alerts = {
     totalityEnd: 'Glasses back on',
   },
   kindHint: {
-    totalityStart: 'Only where the eclipse is total',
+    totalityStart: 'Only where it is total',
     totalityEnd: 'Shortly before totality ends',
   },
   settingsNote: 'Turn alerts on or off for each place on its own screen. They need no signal.',
@@ -19,7 +19,7 @@ export const alerts = {
     off: 'They need no signal',
     scheduled_one: '{{count}} alert scheduled',
     scheduled_other: '{{count}} alerts scheduled',
-    otherEclipse: 'These alerts are for the next eclipse here, on {{date}}.',
+    otherEclipse: 'For the next eclipse here, on {{date}}.',
     reason: {
       scheduling: 'Scheduling…',
       permission: 'Notifications are not allowed',
@@ -40,7 +40,7 @@ export const alerts = {
     settingsUnavailable: 'Open your phone’s Settings app and choose Umbrario.',
     denied: {
       title: 'Notifications are off',
-      message: 'No eclipse alerts are scheduled. Allow notifications and they are set at once.',
+      message: 'No eclipse alerts are scheduled until you allow notifications.',
     },
     undetermined: {
       title: 'Alerts need your permission',
@@ -59,7 +59,7 @@ export const alerts = {
       title_one: 'No room for the alerts of {{count}} place',
       title_other: 'No room for the alerts of {{count}} places',
       message:
-        'Left out: {{places}}. A phone holds a limited number of alerts. Turn them off for another place to make room.',
+        'Left out: {{places}}. Your phone limits alerts, so turn them off for another place.',
       more: '{{places}} and {{count}} more',
     },
   },

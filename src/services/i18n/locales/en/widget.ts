@@ -9,7 +9,7 @@ export const widget = {
   notVisible: 'Not visible from here',
   noEclipse: 'No later eclipse',
   openApp: 'Open the app to see it',
-  updateApp: 'Update the app for more',
+  updateApp: 'Update the app',
   filterRule: {
     total: 'Glasses on before totality ends',
     annular: 'Keep glasses on',

@@ -12,7 +12,7 @@ export const alerts: typeof english = {
   },
   kindHint: {
     totalityStart: 'Solo donde el eclipse es total',
-    totalityEnd: 'Poco antes del fin de la totalidad',
+    totalityEnd: 'Poco antes de que acabe',
   },
   settingsNote: 'Los avisos de cada lugar se activan en su pantalla. No necesitan cobertura.',
   place: {
@@ -21,7 +21,7 @@ export const alerts: typeof english = {
     off: 'No necesitan cobertura',
     scheduled_one: '{{count}} aviso programado',
     scheduled_other: '{{count}} avisos programados',
-    otherEclipse: 'Estos avisos son del próximo eclipse que se verá aquí, el {{date}}.',
+    otherEclipse: 'Para el próximo eclipse aquí, el {{date}}.',
     reason: {
       scheduling: 'Programando…',
       permission: 'Las notificaciones no están permitidas',

@@ -9,7 +9,7 @@ export const widget: typeof english = {
   noPlace: 'Sin lugares',
   addPlace: 'Añade un lugar',
   notVisible: 'No se ve desde aquí',
-  noEclipse: 'No hay más eclipses',
+  noEclipse: 'Sin más eclipses',
   openApp: 'Abre la app para verlo',
   updateApp: 'Actualiza la app',
   filterRule: {
