@@ -7,6 +7,7 @@ import type { Scene } from './scene';
 const ECLIPSE_ID = '2027-08-02';
 const FINAL_WEEK_TIME = '2027-07-28T10:00:00Z';
 const cadiz = findLocation('Cádiz');
+const savedPlaces = ['Cádiz', 'Tarifa', 'Madrid'].map((name) => ({ location: findLocation(name) }));
 
 function createScene(
   state: string,
@@ -58,9 +59,11 @@ export const scenes: Scene[] = [
   createScene('not-open', { time: '2027-01-10T12:00:00Z' }),
   createScene('past', { time: '2027-08-03T12:00:00Z' }),
   createScene('not-visible', { time: '2027-02-02T12:00:00Z' }, cadiz, '2027-02-06'),
+  { name: 'forecast-on-home', scenario: { time: FINAL_WEEK_TIME }, savedPlaces },
   {
-    name: 'forecast-on-home',
+    name: 'forecast-on-compare',
     scenario: { time: FINAL_WEEK_TIME },
-    savedPlaces: ['Cádiz', 'Tarifa', 'Luxor'].map((name) => ({ location: findLocation(name) })),
+    savedPlaces,
+    routes: [{ name: 'Compare', params: { eclipseId: ECLIPSE_ID } }],
   },
 ];
