@@ -34,6 +34,11 @@ export const scenes: Scene[] = [
   { name: 'map-card-not-visible', routes: createRoutes('2027-02-06', 'Luxor') },
   { name: 'map-card-partial-eclipse', routes: createRoutes('2029-01-14', 'Chicago') },
   {
+    name: 'map-card-12-hour',
+    settings: { use24h: false },
+    routes: createRoutes('2027-08-02', 'Tarifa'),
+  },
+  {
     name: 'map-whole-path',
     savedPlaces,
     routes: createRoutes('2027-08-02'),

@@ -9,6 +9,9 @@ export type MapRendererStatus = 'loading' | 'retrying' | 'online' | 'offline';
 
 export interface MapRenderer {
   status: MapRendererStatus;
+  /** True from `dismissNotice` until the next `retryLoad`. */
+  isNoticeDismissed: boolean;
+  dismissNotice(): void;
   handleLoad(): void;
   handleError(): void;
   retryLoad(): void;
@@ -17,6 +20,7 @@ export interface MapRenderer {
 /** Tracks the online renderer. An error after it has loaded also returns to the offline one. */
 export function useMapRenderer(): MapRenderer {
   const [status, setStatus] = useState<MapRendererStatus>('loading');
+  const [isNoticeDismissed, setIsNoticeDismissed] = useState(false);
 
   // A load event can follow an error, and then means that every request has ended, not succeeded.
   const handleLoad = useCallback(
@@ -24,7 +28,6 @@ export function useMapRenderer(): MapRenderer {
     [],
   );
   const handleError = useCallback(() => setStatus('offline'), []);
-  const retryLoad = useCallback(() => setStatus('retrying'), []);
 
   useEffect(() => {
     if (status !== 'loading' && status !== 'retrying') return;
@@ -32,5 +35,15 @@ export function useMapRenderer(): MapRenderer {
     return () => clearTimeout(timer);
   }, [status, handleError]);
 
-  return { status, handleLoad, handleError, retryLoad };
+  return {
+    status,
+    isNoticeDismissed,
+    dismissNotice: () => setIsNoticeDismissed(true),
+    handleLoad,
+    handleError,
+    retryLoad() {
+      setIsNoticeDismissed(false);
+      setStatus('retrying');
+    },
+  };
 }

@@ -15,7 +15,7 @@ import {
   isPointInView,
   type MapViewport,
   revealPoint,
-} from '../services/map/viewport';
+} from '../services/map/screenFraming';
 import { getCircumstances } from '../services/verdict/circumstances';
 import { selectEclipse } from '../services/verdict/eclipseSchedule';
 import { usePrimaryPlace } from './useAppState';

@@ -8,8 +8,11 @@ import { resolveCoordinates } from '../location/resolveLocation';
 import { findSavedPlace } from '../places/savedPlaceRules';
 import { getCircumstances } from '../verdict/circumstances';
 import type { Verdict } from '../verdict/types';
-import type { MapLayerVisibility, MapMarker } from './mapView';
-import { findTappedPoint } from './viewport';
+import type { MapCamera, MapLayerVisibility, MapMarker } from './mapView';
+import { findTappedPoint } from './screenFraming';
+
+/** A phone shows about 35° of longitude at this zoom. */
+const MIN_LOCAL_TIME_ZOOM = 3;
 
 /** The switches of the legend. */
 export interface MapScreenLayers extends MapLayerVisibility {
@@ -72,16 +75,17 @@ export function resolveTap(
 
 /**
  * The offset in which the map shows times: the pin's, else the primary place's if it sees the
- * eclipse, else the one at the centre of the view.
+ * eclipse, else the one at the centre of the view, or 0 for a view of many time zones.
  */
 export function selectUtcOffsetMinutes(
   eclipse: Eclipse,
   pin: ObserverLocation | null,
   primaryLocation: ObserverLocation | null,
-  viewCentre: GeoPoint,
+  camera: MapCamera,
 ): number {
   if (pin) return getCircumstances(eclipse, pin).utcOffsetMinutes;
   const primaryCircumstances = primaryLocation && getCircumstances(eclipse, primaryLocation);
   if (primaryCircumstances?.visible) return primaryCircumstances.utcOffsetMinutes;
-  return getUtcOffsetMinutes(resolveCoordinates(viewCentre).timeZone, eclipse.greatest.timeMs);
+  if (camera.zoom < MIN_LOCAL_TIME_ZOOM) return 0;
+  return getUtcOffsetMinutes(resolveCoordinates(camera).timeZone, eclipse.greatest.timeMs);
 }

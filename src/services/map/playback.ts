@@ -13,7 +13,7 @@ import { getCircumstances } from '../verdict/circumstances';
 import { computeObscurationPercent } from '../verdict/visibleEclipse';
 import type { MapSize } from './camera';
 import type { MapCamera, MapShadow } from './mapView';
-import { isPointInView, unprojectFromScreen } from './viewport';
+import { isPointInView, unprojectFromScreen } from './screenFraming';
 
 /** Multiples of real time. */
 const SPEED_FACTORS = [10, 20, 30, 60, 120, 200, 300, 600, 900];

@@ -133,7 +133,7 @@ function renderLineLabels(style: MapStyle, layers: MapLayerVisibility): ReactEle
         key={`${kind}-label`}
         id={`eclipse-${kind}-label`}
         filter={createKindFilter(kind)}
-        minZoomLevel={minZoom}
+        minZoomLevel={minZoom ?? MIN_ZOOM_BY_LAYER.lineLabel}
         style={{
           ...createLineLabelStyle(style, style.labelColors[paint], labelPosition),
           ...createVisibilityStyle(!layer || layers[layer]),

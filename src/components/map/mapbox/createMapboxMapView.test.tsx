@@ -251,16 +251,13 @@ describe('events', () => {
     expect(props[name]).toHaveBeenCalledWith({ latitude: -17, longitude: -170 });
   });
 
-  it('reports a loaded map', async () => {
-    const { onLoad } = await renderMap();
-    emitNativeEvent('onMapChange', {}, RNMBXModule.EventTypes.DidFinishLoadingMap);
-    expect(onLoad).toHaveBeenCalledTimes(1);
-  });
-
-  it('reports a loading error', async () => {
-    const { onError } = await renderMap();
-    emitNativeEvent('onMapChange', {}, RNMBXModule.EventTypes.MapLoadingError);
-    expect(onError).toHaveBeenCalledTimes(1);
+  it.each([
+    ['onLoad', 'DidFinishLoadingMap'],
+    ['onError', 'MapLoadingError'],
+  ] as const)('%s is called for %s', async (name, eventType) => {
+    const props = await renderMap();
+    emitNativeEvent('onMapChange', {}, RNMBXModule.EventTypes[eventType]);
+    expect(props[name]).toHaveBeenCalledTimes(1);
   });
 });
 

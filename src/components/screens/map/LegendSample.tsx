@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, Ellipse, Line, Rect } from 'react-native-svg';
 
 import type { MapScreenLayers } from '../../../services/map/mapContent';
-import { getMapStyle, getMarkerStyle, type LineStyle, type MarkerStyle } from '../../map/mapStyle';
+import {
+  type FillStyle,
+  getMapStyle,
+  getMarkerStyle,
+  type LineStyle,
+  type MarkerStyle,
+} from '../../map/mapStyle';
 import { type Theme, useTheme } from '../../ui/theme';
 
 const WIDTH = 48;
@@ -30,7 +36,7 @@ function renderLine({ color, width, opacity, dash }: LineStyle, y = CENTRE_Y): R
   );
 }
 
-function renderStrip({ color, opacity }: { color: string; opacity: number }): ReactElement {
+function renderStrip({ color, opacity }: FillStyle): ReactElement {
   const y = CENTRE_Y - STRIP_HEIGHT / 2;
   return <Rect y={y} width={WIDTH} height={STRIP_HEIGHT} fill={color} opacity={opacity} />;
 }

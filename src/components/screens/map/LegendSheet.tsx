@@ -7,6 +7,7 @@ import type { MapScreenLayers } from '../../../services/map/mapContent';
 import { AppText } from '../../ui/AppText';
 import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { LegendSample, type LegendSampleKind } from './LegendSample';
@@ -26,6 +27,8 @@ interface LegendSheetProps {
   offsetLabel: string;
   layers: MapScreenLayers;
   onLayersChange(layers: MapScreenLayers): void;
+  /** Present while the online renderer is unavailable. */
+  onRetry?(): void;
   onClose(): void;
 }
 
@@ -38,6 +41,7 @@ export function LegendSheet({
   offsetLabel,
   layers,
   onLayersChange,
+  onRetry,
   onClose,
 }: LegendSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -70,6 +74,14 @@ export function LegendSheet({
         {renderEntry('shadow', t('map.legend.shadow'), t('map.legend.shadowDetail'))}
         {renderEntry('user', t('map.legend.user'))}
       </ListCard>
+      {onRetry && (
+        <Notice
+          icon="cloud-offline-outline"
+          title={t('map.legend.offline')}
+          message={t('map.legend.offlineDetail')}
+          action={{ label: t('map.legend.loadStreets'), onPress: onRetry }}
+        />
+      )}
       <AppText variant="caption" color="textSecondary">
         {t(hasPath ? 'map.legend.seaLevel' : 'map.legend.noPath')}
       </AppText>

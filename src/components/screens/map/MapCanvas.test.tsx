@@ -67,6 +67,15 @@ describe('renderer switch', () => {
     expect(screen.queryByText(NOTICE)).toBeNull();
   });
 
+  it('offers the retry in the legend after the notice is dismissed', async () => {
+    const { map } = await renderMapScreen(undefined, { behaviour: 'fail' });
+    await pressButton('Close');
+    map.behaviour = 'hang';
+    await pressButton('Legend and layers');
+    await pressButton('Load streets');
+    expect(screen.getByText('Loading streets…')).toBeOnTheScreen();
+  });
+
   it('carries the camera and the pin from the offline map to the online one', async () => {
     const { map } = await renderMapScreen(undefined, { behaviour: 'hang' });
     act(() => queryOfflineMapProps()?.onCameraChange(CAMERA));

@@ -2,15 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { MapCamera } from '../../../services/map/mapView';
+import { FLOATING_CONTROLS_HEIGHT, type MapCamera } from '../../../services/map/mapView';
 import { IconButton } from '../../ui/IconButton';
-import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { ScaleBar } from './ScaleBar';
 
 export const CONTROL_MARGIN = 12;
-/** Below the controls, each renderer draws its credits: text at the right or a logo at the left. */
-const CREDIT_HEIGHT = 20;
-export const CONTROLS_HEIGHT = MIN_TOUCH_SIZE + CREDIT_HEIGHT;
 
 interface MapControlsProps {
   camera: MapCamera;
@@ -58,7 +54,8 @@ export function MapControls({
 
 const styles = StyleSheet.create({
   controls: {
-    height: CONTROLS_HEIGHT,
+    // The space below the controls is left for the renderer's credits.
+    height: FLOATING_CONTROLS_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',

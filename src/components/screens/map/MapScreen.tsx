@@ -105,6 +105,11 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
     selection.removePin();
   }
 
+  function retryFromLegend(): void {
+    setIsLegendOpen(false);
+    renderer.retryLoad();
+  }
+
   function renderPanel(): ReactElement {
     if (isPlaybackOpen) {
       return (
@@ -145,7 +150,6 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
         onLongPress={(point) => openPlaceDetail(pinTappedPoint(point))}
       />
       <View
-        testID="mapTopBar"
         onLayout={handleTopLayout}
         style={[styles.top, { paddingTop: safeArea.top + EDGE_GAP }]}
       >
@@ -191,6 +195,7 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
           offsetLabel={offsetLabel}
           layers={layers}
           onLayersChange={setLayers}
+          onRetry={renderer.status === 'offline' ? retryFromLegend : undefined}
           onClose={() => setIsLegendOpen(false)}
         />
       )}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MapPosition } from '../../../hooks/useMapPosition';
@@ -18,7 +18,6 @@ export function MapStatusNotice({
   onLocate,
 }: MapStatusNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  const [isConnectionNoticeShown, setIsConnectionNoticeShown] = useState(true);
   const { requestStatus } = position;
 
   if (requestStatus !== 'idle') {
@@ -34,11 +33,10 @@ export function MapStatusNotice({
     );
   }
 
-  if (!isConnectionNoticeShown) return null;
-  const dismissNotice = (): void => setIsConnectionNoticeShown(false);
+  if (renderer.isNoticeDismissed) return null;
   switch (renderer.status) {
     case 'retrying':
-      return <MapNotice title={t('map.offline.loading')} onDismiss={dismissNotice} />;
+      return <MapNotice title={t('map.offline.loading')} onDismiss={renderer.dismissNotice} />;
     case 'offline':
       return (
         <MapNotice
@@ -46,7 +44,7 @@ export function MapStatusNotice({
           message={t('map.offline.message')}
           icon="cloud-offline-outline"
           onRetry={renderer.retryLoad}
-          onDismiss={dismissNotice}
+          onDismiss={renderer.dismissNotice}
         />
       );
     default:

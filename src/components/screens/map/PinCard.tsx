@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Eclipse } from '../../../db/eclipses';
@@ -41,10 +41,12 @@ function MismatchLine(props: { icon: IconName; color: ColorToken; text: string }
 }
 
 function FigureRow({ figures }: Pick<PinSummaryText, 'figures'>): ReactElement {
+  const hasLargeText = useWindowDimensions().fontScale > 1;
+  // The last caption wraps to make room for a 12-hour time. Large text wraps the row instead.
   return (
-    <View style={styles.spread}>
-      {figures.map(({ value, caption }) => (
-        <View key={caption} accessible>
+    <View style={[styles.spread, !hasLargeText && styles.singleLine]}>
+      {figures.map(({ value, caption }, index) => (
+        <View key={caption} accessible style={index === figures.length - 1 && styles.shrinking}>
           <AppText variant="figure">{value}</AppText>
           <AppText variant="caption" color="textSecondary">
             {caption}
@@ -135,6 +137,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   fill: { flex: 1 },
   spread: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+  singleLine: { flexWrap: 'nowrap', columnGap: 12 },
+  shrinking: { flexShrink: 1 },
   mismatch: { gap: 2 },
   mismatchLine: { flexDirection: 'row', gap: 8 },
   openButton: { flex: 1, minHeight: MIN_TOUCH_SIZE },

@@ -2,13 +2,12 @@ import { useMemo } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { MapViewProps } from '../../../services/map/mapView';
-import type { MapViewport } from '../../../services/map/viewport';
+import { FLOATING_CONTROLS_HEIGHT, type MapViewProps } from '../../../services/map/mapView';
+import type { MapViewport } from '../../../services/map/screenFraming';
 import { useElementSize } from '../../ui/useElementSize';
-import { CONTROLS_HEIGHT } from './MapControls';
 
 /** Typical heights, which frame the first camera before any layout event. */
-const ESTIMATED_HEIGHTS = { topBar: 52, pinCard: 200, hint: 50 };
+const ESTIMATED_HEIGHTS = { topBar: 52, pinCard: 190, hint: 50 };
 
 interface MapLayout {
   /** What the top bar and the bottom panel cover. */
@@ -31,7 +30,7 @@ export function useMapLayout(hasInitialPin: boolean): MapLayout {
   const size = useMemo(() => ({ width, height }), [width, height]);
   const coveredInsets = useMemo(() => ({ top, bottom }), [top, bottom]);
   const viewport = useMemo(
-    () => ({ size, insets: { top, bottom: bottom + CONTROLS_HEIGHT } }),
+    () => ({ size, insets: { top, bottom: bottom + FLOATING_CONTROLS_HEIGHT } }),
     [size, top, bottom],
   );
   return { coveredInsets, viewport, handleTopLayout, handleBottomLayout };

@@ -59,6 +59,9 @@ export const map = {
     timeMarksDetail: 'Maximum, in {{offset}}',
     savedPlaces: 'Your places',
     savedPlacesDetail: 'Coloured by verdict',
+    offline: 'This is the built-in map',
+    offlineDetail: 'The path, the towns and all times work offline. Streets need a connection.',
+    loadStreets: 'Load streets',
     seaLevel: 'Lines are drawn for sea level. A pin allows for the height of the ground.',
   },
   playback: {

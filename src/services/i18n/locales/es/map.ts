@@ -54,7 +54,7 @@ export const map: typeof english = {
     centreLineDetail: 'Donde más dura',
     limitStripDetail: 'A menos de {{distance}} del límite: no se puede asegurar',
     shadow: 'La sombra de la Luna',
-    shadowDetail: 'Reprodúcela para verla cruzar el mapa',
+    shadowDetail: 'Dale a reproducir para verla',
     user: 'Tu ubicación',
     noPath: 'Este eclipse es parcial en todas partes, así que no tiene franja.',
     durationContours: 'Duración',
@@ -65,6 +65,10 @@ export const map: typeof english = {
     timeMarksDetail: 'Máximo, en {{offset}}',
     savedPlaces: 'Tus lugares',
     savedPlacesDetail: 'Con el color de su eclipse',
+    offline: 'Este es el mapa integrado',
+    offlineDetail:
+      'La franja, las localidades y todas las horas funcionan sin conexión. Las calles sí la necesitan.',
+    loadStreets: 'Cargar las calles',
     seaLevel:
       'Las líneas están trazadas al nivel del mar. El marcador tiene en cuenta la altitud del terreno.',
   },

@@ -5,6 +5,12 @@ import { findCoarseLinePoint } from '../eclipse/coarseLinePoint';
 import { fitCamera, type MapSize, REGIONAL_ZOOM } from './camera';
 import type { MapCamera } from './mapView';
 import { getWorldWidth, projectPoint, unprojectPoint, wrapWorldOffset } from './mercator';
+import {
+  convertScreenToWorld,
+  convertWorldToScreen,
+  projectCamera,
+  type ScreenPoint,
+} from './offline/worldCamera';
 
 /** The map screen in points: its size, and what its controls cover at the top and the bottom. */
 export interface MapViewport {
@@ -12,41 +18,24 @@ export interface MapViewport {
   insets: { top: number; bottom: number };
 }
 
-/** Points from the top left corner of the map. */
-export interface ScreenPoint {
-  x: number;
-  y: number;
-}
-
 /** The least distance between a pin's centre and a control or the screen edge. */
 const PIN_MARGIN = 20;
-const FRAMING_MARGIN = 48;
+/** The top margin leaves room for a notice, which would otherwise move the camera again. */
+const FRAMING_MARGINS = { top: 76, bottom: 28, side: 48 };
 const MARKER_HIT_RADIUS = 22;
 /** Shows several obscuration contours, which are all that a partial eclipse has. */
 const PARTIAL_ECLIPSE_ZOOM = 2.5;
 
-/** Uses the copy of the world that is nearest to the camera. */
-export function projectToScreen(point: GeoPoint, camera: MapCamera, size: MapSize): ScreenPoint {
-  const worldWidth = getWorldWidth(camera.zoom);
-  const centre = projectPoint(camera);
-  const { x, y } = projectPoint(point);
-  return {
-    x: size.width / 2 + wrapWorldOffset(x - centre.x) * worldWidth,
-    y: size.height / 2 + (y - centre.y) * worldWidth,
-  };
+function projectToScreen(point: GeoPoint, camera: MapCamera, size: MapSize): ScreenPoint {
+  return convertWorldToScreen(projectCamera(camera), size, projectPoint(point));
 }
 
 export function unprojectFromScreen(
-  { x, y }: ScreenPoint,
+  point: ScreenPoint,
   camera: MapCamera,
   size: MapSize,
 ): GeoPoint {
-  const worldWidth = getWorldWidth(camera.zoom);
-  const centre = projectPoint(camera);
-  return unprojectPoint({
-    x: centre.x + (x - size.width / 2) / worldWidth,
-    y: centre.y + (y - size.height / 2) / worldWidth,
-  });
+  return unprojectPoint(convertScreenToWorld(projectCamera(camera), size, point));
 }
 
 /** True if `point` is on screen and outside the insets. */
@@ -79,10 +68,10 @@ export function getPinCamera(eclipse: Eclipse, point: GeoPoint, viewport: MapVie
   const centreLine = findCoarseLinePoint(eclipse.id, 'centreLine', point);
   if (!centreLine) return fitCamera([point], size, insets, PARTIAL_ECLIPSE_ZOOM);
   const margins = {
-    top: insets.top + FRAMING_MARGIN,
-    bottom: insets.bottom + PIN_MARGIN,
-    left: FRAMING_MARGIN,
-    right: FRAMING_MARGIN,
+    top: insets.top + FRAMING_MARGINS.top,
+    bottom: insets.bottom + FRAMING_MARGINS.bottom,
+    left: FRAMING_MARGINS.side,
+    right: FRAMING_MARGINS.side,
   };
   const camera = fitCamera([point, centreLine.point], size, margins, REGIONAL_ZOOM);
   // Two points on opposite sides of the world do not both fit, even at the least zoom.
