@@ -67,8 +67,15 @@ export class TouchScreen {
     await this.liftFingers();
   }
 
+  /** Lifts the finger while it still moves. */
+  async flingFinger(start: TouchPoint, end: TouchPoint): Promise<void> {
+    await this.pressFingers([start]);
+    await this.moveFingers([start], [end]);
+    await this.liftFingers();
+  }
+
   /** A resting finger still reports tiny movements, which bring its velocity down to zero. */
-  async restFingers(points: TouchPoint[]): Promise<void> {
+  private async restFingers(points: TouchPoint[]): Promise<void> {
     await this.page.waitForTimeout(REST_MS);
     await this.moveFingers(
       points,

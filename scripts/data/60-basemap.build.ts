@@ -20,10 +20,11 @@ interface LevelSpecification {
 }
 
 const LEVELS: LevelSpecification[] = [
-  { zooms: { region: 0, path: 0, remote: 0, polar: -0.5 }, maxRiverScaleRank: 0 },
-  { zooms: { region: 1, path: 1, remote: 1, polar: 0.3 }, maxRiverScaleRank: 0 },
-  { zooms: { region: 2.3, path: 2, remote: 1.8, polar: 1 }, maxRiverScaleRank: 0 },
-  { zooms: { region: 3.5, path: 3, remote: 2.6, polar: 1.8 }, maxRiverScaleRank: 4 },
+  { zooms: { region: -2, path: -2, remote: -2, polar: -3 }, maxRiverScaleRank: 0 },
+  { zooms: { region: 0, path: -0.2, remote: -0.2, polar: -1 }, maxRiverScaleRank: 0 },
+  { zooms: { region: 1, path: 1, remote: 0.8, polar: -0.2 }, maxRiverScaleRank: 0 },
+  { zooms: { region: 2.3, path: 2, remote: 1.8, polar: 0.7 }, maxRiverScaleRank: 0 },
+  { zooms: { region: 3.5, path: 3, remote: 2.6, polar: 1.5 }, maxRiverScaleRank: 4 },
   { zooms: { region: 5, path: 4, remote: 3.4, polar: 2.2 }, maxRiverScaleRank: 7 },
   { zooms: { region: 8, path: 6, remote: 4.2, polar: 2.6 }, maxRiverScaleRank: 9 },
 ];
@@ -50,10 +51,10 @@ function buildLevel({ zooms, maxRiverScaleRank }: LevelSpecification, level: num
       lakes: buildLayer(lakes, 'polygon'),
       borders: buildLayer(borders, 'line'),
       disputedBorders: buildLayer(readDisputedBorders(), 'line'),
-      rivers: buildLayer(readRivers(maxRiverScaleRank), 'line', 3),
-      majorRoads: buildLayer(readRoads(true), 'line', 4),
-      urbanAreas: buildLayer(readUrbanAreas(), 'polygon', 4),
-      minorRoads: buildLayer(readRoads(false), 'line', 5),
+      rivers: buildLayer(readRivers(maxRiverScaleRank), 'line', 4),
+      majorRoads: buildLayer(readRoads(true), 'line', 5),
+      urbanAreas: buildLayer(readUrbanAreas(), 'polygon', 5),
+      minorRoads: buildLayer(readRoads(false), 'line', 6),
     },
   };
 }

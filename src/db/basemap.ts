@@ -45,10 +45,11 @@ const LEVEL_LOADERS = [
   () => require('../../data/generated/basemap/level3.json'),
   () => require('../../data/generated/basemap/level4.json'),
   () => require('../../data/generated/basemap/level5.json'),
+  () => require('../../data/generated/basemap/level6.json'),
 ].map(createLazyLoader<BasemapLevel>);
 
-/** The zoom from which each level is drawn. */
-const LEVEL_MIN_ZOOMS = [-Infinity, 0.6, 1.6, 2.6, 3.9, 5.8];
+/** The zoom from which each level is drawn. Only a backdrop has a negative zoom. */
+const LEVEL_MIN_ZOOMS = [-Infinity, -1, 0.7, 1.6, 2.6, 3.9, 5.8];
 
 export const MAX_BASEMAP_LEVEL = LEVEL_LOADERS.length - 1;
 

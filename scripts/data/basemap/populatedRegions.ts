@@ -7,9 +7,9 @@ import {
   computeLimitDistance,
   findNearestCentreLinePoint,
 } from '../../../src/services/eclipse/pathDistance';
+import { getCircumstances } from '../../../src/services/verdict/circumstances';
 import { computeDistanceKm, type GeoPoint } from '../../../src/utils/geodesy';
 
-const PLACE_COUNT = 60_000;
 const CANDIDATE_COUNT = 300;
 /** The app's main audience, whose part of a path is preferred to a more populous one. */
 const PREFERRED_COUNTRY_CODE = 'ES';
@@ -18,10 +18,13 @@ const FRAMED_POPULATION_FRACTION = 0.9;
 /** The least radius, as a multiple of the distance from the centre line to a limit. */
 const BAND_MARGIN_FACTOR = 1.3;
 const MIN_RADIUS_KM = 150;
-/** Without towns in a central path, only the obscuration contours say anything. */
-const WIDE_RADIUS_KM = 2500;
+/** Without a town in a central path, the view holds several obscuration contours. */
+const WIDE_RADIUS_KM = 2000;
+/** A partial eclipse is centred on the largest town with this fraction of the best obscuration. */
+const MIN_OBSCURATION_RATIO = 0.75;
+const MIN_CONTOUR_PERCENT = 10;
 
-const places = findLargestPlaces(WORLD_BOUNDS, PLACE_COUNT);
+const places = findLargestPlaces(WORLD_BOUNDS, Infinity);
 
 function sumPopulation(cluster: Place[]): number {
   return cluster.reduce((sum, { population }) => sum + population, 0);
@@ -64,11 +67,25 @@ function frameCluster(eclipse: Eclipse, cluster: Place[]): PopulatedRegion {
     .reduce((smallest, region) => (region.radiusKm < smallest.radiusKm ? region : smallest));
 }
 
+function findBestPartialPlace(eclipse: Eclipse): GeoPoint {
+  const percents = places.map(
+    (place) =>
+      getCircumstances(eclipse, { ...place, elevationM: 0, municipalityCode: null }).visible
+        ?.obscurationPercent ?? 0,
+  );
+  const bestPercent = percents.reduce((highest, percent) => Math.max(highest, percent));
+  const index = percents.findIndex((percent) => percent >= bestPercent * MIN_OBSCURATION_RATIO);
+  return bestPercent >= MIN_CONTOUR_PERCENT ? places[index] : eclipse.greatest;
+}
+
 function findRegion(eclipse: Eclipse): PopulatedRegion {
   const placesInPath = places.filter(
     (place) => computeLocalGeometry(eclipse, { ...place, elevationM: 0 })?.visibleCentralInterval,
   );
-  if (placesInPath.length === 0) return { ...eclipse.greatest, radiusKm: WIDE_RADIUS_KM };
+  if (placesInPath.length === 0) {
+    const centre = eclipse.type === 'partial' ? findBestPartialPlace(eclipse) : eclipse.greatest;
+    return { ...centre, radiusKm: WIDE_RADIUS_KM };
+  }
   const preferredPlaces = placesInPath.filter(
     ({ countryCode }) => countryCode === PREFERRED_COUNTRY_CODE,
   );

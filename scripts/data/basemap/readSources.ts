@@ -1,14 +1,12 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { geoEquirectangular, geoStream, type GeoPermissibleObjects } from 'd3-geo';
 import type { Feature, GeoJsonProperties } from 'geojson';
 import lineclip, { type BoundingBox, type Point } from 'lineclip';
 import polygonClipping from 'polygon-clipping';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
-import { RADIANS_PER_DEGREE } from '../../../src/utils/geodesy';
 import { DATA_DIRECTORY } from '../generatedFiles';
 
 /** A line or a closed ring of [longitude, latitude] pairs, cut at the antimeridian. */
@@ -32,7 +30,6 @@ function readFeatures(topology: Topology, name: string): Feature[] {
   return 'features' in object ? object.features : [object];
 }
 
-/** The lines and rings of a source whose coordinates are planar. */
 function readLines(
   topology: Topology,
   name: string,
@@ -50,25 +47,29 @@ function readLines(
     }) as Line[];
 }
 
-/** The lines and rings of a spherical geometry, as world-atlas stores it. */
-function cutSphericalGeometry(geometry: GeoPermissibleObjects): Line[] {
-  const lines: Line[] = [];
-  const ignoreEvent = (): void => {};
-  const identityProjection = geoEquirectangular()
-    .scale(1 / RADIANS_PER_DEGREE)
-    .translate([0, 0])
-    .precision(0);
-  geoStream(
-    geometry,
-    identityProjection.stream({
-      lineStart: () => lines.push([]),
-      point: (x, y) => lines[lines.length - 1].push([Number(x.toFixed(5)), -Number(y.toFixed(5))]),
-      lineEnd: ignoreEvent,
-      polygonStart: ignoreEvent,
-      polygonEnd: ignoreEvent,
-    }),
-  );
-  return lines;
+/** Makes the longitudes of a line continuous where it jumps across the antimeridian. */
+function unwrapLongitudes(line: Line): Line {
+  let previousLongitude = line[0][0];
+  return line.map(([longitude, latitude]) => {
+    previousLongitude = longitude + 360 * Math.round((previousLongitude - longitude) / 360);
+    return [previousLongitude, latitude];
+  });
+}
+
+/** Cuts a ring of world-atlas, which is spherical, at the antimeridian. */
+function cutSphericalRing(sphericalRing: Line): Line[] {
+  const ring = unwrapLongitudes(sphericalRing);
+  const [firstLongitude] = ring[0];
+  const [lastLongitude] = ring[ring.length - 1];
+  // Only Antarctica's coast goes round the world.
+  if (Math.abs(lastLongitude - firstLongitude) > 180) {
+    ring.push([lastLongitude, -90], [firstLongitude, -90]);
+  }
+  return [-360, 0, 360]
+    .map((shiftDeg) => ring.map(([longitude, latitude]): Point => [longitude + shiftDeg, latitude]))
+    .map((shiftedRing) => lineclip.polygon(shiftedRing, [-180, -90, 180, 90]))
+    .filter((part) => part.length > 2)
+    .map((part) => [...part, part[0]]);
 }
 
 export function isInBox([x, y]: Point, [west, south, east, north]: BoundingBox): boolean {
@@ -112,9 +113,7 @@ function spliceLines(worldLines: Line[], regionLines: Line[]): Line[] {
 }
 
 export function readLand(): Line[] {
-  const worldRings = readFeatures(world, 'land')
-    .flatMap(cutSphericalGeometry)
-    .map((ring) => [...ring, ring[0]]);
+  const worldRings = readLines(world, 'land').flatMap(cutSphericalRing);
   const naturalEarthRings = spliceLand(worldRings, readLines(region, 'land'), REGION_BOX);
   return spliceLand(naturalEarthRings, readLines(osm, 'land'), OSM_BOX);
 }
@@ -142,7 +141,7 @@ function isAgreedBorder(properties: GeoJsonProperties): boolean {
 export function readBorders(): Line[] {
   const countries = world.objects.countries as GeometryCollection;
   return spliceLines(
-    cutSphericalGeometry(mesh(world, countries, (first, second) => first !== second)),
+    mesh(world, countries, (first, second) => first !== second).coordinates as Line[],
     readLines(region, 'borders', isAgreedBorder),
   );
 }

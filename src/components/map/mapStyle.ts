@@ -37,6 +37,7 @@ type LineLayer =
   | 'centreLine'
   | 'durationContour'
   | 'obscurationContour'
+  | 'partialEclipseContour'
   | 'umbraOutline'
   | 'penumbraOutline';
 
@@ -61,23 +62,25 @@ function createMapStyle({ isDark, colors }: Theme): MapStyle {
     opacity = 1,
     dash?: LineStyle['dash'],
   ): LineStyle => ({ color, width, opacity, dash });
-  const borderColor = pickColor('#66729F', '#A39FB0');
-  const riverColor = pickColor('#23406E', '#B4CDE6');
+  // Translucent lines suit the land both inside the band and outside it.
+  const coastColor = pickColor('#AEB8E4', '#5C5B52');
+  const borderColor = pickColor('#B9C1E6', '#5E5873');
+  const roadColor = pickColor('#AEB8E4', '#7D6A3C');
 
   return {
     sea: colors.mapSea,
     land: colors.mapLand,
     urbanArea: { color: pickColor('#8E9BD0', '#8A7B55'), opacity: isDark ? 0.11 : 0.13 },
-    coast: createLine(colors.mapCoast, 0.8),
-    lakeShore: createLine(colors.mapCoast, 0.5),
-    border: createLine(borderColor, 0.8, 0.8),
-    disputedBorder: createLine(borderColor, 0.8, 0.8, [3, 3]),
-    river: createLine(riverColor, 0.9),
-    majorRoad: createLine(pickColor('#364168', '#D2C8B0'), 1),
-    minorRoad: createLine(pickColor('#2A3355', '#E0D8C5'), 0.7),
+    coast: createLine(coastColor, 0.8, isDark ? 0.3 : 0.45),
+    lakeShore: createLine(coastColor, 0.5, 0.25),
+    border: createLine(borderColor, 0.8, isDark ? 0.4 : 0.5),
+    disputedBorder: createLine(borderColor, 0.8, isDark ? 0.4 : 0.5, [3, 3]),
+    river: createLine(pickColor('#3D6BB3', '#8DB6E0'), 0.9, isDark ? 0.55 : 0.8),
+    majorRoad: createLine(roadColor, 1, isDark ? 0.2 : 0.3),
+    minorRoad: createLine(roadColor, 0.7, isDark ? 0.12 : 0.2),
 
     /** More saturated than `mapPath`, which would turn grey over the blue of the map. */
-    band: { color: pickColor('#FF9A14', '#FFBE55'), opacity: isDark ? 0.17 : 0.44 },
+    band: { color: pickColor('#FFA21F', '#FFBE55'), opacity: isDark ? 0.17 : 0.44 },
     /** Replaces `land` under the band, so that land and sea stay distinct there. */
     landUnderBand: pickColor('#2B2830', '#FFFFFF'),
     /** Closes the band at its sunrise and sunset ends. */
@@ -87,8 +90,10 @@ function createMapStyle({ isDark, colors }: Theme): MapStyle {
     limitStrip: { color: colors.verdictLimit, opacity: isDark ? 0.2 : 0.15 },
     durationContour: createLine(colors.mapPath, 0.8, isDark ? 0.38 : 0.5),
     obscurationContour: createLine(colors.verdictPartial, 0.9, 0.55, [2, 3]),
+    /** Without a band, the obscuration contours are the subject of the map. */
+    partialEclipseContour: createLine(colors.verdictPartial, 1.3, 0.85, [3, 2.5]),
     timeMark: { color: colors.textPrimary, radius: 3 },
-    umbra: { color: colors.moon, opacity: isDark ? 0.72 : 0.62 },
+    umbra: { color: colors.moon, opacity: isDark ? 0.6 : 0.5 },
     umbraOutline: createLine(pickColor(colors.textPrimary, colors.moon), 1.25),
     penumbra: { color: colors.moon, opacity: isDark ? 0.3 : 0.12 },
     penumbraOutline: createLine(colors.textSecondary, 1, 0.6),
@@ -104,7 +109,7 @@ function createMapStyle({ isDark, colors }: Theme): MapStyle {
       city: colors.textPrimary,
       town: pickColor('#CFD2DE', '#3B4159'),
     },
-    labelHalo: { color: pickColor('#0E1222', '#FDFAF2'), opacity: 0.75, width: 1.5 },
+    labelHalo: { color: pickColor('#0E1222', '#FDFAF2'), opacity: 0.8, width: 1.75 },
   };
 }
 

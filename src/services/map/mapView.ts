@@ -32,6 +32,9 @@ export interface MapShadow {
   penumbra: MultiPolygon | null;
 }
 
+/** The strip above `coveredInsets.bottom` that holds the scale bar, the buttons and the credits. */
+export const FLOATING_CONTROLS_HEIGHT = 64;
+
 export interface MapViewProps {
   eclipse: Eclipse;
   /** The offset in which the time marks are labelled. */

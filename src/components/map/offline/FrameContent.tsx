@@ -2,7 +2,7 @@ import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
-import type { MapViewProps } from '../../../services/map/mapView';
+import { FLOATING_CONTROLS_HEIGHT, type MapViewProps } from '../../../services/map/mapView';
 import { layOutFrameLabels } from '../../../services/map/offline/frameLabels';
 import {
   BACKDROP_MAGNIFICATION,
@@ -10,7 +10,6 @@ import {
   buildMapFrame,
 } from '../../../services/map/offline/mapFrame';
 import type { Viewport } from '../../../services/map/offline/viewport';
-import { getCreditBox } from './MapCredit';
 import { MapDrawing } from './MapDrawing';
 import { MapLabels } from './MapLabels';
 
@@ -61,8 +60,8 @@ export function FrameContent(props: FrameContentProps): ReactElement {
     const labels = layOutFrameLabels(frame, {
       format,
       markers,
-      insets: { top: topInset, bottom: bottomInset },
-      coveredBoxes: [getCreditBox(frame.viewport.size, bottomInset)],
+      insets: { top: topInset, bottom: bottomInset + FLOATING_CONTROLS_HEIGHT },
+      coveredBoxes: [],
       timeMarkUtcOffsetMinutes: timeMarks ? utcOffsetMinutes : null,
       hasTowns: true,
     });

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { G, Path, type PathProps, Rect } from 'react-native-svg';
 
+import { getEclipse } from '../../../db/eclipses';
 import type { BasemapShape } from '../../../services/map/offline/basemapFrame';
 import type { MapFrame } from '../../../services/map/offline/mapFrame';
 import type { PathShape } from '../../../services/map/offline/pathFrame';
@@ -18,7 +19,10 @@ function drawShapes<Shape extends string>(
     .map(([shape, paint]) => <Path key={shape} d={pathData[shape]} {...paint} />);
 }
 
-/** The sea is drawn over the land's details, which trims them to the coast. */
+/**
+ * The sea is drawn over the land's details, which trims them to the coast. Inland water and the
+ * coast are drawn over the band, whose tint would turn them grey.
+ */
 export const MapShapes = memo(function MapShapes({ frame }: { frame: MapFrame }): ReactElement {
   const style = getMapStyle(useTheme());
   const { basemap, path, viewport } = frame;
@@ -26,6 +30,7 @@ export const MapShapes = memo(function MapShapes({ frame }: { frame: MapFrame })
   const zoom = getZoom(viewport.camera);
   const getBasemapStroke = (line: LineStyle, widthFactor = 1): PathProps =>
     getStrokeProps({ ...line, width: line.width * widthFactor }, basemap.scale);
+  const isPartial = getEclipse(frame.eclipseId).type === 'partial';
   const water: PathProps = { fill: style.sea, fillRule: 'evenodd' };
 
   return (
@@ -41,21 +46,28 @@ export const MapShapes = memo(function MapShapes({ frame }: { frame: MapFrame })
       <G transform={`scale(${basemap.scale})`}>
         {drawShapes<BasemapShape>(basemap.pathData, [
           ['urbanAreas', { ...getFillProps(style.urbanArea), fillRule: 'evenodd' }],
-          ['rivers', getBasemapStroke(style.river, getRoadWidthFactor(zoom))],
           ['minorRoads', getBasemapStroke(style.minorRoad, getRoadWidthFactor(zoom))],
           ['majorRoads', getBasemapStroke(style.majorRoad, getRoadWidthFactor(zoom))],
-          ['lakes', water],
-          ['lakeShores', getBasemapStroke(style.lakeShore)],
           ['borders', getBasemapStroke(style.border)],
           ['disputedBorders', getBasemapStroke(style.disputedBorder)],
           ['sea', water],
+        ])}
+      </G>
+      {drawShapes<PathShape>(path.pathData, [['band', getFillProps(style.band)]])}
+      <G transform={`scale(${basemap.scale})`}>
+        {drawShapes<BasemapShape>(basemap.pathData, [
+          ['rivers', getBasemapStroke(style.river, getRoadWidthFactor(zoom))],
+          ['lakes', water],
+          ['lakeShores', getBasemapStroke(style.lakeShore)],
           ['coast', getBasemapStroke(style.coast)],
         ])}
       </G>
       {drawShapes<PathShape>(path.pathData, [
-        ['band', getFillProps(style.band)],
         ['limitStrip', getFillProps(style.limitStrip)],
-        ['obscurationContour', getStrokeProps(style.obscurationContour)],
+        [
+          'obscurationContour',
+          getStrokeProps(isPartial ? style.partialEclipseContour : style.obscurationContour),
+        ],
         ['durationContour', getStrokeProps(style.durationContour)],
         ['bandOutline', getStrokeProps(style.bandOutline)],
         ['limit', getStrokeProps({ ...style.limit, width: getLimitWidth(zoom) })],

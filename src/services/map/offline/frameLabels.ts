@@ -34,7 +34,7 @@ export const MARKER_CLEARANCES: Record<MapMarker['kind'], number> = {
 
 const EDGE_MARGIN = 4;
 /** These towns come before the names of lines, which can move along their lines to make room. */
-const PRIORITY_TOWN_COUNT = 8;
+const PRIORITY_TOWN_COUNT = 12;
 
 /** Lays out every label of a frame so that none overlaps another, a marker or a covered area. */
 export function layOutFrameLabels(frame: MapFrame, options: LabelOptions): MapLabel[] {
@@ -48,6 +48,9 @@ export function layOutFrameLabels(frame: MapFrame, options: LabelOptions): MapLa
     size.height - bottom - EDGE_MARGIN,
   ]);
   for (const box of options.coveredBoxes) layout.reserveBox(box);
+  for (const { shape, lines } of frame.path.features) {
+    if (shape === 'limit' || shape === 'centreLine') layout.avoidLines(lines);
+  }
   if (options.connector) {
     const [start, end] = options.connector.map((point) => getScreenPoint(frame.viewport, point));
     layout.reserveSegment(start, end);

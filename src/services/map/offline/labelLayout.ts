@@ -1,6 +1,7 @@
-import type { BoundingBox } from 'lineclip';
+import type { BoundingBox, Point } from 'lineclip';
 
 import { type FontWeight, measureTextWidth } from '../../../db/basemapGlyphs';
+import { clipLine, type ScreenLine } from './screenGeometry';
 import { isContained, isOverlapping } from './viewport';
 import type { ScreenPoint } from './worldCamera';
 
@@ -28,6 +29,11 @@ export interface MapLabel extends LabelPosition {
   text: string;
   /** The point that the text names, where it is marked with a dot. */
   dot?: ScreenPoint;
+}
+
+interface Placement {
+  position: LabelPosition;
+  boxes: BoundingBox[];
 }
 
 export type LabelSide = 'right' | 'left' | 'above' | 'below';
@@ -66,6 +72,26 @@ function coverStrip(position: LabelPosition, width: number, height: number): Bou
   return boxes;
 }
 
+/** Whether any of `lines` passes through a text, tested in the text's own rotated coordinates. */
+export function isCrossingLines(
+  { x, y, angleRad }: LabelPosition,
+  width: number,
+  height: number,
+  lines: ScreenLine[],
+): boolean {
+  const cos = Math.cos(angleRad);
+  const sin = Math.sin(angleRad);
+  const surroundings = getSquareAround({ x, y }, width / 2 + height);
+  const textBox: BoundingBox = [-width / 2, -height / 2 - 1, width / 2, height / 2 + 1];
+  const convertToText = (point: Point): Point => [
+    (point[0] - x) * cos + (point[1] - y) * sin,
+    (point[1] - y) * cos - (point[0] - x) * sin,
+  ];
+  return lines
+    .flatMap((line) => clipLine(line, surroundings))
+    .some((part) => clipLine(part.map(convertToText), textBox).length > 0);
+}
+
 /** Positions for a level text on each of `sides` of a disc. */
 export function listPositionsAround(
   kind: LabelKind,
@@ -90,6 +116,7 @@ export function listPositionsAround(
 export class LabelLayout {
   readonly labels: MapLabel[] = [];
   private readonly occupiedBoxes: BoundingBox[] = [];
+  private readonly avoidedLines: ScreenLine[] = [];
 
   /** Every label lies wholly inside `area`. */
   constructor(readonly area: BoundingBox) {}
@@ -107,6 +134,11 @@ export class LabelLayout {
       angleRad: Math.atan2(offsetY, offsetX),
     };
     this.occupiedBoxes.push(...coverStrip(centre, Math.hypot(offsetX, offsetY), SEGMENT_WIDTH));
+  }
+
+  /** Labels keep off `lines` where they can, and the labels of contours always. */
+  avoidLines(lines: ScreenLine[]): void {
+    this.avoidedLines.push(...lines);
   }
 
   isFree(box: BoundingBox): boolean {
@@ -127,14 +159,27 @@ export class LabelLayout {
     if (this.labels.length >= MAX_LABEL_COUNT || !dotBoxes.every((box) => this.isFree(box))) {
       return false;
     }
+    const placement = this.findPlacement(kind, text, positions);
+    if (!placement) return false;
+    this.occupiedBoxes.push(...placement.boxes, ...dotBoxes);
+    this.labels.push({ ...placement.position, kind, text, dot });
+    return true;
+  }
+
+  private findPlacement(
+    kind: LabelKind,
+    text: string,
+    positions: Iterable<LabelPosition>,
+  ): Placement | null {
     const { width, height } = measureLabel(kind, text);
+    const mayCrossLine = kind !== 'durationContour' && kind !== 'obscurationContour';
+    let crossingPlacement: Placement | null = null;
     for (const position of positions) {
       const boxes = coverStrip(position, width, height);
       if (!boxes.every((box) => this.isFree(box))) continue;
-      this.occupiedBoxes.push(...boxes, ...dotBoxes);
-      this.labels.push({ ...position, kind, text, dot });
-      return true;
+      if (!isCrossingLines(position, width, height, this.avoidedLines)) return { position, boxes };
+      if (mayCrossLine) crossingPlacement ??= { position, boxes };
     }
-    return false;
+    return crossingPlacement;
   }
 }

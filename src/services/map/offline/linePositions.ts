@@ -16,7 +16,7 @@ interface Anchor {
 
 const MIN_GRID_SPACING = 20;
 const MAX_GRID_RANK = 4;
-const MAX_ANCHOR_COUNT = 24;
+const MAX_ANCHOR_COUNT = 16;
 /** How far a line may bend away from a straight label, in points. */
 const MAX_SAG = 2.5;
 

@@ -15,7 +15,7 @@ import {
   type ScreenLine,
 } from './screenGeometry';
 import type { Viewport } from './viewport';
-import { getZoom } from './worldCamera';
+import { getGroundZoom, getZoom, type WorldCamera } from './worldCamera';
 
 export type PathShape =
   | 'band'
@@ -42,9 +42,10 @@ export interface PathFrame {
 
 function selectShape(
   { kind }: PathFeatureProperties,
-  zoom: number,
+  camera: WorldCamera,
   layers: MapLayerVisibility,
 ): PathShape | null {
+  const zoom = getZoom(camera);
   switch (kind) {
     case 'pathPolygon':
       return 'band';
@@ -52,6 +53,7 @@ function selectShape(
     case 'southLimit':
       return 'limit';
     case 'centreLine':
+      return getGroundZoom(camera) >= MIN_ZOOM_BY_LAYER[kind] ? kind : null;
     case 'limitStrip':
       return zoom >= MIN_ZOOM_BY_LAYER[kind] ? kind : null;
     case 'durationContour':
@@ -88,11 +90,10 @@ export function buildPathFrame(
   layers: MapLayerVisibility,
 ): PathFrame {
   const path = getEclipsePath(eclipseId);
-  const zoom = getZoom(viewport.camera);
   const features: VisibleFeature[] = [];
   for (const feature of path.features) {
     const { properties } = feature;
-    const shape = selectShape(properties, zoom, layers);
+    const shape = selectShape(properties, viewport.camera, layers);
     if (shape) features.push({ shape, properties, lines: clipFeature(feature, viewport) });
   }
   for (const { properties, geometry } of getPathFeatures(path, 'pathPolygon')) {

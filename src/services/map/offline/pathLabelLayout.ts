@@ -8,7 +8,9 @@ import { getTimeMarkIntervalMinutes, MIN_ZOOM_BY_LAYER } from '../zoomThresholds
 import {
   DOT_RADIUS,
   getSquareAround,
+  isCrossingLines,
   type LabelKind,
+  type LabelPosition,
   type LabelLayout,
   listPositionsAround,
   measureLabel,
@@ -17,12 +19,13 @@ import { generateLinePositions } from './linePositions';
 import type { MapFrame } from './mapFrame';
 import type { ScreenLine } from './screenGeometry';
 import { getScreenPoint } from './viewport';
-import { getZoom, unprojectCamera } from './worldCamera';
+import { getGroundZoom, type ScreenPoint, unprojectCamera } from './worldCamera';
 
 /** From a line to the centre of a label beside it. */
 const LINE_OFFSET = 11;
 /** The least width of half the limit strip that holds its label. */
 const MIN_LABELLED_STRIP_WIDTH = 22;
+const MIN_TIME_MARK_SPACING = 56;
 
 function addLineLabel(
   layout: LabelLayout,
@@ -32,7 +35,7 @@ function addLineLabel(
   offsets: number[],
 ): void {
   const { kind, text } = label;
-  if (text === null || lines.length === 0) return;
+  if (text === null) return;
   const { width } = measureLabel(kind, text);
   layout.addLabel(kind, text, generateLinePositions(lines, viewport, layout.area, width, offsets));
 }
@@ -44,10 +47,10 @@ export function addPathLineLabels(layout: LabelLayout, frame: MapFrame, format: 
   const hasStripLabel =
     camera.zoom >= MIN_ZOOM_BY_LAYER.limitStrip && stripWidth >= MIN_LABELLED_STRIP_WIDTH;
   // Further out, the band is one stroke and the names of its lines would crowd it.
-  if (camera.zoom < MIN_ZOOM_BY_LAYER.lineLabel) return;
+  if (getGroundZoom(frame.viewport.camera) < MIN_ZOOM_BY_LAYER.lineLabel) return;
 
   for (const { shape, properties, lines } of frame.path.features) {
-    if (shape !== 'limit' && shape !== 'centreLine') continue;
+    if (lines.length === 0 || (shape !== 'limit' && shape !== 'centreLine')) continue;
     const label = { kind: shape, text: formatPathLabel(format, properties, 0) };
     if (shape === 'centreLine') {
       if (camera.zoom >= MIN_ZOOM_BY_LAYER.durationContour) {
@@ -66,14 +69,35 @@ export function addPathLineLabels(layout: LabelLayout, frame: MapFrame, format: 
   }
 }
 
-/** Labels each contour once on every separate part of it that is in view. */
+function* filterPositions(
+  positions: Iterable<LabelPosition>,
+  isAllowed: (position: LabelPosition) => boolean,
+): Generator<LabelPosition> {
+  for (const position of positions) if (isAllowed(position)) yield position;
+}
+
+/**
+ * Labels every separate part of each contour once, highest level first. A label keeps off the
+ * neighbouring contours, so that it is clear which one it names.
+ */
 export function addContourLabels(layout: LabelLayout, frame: MapFrame, format: Formatter): void {
-  // The highest levels come first, since they say the most.
-  for (const { shape, properties, lines } of [...frame.path.features].reverse()) {
-    if (lines.length === 0 || (shape !== 'durationContour' && shape !== 'obscurationContour'))
-      continue;
-    const label = { kind: shape, text: formatPathLabel(format, properties, 0) };
-    for (const line of lines) addLineLabel(layout, frame, label, [line], [0]);
+  for (const kind of ['durationContour', 'obscurationContour'] as const) {
+    const contours = frame.path.features.filter(({ shape }) => shape === kind).reverse();
+    for (const [index, { properties, lines }] of contours.entries()) {
+      if (lines.length === 0) continue;
+      const text = formatPathLabel(format, properties, 0) ?? '';
+      const { width, height } = measureLabel(kind, text);
+      const neighbours = [index - 1, index + 1].flatMap((other) => contours[other]?.lines ?? []);
+      for (const line of lines) {
+        const positions = filterPositions(
+          generateLinePositions([line], frame.viewport, layout.area, width, [0]),
+          (position) =>
+            layout.isFree(getSquareAround(position, height / 2)) &&
+            !isCrossingLines(position, width, height, neighbours),
+        );
+        layout.addLabel(kind, text, positions);
+      }
+    }
   }
 }
 
@@ -83,11 +107,17 @@ export function addTimeMarks(
   format: Formatter,
   utcOffsetMinutes: number,
 ): void {
-  const intervalMinutes = getTimeMarkIntervalMinutes(getZoom(viewport.camera));
+  const intervalMinutes = getTimeMarkIntervalMinutes(getGroundZoom(viewport.camera));
+  let previousDot: ScreenPoint | null = null;
   for (const { properties, geometry } of getPathFeatures(getEclipsePath(eclipseId), 'timeMark')) {
     if ((properties.timeMs / MS_PER_MINUTE + utcOffsetMinutes) % intervalMinutes !== 0) continue;
     const [longitude, latitude] = geometry.coordinates;
     const dot = getScreenPoint(viewport, { latitude, longitude });
+    if (
+      previousDot &&
+      Math.hypot(dot.x - previousDot.x, dot.y - previousDot.y) < MIN_TIME_MARK_SPACING
+    )
+      continue;
     if (!layout.isFree(getSquareAround(dot, DOT_RADIUS))) continue;
     const text = formatPathLabel(format, properties, utcOffsetMinutes) ?? '';
     const positions = listPositionsAround('timeMark', text, dot, DOT_RADIUS + 1, [
@@ -96,6 +126,6 @@ export function addTimeMarks(
       'right',
       'left',
     ]);
-    layout.addLabel('timeMark', text, positions, dot);
+    if (layout.addLabel('timeMark', text, positions, dot)) previousDot = dot;
   }
 }

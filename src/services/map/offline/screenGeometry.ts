@@ -15,7 +15,7 @@ interface WorldLine {
 type Geometry = MultiLineString | MultiPolygon;
 
 /** A vertex is dropped when it is nearer than this to the previous one, in points along x and y. */
-const MIN_VERTEX_SPACING = 2.5;
+const MIN_VERTEX_SPACING = 4;
 
 const linesByGeometry = new WeakMap<Geometry, WorldLine[]>();
 
@@ -69,17 +69,42 @@ function convertLine(points: Point[], originX: number, originY: number, scale: n
   return line;
 }
 
+/** The parts of a line inside `box`. A cheap pass first drops the segments that are far from it. */
+export function clipLine(points: Point[], box: BoundingBox): Point[][] {
+  const [left, top, right, bottom] = box;
+  const nearRuns: Point[][] = [];
+  let run: Point[] | null = null;
+  for (let index = 1; index < points.length; index++) {
+    const start = points[index - 1];
+    const end = points[index];
+    const isFar =
+      (start[0] < left && end[0] < left) ||
+      (start[0] > right && end[0] > right) ||
+      (start[1] < top && end[1] < top) ||
+      (start[1] > bottom && end[1] > bottom);
+    if (isFar) {
+      run = null;
+    } else if (run) {
+      run.push(end);
+    } else {
+      run = [start, end];
+      nearRuns.push(run);
+    }
+  }
+  return nearRuns.flatMap((nearRun) => lineclip.polyline(nearRun, box));
+}
+
 function clipToViewport(
   lines: WorldLine[],
   viewport: Viewport,
-  clipLine: (points: Point[], bounds: BoundingBox) => Point[][],
+  clipPoints: (points: Point[], bounds: BoundingBox) => Point[][],
 ): ScreenLine[] {
   const scale = 1 / viewport.camera.resolution;
   return getWorldWindows(viewport).flatMap(({ bounds, originX, originY }) =>
     lines
       .filter((line) => isOverlapping(line.bounds, bounds))
       .flatMap((line) =>
-        isContained(line.bounds, bounds) ? [line.points] : clipLine(line.points, bounds),
+        isContained(line.bounds, bounds) ? [line.points] : clipPoints(line.points, bounds),
       )
       .filter((points) => points.length > 1)
       .map((points) => convertLine(points, originX, originY, scale)),
@@ -88,7 +113,7 @@ function clipToViewport(
 
 /** The parts of a line geometry that are in view. */
 export function clipLines(geometry: MultiLineString, viewport: Viewport): ScreenLine[] {
-  return clipToViewport(getWorldLines(geometry), viewport, lineclip.polyline);
+  return clipToViewport(getWorldLines(geometry), viewport, clipLine);
 }
 
 /** The rings of a polygon geometry, clipped to the view, for filling. */
@@ -111,7 +136,7 @@ function splitAtAntimeridian({ points, bounds }: WorldLine): WorldLine[] {
 /** The outline of a polygon geometry in view, without the edges where it was cut in two. */
 export function clipOutline(geometry: MultiPolygon, viewport: Viewport): ScreenLine[] {
   const lines = getWorldLines(geometry).flatMap(splitAtAntimeridian);
-  return clipToViewport(lines, viewport, lineclip.polyline);
+  return clipToViewport(lines, viewport, clipLine);
 }
 
 export function countVertices(lines: ScreenLine[]): number {

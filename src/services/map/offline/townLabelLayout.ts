@@ -21,9 +21,9 @@ export interface MarkerDisc extends ScreenPoint {
 
 export const POINT_LABEL_SIDES: LabelSide[] = ['right', 'left', 'below', 'above'];
 
-const CANDIDATE_COUNT = 110;
-/** The least distance between two towns, in points. */
-const TOWN_SPACING = 50;
+const CANDIDATE_COUNT = 80;
+/** The least distance from each kind of place to a more populous one, in points. */
+const MIN_SPACINGS = { city: 28, town: 52 };
 /** The least population that is labelled at 1 km per point, and its growth with that scale. */
 const MIN_POPULATION_AT_1_KM = 8000;
 const MIN_POPULATION_EXPONENT = 1.4;
@@ -52,8 +52,8 @@ export function findTowns(viewport: Viewport, area: BoundingBox, language: Langu
     // Villages of unknown population count as 0, and appear once the least is that of a village.
     if (place.population < minPopulation && minPopulation > VILLAGE_POPULATION) break;
     const { x, y } = getScreenPoint(viewport, place);
-    if (towns.some((town) => (town.x - x) ** 2 + (town.y - y) ** 2 < TOWN_SPACING ** 2)) continue;
     const kind = place.population >= cityPopulation ? 'city' : 'town';
+    if (towns.some((town) => Math.hypot(town.x - x, town.y - y) < MIN_SPACINGS[kind])) continue;
     towns.push({ x, y, kind, name: place.name[language] });
   }
   return towns;
@@ -63,9 +63,7 @@ export function findTowns(viewport: Viewport, area: BoundingBox, language: Langu
 export function addTownLabels(layout: LabelLayout, towns: Town[], markers: MarkerDisc[]): void {
   for (const town of towns) {
     const { kind, name, x, y } = town;
-    const marker = markers.find(
-      (disc) => Math.max(Math.abs(disc.x - x), Math.abs(disc.y - y)) < disc.radius + DOT_RADIUS,
-    );
+    const marker = markers.find((disc) => Math.hypot(disc.x - x, disc.y - y) <= DOT_RADIUS);
     if (marker?.label) continue;
     const disc = marker ?? { x, y, radius: DOT_RADIUS };
     const positions = listPositionsAround(kind, name, disc, disc.radius, POINT_LABEL_SIDES);

@@ -1,4 +1,5 @@
 // Gestures call these functions on the UI thread, so all of them are worklets.
+import { RADIANS_PER_DEGREE } from '../../../utils/geodesy';
 import { clamp } from '../../../utils/math';
 import { type MapSize, MAX_ZOOM, MIN_ZOOM } from '../camera';
 import type { MapCamera } from '../mapView';
@@ -33,9 +34,19 @@ export interface ViewTransform {
   scale: number;
 }
 
+const REFERENCE_COS_LATITUDE = Math.cos(40 * RADIANS_PER_DEGREE);
+
 export function getZoom({ resolution }: WorldCamera): number {
   'worklet';
   return -Math.log2(resolution * getWorldWidth(0));
+}
+
+/** The zoom at which Spain has this camera's ground scale. Mercator enlarges the polar paths. */
+export function getGroundZoom(camera: WorldCamera): number {
+  'worklet';
+  const { latitude } = unprojectPoint(camera);
+  const magnification = REFERENCE_COS_LATITUDE / Math.cos(latitude * RADIANS_PER_DEGREE);
+  return getZoom(camera) + Math.log2(Math.max(1, magnification));
 }
 
 export function projectCamera(camera: MapCamera): WorldCamera {

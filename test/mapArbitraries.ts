@@ -1,0 +1,64 @@
+import fc from 'fast-check';
+
+import { getEclipsePath } from '../src/db/eclipsePaths';
+import { getEclipses } from '../src/db/eclipses';
+import { MAX_ZOOM, MIN_ZOOM } from '../src/services/map/camera';
+import { INTERACTIVE_OVERSCAN } from '../src/services/map/offline/mapFrame';
+import type { Viewport } from '../src/services/map/offline/viewport';
+import { constrainCamera, projectCamera } from '../src/services/map/offline/worldCamera';
+import type { GeoPoint } from '../src/utils/geodesy';
+import { createUniformArbitrary } from './eclipseArbitraries';
+
+/** A large phone, in points. */
+export const PHONE_SIZE = { width: 430, height: 932 };
+export const ALL_LAYERS = { durationContours: true, obscurationContours: true, timeMarks: true };
+
+export interface MapViewSample {
+  eclipseId: string;
+  viewport: Viewport;
+}
+
+export function createViewport(centre: GeoPoint, zoom: number): Viewport {
+  const camera = constrainCamera(projectCamera({ ...centre, zoom }), PHONE_SIZE);
+  return { camera, size: PHONE_SIZE, overscan: INTERACTIVE_OVERSCAN };
+}
+
+export const worldPointArbitrary = fc.record({
+  latitude: createUniformArbitrary(-85, 85),
+  longitude: createUniformArbitrary(-180, 179.999),
+});
+
+/** Spain and the Maghreb, where the basemap and the gazetteer are densest. */
+const densePointArbitrary = fc.record({
+  latitude: createUniformArbitrary(33, 44),
+  longitude: createUniformArbitrary(-9, 12),
+});
+
+function createPathPointArbitrary(eclipseId: string): fc.Arbitrary<GeoPoint> {
+  const positions = getEclipsePath(eclipseId).features.flatMap(({ geometry }) =>
+    geometry.type === 'MultiLineString' ? geometry.coordinates.flat() : [],
+  );
+  return fc
+    .noBias(fc.nat(positions.length - 1))
+    .map((index) => ({ latitude: positions[index][1], longitude: positions[index][0] }));
+}
+
+function createViewArbitrary(
+  eclipseId: string,
+  centreArbitrary: fc.Arbitrary<GeoPoint>,
+): fc.Arbitrary<MapViewSample> {
+  return fc
+    .tuple(centreArbitrary, createUniformArbitrary(MIN_ZOOM, MAX_ZOOM))
+    .map(([centre, zoom]) => ({ eclipseId, viewport: createViewport(centre, zoom) }));
+}
+
+/** Views at every zoom: a third on a path's lines, a third in Spain and a third anywhere. */
+export const mapViewArbitrary = fc.oneof(
+  fc.oneof(...getEclipses().map(({ id }) => createViewArbitrary(id, createPathPointArbitrary(id)))),
+  fc.oneof(
+    ...['2026-08-12', '2027-08-02', '2028-01-26'].map((id) =>
+      createViewArbitrary(id, densePointArbitrary),
+    ),
+  ),
+  fc.oneof(...getEclipses().map(({ id }) => createViewArbitrary(id, worldPointArbitrary))),
+);
