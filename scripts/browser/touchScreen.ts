@@ -13,6 +13,13 @@ const LONG_PRESS_MS = 900;
 /** A finger that rests this long before it lifts starts no inertia. */
 const REST_MS = 150;
 
+function interpolatePoint(start: TouchPoint, end: TouchPoint, step: number): TouchPoint {
+  return {
+    x: interpolateLinear(start.x, end.x, step / MOVE_STEP_COUNT),
+    y: interpolateLinear(start.y, end.y, step / MOVE_STEP_COUNT),
+  };
+}
+
 /** Sends real touch events, which Playwright's own API does only for a tap. */
 export class TouchScreen {
   private constructor(
@@ -46,10 +53,7 @@ export class TouchScreen {
 
   async moveFingers(starts: TouchPoint[], ends: TouchPoint[]): Promise<void> {
     for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
-      const points = starts.map(({ x, y }, index) => ({
-        x: interpolateLinear(x, ends[index].x, step / MOVE_STEP_COUNT),
-        y: interpolateLinear(y, ends[index].y, step / MOVE_STEP_COUNT),
-      }));
+      const points = starts.map((start, index) => interpolatePoint(start, ends[index], step));
       await this.sendEvent('touchMove', points);
       await this.page.waitForTimeout(STEP_INTERVAL_MS);
     }
@@ -67,11 +71,15 @@ export class TouchScreen {
     await this.liftFingers();
   }
 
-  /** Lifts the finger while it still moves. */
+  /** Lifts the finger while it moves. The events carry their times, so load cannot slow it. */
   async flingFinger(start: TouchPoint, end: TouchPoint): Promise<void> {
-    await this.pressFingers([start]);
-    await this.moveFingers([start], [end]);
-    await this.liftFingers();
+    const startMs = Date.now();
+    const getTimeS = (step: number): number => (startMs + step * STEP_INTERVAL_MS) / 1000;
+    await this.sendEvent('touchStart', [start], getTimeS(0));
+    for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
+      await this.sendEvent('touchMove', [interpolatePoint(start, end, step)], getTimeS(step));
+    }
+    await this.sendEvent('touchEnd', [], getTimeS(MOVE_STEP_COUNT));
   }
 
   /** A resting finger still reports tiny movements, which bring its velocity down to zero. */
@@ -86,8 +94,9 @@ export class TouchScreen {
   private async sendEvent(
     type: 'touchStart' | 'touchMove' | 'touchEnd',
     points: TouchPoint[],
+    timestamp?: number,
   ): Promise<void> {
     const touchPoints = points.map((point, id) => ({ ...point, id }));
-    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   }
 }

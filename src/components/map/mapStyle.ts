@@ -91,11 +91,11 @@ function createMapStyle({ isDark, colors }: Theme): MapStyle {
     durationContour: createLine(colors.mapPath, 0.8, isDark ? 0.38 : 0.5),
     obscurationContour: createLine(colors.verdictPartial, 0.9, 0.55, [2, 3]),
     /** Without a band, the obscuration contours are the subject of the map. */
-    partialEclipseContour: createLine(colors.verdictPartial, 1.3, 0.85, [3, 2.5]),
+    partialEclipseContour: createLine(colors.verdictPartial, 1.1, 0.7),
     timeMark: { color: colors.textPrimary, radius: 3 },
-    umbra: { color: colors.moon, opacity: isDark ? 0.6 : 0.5 },
+    umbra: { color: colors.moon, opacity: 0.45 },
     umbraOutline: createLine(pickColor(colors.textPrimary, colors.moon), 1.25),
-    penumbra: { color: colors.moon, opacity: isDark ? 0.3 : 0.12 },
+    penumbra: { color: colors.moon, opacity: isDark ? 0.22 : 0.12 },
     penumbraOutline: createLine(colors.textSecondary, 1, 0.6),
 
     labelColors: {

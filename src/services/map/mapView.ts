@@ -42,7 +42,7 @@ export interface MapViewProps {
   layers: MapLayerVisibility;
   markers: MapMarker[];
   shadow: MapShadow | null;
-  /** The map moves to each new object, unless it is the one that `onCameraChange` reported. */
+  /** The map moves to each new object, unless it is one that `onCameraChange` reported. */
   camera: MapCamera;
   /** Points at the top and the bottom that controls cover; labels and credits avoid them. */
   coveredInsets: { top: number; bottom: number };

@@ -34,29 +34,34 @@ export function InteractiveMap({ map, size }: { map: MapViewProps; size: MapSize
   useEffect(() => {
     mapRef.current = map;
   });
-  /** The camera that the parent last set or was told of, and its projection. */
-  const agreedCameraRef = useRef({ camera: map.camera, worldCamera: initialCamera });
+  /** Cameras that need no flight when they arrive as a prop, however late that is. */
+  const [handledCameras] = useState(() => new WeakSet([map.camera]));
+  /** The camera that the parent last set or was told of. */
+  const parentCameraRef = useRef(initialCamera);
 
   useEffect(() => {
-    if (map.camera === agreedCameraRef.current.camera) return;
+    if (handledCameras.has(map.camera)) return;
+    handledCameras.add(map.camera);
     const legs = planFlight(
       liveCamera.get(),
       constrainCamera(projectCamera(map.camera), size),
       size,
     );
-    agreedCameraRef.current = { camera: map.camera, worldCamera: legs[legs.length - 1].target };
+    parentCameraRef.current = legs[legs.length - 1].target;
     animateCamera(liveCamera, legs, requestFrame);
-  }, [map.camera, size, liveCamera, requestFrame]);
+  }, [map.camera, size, liveCamera, requestFrame, handledCameras]);
 
   const gesture = useMapGestures(liveCamera, size, {
     onSettle: useCallback(
       (worldCamera: WorldCamera) => {
         requestFrame(worldCamera);
-        if (isSameCamera(worldCamera, agreedCameraRef.current.worldCamera)) return;
-        agreedCameraRef.current = { camera: unprojectCamera(worldCamera), worldCamera };
-        mapRef.current.onCameraChange(agreedCameraRef.current.camera);
+        if (isSameCamera(worldCamera, parentCameraRef.current)) return;
+        parentCameraRef.current = worldCamera;
+        const camera = unprojectCamera(worldCamera);
+        handledCameras.add(camera);
+        mapRef.current.onCameraChange(camera);
       },
-      [requestFrame],
+      [requestFrame, handledCameras],
     ),
     onPress: useCallback((point: GeoPoint) => mapRef.current.onPress(point), []),
     onLongPress: useCallback((point: GeoPoint) => mapRef.current.onLongPress(point), []),

@@ -13,7 +13,6 @@ export function animateCamera(
   legs: FlightLeg[],
   onArrive: (camera: WorldCamera) => void,
 ): void {
-  'worklet';
   const animations = legs.map(({ target, resolutionRatio, durationMs }, index) => {
     const easeZoom = (timeFraction: number): number => {
       'worklet';

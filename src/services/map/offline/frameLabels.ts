@@ -33,8 +33,8 @@ export const MARKER_CLEARANCES: Record<MapMarker['kind'], number> = {
 };
 
 const EDGE_MARGIN = 4;
-/** These towns come before the names of lines, which can move along their lines to make room. */
-const PRIORITY_TOWN_COUNT = 12;
+/** One town per this many square points comes before the names of lines, which can move aside. */
+const AREA_PER_PRIORITY_TOWN = 32_000;
 
 /** Lays out every label of a frame so that none overlaps another, a marker or a covered area. */
 export function layOutFrameLabels(frame: MapFrame, options: LabelOptions): MapLabel[] {
@@ -75,12 +75,13 @@ export function layOutFrameLabels(frame: MapFrame, options: LabelOptions): MapLa
   }
 
   const towns = options.hasTowns ? findTowns(frame.viewport, layout.area, format.language) : [];
-  addTownLabels(layout, towns.slice(0, PRIORITY_TOWN_COUNT), discs);
+  const priorityTownCount = Math.floor((size.width * size.height) / AREA_PER_PRIORITY_TOWN);
+  addTownLabels(layout, towns.slice(0, priorityTownCount), discs);
   if (timeMarkUtcOffsetMinutes !== null) {
     addTimeMarks(layout, frame, format, timeMarkUtcOffsetMinutes);
   }
   addPathLineLabels(layout, frame, format);
   addContourLabels(layout, frame, format);
-  addTownLabels(layout, towns.slice(PRIORITY_TOWN_COUNT), discs);
+  addTownLabels(layout, towns.slice(priorityTownCount), discs);
   return layout.labels;
 }

@@ -1,7 +1,8 @@
-import type { BoundingBox, Point } from 'lineclip';
+import type { BoundingBox } from 'lineclip';
 
 import { type FontWeight, measureTextWidth } from '../../../db/basemapGlyphs';
-import { clipLine, type ScreenLine } from './screenGeometry';
+import { createLineObstacles, isCrossingLine, type LineObstacle } from './lineObstacles';
+import type { ScreenLine } from './screenGeometry';
 import { isContained, isOverlapping } from './viewport';
 import type { ScreenPoint } from './worldCamera';
 
@@ -72,26 +73,6 @@ function coverStrip(position: LabelPosition, width: number, height: number): Bou
   return boxes;
 }
 
-/** Whether any of `lines` passes through a text, tested in the text's own rotated coordinates. */
-export function isCrossingLines(
-  { x, y, angleRad }: LabelPosition,
-  width: number,
-  height: number,
-  lines: ScreenLine[],
-): boolean {
-  const cos = Math.cos(angleRad);
-  const sin = Math.sin(angleRad);
-  const surroundings = getSquareAround({ x, y }, width / 2 + height);
-  const textBox: BoundingBox = [-width / 2, -height / 2 - 1, width / 2, height / 2 + 1];
-  const convertToText = (point: Point): Point => [
-    (point[0] - x) * cos + (point[1] - y) * sin,
-    (point[1] - y) * cos - (point[0] - x) * sin,
-  ];
-  return lines
-    .flatMap((line) => clipLine(line, surroundings))
-    .some((part) => clipLine(part.map(convertToText), textBox).length > 0);
-}
-
 /** Positions for a level text on each of `sides` of a disc. */
 export function listPositionsAround(
   kind: LabelKind,
@@ -116,7 +97,7 @@ export function listPositionsAround(
 export class LabelLayout {
   readonly labels: MapLabel[] = [];
   private readonly occupiedBoxes: BoundingBox[] = [];
-  private readonly avoidedLines: ScreenLine[] = [];
+  private readonly lineObstacles: LineObstacle[] = [];
 
   /** Every label lies wholly inside `area`. */
   constructor(readonly area: BoundingBox) {}
@@ -138,7 +119,7 @@ export class LabelLayout {
 
   /** Labels keep off `lines` where they can, and the labels of contours always. */
   avoidLines(lines: ScreenLine[]): void {
-    this.avoidedLines.push(...lines);
+    this.lineObstacles.push(...createLineObstacles(lines));
   }
 
   isFree(box: BoundingBox): boolean {
@@ -177,7 +158,7 @@ export class LabelLayout {
     for (const position of positions) {
       const boxes = coverStrip(position, width, height);
       if (!boxes.every((box) => this.isFree(box))) continue;
-      if (!isCrossingLines(position, width, height, this.avoidedLines)) return { position, boxes };
+      if (!isCrossingLine(position, width, height, this.lineObstacles)) return { position, boxes };
       if (mayCrossLine) crossingPlacement ??= { position, boxes };
     }
     return crossingPlacement;

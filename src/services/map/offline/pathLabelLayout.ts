@@ -8,13 +8,13 @@ import { getTimeMarkIntervalMinutes, MIN_ZOOM_BY_LAYER } from '../zoomThresholds
 import {
   DOT_RADIUS,
   getSquareAround,
-  isCrossingLines,
   type LabelKind,
   type LabelPosition,
   type LabelLayout,
   listPositionsAround,
   measureLabel,
 } from './labelLayout';
+import { createLineObstacles, isCrossingLine } from './lineObstacles';
 import { generateLinePositions } from './linePositions';
 import type { MapFrame } from './mapFrame';
 import type { ScreenLine } from './screenGeometry';
@@ -83,17 +83,16 @@ function* filterPositions(
 export function addContourLabels(layout: LabelLayout, frame: MapFrame, format: Formatter): void {
   for (const kind of ['durationContour', 'obscurationContour'] as const) {
     const contours = frame.path.features.filter(({ shape }) => shape === kind).reverse();
+    const obstacles = contours.map(({ lines }) => createLineObstacles(lines));
     for (const [index, { properties, lines }] of contours.entries()) {
       if (lines.length === 0) continue;
       const text = formatPathLabel(format, properties, 0) ?? '';
       const { width, height } = measureLabel(kind, text);
-      const neighbours = [index - 1, index + 1].flatMap((other) => contours[other]?.lines ?? []);
+      const neighbours = [index - 1, index + 1].flatMap((other) => obstacles[other] ?? []);
       for (const line of lines) {
         const positions = filterPositions(
           generateLinePositions([line], frame.viewport, layout.area, width, [0]),
-          (position) =>
-            layout.isFree(getSquareAround(position, height / 2)) &&
-            !isCrossingLines(position, width, height, neighbours),
+          (position) => !isCrossingLine(position, width, height, neighbours),
         );
         layout.addLabel(kind, text, positions);
       }

@@ -58,7 +58,7 @@ export function projectCamera(camera: MapCamera): WorldCamera {
 export function unprojectCamera(camera: WorldCamera): MapCamera {
   'worklet';
   const { latitude, longitude } = unprojectPoint(camera);
-  return { latitude, longitude, zoom: getZoom(camera) };
+  return { latitude, longitude, zoom: clamp(getZoom(camera), MIN_ZOOM, MAX_ZOOM) };
 }
 
 function clampResolution(resolution: number): number {
