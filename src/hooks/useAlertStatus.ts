@@ -1,37 +1,30 @@
 import { useCallback } from 'react';
-import { createStore, type StoreApi, useStore } from 'zustand';
+import { useStore } from 'zustand';
 
 import type { AlertStatus } from '../services/alerts/alertStatus';
 import { ensureNotificationPermission } from '../services/alerts/notificationPermission';
+import { precomputeAlertTimes } from '../services/alerts/precomputeAlertTimes';
 import { reconcileAlerts } from '../services/alerts/reconcileAlerts';
-import type { AppStore } from './appStore';
+import { createSessionStoreHook } from './createSessionStoreHook';
 import { useAppStore } from './useAppState';
 import { useFormatter } from './useFormatter';
 import { useServices } from './useServices';
 
-type AlertStatusStore = StoreApi<AlertStatus | null>;
-
-/** The status is derived and never stored, so it lives beside the app's store and not in it. */
-const statusStoresByAppStore = new WeakMap<AppStore, AlertStatusStore>();
-
-function getStatusStore(appStore: AppStore): AlertStatusStore {
-  const statusStore =
-    statusStoresByAppStore.get(appStore) ?? createStore<AlertStatus | null>(() => null);
-  statusStoresByAppStore.set(appStore, statusStore);
-  return statusStore;
-}
+const useStatusStore = createSessionStoreHook<AlertStatus | null>(null);
 
 /** The outcome of the latest reconciliation; null before the first. */
 export function useAlertStatus(): AlertStatus | null {
-  return useStore(getStatusStore(useAppStore()));
+  return useStore(useStatusStore());
 }
 
 /** Returns a function that reconciles the alerts with the store and publishes the outcome. */
 export function useReconcileAlerts(): () => Promise<void> {
   const { alertScheduler, clock } = useServices();
   const appStore = useAppStore();
+  const statusStore = useStatusStore();
   const format = useFormatter();
   return useCallback(async () => {
+    await precomputeAlertTimes(appStore.getState().savedPlaces, clock.getTimeMs());
     const { settings, savedPlaces, storageStatus } = appStore.getState();
     const status = await reconcileAlerts({
       scheduler: alertScheduler,
@@ -40,8 +33,8 @@ export function useReconcileAlerts(): () => Promise<void> {
       userData: { settings, savedPlaces },
       isUserDataComplete: storageStatus.failedReadCount === 0,
     });
-    getStatusStore(appStore).setState(status, true);
-  }, [alertScheduler, appStore, clock, format]);
+    statusStore.setState(status, true);
+  }, [alertScheduler, appStore, statusStore, clock, format]);
 }
 
 /** Returns a function that asks for the notification permission and then reconciles. */

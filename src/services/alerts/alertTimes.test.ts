@@ -6,14 +6,14 @@ import { createNearLimitArbitrary } from '../../../test/eclipseArbitraries';
 import { type Eclipse, getEclipse } from '../../db/eclipses';
 import { computeUnfilteredInterval } from '../safety/unfilteredInterval';
 import { getCircumstances, type VerdictLocation } from '../verdict/circumstances';
-import { computeAlertTimes } from './alertTimes';
+import { getAlertTimes } from './alertTimes';
 
 const ECLIPSE_2027 = getEclipse('2027-08-02');
 const ADVANCE_KINDS = ['dayBefore', 'hourBefore', 'tenMinBefore'];
 
 function getFireTimes(eclipse: Eclipse, location: VerdictLocation) {
   return Object.fromEntries(
-    computeAlertTimes(eclipse, location).map(({ kind, fireAtMs }) => [kind, fireAtMs]),
+    getAlertTimes(eclipse, location).map(({ kind, fireAtMs }) => [kind, fireAtMs]),
   );
 }
 
@@ -63,14 +63,14 @@ test.each([
 });
 
 test('an eclipse that is not visible has no alerts', () => {
-  expect(computeAlertTimes(getEclipse('2028-07-22'), MADRID)).toEqual([]);
+  expect(getAlertTimes(getEclipse('2028-07-22'), MADRID)).toEqual([]);
 });
 
 test('near any limit, alerts are in time order and none follows the last visible moment', () => {
   fc.assert(
     fc.property(createNearLimitArbitrary(15), ({ eclipse, observer }) => {
       const location = { ...observer, timeZone: 'Etc/GMT', municipalityCode: null };
-      const times = computeAlertTimes(eclipse, location).map(({ fireAtMs }) => fireAtMs);
+      const times = getAlertTimes(eclipse, location).map(({ fireAtMs }) => fireAtMs);
       const endMs = getCircumstances(eclipse, location).visible?.interval.endMs ?? -Infinity;
       expect(times).toEqual([...times].sort((first, second) => first - second));
       expect(times.filter((timeMs) => timeMs > endMs)).toEqual([]);

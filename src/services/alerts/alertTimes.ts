@@ -3,6 +3,7 @@ import { ALERT_KINDS, type AlertKind } from '../../db/settings';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../utils/time';
 import { computeUnfilteredInterval } from '../safety/unfilteredInterval';
 import { getCircumstances, type VerdictLocation } from '../verdict/circumstances';
+import type { Circumstances } from '../verdict/types';
 
 /** How long before the end of unfiltered viewing a notification says "glasses on". */
 export const FILTER_WARNING_LEAD_MS = 15 * MS_PER_SECOND;
@@ -13,6 +14,8 @@ export interface AlertTime {
 }
 
 type FireTimes = Partial<Record<AlertKind, number>>;
+
+const alertTimesByCircumstances = new WeakMap<Circumstances, AlertTime[]>();
 
 function computeAdvanceFireTimes(eclipse: Eclipse, location: VerdictLocation): FireTimes {
   const { visible } = getCircumstances(eclipse, location);
@@ -36,8 +39,7 @@ function computeTotalityFireTimes(eclipse: Eclipse, location: VerdictLocation): 
   };
 }
 
-/** Every alert that `eclipse` has at `location`, in time order, whatever the clock and settings. */
-export function computeAlertTimes(eclipse: Eclipse, location: VerdictLocation): AlertTime[] {
+function computeAlertTimes(eclipse: Eclipse, location: VerdictLocation): AlertTime[] {
   const fireTimes = {
     ...computeAdvanceFireTimes(eclipse, location),
     ...computeTotalityFireTimes(eclipse, location),
@@ -46,4 +48,13 @@ export function computeAlertTimes(eclipse: Eclipse, location: VerdictLocation): 
     const fireAtMs = fireTimes[kind];
     return fireAtMs === undefined ? [] : [{ kind, fireAtMs: Math.round(fireAtMs) }];
   });
+}
+
+/** Every alert that `eclipse` has at `location`, in time order, whatever the clock and settings. */
+export function getAlertTimes(eclipse: Eclipse, location: VerdictLocation): AlertTime[] {
+  const circumstances = getCircumstances(eclipse, location);
+  const alertTimes =
+    alertTimesByCircumstances.get(circumstances) ?? computeAlertTimes(eclipse, location);
+  alertTimesByCircumstances.set(circumstances, alertTimes);
+  return alertTimes;
 }

@@ -1,11 +1,12 @@
 import type { Eclipse } from '../../db/eclipses';
 import type { SavedPlace } from '../../db/savedPlaces';
+import type { AlertKind } from '../../db/settings';
 import type { UserData } from '../../db/userData';
 import type { Formatter } from '../i18n/formatter';
 import { getPrimaryPlace } from '../places/savedPlaceRules';
 import { findNextEclipse } from '../verdict/eclipseSchedule';
-import { type AlertTime, computeAlertTimes } from './alertTimes';
-import { createPlaceAlert, type PlaceAlert } from './placeAlert';
+import { getAlertTimes } from './alertTimes';
+import { getPlaceAlerts, type PlaceAlert } from './placeAlert';
 
 /** iOS holds 64 pending notifications. The filter reminder and the test alert need one each. */
 export const MAX_PLACE_ALERT_COUNT = 62;
@@ -23,7 +24,8 @@ export interface ExpectedPlaceAlerts {
 interface Candidate {
   savedPlace: SavedPlace;
   eclipse: Eclipse;
-  alertTimes: AlertTime[];
+  /** The kinds that are turned on and still to come. */
+  kinds: AlertKind[];
 }
 
 function createOmission(
@@ -39,14 +41,16 @@ function findCandidate(
   nowMs: number,
 ): Candidate | OmissionReason {
   const eclipse = findNextEclipse(savedPlace.location, nowMs);
-  const allTimes = eclipse ? computeAlertTimes(eclipse, savedPlace.location) : [];
+  const allTimes = eclipse ? getAlertTimes(eclipse, savedPlace.location) : [];
   if (!eclipse || allTimes.length === 0) return 'noEclipse';
 
   const futureTimes = allTimes.filter(({ fireAtMs }) => fireAtMs > nowMs);
   if (futureTimes.length === 0) return 'noneLeft';
 
-  const alertTimes = futureTimes.filter(({ kind }) => settings.alertKinds.includes(kind));
-  return alertTimes.length === 0 ? 'kindsOff' : { savedPlace, eclipse, alertTimes };
+  const kinds = futureTimes
+    .map(({ kind }) => kind)
+    .filter((kind) => settings.alertKinds.includes(kind));
+  return kinds.length === 0 ? 'kindsOff' : { savedPlace, eclipse, kinds };
 }
 
 /** The primary place first, then the earlier eclipse, then the older place. */
@@ -79,12 +83,14 @@ export function computeExpectedAlerts(
 
   let freeSlotCount = maxAlertCount;
   for (const candidate of sortByPriority(candidates, getPrimaryPlace(userData))) {
-    const { savedPlace, eclipse, alertTimes } = candidate;
-    if (alertTimes.length > freeSlotCount) {
+    const { savedPlace, eclipse, kinds } = candidate;
+    if (kinds.length > freeSlotCount) {
       results.push(createOmission(savedPlace, 'leftOut'));
     } else {
-      freeSlotCount -= alertTimes.length;
-      const alerts = alertTimes.map((time) => createPlaceAlert(format, savedPlace, eclipse, time));
+      freeSlotCount -= kinds.length;
+      const alerts = getPlaceAlerts(format, savedPlace, eclipse).filter(({ kind }) =>
+        kinds.includes(kind),
+      );
       results.push({ savedPlace, alerts, omissionReason: null });
     }
   }

@@ -5,12 +5,18 @@ import type { Formatter } from '../i18n/formatter';
 import { getCircumstances } from '../verdict/circumstances';
 import type { Circumstances } from '../verdict/types';
 import type { Alert } from './alertScheduler';
-import type { AlertTime } from './alertTimes';
+import { type AlertTime, getAlertTimes } from './alertTimes';
 
 /** An alert of a saved place, as opposed to the filter reminder and the test alert. */
 export interface PlaceAlert extends Alert {
   kind: AlertKind;
 }
+
+/** Formatting the text of 62 alerts takes a whole frame, and most changes affect only one place. */
+const cacheByPlace = new WeakMap<
+  SavedPlace,
+  { format: Formatter; eclipse: Eclipse; alerts: PlaceAlert[] }
+>();
 
 export function isAlertOfPlace(alertId: string, savedPlace: SavedPlace): boolean {
   return alertId.startsWith(`${savedPlace.id}/`);
@@ -33,7 +39,7 @@ function formatBody(format: Formatter, kind: AlertKind, circumstances: Circumsta
     : body;
 }
 
-export function createPlaceAlert(
+function createPlaceAlert(
   format: Formatter,
   { id, label, location }: SavedPlace,
   eclipse: Eclipse,
@@ -47,4 +53,19 @@ export function createPlaceAlert(
     body: formatBody(format, kind, getCircumstances(eclipse, location)),
     target: { location, eclipseId: eclipse.id },
   };
+}
+
+/** One alert for each result of `getAlertTimes`. */
+export function getPlaceAlerts(
+  format: Formatter,
+  savedPlace: SavedPlace,
+  eclipse: Eclipse,
+): PlaceAlert[] {
+  const cached = cacheByPlace.get(savedPlace);
+  if (cached?.format === format && cached.eclipse === eclipse) return cached.alerts;
+  const alerts = getAlertTimes(eclipse, savedPlace.location).map((time) =>
+    createPlaceAlert(format, savedPlace, eclipse, time),
+  );
+  cacheByPlace.set(savedPlace, { format, eclipse, alerts });
+  return alerts;
 }

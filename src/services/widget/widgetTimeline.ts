@@ -31,13 +31,15 @@ function getExpiryMs(eclipse: Eclipse): number {
 function findNextDayStartMs(location: ObserverLocation | null, timeMs: number): number {
   const getOffsetMs = (atMs: number): number =>
     getCalendarOffsetMinutes(location, atMs) * MS_PER_MINUTE;
-  const localMidnightMs =
-    (Math.floor((timeMs + getOffsetMs(timeMs)) / MS_PER_DAY) + 1) * MS_PER_DAY;
-  // Midnight under today's offset and under tomorrow's; the first that is in the next day is right.
-  const candidatesMs = [timeMs, timeMs + 2 * MS_PER_DAY]
-    .map((atMs) => localMidnightMs - getOffsetMs(atMs))
-    .filter((atMs) => atMs + getOffsetMs(atMs) >= localMidnightMs);
-  return Math.min(...candidatesMs);
+  const offsetMs = getOffsetMs(timeMs);
+  const localMidnightMs = (Math.floor((timeMs + offsetMs) / MS_PER_DAY) + 1) * MS_PER_DAY;
+  const dayStartMs = localMidnightMs - offsetMs;
+  const nextOffsetMs = getOffsetMs(dayStartMs);
+  if (nextOffsetMs === offsetMs) return dayStartMs;
+
+  // Where the clocks go forward at midnight, no instant is midnight under the new offset.
+  const shiftedStartMs = localMidnightMs - nextOffsetMs;
+  return getOffsetMs(shiftedStartMs) === nextOffsetMs ? shiftedStartMs : dayStartMs;
 }
 
 /** The entries from the start of the eclipse's day, or from `startMs` if that is later. */
