@@ -34,6 +34,13 @@ export const scenes: Scene[] = [
     routes: tarifaDetail,
   },
   {
+    name: 'alerts-denied-section',
+    savedPlaces: savedTarifa,
+    scenario: { notificationPermission: 'denied' },
+    routes: tarifaDetail,
+    runSteps: scrollToAlerts,
+  },
+  {
     name: 'alerts-not-asked',
     savedPlaces: savedTarifa,
     scenario: { notificationPermission: 'undetermined' },

@@ -77,6 +77,10 @@ export const scenes: Scene[] = [
     routes: [],
     savedPlaces: [{ location: tarifa.location }],
   },
+  {
+    name: 'guide-banner-elsewhere',
+    ...createGuideLaunch(tarifa, approachMs, { position: SAMPLE_POSITIONS.limit }, 'PlaceDetail'),
+  },
   { name: 'rehearsal-ready', ...createGuideLaunch(tarifa, rehearsalDayMs, {}, 'Rehearsal') },
   createRehearsalScene('rehearsal-totality', 55),
   createRehearsalScene('rehearsal-finished', 125),

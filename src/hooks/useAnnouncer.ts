@@ -5,6 +5,7 @@ import type { CueDelivery } from '../services/guide/cuePlanner';
 import { useAppState } from './useAppState';
 import { useFormatter } from './useFormatter';
 import { useServices } from './useServices';
+import { useVoiceStore } from './useVoiceStore';
 
 /**
  * Returns a function that vibrates and speaks. While the voice is muted the text goes to the screen
@@ -12,6 +13,7 @@ import { useServices } from './useServices';
  */
 export function useAnnouncer(): (text: string, delivery: CueDelivery) => void {
   const { speechSynthesizer, haptics } = useServices();
+  const voiceStore = useVoiceStore();
   const { language } = useFormatter();
   const isVoiceEnabled = useAppState((state) => state.settings.isVoiceEnabled);
 
@@ -21,12 +23,13 @@ export function useAnnouncer(): (text: string, delivery: CueDelivery) => void {
   );
 
   return useCallback(
-    (text, { isInterrupting, vibration }) => {
-      if (isInterrupting) speechSynthesizer.stopSpeech();
-      if (isVoiceEnabled) void speechSynthesizer.speakText(text, language);
-      else AccessibilityInfo.announceForAccessibility(text);
+    async (text, { isInterrupting, vibration }) => {
       if (vibration) haptics.playVibration(vibration);
+      if (isInterrupting) speechSynthesizer.stopSpeech();
+      if (!isVoiceEnabled) return AccessibilityInfo.announceForAccessibility(text);
+      const outcome = await speechSynthesizer.speakText(text, language);
+      if (outcome !== 'stopped') voiceStore.setState({ hasSpeechFailed: outcome === 'failed' });
     },
-    [speechSynthesizer, haptics, language, isVoiceEnabled],
+    [speechSynthesizer, haptics, voiceStore, language, isVoiceEnabled],
   );
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import type { ObserverLocation } from '../db/observerLocation';
 import { ensureFilterReminder } from '../services/alerts/filterReminder';
 import { MS_PER_SECOND, type TimeInterval } from '../utils/time';
+import { useAlertStatus, useReconcileAlerts } from './useAlertStatus';
 import { useFormatter } from './useFormatter';
 import { useLocationTitle } from './useLocationTitle';
 import { useServices } from './useServices';
@@ -28,9 +29,11 @@ export function useFilterReminder(
   const format = useFormatter();
   const placeTitle = useLocationTitle(location);
   const [status, setStatus] = useState<FilterReminder['status']>('pending');
-  const [promptCount, setPromptCount] = useState(0);
+  const alertStatus = useAlertStatus();
+  const reconcileAlerts = useReconcileAlerts();
 
-  // A resume or a prompt may have changed a permission, so each repeats the attempt.
+  // A resume may have changed a permission, and a reconciliation may have cancelled the end alert
+  // that served as the reminder, so each repeats the attempt.
   useEffect(() => {
     if (!unfilteredInterval) return;
     let isCurrent = true;
@@ -53,7 +56,7 @@ export function useFilterReminder(
     eclipseId,
     unfilteredInterval,
     resumeCount,
-    promptCount,
+    alertStatus,
   ]);
 
   async function requestMissingPermission(): Promise<void> {
@@ -70,7 +73,7 @@ export function useFilterReminder(
     async requestAccess() {
       // After a failure the status stays `missing`, which the guide already shows.
       await requestMissingPermission().catch(() => undefined);
-      setPromptCount((count) => count + 1);
+      await reconcileAlerts();
     },
   };
 }

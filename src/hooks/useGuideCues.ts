@@ -8,7 +8,7 @@ import { useFormatter } from './useFormatter';
 import type { LiveGuide } from './useLiveGuide';
 import { useServices } from './useServices';
 
-/** Speaks and vibrates for each change of state while the caller is mounted, focused or not. */
+/** Speaks and vibrates for each change of state while the caller is mounted. */
 export function useGuideCues({ state, resumeCount, isReminderMissing }: LiveGuide): void {
   const format = useFormatter();
   const { screenWakeLock } = useServices();
@@ -22,7 +22,8 @@ export function useGuideCues({ state, resumeCount, isReminderMissing }: LiveGuid
   useEffect(() => {
     const previous = previousRef.current;
     previousRef.current = { state, resumeCount };
-    const cue = planCue(previous?.state ?? null, state, resumeCount !== previous?.resumeCount);
+    const hasResumed = resumeCount !== previous?.resumeCount;
+    const cue = planCue(previous?.state ?? null, state, { hasResumed, isReminderMissing });
     if (!cue) return;
     announceText(formatCueSpeech(format, cue, state, isReminderMissing), CUE_DELIVERIES[cue.kind]);
   }, [state, resumeCount, isReminderMissing, format, announceText]);

@@ -1,27 +1,16 @@
 import { useEffect, useState } from 'react';
-import { createStore, type StoreApi } from 'zustand';
+import type { StoreApi } from 'zustand';
 
 import type { PermissionStatus } from '../services/device/permissionStatus';
+import { watchFixesWithRestart } from '../services/safety/fixWatch';
 import { addFix, EMPTY_POSITION_RECORD, type PositionRecord } from '../services/safety/presence';
-import type { AppStore } from './appStore';
-import { useAppStore } from './useAppState';
+import { createSessionStoreHook } from './createSessionStoreHook';
 import { useServices } from './useServices';
 
 export type PositionStore = StoreApi<PositionRecord>;
 
-/** One store for each run of the app, in memory only, so that no position is written to disk. */
-const positionStores = new WeakMap<AppStore, PositionStore>();
-
-function getPositionStore(appStore: AppStore): PositionStore {
-  const store = positionStores.get(appStore) ?? createStore(() => EMPTY_POSITION_RECORD);
-  positionStores.set(appStore, store);
-  return store;
-}
-
-/** The fixes and the confirmation that every banner and guide share. */
-export function usePositionStore(): PositionStore {
-  return getPositionStore(useAppStore());
-}
+/** The fixes and the confirmation that every banner and guide share. None is written to disk. */
+export const usePositionStore = createSessionStoreHook(EMPTY_POSITION_RECORD);
 
 export interface LocationAccess {
   /** Null until it has been read. */
@@ -44,7 +33,7 @@ export function useFixRecorder(isEnabled: boolean): LocationAccess {
 
   useEffect(() => {
     if (!isEnabled || permission !== 'granted') return;
-    return locationProvider.watchFixes((fix) =>
+    return watchFixesWithRestart(locationProvider, (fix) =>
       store.setState((record) => addFix(record, fix, clock.getTimeMs())),
     );
   }, [isEnabled, permission, locationProvider, store, clock]);

@@ -80,6 +80,16 @@ describe('the notification permission', () => {
     expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
   });
 
+  test('can be reached from the alert switch when it is denied', async () => {
+    const { alertScheduler } = await renderApp({
+      ...SAVED_TARIFA,
+      scenario: { notificationPermission: 'denied' },
+      routes: TARIFA_DETAIL,
+    });
+    await pressButton('Allow them in phone settings');
+    expect(alertScheduler.openedSettingsPages).toEqual(['notifications']);
+  });
+
   test('shows no banner while no place has alerts', async () => {
     await renderApp({
       savedPlaces: [{ location: TARIFA }],

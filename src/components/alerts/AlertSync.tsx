@@ -1,18 +1,19 @@
-import { useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { UserData } from '../../db/userData';
 import { useReconcileAlerts, useRequestAlertPermission } from '../../hooks/useAlertStatus';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useSyncEffect } from '../../hooks/useSyncEffect';
+import { GuideVoice } from '../guide/GuideVoice';
 import { useOpenTappedAlert } from './useOpenTappedAlert';
 
 function countPlacesWithAlerts({ savedPlaces }: UserData): number {
   return savedPlaces.filter(({ alertsEnabled }) => alertsEnabled).length;
 }
 
-/** Keeps the system's alerts in step with the app, and opens the place of a tapped alert. */
-export function AlertSync(): null {
+/** The warnings that no screen owns: the system's alerts, a tap on one, and the guide's voice. */
+export function AlertSync(): ReactElement {
   const appStore = useAppStore();
   const requestPermission = useRequestAlertPermission();
   const alertInputs = useAppState(
@@ -35,5 +36,5 @@ export function AlertSync(): null {
       }),
     [appStore, requestPermission],
   );
-  return null;
+  return <GuideVoice />;
 }

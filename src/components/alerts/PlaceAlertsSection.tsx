@@ -20,6 +20,7 @@ import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
 import { ALERT_KIND_ICONS } from './alertKindIcons';
 import { TestAlertRow } from './TestAlertRow';
+import { useSystemSettingsAction } from './useSystemSettingsAction';
 
 /** A fired alert leaves the list within this time. */
 const REFRESH_INTERVAL_MS = 15 * MS_PER_SECOND;
@@ -39,6 +40,19 @@ function AlertRow({ alert, timeZone }: { alert: PlaceAlert; timeZone: string }):
           {format.formatTime(fireAtMs, offsetMinutes)}
         </AppText>
       }
+    />
+  );
+}
+
+/** The notice that offers the same action is at the top of the screen, out of view. */
+function SystemSettingsRow(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      title={t('alerts.place.allowInSettings')}
+      titleColor="accent"
+      leading={<Icon name="settings-outline" color="accent" />}
+      onPress={useSystemSettingsAction('notifications').onPress}
     />
   );
 }
@@ -99,6 +113,9 @@ export function PlaceAlertsSection({ eclipse, location }: PlaceAlertsSectionProp
           <AlertRow key={alert.id} alert={alert} timeZone={location.timeZone} />
         ))}
         {alerts.length > 0 && <TestAlertRow />}
+        {state?.emptyReason === 'permission' && status?.permission === 'denied' && (
+          <SystemSettingsRow />
+        )}
       </ListCard>
     </Section>
   );

@@ -3,14 +3,19 @@ import { useContext, useEffect } from 'react';
 
 import { useServices } from '../../hooks/useServices';
 import type { AlertTarget } from '../../services/alerts/alertScheduler';
+import { computeDistanceKm } from '../../utils/geodesy';
 import type { Route } from '../navigation/routes';
 
-/** The live guide counts, because covering it during totality would hide the filter instruction. */
+/**
+ * How far from the target each screen's spot can be. Covering the guide would hide the instruction,
+ * and its spot is often the user's position near the saved town.
+ */
+const MAX_TARGET_DISTANCE_KM = { PlaceDetail: 0, Guide: 25 };
+
 function isShowingTarget(route: Route | undefined, { location, eclipseId }: AlertTarget): boolean {
   if (route?.name !== 'PlaceDetail' && route?.name !== 'Guide') return false;
   return (
-    route.params.location.latitude === location.latitude &&
-    route.params.location.longitude === location.longitude &&
+    computeDistanceKm(route.params.location, location) <= MAX_TARGET_DISTANCE_KM[route.name] &&
     (route.params.eclipseId ?? eclipseId) === eclipseId
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import type { LiveGuide } from '../../hooks/useLiveGuide';
+import { useVoiceStore } from '../../hooks/useVoiceStore';
 import { getGuideInterval } from '../../services/guide/guideSchedule';
 import { isLivePhase } from '../../services/guide/guideState';
 import type { Circumstances } from '../../services/verdict/types';
@@ -18,6 +20,7 @@ export function GuideNotice({ guide, circumstances }: GuideNoticeProps): ReactEl
   const { t } = format;
   const { visible, mismatch, utcOffsetMinutes } = circumstances;
   const { phase, instruction } = guide.state;
+  const hasSpeechFailed = useStore(useVoiceStore(), (state) => state.hasSpeechFailed);
 
   if (phase === 'early' && visible) {
     const { startMs } = getGuideInterval(visible);
@@ -31,14 +34,29 @@ export function GuideNotice({ guide, circumstances }: GuideNoticeProps): ReactEl
       />
     );
   }
+  if (hasSpeechFailed && isLivePhase(phase)) {
+    return (
+      <Notice
+        icon="volume-mute-outline"
+        color="danger"
+        title={t('guide.voice.failedTitle')}
+        message={t('guide.voice.failedMessage')}
+      />
+    );
+  }
   if (guide.isReminderMissing) {
+    // A prompt or the system's settings would suspend the guide while it is the only warning.
+    const action =
+      phase === 'totality'
+        ? undefined
+        : { label: t('guide.reminder.allow'), onPress: guide.requestReminderAccess };
     return (
       <Notice
         icon="notifications-off-outline"
         color="danger"
         title={t('guide.reminder.title')}
         message={t('guide.reminder.message')}
-        action={{ label: t('guide.reminder.allow'), onPress: guide.requestReminderAccess }}
+        action={action}
       />
     );
   }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,9 +8,10 @@ import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getLiveGuideKey, useLiveGuide } from '../../hooks/useLiveGuide';
 import { useLocationTitle } from '../../hooks/useLocationTitle';
+import { useUnfilteredTarget } from '../../hooks/useVoiceStore';
 import { formatCountdown, formatInstruction } from '../../services/guide/guideLabels';
 import { isEclipseDay } from '../../services/guide/guideSchedule';
-import { isLivePhase } from '../../services/guide/guideState';
+import { isLivePhase, needsPresencePrompt } from '../../services/guide/guideState';
 import { getCircumstances } from '../../services/verdict/circumstances';
 import { MS_PER_MINUTE } from '../../utils/time';
 import { AppText } from '../ui/AppText';
@@ -32,10 +34,22 @@ function BannerCard({ eclipse, location }: LiveBannerProps): ReactElement | null
   const placeTitle = useLocationTitle(location);
   const openGuide = useOpenGuide(eclipse.id, location);
   const { state, isReminderMissing } = useLiveGuide(eclipse, location);
+  const isFocused = useIsFocused();
+  useUnfilteredTarget(
+    { eclipse, location },
+    isFocused && state.instruction.viewing === 'unfiltered',
+  );
   const countdown = formatCountdown(format, state);
   if (!countdown) return null;
 
-  const { title, message } = formatInstruction(format, state);
+  const { title, message: reason } = formatInstruction(format, state);
+  const message = [
+    reason,
+    isReminderMissing && t('guide.reminder.advice'),
+    needsPresencePrompt(state) && t('guide.banner.setPosition'),
+  ]
+    .filter(Boolean)
+    .join(' ');
   const { icon, backgroundColor, borderColor, titleColor, messageColor } = getInstructionStyle(
     state,
     theme,
@@ -77,7 +91,7 @@ function BannerCard({ eclipse, location }: LiveBannerProps): ReactElement | null
             {title}
           </AppText>
           <AppText variant="caption" color={messageColor}>
-            {isReminderMissing ? `${message} ${t('guide.reminder.advice')}` : message}
+            {message}
           </AppText>
         </View>
       </View>

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useAppState } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
+import { useVoiceStore } from '../../hooks/useVoiceStore';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -11,6 +12,7 @@ import { ListRow } from '../ui/ListRow';
 export function VoiceTestRow(): ReactElement {
   const { t, language } = useFormatter();
   const { speechSynthesizer, haptics } = useServices();
+  const voiceStore = useVoiceStore();
   const isVoiceEnabled = useAppState((state) => state.settings.isVoiceEnabled);
   const [status, setStatus] = useState<'idle' | 'speaking' | 'failed'>('idle');
 
@@ -19,6 +21,7 @@ export function VoiceTestRow(): ReactElement {
     setStatus('speaking');
     haptics.playConfirmation();
     const outcome = await speechSynthesizer.speakText(t('guide.speech.test'), language);
+    if (outcome === 'finished') voiceStore.setState({ hasSpeechFailed: false });
     setStatus(outcome === 'failed' ? 'failed' : 'idle');
   }
 

@@ -25,12 +25,15 @@ export function getInstructionStyle(
   { instruction, intervalStage }: GuideState,
   { colors }: Theme,
 ): InstructionStyle {
+  // The light theme's `accent` and `danger` are text colours, too dark behind `textOnFill`.
   if (instruction.viewing === 'unfiltered') {
-    return createFilledStyle('eye-outline', colors.unfilteredViewing);
+    return intervalStage === 'ending'
+      ? createFilledStyle('eclipseGlasses', darkTheme.colors.accent)
+      : createFilledStyle('eye-outline', colors.unfilteredViewing);
   }
-  // The light theme's `danger` is a text colour, too dark behind `textOnFill`.
-  if (intervalStage === 'justEnded')
+  if (intervalStage === 'justEnded') {
     return createFilledStyle('eclipseGlasses', darkTheme.colors.danger);
+  }
   return {
     icon: 'eclipseGlasses',
     backgroundColor: colors.surface,

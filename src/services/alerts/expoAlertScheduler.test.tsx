@@ -60,12 +60,16 @@ test('an alert is a time-sensitive notification on a date, in the alert channel'
   });
 });
 
-test('an alert is shown with sound while the app is in the foreground', async () => {
+test.each([
+  ['totalityEnd', true],
+  ['totalityStart', false],
+])('in the foreground a %s alert is shown, with sound: %s', async (kind, shouldPlaySound) => {
   createExpoAlertScheduler();
   const [{ handleNotification }] = native.setNotificationHandler.mock.calls[0];
-  expect(await handleNotification()).toMatchObject({
+  const content = { data: { alertJson: JSON.stringify({ ...ALERT, kind }) } };
+  expect(await handleNotification({ request: { content } })).toMatchObject({
     shouldShowBanner: true,
-    shouldPlaySound: true,
+    shouldPlaySound,
   });
 });
 

@@ -9,13 +9,6 @@ import { type Alert, type AlertScheduler, alertSchema, type AlertTarget } from '
 
 const CHANNEL_ID = 'eclipseAlerts';
 
-const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
-  shouldShowBanner: true,
-  shouldShowList: true,
-  shouldPlaySound: true,
-  shouldSetBadge: false,
-};
-
 /** Android has channels and iOS has none. Setting an existing channel keeps the user's choices. */
 async function ensureChannel(): Promise<Notifications.NotificationChannel | null> {
   if (Platform.OS !== 'android') return null;
@@ -51,6 +44,21 @@ function decodeAlert({ content }: Notifications.NotificationRequest): Alert | nu
   }
 }
 
+/**
+ * The start alert is silent in the foreground. It fires seconds before the guide says "glasses
+ * off": its sound would cover the voice, and its vibration could be taken for that cue.
+ */
+async function getForegroundBehavior({
+  request,
+}: Notifications.Notification): Promise<Notifications.NotificationBehavior> {
+  return {
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: decodeAlert(request)?.kind !== 'totalityStart',
+    shouldSetBadge: false,
+  };
+}
+
 function subscribeToAlertTaps(listener: (target: AlertTarget) => void): () => void {
   function handleResponse({ notification }: Notifications.NotificationResponse): void {
     Notifications.clearLastNotificationResponse();
@@ -65,7 +73,7 @@ function subscribeToAlertTaps(listener: (target: AlertTarget) => void): () => vo
 
 /** Call it once, at start-up: it also makes alerts appear while the app is in the foreground. */
 export function createExpoAlertScheduler(): AlertScheduler {
-  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+  Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
 
   // Android drops an app's alarms on a force stop while expo-notifications still lists them, and an
   // inexact alarm stays inexact. So an alert is trusted only if this process set it as it would now.

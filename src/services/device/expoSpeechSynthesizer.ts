@@ -3,11 +3,16 @@ import { speak, stop } from 'expo-speech';
 import { Platform } from 'react-native';
 
 import type { Language } from '../../utils/language';
-import type { SpeechSynthesizer } from './speechSynthesizer';
+import { MS_PER_SECOND } from '../../utils/time';
+import type { SpeechOutcome, SpeechSynthesizer } from './speechSynthesizer';
 
 const IOS_LANGUAGE_TAGS: Record<Language, string> = { en: 'en-GB', es: 'es-ES' };
 
-let stopCount = 0;
+/** Longer than two queued cues. A stalled engine or a rejected native call reports nothing. */
+const SPEECH_TIMEOUT_MS = 30 * MS_PER_SECOND;
+
+/** iOS reports a stop for the current utterance only, so `stopSpeech` settles all of them. */
+const pendingSettlers = new Set<(outcome: SpeechOutcome) => void>();
 
 /** Android passes the value to `Locale(language)`, which does not parse a region. */
 function getVoiceLanguage(language: Language): string {
@@ -16,33 +21,36 @@ function getVoiceLanguage(language: Language): string {
 
 /**
  * iOS speaks through the app's audio session, and the silent switch mutes that session unless its
- * category is `playback`. If the mode cannot be set, the text is spoken in the current mode.
+ * category is `playback`. Expo runs this call and `speak` in order on one native queue, so it is
+ * not awaited. If it fails, the text is spoken in the current mode.
  */
-async function enableSilentModePlayback(): Promise<void> {
-  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }).catch(
+function enableSilentModePlayback(): void {
+  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }).catch(
     () => undefined,
   );
 }
 
 export const expoSpeechSynthesizer: SpeechSynthesizer = {
-  async speakText(text, language) {
-    const initialStopCount = stopCount;
-    await enableSilentModePlayback();
-    // The native queue did not hold this utterance yet, so `stop` could not remove it.
-    if (stopCount !== initialStopCount) return 'stopped';
-
-    return new Promise((resolve) =>
+  speakText: (text, language) =>
+    new Promise((resolve) => {
+      const timer = setTimeout(() => settleUtterance('failed'), SPEECH_TIMEOUT_MS);
+      function settleUtterance(outcome: SpeechOutcome): void {
+        clearTimeout(timer);
+        pendingSettlers.delete(settleUtterance);
+        resolve(outcome);
+      }
+      pendingSettlers.add(settleUtterance);
+      enableSilentModePlayback();
       speak(text, {
         language: getVoiceLanguage(language),
         useApplicationAudioSession: true,
-        onDone: () => resolve('finished'),
-        onStopped: () => resolve('stopped'),
-        onError: () => resolve('failed'),
-      }),
-    );
-  },
+        onDone: () => settleUtterance('finished'),
+        onStopped: () => settleUtterance('stopped'),
+        onError: () => settleUtterance('failed'),
+      });
+    }),
   stopSpeech() {
-    stopCount += 1;
-    void stop();
+    pendingSettlers.forEach((settleUtterance) => settleUtterance('stopped'));
+    stop().catch(() => undefined);
   },
 };

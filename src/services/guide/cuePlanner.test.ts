@@ -12,6 +12,8 @@ import { getNextTickMs, type GuideState } from './guideState';
 
 const UNKNOWN_PRESENCE: Partial<InstructionInputs> = { presence: { status: 'unknown' } };
 
+const NEXT_TICK = { hasResumed: false, isReminderMissing: false };
+
 const english = new Formatter('en', true);
 const tarifa = createGuideSample('Tarifa');
 const { startMs, endMs } = getSampleInterval(tarifa);
@@ -29,7 +31,7 @@ function listUtterances(
   let nowMs = sample.startMs - 2 * MS_PER_MINUTE;
   while (nowMs < sample.endMs + MS_PER_MINUTE) {
     const state = getSampleState(nowMs, overrides);
-    const cue = planCue(previous, state, false);
+    const cue = planCue(previous, state, NEXT_TICK);
     if (cue) utterances.push(formatCueSpeech(format, cue, state, false));
     previous = state;
     nowMs = getNextTickMs(state);
@@ -82,7 +84,8 @@ describe('a discontinuity', () => {
         instantArbitrary,
         instantArbitrary,
         (previousMs, nowMs) =>
-          planCue(getState(previousMs), getState(nowMs), true)?.kind !== 'unfilteredStart',
+          planCue(getState(previousMs), getState(nowMs), { ...NEXT_TICK, hasResumed: true })
+            ?.kind !== 'unfilteredStart',
       ),
       { numRuns: 1000 },
     );
@@ -98,43 +101,52 @@ describe('a discontinuity', () => {
         ),
         fc.boolean(),
         (previousMs, nowMs, hasResumed) =>
-          planCue(getState(previousMs), getState(nowMs), hasResumed)?.kind === 'unfilteredEnd',
+          planCue(getState(previousMs), getState(nowMs), { ...NEXT_TICK, hasResumed })?.kind ===
+          'unfilteredEnd',
       ),
     );
   });
 
   it('gives the present state after a jump into the interval', () => {
-    const cue = planCue(getState(startMs - MS_PER_MINUTE), getState(tarifa.peakMs), false);
+    const cue = planCue(getState(startMs - MS_PER_MINUTE), getState(tarifa.peakMs), NEXT_TICK);
     expect(cue).toEqual({ kind: 'status' });
   });
 
   it('says "glasses on" after a jump over the whole interval', () => {
-    const cue = planCue(getState(startMs - 1), getState(endMs + 5 * MS_PER_SECOND), false);
+    const cue = planCue(getState(startMs - 1), getState(endMs + 5 * MS_PER_SECOND), NEXT_TICK);
     expect(cue).toEqual({ kind: 'unfilteredEnd' });
   });
 });
 
 describe('a change of presence during totality', () => {
   it('says "glasses on" when the position is lost', () => {
-    const cue = planCue(getState(tarifa.peakMs), getState(tarifa.peakMs, UNKNOWN_PRESENCE), false);
+    const cue = planCue(
+      getState(tarifa.peakMs),
+      getState(tarifa.peakMs, UNKNOWN_PRESENCE),
+      NEXT_TICK,
+    );
     expect(cue).toEqual({ kind: 'unfilteredEnd' });
   });
 
   it('says "glasses off" when the position is confirmed', () => {
-    const cue = planCue(getState(tarifa.peakMs, UNKNOWN_PRESENCE), getState(tarifa.peakMs), false);
+    const cue = planCue(
+      getState(tarifa.peakMs, UNKNOWN_PRESENCE),
+      getState(tarifa.peakMs),
+      NEXT_TICK,
+    );
     expect(cue).toEqual({ kind: 'unfilteredStart' });
   });
 
   it('gives only the warning when the position is confirmed in the last 15 s', () => {
     const nowMs = endMs - 10 * MS_PER_SECOND;
-    const cue = planCue(getState(nowMs, UNKNOWN_PRESENCE), getState(nowMs), false);
+    const cue = planCue(getState(nowMs, UNKNOWN_PRESENCE), getState(nowMs), NEXT_TICK);
     expect(cue).toEqual({ kind: 'endWarning' });
   });
 
   it('does not interrupt "glasses on" when a late fix extends the interval', () => {
     const nowMs = endMs - MS_PER_SECOND;
     const previous = getState(nowMs, { presence: { status: 'userConfirmation' } });
-    expect(planCue(previous, getState(nowMs), false)).toBeNull();
+    expect(planCue(previous, getState(nowMs), NEXT_TICK)).toBeNull();
   });
 });
 
@@ -142,11 +154,11 @@ describe('a guide that is not ready', () => {
   const NOT_READY = { isGuideReady: false };
 
   it('does not say "glasses off"', () => {
-    expect(planCue(getState(startMs - 1), getState(startMs, NOT_READY), false)).toBeNull();
+    expect(planCue(getState(startMs - 1), getState(startMs, NOT_READY), NEXT_TICK)).toBeNull();
   });
 
   it('still says "glasses on"', () => {
-    const cue = planCue(getState(endMs - 1, NOT_READY), getState(endMs, NOT_READY), false);
+    const cue = planCue(getState(endMs - 1, NOT_READY), getState(endMs, NOT_READY), NEXT_TICK);
     expect(cue).toEqual({ kind: 'unfilteredEnd' });
   });
 });

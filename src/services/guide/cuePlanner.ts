@@ -10,9 +10,16 @@ const APPROACH_LEADS_MS = [5 * MS_PER_MINUTE, MS_PER_MINUTE, 10 * MS_PER_SECOND]
 const UNFILTERED_END_LEADS_MS = [MS_PER_MINUTE];
 
 export type Cue =
-  | { kind: 'unfilteredStart' | 'endWarning' | 'unfilteredEnd' | 'status' }
+  | { kind: 'unfilteredStart' | 'endWarning' | 'unfilteredEnd' | 'status' | 'suspension' }
   | { kind: 'approach'; milestone: Milestone; leadMs: number }
   | { kind: 'arrival'; milestone: Milestone };
+
+export interface CueContext {
+  /** Whether the app returned to the foreground between the two states. */
+  hasResumed: boolean;
+  /** Whether no notification will announce the end of the interval. */
+  isReminderMissing: boolean;
+}
 
 export interface CueDelivery {
   /** Whether the cue cancels all current and queued speech. */
@@ -25,6 +32,7 @@ export const CUE_DELIVERIES: Record<Cue['kind'], CueDelivery> = {
   endWarning: { isInterrupting: true, vibration: 'endWarning' },
   unfilteredEnd: { isInterrupting: true, vibration: 'unfilteredEnd' },
   status: { isInterrupting: true, vibration: null },
+  suspension: { isInterrupting: true, vibration: null },
   approach: { isInterrupting: false, vibration: 'approach' },
   arrival: { isInterrupting: false, vibration: 'approach' },
 };
@@ -34,9 +42,11 @@ function isInsideInterval({ intervalStage }: GuideState): boolean {
 }
 
 /** Describes `state` without reference to anything that was missed. */
-function planStatusCue({ phase, intervalStage }: GuideState): Cue | null {
+function planStatusCue({ phase, intervalStage, instruction }: GuideState): Cue | null {
   if (intervalStage === 'justEnded') return { kind: 'unfilteredEnd' };
   if (intervalStage === 'ending') return { kind: 'endWarning' };
+  // "Glasses off" follows as soon as the guide is ready.
+  if (instruction.reason === 'guideNotReady') return null;
   return phase === 'early' || phase === 'notVisible' ? null : { kind: 'status' };
 }
 
@@ -57,17 +67,19 @@ function planMilestoneCue(previous: GuideState, current: GuideState): Cue | null
   return leadMs === undefined ? null : { kind: 'approach', milestone, leadMs };
 }
 
-/**
- * The cue for the step from `previous` to `current`. `previous` is null when the guide opens, and
- * `hasResumed` is true if the app returned to the foreground between the two.
- */
+/** The cue for the step from `previous` to `current`. `previous` is null when the voice starts. */
 export function planCue(
   previous: GuideState | null,
   current: GuideState,
-  hasResumed: boolean,
+  { hasResumed, isReminderMissing }: CueContext,
 ): Cue | null {
   if (!previous) return planStatusCue(current);
   if (isInsideInterval(previous) && !isInsideInterval(current)) return { kind: 'unfilteredEnd' };
+  // The app left the foreground, so this can be the last cue that it speaks.
+  if (previous.instruction.viewing === 'unfiltered' && current.instruction.viewing === 'filtered') {
+    const isReminderAhead = !isReminderMissing && current.intervalStage === 'inside';
+    return { kind: isReminderAhead ? 'suspension' : 'unfilteredEnd' };
+  }
 
   const gapMs = current.nowMs - previous.nowMs;
   if (hasResumed || gapMs < 0 || gapMs > MAX_TICK_GAP_MS) return planStatusCue(current);

@@ -4,13 +4,21 @@ import { formatCountdown, formatSpokenDuration } from './guideLabels';
 import type { GuideState } from './guideState';
 import type { Milestone } from './milestones';
 
-function formatAdvice({ t }: Formatter, { instruction, presence }: GuideState): string {
+function formatAdvice(
+  { t }: Formatter,
+  { instruction, presence, phase, countdownMilestone }: GuideState,
+): string {
   if (presence.status === 'elsewhere') return t('guide.speech.advice.elsewhere');
   switch (instruction.reason) {
     case 'totality':
       return t('guide.speech.advice.totality');
     case 'beforeTotality':
       return t('guide.speech.advice.waitForCue');
+    case 'unconfirmed':
+    case 'fixRequired':
+      return phase === 'totality' || countdownMilestone?.kind === 'totalityStart'
+        ? t('guide.speech.advice.unconfirmed')
+        : t('guide.speech.advice.filtered');
     case 'annular':
     case 'limit':
     case 'mismatch':
@@ -36,13 +44,7 @@ function formatApproach(
   leadMs: number,
 ): string {
   const sentence = `${format.t(`guide.countdown.${kind}`)} ${formatSpokenDuration(format, leadMs)}.`;
-  if (kind === 'unfilteredEnd') return sentence;
-  const { reason } = state.instruction;
-  const isPositionNeeded =
-    kind === 'totalityStart' && (reason === 'unconfirmed' || reason === 'fixRequired');
-  return isPositionNeeded
-    ? `${sentence} ${format.t('guide.speech.advice.unconfirmed')}`
-    : `${sentence} ${formatAdvice(format, state)}`;
+  return kind === 'unfilteredEnd' ? sentence : `${sentence} ${formatAdvice(format, state)}`;
 }
 
 function formatArrival(format: Formatter, state: GuideState, milestone: Milestone): string {
@@ -63,7 +65,8 @@ export function formatCueSpeech(
     case 'unfilteredEnd':
       return format.t(`guide.speech.${cue.kind}`);
     case 'endWarning':
-      return format.t('guide.speech.endWarning', {
+    case 'suspension':
+      return format.t(`guide.speech.${cue.kind}`, {
         countdown: formatCountdown(format, state)?.sentence,
       });
     case 'status':

@@ -68,10 +68,9 @@ export function formatInstruction(
   { instruction, intervalStage, phase }: GuideState,
 ): { title: string; message: string } {
   if (instruction.viewing === 'unfiltered') {
-    return {
-      title: t('guide.instruction.unfiltered'),
-      message: t(intervalStage === 'ending' ? 'guide.reason.ending' : 'guide.reason.totality'),
-    };
+    return intervalStage === 'ending'
+      ? { title: t('guide.instruction.ending'), message: t('guide.reason.ending') }
+      : { title: t('guide.instruction.unfiltered'), message: t('guide.reason.totality') };
   }
   return {
     title: t(`guide.instruction.${intervalStage === 'justEnded' ? 'urgent' : 'filtered'}`),

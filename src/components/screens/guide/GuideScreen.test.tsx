@@ -1,5 +1,5 @@
-import { act, screen, within } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { screen, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import {
   createGuideLaunch,
@@ -7,6 +7,7 @@ import {
   getSampleInterval,
 } from '../../../../dev/guideSamples';
 import { SAMPLE_POSITIONS, type Scenario } from '../../../../dev/scenario';
+import { changeAppState } from '../../../../test/changeAppState';
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
 import { runClock } from '../../../../test/runClock';
 import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../../utils/time';
@@ -21,12 +22,6 @@ function openGuide(timeMs: number, scenario: Partial<Scenario> = {}) {
 
 function expectInstruction(text: string | RegExp) {
   expect(within(screen.getByTestId('instruction')).getByText(text)).toBeOnTheScreen();
-}
-
-function changeAppState(status: AppStateStatus) {
-  AppState.currentState = status;
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  act(() => calls.forEach(([, listener]) => listener(status)));
 }
 
 beforeEach(() => {
@@ -61,7 +56,7 @@ describe('a total spot', () => {
   it('says "glasses on" in the millisecond that the interval ends', async () => {
     await openGuide(endMs - 300);
     await advanceTime(299);
-    expectInstruction('Glasses off');
+    expectInstruction('Glasses ready');
     await advanceTime(1);
     expectInstruction('Glasses on now');
   });

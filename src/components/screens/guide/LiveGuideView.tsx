@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import type { Eclipse } from '../../../db/eclipses';
 import type { ObserverLocation } from '../../../db/observerLocation';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { useGuideCues } from '../../../hooks/useGuideCues';
 import { useKeepScreenAwake } from '../../../hooks/useKeepScreenAwake';
 import { useLiveGuide } from '../../../hooks/useLiveGuide';
 import { useLocationTitle } from '../../../hooks/useLocationTitle';
+import { useGuideTarget, useUnfilteredTarget } from '../../../hooks/useVoiceStore';
 import type { PositionFix } from '../../../services/device/locationProvider';
 import { formatCountdown } from '../../../services/guide/guideLabels';
 import { getSkyTimeMs, isEclipseDay } from '../../../services/guide/guideSchedule';
@@ -40,7 +40,8 @@ export function LiveGuideView(props: LiveGuideViewProps): ReactElement {
   const guide = useLiveGuide(eclipse, location);
   const { state } = guide;
   const { phase, safetySheetMilestone } = state;
-  useGuideCues(guide);
+  useGuideTarget({ eclipse, location });
+  useUnfilteredTarget({ eclipse, location }, state.instruction.viewing === 'unfiltered');
   useKeepScreenAwake(isEclipseDay(circumstances, state.nowMs));
 
   const countdown = formatCountdown(format, state);

@@ -81,8 +81,8 @@ it('only vibrates while it is muted', async () => {
   expect(app.haptics.playedEffects).toEqual(['unfilteredEnd']);
 });
 
-it('stops the speech in progress when the guide is closed', async () => {
-  const app = await openGuide(tarifa.peakMs);
+it('stops the speech in progress when the guide is closed before totality', async () => {
+  const app = await openGuide(startMs - MS_PER_MINUTE);
   const stopSpeech = jest.spyOn(app.speechSynthesizer, 'stopSpeech');
   await pressButton('Back');
   expect(stopSpeech).toHaveBeenCalled();

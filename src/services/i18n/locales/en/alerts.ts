@@ -19,6 +19,7 @@ export const alerts = {
     off: 'They need no signal',
     scheduled_one: '{{count}} alert scheduled',
     scheduled_other: '{{count}} alerts scheduled',
+    allowInSettings: 'Allow them in phone settings',
     otherEclipse: 'For the next eclipse here, on {{date}}.',
     reason: {
       scheduling: 'Scheduling…',

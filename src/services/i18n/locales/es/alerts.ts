@@ -14,13 +14,14 @@ export const alerts: typeof english = {
     totalityStart: 'Solo donde el eclipse es total',
     totalityEnd: 'Poco antes de que acabe',
   },
-  settingsNote: 'Los avisos de cada lugar se activan en su pantalla. No necesitan cobertura.',
+  settingsNote: 'Los avisos de cada lugar se activan en su pantalla. No necesitan conexión.',
   place: {
     switch: 'Avisos de este lugar',
-    unsaved: 'También guarda el lugar',
-    off: 'No necesitan cobertura',
+    unsaved: 'Al activarlos se guarda el lugar',
+    off: 'No necesitan conexión',
     scheduled_one: '{{count}} aviso programado',
     scheduled_other: '{{count}} avisos programados',
+    allowInSettings: 'Permitirlas en los ajustes',
     otherEclipse: 'Para el próximo eclipse aquí, el {{date}}.',
     reason: {
       scheduling: 'Programando…',

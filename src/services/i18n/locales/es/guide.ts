@@ -19,8 +19,8 @@ export const guide: typeof english = {
     after: 'Fin del eclipse',
     sunset: 'El Sol se ha puesto',
   },
-  endedAt: 'Hora del final: {{time}}',
-  setAt: 'El eclipse acabó con el ocaso, {{time}}',
+  endedAt: 'Último contacto: {{time}}',
+  setAt: 'Hora del ocaso: {{time}}',
   notVisibleMessage: 'Este eclipse no se ve desde {{place}}, así que no tiene guía en directo.',
   countdown: {
     c1: 'El eclipse empieza en',
@@ -50,10 +50,11 @@ export const guide: typeof english = {
     filtered: 'Gafas puestas',
     urgent: 'Ponte las gafas ya',
     unfiltered: 'Gafas fuera',
+    ending: 'Prepara las gafas',
   },
   reason: {
     totality: 'Solo con el Sol cubierto del todo. Póntelas al primer destello.',
-    ending: 'La luz del Sol está a punto de volver. Ten las gafas en la mano.',
+    ending: 'La luz del Sol va a volver. Póntelas antes de llegar a cero.',
     beforeTotality: 'Llévalas hasta que esta guía te avise, por mucho que oscurezca.',
     afterTotality: 'Vuelve la luz del Sol. Lleva las gafas el resto del eclipse.',
     guideNotReady: 'Mantén esta pantalla abierta para seguir la totalidad.',
@@ -65,8 +66,8 @@ export const guide: typeof english = {
     fixRequired: 'Tan cerca del borde, hace falta que el GPS confirme tu posición.',
     unconfirmed: 'Llévalas, incluso en la totalidad, hasta confirmar tu posición.',
     elsewhere: 'Estas horas no valen para el lugar donde estás.',
-    notVisible: 'Nunca mires al Sol sin filtros homologados.',
-    notLive: 'Con o sin eclipse, nunca mires al Sol sin filtros homologados.',
+    notVisible: 'Nunca mires al Sol sin filtros certificados.',
+    notLive: 'Con o sin eclipse, nunca mires al Sol sin filtros certificados.',
   },
   explanation: {
     nearLimit: {
@@ -96,8 +97,8 @@ export const guide: typeof english = {
   },
   presence: {
     question: '¿Estás justo en este punto?',
-    approximateQuestion: 'Este punto tiene {{distance}} de error. ¿Estás en él?',
-    waitingForFix: 'Esperando al GPS. Ponte a cielo abierto.',
+    approximateQuestion: 'Margen de error: {{distance}}. ¿Estás en este punto?',
+    waitingForFix: 'Buscando señal GPS. Sal a cielo abierto.',
     needsLocation: 'Permite la ubicación para confirmar este punto.',
     confirm: 'Estoy aquí',
     useLocation: 'Usar el GPS',
@@ -120,7 +121,7 @@ export const guide: typeof english = {
     title: 'Protege tus ojos',
     optics: 'Cámaras y prismáticos necesitan su propio filtro.',
     filterRule:
-      'Mira al Sol solo con filtros homologados ISO\u00A012312-2, nunca con gafas de sol.',
+      'Mira al Sol solo con filtros certificados ISO\u00A012312-2, nunca con gafas de sol.',
     annular:
       'En un eclipse anular no hay ningún momento seguro. Usa siempre filtros ISO\u00A012312-2.',
     unfilteredStart: 'Mantén los filtros ISO\u00A012312-2 mientras brille cualquier parte del Sol.',
@@ -133,13 +134,16 @@ export const guide: typeof english = {
     test: 'Probar la voz',
     testHint: 'Sube antes el volumen',
     mutedHint: 'La guía está silenciada y solo vibrará.',
-    failed: 'El móvil no ha podido hablar. Revisa sus ajustes de síntesis de voz.',
+    failed: 'No se ha podido reproducir. Revisa la síntesis de voz en los ajustes del móvil.',
+    failedTitle: 'La voz no funciona',
+    failedMessage: 'Sigue la pantalla. Si notas ocho vibraciones seguidas, ponte las gafas.',
   },
-  banner: { open: 'Abrir la guía en directo' },
+  banner: { open: 'Abrir la guía en directo', setPosition: 'Toca para indicar dónde estás.' },
   speech: {
     test: 'Esta es la voz de la guía del eclipse. Si la oyes con claridad, todo está listo.',
-    unfilteredStart: 'Gafas fuera, si el Sol está cubierto del todo.',
+    unfilteredStart: 'Si el Sol está cubierto del todo, quítate las gafas.',
     endWarning: '{{countdown}}. Prepárate.',
+    suspension: '{{countdown}}. Te avisará una notificación.',
     unfilteredEnd: '¡Ponte las gafas! Ponte las gafas ya.',
     advice: {
       filtered: 'Sigue con las gafas puestas.',
@@ -147,7 +151,7 @@ export const guide: typeof english = {
       noSafeMoment: 'Sigue con las gafas puestas. Aquí no hay ningún momento seguro.',
       unconfirmed:
         'Sigue con las gafas puestas. Tu posición no está confirmada. Revisa la pantalla.',
-      elsewhere: 'Sigue con las gafas puestas. No estás en este punto.',
+      elsewhere: 'Sigue con las gafas puestas. No estás en este punto. Revisa la pantalla.',
       totality: 'Estás en plena totalidad. Puedes mirar mientras el Sol esté cubierto del todo.',
     },
     arrival: {
@@ -185,7 +189,7 @@ export const guide: typeof english = {
       intro: 'Ahora es cuando te pondrías las gafas de eclipse.',
       partial: 'La Luna avanza sobre el Sol. Seguirías con las gafas puestas.',
       approach: 'Los últimos segundos. Aún llevarías las gafas puestas.',
-      unfiltered: 'El Sol está cubierto del todo. Ahora es cuando te las quitarías.',
+      unfiltered: 'El Sol está cubierto del todo. Ahora te quitarías las gafas.',
       endWarning: 'Este es el aviso. Irías preparando las gafas.',
       filtered: 'Ahora es cuando volverías a ponértelas, sin esperar.',
       ring: 'El anillo. No hay ningún momento seguro: seguirías con ellas.',
