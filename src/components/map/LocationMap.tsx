@@ -8,10 +8,10 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { formatLocationTitle } from '../../services/i18n/labels';
 import type { MapSize } from '../../services/map/camera';
 import type { MapMarker } from '../../services/map/mapView';
+import { getMarkerVerdict } from '../../services/map/markerVerdict';
 import { getLocationMapCamera } from '../../services/map/offline/previewCameras';
 import { buildLocationMapFrame } from '../../services/map/offline/staticFrames';
 import { getScreenPoint } from '../../services/map/offline/viewport';
-import { getCircumstances } from '../../services/verdict/circumstances';
 import { useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { useElementSize } from '../ui/useElementSize';
@@ -41,7 +41,7 @@ const LocationPicture = memo(function LocationPicture({
     kind,
     point,
     label: point.kind === 'place' ? formatLocationTitle(format, point) : undefined,
-    verdict: getCircumstances(eclipse, point).verdict,
+    verdict: getMarkerVerdict(eclipse, point),
   });
   const markers = [
     ...(safeTown ? [createMarker('safeTown', safeTown)] : []),

@@ -7,9 +7,9 @@ import type { ObserverLocation } from '../../db/observerLocation';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { MapSize } from '../../services/map/camera';
 import type { MapMarker } from '../../services/map/mapView';
+import { getMarkerVerdict } from '../../services/map/markerVerdict';
 import { getPathPreviewCamera } from '../../services/map/offline/previewCameras';
 import { buildPathPreviewFrame } from '../../services/map/offline/staticFrames';
-import { getCircumstances } from '../../services/verdict/circumstances';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -42,7 +42,7 @@ const PreviewPicture = memo(function PreviewPicture({
           id: 'pin',
           kind: 'pin',
           point: location,
-          verdict: getCircumstances(eclipse, location).verdict,
+          verdict: getMarkerVerdict(eclipse, location),
         },
       ]
     : [];

@@ -5,25 +5,31 @@ import { StyleSheet } from 'react-native';
 import { measureTextWidth } from '../../../db/basemapGlyphs';
 import type { MapSize } from '../../../services/map/camera';
 import { AppText } from '../../ui/AppText';
-import { FONTS } from '../../ui/theme';
+import { applyOpacity, FONTS, useTheme } from '../../ui/theme';
 
 const CREDIT = '© OpenStreetMap · Natural Earth';
 const FONT_SIZE = 9;
-const LINE_HEIGHT = 16;
-const RIGHT_MARGIN = 16;
+const LINE_HEIGHT = 14;
+const MARGIN = 2;
+const PADDING = 5;
+const RIGHT_MARGIN = 12;
 
 /** The area of the credit, which labels avoid. */
 export function getCreditBox({ width, height }: MapSize, bottomInset: number): BoundingBox {
-  const left = width - RIGHT_MARGIN - measureTextWidth(CREDIT, FONT_SIZE, 'medium');
-  return [left, height - bottomInset - LINE_HEIGHT, width, height - bottomInset];
+  const left = width - RIGHT_MARGIN - 2 * PADDING - measureTextWidth(CREDIT, FONT_SIZE, 'medium');
+  return [left, height - bottomInset - MARGIN - LINE_HEIGHT, width, height - bottomInset];
 }
 
 export function MapCredit({ bottomInset }: { bottomInset: number }): ReactElement {
+  const { colors } = useTheme();
   return (
     <AppText
       color="textSecondary"
       allowFontScaling={false}
-      style={[styles.credit, { bottom: bottomInset }]}
+      style={[
+        styles.credit,
+        { bottom: bottomInset + MARGIN, backgroundColor: applyOpacity(colors.surface, 0.85) },
+      ]}
     >
       {CREDIT}
     </AppText>
@@ -34,6 +40,10 @@ const styles = StyleSheet.create({
   credit: {
     position: 'absolute',
     right: RIGHT_MARGIN,
+    paddingHorizontal: PADDING,
+    borderRadius: LINE_HEIGHT / 2,
+    overflow: 'hidden',
+    pointerEvents: 'none',
     fontFamily: FONTS.medium,
     fontSize: FONT_SIZE,
     lineHeight: LINE_HEIGHT,

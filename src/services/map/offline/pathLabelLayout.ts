@@ -1,4 +1,8 @@
-import { getEclipsePath, getPathFeatures } from '../../../db/eclipsePaths';
+import {
+  getEclipsePath,
+  getPathFeatures,
+  type PathFeatureProperties,
+} from '../../../db/eclipsePaths';
 import { MS_PER_MINUTE } from '../../../utils/time';
 import { LIMIT_ZONE_KM } from '../../eclipse/pathDistance';
 import type { Formatter } from '../../i18n/formatter';
@@ -26,6 +30,8 @@ const LINE_OFFSET = 11;
 /** The least width of half the limit strip that holds its label. */
 const MIN_LABELLED_STRIP_WIDTH = 22;
 const MIN_TIME_MARK_SPACING = 56;
+
+const contourTexts = new WeakMap<PathFeatureProperties, { format: Formatter; text: string }>();
 
 function addLineLabel(
   layout: LabelLayout,
@@ -69,6 +75,15 @@ export function addPathLineLabels(layout: LabelLayout, frame: MapFrame, format: 
   }
 }
 
+/** Translating costs more than placing a label, so each contour's text is kept. */
+function getContourText(format: Formatter, properties: PathFeatureProperties): string {
+  const cached = contourTexts.get(properties);
+  if (cached?.format === format) return cached.text;
+  const text = formatPathLabel(format, properties, 0) ?? '';
+  contourTexts.set(properties, { format, text });
+  return text;
+}
+
 function* filterPositions(
   positions: Iterable<LabelPosition>,
   isAllowed: (position: LabelPosition) => boolean,
@@ -86,7 +101,7 @@ export function addContourLabels(layout: LabelLayout, frame: MapFrame, format: F
     const obstacles = contours.map(({ lines }) => createLineObstacles(lines));
     for (const [index, { properties, lines }] of contours.entries()) {
       if (lines.length === 0) continue;
-      const text = formatPathLabel(format, properties, 0) ?? '';
+      const text = getContourText(format, properties);
       const { width, height } = measureLabel(kind, text);
       const neighbours = [index - 1, index + 1].flatMap((other) => obstacles[other] ?? []);
       for (const line of lines) {

@@ -1,8 +1,9 @@
 import type { MultiLineString, MultiPolygon, Position } from 'geojson';
 import lineclip, { type BoundingBox, type Point } from 'lineclip';
 
-import { projectPoint } from '../mercator';
+import { getWorldWidth, projectPoint } from '../mercator';
 import { getWorldWindows, isContained, isOverlapping, type Viewport } from './viewport';
+import { getZoom } from './worldCamera';
 
 /** A line or a ring in the coordinates of a drawing. */
 export type ScreenLine = Point[];
@@ -16,8 +17,12 @@ type Geometry = MultiLineString | MultiPolygon;
 
 /** A vertex is dropped when it is nearer than this to the previous one, in points along x and y. */
 const MIN_VERTEX_SPACING = 4;
+const MAX_THINNED_ZOOM = 5;
 
-const linesByGeometry = new WeakMap<Geometry, WorldLine[]>();
+const linesByGeometry = new WeakMap<
+  Geometry,
+  { lines: WorldLine[]; thinnedLinesByZoom: Record<number, WorldLine[]> }
+>();
 
 export function computeBounds(points: Point[]): BoundingBox {
   const bounds: BoundingBox = [Infinity, Infinity, -Infinity, -Infinity];
@@ -38,35 +43,37 @@ function projectLine(positions: Position[]): WorldLine {
   return { points, bounds: computeBounds(points) };
 }
 
-function getWorldLines(geometry: Geometry): WorldLine[] {
-  let lines = linesByGeometry.get(geometry);
-  if (!lines) {
-    const { type, coordinates } = geometry;
-    lines = (type === 'MultiPolygon' ? coordinates.flat() : coordinates).map(projectLine);
-    linesByGeometry.set(geometry, lines);
-  }
-  return lines;
-}
-
 function isOnAntimeridian(point: Point): boolean {
   return point[0] === 0 || point[0] === 1;
 }
 
-function convertLine(points: Point[], originX: number, originY: number, scale: number): ScreenLine {
-  const line: ScreenLine = [];
-  let previousX = Infinity;
-  let previousY = Infinity;
-  for (let index = 0; index < points.length; index++) {
+function thinLine({ points, bounds }: WorldLine, zoom: number): WorldLine {
+  const minSpacing = MIN_VERTEX_SPACING / getWorldWidth(zoom);
+  const keptPoints = [points[0]];
+  let previous = points[0];
+  for (let index = 1; index < points.length; index++) {
     const point = points[index];
-    const x = (point[0] - originX) * scale;
-    const y = (point[1] - originY) * scale;
-    const isNear = Math.abs(x - previousX) + Math.abs(y - previousY) < MIN_VERTEX_SPACING;
-    if (isNear && index < points.length - 1 && !isOnAntimeridian(point)) continue;
-    line.push([x, y]);
-    previousX = x;
-    previousY = y;
+    const spacing = Math.abs(point[0] - previous[0]) + Math.abs(point[1] - previous[1]);
+    if (spacing >= minSpacing || index === points.length - 1 || isOnAntimeridian(point)) {
+      keptPoints.push(point);
+      previous = point;
+    }
   }
-  return line;
+  return { points: keptPoints, bounds };
+}
+
+/** Projects a geometry once, and thins it once for each whole zoom at which it is drawn. */
+function getWorldLines(geometry: Geometry, { camera }: Viewport): WorldLine[] {
+  let cached = linesByGeometry.get(geometry);
+  if (!cached) {
+    const { type, coordinates } = geometry;
+    const lines = (type === 'MultiPolygon' ? coordinates.flat() : coordinates).map(projectLine);
+    cached = { lines, thinnedLinesByZoom: {} };
+    linesByGeometry.set(geometry, cached);
+  }
+  const zoom = Math.round(getZoom(camera));
+  if (zoom > MAX_THINNED_ZOOM) return cached.lines;
+  return (cached.thinnedLinesByZoom[zoom] ??= cached.lines.map((line) => thinLine(line, zoom)));
 }
 
 /** The parts of a line inside `box`. A cheap pass first drops the segments that are far from it. */
@@ -107,18 +114,20 @@ function clipToViewport(
         isContained(line.bounds, bounds) ? [line.points] : clipPoints(line.points, bounds),
       )
       .filter((points) => points.length > 1)
-      .map((points) => convertLine(points, originX, originY, scale)),
+      .map((points) =>
+        points.map((point): Point => [(point[0] - originX) * scale, (point[1] - originY) * scale]),
+      ),
   );
 }
 
 /** The parts of a line geometry that are in view. */
 export function clipLines(geometry: MultiLineString, viewport: Viewport): ScreenLine[] {
-  return clipToViewport(getWorldLines(geometry), viewport, clipLine);
+  return clipToViewport(getWorldLines(geometry, viewport), viewport, clipLine);
 }
 
 /** The rings of a polygon geometry, clipped to the view, for filling. */
 export function clipRings(geometry: MultiPolygon, viewport: Viewport): ScreenLine[] {
-  return clipToViewport(getWorldLines(geometry), viewport, (points, bounds) => [
+  return clipToViewport(getWorldLines(geometry, viewport), viewport, (points, bounds) => [
     lineclip.polygon(points, bounds),
   ]);
 }
@@ -135,7 +144,7 @@ function splitAtAntimeridian({ points, bounds }: WorldLine): WorldLine[] {
 
 /** The outline of a polygon geometry in view, without the edges where it was cut in two. */
 export function clipOutline(geometry: MultiPolygon, viewport: Viewport): ScreenLine[] {
-  const lines = getWorldLines(geometry).flatMap(splitAtAntimeridian);
+  const lines = getWorldLines(geometry, viewport).flatMap(splitAtAntimeridian);
   return clipToViewport(lines, viewport, clipLine);
 }
 

@@ -21,7 +21,7 @@ export interface MarkerDisc extends ScreenPoint {
 
 export const POINT_LABEL_SIDES: LabelSide[] = ['right', 'left', 'below', 'above'];
 
-const CANDIDATE_COUNT = 80;
+const CANDIDATE_COUNT = 70;
 /** The least distance from each kind of place to a more populous one, in points. */
 const MIN_SPACINGS = { city: 28, town: 52 };
 /** The least population that is labelled at 1 km per point, and its growth with that scale. */

@@ -1,0 +1,65 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+
+import { findLocation } from '../../../dev/sampleLocations';
+import { getEclipse } from '../../db/eclipses';
+import { FormatterContext } from '../../hooks/useFormatter';
+import { Formatter } from '../../services/i18n/formatter';
+import { i18nByLanguage } from '../../services/i18n/i18n';
+import { LocationMap } from './LocationMap';
+import { PathPreview } from './PathPreview';
+
+const eclipse = getEclipse('2027-08-02');
+
+async function renderCard(card: ReactElement, height: number) {
+  render(
+    <I18nextProvider i18n={i18nByLanguage.en}>
+      <FormatterContext value={new Formatter('en', true)}>{card}</FormatterContext>
+    </I18nextProvider>,
+  );
+  const button = screen.getByRole('button', { name: 'Path map' });
+  fireEvent(button, 'layout', { nativeEvent: { layout: { width: 350, height } } });
+  // The icon font loads asynchronously.
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  return button;
+}
+
+function getLabelTexts(): string[] {
+  return screen.root
+    .findAll(({ props }) => Boolean(props.content))
+    .map(({ props }) => props.content);
+}
+
+describe('PathPreview', () => {
+  it('opens the map when pressed', async () => {
+    const onPress = jest.fn();
+    fireEvent.press(
+      await renderCard(<PathPreview eclipse={eclipse} location={null} onPress={onPress} />, 132),
+    );
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  it('labels the contours of a partial eclipse', async () => {
+    await renderCard(
+      <PathPreview eclipse={getEclipse('2029-01-14')} location={null} onPress={jest.fn()} />,
+      132,
+    );
+    expect(getLabelTexts()).toContainEqual(expect.stringMatching(/^\d0%$/));
+  });
+});
+
+describe('LocationMap', () => {
+  it('names the nearer limit and the safe town of a spot on the limit', async () => {
+    await renderCard(
+      <LocationMap
+        eclipse={eclipse}
+        location={findLocation('36.77703, -4.99905')}
+        safeTown={findLocation('Yunquera')}
+        onPress={jest.fn()}
+      />,
+      200,
+    );
+    expect(getLabelTexts()).toEqual(expect.arrayContaining(['Northern limit', 'Yunquera']));
+  });
+});
