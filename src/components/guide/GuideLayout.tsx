@@ -59,9 +59,13 @@ export function GuideLayout(props: GuideLayoutProps): ReactElement {
       <ThemeContext value={SKY_THEME}>
         <View style={[styles.stage, !isDark && styles.roundedStage]}>
           {headerSize && sunAreaSize && (
-            <GuideSky {...sky} sunAreaTop={headerSize.height} sunAreaSize={sunAreaSize} />
+            <GuideSky
+              {...sky}
+              sunAreaTop={insets.top + headerSize.height}
+              sunAreaSize={sunAreaSize}
+            />
           )}
-          <View onLayout={handleHeaderLayout} style={{ paddingTop: insets.top }}>
+          <View onLayout={handleHeaderLayout} style={{ marginTop: insets.top }}>
             <ScreenHeader title={title} subtitle={subtitle}>
               <MuteButton />
             </ScreenHeader>

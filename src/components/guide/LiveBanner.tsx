@@ -18,6 +18,7 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { CARD_RADIUS, FONTS, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { FIXED_TEXT_SCALE } from './GuideLayout';
 import { InstructionIcon } from './InstructionIcon';
 import { getInstructionStyle } from './instructionStyle';
 import { useOpenGuide } from './useOpenGuide';
@@ -67,16 +68,25 @@ function BannerCard({ eclipse, location }: LiveBannerProps): ReactElement | null
           {isLivePhase(state.phase) && (
             <View style={[styles.liveDot, { backgroundColor: theme.colors.danger }]} />
           )}
-          <AppText variant="captionStrong" numberOfLines={1} style={styles.fill}>
+          <AppText
+            variant="captionStrong"
+            numberOfLines={2}
+            maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+            style={styles.fill}
+          >
             {status}
           </AppText>
-          <AppText variant="captionStrong" color="accent" maxFontSizeMultiplier={1.3}>
+          <AppText variant="captionStrong" color="accent" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
             {t('guide.title')}
           </AppText>
           <Icon name="chevron-forward" size={14} color="accent" />
         </View>
         <View style={styles.countdownLine}>
-          <AppText color="textSecondary" style={styles.fill}>
+          <AppText
+            color="textSecondary"
+            maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+            style={styles.fill}
+          >
             {countdown.label}
           </AppText>
           <AppText allowFontScaling={false} style={styles.countdown}>

@@ -68,6 +68,17 @@ it('schedules the filter reminder when the end alert is turned off during totali
   expect(app.alertScheduler.getScheduledAlerts()).toMatchObject([{ kind: 'filterReminder' }]);
 });
 
+it('schedules the filter reminder when the place is deleted during totality', async () => {
+  const launch = createGuideLaunch(tarifa, tarifa.startMs - 70 * MS_PER_MINUTE);
+  const app = await renderApp({ ...launch, routes: [], savedPlaces });
+  await app.changeScenario({ time: new Date(tarifa.peakMs).toISOString() });
+  await pressButton('Settings');
+  await pressButton(/Delete all places/);
+  await pressButton('Delete for good');
+  await advanceTime();
+  expect(app.alertScheduler.getScheduledAlerts()).toMatchObject([{ kind: 'filterReminder' }]);
+});
+
 it('offers no permission prompt while the glasses are off', async () => {
   await renderApp(createGuideLaunch(tarifa, tarifa.peakMs, { notificationPermission: 'denied' }));
   expect(screen.queryByRole('button', { name: 'Allow notifications' })).toBeNull();

@@ -19,7 +19,7 @@ export const guide: typeof english = {
     after: 'Fin del eclipse',
     sunset: 'El Sol se ha puesto',
   },
-  endedAt: 'Último contacto: {{time}}',
+  endedAt: 'Hora del final: {{time}}',
   setAt: 'Hora del ocaso: {{time}}',
   notVisibleMessage: 'Este eclipse no se ve desde {{place}}, así que no tiene guía en directo.',
   countdown: {
@@ -65,7 +65,7 @@ export const guide: typeof english = {
     nearLimit: 'Tan cerca del borde de la franja no hay ningún momento seguro.',
     fixRequired: 'Tan cerca del borde, hace falta que el GPS confirme tu posición.',
     unconfirmed: 'Llévalas, incluso en la totalidad, hasta confirmar tu posición.',
-    elsewhere: 'Estas horas no valen para el lugar donde estás.',
+    elsewhere: 'Estas horas corresponden a otro lugar.',
     notVisible: 'Nunca mires al Sol sin filtros certificados.',
     notLive: 'Con o sin eclipse, nunca mires al Sol sin filtros certificados.',
   },
@@ -138,7 +138,7 @@ export const guide: typeof english = {
     failedTitle: 'La voz no funciona',
     failedMessage: 'Sigue la pantalla. Si notas ocho vibraciones seguidas, ponte las gafas.',
   },
-  banner: { open: 'Abrir la guía en directo', setPosition: 'Toca para indicar dónde estás.' },
+  banner: { open: 'Abrir la guía en directo', setPosition: 'Toca para indicar tu posición.' },
   speech: {
     test: 'Esta es la voz de la guía del eclipse. Si la oyes con claridad, todo está listo.',
     unfilteredStart: 'Si el Sol está cubierto del todo, quítate las gafas.',
