@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../ui/AppText';
+import { AppText, DenseText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
@@ -40,7 +40,9 @@ export function SafetySheet({ title, onClose }: SafetySheetProps): ReactElement 
       footer={
         <>
           <Card>
-            <UsageReportSwitch />
+            <DenseText>
+              <UsageReportSwitch />
+            </DenseText>
           </Card>
           <Button label={t('safety.acknowledge')} onPress={onClose} />
         </>

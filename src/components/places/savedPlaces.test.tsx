@@ -33,7 +33,7 @@ describe('saving', () => {
 
     await pressButton('Save place');
 
-    expect(screen.getByText(/^Saved\./)).toBeOnTheScreen();
+    expect(screen.getByText(/^Saved to your places/)).toBeOnTheScreen();
     expect(app.haptics.playedEffects).toEqual(['confirmation']);
   });
 

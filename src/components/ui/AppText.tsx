@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { type ColorToken, TEXT_STYLES, type TextVariant, useTheme } from './theme';
@@ -6,6 +6,14 @@ import { type ColorToken, TEXT_STYLES, type TextVariant, useTheme } from './them
 /** The system's text scale enlarges text up to this size; larger text keeps its own size. */
 const MAX_SCALED_FONT_SIZE = 32;
 const MAX_FONT_SCALE = 2;
+const MAX_DENSE_FONT_SCALE = 1.3;
+
+const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Lowers the maximum font scale for text in columns or fixed bars, where words would break. */
+export function DenseText({ children }: { children: ReactNode }): ReactElement {
+  return <MaxFontScaleContext value={MAX_DENSE_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,11 +29,12 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const textStyle = TEXT_STYLES[variant];
   return (
     <Text
       maxFontSizeMultiplier={Math.min(
-        MAX_FONT_SCALE,
+        maxFontScale,
         Math.max(1, MAX_SCALED_FONT_SIZE / textStyle.fontSize),
       )}
       style={[textStyle, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}

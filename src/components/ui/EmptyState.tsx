@@ -9,45 +9,61 @@ import type { Action } from './Notice';
 import { useTheme } from './theme';
 
 const DRAWING_SIZE = 148;
+const ICON_SIZE_FRACTION = 0.22;
 
 interface EmptyStateProps {
-  icon: IconName;
+  /** Null leaves out the drawing, where there is no room for it. */
+  icon: IconName | null;
   title: string;
   message?: string;
   action?: Action;
 }
 
-/** An empty, offline, denied or error state: a drawing, one sentence and one next action. */
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+interface EmptyStateDrawingProps {
+  icon: IconName;
+  size?: number;
+}
+
+export function EmptyStateDrawing({
+  icon,
+  size = DRAWING_SIZE,
+}: EmptyStateDrawingProps): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
   return (
-    <View style={styles.container}>
-      <View style={styles.drawing}>
-        <Svg width={DRAWING_SIZE} height={DRAWING_SIZE} viewBox="-74 -74 148 148">
-          <Defs>
-            <RadialGradient id={gradientId}>
-              <Stop offset={0.5} stopColor={colors.sun} stopOpacity={0.3} />
-              <Stop offset={0.7} stopColor={colors.sun} stopOpacity={0.08} />
-              <Stop offset={1} stopColor={colors.sun} stopOpacity={0} />
-            </RadialGradient>
-          </Defs>
-          <Circle r={74} fill={`url(#${gradientId})`} />
-          <Circle
-            r={64}
-            fill="none"
-            stroke={colors.track}
-            strokeDasharray="1 6"
-            strokeLinecap="round"
-          />
-          <Circle cx={-45} cy={45} r={2.5} fill={colors.textSecondary} />
-          <Circle cx={2} cy={-2} r={40} fill={colors.sun} />
-          <Circle r={40} fill={colors.surface} stroke={colors.border} />
-        </Svg>
-        <View style={styles.icon}>
-          <Icon name={icon} size={32} color="accent" />
-        </View>
+    <View aria-hidden style={styles.drawing}>
+      <Svg width={size} height={size} viewBox="-74 -74 148 148">
+        <Defs>
+          <RadialGradient id={gradientId}>
+            <Stop offset={0.5} stopColor={colors.sun} stopOpacity={0.3} />
+            <Stop offset={0.7} stopColor={colors.sun} stopOpacity={0.08} />
+            <Stop offset={1} stopColor={colors.sun} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Circle r={74} fill={`url(#${gradientId})`} />
+        <Circle
+          r={64}
+          fill="none"
+          stroke={colors.track}
+          strokeDasharray="1 6"
+          strokeLinecap="round"
+        />
+        <Circle cx={-45} cy={45} r={2.5} fill={colors.textSecondary} />
+        <Circle cx={2} cy={-2} r={40} fill={colors.sun} />
+        <Circle r={40} fill={colors.surface} stroke={colors.border} />
+      </Svg>
+      <View style={styles.icon}>
+        <Icon name={icon} size={size * ICON_SIZE_FRACTION} color="accent" />
       </View>
+    </View>
+  );
+}
+
+/** An empty, offline, denied or error state: a drawing, one sentence and one next action. */
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      {icon && <EmptyStateDrawing icon={icon} />}
       <AppText variant="title" role="heading" isCentered>
         {title}
       </AppText>

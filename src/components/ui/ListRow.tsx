@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   leading: { minWidth: 28, alignItems: 'center' },
   text: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type LayoutChangeEvent, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { FONTS, MIN_TOUCH_SIZE, useTheme } from './theme';
+import { applyOpacity, FONTS, MIN_TOUCH_SIZE, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 interface PillProps {
@@ -13,6 +13,7 @@ interface PillProps {
   leading?: ReactNode;
   trailingIcon?: IconName;
   isSelected?: boolean;
+  onLayout?(event: LayoutChangeEvent): void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +25,7 @@ export function Pill({
   leading,
   trailingIcon,
   isSelected,
+  onLayout,
   style,
 }: PillProps): ReactElement {
   const { colors } = useTheme();
@@ -32,10 +34,11 @@ export function Pill({
       aria-label={accessibilityLabel ?? label}
       aria-selected={isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       style={[
         styles.pill,
         {
-          backgroundColor: colors.surface,
+          backgroundColor: isSelected ? applyOpacity(colors.accentFill, 0.14) : colors.surface,
           borderColor: isSelected ? colors.accent : colors.border,
         },
         style,

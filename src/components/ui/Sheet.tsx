@@ -65,7 +65,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {children}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
-  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 16 },
+  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12, borderTopWidth: 1 },
 });

@@ -4,12 +4,13 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRequiredContext } from '../../hooks/useRequiredContext';
-import { AppText } from './AppText';
+import { AppText, DenseText } from './AppText';
 import { Button } from './Button';
 import type { Action } from './Notice';
-import { CONTROL_RADIUS, SCREEN_MARGIN, useTheme } from './theme';
+import { CONTROL_RADIUS, darkTheme, SCREEN_MARGIN, ThemeContext } from './theme';
 
-const TOAST_DURATION_MS = 6000;
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 6000;
 /** Keeps the toast above Place Detail's action bar. */
 const BOTTOM_OFFSET = 76;
 
@@ -24,15 +25,16 @@ export function useShowToast(): (toast: Toast) => void {
   return useRequiredContext(ShowToastContext, 'ShowToastContext');
 }
 
+/** A toast is dark in both themes, so that it stands out from the cards below it. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const durationMs = toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -47,17 +49,16 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {toast && (
         <Animated.View
           entering={FadeInDown.duration(180)}
-          style={[
-            styles.toast,
-            {
-              backgroundColor: colors.surfacePressed,
-              borderColor: colors.track,
-              bottom: insets.bottom + BOTTOM_OFFSET,
-            },
-          ]}
+          style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
         >
-          <AppText style={styles.message}>{toast.message}</AppText>
-          {toast.action && <Button variant="text" label={toast.action.label} onPress={runAction} />}
+          <ThemeContext value={darkTheme}>
+            <DenseText>
+              <AppText style={styles.message}>{toast.message}</AppText>
+              {toast.action && (
+                <Button variant="text" label={toast.action.label} onPress={runAction} />
+              )}
+            </DenseText>
+          </ThemeContext>
         </Animated.View>
       )}
     </ShowToastContext>
@@ -75,6 +76,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: CONTROL_RADIUS,
     borderWidth: 1,
+    borderColor: darkTheme.colors.track,
+    backgroundColor: darkTheme.colors.surfacePressed,
+    boxShadow: '0 6px 24px rgba(0, 0, 0, 0.35)',
   },
   message: { flex: 1, paddingVertical: 14 },
 });

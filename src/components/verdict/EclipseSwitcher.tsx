@@ -8,6 +8,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { getCircumstances } from '../../services/verdict/circumstances';
 import { getPastEclipses, getUpcomingEclipses } from '../../services/verdict/eclipseSchedule';
 import { MS_PER_MINUTE } from '../../utils/time';
+import { DenseText } from '../ui/AppText';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
@@ -61,7 +62,9 @@ export function EclipseSheet({
     <Sheet title={t('common.switcher.title')} onClose={onClose}>
       {sections.map(({ title, eclipses }) => (
         <Section key={title} title={title}>
-          <ListCard>{eclipses.map(renderRow)}</ListCard>
+          <DenseText>
+            <ListCard>{eclipses.map(renderRow)}</ListCard>
+          </DenseText>
         </Section>
       ))}
     </Sheet>
@@ -70,7 +73,7 @@ export function EclipseSheet({
 
 interface EclipseSwitcherProps extends EclipseChoiceProps {
   showsType?: boolean;
-  /** Keeps the pill dark in both themes, for use over the sky drawing. */
+  /** Keeps the pill dark in both themes, for use on the sky card. */
   isOnSky?: boolean;
 }
 

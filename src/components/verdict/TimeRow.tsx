@@ -14,6 +14,7 @@ interface TimeRowProps {
 
 /** One row of a table of times. The details run under the time, so they fit a narrow phone. */
 export function TimeRow({ glyph, title, details, time, timeColor }: TimeRowProps): ReactElement {
+  const [clockTime, dayPeriod] = time.split(' ');
   return (
     <View accessible style={styles.row}>
       {glyph}
@@ -22,8 +23,11 @@ export function TimeRow({ glyph, title, details, time, timeColor }: TimeRowProps
           <AppText variant="label" style={styles.title}>
             {title}
           </AppText>
-          <AppText variant="figure" color={timeColor}>
-            {time}
+          <AppText variant="figure" color={timeColor} style={styles.time}>
+            {clockTime}
+            {dayPeriod && (
+              <AppText variant="captionStrong" color={timeColor}>{` ${dayPeriod}`}</AppText>
+            )}
           </AppText>
         </View>
         <AppText variant="caption" color="textSecondary">
@@ -48,8 +52,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: 6,
   },
-  title: { fontSize: 15 },
+  title: { flexShrink: 1, fontSize: 15 },
+  time: { marginLeft: 'auto' },
 });

@@ -14,7 +14,7 @@ export function VerdictChip({ verdict }: { verdict: Verdict }): ReactElement {
   const colorToken = VERDICT_COLOR_TOKENS[verdict];
   return (
     <View style={[styles.chip, { backgroundColor: applyOpacity(colors[colorToken], 0.13) }]}>
-      <AppText variant="captionStrong" color={colorToken} maxFontSizeMultiplier={1.4}>
+      <AppText variant="captionStrong" color={colorToken} maxFontSizeMultiplier={1.3}>
         {t(`common.verdict.${verdict}`)}
       </AppText>
     </View>
@@ -31,7 +31,7 @@ export function VerdictSummary({ circumstances }: { circumstances: Circumstances
         <AppText
           variant="caption"
           color={circumstances.mismatch ? 'verdictLimit' : 'textSecondary'}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.3}
           style={styles.summaryText}
         >
           {summary}
@@ -43,6 +43,6 @@ export function VerdictSummary({ circumstances }: { circumstances: Circumstances
 
 const styles = StyleSheet.create({
   chip: { paddingHorizontal: 10, paddingVertical: 2, borderRadius: 12 },
-  summary: { alignItems: 'flex-end', gap: 2, maxWidth: '42%' },
+  summary: { alignItems: 'flex-end', gap: 2, maxWidth: '39%' },
   summaryText: { textAlign: 'right' },
 });

@@ -5,10 +5,29 @@ import type { Formatter } from './formatter';
 
 type PlaceNames = NonNullable<ObserverLocation['place']>;
 
-/** "Cádiz, Spain". */
+/** Keeps a quantity or a date on one line inside a longer text. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
+/** "Tarifa · 2 Aug 2027". */
+export function formatTitleWithDate(format: Formatter, title: string, eclipseId: string): string {
+  return `${title} · ${preventLineBreaks(format.formatEclipseDate(eclipseId))}`;
+}
+
+/** "Lunes, 2 de agosto de 2027": Spanish weekdays take a capital only at the start of a line. */
+export function formatDateLine(format: Formatter, dateMs: number): string {
+  const date = format.formatDate(dateMs, 0, 'long');
+  return date.charAt(0).toUpperCase() + date.slice(1);
+}
+
+/** "Cádiz, Spain" for Tarifa. A region that repeats the place's own name is left out. */
 export function formatRegion(format: Formatter, place: PlaceNames): string {
   const countryName = getCountryName(place.countryCode, format.language);
-  return place.regionName ? `${place.regionName[format.language]}, ${countryName}` : countryName;
+  const regionName = place.regionName?.[format.language];
+  return regionName && regionName !== place.name[format.language]
+    ? `${regionName}, ${countryName}`
+    : countryName;
 }
 
 /** "Tarifa", or "Near Barbate" for coordinates. */
@@ -60,9 +79,8 @@ export function formatEventDetails(
 ): string {
   const azimuth = format.formatAzimuth(azimuthDeg);
   if (name !== 'sunrise' && name !== 'sunset') {
-    return [format.t(`common.contact.${name}`), format.formatAltitude(altitudeDeg), azimuth].join(
-      ' · ',
-    );
+    const sunPosition = `${format.formatAltitude(altitudeDeg)} · ${azimuth}`;
+    return name === 'max' ? sunPosition : `${format.t(`common.contact.${name}`)} · ${sunPosition}`;
   }
   const contacts =
     visible?.belowHorizonContacts.map((contact) => format.t(`common.contact.${contact}`)) ?? [];

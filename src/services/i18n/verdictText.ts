@@ -6,6 +6,7 @@ import { getCircumstances } from '../verdict/circumstances';
 import type { Circumstances, VisibleEclipse } from '../verdict/types';
 import { isCentralVerdict } from '../verdict/verdictRules';
 import type { Formatter } from './formatter';
+import { preventLineBreaks } from './labels';
 
 export interface Figure {
   value: string;
@@ -16,11 +17,6 @@ export interface FilterRule {
   title: string;
   message: string;
   hasUnfilteredInterval: boolean;
-}
-
-/** Keeps a quantity on one line inside a sentence. */
-function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
 }
 
 /** The large number beside the verdict: the central duration, else the obscuration. */

@@ -9,7 +9,7 @@ import type { ComparisonRow } from '../../../services/places/comparison';
 import type { Circumstances } from '../../../services/verdict/types';
 import { CloudCoverLabel } from '../../forecast/CloudCoverLabel';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { AppText } from '../../ui/AppText';
+import { AppText, DenseText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { useTheme, VERDICT_COLOR_TOKENS } from '../../ui/theme';
@@ -108,27 +108,29 @@ export const ComparisonCard = memo(function ComparisonCard({
       testID="comparison-card"
       onPress={() => navigation.navigate('PlaceDetail', { location, eclipseId: eclipse.id })}
     >
-      <Card style={styles.card}>
-        <View style={styles.titleLine}>
-          <VerdictGlyph verdict={mismatch ? 'limit' : verdict} size={28} />
-          <View style={styles.nameColumn}>
-            <View style={styles.name}>
-              <AppText variant="label" style={styles.label}>
-                {label}
-              </AppText>
-              {isPrimary && (
-                <View role="img" aria-label={t('home.primaryPlace')}>
-                  <Icon name="star" size={13} color="accent" />
-                </View>
-              )}
+      <DenseText>
+        <Card style={styles.card}>
+          <View style={styles.titleLine}>
+            <VerdictGlyph verdict={mismatch ? 'limit' : verdict} size={28} />
+            <View style={styles.nameColumn}>
+              <View style={styles.name}>
+                <AppText variant="label" style={styles.label}>
+                  {label}
+                </AppText>
+                {isPrimary && (
+                  <View role="img" aria-label={t('home.primaryPlace')}>
+                    <Icon name="star" size={13} color="accent" />
+                  </View>
+                )}
+              </View>
+              {visible && <CloudCoverLabel eclipse={eclipse} location={location} />}
             </View>
-            {visible && <CloudCoverLabel eclipse={eclipse} location={location} />}
+            <VerdictChip verdict={verdict} />
           </View>
-          <VerdictChip verdict={verdict} />
-        </View>
-        {visible && <DurationBar row={row} />}
-        <Figures circumstances={row.circumstances} />
-      </Card>
+          {visible && <DurationBar row={row} />}
+          <Figures circumstances={row.circumstances} />
+        </Card>
+      </DenseText>
     </Touchable>
   );
 });
@@ -138,7 +140,7 @@ const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   nameColumn: { flex: 1 },
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   duration: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, fontSize: 20, lineHeight: 26 },
   track: { width: '44%', height: 8, borderRadius: 4 },

@@ -8,7 +8,7 @@ import type { LiveCompass } from '../../../hooks/useLiveCompass';
 import { classifyAltitude, computeFistCount } from '../../../services/compass/sunTarget';
 import type { VisibleEvent } from '../../../services/verdict/types';
 import { clamp } from '../../../utils/math';
-import { AppText } from '../../ui/AppText';
+import { AppText, DenseText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { useTheme } from '../../ui/theme';
 import { useElementSize } from '../../ui/useElementSize';
@@ -75,46 +75,48 @@ export function AltitudeCard({ target, compass }: AltitudeCardProps): ReactEleme
   const isLow = altitudeClass === 'low';
   return (
     <Card isPadded style={[styles.card, isLow && { borderColor: colors.verdictAnnular }]}>
-      <View style={styles.summary}>
-        <AppText variant="headline">{format.formatAltitude(altitudeDeg)}</AppText>
-        {altitudeClass === 'medium' ? (
-          <AppText variant="caption" color="textSecondary" style={styles.remark}>
-            {t('compass.fists', { count: computeFistCount(altitudeDeg) })}
-          </AppText>
-        ) : (
-          <AppText
-            variant="captionStrong"
-            color={isLow ? 'verdictAnnular' : 'accent'}
-            style={styles.remark}
-          >
-            {t(`compass.altitude.${altitudeClass}.title`)}
-          </AppText>
-        )}
-      </View>
-      <View aria-hidden>
-        <View style={styles.bar} onLayout={handleTrackLayout}>
-          <View style={[styles.track, { backgroundColor: colors.border }]}>
-            <View
-              style={[
-                styles.fill,
-                { width: `${(altitudeDeg / ZENITH_DEG) * 100}%`, backgroundColor: colors.sun },
-              ]}
-            />
+      <DenseText>
+        <View style={styles.summary}>
+          <AppText variant="headline">{format.formatAltitude(altitudeDeg)}</AppText>
+          {altitudeClass === 'medium' ? (
+            <AppText variant="caption" color="textSecondary" style={styles.remark}>
+              {t('compass.fists', { count: computeFistCount(altitudeDeg) })}
+            </AppText>
+          ) : (
+            <AppText
+              variant="captionStrong"
+              color={isLow ? 'verdictAnnular' : 'accent'}
+              style={styles.remark}
+            >
+              {t(`compass.altitude.${altitudeClass}.title`)}
+            </AppText>
+          )}
+        </View>
+        <View aria-hidden>
+          <View style={styles.bar} onLayout={handleTrackLayout}>
+            <View style={[styles.track, { backgroundColor: colors.border }]}>
+              <View
+                style={[
+                  styles.fill,
+                  { width: `${(altitudeDeg / ZENITH_DEG) * 100}%`, backgroundColor: colors.sun },
+                ]}
+              />
+            </View>
+            {compass && <TiltMarker tiltDeg={compass.tiltDeg} trackWidth={trackSize?.width ?? 0} />}
           </View>
-          {compass && <TiltMarker tiltDeg={compass.tiltDeg} trackWidth={trackSize?.width ?? 0} />}
+          <View style={styles.scale}>
+            <AppText variant="caption" color="textSecondary" style={styles.scaleStart}>
+              {t('compass.horizon')}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {ZENITH_DEG / 2}°
+            </AppText>
+            <AppText variant="caption" color="textSecondary" style={styles.scaleEnd}>
+              {t('compass.overhead')}
+            </AppText>
+          </View>
         </View>
-        <View style={styles.scale}>
-          <AppText variant="caption" color="textSecondary" style={styles.scaleStart}>
-            {t('compass.horizon')}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {ZENITH_DEG / 2}°
-          </AppText>
-          <AppText variant="caption" color="textSecondary" style={styles.scaleEnd}>
-            {t('compass.overhead')}
-          </AppText>
-        </View>
-      </View>
+      </DenseText>
       {altitudeClass !== 'medium' && (
         <AppText variant="caption" style={styles.advice}>
           {t(`compass.altitude.${altitudeClass}.message`, {
@@ -129,8 +131,8 @@ export function AltitudeCard({ target, compass }: AltitudeCardProps): ReactEleme
 
 const styles = StyleSheet.create({
   card: { gap: 4, paddingTop: 12 },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  remark: { flex: 1, textAlign: 'right' },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  remark: { flexGrow: 1, textAlign: 'right' },
   bar: { height: MARKER_HEIGHT, justifyContent: 'center' },
   track: { height: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
   fill: { height: TRACK_HEIGHT, minWidth: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },

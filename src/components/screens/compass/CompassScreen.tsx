@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { getEclipse } from '../../../db/eclipses';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useLocationTitle } from '../../../hooks/useLocationTitle';
+import { formatTitleWithDate } from '../../../services/i18n/labels';
 import { getCircumstances } from '../../../services/verdict/circumstances';
 import type { ScreenProps } from '../../navigation/routes';
 import { EmptyState } from '../../ui/EmptyState';
@@ -15,7 +16,7 @@ export function CompassScreen({ route, navigation }: ScreenProps<'Compass'>): Re
   const { location, eclipseId } = route.params;
   const format = useFormatter();
   const { t } = format;
-  const subtitle = `${useLocationTitle(location)} · ${format.formatEclipseDate(eclipseId)}`;
+  const subtitle = formatTitleWithDate(format, useLocationTitle(location), eclipseId);
   const circumstances = getCircumstances(getEclipse(eclipseId), location);
   const { visible } = circumstances;
 

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { formatEventTitle } from '../../../services/i18n/labels';
 import type { Circumstances, VisibleEvent } from '../../../services/verdict/types';
-import { AppText } from '../../ui/AppText';
+import { AppText, DenseText } from '../../ui/AppText';
 import { Pill } from '../../ui/Pill';
+import { MIN_TOUCH_SIZE } from '../../ui/theme';
 
 interface EventPickerProps {
   circumstances: Circumstances;
@@ -37,12 +38,14 @@ export function EventPicker({
           />
         ))}
       </View>
-      <AppText variant="caption" color="textSecondary" isCentered>
-        {formatEventTitle(format, selectedEvent, circumstances)}
-        {' · '}
-        {format.formatTime(selectedEvent.timeMs, utcOffsetMinutes)}{' '}
-        {format.formatUtcOffset(utcOffsetMinutes)}
-      </AppText>
+      <DenseText>
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {formatEventTitle(format, selectedEvent, circumstances)}
+          {' · '}
+          {format.formatTime(selectedEvent.timeMs, utcOffsetMinutes)}{' '}
+          {format.formatUtcOffset(utcOffsetMinutes)}
+        </AppText>
+      </DenseText>
     </View>
   );
 }
@@ -50,5 +53,5 @@ export function EventPicker({
 const styles = StyleSheet.create({
   picker: { gap: 8 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  pill: { flexGrow: 1, minWidth: 44, paddingHorizontal: 10 },
+  pill: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 6 },
 });

@@ -7,6 +7,9 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import type { LiveCompass } from '../../../hooks/useLiveCompass';
 import { AppText } from '../../ui/AppText';
 
+/** The bearings keep to one line, so that the dial does not jump as they change. */
+const MAX_BEARINGS_FONT_SCALE = 1.15;
+
 interface GuidanceHeadlineProps {
   compass: LiveCompass;
   azimuthDeg: number;
@@ -46,7 +49,13 @@ export function GuidanceHeadline({ compass, azimuthDeg }: GuidanceHeadlineProps)
       >
         {isAligned ? t('compass.aligned') : t(turnKey, { degrees: Math.abs(turnDeg) })}
       </AppText>
-      <AppText color="textSecondary" isCentered style={styles.bearings}>
+
+      <AppText
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={MAX_BEARINGS_FONT_SCALE}
+        style={styles.bearings}
+      >
         {t('compass.bearings', {
           heading: format.formatAzimuth(headingDeg),
           azimuth: format.formatAzimuth(azimuthDeg),

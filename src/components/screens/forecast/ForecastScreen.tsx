@@ -6,6 +6,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useLocationTitle } from '../../../hooks/useLocationTitle';
 import { formatFailure } from '../../../services/forecast/forecastLabels';
 import type { RequestFailure } from '../../../services/forecast/forecastState';
+import { formatTitleWithDate } from '../../../services/i18n/labels';
 import { getCircumstances } from '../../../services/verdict/circumstances';
 import type { ScreenProps } from '../../navigation/routes';
 import { EmptyState } from '../../ui/EmptyState';
@@ -84,7 +85,7 @@ function ForecastContent({ route, navigation }: ScreenProps<'Forecast'>): ReactE
 export function ForecastScreen(props: ScreenProps<'Forecast'>): ReactElement {
   const { location, eclipseId } = props.route.params;
   const format = useFormatter();
-  const subtitle = `${useLocationTitle(location)} · ${format.formatEclipseDate(eclipseId)}`;
+  const subtitle = formatTitleWithDate(format, useLocationTitle(location), eclipseId);
   return (
     <Screen header={<ScreenHeader title={format.t('forecast.title')} subtitle={subtitle} />}>
       <ForecastContent {...props} />

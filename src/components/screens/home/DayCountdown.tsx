@@ -9,7 +9,7 @@ export function DayCountdown({ dayCount }: { dayCount: number }): ReactElement {
   if (dayCount === 0) return <AppText variant="display">{t('home.today')}</AppText>;
   if (dayCount === 1) {
     return (
-      <AppText variant="display" style={{ fontSize: 36 }}>
+      <AppText variant="display" style={{ fontSize: 32 }}>
         {t('home.tomorrow')}
       </AppText>
     );

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Eclipse } from '../../../db/eclipses';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -14,7 +15,12 @@ interface EclipseStripProps {
   onSelect(eclipse: Eclipse): void;
 }
 
-/** It starts at the current eclipse, which is therefore always one tap away. */
+/** Centres a pill, unless it is in view with the strip at its start. */
+function computeScrollX({ x, width }: LayoutRectangle, windowWidth: number): number {
+  return x + width + SCREEN_MARGIN <= windowWidth ? 0 : x + (width - windowWidth) / 2;
+}
+
+/** The current eclipse and all later ones. It scrolls to keep the selected one in view. */
 export function EclipseStrip({
   eclipses,
   selectedEclipse,
@@ -22,8 +28,20 @@ export function EclipseStrip({
 }: EclipseStripProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormatter();
+  const { width: windowWidth } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const [layoutById, setLayoutById] = useState<Record<string, LayoutRectangle | undefined>>({});
+  const selectedLayout = layoutById[selectedEclipse.id];
+  const scrollX = selectedLayout ? computeScrollX(selectedLayout, windowWidth) : 0;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: scrollX, animated: !isMotionReduced });
+  }, [scrollX, isMotionReduced]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
@@ -38,6 +56,9 @@ export function EclipseStrip({
             accessibilityLabel={`${date}, ${t(`common.eclipseName.${eclipse.type}`)}`}
             leading={<VerdictGlyph verdict={eclipse.type} size={20} />}
             isSelected={eclipse === selectedEclipse}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setLayoutById((previous) => ({ ...previous, [eclipse.id]: layout }))
+            }
             onPress={() => onSelect(eclipse)}
           />
         );

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { ObserverLocation } from '../../../db/observerLocation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { HomeEclipse } from '../../../hooks/useHomeEclipse';
+import { formatDateLine } from '../../../services/i18n/labels';
 import { getDaysUntilEclipse, getLocalEclipseDateMs } from '../../../services/verdict/countdown';
 import { LiveBanner } from '../../guide/LiveBanner';
 import { AppText } from '../../ui/AppText';
@@ -33,7 +35,7 @@ export function EclipseSummary({
         <AppText variant="headline" role="heading">
           {t('home.finished.title')}
         </AppText>
-        <AppText color="textSecondary">
+        <AppText color="textSecondary" style={styles.finishedMessage}>
           {t('home.finished.message', { date: format.formatEclipseDate(eclipse.id) })}
         </AppText>
       </HomeHero>
@@ -49,13 +51,19 @@ export function EclipseSummary({
         {t(`common.eclipseName.${eclipse.type}`)}
       </AppText>
       <AppText color="textSecondary">
-        {format.formatDate(getLocalEclipseDateMs(eclipse, primaryLocation), 0, 'long')}
+        {formatDateLine(format, getLocalEclipseDateMs(eclipse, primaryLocation))}
       </AppText>
       <EclipseStrip
         eclipses={upcomingEclipses}
         selectedEclipse={eclipse}
         onSelect={chooseEclipse}
       />
+      {!primaryLocation && <AppText style={styles.noPlaceHint}>{t('home.noPlaceHint')}</AppText>}
     </HomeHero>
   );
 }
+
+const styles = StyleSheet.create({
+  finishedMessage: { marginTop: 6 },
+  noPlaceHint: { marginTop: 16 },
+});

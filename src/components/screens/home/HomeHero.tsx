@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg from 'react-native-svg';
 
 import type { EclipseType } from '../../../db/eclipses';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { EclipseArtwork } from '../../sky/EclipseArtwork';
 import { Stars } from '../../sky/Stars';
-import { AppText } from '../../ui/AppText';
+import { AppText, DenseText } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';
 import { darkTheme, SCREEN_MARGIN, ThemeContext, useTheme } from '../../ui/theme';
 
@@ -22,7 +23,7 @@ interface HomeHeroProps {
   children: ReactNode;
 }
 
-/** The night sky at the top of Home. It is dark in both themes. */
+/** The night sky at the top of Home, which reaches under the status bar. It is dark in both themes. */
 export function HomeHero({
   eclipseType,
   banner,
@@ -32,12 +33,13 @@ export function HomeHero({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isDark } = useTheme();
+  const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const artworkSize = Math.min(width, 480) * 1.02;
   const stageHeight = artworkSize * 0.41;
   return (
     <ThemeContext value={darkTheme}>
-      <View style={[styles.hero, !isDark && styles.heroOnLight]}>
+      <View style={[styles.hero, { paddingTop: insets.top }, !isDark && styles.heroOnLight]}>
         <Svg width={width} height={STAR_FIELD_HEIGHT} style={StyleSheet.absoluteFill} aria-hidden>
           <Stars width={width} height={STAR_FIELD_HEIGHT} />
         </Svg>
@@ -61,7 +63,7 @@ export function HomeHero({
           >
             <EclipseArtwork type={eclipseType} size={artworkSize} />
           </View>
-          {countdown}
+          <DenseText>{countdown}</DenseText>
         </View>
         {children}
       </View>

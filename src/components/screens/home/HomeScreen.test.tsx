@@ -12,6 +12,11 @@ test('without places Home shows the empty state', async () => {
   expect(screen.getByText('No places yet — add your location or search a town.')).toBeOnTheScreen();
 });
 
+test('without places Home says that its eclipse may not be visible to the user', async () => {
+  await renderApp();
+  expect(screen.getByText(/^Each eclipse is visible from only part/)).toBeOnTheScreen();
+});
+
 test.each([
   ['2027-01-10T12:00:00Z', '204'],
   ['2027-08-01T12:00:00Z', 'Tomorrow'],

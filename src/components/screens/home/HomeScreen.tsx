@@ -14,7 +14,7 @@ import { PathPreview } from '../../map/PathPreview';
 import type { ScreenProps } from '../../navigation/routes';
 import { SavedPlaceSheet } from '../../places/SavedPlaceSheet';
 import { StorageNotice } from '../../places/StorageNotice';
-import { AppText } from '../../ui/AppText';
+import { AppText, DenseText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { darkTheme, MIN_TOUCH_SIZE, SCREEN_MARGIN, useTheme } from '../../ui/theme';
 import { EclipseSummary } from './EclipseSummary';
@@ -32,6 +32,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const primaryLocation = primaryPlace?.location ?? null;
   const homeEclipse = useHomeEclipse(primaryLocation);
   const { eclipse, chosenEclipseId } = homeEclipse;
+  const [isScrolled, setIsScrolled] = useState(false);
   const [editedPlaceId, setEditedPlaceId] = useState<string | null>(null);
   const editedPlace = savedPlaces.find(({ id }) => id === editedPlaceId);
 
@@ -55,18 +56,20 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           onPress={() => navigation.navigate('Map', { eclipseId: chosenEclipseId })}
         />
       </View>
-      <View style={styles.listTitle}>
-        <AppText variant="heading" role="heading">
-          {t('home.places')}
-        </AppText>
-        {savedPlaces.length > 1 && (
-          <Button
-            variant="text"
-            label={t('home.compare')}
-            onPress={() => navigation.navigate('Compare', { eclipseId: eclipse.id })}
-          />
-        )}
-      </View>
+      <DenseText>
+        <View style={styles.listTitle}>
+          <AppText variant="heading" role="heading">
+            {t('home.places')}
+          </AppText>
+          {savedPlaces.length > 1 && (
+            <Button
+              variant="text"
+              label={t('home.compare')}
+              onPress={() => navigation.navigate('Compare', { eclipseId: eclipse.id })}
+            />
+          )}
+        </View>
+      </DenseText>
     </>
   );
 
@@ -74,10 +77,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       {/* The status bar lies on the night sky in both themes. */}
       {isFocused && <StatusBar style="light" />}
-      <View style={{ height: insets.top, backgroundColor: darkTheme.colors.background }} />
       <FlatList
         data={savedPlaces}
         bounces={false}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         ListHeaderComponent={header}
         ListEmptyComponent={NoPlacesCard}
         ListFooterComponent={<CloudCoverCredit eclipse={eclipse} />}
@@ -95,6 +98,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           />
         )}
       />
+      {isScrolled && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
       {editedPlace && (
         <SavedPlaceSheet savedPlace={editedPlace} onClose={() => setEditedPlaceId(null)} />
       )}
@@ -104,6 +108,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  statusBarBackdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: darkTheme.colors.background,
+  },
   controls: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 16 },
   listTitle: {
     minHeight: MIN_TOUCH_SIZE,
@@ -113,5 +124,5 @@ const styles = StyleSheet.create({
     marginHorizontal: SCREEN_MARGIN,
     marginTop: 8,
   },
-  footer: { marginHorizontal: SCREEN_MARGIN },
+  footer: { marginHorizontal: SCREEN_MARGIN, marginTop: 4 },
 });

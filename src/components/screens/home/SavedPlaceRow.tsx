@@ -8,6 +8,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { formatLocationSubtitle } from '../../../services/i18n/labels';
 import { getCircumstances } from '../../../services/verdict/circumstances';
 import { CloudCoverLabel } from '../../forecast/CloudCoverLabel';
+import { DenseText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { CARD_RADIUS, SCREEN_MARGIN, useTheme } from '../../ui/theme';
@@ -48,24 +49,26 @@ export const SavedPlaceRow = memo(function SavedPlaceRow({
         isLast && styles.last,
       ]}
     >
-      <ListRow
-        title={label}
-        titleAccessory={
-          isPrimary && (
-            <View role="img" aria-label={t('home.primaryPlace')}>
-              <Icon name="star" size={13} color="accent" />
-            </View>
-          )
-        }
-        subtitle={formatLocationSubtitle(format, location)}
-        footer={<CloudCoverLabel eclipse={eclipse} location={location} />}
-        leading={
-          <VerdictGlyph verdict={circumstances.mismatch ? 'limit' : circumstances.verdict} />
-        }
-        trailing={<VerdictSummary circumstances={circumstances} />}
-        onPress={() => onOpen(savedPlace)}
-        onLongPress={() => onEdit(savedPlace)}
-      />
+      <DenseText>
+        <ListRow
+          title={label}
+          titleAccessory={
+            isPrimary && (
+              <View role="img" aria-label={t('home.primaryPlace')}>
+                <Icon name="star" size={13} color="accent" />
+              </View>
+            )
+          }
+          subtitle={formatLocationSubtitle(format, location)}
+          footer={<CloudCoverLabel eclipse={eclipse} location={location} />}
+          leading={
+            <VerdictGlyph verdict={circumstances.mismatch ? 'limit' : circumstances.verdict} />
+          }
+          trailing={<VerdictSummary circumstances={circumstances} />}
+          onPress={() => onOpen(savedPlace)}
+          onLongPress={() => onEdit(savedPlace)}
+        />
+      </DenseText>
     </View>
   );
 });

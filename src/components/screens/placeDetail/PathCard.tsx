@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { Eclipse } from '../../../db/eclipses';
 import type { ObserverLocation } from '../../../db/observerLocation';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { formatLocationTitle, formatVerdictSummary } from '../../../services/i18n/labels';
+import {
+  formatLocationTitle,
+  formatVerdictSummary,
+  preventLineBreaks,
+} from '../../../services/i18n/labels';
 import { formatLimitDistance } from '../../../services/i18n/verdictText';
 import { getCircumstances } from '../../../services/verdict/circumstances';
 import { findNearestSafeTown, type SafeTown } from '../../../services/verdict/safeTown';
@@ -23,10 +27,11 @@ function SafeTownRow({ eclipse, town }: { eclipse: Eclipse; town: SafeTown }): R
   const navigation = useAppNavigation();
   const circumstances = getCircumstances(eclipse, town.location);
   const route = `${format.formatDistance(town.distanceKm)} ${format.formatCompassPoint(town.bearingDeg)}`;
+  const summary = formatVerdictSummary(format, circumstances) ?? '';
   return (
     <ListRow
-      title={`${formatLocationTitle(format, town.location)} · ${route}`}
-      subtitle={t('detail.safeTown', { duration: formatVerdictSummary(format, circumstances) })}
+      title={`${formatLocationTitle(format, town.location)} · ${preventLineBreaks(route)}`}
+      subtitle={t('detail.safeTown', { duration: preventLineBreaks(summary) })}
       leading={<VerdictGlyph verdict={circumstances.verdict} />}
       trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
       onPress={() =>
@@ -47,13 +52,15 @@ export function PathCard({
   const { t } = useTranslation();
   const format = useFormatter();
   const navigation = useAppNavigation();
-  const { limit } = getCircumstances(eclipse, location);
+  const { limit, mismatch, source, verdict } = getCircumstances(eclipse, location);
+  const isDistanceInBanner = mismatch !== null || (verdict === 'limit' && source === 'computed');
   const safeTown = useMemo(() => findNearestSafeTown(eclipse, location), [eclipse, location]);
   return (
     <Section
       title={t('detail.path')}
       accessory={
-        limit && (
+        limit &&
+        !isDistanceInBanner && (
           <AppText variant="caption" color="textSecondary">
             {formatLimitDistance(format, limit)}
           </AppText>

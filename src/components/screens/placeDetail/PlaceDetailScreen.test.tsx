@@ -62,6 +62,11 @@ test('an eclipse that is not visible leads to the next one that is', async () =>
   expect(screen.getByRole('heading', { name: 'Partial' })).toBeOnTheScreen();
 });
 
+test('a spot on the limit states its distance to the limit once', async () => {
+  await openPlace('36.77703, -4.99905');
+  expect(screen.getAllByText(/inside the northern limit/)).toHaveLength(1);
+});
+
 test('the safe town opens its own details', async () => {
   await openPlace('36.77703, -4.99905');
   await pressButton(/^Yunquera/);

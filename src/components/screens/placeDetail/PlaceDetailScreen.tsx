@@ -1,6 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Eclipse } from '../../../db/eclipses';
 import { useCurrentTimeMs } from '../../../hooks/useCurrentTimeMs';
@@ -20,6 +21,7 @@ import { SavePlaceButton } from '../../places/SavePlaceButton';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { useElementSize } from '../../ui/useElementSize';
 import { EclipseSwitcher } from '../../verdict/EclipseSwitcher';
 import { ActionBar } from './ActionBar';
 import { NotVisibleState } from './NotVisibleState';
@@ -33,6 +35,9 @@ export function PlaceDetailScreen({ navigation, route }: ScreenProps<'PlaceDetai
   const title = useLocationTitle(location);
   const nowMs = useCurrentTimeMs(MS_PER_MINUTE);
   const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  // The alerts section starts where the overview ends.
+  const [overviewSize, handleOverviewLayout] = useElementSize();
 
   const eclipse = selectEclipse(eclipseId, location, nowMs);
   const { visible } = getCircumstances(eclipse, location);
@@ -78,47 +83,55 @@ export function PlaceDetailScreen({ navigation, route }: ScreenProps<'PlaceDetai
             {
               icon: 'notifications-outline',
               label: t('detail.action.alerts'),
-              onPress: () => scrollRef.current?.scrollToEnd(),
+              onPress: () =>
+                scrollRef.current?.scrollTo({
+                  y: overviewSize?.height,
+                  animated: !isMotionReduced,
+                }),
             },
           ]}
         />
       }
     >
-      <LiveBanner eclipse={eclipse} location={location} />
-      {isApproximateLocation(location) && (
-        <Notice
-          icon="locate-outline"
-          color="verdictLimit"
-          title={t('detail.approximate.title', {
-            accuracy: format.formatDistance((location.accuracyM ?? 0) / 1000),
-          })}
-          message={t('detail.approximate.message')}
-        />
-      )}
-      <AlertProblemNotice />
-      {visible ? (
-        <>
-          <SkyCard key={eclipse.id} eclipse={eclipse} location={location} visible={visible}>
-            {switcher}
-          </SkyCard>
-          <VisibleEclipseDetails eclipse={eclipse} location={location} visible={visible} />
-        </>
-      ) : (
-        <>
-          <View style={styles.switcher}>{switcher}</View>
-          <NotVisibleState
-            eclipse={eclipse}
-            location={location}
-            nowMs={nowMs}
-            onEclipseChange={changeEclipse}
+      <View onLayout={handleOverviewLayout} style={[styles.overview, !visible && styles.fill]}>
+        <LiveBanner eclipse={eclipse} location={location} />
+        {isApproximateLocation(location) && (
+          <Notice
+            icon="locate-outline"
+            color="verdictLimit"
+            title={t('detail.approximate.title', {
+              accuracy: format.formatDistance((location.accuracyM ?? 0) / 1000),
+            })}
+            message={t('detail.approximate.message')}
           />
-        </>
-      )}
+        )}
+        <AlertProblemNotice />
+        {visible ? (
+          <>
+            <SkyCard key={eclipse.id} eclipse={eclipse} location={location} visible={visible}>
+              {switcher}
+            </SkyCard>
+            <VisibleEclipseDetails eclipse={eclipse} location={location} visible={visible} />
+          </>
+        ) : (
+          <>
+            <View style={styles.switcher}>{switcher}</View>
+            <NotVisibleState
+              eclipse={eclipse}
+              location={location}
+              nowMs={nowMs}
+              onEclipseChange={changeEclipse}
+            />
+          </>
+        )}
+      </View>
       <PlaceAlertsSection eclipse={eclipse} location={location} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  overview: { gap: 16 },
+  fill: { flexGrow: 1 },
   switcher: { alignItems: 'center' },
 });

@@ -24,17 +24,19 @@ import { Card } from '../../ui/Card';
 import { Slider } from '../../ui/Slider';
 import { darkTheme, ThemeContext, VERDICT_COLOR_TOKENS } from '../../ui/theme';
 
-const SKY_HEIGHT = 184;
+const SKY_HEIGHT = 160;
 const SUN_RADIUS = 36;
-const HIGH_SUN_CENTRE_Y = 98;
+const HIGH_SUN_CENTRE_Y = 76;
 /** A low Sun sinks towards this line, so that the ground never fills the drawing. */
 const HORIZON_Y = SKY_HEIGHT - 2;
+/** The caption keeps to one line, so that the slider never moves under a finger. */
+const MAX_READOUT_FONT_SCALE = 1.15;
 
 interface SkyCardProps {
   eclipse: Eclipse;
   location: ObserverLocation;
   visible: VisibleEclipse;
-  /** Shown over the top right corner of the sky. */
+  /** Shown beside the time. */
   children: ReactNode;
 }
 
@@ -75,17 +77,31 @@ export function SkyCard({ eclipse, location, visible, children }: SkyCardProps):
           sunRadius={SUN_RADIUS}
           sunCentreY={Math.max(HIGH_SUN_CENTRE_Y, lowSunCentreY)}
         />
+      </View>
+      <View style={styles.toolbar}>
+        <ThemeContext value={darkTheme}>
+          <View style={styles.readout} aria-hidden>
+            <AppText
+              variant="button"
+              maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
+              style={styles.time}
+            >
+              {time}
+            </AppText>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
+            >
+              {caption}
+            </AppText>
+          </View>
+        </ThemeContext>
         {children}
       </View>
       <ThemeContext value={darkTheme}>
-        <View style={styles.readout} aria-hidden>
-          <AppText variant="captionStrong" style={styles.time}>
-            {time}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.caption}>
-            {caption}
-          </AppText>
-        </View>
         <View style={styles.slider}>
           <Slider
             fraction={position.fraction}
@@ -114,15 +130,16 @@ export function SkyCard({ eclipse, location, visible, children }: SkyCardProps):
 
 const styles = StyleSheet.create({
   card: { backgroundColor: darkTheme.colors.background },
-  sky: { height: SKY_HEIGHT, alignItems: 'flex-end', padding: 8 },
-  readout: {
+  sky: { height: SKY_HEIGHT },
+  toolbar: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: 12,
-    paddingHorizontal: 18,
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: 16,
+    paddingRight: 10,
     paddingTop: 10,
   },
+  readout: { flex: 1 },
   time: { fontVariant: ['tabular-nums'] },
-  caption: { flexShrink: 1 },
-  slider: { paddingHorizontal: 10, marginTop: -4 },
+  slider: { paddingHorizontal: 8 },
 });

@@ -15,7 +15,7 @@ import type {
   VerdictSource,
   VisibleEclipse,
 } from '../../../services/verdict/types';
-import { AppText } from '../../ui/AppText';
+import { AppText, DenseText } from '../../ui/AppText';
 import { ListCard } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { VERDICT_COLOR_TOKENS } from '../../ui/theme';
@@ -97,24 +97,21 @@ export function VerdictBanner(props: VerdictBannerProps): ReactElement {
   const explanation = formatVerdictExplanation(format, circumstances);
   return (
     <View style={styles.banner}>
-      <View style={styles.headline}>
-        <AppText
-          variant="display"
-          role="heading"
-          color={VERDICT_COLOR_TOKENS[verdict]}
-          style={styles.verdict}
-        >
-          {t(`common.verdict.${verdict}`)}
-        </AppText>
-        {figure && (
-          <View accessible style={styles.figure}>
-            <AppText variant="headline">{figure.value}</AppText>
-            <AppText variant="caption" color="textSecondary" style={styles.figureCaption}>
-              {figure.caption}
-            </AppText>
-          </View>
-        )}
-      </View>
+      <DenseText>
+        <View style={styles.headline}>
+          <AppText variant="display" role="heading" color={VERDICT_COLOR_TOKENS[verdict]}>
+            {t(`common.verdict.${verdict}`)}
+          </AppText>
+          {figure && (
+            <View accessible style={styles.figure}>
+              <AppText variant="headline">{figure.value}</AppText>
+              <AppText variant="caption" color="textSecondary" style={styles.figureCaption}>
+                {figure.caption}
+              </AppText>
+            </View>
+          )}
+        </View>
+      </DenseText>
       <SourceLabel source={source} />
       {explanation !== null && <AppText>{explanation}</AppText>}
     </View>
@@ -123,9 +120,14 @@ export function VerdictBanner(props: VerdictBannerProps): ReactElement {
 
 const styles = StyleSheet.create({
   banner: { gap: 8 },
-  headline: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  verdict: { flexShrink: 0 },
-  figure: { flex: 1, alignItems: 'flex-end' },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  figure: { flexShrink: 1, alignItems: 'flex-end' },
   figureCaption: { textAlign: 'right' },
   source: { flexDirection: 'row', gap: 6 },
   sourceText: { flex: 1 },

@@ -18,7 +18,7 @@ interface VisibleEclipseDetailsProps {
   visible: VisibleEclipse;
 }
 
-/** The verdict, then the rest in order of urgency: a warning or a safer town precedes the times. */
+/** The verdict, then the rest in order of urgency: a safer town or a warning precedes the times. */
 export function VisibleEclipseDetails({
   eclipse,
   location,
@@ -41,8 +41,8 @@ export function VisibleEclipseDetails({
   return (
     <>
       <VerdictBanner location={location} circumstances={circumstances} visible={visible} />
-      {!hasUnfilteredInterval && filterNotice}
       {isNearLimit && pathCard}
+      {!hasUnfilteredInterval && filterNotice}
       <TimesSection eclipse={eclipse} location={location} visible={visible} />
       {hasUnfilteredInterval && filterNotice}
       {!isNearLimit && pathCard}

@@ -31,6 +31,7 @@ export function SearchField({ text, onTextChange }: SearchFieldProps): ReactElem
           keyboardAppearance={isDark ? 'dark' : 'light'}
           returnKeyType="search"
           autoFocus
+          selectTextOnFocus
           autoCorrect={false}
           autoComplete="off"
           maxFontSizeMultiplier={1.5}

@@ -22,17 +22,23 @@ const TITLE_KEYS = {
 interface SearchMessageProps {
   query: string;
   result: SearchResult;
+  hasDrawing: boolean;
   onPickOnMap(): void;
 }
 
 /** What Search shows instead of rows: the invitation, "no match", or the fault in the query. */
-export function SearchMessage({ query, result, onPickOnMap }: SearchMessageProps): ReactElement {
+export function SearchMessage({
+  query,
+  result,
+  hasDrawing,
+  onPickOnMap,
+}: SearchMessageProps): ReactElement {
   const { t } = useTranslation();
   const action = { label: t('search.pickOnMap'), onPress: onPickOnMap };
   if (result.kind === 'invalid') {
     return (
       <EmptyState
-        icon="locate-outline"
+        icon={hasDrawing ? 'locate-outline' : null}
         title={t(`search.invalidTitle.${TITLE_KEYS[result.reason]}`)}
         message={t(`search.invalid.${result.reason}`, {
           value: result.value,
@@ -43,9 +49,10 @@ export function SearchMessage({ query, result, onPickOnMap }: SearchMessageProps
     );
   }
   const state = query === '' ? 'start' : 'noMatch';
+  const icon = query === '' ? 'search' : 'map-outline';
   return (
     <EmptyState
-      icon={query === '' ? 'search' : 'map-outline'}
+      icon={hasDrawing ? icon : null}
       title={t(`search.${state}.title`)}
       message={t(`search.${state}.message`, { query })}
       action={action}

@@ -5,6 +5,7 @@ import type { ObserverLocation } from '../../../db/observerLocation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { formatLocationSubtitle, formatLocationTitle } from '../../../services/i18n/labels';
 import { getCircumstances } from '../../../services/verdict/circumstances';
+import { DenseText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { VerdictSummary } from '../../verdict/VerdictChip';
@@ -25,19 +26,21 @@ export const SearchResultRow = memo(function SearchResultRow({
   // The initial value of null puts the row on screen before its verdict is computed.
   const chipEclipse = useDeferredValue(eclipse, null);
   return (
-    <ListRow
-      title={formatLocationTitle(format, location)}
-      subtitle={formatLocationSubtitle(format, location)}
-      leading={
-        <Icon
-          name={location.kind === 'place' ? 'location-outline' : 'locate-outline'}
-          color="textSecondary"
-        />
-      }
-      trailing={
-        chipEclipse && <VerdictSummary circumstances={getCircumstances(chipEclipse, location)} />
-      }
-      onPress={() => onSelect(location)}
-    />
+    <DenseText>
+      <ListRow
+        title={formatLocationTitle(format, location)}
+        subtitle={formatLocationSubtitle(format, location)}
+        leading={
+          <Icon
+            name={location.kind === 'place' ? 'location-outline' : 'locate-outline'}
+            color="textSecondary"
+          />
+        }
+        trailing={
+          chipEclipse && <VerdictSummary circumstances={getCircumstances(chipEclipse, location)} />
+        }
+        onPress={() => onSelect(location)}
+      />
+    </DenseText>
   );
 });

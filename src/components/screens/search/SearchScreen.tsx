@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { getEclipse } from '../../../db/eclipses';
 import type { ObserverLocation } from '../../../db/observerLocation';
@@ -7,14 +7,20 @@ import { useSearch } from '../../../hooks/useSearch';
 import type { ScreenProps } from '../../navigation/routes';
 import { ListCard } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
+import { useElementSize } from '../../ui/useElementSize';
 import { SearchField } from './SearchField';
 import { SearchMessage } from './SearchMessage';
 import { SearchResultRow } from './SearchResultRow';
+
+/** With less height above the keyboard, a drawing would push the message behind it. */
+const MIN_HEIGHT_FOR_DRAWING = 500;
 
 export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
   const { eclipseId } = route.params;
   const [text, setText] = useState('');
   const { query, result, locations } = useSearch(text);
+  const [freeSize, handleLayout] = useElementSize();
+  const hasDrawing = freeSize === null || freeSize.height >= MIN_HEIGHT_FOR_DRAWING;
   const eclipse = eclipseId === undefined ? null : getEclipse(eclipseId);
 
   const openLocation = useCallback(
@@ -32,23 +38,30 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <Screen header={<SearchField text={text} onTextChange={setText} />}>
-        {locations.length > 0 ? (
-          <ListCard>
-            {/* Index keys let each keystroke update the rows in place instead of mounting new ones. */}
-            {locations.map((location, index) => (
-              <SearchResultRow
-                key={index}
-                location={location}
-                eclipse={eclipse}
-                onSelect={openLocation}
-              />
-            ))}
-          </ListCard>
-        ) : (
-          <SearchMessage query={query} result={result} onPickOnMap={openMap} />
-        )}
-      </Screen>
+      <View onLayout={handleLayout} style={styles.container}>
+        <Screen header={<SearchField text={text} onTextChange={setText} />}>
+          {locations.length > 0 ? (
+            <ListCard>
+              {/* Index keys let each keystroke update the rows in place instead of mounting new ones. */}
+              {locations.map((location, index) => (
+                <SearchResultRow
+                  key={index}
+                  location={location}
+                  eclipse={eclipse}
+                  onSelect={openLocation}
+                />
+              ))}
+            </ListCard>
+          ) : (
+            <SearchMessage
+              query={query}
+              result={result}
+              hasDrawing={hasDrawing}
+              onPickOnMap={openMap}
+            />
+          )}
+        </Screen>
+      </View>
     </KeyboardAvoidingView>
   );
 }

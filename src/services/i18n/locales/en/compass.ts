@@ -51,7 +51,7 @@ export const compass = {
     },
     denied: {
       title: 'Motion access is off',
-      message: 'Allow it in Settings to see the live compass.',
+      message: 'Allow it in your phone’s settings to see the live compass.',
     },
     noSensor: {
       title: 'This phone has no compass',
@@ -63,7 +63,7 @@ export const compass = {
   safety: 'Never look at the Sun without certified filters.',
   notVisible: {
     title: 'Not visible from here',
-    message: 'This spot does not see this eclipse, so there is no direction to check.',
+    message: 'There is no direction to check. Choose another eclipse or another place.',
     action: 'Back to the place',
   },
 };

@@ -68,7 +68,7 @@ export const forecast = {
   past: { title: 'This eclipse is over', message: 'Choose a later eclipse to get its forecast.' },
   notVisible: {
     title: 'Not visible from here',
-    message: 'This spot does not see this eclipse, whatever the weather.',
+    message: 'The weather makes no difference. Choose another eclipse or another place.',
   },
   backToPlace: 'Back to the place',
   rowLabel: '{{percent}} cloud at maximum',

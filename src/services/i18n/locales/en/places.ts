@@ -1,7 +1,7 @@
 export const places = {
   save: 'Save place',
   edit: 'Edit saved place',
-  saved: 'Saved. Tap the bookmark again to rename it.',
+  saved: 'Saved to your places. Go back to add another.',
   removed: 'Removed {{label}}',
   undo: 'Undo',
   limitReached: 'You can save up to {{limit}} places. Remove one to make room.',

@@ -1,11 +1,11 @@
 export const safety = {
   welcomeTitle: 'Welcome to Umbrario',
   title: 'Eye safety',
-  intro: 'Six rules before you look. The Sun can harm your eyes for good, without pain.',
+  intro: 'Six rules before you look. The Sun can damage your eyes permanently, without pain.',
   rules: {
     certifiedFilters: {
       title: 'Use only certified filters',
-      message: 'Look for ISO 12312-2 on your eclipse glasses.',
+      message: 'Look for ISO\u00A012312-2 on your eclipse glasses.',
     },
     sunglasses: {
       title: 'Sunglasses are not safe',

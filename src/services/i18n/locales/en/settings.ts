@@ -14,7 +14,7 @@ export const settings = {
   privacy: 'Privacy',
   usageReports: {
     title: 'Usage reports',
-    hint: 'Anonymous use and errors. Never your places or searches.',
+    hint: 'Anonymous usage and errors. Never your places or searches.',
   },
   deleteAll: {
     title: 'Delete all places',

@@ -12,11 +12,11 @@ export const about: typeof english = {
     },
     lunarLimb: {
       title: 'La Luna tiene valles',
-      text: 'La totalidad real puede empezar después o acabar antes de lo indicado: normalmente unos segundos, y mucho más cerca de un límite. La guía en directo lo tiene en cuenta. Lo que ves manda siempre sobre el reloj.',
+      text: 'La totalidad real puede empezar después o acabar antes de lo indicado: normalmente unos segundos, y bastante más si estás cerca de un límite. La guía en directo lo tiene en cuenta. Lo que ves manda siempre sobre el reloj.',
     },
     horizon: {
       title: 'Un horizonte llano',
-      text: 'La salida y la puesta del Sol no tienen en cuenta montes ni edificios. Comprueba antes las vistas con la brújula.',
+      text: 'La salida y la puesta del Sol no tienen en cuenta montes ni edificios. Comprueba antes el horizonte con la brújula.',
     },
   },
   verdicts: {

@@ -47,7 +47,7 @@ export const common: typeof english = {
     ringEnd: 'Fin del anillo',
     c4: 'Fin del eclipse',
     sunrise: 'Empieza al amanecer',
-    sunset: 'Acaba con el ocaso',
+    sunset: 'Termina en el ocaso',
     interimSunrise: 'Salida del Sol',
     interimSunset: 'Puesta de Sol',
   },

@@ -11,7 +11,7 @@ export const compare: typeof english = {
   },
   noneVisible: {
     title: 'No se ve desde tus lugares',
-    message: 'Elige otro eclipse o busca un sitio en el mapa.',
+    message: 'Elige otro eclipse o busca en el mapa un lugar desde el que se vea este.',
     action: 'Abrir el mapa',
   },
   sort: {

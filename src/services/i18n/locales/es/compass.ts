@@ -27,7 +27,7 @@ export const compass: typeof english = {
   fists_one: '{{count}} puño, con el\nbrazo estirado',
   fists_other: '{{count}} puños, con el\nbrazo estirado',
   horizon: 'Horizonte',
-  overhead: 'Cénit',
+  overhead: 'Cenit',
   tilt: 'Inclinación del móvil: {{degrees}}°',
   tiltHint: 'A {{degrees}}°, su borde superior señala dónde estará el Sol.',
   altitude: {
@@ -52,7 +52,7 @@ export const compass: typeof english = {
     },
     denied: {
       title: 'Sin acceso a los sensores',
-      message: 'La brújula los necesita. Puedes permitirlos en Ajustes.',
+      message: 'La brújula los necesita. Puedes permitirlos en los ajustes del móvil.',
     },
     noSensor: {
       title: 'Este móvil no tiene brújula',
@@ -64,7 +64,7 @@ export const compass: typeof english = {
   safety: 'No mires nunca al Sol sin filtros certificados.',
   notVisible: {
     title: 'No se ve desde aquí',
-    message: 'Este eclipse no se ve desde este lugar, así que no hay dirección que comprobar.',
+    message: 'No hay ninguna dirección que comprobar. Elige otro eclipse u otro lugar.',
     action: 'Volver al lugar',
   },
 };

@@ -8,7 +8,7 @@ export const detail: typeof english = {
   magnitude: 'Magnitud',
   elevation: 'Altitud',
   path: 'En el mapa',
-  safeTown: 'La localidad segura más cercana · {{duration}}',
+  safeTown: 'Localidad más cercana bien dentro de la franja · {{duration}}',
   source: {
     official: 'Dato oficial del municipio',
     officialMethod: 'Según los mapas del IGN, en el centro urbano',
@@ -34,8 +34,8 @@ export const detail: typeof english = {
   phase: { total: 'totalidad', annular: 'anillo' },
   limitName: { north: 'límite norte', south: 'límite sur' },
   limitDistance: {
-    inside: '{{distance}} por dentro del {{limit}}',
-    outside: '{{distance}} por fuera del {{limit}}',
+    inside: 'a {{distance}} del {{limit}}, por dentro',
+    outside: 'a {{distance}} del {{limit}}, por fuera',
   },
   mismatch: {
     official: '{{municipality}}: {{verdict}} (oficial)',
@@ -43,18 +43,19 @@ export const detail: typeof english = {
     outsideBy: 'Este punto queda {{distance}} fuera de la franja: aquí no hay {{phase}}',
     belowHorizon: 'En este punto el Sol estará bajo el horizonte: aquí no hay {{phase}}',
     inside:
-      'Según el cálculo, este punto queda dentro de la franja, con cerca de {{duration}} de {{phase}}',
+      'Según el cálculo, este punto queda dentro de la franja, con aprox. {{duration}} de {{phase}}',
     insideBy:
-      'Según el cálculo, este punto queda {{distance}} dentro de la franja, con cerca de {{duration}} de {{phase}}',
+      'Según el cálculo, este punto queda {{distance}} dentro de la franja, con aprox. {{duration}} de {{phase}}',
   },
   explanation: {
     limit: {
-      total: 'Este punto queda {{position}}: demasiado cerca para saber si verás la totalidad.',
+      total:
+        'Este punto queda {{position}}. Está demasiado cerca para saber si verás la totalidad.',
       annular:
-        'Este punto queda {{position}}: demasiado cerca para saber si el anillo llegará a cerrarse.',
+        'Este punto queda {{position}}. Está demasiado cerca para saber si el anillo llegará a cerrarse.',
     },
     officialLimit:
-      'El borde de la franja cruza este municipio: demasiado cerca para saber de qué lado quedarás.',
+      'El borde de la franja cruza este municipio. No se puede asegurar de qué lado quedarás.',
     belowHorizon: {
       total: 'Aquí la totalidad ocurre con el Sol bajo el horizonte.',
       annular: 'Aquí el anillo se forma con el Sol bajo el horizonte.',
@@ -79,7 +80,7 @@ export const detail: typeof english = {
   notVisible: {
     outsideShadow: 'En este eclipse, la sombra de la Luna no llega hasta aquí.',
     belowHorizon: 'Aquí el Sol está bajo el horizonte durante todo este eclipse.',
-    next: 'El próximo aquí: {{date}}',
+    next: 'Próximo eclipse aquí: {{date}}',
   },
   action: { compass: 'Brújula', forecast: 'Previsión', map: 'Mapa', alerts: 'Avisos' },
 };

@@ -50,7 +50,7 @@ export const forecast: typeof english = {
   privacy: 'Para {{coordinates}}. Tu posición exacta no sale de este móvil.',
   credit: 'Datos meteorológicos de Open-Meteo.com',
   stale: 'Previsión desactualizada',
-  lastForecast: 'Esta es la última previsión',
+  lastForecast: 'Última previsión disponible',
   failure: {
     offline: 'Sin conexión.',
     timeout: 'La conexión va demasiado lenta.',
@@ -64,8 +64,8 @@ export const forecast: typeof english = {
   notOpen: {
     title: 'Habrá previsión a partir del {{date}}',
     message:
-      'La previsión de nubes solo es útil la última semana. Mientras tanto, comprueba que nada te tapará la vista.',
-    action: 'Comprobar la vista',
+      'La previsión de nubes solo es útil la última semana. Mientras tanto, comprueba que nada te tapará el Sol.',
+    action: 'Comprobar el horizonte',
   },
   past: {
     title: 'Este eclipse ya ha pasado',
@@ -73,7 +73,7 @@ export const forecast: typeof english = {
   },
   notVisible: {
     title: 'No se ve desde aquí',
-    message: 'Este eclipse no se ve desde este lugar, haga el tiempo que haga.',
+    message: 'Da igual el tiempo que haga. Elige otro eclipse u otro lugar.',
   },
   backToPlace: 'Volver al lugar',
   rowLabel: '{{percent}} de nubes en el máximo',

@@ -3,15 +3,16 @@ import type { home as english } from '../en/home';
 export const home: typeof english = {
   appName: 'Umbrario',
   settings: 'Ajustes',
-  daysToGo: 'días para el eclipse',
+  daysToGo: 'días restantes',
   tomorrow: 'Mañana',
   today: 'Hoy',
+  noPlaceHint: 'Cada eclipse se ve solo desde una parte del mundo. Averigua cuál será el tuyo.',
   search: 'Buscar lugar',
   useLocation: 'Mi ubicación',
   locating: 'Localizando…',
   position: {
     timeout: {
-      title: 'Aún no hay posición',
+      title: 'Aún no hay señal GPS',
       message: 'Sal a cielo abierto y vuelve a intentarlo, o busca una localidad.',
     },
     unavailable: {
@@ -24,8 +25,9 @@ export const home: typeof english = {
   primaryPlace: 'Lugar principal',
   compare: 'Comparar',
   empty: 'Aún no hay lugares: añade tu ubicación o busca una localidad.',
+  emptyHint: 'Guarda varios para compararlos.',
   finished: {
-    title: 'Ya ha pasado el último eclipse de este almanaque',
+    title: 'Ya no quedan eclipses en este almanaque',
     message: 'Actualiza Umbrario para ver los posteriores al {{date}}. Los pasados siguen aquí.',
   },
 };

@@ -3,7 +3,7 @@ import type { places as english } from '../en/places';
 export const places: typeof english = {
   save: 'Guardar lugar',
   edit: 'Editar lugar guardado',
-  saved: 'Guardado. Toca otra vez el marcador para cambiarle el nombre.',
+  saved: 'Guardado en tus lugares. Vuelve atrás para añadir otro.',
   removed: 'Has quitado {{label}}',
   undo: 'Deshacer',
   limitReached: 'Puedes guardar hasta {{limit}} lugares. Quita alguno para hacer sitio.',
@@ -18,8 +18,8 @@ export const places: typeof english = {
     keepName: 'Mantener el nombre anterior',
     makePrimary: 'Elegir como lugar principal',
     isPrimary: 'Tu lugar principal',
-    primaryHint: 'El inicio y el widget cuentan los días para su eclipse.',
-    remove: 'Quitar de mis lugares',
+    primaryHint: 'La cuenta atrás y el widget siguen su próximo eclipse.',
+    remove: 'Quitar de tus lugares',
   },
   storage: {
     failedWrite: {

@@ -1,13 +1,13 @@
 import type { safety as english } from '../en/safety';
 
 export const safety: typeof english = {
-  welcomeTitle: 'Esto es Umbrario',
+  welcomeTitle: 'Te damos la bienvenida',
   title: 'Protege tus ojos',
   intro: 'Seis normas antes de mirar. El Sol puede dañar la vista para siempre, sin dolor.',
   rules: {
     certifiedFilters: {
       title: 'Usa solo filtros certificados',
-      message: 'Busca la norma ISO 12312-2 en tus gafas de eclipse.',
+      message: 'Busca la norma ISO\u00A012312-2 en tus gafas de eclipse.',
     },
     sunglasses: {
       title: 'Las gafas de sol no protegen',
@@ -19,7 +19,7 @@ export const safety: typeof english = {
     },
     optics: {
       title: 'Las cámaras y los prismáticos necesitan su propio filtro',
-      message: 'Va delante del objetivo. Nunca mires por ellos con gafas de eclipse.',
+      message: 'Va delante del objetivo. Las gafas de eclipse no sirven para mirar por ellos.',
     },
     damagedFilters: {
       title: 'Tira los filtros dañados',

@@ -8,12 +8,12 @@ export const search: typeof english = {
   start: {
     title: '¿Dónde vas a estar?',
     message:
-      'Escribe una localidad o pega unas coordenadas, como 36,01\u00A0-5,60. Funciona sin conexión.',
+      'Escribe una localidad o pega unas coordenadas, como 36,01\u00A0-5,60. No\u00A0necesitas conexión.',
   },
   noMatch: {
     title: 'Sin resultados',
     message:
-      'Ninguna localidad coincide con «{{query}}». Revisa cómo se escribe o elige el punto en el mapa.',
+      'Ninguna localidad coincide con «{{query}}». Revisa cómo se escribe o elige el punto en\u00A0el\u00A0mapa.',
   },
   invalidTitle: {
     coordinates: 'Revisa las coordenadas',

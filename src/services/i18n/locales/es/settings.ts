@@ -16,7 +16,7 @@ export const settings: typeof english = {
   privacy: 'Privacidad',
   usageReports: {
     title: 'Informes de uso',
-    hint: 'Uso y errores anónimos. Nunca tus lugares ni tus búsquedas.',
+    hint: 'Datos anónimos de uso y errores. Nunca tus lugares ni búsquedas.',
   },
   deleteAll: {
     title: 'Borrar todos los lugares',

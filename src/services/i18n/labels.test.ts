@@ -1,0 +1,17 @@
+import { findLocation } from '../../../dev/sampleLocations';
+import { Formatter } from './formatter';
+import { formatDateLine, formatLocationSubtitle } from './labels';
+
+const spanish = new Formatter('es', true);
+
+test('a subtitle names the region and the country', () => {
+  expect(formatLocationSubtitle(spanish, findLocation('Tarifa'))).toBe('Cádiz, España');
+});
+
+test('a subtitle leaves out a region that has the name of the place', () => {
+  expect(formatLocationSubtitle(spanish, findLocation('Cádiz'))).toBe('España');
+});
+
+test('a Spanish date line capitalises the weekday alone', () => {
+  expect(formatDateLine(spanish, Date.UTC(2027, 7, 2))).toBe('Lunes, 2 de agosto de 2027');
+});
