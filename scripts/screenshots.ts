@@ -1,26 +1,30 @@
 // Writes every screen and state to screenshots/, in both themes, both languages and two sizes.
 // Usage: npm run screenshots [-- NAME_PREFIX... --language es --theme light --size tall]
+// `--font-scale 2` enlarges the text as the phone's accessibility setting does.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import pLimit from 'p-limit';
-import type { Browser } from 'playwright-core';
+import type { Browser, ViewportSize } from 'playwright-core';
 
 import { i18nByLanguage } from '../src/services/i18n/i18n';
 import { type Language, LANGUAGES } from '../src/utils/language';
 import { launchChromium, openApp } from './browser/appPage';
 import { startDevServer } from './browser/devServer';
+import { applyFontScale, type SafeAreaInsets, setSafeAreaInsets } from './browser/phoneEmulation';
 import type { Scene } from './screenshots/scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'screenshots');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../screenshots');
 const THEMES = ['dark', 'light'] as const;
-/** `tall` is not a phone: it shows the whole of a scrolling screen. */
-const VIEWPORTS: Record<string, { width: number; height: number }> = {
-  small: { width: 360, height: 640 },
-  large: { width: 430, height: 932 },
-  tall: { width: 360, height: 1500 },
+const NO_INSETS = { top: 0, bottom: 0 };
+/** `keyboard` is what a 300-point keyboard leaves of `small`; `tall` shows a whole scrolling screen. */
+const SIZES: Record<string, { viewport: ViewportSize; insets: SafeAreaInsets }> = {
+  small: { viewport: { width: 360, height: 640 }, insets: NO_INSETS },
+  large: { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } },
+  keyboard: { viewport: { width: 360, height: 340 }, insets: NO_INSETS },
+  tall: { viewport: { width: 360, height: 1500 }, insets: NO_INSETS },
 };
 const SETTLE_MS = 500;
 const PAGE_CONCURRENCY = 2;
@@ -31,8 +35,20 @@ const { values: options, positionals: namePrefixes } = parseArgs({
     language: { type: 'string', multiple: true, default: [...LANGUAGES] },
     theme: { type: 'string', multiple: true, default: [...THEMES] },
     size: { type: 'string', multiple: true, default: ['large', 'small'] },
+    'font-scale': { type: 'string', default: '1' },
   },
 });
+const fontScale = Number(options['font-scale']);
+
+function validateOptions(): void {
+  if (!(fontScale >= 1)) {
+    throw new Error(`--font-scale must be a number of at least 1, got ${options['font-scale']}`);
+  }
+  const unknownSize = options.size.find((size) => !(size in SIZES));
+  if (unknownSize !== undefined) {
+    throw new Error(`--size must be one of ${Object.keys(SIZES).join(', ')}, got ${unknownSize}`);
+  }
+}
 
 async function loadScenes(): Promise<Scene[]> {
   const fileNames = readdirSync(SCENE_DIRECTORY).filter((name) => name.endsWith('.scenes.ts'));
@@ -62,17 +78,25 @@ async function captureScene(
       scenario: { isClockRunning: false, ...scenario },
       settings: { ...settings, language },
     },
-    VIEWPORTS[options.size[0]],
+    SIZES[options.size[0]].viewport,
   );
+  const session = await page.context().newCDPSession(page);
+  await setSafeAreaInsets(session, SIZES[options.size[0]].insets);
   await runSteps?.(page, i18nByLanguage[language].t);
   await page.waitForLoadState('networkidle');
+  const scaleSuffix = fontScale > 1 ? `.x${fontScale}` : '';
   for (const size of options.size) {
-    await page.setViewportSize(VIEWPORTS[size]);
+    await page.setViewportSize(SIZES[size].viewport);
+    await setSafeAreaInsets(session, SIZES[size].insets);
     for (const theme of THEMES.filter((candidate) => options.theme.includes(candidate))) {
       await page.emulateMedia({ colorScheme: theme });
       await page.waitForTimeout(SETTLE_MS);
+      if (fontScale > 1) {
+        await applyFontScale(page, fontScale);
+        await page.waitForTimeout(SETTLE_MS);
+      }
       await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, `${name}.${language}.${theme}.${size}.png`),
+        path: path.join(OUTPUT_DIRECTORY, `${name}.${language}.${theme}.${size}${scaleSuffix}.png`),
       });
     }
   }
@@ -81,6 +105,7 @@ async function captureScene(
 }
 
 async function captureScenes(): Promise<void> {
+  validateOptions();
   const scenes = await loadScenes();
   const languages = LANGUAGES.filter((language) => options.language.includes(language));
   const server = await startDevServer();

@@ -1,12 +1,17 @@
+import type { TFunction } from 'i18next';
+import type { Page } from 'playwright-core';
+
 import { findLocation } from '../../dev/sampleLocations';
+import { POSITION_TIMEOUT_MS } from '../../src/services/places/requestPosition';
 import type { Scene } from './scene';
 
 const savedPlaces = ['Tarifa', 'Luxor', 'Madrid', '36.83, -4.42', '36.77703, -4.99905'].map(
   (text) => ({ location: findLocation(text) }),
 );
 
-const requestPosition: Scene['runSteps'] = (page, t) =>
-  page.getByRole('button', { name: t('home.useLocation') }).click();
+function requestPosition(page: Page, t: TFunction): Promise<void> {
+  return page.getByRole('button', { name: t('home.useLocation') }).click();
+}
 
 export const scenes: Scene[] = [
   { name: 'home-empty' },
@@ -31,5 +36,17 @@ export const scenes: Scene[] = [
     scenario: { isLocationServiceEnabled: false },
     runSteps: requestPosition,
   },
+  {
+    name: 'home-location-timeout',
+    scenario: { position: null },
+    async runSteps(page, t) {
+      await page.clock.install();
+      await requestPosition(page, t);
+      await page.getByText(t('home.locating')).waitFor();
+      await page.clock.fastForward(POSITION_TIMEOUT_MS);
+      await page.getByText(t('home.position.timeout.title')).waitFor();
+    },
+  },
+  { name: 'home-distant-eclipse', savedPlaces: [{ location: findLocation('Tokyo') }] },
   { name: 'home-location-denied', scenario: { locationPermission: 'denied' } },
 ];

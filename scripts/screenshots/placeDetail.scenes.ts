@@ -38,6 +38,16 @@ export const scenes: Scene[] = [
   createScene('sunrise', 'Madrid', '2030-06-01'),
   createScene('not-visible', 'Madrid', '2027-02-06'),
   createScene('approximate', '36.52, -6.28', '2027-08-02', 3000),
+  {
+    ...createScene('saved', 'Cádiz'),
+    runSteps: (page, t) => page.getByRole('button', { name: t('places.save') }).click(),
+  },
+  {
+    ...createScene('alerts', 'Cádiz'),
+    savedPlaces: [{ location: findLocation('Cádiz'), alertsEnabled: true }],
+    runSteps: (page, t) =>
+      page.getByRole('button', { name: t('detail.action.alerts'), exact: true }).click(),
+  },
   createSliderScene('slider-partial', 0.24),
   createSliderScene('slider-contact', 0.38),
   { ...createScene('12-hour', 'Sydney', '2028-07-22'), settings: { use24h: false } },
