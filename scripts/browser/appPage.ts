@@ -5,8 +5,8 @@ import { type Browser, chromium, type Page } from 'playwright-core';
 import type { LaunchOptions } from '../../dev/launchOptions';
 
 /** Metro builds the bundle during the first page load. */
-const LOAD_TIMEOUT_MS = 300_000;
-const ACTION_TIMEOUT_MS = 30_000;
+const LOAD_TIMEOUT_MS = 600_000;
+const ACTION_TIMEOUT_MS = 60_000;
 
 export interface AppPage {
   page: Page;
@@ -21,11 +21,20 @@ export function launchChromium(): Promise<Browser> {
   return chromium.launch({ executablePath });
 }
 
-/** Opens the dev entry as a touch phone, and resolves once the app has drawn text. */
+function buildLaunchUrl(serverUrl: string, options: LaunchOptions | null): string {
+  if (!options) return serverUrl;
+  const scenario = { time: '2027-01-10T12:00:00Z', ...options.scenario };
+  return `${serverUrl}/#launch=${encodeURIComponent(JSON.stringify({ ...options, scenario }))}`;
+}
+
+/**
+ * Opens the dev entry as a touch phone, and resolves once the app has drawn a button.
+ * Null `options` give the ordinary launch, with persistent storage and the scenario panel.
+ */
 export async function openApp(
   browser: Browser,
   serverUrl: string,
-  options: LaunchOptions,
+  options: LaunchOptions | null,
   viewport = { width: 390, height: 844 },
 ): Promise<AppPage> {
   const page = await browser.newPage({
@@ -34,8 +43,11 @@ export async function openApp(
     hasTouch: true,
     isMobile: true,
     colorScheme: 'dark',
+    locale: 'en-GB',
+    timezoneId: 'Europe/Madrid',
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
 
   const problems: string[] = [];
   page.on('pageerror', (error) => problems.push(`exception: ${error.message}`));
@@ -53,13 +65,7 @@ export async function openApp(
   // Without Metro's sockets, an edit to the source cannot reload a page that is in use.
   await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
 
-  const launchOptions = {
-    ...options,
-    scenario: { time: '2027-01-10T12:00:00Z', ...options.scenario },
-  };
-  await page.goto(`${serverUrl}/#launch=${encodeURIComponent(JSON.stringify(launchOptions))}`, {
-    timeout: LOAD_TIMEOUT_MS,
-  });
+  await page.goto(buildLaunchUrl(serverUrl, options));
   await page
     .getByRole('button')
     .filter({ visible: true })
