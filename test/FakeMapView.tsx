@@ -16,6 +16,7 @@ export interface FakeMap {
   getProps(): MapViewProps;
   emitPress(point: GeoPoint): void;
   emitLongPress(point: GeoPoint): void;
+  emitCameraMove(camera: MapCamera): void;
   emitCameraChange(camera: MapCamera): void;
   emitLoad(): void;
   emitError(): void;
@@ -53,6 +54,7 @@ export function createFakeMap(behaviour: FakeMapBehaviour = 'load'): FakeMap {
     getProps,
     emitPress: (point) => act(() => getProps().onPress(point)),
     emitLongPress: (point) => act(() => getProps().onLongPress(point)),
+    emitCameraMove: (camera) => act(() => getProps().onCameraMove?.(camera)),
     emitCameraChange: (camera) => act(() => getProps().onCameraChange(camera)),
     emitLoad: () => act(() => getProps().onLoad?.()),
     emitError: () => act(() => getProps().onError?.()),

@@ -159,6 +159,18 @@ describe('offline map gestures', () => {
     assertNear((await getPointsPerDegree()) / scaleBefore, 2, 0.05);
   });
 
+  it('updates the scale bar while the fingers of a pinch are still down', async () => {
+    await openMap(STRAIT);
+    const focus = { x: 110, y: 330 };
+    const scaleLabel = page.getByLabel(/^Scale: /);
+    const distanceBefore = await scaleLabel.innerText();
+    await touchScreen.pressFingers(getFingers(focus, 60));
+    await touchScreen.moveFingers(getFingers(focus, 60), getFingers(focus, 320));
+    await page.waitForTimeout(SETTLE_MS);
+    assert.notEqual(await scaleLabel.innerText(), distanceBefore);
+    await touchScreen.liftFingers();
+  });
+
   it('zooms about the fingers of a pinch', async () => {
     await openMap(STRAIT);
     const focus = { x: 110, y: 330 };

@@ -18,7 +18,7 @@ export function OfflineMapView(props: MapViewProps): ReactElement {
       testID="offline-map"
       accessible
       role="img"
-      aria-label={t('map.open')}
+      aria-label={t('map.title')}
       onLayout={handleLayout}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.mapSea, overflow: 'hidden' }]}
     >

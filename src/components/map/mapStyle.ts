@@ -1,3 +1,4 @@
+import type { Eclipse } from '../../db/eclipses';
 import type { MapMarker } from '../../services/map/mapView';
 import type { LabelKind } from '../../services/map/offline/labelLayout';
 import { clamp } from '../../utils/math';
@@ -71,7 +72,7 @@ function createMapStyle({ isDark, colors }: Theme): MapStyle {
     sea: colors.mapSea,
     land: colors.mapLand,
     urbanArea: { color: pickColor('#8E9BD0', '#8A7B55'), opacity: isDark ? 0.11 : 0.13 },
-    coast: createLine(coastColor, 0.8, isDark ? 0.3 : 0.45),
+    coast: createLine(coastColor, 0.8, isDark ? 0.5 : 0.45),
     lakeShore: createLine(coastColor, 0.5, 0.25),
     border: createLine(borderColor, 0.8, isDark ? 0.4 : 0.5),
     disputedBorder: createLine(borderColor, 0.8, isDark ? 0.4 : 0.5, [3, 3]),
@@ -82,7 +83,7 @@ function createMapStyle({ isDark, colors }: Theme): MapStyle {
     /** More saturated than `mapPath`, which would turn grey over the blue of the map. */
     band: { color: pickColor('#FFA21F', '#FFBE55'), opacity: isDark ? 0.17 : 0.44 },
     /** Replaces `land` under the band, so that land and sea stay distinct there. */
-    landUnderBand: pickColor('#2B2830', '#FFFFFF'),
+    landUnderBand: pickColor('#353139', '#FFFFFF'),
     /** Closes the band at its sunrise and sunset ends. */
     bandOutline: createLine(colors.mapPath, 0.8, 0.6),
     limit: createLine(colors.mapPath, 2),
@@ -90,7 +91,6 @@ function createMapStyle({ isDark, colors }: Theme): MapStyle {
     limitStrip: { color: colors.verdictLimit, opacity: isDark ? 0.2 : 0.15 },
     durationContour: createLine(colors.mapPath, 0.8, isDark ? 0.38 : 0.5),
     obscurationContour: createLine(colors.verdictPartial, 0.9, 0.55, [2, 3]),
-    /** Without a band, the obscuration contours are the subject of the map. */
     partialEclipseContour: createLine(colors.verdictPartial, 1.1, 0.7),
     timeMark: { color: colors.textPrimary, radius: 3 },
     umbra: { color: colors.moon, opacity: 0.45 },
@@ -118,6 +118,12 @@ const LIGHT_STYLE = createMapStyle(lightTheme);
 
 export function getMapStyle({ isDark }: Theme): MapStyle {
   return isDark ? DARK_STYLE : LIGHT_STYLE;
+}
+
+/** Without a band, the obscuration contours are the subject of the map and are drawn solid. */
+export function getEclipseMapStyle(theme: Theme, { type }: Eclipse): MapStyle {
+  const style = getMapStyle(theme);
+  return type === 'partial' ? { ...style, obscurationContour: style.partialEclipseContour } : style;
 }
 
 /** The limits thin out on a world view, where the band is only a few points wide. */

@@ -18,7 +18,7 @@ async function renderCard(card: ReactElement, height: number) {
       <FormatterContext value={new Formatter('en', true)}>{card}</FormatterContext>
     </I18nextProvider>,
   );
-  const button = screen.getByRole('button', { name: 'Path map' });
+  const button = screen.getByRole('button', { name: 'Open the map' });
   fireEvent(button, 'layout', { nativeEvent: { layout: { width: 350, height } } });
   // The icon font loads asynchronously.
   await act(() => jest.advanceTimersByTimeAsync(0));

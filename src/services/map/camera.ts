@@ -32,6 +32,7 @@ const MAX_FRAMED_CONTOUR_LATITUDE_DEG = 80;
 
 /** The ground distance that one point covers at the camera's centre. */
 export function getMetresPerPoint({ latitude, zoom }: MapCamera): number {
+  'worklet';
   const parallelLengthM = 360_000 * KM_PER_DEGREE * Math.cos(latitude * RADIANS_PER_DEGREE);
   return parallelLengthM / getWorldWidth(zoom);
 }

@@ -7,8 +7,8 @@ import type { PositionFix } from '../device/locationProvider';
 import { resolveCoordinates } from '../location/resolveLocation';
 import { findSavedPlace } from '../places/savedPlaceRules';
 import { getCircumstances } from '../verdict/circumstances';
-import type { Verdict } from '../verdict/types';
 import type { MapCamera, MapLayerVisibility, MapMarker } from './mapView';
+import { getMarkerVerdict } from './markerVerdict';
 import { findTappedPoint } from './screenFraming';
 
 /** A phone shows about 35° of longitude at this zoom. */
@@ -23,12 +23,6 @@ interface MarkerSources {
   savedPlaces: SavedPlace[];
   pin: ObserverLocation | null;
   fix: PositionFix | null;
-}
-
-function getMarkerVerdict(eclipse: Eclipse, location: ObserverLocation): Verdict {
-  const { verdict, mismatch } = getCircumstances(eclipse, location);
-  // A marker has one colour, so a mismatch takes the colour of an uncertain verdict.
-  return mismatch ? 'limit' : verdict;
 }
 
 /** In drawing order. The pin replaces the marker of a saved place and takes over its label. */

@@ -48,6 +48,8 @@ export interface MapViewProps {
   coveredInsets: { top: number; bottom: number };
   /** Called when a gesture, including its inertia, has ended. */
   onCameraChange(camera: MapCamera): void;
+  /** Called during a gesture or an animation, at least whenever the ground scale changes. */
+  onCameraMove?(camera: MapCamera): void;
   onPress(point: GeoPoint): void;
   onLongPress(point: GeoPoint): void;
   /** Called by an online renderer once it has drawn its tiles. */

@@ -23,10 +23,7 @@ export function MapboxMap(props: MapViewProps): ReactElement {
   const { eclipse, utcOffsetMinutes, layers, markers, shadow, coveredInsets } = props;
   const { isDark, colors } = useTheme();
   const { language } = useFormatter();
-  const { cameraRef, defaultSettings, handleCameraChanged } = useMapboxCamera(
-    props.camera,
-    props.onCameraChange,
-  );
+  const { cameraRef, defaultSettings, handleCameraChanged } = useMapboxCamera(props);
   const labelLocale = useMemo(() => ({ locale: language }), [language]);
   const creditBottom = coveredInsets.bottom + LOGO_OFFSET.bottom;
 

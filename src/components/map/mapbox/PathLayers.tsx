@@ -10,11 +10,14 @@ import { type ComponentProps, memo, type ReactElement, useMemo } from 'react';
 
 import type { PathFeatureKind } from '../../../db/eclipsePaths';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { buildPathSource } from '../../../services/map/mapbox/pathSource';
+import {
+  buildPathSource,
+  type PathSourceProperties,
+} from '../../../services/map/mapbox/pathSource';
 import type { MapLayerVisibility, MapViewProps } from '../../../services/map/mapView';
 import { MIN_ZOOM_BY_LAYER, TIME_MARK_STEPS } from '../../../services/map/zoomThresholds';
 import { useTheme } from '../../ui/theme';
-import { getMapStyle, type MapStyle } from '../mapStyle';
+import { getEclipseMapStyle, type MapStyle } from '../mapStyle';
 import {
   createFillStyle,
   createLabelStyle,
@@ -22,8 +25,6 @@ import {
   createVisibilityStyle,
 } from './layerStyles';
 
-/** The lowest label layer of both base styles. Fills go below it, so place names stay legible. */
-const FIRST_BASE_LABEL_LAYER_ID = 'road-label-simple';
 const LINE_LABEL_SIZE = 13;
 const SMALL_LABEL_SIZE = 11;
 const LABEL_SPACING = 320;
@@ -32,26 +33,31 @@ const LABEL_OFFSETS = { above: -0.9, on: 0, below: 0.9 };
 
 type Filter = NonNullable<ComponentProps<typeof LineLayer>['filter']>;
 
-function createKindFilter(kind: PathFeatureKind): Filter {
+function createKindFilter(kind: PathSourceProperties['kind']): Filter {
   return ['==', ['get', 'kind'], kind];
 }
 
-function renderFills(style: MapStyle): ReactElement[] {
+/** No layer has a `belowLayerID`: Mapbox never adds a layer whose anchor the base style lacks. */
+function renderBand(style: MapStyle): ReactElement[] {
   return [
     <FillLayer
       key="band"
       id="eclipse-band"
-      belowLayerID={FIRST_BASE_LABEL_LAYER_ID}
       filter={createKindFilter('pathPolygon')}
       style={createFillStyle(style.band)}
     />,
     <FillLayer
       key="limitStrip"
       id="eclipse-limitStrip"
-      belowLayerID={FIRST_BASE_LABEL_LAYER_ID}
       filter={createKindFilter('limitStrip')}
       minZoomLevel={MIN_ZOOM_BY_LAYER.limitStrip}
       style={createFillStyle(style.limitStrip)}
+    />,
+    <LineLayer
+      key="bandOutline"
+      id="eclipse-bandOutline"
+      filter={createKindFilter('bandOutline')}
+      style={createLineStyle(style.bandOutline)}
     />,
   ];
 }
@@ -188,7 +194,7 @@ export const PathLayers = memo(function PathLayers({
   utcOffsetMinutes,
   layers,
 }: Pick<MapViewProps, 'eclipse' | 'utcOffsetMinutes' | 'layers'>): ReactElement {
-  const style = getMapStyle(useTheme());
+  const style = getEclipseMapStyle(useTheme(), eclipse);
   const format = useFormatter();
   const shape = useMemo(
     () => buildPathSource(eclipse.id, format, utcOffsetMinutes),
@@ -197,7 +203,7 @@ export const PathLayers = memo(function PathLayers({
   return (
     <ShapeSource id="eclipse-path" shape={shape}>
       {[
-        ...renderFills(style),
+        ...renderBand(style),
         ...renderLines(style, layers),
         ...renderTimeMarks(style, layers.timeMarks),
         ...renderLineLabels(style, layers),

@@ -57,6 +57,7 @@ async function renderMap(options: RenderOptions = {}) {
     camera: { latitude: 36, longitude: -5.6, zoom: 6 },
     coveredInsets: { top: 60, bottom: 200 },
     onCameraChange: jest.fn(),
+    onCameraMove: jest.fn(),
     onPress: jest.fn(),
     onLongPress: jest.fn(),
     onLoad: jest.fn(),
@@ -285,6 +286,12 @@ describe('camera', () => {
     emitNativeEvent('onCameraChanged', { properties: { center: [4, 5], zoom: 6 } });
     await advanceTime(CAMERA_DEBOUNCE_MS);
     expect(onCameraChange.mock.calls).toEqual([[{ latitude: 5, longitude: 4, zoom: 6 }]]);
+  });
+
+  it('reports a moving camera without delay', async () => {
+    const { onCameraMove } = await renderMap();
+    emitNativeEvent('onCameraChanged', { properties: { center: [1, 2], zoom: 3 } });
+    expect(onCameraMove).toHaveBeenCalledWith({ latitude: 2, longitude: 1, zoom: 3 });
   });
 
   it('does not move to the camera that it reported', async () => {

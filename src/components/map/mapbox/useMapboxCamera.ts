@@ -2,12 +2,12 @@ import type { Camera, CameraStop, MapState } from '@rnmapbox/maps';
 import { type RefObject, useCallback, useEffect, useMemo, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { MapCamera } from '../../../services/map/mapView';
+import type { MapCamera, MapViewProps } from '../../../services/map/mapView';
 import { type GeoPoint, wrapDegrees } from '../../../utils/geodesy';
 import { clamp } from '../../../utils/math';
 
 /** The edge of Mapbox's Mercator world. The offline renderer reaches further. */
-const MAX_LATITUDE_DEG = 85.05;
+const MAX_MAPBOX_LATITUDE_DEG = 85.05;
 const MOVE_DURATION_MS = 400;
 export const CAMERA_DEBOUNCE_MS = 150;
 
@@ -25,16 +25,20 @@ export function convertToGeoPoint([longitude, latitude]: number[]): GeoPoint {
 
 function createCameraStop({ latitude, longitude, zoom }: MapCamera): CameraStop {
   return {
-    centerCoordinate: [longitude, clamp(latitude, -MAX_LATITUDE_DEG, MAX_LATITUDE_DEG)],
+    centerCoordinate: [
+      longitude,
+      clamp(latitude, -MAX_MAPBOX_LATITUDE_DEG, MAX_MAPBOX_LATITUDE_DEG),
+    ],
     zoomLevel: zoom,
   };
 }
 
 /** Moves the native camera to each new `camera`, and reports where it comes to rest. */
-export function useMapboxCamera(
-  camera: MapCamera,
-  onCameraChange: (camera: MapCamera) => void,
-): MapboxCamera {
+export function useMapboxCamera({
+  camera,
+  onCameraChange,
+  onCameraMove,
+}: MapViewProps): MapboxCamera {
   const cameraRef = useRef<Camera>(null);
   const shownCamera = useRef(camera);
   const reportTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -56,13 +60,15 @@ export function useMapboxCamera(
   // Debounced, since `onMapIdle` also waits for tiles and never fires while the shadow moves.
   const handleCameraChanged = useCallback(
     ({ properties: { center, zoom } }: MapState) => {
+      const movedCamera = { ...convertToGeoPoint(center), zoom };
+      onCameraMove?.(movedCamera);
       clearTimeout(reportTimer.current);
       reportTimer.current = setTimeout(() => {
-        shownCamera.current = { ...convertToGeoPoint(center), zoom };
-        onCameraChange(shownCamera.current);
+        shownCamera.current = movedCamera;
+        onCameraChange(movedCamera);
       }, CAMERA_DEBOUNCE_MS);
     },
-    [onCameraChange],
+    [onCameraChange, onCameraMove],
   );
 
   const defaultSettings = useMemo(() => createCameraStop(camera), [camera]);

@@ -22,12 +22,14 @@ import { LiveMarker } from './LiveMarker';
 import { TapRipple } from './TapRipple';
 import { useFrameQueue } from './useFrameQueue';
 import { useMapGestures } from './useMapGestures';
+import { useScaleReports } from './useScaleReports';
 
 export function InteractiveMap({ map, size }: { map: MapViewProps; size: MapSize }): ReactElement {
   const [initialCamera] = useState(() => constrainCamera(projectCamera(map.camera), size));
   const liveCamera = useSharedValue(initialCamera);
   const tapPoint = useSharedValue<ScreenPoint | null>(null);
   const { frames, requestFrame, handleFrameShown } = useFrameQueue(liveCamera, initialCamera);
+  useScaleReports(liveCamera, map.onCameraMove);
 
   // The gestures outlive a render, so they reach the current callbacks through a ref.
   const mapRef = useRef(map);

@@ -7,7 +7,7 @@ import type { MapFrame } from '../../../services/map/offline/mapFrame';
 import type { PathShape } from '../../../services/map/offline/pathFrame';
 import { getZoom } from '../../../services/map/offline/worldCamera';
 import { useTheme } from '../../ui/theme';
-import { getLimitWidth, getMapStyle, getRoadWidthFactor, type LineStyle } from '../mapStyle';
+import { getEclipseMapStyle, getLimitWidth, getRoadWidthFactor, type LineStyle } from '../mapStyle';
 import { getFillProps, getStrokeProps } from './svgPaint';
 
 function drawShapes<Shape extends string>(
@@ -24,13 +24,12 @@ function drawShapes<Shape extends string>(
  * coast are drawn over the band, whose tint would turn them grey.
  */
 export const MapShapes = memo(function MapShapes({ frame }: { frame: MapFrame }): ReactElement {
-  const style = getMapStyle(useTheme());
+  const style = getEclipseMapStyle(useTheme(), getEclipse(frame.eclipseId));
   const { basemap, path, viewport } = frame;
   const { size, overscan } = viewport;
   const zoom = getZoom(viewport.camera);
   const getBasemapStroke = (line: LineStyle, widthFactor = 1): PathProps =>
     getStrokeProps({ ...line, width: line.width * widthFactor }, basemap.scale);
-  const isPartial = getEclipse(frame.eclipseId).type === 'partial';
   const water: PathProps = { fill: style.sea, fillRule: 'evenodd' };
 
   return (
@@ -64,10 +63,7 @@ export const MapShapes = memo(function MapShapes({ frame }: { frame: MapFrame })
       </G>
       {drawShapes<PathShape>(path.pathData, [
         ['limitStrip', getFillProps(style.limitStrip)],
-        [
-          'obscurationContour',
-          getStrokeProps(isPartial ? style.partialEclipseContour : style.obscurationContour),
-        ],
+        ['obscurationContour', getStrokeProps(style.obscurationContour)],
         ['durationContour', getStrokeProps(style.durationContour)],
         ['bandOutline', getStrokeProps(style.bandOutline)],
         ['limit', getStrokeProps({ ...style.limit, width: getLimitWidth(zoom) })],

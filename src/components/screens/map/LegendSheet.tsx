@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Eclipse } from '../../../db/eclipses';
 import { LIMIT_ZONE_KM } from '../../../services/eclipse/pathDistance';
 import type { MapScreenLayers } from '../../../services/map/mapContent';
-import { AppText } from '../../ui/AppText';
+import { AppText, DenseText } from '../../ui/AppText';
 import { ListCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
@@ -48,32 +48,35 @@ export function LegendSheet({
   const hasPath = type !== 'partial';
   return (
     <Sheet title={t('map.legend.title')} onClose={onClose}>
-      <ListCard>
-        {(hasPath ? CENTRAL_ECLIPSE_LAYERS : PARTIAL_ECLIPSE_LAYERS).map((name) => (
-          <SwitchRow
-            key={name}
-            title={t(`map.legend.${name}`)}
-            subtitle={t(`map.legend.${name}Detail`, { offset: offsetLabel })}
-            leading={<LegendSample kind={name} />}
-            value={layers[name]}
-            onValueChange={(isVisible) => onLayersChange({ ...layers, [name]: isVisible })}
-          />
-        ))}
-      </ListCard>
-      <ListCard>
-        {hasPath &&
-          renderEntry('band', t(`map.legend.band.${type}`), t(`map.legend.bandDetail.${type}`))}
-        {hasPath &&
-          renderEntry('centreLine', t('map.line.centreLine'), t('map.legend.centreLineDetail'))}
-        {hasPath &&
-          renderEntry(
-            'limitStrip',
-            t('map.line.limitStrip'),
-            t('map.legend.limitStripDetail', { distance: `${LIMIT_ZONE_KM} km` }),
-          )}
-        {renderEntry('shadow', t('map.legend.shadow'), t('map.legend.shadowDetail'))}
-        {renderEntry('user', t('map.legend.user'))}
-      </ListCard>
+      <DenseText>
+        {' '}
+        <ListCard>
+          {(hasPath ? CENTRAL_ECLIPSE_LAYERS : PARTIAL_ECLIPSE_LAYERS).map((name) => (
+            <SwitchRow
+              key={name}
+              title={t(`map.legend.${name}`)}
+              subtitle={t(`map.legend.${name}Detail`, { offset: offsetLabel })}
+              leading={<LegendSample kind={name} />}
+              value={layers[name]}
+              onValueChange={(isVisible) => onLayersChange({ ...layers, [name]: isVisible })}
+            />
+          ))}
+        </ListCard>
+        <ListCard>
+          {hasPath &&
+            renderEntry('band', t(`map.legend.band.${type}`), t(`map.legend.bandDetail.${type}`))}
+          {hasPath &&
+            renderEntry('centreLine', t('map.line.centreLine'), t('map.legend.centreLineDetail'))}
+          {hasPath &&
+            renderEntry(
+              'limitStrip',
+              t('map.line.limitStrip'),
+              t('map.legend.limitStripDetail', { distance: `${LIMIT_ZONE_KM} km` }),
+            )}
+          {renderEntry('shadow', t('map.legend.shadow'), t('map.legend.shadowDetail'))}
+          {renderEntry('user', t('map.legend.user'))}
+        </ListCard>
+      </DenseText>
       {onRetry && (
         <Notice
           icon="cloud-offline-outline"

@@ -18,7 +18,7 @@ function ignoreCameraChange(): void {}
 /** The two renderers. The online one loads behind the offline one, which it then replaces. */
 export function MapCanvas({ renderer, playback, ...mapProps }: MapCanvasProps): ReactElement {
   const { OnlineMapView } = useServices();
-  const { eclipse, onCameraChange } = mapProps;
+  const { eclipse, onCameraChange, onCameraMove } = mapProps;
   const timeMs = usePlaybackTimeMs(playback);
   const shadow = useMemo(
     () => (timeMs === null ? null : computeMapShadow(eclipse, timeMs)),
@@ -35,6 +35,7 @@ export function MapCanvas({ renderer, playback, ...mapProps }: MapCanvasProps): 
             shadow={isOnline ? shadow : null}
             // While it is hidden, it follows the camera and must not move it.
             onCameraChange={isOnline ? onCameraChange : ignoreCameraChange}
+            onCameraMove={isOnline ? onCameraMove : undefined}
             onLoad={renderer.handleLoad}
             onError={renderer.handleError}
           />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { StoreApi } from 'zustand';
 
 import { FLOATING_CONTROLS_HEIGHT, type MapCamera } from '../../../services/map/mapView';
 import { IconButton } from '../../ui/IconButton';
@@ -9,7 +10,7 @@ import { ScaleBar } from './ScaleBar';
 export const CONTROL_MARGIN = 12;
 
 interface MapControlsProps {
-  camera: MapCamera;
+  cameraStore: StoreApi<MapCamera>;
   offsetLabel?: string;
   /** A button without its handler is hidden. */
   onPlay?(): void;
@@ -19,7 +20,7 @@ interface MapControlsProps {
 
 /** The scale bar and the buttons that float above the bottom panel. */
 export function MapControls({
-  camera,
+  cameraStore,
   offsetLabel,
   onPlay,
   onShowWholePath,
@@ -28,7 +29,7 @@ export function MapControls({
   const { t } = useTranslation();
   return (
     <View style={styles.controls}>
-      <ScaleBar camera={camera} offsetLabel={offsetLabel} />
+      <ScaleBar cameraStore={cameraStore} offsetLabel={offsetLabel} />
       <View style={styles.buttons}>
         {onPlay && (
           <IconButton icon="play" label={t('map.playback.open')} hasBackground onPress={onPlay} />

@@ -7,6 +7,9 @@ import { Icon, type IconName } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { MIN_TOUCH_SIZE, useTheme } from '../../ui/theme';
 
+/** Larger text wraps on a small phone, and the notice then hides the map. */
+const MAX_FONT_SCALE = 1.1;
+
 interface MapNoticeProps {
   title: string;
   message?: string;
@@ -37,11 +40,11 @@ export function MapNotice({
         <ActivityIndicator size="small" color={colors.textSecondary} />
       )}
       <View accessible style={styles.text}>
-        <AppText variant="captionStrong" maxFontSizeMultiplier={1.4}>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </AppText>
         {message !== undefined && (
-          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {message}
           </AppText>
         )}

@@ -2,9 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DenseText } from '../../ui/AppText';
 import { SCREEN_MARGIN, useTheme } from '../../ui/theme';
 
 const VERTICAL_PADDING = 14;
+/** Android's three-button bar fills the whole bottom inset. */
+const NAVIGATION_BAR_GAP = 8;
 const CORNER_RADIUS = 24;
 
 /** The surface at the bottom edge of the map that holds the pin card or the playback controls. */
@@ -18,11 +21,11 @@ export function MapPanel({ children }: { children: ReactNode }): ReactElement {
         {
           backgroundColor: colors.surface,
           borderColor: colors.border,
-          paddingBottom: Math.max(VERTICAL_PADDING, insets.bottom),
+          paddingBottom: Math.max(VERTICAL_PADDING, insets.bottom + NAVIGATION_BAR_GAP),
         },
       ]}
     >
-      {children}
+      <DenseText>{children}</DenseText>
     </View>
   );
 }

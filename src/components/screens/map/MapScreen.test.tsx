@@ -188,9 +188,9 @@ describe('framing', () => {
     expect(isInView(map, findLocation('Sydney'))).toBe(true);
   });
 
-  it('updates the scale bar after a gesture', async () => {
+  it('updates the scale bar during a gesture', async () => {
     const { map } = await renderMapScreen();
-    map.emitCameraChange({ ...NEAR_BARBATE, zoom: 11 });
+    map.emitCameraMove({ ...NEAR_BARBATE, zoom: 11 });
     expect(screen.getByLabelText('Scale: 2 km')).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,8 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore } from 'zustand';
 
 import type { Eclipse } from '../../../db/eclipses';
 import type { ObserverLocation } from '../../../db/observerLocation';
@@ -22,6 +23,7 @@ import {
 import type { GeoPoint } from '../../../utils/geodesy';
 import type { ScreenProps } from '../../navigation/routes';
 import { IconButton } from '../../ui/IconButton';
+import { BackButton } from '../../ui/ScreenHeader';
 import { useTheme } from '../../ui/theme';
 import { EclipseSwitcher } from '../../verdict/EclipseSwitcher';
 import { LegendSheet } from './LegendSheet';
@@ -31,9 +33,12 @@ import { MapHint } from './MapHint';
 import { MapStatusNotice } from './MapStatusNotice';
 import { PinCard } from './PinCard';
 import { PlaybackPanel } from './PlaybackPanel';
+import { useBackInterception } from './useBackInterception';
 import { useMapLayout } from './useMapLayout';
 
 const EDGE_GAP = 8;
+/** With larger text, the type would push the year out of the switcher. */
+const MAX_ECLIPSE_TYPE_FONT_SCALE = 1.1;
 
 const DEFAULT_LAYERS: MapScreenLayers = {
   durationContours: true,
@@ -48,6 +53,7 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
   const format = useFormatter();
   const { haptics } = useServices();
   const safeArea = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const allSavedPlaces = useAppState((state) => state.savedPlaces);
   const primaryLocation = usePrimaryPlace()?.location ?? null;
   const [layers, setLayers] = useState(DEFAULT_LAYERS);
@@ -61,6 +67,7 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
   const position = useMapPosition();
   const selection = useMapSelection(params, viewport, renderer.status === 'online');
   const { eclipse, pin, camera } = selection;
+  const [liveCameraStore] = useState(() => createStore(() => camera));
   const playback = usePlayback(eclipse, camera, viewport.size);
   const isPlaybackOpen = playback.interval !== null;
 
@@ -74,6 +81,16 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
     [eclipse, pin, primaryLocation, camera],
   );
   const offsetLabel = format.formatUtcOffset(utcOffsetMinutes);
+
+  // Back closes the playback, then a pin that was dropped on this screen, then the screen.
+  const hasDroppedPin = pin !== null && pin !== params.location;
+  const closePanel = isPlaybackOpen ? playback.closePlayback : dismissPin;
+  useBackInterception(isPlaybackOpen || hasDroppedPin ? closePanel : null);
+
+  // The slider's thumb starts where iOS begins its swipe back.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !isPlaybackOpen });
+  }, [navigation, isPlaybackOpen]);
 
   function openPlaceDetail(location: ObserverLocation): void {
     navigation.push('PlaceDetail', { location, eclipseId: eclipse.id });
@@ -146,23 +163,16 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
         camera={camera}
         coveredInsets={coveredInsets}
         onCameraChange={selection.setCamera}
+        onCameraMove={liveCameraStore.setState}
         onPress={pinTappedPoint}
         onLongPress={(point) => openPlaceDetail(pinTappedPoint(point))}
       />
-      <View
-        onLayout={handleTopLayout}
-        style={[styles.top, { paddingTop: safeArea.top + EDGE_GAP }]}
-      >
+      <View onLayout={handleTopLayout} style={[styles.top, { marginTop: safeArea.top }]}>
         <View style={styles.topBar}>
-          <IconButton
-            icon="chevron-back"
-            label={t('common.back')}
-            hasBackground
-            onPress={navigation.goBack}
-          />
+          <BackButton hasBackground />
           <View style={styles.switcher}>
             <EclipseSwitcher
-              showsType
+              showsType={fontScale <= MAX_ECLIPSE_TYPE_FONT_SCALE}
               eclipse={eclipse}
               location={pin}
               onEclipseChange={changeEclipse}
@@ -179,7 +189,7 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
       </View>
       <View style={styles.bottom}>
         <MapControls
-          camera={camera}
+          cameraStore={liveCameraStore}
           offsetLabel={layers.timeMarks && eclipse.type !== 'partial' ? offsetLabel : undefined}
           onPlay={isPlaybackOpen ? undefined : playback.startPlayback}
           onShowWholePath={selection.showWholePath}
@@ -205,7 +215,12 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
 
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'space-between', overflow: 'hidden' },
-  top: { gap: EDGE_GAP, paddingHorizontal: CONTROL_MARGIN, pointerEvents: 'box-none' },
+  top: {
+    gap: EDGE_GAP,
+    paddingTop: EDGE_GAP,
+    paddingHorizontal: CONTROL_MARGIN,
+    pointerEvents: 'box-none',
+  },
   topBar: {
     flexDirection: 'row',
     justifyContent: 'space-between',

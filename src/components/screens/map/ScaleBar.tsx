@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { type StoreApi, useStore } from 'zustand';
 
 import type { MapCamera } from '../../../services/map/mapView';
 import { computeScaleBar } from '../../../services/map/scaleBar';
@@ -10,15 +11,16 @@ import { applyOpacity, useTheme } from '../../ui/theme';
 const MAX_BAR_WIDTH = 100;
 
 interface ScaleBarProps {
-  camera: MapCamera;
+  /** Outside React state, so that a pinch renders the bar alone. */
+  cameraStore: StoreApi<MapCamera>;
   /** The offset of the time marks, such as "UTC+2"; absent while none are drawn. */
   offsetLabel?: string;
 }
 
-export function ScaleBar({ camera, offsetLabel }: ScaleBarProps): ReactElement {
+export function ScaleBar({ cameraStore, offsetLabel }: ScaleBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width, label } = computeScaleBar(camera, MAX_BAR_WIDTH);
+  const { width, label } = computeScaleBar(useStore(cameraStore), MAX_BAR_WIDTH);
   return (
     <View style={[styles.plate, { backgroundColor: applyOpacity(colors.surface, 0.85) }]}>
       <View style={styles.labels}>

@@ -23,7 +23,7 @@ export function useMapLayout(hasInitialPin: boolean): MapLayout {
   const safeArea = useSafeAreaInsets();
   const [topSize, handleTopLayout] = useElementSize();
   const [bottomSize, handleBottomLayout] = useElementSize();
-  const top = topSize?.height ?? safeArea.top + ESTIMATED_HEIGHTS.topBar;
+  const top = safeArea.top + (topSize?.height ?? ESTIMATED_HEIGHTS.topBar);
   const bottom =
     bottomSize?.height ?? safeArea.bottom + ESTIMATED_HEIGHTS[hasInitialPin ? 'pinCard' : 'hint'];
 

@@ -1,16 +1,19 @@
-import type { FeatureCollection, Geometry } from 'geojson';
+import type { Feature, FeatureCollection, Geometry } from 'geojson';
 
-import { getEclipsePath, type PathFeatureKind } from '../../../db/eclipsePaths';
+import { getEclipsePath, getPathFeatures, type PathFeatureKind } from '../../../db/eclipsePaths';
 import { MS_PER_MINUTE } from '../../../utils/time';
 import type { Formatter } from '../../i18n/formatter';
 import { formatPathLabel } from '../pathLabels';
+import { traceOutline } from './traceOutline';
 
 export interface PathSourceProperties {
-  kind: PathFeatureKind;
+  kind: PathFeatureKind | 'bandOutline';
   label: string | null;
   /** For a time mark, minutes since the epoch; its divisors decide the zooms that show the mark. */
   epochMinute?: number;
 }
+
+type PathSourceFeature = Feature<Geometry, PathSourceProperties>;
 
 /** The bundled path of `eclipseId` with the properties that the Mapbox layers read. */
 export function buildPathSource(
@@ -18,16 +21,20 @@ export function buildPathSource(
   format: Formatter,
   utcOffsetMinutes: number,
 ): FeatureCollection<Geometry, PathSourceProperties> {
-  return {
-    type: 'FeatureCollection',
-    features: getEclipsePath(eclipseId).features.map(({ geometry, properties }) => ({
-      type: 'Feature',
-      geometry,
-      properties: {
-        kind: properties.kind,
-        label: formatPathLabel(format, properties, utcOffsetMinutes),
-        ...(properties.kind === 'timeMark' && { epochMinute: properties.timeMs / MS_PER_MINUTE }),
-      },
-    })),
-  };
+  const path = getEclipsePath(eclipseId);
+  const features = path.features.map(({ geometry, properties }): PathSourceFeature => ({
+    type: 'Feature',
+    geometry,
+    properties: {
+      kind: properties.kind,
+      label: formatPathLabel(format, properties, utcOffsetMinutes),
+      ...(properties.kind === 'timeMark' && { epochMinute: properties.timeMs / MS_PER_MINUTE }),
+    },
+  }));
+  const outlines = getPathFeatures(path, 'pathPolygon').map(({ geometry }): PathSourceFeature => ({
+    type: 'Feature',
+    geometry: traceOutline(geometry),
+    properties: { kind: 'bandOutline', label: null },
+  }));
+  return { type: 'FeatureCollection', features: [...features, ...outlines] };
 }

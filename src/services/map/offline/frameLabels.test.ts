@@ -70,6 +70,11 @@ function isIntersecting(first: Rectangle, second: Rectangle): boolean {
 }
 
 describe('layOutFrameLabels', () => {
+  it('names Cádiz rather than its smaller neighbour at regional zoom', () => {
+    const viewport = createViewport({ latitude: 36, longitude: -5.8 }, 5.9);
+    expect(getTexts(layOutLabels(ECLIPSE_ID, viewport))).toContain('Cádiz');
+  });
+
   it('never lets a text overlap another text, a dot or the pin', () => {
     fc.assert(
       fc.property(mapViewArbitrary, ({ eclipseId, viewport }) => {

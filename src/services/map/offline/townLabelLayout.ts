@@ -23,7 +23,7 @@ export const POINT_LABEL_SIDES: LabelSide[] = ['right', 'left', 'below', 'above'
 
 const CANDIDATE_COUNT = 70;
 /** The least distance from each kind of place to a more populous one, in points. */
-const MIN_SPACINGS = { city: 28, town: 52 };
+const MIN_SPACINGS = { city: 16, town: 52 };
 /** The least population that is labelled at 1 km per point, and its growth with that scale. */
 const MIN_POPULATION_AT_1_KM = 8000;
 const MIN_POPULATION_EXPONENT = 1.4;

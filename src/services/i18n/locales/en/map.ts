@@ -1,5 +1,6 @@
 export const map = {
-  open: 'Path map',
+  title: 'Eclipse map',
+  open: 'Open the map',
   line: {
     centreLine: 'Centre line',
     northLimit: 'Northern limit',

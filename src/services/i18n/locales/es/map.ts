@@ -1,7 +1,8 @@
 import type { map as english } from '../en/map';
 
 export const map: typeof english = {
-  open: 'Mapa de la franja',
+  title: 'Mapa del eclipse',
+  open: 'Abrir el mapa',
   line: {
     centreLine: 'Línea central',
     northLimit: 'Límite norte',

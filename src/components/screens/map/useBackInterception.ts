@@ -1,0 +1,17 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `onBack` is set and the screen has focus, Android's back button calls it instead of leaving. */
+export function useBackInterception(onBack: (() => void) | null): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || !onBack) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
+}
