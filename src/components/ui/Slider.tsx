@@ -53,7 +53,7 @@ export function Slider({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

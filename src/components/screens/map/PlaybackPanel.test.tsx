@@ -16,7 +16,7 @@ async function startPlayback() {
 }
 
 function getShownTime(): string {
-  return screen.getByRole('slider').props['aria-valuetext'];
+  return screen.getByRole('adjustable').props['aria-valuetext'];
 }
 
 describe('playback', () => {
@@ -74,7 +74,7 @@ describe('playback', () => {
     await startPlayback();
     const firstTime = getShownTime();
     const nativeEvent = { actionName: 'increment' };
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent });
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent });
     expect(getShownTime() > firstTime).toBe(true);
     expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
   });
@@ -96,7 +96,7 @@ describe('playback', () => {
   it('gives way to the card on a tap', async () => {
     const map = await startPlayback();
     map.emitPress({ latitude: 36.4, longitude: -5 });
-    expect(screen.queryByRole('slider')).toBeNull();
+    expect(screen.queryByRole('adjustable')).toBeNull();
   });
 
   it('stops when the screen loses focus', async () => {

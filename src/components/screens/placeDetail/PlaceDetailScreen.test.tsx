@@ -82,10 +82,12 @@ test('the switcher opens a past eclipse', async () => {
 
 test('a screen reader steps the slider to the next contact', async () => {
   await openPlace('Cádiz');
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '10:48:20, Totality ends' });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+    text: '10:48:20, Totality ends',
+  });
 });
 
 test.each([
