@@ -1,16 +1,19 @@
 import { type ReactElement, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { AppText } from '../../src/components/ui/AppText';
 import { Icon } from '../../src/components/ui/Icon';
 import { PillGroup } from '../../src/components/ui/PillGroup';
 import { Section } from '../../src/components/ui/Section';
 import { Sheet } from '../../src/components/ui/Sheet';
 import { CONTROL_RADIUS, darkTheme, FONTS } from '../../src/components/ui/theme';
 import { Touchable } from '../../src/components/ui/Touchable';
+import { Formatter } from '../../src/services/i18n/formatter';
 import { i18nByLanguage } from '../../src/services/i18n/i18n';
+import { getResultLocations } from '../../src/services/search/resultLocations';
 import { searchLocations } from '../../src/services/search/searchLocations';
 import type { ScenarioStore } from '../scenario';
 import type { StandIns } from '../standIns/createStandIns';
@@ -22,42 +25,58 @@ interface ScenarioPanelProps {
   standIns: StandIns;
 }
 
-function PanelInput({
-  hint,
-  onSubmit,
-}: {
+interface PanelInputProps {
   hint: string;
-  onSubmit(text: string): void;
-}): ReactElement {
+  /** Returns the reason why `text` was rejected, or null once it is applied. */
+  onSubmit(text: string): string | null;
+}
+
+function PanelInput({ hint, onSubmit }: PanelInputProps): ReactElement {
+  const [error, setError] = useState<string | null>(null);
   return (
-    <TextInput
-      placeholder={hint}
-      placeholderTextColor={darkTheme.colors.textSecondary}
-      autoCorrect={false}
-      onSubmitEditing={({ nativeEvent }) => onSubmit(nativeEvent.text)}
-      style={styles.input}
-    />
+    <View style={styles.field}>
+      <TextInput
+        aria-label={hint}
+        placeholder={hint}
+        placeholderTextColor={darkTheme.colors.textSecondary}
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={({ nativeEvent }) => setError(onSubmit(nativeEvent.text))}
+        style={styles.input}
+      />
+      {error && (
+        <AppText variant="caption" color="danger" role="alert">
+          {error}
+        </AppText>
+      )}
+    </View>
   );
 }
 
 function ScenarioControls({ scenario, standIns }: ScenarioPanelProps): ReactElement {
   const state = useStore(scenario);
+  const format = new Formatter('en', true);
+  const nowMs = standIns.clock.getTimeMs();
+  const clockText = `${format.formatDate(nowMs, 0, 'short')}, ${format.formatShortTime(nowMs, 0)} UTC`;
+  const positionText = state.position ? format.formatCoordinates(state.position) : 'no position';
 
-  function setTime(text: string): void {
-    if (!Number.isNaN(Date.parse(text))) scenario.setState({ time: text });
+  function setTime(text: string): string | null {
+    if (Number.isNaN(Date.parse(text))) return `"${text}" is not an ISO 8601 time.`;
+    scenario.setState({ time: text });
+    return null;
   }
 
-  function setPosition(text: string): void {
-    const result = searchLocations(text);
-    if (result.kind === 'invalid') return;
-    const point = result.kind === 'coordinates' ? result.point : result.places.at(0);
-    if (!point) return;
+  function setPosition(text: string): string | null {
+    const point = getResultLocations(searchLocations(text)).at(0);
+    if (!point) return `"${text}" is neither a town nor coordinates.`;
     const { latitude, longitude } = point;
     scenario.setState({ position: { latitude, longitude, elevationM: null, accuracyM: 8 } });
+    return null;
   }
 
   return (
     <>
+      <AppText color="textSecondary">{`The simulated phone: ${clockText}, ${positionText}.`}</AppText>
       <PanelInput hint="Any time: 2027-08-02T08:44:00Z" onSubmit={setTime} />
       <PanelInput hint="Any position: a town or coordinates" onSubmit={setPosition} />
       {SCENARIO_CHOICES.map(({ title, field, valuesByLabel }) => {
@@ -73,7 +92,7 @@ function ScenarioControls({ scenario, standIns }: ScenarioPanelProps): ReactElem
         );
       })}
       <Section title="Widget">
-        <WidgetPreview publisher={standIns.widgetPublisher} nowMs={standIns.clock.getTimeMs()} />
+        <WidgetPreview publisher={standIns.widgetPublisher} nowMs={nowMs} />
       </Section>
     </>
   );
@@ -116,6 +135,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 8,
     backgroundColor: darkTheme.colors.track,
   },
+  field: { gap: 6 },
   input: {
     padding: 14,
     borderRadius: CONTROL_RADIUS,
