@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ObserverLocation } from '../../db/observerLocation';
@@ -17,11 +18,15 @@ export function SavePlaceButton({ location }: { location: ObserverLocation }): R
   const savePlace = useSavePlace();
   const showToast = useShowToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hideToastRef = useRef<() => void>(null);
+
+  // The message says to go back, so it must not follow the user to the previous screen.
+  useFocusEffect(useCallback(() => () => hideToastRef.current?.(), []));
 
   function saveLocation(): void {
     if (!savePlace(location)) return;
     haptics.playConfirmation();
-    showToast({ message: t('places.saved') });
+    hideToastRef.current = showToast({ message: t('places.saved') });
   }
 
   return (

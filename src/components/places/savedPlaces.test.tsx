@@ -37,6 +37,15 @@ describe('saving', () => {
     expect(app.haptics.playedEffects).toEqual(['confirmation']);
   });
 
+  test('hides its message after going back', async () => {
+    await renderApp({ routes: tarifaRoutes });
+    await pressButton('Save place');
+
+    await pressButton('Back');
+
+    expect(screen.queryByText(/^Saved to your places/)).not.toBeOnTheScreen();
+  });
+
   test('lists the place on Home after going back', async () => {
     await renderApp({ routes: tarifaRoutes });
 

@@ -1,4 +1,11 @@
-import { createContext, type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useState,
+} from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,9 +26,12 @@ interface Toast {
   action?: Action;
 }
 
-const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+/** Returns a function that hides this toast early; it leaves a later toast alone. */
+type ShowToast = (toast: Toast) => () => void;
 
-export function useShowToast(): (toast: Toast) => void {
+const ShowToastContext = createContext<ShowToast | null>(null);
+
+export function useShowToast(): ShowToast {
   return useRequiredContext(ShowToastContext, 'ShowToastContext');
 }
 
@@ -38,13 +48,18 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => clearTimeout(timer);
   }, [toast]);
 
+  const showToast = useCallback<ShowToast>((shownToast) => {
+    setToast(shownToast);
+    return () => setToast((current) => (current === shownToast ? null : current));
+  }, []);
+
   function runAction(): void {
     setToast(null);
     toast?.action?.onPress();
   }
 
   return (
-    <ShowToastContext value={setToast}>
+    <ShowToastContext value={showToast}>
       {children}
       {toast && (
         <Animated.View

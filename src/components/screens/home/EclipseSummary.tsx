@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { ObserverLocation } from '../../../db/observerLocation';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { HomeEclipse } from '../../../hooks/useHomeEclipse';
-import { formatDateLine } from '../../../services/i18n/labels';
+import { formatDateLine, preventLineBreaks } from '../../../services/i18n/labels';
 import { getDaysUntilEclipse, getLocalEclipseDateMs } from '../../../services/verdict/countdown';
 import { LiveBanner } from '../../guide/LiveBanner';
 import { AppText } from '../../ui/AppText';
@@ -36,7 +36,9 @@ export function EclipseSummary({
           {t('home.finished.title')}
         </AppText>
         <AppText color="textSecondary" style={styles.finishedMessage}>
-          {t('home.finished.message', { date: format.formatEclipseDate(eclipse.id) })}
+          {t('home.finished.message', {
+            date: preventLineBreaks(format.formatEclipseDate(eclipse.id)),
+          })}
         </AppText>
       </HomeHero>
     );

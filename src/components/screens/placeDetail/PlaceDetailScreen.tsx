@@ -8,7 +8,7 @@ import { useCurrentTimeMs } from '../../../hooks/useCurrentTimeMs';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useKeepScreenAwake } from '../../../hooks/useKeepScreenAwake';
 import { useLocationTitle } from '../../../hooks/useLocationTitle';
-import { formatLocationSubtitle } from '../../../services/i18n/labels';
+import { formatLocationSubtitle, preventLineBreaks } from '../../../services/i18n/labels';
 import { isApproximateLocation } from '../../../services/places/locationAccuracy';
 import { getCircumstances } from '../../../services/verdict/circumstances';
 import { getEclipseStatus, selectEclipse } from '../../../services/verdict/eclipseSchedule';
@@ -100,7 +100,7 @@ export function PlaceDetailScreen({ navigation, route }: ScreenProps<'PlaceDetai
             icon="locate-outline"
             color="verdictLimit"
             title={t('detail.approximate.title', {
-              accuracy: format.formatDistance((location.accuracyM ?? 0) / 1000),
+              accuracy: preventLineBreaks(format.formatDistance((location.accuracyM ?? 0) / 1000)),
             })}
             message={t('detail.approximate.message')}
           />

@@ -18,7 +18,7 @@ export const home = {
       title: 'Location is switched off',
       message: 'Turn on your phone’s location and try again, or search a town.',
     },
-    denied: 'Location access is off. Search a town or use the map.',
+    denied: 'Location access is off. Search, or use the map.',
   },
   places: 'Your places',
   primaryPlace: 'Primary place',
