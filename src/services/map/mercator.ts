@@ -11,7 +11,7 @@ export interface WorldPoint {
 }
 
 /** Web maps end at 85.05°, but the path of 2026-08-12 reaches 89.07° N. */
-export const MAX_LATITUDE_DEG = 89.9;
+const MAX_LATITUDE_DEG = 89.9;
 
 const WORLD_WIDTH_AT_ZOOM_ZERO = 512;
 

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `onBack` is set and the screen has focus, Android's back button calls it instead of leaving. */
+/** While the screen has focus, the back button of Android calls `onBack` instead of leaving. */
 export function useBackInterception(onBack: (() => void) | null): void {
   useFocusEffect(
     useCallback(() => {

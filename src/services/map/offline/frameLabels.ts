@@ -25,7 +25,7 @@ export interface LabelOptions {
 }
 
 /** The space that labels leave around the centre of each kind of marker. */
-export const MARKER_CLEARANCES: Record<MapMarker['kind'], number> = {
+const MARKER_CLEARANCES: Record<MapMarker['kind'], number> = {
   pin: 14,
   user: 11,
   savedPlace: 7,

@@ -40,7 +40,7 @@ interface Placement {
 export type LabelSide = 'right' | 'left' | 'above' | 'below';
 
 /** Each label is up to three SVG elements: its dot, its halo and its text. */
-export const MAX_LABEL_COUNT = 80;
+const MAX_LABEL_COUNT = 80;
 export const DOT_RADIUS = 3;
 const TEXT_PADDING = 2;
 const SEGMENT_WIDTH = 4;
