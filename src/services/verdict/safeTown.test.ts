@@ -23,6 +23,15 @@ test.each([
   },
 );
 
+test('a town outside Spain whose population is unknown can be the nearest', () => {
+  expect(findTown('34.4, -4.4').location.place.name.en).toBe('Ajdir');
+});
+
+test('a Spanish municipality whose population is unknown is not safe', () => {
+  const { place } = findNearestPlace(findLocation('Benadalid'), 1);
+  expect(isSafeTown(getEclipse('2027-08-02'), place)).toBe(false);
+});
+
 test('a total spot gets no safe town', () => {
   expect(findTown('Tarifa')).toBeNull();
 });

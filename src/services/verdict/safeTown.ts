@@ -17,9 +17,17 @@ export interface SafeTown {
   bearingDeg: number;
 }
 
+/**
+ * Outside Spain, the gazetteer holds a place of unknown population only if GeoNames lists it as
+ * having 1,000 people or being an administrative seat. In Spain, most such places are hamlets.
+ */
+function isPopulous({ population, countryCode }: Place): boolean {
+  return population === 0 ? countryCode !== 'ES' : population >= MIN_POPULATION;
+}
+
 /** A town well inside the path that sees the whole central phase above its horizon. */
 export function isSafeTown(eclipse: Eclipse, place: Place): boolean {
-  if (place.isDistrict || place.population < MIN_POPULATION) return false;
+  if (place.isDistrict || !isPopulous(place)) return false;
   const { centralPhase, limit, visible } = getCircumstances(eclipse, createPlaceLocation(place));
   if (!centralPhase || !visible) return false;
   const isCentralPhaseClipped = visible.belowHorizonContacts.some(
