@@ -1,11 +1,12 @@
-// Extracts the time zone polygons around the 2026 to 2028 paths from the tiles of geo-tz.
+// Extracts the time zone polygons around the 2026 to 2028 paths from the tiles of geo-tz, and a
+// world mask of the cells that hold any land or territorial waters.
 import { decode } from 'geobuf';
 import type { FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
 import Pbf from 'pbf';
 import simplify from 'simplify-js';
 
 import { type GeoBounds, splitBounds } from '../../src/db/gazetteerFormat';
-import type { TimeZoneData } from '../../src/db/timeZones';
+import type { TerritoryMask, TimeZoneData } from '../../src/db/timeZones';
 import {
   buildPolygonIndex,
   intersectsBounds,
@@ -77,3 +78,24 @@ const data: TimeZoneData = {
 };
 writeGeneratedJson('timeZonePolygons.json', data);
 console.log(`  ${data.timeZones.length} zones, ${polygons.length} polygons`);
+
+/** Lists the bounds of the leaf tiles. geo-tz has no tile for the open sea. */
+function listTileBounds(tile: Tile | undefined, bounds: GeoBounds): GeoBounds[] {
+  if (!tile) return [];
+  if (Array.isArray(tile) || 'pos' in tile) return [bounds];
+  return splitBounds(bounds).flatMap((quadrantBounds, index) =>
+    listTileBounds(tile[QUADRANTS[index]], quadrantBounds),
+  );
+}
+
+function buildTerritoryMask(): TerritoryMask {
+  const rows = Array.from({ length: 180 }, () => Array<string>(360).fill('0'));
+  for (const { west, south, east, north } of listTileBounds(tileIndex.lookup, ROOT_TILE_BOUNDS)) {
+    for (const row of rows.slice(Math.floor(south + 90), Math.ceil(north + 90))) {
+      row.fill('1', Math.floor(west + 180), Math.ceil(east + 180));
+    }
+  }
+  return rows.map((row) => row.join(''));
+}
+
+writeGeneratedJson('territoryMask.json', buildTerritoryMask());

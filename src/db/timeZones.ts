@@ -10,11 +10,27 @@ export interface TimeZoneData {
   polygons: PolygonIndex;
 }
 
+/**
+ * One string per degree of latitude from 90° S, with one character per degree of longitude from
+ * 180° W: "1" if the cell holds any land or territorial waters, else "0".
+ */
+export type TerritoryMask = string[];
+
 const DEGREES_PER_HOUR = 15;
 
 const loadData = createLazyLoader<TimeZoneData>(() =>
   require('../../data/generated/timeZonePolygons.json'),
 );
+
+const loadTerritoryMask = createLazyLoader<TerritoryMask>(() =>
+  require('../../data/generated/territoryMask.json'),
+);
+
+/** The coarse lookup extends land zones hundreds of kilometres out to sea, so this precedes it. */
+function isOpenSea({ latitude, longitude }: GeoPoint): boolean {
+  const row = loadTerritoryMask()[Math.min(179, Math.floor(latitude + 90))];
+  return row[Math.floor(longitude + 180) % 360] === '0';
+}
 
 /**
  * Returns the IANA zone of the land or territorial waters at `point`, or null on the open sea.
@@ -23,6 +39,7 @@ const loadData = createLazyLoader<TimeZoneData>(() =>
 export function findTerritorialTimeZone(point: GeoPoint): string | null {
   const { timeZones, polygons } = loadData();
   if (findCellId(polygons.grid, point) === null) {
+    if (isOpenSea(point)) return null;
     const timeZone = lookUpCoarseTimeZone(point.latitude, point.longitude);
     return timeZone.startsWith('Etc/') ? null : timeZone;
   }

@@ -41,6 +41,9 @@ describe('time zone', () => {
     ['the sea between València and Mallorca', 39.924, 1.4271, 'Europe/Madrid'],
     ['the mid-Atlantic', 30, -40, 'Etc/GMT+3'],
     ['the southern Indian Ocean', -35, 90, 'Etc/GMT-6'],
+    ['the sea 650 km off Namibia', -28.9, 9.7, 'Etc/GMT-1'],
+    ['the sea south of the Azores', 33.5, -28.3, 'Etc/GMT+2'],
+    ['the Great Victoria Desert, far from any town', -28, 126, 'Australia/Perth'],
     ['the origin of the coordinates', 0, 0, 'Etc/GMT'],
   ])('%s has its zone', (_, latitude, longitude, expectedZone) => {
     expect(resolveCoordinates({ latitude, longitude }).timeZone).toBe(expectedZone);
