@@ -12,8 +12,10 @@ const rowSchema = z.object({
   obscuration_percent: z.string().regex(/^(\d{1,2}(\.\d)?)?$/),
 });
 
+const rows = readSourceCsv('municipality_verdicts.csv', rowSchema).sort(
+(first, second) => Number(first.municipality_code) - Number(second.municipality_code));
 const tables: OfficialVerdictData = {};
-for (const row of readSourceCsv('municipality_verdicts.csv', rowSchema)) {
+for (const row of rows) {
   tables[row.eclipse_id] ??= ';';
   tables[row.eclipse_id] += `${row.municipality_code}${row.verdict[0]}${row.obscuration_percent};`;
 }

@@ -15,6 +15,6 @@ writeGeneratedJson(
   buildPolygonIndex(polygons, SPAIN_BOUNDS, CELL_SIZE_DEG),
 );
 writeGeneratedJson('municipalityNames.json', {
-  records: `\n${municipalities.map(({ code, name }) => `${code} ${name}\n`).join('')}`,
+  records: `\n${municipalities.map(({ code, name }) => `${code} ${name}\n`).sort().join('')}`,
 });
 console.log(`  ${municipalities.length} municipalities`);

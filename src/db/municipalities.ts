@@ -1,4 +1,5 @@
 import { createLazyLoader } from '../utils/createLazyLoader';
+import { findSortedRecord } from '../utils/findSortedRecord';
 import type { GeoPoint } from '../utils/geodesy';
 import { findNearbyPolygons, type PolygonIndex } from './polygonIndex';
 
@@ -14,7 +15,7 @@ const loadPolygons = createLazyLoader<PolygonIndex>(() =>
   require('../../data/generated/municipalityPolygons.json'),
 );
 
-/** `records` has a line break on both sides of each record, which is a code, a space and a name. */
+/** `records` ascend, with a line break on both sides of each: a code, a space and a name. */
 const loadNames = createLazyLoader<{ records: string }>(() =>
   require('../../data/generated/municipalityNames.json'),
 );
@@ -36,9 +37,7 @@ export function findNearbyMunicipalities(
 
 /** Returns the official name, which has both forms where it is bilingual: "Alacant/Alicante". */
 export function getMunicipalityName(municipalityCode: string): string {
-  const { records } = loadNames();
-  const key = `\n${municipalityCode} `;
-  const keyIndex = records.indexOf(key);
-  if (keyIndex === -1) throw new Error(`Unknown municipalityCode "${municipalityCode}"`);
-  return records.slice(keyIndex + key.length, records.indexOf('\n', keyIndex + 1));
+  const name = findSortedRecord(loadNames().records, '\n', `${municipalityCode} `);
+  if (name === null) throw new Error(`Unknown municipalityCode "${municipalityCode}"`);
+  return name;
 }

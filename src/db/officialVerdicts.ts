@@ -1,4 +1,5 @@
 import { createLazyLoader } from '../utils/createLazyLoader';
+import { findSortedRecord } from '../utils/findSortedRecord';
 
 export interface OfficialVerdict {
   verdict: 'total' | 'annular' | 'partial' | 'limit';
@@ -7,8 +8,8 @@ export interface OfficialVerdict {
 }
 
 /**
- * One string per eclipse id, with a semicolon on both sides of each record. A record is the
- * municipality code, the verdict's initial and the obscuration if any: `;01001t;28079p99.9;`.
+ * One string per eclipse id, with a semicolon on both sides of each record, ascending. A record is
+ * the municipality code, the verdict's initial and the obscuration if any: `;01001t;28079p99.9;`.
  */
 export type OfficialVerdictData = Record<string, string>;
 
@@ -30,15 +31,12 @@ export function getOfficialVerdict(
   municipalityCode: string,
 ): OfficialVerdict | null {
   if (municipalityCode.length !== MUNICIPALITY_CODE_LENGTH) return null;
-  const records = loadData()[eclipseId] ?? '';
-  const key = `;${municipalityCode}`;
-  const keyIndex = records.indexOf(key);
-  if (keyIndex === -1) return null;
+  const record = findSortedRecord(loadData()[eclipseId] ?? '', ';', municipalityCode);
+  if (record === null) return null;
 
-  const verdictIndex = keyIndex + key.length;
-  const obscurationText = records.slice(verdictIndex + 1, records.indexOf(';', verdictIndex));
+  const obscurationText = record.slice(1);
   return {
-    verdict: VERDICT_BY_INITIAL[records[verdictIndex]],
+    verdict: VERDICT_BY_INITIAL[record[0]],
     obscurationPercent: obscurationText === '' ? null : Number(obscurationText),
   };
 }

@@ -48,13 +48,18 @@ function isBeyondPathEnd(eclipse: Eclipse, observer: Observer, limit: LimitPoint
 
 /**
  * The ground distance to the nearer limit of the visible path. Returns null for a partial eclipse,
- * and beyond the sunrise and sunset ends unless a limit is within `LIMIT_ZONE_KM`.
+ * and beyond the sunrise and sunset ends unless a limit is within `LIMIT_ZONE_KM`. A caller that
+ * has the observer's `geometry` passes it, which saves solving the contacts again.
  */
-export function computeLimitDistance(eclipse: Eclipse, observer: Observer): LimitDistance | null {
+export function computeLimitDistance(
+  eclipse: Eclipse,
+  observer: Observer,
+  geometry = computeLocalGeometry(eclipse, observer),
+): LimitDistance | null {
   const limit = findNearerLimit(eclipse, observer);
   if (!limit) return null;
   const { point, distanceKm } = limit.nearest;
-  const isInside = Boolean(computeLocalGeometry(eclipse, observer)?.visibleCentralInterval);
+  const isInside = Boolean(geometry?.visibleCentralInterval);
   if (!isInside && distanceKm > LIMIT_ZONE_KM && isBeyondPathEnd(eclipse, observer, limit)) {
     return null;
   }

@@ -28,7 +28,7 @@ function computeCircumstances(eclipse: Eclipse, location: VerdictLocation): Circ
   const { municipalityCode, timeZone } = location;
   const geometry = computeLocalGeometry(eclipse, location);
   const visibleGeometry = geometry?.visibleType === 'none' ? null : geometry;
-  const limit = visibleGeometry && computeLimitDistance(eclipse, location);
+  const limit = visibleGeometry && computeLimitDistance(eclipse, location, visibleGeometry);
   const official =
     municipalityCode === null ? null : getOfficialVerdict(eclipse.id, municipalityCode);
 
