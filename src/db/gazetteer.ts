@@ -98,17 +98,6 @@ function getChildNodes(data: GazetteerData, { nodeId, bounds }: QuadtreeNode): Q
   }));
 }
 
-function getCentre({ west, south, east, north }: GeoBounds): GeoPoint {
-  return { latitude: (south + north) / 2, longitude: (west + east) / 2 };
-}
-
-/** An upper bound on the distance from the centre of the box to any point in it. */
-function computeRadiusKm({ west, south, east, north }: GeoBounds): number {
-  const widestLatitude = clamp(0, south, north);
-  const widthDeg = (east - west) * Math.cos(widestLatitude * RADIANS_PER_DEGREE);
-  return (Math.hypot(widthDeg, north - south) / 2) * KM_PER_DEGREE;
-}
-
 /** The great-circle distance from `point` to the nearest point of the box. */
 function computeBoundsDistanceKm(point: GeoPoint, bounds: GeoBounds): number {
   const { latitude, longitude } = point;
@@ -136,15 +125,11 @@ function computeBoundsDistanceKm(point: GeoPoint, bounds: GeoBounds): number {
 /**
  * Returns the nearest place within `maxDistanceKm` that satisfies `isMatch`, by great-circle
  * distance. Places are tested nearest first, and none is tested after the match.
- *
- * `canAreaMatch` is an optional shortcut. If it returns false for a circle, the search skips
- * places in that circle untested, so it must return true whenever one of them could match.
  */
 export function findNearestPlace(
   point: GeoPoint,
   maxDistanceKm: number,
   isMatch: (row: PlaceRow, distanceKm: number) => boolean = () => true,
-  canAreaMatch?: (centre: GeoPoint, radiusKm: number) => boolean,
 ): NearestPlace | null {
   const data = loadGazetteer();
   const maxLatitudeDeltaDeg = maxDistanceKm / KM_PER_DEGREE;
@@ -152,7 +137,6 @@ export function findNearestPlace(
   queue.push(ROOT_NODE, 0);
 
   const expandNode = (node: QuadtreeNode): void => {
-    if (canAreaMatch?.(getCentre(node.bounds), computeRadiusKm(node.bounds)) === false) return;
     for (const id of readList(data.quadtree.placeIds, node.nodeId)) {
       const latitude = readColumn(data.latitudes, id) / PLACE_UNITS_PER_DEGREE;
       if (Math.abs(latitude - point.latitude) > maxLatitudeDeltaDeg) continue;

@@ -1,5 +1,4 @@
-// The formulas in this directory follow Bessel's method, as set out in the Explanatory Supplement
-// to the Astronomical Almanac and in Meeus, Elements of Solar Eclipses. See docs/calculation.md.
+// The formulas in this directory follow Bessel's method. See docs/calculation.md.
 import type { BesselianElements } from '../../db/eclipses';
 import { RADIANS_PER_DEGREE } from '../../utils/geodesy';
 import { MS_PER_HOUR, MS_PER_SECOND } from '../../utils/time';

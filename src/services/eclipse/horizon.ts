@@ -32,7 +32,7 @@ export function computeApparentAltitudeDeg(geometricAltitudeDeg: number): number
 }
 
 /** Positive while the Sun is above the horizon and negative while it is below. */
-export function computeHorizonClearance(shadow: LocalShadow): number {
+function computeHorizonClearance(shadow: LocalShadow): number {
   return computeSinAltitude(shadow) - SIN_HORIZON_ALTITUDE;
 }
 
