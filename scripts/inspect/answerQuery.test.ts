@@ -28,5 +28,9 @@ test.each([
 });
 
 test('a line that is not JSON gets an error result', () => {
-  expect(answerQuery('{')).toHaveProperty('error');
+  expect(answerQuery('{')).toEqual({ error: expect.stringContaining('query is {') });
+});
+
+test('half-typed coordinates list nothing', () => {
+  expect(answer({ query: 'search', text: '36.5' })).toEqual([]);
 });

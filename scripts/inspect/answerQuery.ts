@@ -81,7 +81,8 @@ function answerVerdict(query: PointQuery): object {
 
 function answerSearch(text: string): object {
   const result = searchLocations(text);
-  if (result.kind === 'invalid') {
+  // Half-typed coordinates are no error: Search lists nothing and shows a hint.
+  if (result.kind === 'invalid' && result.reason !== 'incompleteCoordinates') {
     return { error: `text is invalid (${result.reason}): ${JSON.stringify(result.value)}` };
   }
   return getResultLocations(result).map((location) => ({

@@ -22,9 +22,17 @@ export type Query = z.infer<typeof querySchema>;
 
 export type PointQuery = Extract<Query, { latitude: number }>;
 
+function parseJson(line: string): Record<PropertyKey, unknown> {
+  try {
+    return JSON.parse(line);
+  } catch {
+    throw new Error(`query is ${line}: expected one JSON object on each line`);
+  }
+}
+
 /** Throws an error that names the first invalid field and its value. */
 export function parseQuery(line: string): Query {
-  const input = JSON.parse(line);
+  const input = parseJson(line);
   const result = querySchema.safeParse(input);
   if (result.success) return result.data;
 

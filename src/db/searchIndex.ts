@@ -8,6 +8,8 @@ export interface SearchIndex {
   names: PrefixIndex;
   /** The same names from their second word on, from their third word on, and so forth. */
   laterWords: PrefixIndex;
+  /** The names of countries, regions and islands, each with the ids of its largest towns. */
+  areas: PrefixIndex;
   /** Per gazetteer region: the normalised names of the region and its country, each after a space. */
   regionTerms: string[];
 }

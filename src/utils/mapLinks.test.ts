@@ -1,4 +1,4 @@
-import { extractLinkCoordinates } from './mapLinks';
+import { containsLink, extractLinkCoordinates } from './mapLinks';
 
 test.each([
   'geo:36.01,-5.6;u=35',
@@ -18,4 +18,15 @@ test('the marker of a link wins over its viewport centre', () => {
 
 test.each(['https://maps.app.goo.gl/abc', 'geo:0,0?q=Tarifa'])('%s holds no position', (link) => {
   expect(extractLinkCoordinates(link)).toBeNull();
+});
+
+test.each(['www.google.com/maps/@36.01,-5.6,14z', 'Tarifa https://maps.app.goo.gl/abc'])(
+  '"%s" contains a link',
+  (text) => {
+    expect(containsLink(text)).toBe(true);
+  },
+);
+
+test('an abbreviated bilingual name is not a link', () => {
+  expect(containsLink('S.Sebastian/Donostia')).toBe(false);
 });

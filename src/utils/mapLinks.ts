@@ -7,13 +7,17 @@ const COORDINATE_PATTERNS = [
   `[?&]mlat=${DEGREES}&mlon=${DEGREES}`, // OpenStreetMap marker.
   `[?&](?:q|query|coordinate|destination|daddr)=${PAIR}`, // Google Maps, Apple Maps, Android.
   `/(?:place|search)/${PAIR}`, // Google Maps.
-  `^geo:(?!0,0\\?)${PAIR}`, // RFC 5870. Android writes "geo:0,0?q=" before an address.
+  `\\bgeo:(?!0,0\\?)${PAIR}`, // RFC 5870. Android writes "geo:0,0?q=" before an address.
   `(?:/@|[?&]ll=)${PAIR}`, // Google Maps and Apple Maps viewport.
   `#map=[\\d.]+/${DEGREES}/${DEGREES}`, // OpenStreetMap viewport.
 ].map((source) => new RegExp(source, 'i'));
 
-export function isLink(text: string): boolean {
-  return /^(?:https?:\/\/|geo:)/i.test(text);
+/** With a scheme, or a host name and a path as an address bar shows them. */
+const LINK_PATTERN = /(?:^|\s)(?:https?:\/\/|geo:|[a-z\d.-]+\.(?:com|org|gl|es)\/)/i;
+
+/** A shared location often has the name of the place before its link. */
+export function containsLink(text: string): boolean {
+  return LINK_PATTERN.test(text);
 }
 
 /** Returns the position in a maps link as "latitude, longitude", or null if it holds none. */

@@ -36,12 +36,30 @@ test.each([
   '36 30 0 N 6 15 0 W',
   '36:30:00 -6:15:00',
   'lat: 36.5, lng: -6.25',
+  'lng -6.25 lat 36.5',
+  '{"lat":36.5,"lng":-6.25}',
+  '@36.5,-6.25,15z',
+  'GPS: 36.5, -6.25',
+  '📍 36.5, -6.25',
+  '36.5 north 6.25 west',
+  '36,5 norte 6,25 oeste',
+  '36 deg 30\' 0.00" N, 6 deg 15\' 0.00" W',
+  '36d30m00sN 6d15m00sW',
+  '36-30-00N 006-15-00W',
+  '363000N 0061500W',
+  '+36.5-006.25/',
+  '٣٦٫٥، -٦٫٢٥',
+  '３６.５, -６.２５',
 ])('%s is 36.5° north and 6.25° west', (text) => {
   expectPoint(text, 36.5, -6.25);
 });
 
 test('a minus sign applies to the minutes of an angle under one degree', () => {
   expectPoint("39°30' -0°30'", 39.5, -0.5);
+});
+
+test('the zero before a decimal point is optional', () => {
+  expectPoint('39.5, -.3', 39.5, -0.3);
 });
 
 test('the poles and the antimeridian are in range', () => {

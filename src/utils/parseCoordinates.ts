@@ -1,4 +1,5 @@
 import type { GeoPoint } from './geodesy';
+import { normalizeCoordinateText } from './normalizeCoordinateText';
 
 export type CoordinateErrorReason =
   | 'latitudeOutOfRange'
@@ -30,7 +31,6 @@ const ANGLE_PATTERN = new RegExp(
     ` ?([NSEWO])?$`,
 );
 const COORDINATE_TEXT_PATTERN = /^(?=.*\d)[\d\s.,;:/°'"+NSEWO-]+$/;
-const LABELLED_PAIR_PATTERN = /^LAT[A-Z]*[.:= ]*(.+?)[,; ]*(?:LON|LNG)[A-Z]*[.:= ]*(.+)$/;
 
 /** What may stand between the two angles, tried in this order. The last one matches no text. */
 const SEPARATOR_PATTERNS = [/ ?[;/] ?|, | ,/g, / /g, /(?=[+NSEWO-])|(?<=[NSEWO])/g];
@@ -39,20 +39,6 @@ const BARE_COMMA_PATTERN = /,/g;
 const LATITUDE_HEMISPHERES = ['N', 'S'];
 /** O is "oeste", Spanish for west. */
 const NEGATIVE_HEMISPHERES = ['S', 'W', 'O'];
-
-function normalizeSymbols(text: string): string {
-  return text
-    .replace(/[º˚]/g, '°')
-    .replace(/[′’‘´`]/g, "'")
-    .replace(/[″”“]|''/g, '"')
-    .replace(/[−–—‐‑]/g, '-')
-    .replace(/\p{Cf}/gu, '')
-    .replace(/[\s()[\]]+/g, ' ')
-    .replace(/[\s.,;]+$/, '')
-    .trim()
-    .toUpperCase()
-    .replace(LABELLED_PAIR_PATTERN, '$1; $2');
-}
 
 function parseAngle(text: string): Angle | null {
   const match = ANGLE_PATTERN.exec(text);
@@ -128,7 +114,7 @@ function validatePoint(latitude: Angle, longitude: Angle): CoordinateResult {
  * `text` does not resemble coordinates.
  */
 export function parseCoordinates(text: string): CoordinateResult | null {
-  const normalizedText = normalizeSymbols(text);
+  const normalizedText = normalizeCoordinateText(text);
   if (!COORDINATE_TEXT_PATTERN.test(normalizedText)) return null;
 
   const pairs = findPairs(normalizedText);

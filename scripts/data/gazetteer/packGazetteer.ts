@@ -50,7 +50,7 @@ function packNames(places: SourcePlace[]): string[] {
   );
 }
 
-function containsPlace({ west, south, east, north }: GeoBounds, place: SourcePlace): boolean {
+export function containsPlace({ west, south, east, north }: GeoBounds, place: SourcePlace): boolean {
   const { latitude, longitude } = place;
   return longitude >= west && longitude <= east && latitude >= south && latitude <= north;
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { findNearbyMunicipalities } from '../../../src/db/municipalities';
 import { MAX_POLYGON_DISTANCE_KM } from '../../../src/db/polygonIndex';
 import type { GeoPoint } from '../../../src/utils/geodesy';
+import { removeLinkingWords } from '../../../src/utils/nameVariants';
 import { normalizeSearchText } from '../../../src/utils/normalizeSearchText';
 import type { GeoNamesRow } from '../geoNames';
 import { type Municipality, readMunicipalities } from '../readMunicipalities';
@@ -22,7 +23,6 @@ interface LocatedRow extends GeoNamesRow {
 }
 
 const LEADING_ARTICLE_PATTERN = /^(?:(?:el|la|los|las|els|les|es|sa|ses|o|a|os|as) |[ls]['’])/i;
-const LINKING_WORD_PATTERN = / (?:de|del|la|las|los|el|y|i)(?= )/g;
 const SEAT_FEATURE_CODE = 'PPLA3';
 const PROVINCE_CODE_LENGTH = 2;
 const INTERIOR_POINT_PRECISION_DEG = 0.001;
@@ -59,7 +59,7 @@ function splitBilingualName(name: string): string[] {
 function listMatchKeys(name: string): string[] {
   return splitBilingualName(name).flatMap((form) => {
     const key = normalizeSearchText(form.replace(LEADING_ARTICLE_PATTERN, ''));
-    return [key.replace(LINKING_WORD_PATTERN, ''), key.replaceAll(' ', '')];
+    return [removeLinkingWords(key), key.replaceAll(' ', '')];
   });
 }
 

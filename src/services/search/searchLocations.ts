@@ -1,7 +1,7 @@
 import { loadGazetteer, type Place } from '../../db/gazetteer';
 import { loadSearchIndex } from '../../db/searchIndex';
 import type { GeoPoint } from '../../utils/geodesy';
-import { extractLinkCoordinates, isLink } from '../../utils/mapLinks';
+import { containsLink, extractLinkCoordinates } from '../../utils/mapLinks';
 import { type CoordinateErrorReason, parseCoordinates } from '../../utils/parseCoordinates';
 import { searchPlaces } from './searchPlaces';
 
@@ -27,7 +27,7 @@ export function preloadSearchIndex(): void {
  */
 export function searchLocations(text: string): SearchResult {
   const trimmedText = text.trim();
-  const query = isLink(trimmedText) ? extractLinkCoordinates(trimmedText) : trimmedText;
+  const query = containsLink(trimmedText) ? extractLinkCoordinates(trimmedText) : trimmedText;
   if (query === null) {
     return { kind: 'invalid', reason: 'linkWithoutCoordinates', value: trimmedText };
   }

@@ -16,6 +16,15 @@ describe('matching', () => {
     ['with a space for its hyphen', 'velez malaga', '29094'],
     ['by both names in either order', 'Alicante/Alacant', '03014'],
     ['with a comma in its name', 'Saus, Camallera', '17187'],
+    ['without its linking words', 'puerto santa maria', '11027'],
+    ['with a wrong linking word', 'Jerez de Frontera', '11020'],
+    ['without its hyphen', 'velezmalaga', '29094'],
+    ['with an extra space', 'torre molinos', '29901'],
+    ['with an abbreviated first word', 'Sta. Cruz de Tenerife', '38038'],
+    ['with an abbreviated inner word', 'El Pto de Sta María', '11027'],
+    ['with an ambiguous abbreviation', 'St Feliu de Guíxols', '17160'],
+    ['after its postcode', '11380 Tarifa', '11035'],
+    ['by its Moroccan name', 'Sebta', '51001'],
     ['that GeoNames lacks', 'Petrer', '03104'],
   ])('a municipality is found %s', (_, text, expectedCode) => {
     expect(searchPlaces(text)[0].municipalityCode).toBe(expectedCode);
@@ -27,12 +36,40 @@ describe('matching', () => {
     ['Londres', 'London'],
     ['lodz', 'Łódź'],
     ['Москва', 'Moscow'],
+    ['Bombay', 'Mumbai'],
+    ['Aquisgrán', 'Aachen'],
+    ['Ghent', 'Gent'],
+    ['Cayo Hueso', 'Key West'],
   ])('"%s" finds %s', (text, expectedName) => {
     expect(listNames(text)[0]).toBe(expectedName);
   });
 
   test.each(['', '  ', 'qqqzzz', '.*', '/'])('"%s" finds nothing', (text) => {
     expect(searchPlaces(text)).toEqual([]);
+  });
+});
+
+test('a former name does not outrank the towns that have it', () => {
+  expect(listNames('villanueva')).not.toContain('Tallahassee');
+});
+
+describe('an island, region or country', () => {
+  test.each([
+    ['Majorca', 'Palma'],
+    ['Lanzarote', 'Arrecife'],
+    ['Galicia', 'Vigo'],
+    ['Algarve', 'Faro'],
+    ['Marruecos', 'Casablanca'],
+  ])('"%s" lists %s first', (text, expectedName) => {
+    expect(listNames(text)[0]).toBe(expectedName);
+  });
+
+  test('an island lists no town of a neighbouring island', () => {
+    expect(listNames('Menorca')).not.toContain('Palma');
+  });
+
+  test('a province with the name of its capital lists none of its other towns', () => {
+    expect(listNames('Cádiz')).not.toContain('Algeciras');
   });
 });
 

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+
+import { removeLinkingWords } from '../../../src/utils/nameVariants';
+import { readSourceCsv } from '../readSourceCsv';
+import { PATH_COUNTRY_CODES } from './mergeExtracts';
+import { LATIN_KEY_PATTERN, listKeys } from './searchKeys';
+import type { SourcePlace } from './sourcePlace';
+
+/** GeoNames mixes airport codes and lowercase machine transliterations into its alternate names. */
+const NON_NAME_PATTERN = /^(?:[A-Z]{3,4}|[a-z][^A-Z]*)$/;
+
+/** "City of" in other languages, which would make "lu" find Madrid by "Lungsod ng Madrid". */
+const GENERIC_PREFIX_PATTERN = /^(?:Lungsod ng|Dakbayan sa|Bandaraya|Gorad|Horad|Thành phố) /i;
+
+/** Names in other scripts take twice the space, so smaller towns off the 2027 path omit them. */
+const MIN_POPULATION_FOR_ALL_SCRIPTS = 50_000;
+
+/** A former name of a city this large is well known: Bombay, Madras, Canton. */
+const MIN_POPULATION_FOR_ALL_HOMONYMS = 500_000;
+
+const MIN_COMMON_SUBSTRING_LENGTH = 4;
+
+const aliasSchema = z.object({ country_code: z.string(), name_en: z.string(), aliases: z.string() });
+
+export function listDisplayKeys({ name }: SourcePlace): string[] {
+  return listKeys([name.en, name.es]);
+}
+
+/** Forms of one name share their initial (Ghent, Gent) or a substring (Nueva York, New York). */
+function isSimilarKey(key: string, otherKey: string): boolean {
+  const substrings = [...key]
+    .map((_, index) => key.slice(index, index + MIN_COMMON_SUBSTRING_LENGTH))
+    .filter(({ length }) => length === MIN_COMMON_SUBSTRING_LENGTH);
+  return key[0] === otherKey[0] || substrings.some((substring) => otherKey.includes(substring));
+}
+
+/**
+ * True for a name unlike the town's own that would outrank a town that really has it: Tallahassee
+ * has the alternate name "Villanueva". For US towns GeoNames lists so many former names that every
+ * dissimilar one is omitted.
+ */
+function isMisleadingKey(key: string, place: SourcePlace, allDisplayKeys: Set<string>): boolean {
+  const isSuspect =
+    allDisplayKeys.has(key) || (place.countryCode === 'US' && LATIN_KEY_PATTERN.test(key));
+  return (
+    isSuspect &&
+    place.population < MIN_POPULATION_FOR_ALL_HOMONYMS &&
+    !listDisplayKeys(place).some((displayKey) => isSimilarKey(key, displayKey))
+  );
+}
+
+function listAlternateKeys(place: SourcePlace, allDisplayKeys: Set<string>): string[] {
+  const keys = listKeys(
+    place.alternateNames.filter(
+      (name) => !NON_NAME_PATTERN.test(name) && !GENERIC_PREFIX_PATTERN.test(name),
+    ),
+  );
+  if (PATH_COUNTRY_CODES.includes(place.countryCode)) return keys;
+
+  return keys
+    .filter((key) => !isMisleadingKey(key, place, allDisplayKeys))
+    .filter(
+      (key) => place.population >= MIN_POPULATION_FOR_ALL_SCRIPTS || LATIN_KEY_PATTERN.test(key),
+    );
+}
+
+/** Gives each row of search_aliases.csv to the first of `places` that it names. */
+function matchAliases(places: SourcePlace[]): Map<SourcePlace, string[]> {
+  return new Map(
+    readSourceCsv('search_aliases.csv', aliasSchema).map((row) => {
+      const place = places.find(
+        ({ countryCode, name }) => countryCode === row.country_code && name.en === row.name_en,
+      );
+      if (!place) throw new Error(`search_aliases.csv: no place has the name_en "${row.name_en}"`);
+      return [place, row.aliases.split('|')];
+    }),
+  );
+}
+
+/** Returns the normalised names by which each of `places` is found. */
+export function listNameKeys(places: SourcePlace[]): string[][] {
+  const allDisplayKeys = new Set(places.flatMap(listDisplayKeys));
+  const aliasesByPlace = matchAliases(places);
+  return places.map((place) => [
+    ...new Set([
+      ...listDisplayKeys(place),
+      ...listAlternateKeys(place, allDisplayKeys),
+      ...listKeys(aliasesByPlace.get(place) ?? []),
+    ]),
+  ]);
+}
+
+/** Spanish names as people shorten them: "puerto santa maria", "velezmalaga". */
+export function listShortenedKeys(place: SourcePlace): string[] {
+  if (place.countryCode !== 'ES') return [];
+  const forms = place.name.es.split('/');
+  const keys = listKeys([...forms, ...forms.map((form) => form.replaceAll('-', ''))]);
+  return keys.flatMap((key) => [key, key.replace(/^(?:el|la|los|las) /, '')]).map(removeLinkingWords);
+}
