@@ -27,7 +27,6 @@ const darkColors = {
   moon: '#03050B',
   mapSea: '#070B18',
   mapLand: '#1A2138',
-  mapCoast: '#3A456B',
   mapPath: '#F6C667',
 };
 
@@ -55,7 +54,6 @@ const lightColors: Record<ColorToken, string> = {
   moon: '#03050B',
   mapSea: '#D5E3F0',
   mapLand: '#F7F3E8',
-  mapCoast: '#B5B4AC',
   mapPath: '#B87400',
 };
 
