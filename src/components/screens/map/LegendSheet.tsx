@@ -49,7 +49,6 @@ export function LegendSheet({
   return (
     <Sheet title={t('map.legend.title')} onClose={onClose}>
       <DenseText>
-        {' '}
         <ListCard>
           {(hasPath ? CENTRAL_ECLIPSE_LAYERS : PARTIAL_ECLIPSE_LAYERS).map((name) => (
             <SwitchRow

@@ -143,6 +143,15 @@ describe('saved places', () => {
 });
 
 describe('legend', () => {
+  it('renders no string outside a Text, which is an error on a phone', async () => {
+    await renderMapScreen();
+    await pressButton('Legend and layers');
+    const stringParents = screen.root.findAll(({ children }) =>
+      children.some((child) => typeof child === 'string'),
+    );
+    expect(new Set(stringParents.map(({ type }) => type))).toEqual(new Set(['Text']));
+  });
+
   it('switches a layer off', async () => {
     const { map } = await renderMapScreen();
     await pressButton('Legend and layers');
