@@ -8,9 +8,7 @@ const TRANSPILED_PACKAGES = [
   '@rnmapbox',
   'd3-',
   'internmap',
-  'flatbush',
   'flatqueue',
-  'kdbush',
 ];
 
 const sharedConfig = {
