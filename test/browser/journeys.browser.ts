@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, before, describe, it } from 'node:test';
+import { afterEach, describe, it } from 'node:test';
 
-import type { Browser, Locator, Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 
 import type { LaunchOptions } from '../../dev/launchOptions';
 import { findLocation } from '../../dev/sampleLocations';
-import { type AppPage, launchChromium, openApp } from '../../scripts/browser/appPage';
-import { type DevServer, startDevServer } from '../../scripts/browser/devServer';
+import type { AppPage } from '../../scripts/browser/appPage';
 import { i18nByLanguage } from '../../src/services/i18n/i18n';
 import { MS_PER_MINUTE } from '../../src/utils/time';
+import { startBrowserSession } from './browserSession';
 
 type TextMatcher = string | RegExp;
 
@@ -16,20 +16,9 @@ const SMALL_PHONE = { width: 360, height: 640 };
 const english = i18nByLanguage.en.t;
 const spanish = i18nByLanguage.es.t;
 
-let server: DevServer;
-let browser: Browser;
+const openApp = startBrowserSession();
 let app: AppPage;
 let page: Page;
-
-before(async () => {
-  server = await startDevServer();
-  browser = await launchChromium();
-});
-
-after(async () => {
-  await browser.close();
-  server.stopServer();
-});
 
 afterEach(async () => {
   await page.close();
@@ -38,7 +27,7 @@ afterEach(async () => {
 
 /** Null options start the ordinary dev entry, which has the scenario panel. */
 async function launchApp(options: LaunchOptions | null): Promise<void> {
-  app = await openApp(browser, server.url, options, SMALL_PHONE);
+  app = await openApp(options, SMALL_PHONE);
   page = app.page;
 }
 

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
-import { after, afterEach, before, describe, it } from 'node:test';
+import { afterEach, describe, it } from 'node:test';
 
-import type { Browser, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
 import { findLocation } from '../../dev/sampleLocations';
-import { type AppPage, launchChromium, openApp } from '../../scripts/browser/appPage';
-import { type DevServer, startDevServer } from '../../scripts/browser/devServer';
+import type { AppPage } from '../../scripts/browser/appPage';
 import { type TouchPoint, TouchScreen } from '../../scripts/browser/touchScreen';
 import { type GeoPoint, RADIANS_PER_DEGREE, wrapDegrees } from '../../src/utils/geodesy';
+import { startBrowserSession } from './browserSession';
 
 /** Longer than the map's inertia and its slowest animation. */
 const SETTLE_MS = 1500;
@@ -16,27 +16,16 @@ const STRAIT = { latitude: 35.9, longitude: -5.6 };
 /** Clear of the controls, the notice and the card. */
 const TARGET = { x: 290, y: 230 };
 
-let server: DevServer;
-let browser: Browser;
+const openApp = startBrowserSession();
 let app: AppPage;
 let page: Page;
 let touchScreen: TouchScreen;
-
-before(async () => {
-  server = await startDevServer();
-  browser = await launchChromium();
-});
-
-after(async () => {
-  await browser.close();
-  server.stopServer();
-});
 
 /** Opens the map with a pin at `start` and a saved place half a degree east of it. */
 async function openMap(start: GeoPoint, eclipseId = '2027-08-02') {
   const createLocation = (offsetDeg: number) =>
     findLocation(`${start.latitude}, ${wrapDegrees(start.longitude + offsetDeg).toFixed(4)}`);
-  app = await openApp(browser, server.url, {
+  app = await openApp({
     scenario: { locationPermission: 'denied' },
     savedPlaces: [{ location: createLocation(0.5) }],
     routes: [{ name: 'Map', params: { eclipseId, location: createLocation(0) } }],
