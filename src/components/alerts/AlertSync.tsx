@@ -1,19 +1,18 @@
-import { type ReactElement, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { UserData } from '../../db/userData';
 import { useReconcileAlerts, useRequestAlertPermission } from '../../hooks/useAlertStatus';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { useSyncEffect } from '../../hooks/useSyncEffect';
-import { GuideVoice } from '../guide/GuideVoice';
 import { useOpenTappedAlert } from './useOpenTappedAlert';
 
 function countPlacesWithAlerts({ savedPlaces }: UserData): number {
   return savedPlaces.filter(({ alertsEnabled }) => alertsEnabled).length;
 }
 
-/** The warnings that no screen owns: the system's alerts, a tap on one, and the guide's voice. */
-export function AlertSync(): ReactElement {
+/** Keeps the system's scheduled alerts in sync with the user's data, and opens a tapped one. */
+export function AlertSync(): null {
   const appStore = useAppStore();
   const requestPermission = useRequestAlertPermission();
   const alertInputs = useAppState(
@@ -36,5 +35,5 @@ export function AlertSync(): ReactElement {
       }),
     [appStore, requestPermission],
   );
-  return <GuideVoice />;
+  return null;
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { AlertSync } from '../alerts/AlertSync';
 import { FirstLaunchSheet } from '../firstLaunch/FirstLaunchSheet';
+import { GuideVoice } from '../guide/GuideVoice';
 import { FailedWriteMonitor } from '../places/FailedWriteMonitor';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { CompassScreen } from '../screens/compass/CompassScreen';
@@ -46,6 +47,7 @@ export function AppNavigator({ initialRoutes }: { initialRoutes: Route[] }): Rea
       </Stack.Navigator>
       <FirstLaunchSheet />
       <AlertSync />
+      <GuideVoice />
       <WidgetSync />
       <UsageReporter />
       <FailedWriteMonitor />
