@@ -21,7 +21,12 @@ type EventKind =
   | 'sunrise'
   | 'sunset';
 
-function getEventKind({ name }: VisibleEvent, isRing: boolean): EventKind {
+/** The event's name, with C2 and C3 resolved to the type of `centralPhase`. */
+export function getEventKind(
+  { name }: VisibleEvent,
+  centralPhase: Circumstances['centralPhase'],
+): EventKind {
+  const isRing = centralPhase?.type === 'annular';
   if (name === 'c2') return isRing ? 'ringStart' : 'totalityStart';
   if (name === 'c3') return isRing ? 'ringEnd' : 'totalityEnd';
   return name;
@@ -35,11 +40,10 @@ export function listMilestones(
   { visible, centralPhase }: Circumstances,
   unfilteredInterval: TimeInterval | null,
 ): Milestone[] {
-  const isRing = centralPhase?.type === 'annular';
   const eventMilestones = (visible?.events ?? [])
     .filter(({ name }) => !(centralPhase && name === 'max'))
     .filter(({ name }) => !(unfilteredInterval && (name === 'c2' || name === 'c3')))
-    .map((event) => ({ kind: getEventKind(event, isRing), timeMs: event.timeMs, event }));
+    .map((event) => ({ kind: getEventKind(event, centralPhase), timeMs: event.timeMs, event }));
   if (!unfilteredInterval) return eventMilestones;
 
   // The sort is stable, so a change of filter precedes a sunrise or sunset at the same instant.

@@ -14,7 +14,7 @@ import { FigureEight } from './FigureEight';
 import { SunPointer } from './SunPointer';
 
 const MIN_DIAL_SIZE = 220;
-const MAX_DIAL_SIZE = 380;
+const MAX_DIAL_SIZE = 356;
 
 /** The height of the header, the controls above the dial and the elevation bar below it. */
 const SURROUNDING_HEIGHT = 400;

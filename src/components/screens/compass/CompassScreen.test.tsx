@@ -56,6 +56,14 @@ describe('guidance', () => {
     expect(screen.getByText('53° high')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['Tarifa', '2027-08-02', 'Totality begins'],
+    ['Barcelona', '2028-01-26', 'Ring begins'],
+  ])('C2 in %s on %s is labelled "%s"', async (placeName, eclipseId, expectedLabel) => {
+    await renderCompass({}, placeName, eclipseId);
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+
   test('contacts below the horizon cannot be chosen', async () => {
     await renderCompass({}, 'Barcelona', '2028-01-26');
     expect(screen.getByRole('button', { name: 'Ends at sunset' })).toBeOnTheScreen();

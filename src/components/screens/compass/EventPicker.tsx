@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../hooks/useFormatter';
+import { getEventKind } from '../../../services/guide/milestones';
 import { formatEventTitle } from '../../../services/i18n/labels';
 import type { Circumstances, VisibleEvent } from '../../../services/verdict/types';
 import { AppText, DenseText } from '../../ui/AppText';
-import { Pill } from '../../ui/Pill';
-import { MIN_TOUCH_SIZE } from '../../ui/theme';
+import { applyOpacity, FONTS, MIN_TOUCH_SIZE, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 
 interface EventPickerProps {
   circumstances: Circumstances;
@@ -15,7 +16,7 @@ interface EventPickerProps {
   onSelect(event: VisibleEvent): void;
 }
 
-/** One pill for each visible event, above the full name and the time of the selected one. */
+/** One segment for each visible event, above the full name and the time of the selected one. */
 export function EventPicker({
   circumstances,
   events,
@@ -23,22 +24,39 @@ export function EventPicker({
   onSelect,
 }: EventPickerProps): ReactElement {
   const format = useFormatter();
-  const { utcOffsetMinutes } = circumstances;
+  const { colors } = useTheme();
+  const { centralPhase, utcOffsetMinutes } = circumstances;
+  const selectedStyle = {
+    backgroundColor: applyOpacity(colors.accentFill, 0.14),
+    borderColor: colors.accent,
+  };
   return (
     <View style={styles.picker}>
-      <View style={styles.pills}>
-        {events.map((event) => (
-          <Pill
-            key={event.name}
-            label={format.t(`compass.event.${event.name}`)}
-            accessibilityLabel={formatEventTitle(format, event, circumstances)}
-            isSelected={event.name === selectedEvent.name}
-            onPress={() => onSelect(event)}
-            style={styles.pill}
-          />
-        ))}
-      </View>
       <DenseText>
+        <View
+          style={[styles.segments, { backgroundColor: colors.surface, borderColor: colors.border }]}
+        >
+          {events.map((event) => {
+            const isSelected = event.name === selectedEvent.name;
+            return (
+              <Touchable
+                key={event.name}
+                aria-label={formatEventTitle(format, event, circumstances)}
+                aria-selected={isSelected}
+                onPress={() => onSelect(event)}
+                style={[styles.segment, isSelected && selectedStyle]}
+              >
+                <AppText
+                  color={isSelected ? 'accent' : 'textPrimary'}
+                  isCentered
+                  style={styles.label}
+                >
+                  {format.t(`compass.event.${getEventKind(event, centralPhase)}`)}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
         <AppText variant="caption" color="textSecondary" isCentered>
           {formatEventTitle(format, selectedEvent, circumstances)}
           {' · '}
@@ -52,6 +70,16 @@ export function EventPicker({
 
 const styles = StyleSheet.create({
   picker: { gap: 8 },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  pill: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 6 },
+  segments: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: 15, borderWidth: 1 },
+  segment: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    padding: 2,
+    borderRadius: 14,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  label: { fontFamily: FONTS.medium, fontSize: 13, lineHeight: 16 },
 });

@@ -2,9 +2,11 @@ export const compass = {
   title: 'Where to look',
   event: {
     c1: 'Start',
-    c2: 'C2',
+    totalityStart: 'Totality\nbegins',
+    ringStart: 'Ring\nbegins',
     max: 'Maximum',
-    c3: 'C3',
+    totalityEnd: 'Totality\nends',
+    ringEnd: 'Ring\nends',
     c4: 'End',
     sunrise: 'Sunrise',
     sunset: 'Sunset',
@@ -59,7 +61,7 @@ export const compass = {
     },
   },
   allowMotion: 'Allow motion sensors',
-  remote: 'You are {{distance}} from this spot. Check the skyline once you are there.',
+  remote: 'You are {{distance}} from this spot.\nCheck the skyline once you are there.',
   safety: 'Never look at the Sun without certified filters.',
   notVisible: {
     title: 'Not visible from here',

@@ -4,9 +4,11 @@ export const compass: typeof english = {
   title: 'Dónde estará el Sol',
   event: {
     c1: 'Inicio',
-    c2: 'C2',
+    totalityStart: 'Inicio de\ntotalidad',
+    ringStart: 'Inicio del\nanillo',
     max: 'Máximo',
-    c3: 'C3',
+    totalityEnd: 'Fin de\ntotalidad',
+    ringEnd: 'Fin del\nanillo',
     c4: 'Fin',
     sunrise: 'Amanecer',
     sunset: 'Ocaso',
@@ -60,7 +62,7 @@ export const compass: typeof english = {
     },
   },
   allowMotion: 'Permitir los sensores',
-  remote: 'Estás a {{distance}} de este lugar. Comprueba el horizonte cuando llegues.',
+  remote: 'Estás a {{distance}} de este lugar.\nComprueba el horizonte cuando llegues.',
   safety: 'No mires nunca al Sol sin filtros certificados.',
   notVisible: {
     title: 'No se ve desde aquí',
