@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,10 +10,51 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { SCREEN_MARGIN, useTheme } from '../ui/theme';
 import { FIXED_TEXT_SCALE } from './GuideLayout';
+import { InstructionIcon } from './InstructionIcon';
+
+/** In a shorter window, both rules fit the sheet only without their icons. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
+const RULE_ICON_SIZE = 30;
 
 interface SafetySheetProps {
   milestone: Milestone;
   isAnnular: boolean;
+}
+
+interface RuleTexts {
+  filterRule: string;
+  opticsRule: string;
+}
+
+function CompactRules({ filterRule, opticsRule }: RuleTexts): ReactElement {
+  return (
+    <View style={styles.compactRules}>
+      <AppText>{filterRule}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {opticsRule}
+      </AppText>
+    </View>
+  );
+}
+
+function IllustratedRules({ filterRule, opticsRule }: RuleTexts): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <>
+      <View style={styles.ruleRow}>
+        <InstructionIcon name="eclipseGlasses" size={RULE_ICON_SIZE} color="accent" />
+        <AppText variant="label" style={styles.fill}>
+          {filterRule}
+        </AppText>
+      </View>
+      <View style={[styles.ruleRow, { borderTopWidth: 1, borderColor: colors.track }]}>
+        <Icon name="camera" size={RULE_ICON_SIZE} color="accent" />
+        <AppText variant="label" style={styles.fill}>
+          {opticsRule}
+        </AppText>
+      </View>
+    </>
+  );
 }
 
 /** Fills its parent and is not modal, so the countdown and the instruction stay in view. */
@@ -21,11 +62,13 @@ export function SafetySheet({ milestone, isAnnular }: SafetySheetProps): ReactEl
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const [isDismissed, setIsDismissed] = useState(false);
   if (isDismissed) return null;
 
   const generalRule = isAnnular ? 'annular' : 'filterRule';
   const rule = 'event' in milestone ? generalRule : milestone.kind;
+  const Rules = windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT ? IllustratedRules : CompactRules;
   return (
     <Animated.View
       role="alert"
@@ -45,7 +88,7 @@ export function SafetySheet({ milestone, isAnnular }: SafetySheetProps): ReactEl
             variant="title"
             role="heading"
             maxFontSizeMultiplier={FIXED_TEXT_SCALE}
-            style={styles.title}
+            style={styles.fill}
           >
             {t('guide.safetySheet.title')}
           </AppText>
@@ -57,10 +100,10 @@ export function SafetySheet({ milestone, isAnnular }: SafetySheetProps): ReactEl
           />
         </View>
         <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 8 }]}>
-          <AppText>{t(`guide.safetySheet.${rule}`)}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t('guide.safetySheet.optics')}
-          </AppText>
+          <Rules
+            filterRule={t(`guide.safetySheet.${rule}`)}
+            opticsRule={t('guide.safetySheet.optics')}
+          />
         </ScrollView>
       </View>
     </Animated.View>
@@ -84,6 +127,8 @@ const styles = StyleSheet.create({
     paddingRight: 8,
     paddingTop: 6,
   },
-  title: { flex: 1 },
-  content: { gap: 10, paddingHorizontal: SCREEN_MARGIN },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
+  compactRules: { gap: 10 },
+  ruleRow: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 4 },
 });
