@@ -10,6 +10,7 @@ import { Formatter } from '../../i18n/formatter';
 import type { MapMarker } from '../mapView';
 import { type LabelOptions, layOutFrameLabels } from './frameLabels';
 import { type MapLabel, measureLabel } from './labelLayout';
+import { createLineObstacles, isCrossingLine } from './lineObstacles';
 import { buildMapFrame } from './mapFrame';
 import type { Viewport } from './viewport';
 import { unprojectCamera } from './worldCamera';
@@ -73,6 +74,28 @@ describe('layOutFrameLabels', () => {
   it('names Cádiz rather than its smaller neighbour at regional zoom', () => {
     const viewport = createViewport({ latitude: 36, longitude: -5.8 }, 5.9);
     expect(getTexts(layOutLabels(ECLIPSE_ID, viewport))).toContain('Cádiz');
+  });
+
+  it('keeps the name of Jerez off the dot of Cádiz', () => {
+    const viewport = createViewport({ latitude: 35.9, longitude: -6.2 }, 6.1);
+    expect(getTexts(layOutLabels(ECLIPSE_ID, viewport))).toEqual(
+      expect.arrayContaining(['Jerez de la Frontera', 'Cádiz']),
+    );
+  });
+
+  it('keeps the time marks off a sloping centre line', () => {
+    const viewport = createViewport({ latitude: 25.7, longitude: 32.6 }, 6);
+    const { features } = buildMapFrame(ECLIPSE_ID, viewport, ALL_LAYERS).path;
+    const obstacles = createLineObstacles(
+      features.flatMap(({ shape, lines }) => (shape === 'centreLine' ? lines : [])),
+    );
+    const crossingResults = layOutLabels(ECLIPSE_ID, viewport)
+      .filter(({ kind }) => kind === 'timeMark')
+      .map((label) => {
+        const { width, height } = measureLabel(label.kind, label.text);
+        return isCrossingLine(label, width, height, obstacles);
+      });
+    expect(new Set(crossingResults)).toEqual(new Set([false]));
   });
 
   it('never lets a text overlap another text, a dot or the pin', () => {

@@ -7,7 +7,7 @@ import type { MapMarker } from '../mapView';
 import { getSquareAround, LabelLayout, listPositionsAround, type MapLabel } from './labelLayout';
 import type { MapFrame } from './mapFrame';
 import { addContourLabels, addPathLineLabels, addTimeMarks } from './pathLabelLayout';
-import { addTownLabels, findTowns, type MarkerDisc, POINT_LABEL_SIDES } from './townLabelLayout';
+import { addTownLabels, findTowns, type MarkerDisc } from './townLabelLayout';
 import { getScreenPoint } from './viewport';
 
 export interface LabelOptions {
@@ -27,7 +27,7 @@ export interface LabelOptions {
 /** The space that labels leave around the centre of each kind of marker. */
 const MARKER_CLEARANCES: Record<MapMarker['kind'], number> = {
   pin: 14,
-  user: 11,
+  user: 13,
   savedPlace: 7,
   safeTown: 7,
 };
@@ -70,18 +70,19 @@ export function layOutFrameLabels(frame: MapFrame, options: LabelOptions): MapLa
         .filter(({ x, y }) => Math.hypot(x - disc.x, y - disc.y) < 1)
         .map((other) => other.radius),
     );
-    const positions = listPositionsAround('marker', disc.label, disc, radius, POINT_LABEL_SIDES);
+    const positions = listPositionsAround('marker', disc.label, disc, radius);
     layout.addLabel('marker', disc.label, positions);
   }
 
   const towns = options.hasTowns ? findTowns(frame.viewport, layout.area, format.language) : [];
+  const cities = towns.filter(({ kind }) => kind === 'city');
   const priorityTownCount = Math.floor((size.width * size.height) / AREA_PER_PRIORITY_TOWN);
-  addTownLabels(layout, towns.slice(0, priorityTownCount), discs);
+  addTownLabels(layout, towns.slice(0, priorityTownCount), discs, cities);
   if (timeMarkUtcOffsetMinutes !== null) {
     addTimeMarks(layout, frame, format, timeMarkUtcOffsetMinutes);
   }
   addPathLineLabels(layout, frame, format);
   addContourLabels(layout, frame, format);
-  addTownLabels(layout, towns.slice(priorityTownCount), discs);
+  addTownLabels(layout, towns.slice(priorityTownCount), discs, cities);
   return layout.labels;
 }

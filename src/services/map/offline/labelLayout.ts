@@ -37,8 +37,6 @@ interface Placement {
   boxes: BoundingBox[];
 }
 
-export type LabelSide = 'right' | 'left' | 'above' | 'below';
-
 /** Each label is up to three SVG elements: its dot, its halo and its text. */
 const MAX_LABEL_COUNT = 80;
 export const DOT_RADIUS = 3;
@@ -73,24 +71,35 @@ function coverStrip(position: LabelPosition, width: number, height: number): Bou
   return boxes;
 }
 
-/** Positions for a level text on each of `sides` of a disc. */
+/** Whether a text at `position` would leave no room for one of `dots`. */
+export function isCoveringDot(
+  kind: LabelKind,
+  text: string,
+  position: LabelPosition,
+  dots: ScreenPoint[],
+): boolean {
+  const { width, height } = measureLabel(kind, text);
+  return coverStrip(position, width, height).some((box) =>
+    dots.some((dot) => isOverlapping(box, getSquareAround(dot, DOT_RADIUS))),
+  );
+}
+
+/** Positions for a level text to the right of a disc, to its left, below it and above it. */
 export function listPositionsAround(
   kind: LabelKind,
   text: string,
   { x, y }: ScreenPoint,
   radius: number,
-  sides: LabelSide[],
 ): LabelPosition[] {
   const { width, height } = measureLabel(kind, text);
   const offsetX = radius + POINT_GAP + width / 2;
   const offsetY = radius + POINT_GAP + height / 2;
-  const positions = {
-    right: { x: x + offsetX, y, angleRad: 0 },
-    left: { x: x - offsetX, y, angleRad: 0 },
-    above: { x, y: y - offsetY, angleRad: 0 },
-    below: { x, y: y + offsetY, angleRad: 0 },
-  };
-  return sides.map((side) => positions[side]);
+  return [
+    { x: x + offsetX, y, angleRad: 0 },
+    { x: x - offsetX, y, angleRad: 0 },
+    { x, y: y + offsetY, angleRad: 0 },
+    { x, y: y - offsetY, angleRad: 0 },
+  ];
 }
 
 /** Collects labels in order of priority, and refuses each that would overlap an earlier one. */

@@ -15,7 +15,6 @@ import {
   type LabelKind,
   type LabelPosition,
   type LabelLayout,
-  listPositionsAround,
   measureLabel,
 } from './labelLayout';
 import { createLineObstacles, isCrossingLine } from './lineObstacles';
@@ -30,6 +29,8 @@ const LINE_OFFSET = 11;
 /** The least width of half the limit strip that holds its label. */
 const MIN_LABELLED_STRIP_WIDTH = 22;
 const MIN_TIME_MARK_SPACING = 56;
+/** From the centre line to the nearest corner of a time. */
+const TIME_MARK_GAP = 7;
 
 const contourTexts = new WeakMap<PathFeatureProperties, { format: Formatter; text: string }>();
 
@@ -115,6 +116,21 @@ export function addContourLabels(layout: LabelLayout, frame: MapFrame, format: F
   }
 }
 
+/** A position for `text` on each side of the line from `dot` to `neighbourDot`, the lower first. */
+function listTimeMarkPositions(
+  text: string,
+  dot: ScreenPoint,
+  neighbourDot: ScreenPoint,
+): LabelPosition[] {
+  const { width, height } = measureLabel('timeMark', text);
+  const lineAngleRad = Math.atan2(neighbourDot.y - dot.y, neighbourDot.x - dot.x);
+  const normal = { x: -Math.sin(lineAngleRad), y: Math.cos(lineAngleRad) };
+  const distance = TIME_MARK_GAP + (Math.abs(normal.x) * width + Math.abs(normal.y) * height) / 2;
+  return [distance, -distance]
+    .map((offset) => ({ x: dot.x + normal.x * offset, y: dot.y + normal.y * offset, angleRad: 0 }))
+    .sort((first, second) => second.y - first.y);
+}
+
 export function addTimeMarks(
   layout: LabelLayout,
   { eclipseId, viewport }: MapFrame,
@@ -122,24 +138,22 @@ export function addTimeMarks(
   utcOffsetMinutes: number,
 ): void {
   const intervalMinutes = getTimeMarkIntervalMinutes(getGroundZoom(viewport.camera));
+  const timeMarks = getPathFeatures(getEclipsePath(eclipseId), 'timeMark');
+  const getDot = (index: number): ScreenPoint => {
+    const [longitude, latitude] = timeMarks[index].geometry.coordinates;
+    return getScreenPoint(viewport, { latitude, longitude });
+  };
   let previousDot: ScreenPoint | null = null;
-  for (const { properties, geometry } of getPathFeatures(getEclipsePath(eclipseId), 'timeMark')) {
+  for (const [index, { properties }] of timeMarks.entries()) {
     if ((properties.timeMs / MS_PER_MINUTE + utcOffsetMinutes) % intervalMinutes !== 0) continue;
-    const [longitude, latitude] = geometry.coordinates;
-    const dot = getScreenPoint(viewport, { latitude, longitude });
-    if (
-      previousDot &&
-      Math.hypot(dot.x - previousDot.x, dot.y - previousDot.y) < MIN_TIME_MARK_SPACING
-    )
-      continue;
+    const dot = getDot(index);
+    const spacing = previousDot
+      ? Math.hypot(dot.x - previousDot.x, dot.y - previousDot.y)
+      : Infinity;
+    if (spacing < MIN_TIME_MARK_SPACING) continue;
     if (!layout.isFree(getSquareAround(dot, DOT_RADIUS))) continue;
     const text = formatPathLabel(format, properties, utcOffsetMinutes) ?? '';
-    const positions = listPositionsAround('timeMark', text, dot, DOT_RADIUS + 1, [
-      'below',
-      'above',
-      'right',
-      'left',
-    ]);
+    const positions = listTimeMarkPositions(text, dot, getDot(index === 0 ? 1 : index - 1));
     if (layout.addLabel('timeMark', text, positions, dot)) previousDot = dot;
   }
 }

@@ -4,13 +4,14 @@ import { findLargestPlaces } from '../../../db/gazetteer';
 import type { Language } from '../../../utils/language';
 import { getMetresPerPoint } from '../camera';
 import { unprojectPoint } from '../mercator';
-import { DOT_RADIUS, type LabelLayout, type LabelSide, listPositionsAround } from './labelLayout';
+import { DOT_RADIUS, isCoveringDot, type LabelLayout, listPositionsAround } from './labelLayout';
 import { getScreenPoint, type Viewport } from './viewport';
 import { convertScreenToWorld, type ScreenPoint, unprojectCamera } from './worldCamera';
 
 export interface Town extends ScreenPoint {
   name: string;
   kind: 'city' | 'town';
+  population: number;
 }
 
 /** A marker's disc in a drawing. */
@@ -18,8 +19,6 @@ export interface MarkerDisc extends ScreenPoint {
   radius: number;
   label?: string;
 }
-
-export const POINT_LABEL_SIDES: LabelSide[] = ['right', 'left', 'below', 'above'];
 
 const CANDIDATE_COUNT = 70;
 /** The least distance from each kind of place to a more populous one, in points. */
@@ -31,6 +30,8 @@ const MIN_POPULATION_EXPONENT = 1.4;
 const CITY_POPULATION_FACTOR = 12;
 const MIN_CITY_POPULATION = 20_000;
 const VILLAGE_POPULATION = 500;
+/** A name keeps off the dot of a city with at least this share of its own town's population. */
+const MIN_PEER_POPULATION_RATIO = 0.4;
 
 /** The places worth a label in `area`, most populous first and well apart. */
 export function findTowns(viewport: Viewport, area: BoundingBox, language: Language): Town[] {
@@ -54,19 +55,35 @@ export function findTowns(viewport: Viewport, area: BoundingBox, language: Langu
     const { x, y } = getScreenPoint(viewport, place);
     const kind = place.population >= cityPopulation ? 'city' : 'town';
     if (towns.some((town) => Math.hypot(town.x - x, town.y - y) < MIN_SPACINGS[kind])) continue;
-    towns.push({ x, y, kind, name: place.name[language] });
+    towns.push({ x, y, kind, name: place.name[language], population: place.population });
   }
   return towns;
 }
 
-/** A town under a marker is named beside that marker, unless the marker has its own label. */
-export function addTownLabels(layout: LabelLayout, towns: Town[], markers: MarkerDisc[]): void {
+/**
+ * A town under a marker is named beside that marker, unless the marker has its own label. A name
+ * covers one of `cities` of a similar population only if no other position is free.
+ */
+export function addTownLabels(
+  layout: LabelLayout,
+  towns: Town[],
+  markers: MarkerDisc[],
+  cities: Town[],
+): void {
   for (const town of towns) {
     const { kind, name, x, y } = town;
     const marker = markers.find((disc) => Math.hypot(disc.x - x, disc.y - y) <= DOT_RADIUS);
     if (marker?.label) continue;
     const disc = marker ?? { x, y, radius: DOT_RADIUS };
-    const positions = listPositionsAround(kind, name, disc, disc.radius, POINT_LABEL_SIDES);
-    layout.addLabel(kind, name, positions, marker ? undefined : { x, y });
+    const positions = listPositionsAround(kind, name, disc, disc.radius);
+    const peers = cities.filter(
+      ({ population }) => population >= town.population * MIN_PEER_POPULATION_RATIO,
+    );
+    const clearPositions = positions.filter(
+      (position) => !isCoveringDot(kind, name, position, peers),
+    );
+    const dot = marker ? undefined : { x, y };
+    if (layout.addLabel(kind, name, clearPositions, dot)) continue;
+    layout.addLabel(kind, name, positions, dot);
   }
 }
