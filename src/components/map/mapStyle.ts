@@ -93,7 +93,8 @@ function createMapStyle({ isDark, colors }: Theme): MapStyle {
     obscurationContour: createLine(colors.verdictPartial, 0.9, 0.55, [2, 3]),
     partialEclipseContour: createLine(colors.verdictPartial, 1.1, 0.7),
     timeMark: { color: colors.textPrimary, radius: 3 },
-    umbra: { color: colors.moon, opacity: 0.45 },
+    /** Drawn over the labels, which a higher opacity would make illegible. */
+    umbra: { color: colors.moon, opacity: 0.3 },
     umbraOutline: createLine(pickColor(colors.textPrimary, colors.moon), 1.25),
     penumbra: { color: colors.moon, opacity: isDark ? 0.22 : 0.12 },
     penumbraOutline: createLine(colors.textSecondary, 1, 0.6),

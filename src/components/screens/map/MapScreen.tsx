@@ -37,8 +37,8 @@ import { useBackInterception } from './useBackInterception';
 import { useMapLayout } from './useMapLayout';
 
 const EDGE_GAP = 8;
-/** With larger text, the type would push the year out of the switcher. */
-const MAX_ECLIPSE_TYPE_FONT_SCALE = 1.1;
+/** With any larger text, "Annular" pushes the year out of the switcher on a 360-point screen. */
+const MAX_ECLIPSE_TYPE_FONT_SCALE = 1;
 
 const DEFAULT_LAYERS: MapScreenLayers = {
   durationContours: true,

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Eclipse } from '../../../db/eclipses';
@@ -41,12 +41,14 @@ function MismatchLine(props: { icon: IconName; color: ColorToken; text: string }
 }
 
 function FigureRow({ figures }: Pick<PinSummaryText, 'figures'>): ReactElement {
-  const hasLargeText = useWindowDimensions().fontScale > 1;
-  // The last caption wraps to make room for a 12-hour time. Large text wraps the row instead.
   return (
-    <View style={[styles.spread, !hasLargeText && styles.singleLine]}>
+    <View style={styles.figures}>
       {figures.map(({ value, caption }, index) => (
-        <View key={caption} accessible style={index === figures.length - 1 && styles.shrinking}>
+        <View
+          key={caption}
+          accessible
+          style={index === figures.length - 1 ? styles.lastFigure : styles.figure}
+        >
           <AppText variant="figure">{value}</AppText>
           <AppText variant="caption" color="textSecondary">
             {caption}
@@ -137,8 +139,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   fill: { flex: 1 },
   spread: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
-  singleLine: { flexWrap: 'nowrap', columnGap: 12 },
-  shrinking: { flexShrink: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 4 },
+  figure: { flexGrow: 1 },
+  // Its caption wraps beside a 12-hour time. With less than `flexBasis` left, it takes a new row.
+  lastFigure: { flexGrow: 3, flexBasis: 76 },
   mismatch: { gap: 2 },
   mismatchLine: { flexDirection: 'row', gap: 8 },
   openButton: { flex: 1, minHeight: MIN_TOUCH_SIZE },

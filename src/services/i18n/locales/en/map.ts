@@ -47,7 +47,7 @@ export const map = {
       hybrid: 'Totality in the middle, a ring at the ends',
     },
     centreLineDetail: 'Where it lasts longest',
-    limitStripDetail: 'Within {{distance}} of a limit: too close to call',
+    limitStripDetail: 'Within {{distance}}: too close to call',
     shadow: 'The Moon’s shadow',
     shadowDetail: 'Press play to watch it cross the map',
     user: 'Your position',
@@ -63,7 +63,7 @@ export const map = {
     offline: 'This is the built-in map',
     offlineDetail: 'The path, the towns and all times work offline. Streets need a connection.',
     loadStreets: 'Load streets',
-    seaLevel: 'Lines are drawn for sea level. A pin allows for the height of the ground.',
+    seaLevel: 'Lines are for sea level. A pin uses the ground’s height.',
   },
   playback: {
     open: 'Play the Moon’s shadow',

@@ -53,7 +53,7 @@ export const map: typeof english = {
       hybrid: 'Total en el centro y anular en los extremos',
     },
     centreLineDetail: 'Donde más dura',
-    limitStripDetail: 'A menos de {{distance}} del límite: no se puede asegurar',
+    limitStripDetail: 'Dudoso a menos de {{distance}}',
     shadow: 'La sombra de la Luna',
     shadowDetail: 'Dale a reproducir para verla',
     user: 'Tu ubicación',
@@ -67,11 +67,9 @@ export const map: typeof english = {
     savedPlaces: 'Tus lugares',
     savedPlacesDetail: 'Con el color de su eclipse',
     offline: 'Este es el mapa integrado',
-    offlineDetail:
-      'La franja, las localidades y todas las horas funcionan sin conexión. Las calles sí la necesitan.',
+    offlineDetail: 'La franja, las localidades y las horas no necesitan conexión. Las calles, sí.',
     loadStreets: 'Cargar las calles',
-    seaLevel:
-      'Las líneas están trazadas al nivel del mar. El marcador tiene en cuenta la altitud del terreno.',
+    seaLevel: 'Las líneas están trazadas al nivel del mar. El marcador usa la altitud del terreno.',
   },
   playback: {
     open: 'Reproducir la sombra de la Luna',
