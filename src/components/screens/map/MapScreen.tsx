@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
 
@@ -37,8 +37,6 @@ import { useBackInterception } from './useBackInterception';
 import { useMapLayout } from './useMapLayout';
 
 const EDGE_GAP = 8;
-/** With any larger text, "Annular" pushes the year out of the switcher on a 360-point screen. */
-const MAX_ECLIPSE_TYPE_FONT_SCALE = 1;
 
 const DEFAULT_LAYERS: MapScreenLayers = {
   durationContours: true,
@@ -53,7 +51,6 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
   const format = useFormatter();
   const { haptics } = useServices();
   const safeArea = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
   const allSavedPlaces = useAppState((state) => state.savedPlaces);
   const primaryLocation = usePrimaryPlace()?.location ?? null;
   const [layers, setLayers] = useState(DEFAULT_LAYERS);
@@ -172,7 +169,7 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
           <BackButton hasBackground />
           <View style={styles.switcher}>
             <EclipseSwitcher
-              showsType={fontScale <= MAX_ECLIPSE_TYPE_FONT_SCALE}
+              showsType
               eclipse={eclipse}
               location={pin}
               onEclipseChange={changeEclipse}
@@ -223,6 +220,7 @@ const styles = StyleSheet.create({
   },
   topBar: {
     flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'space-between',
     gap: EDGE_GAP,
     pointerEvents: 'box-none',
