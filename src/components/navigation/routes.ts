@@ -22,7 +22,7 @@ export type RouteParams = {
   About: undefined;
 };
 
-export type RouteName = keyof RouteParams;
+type RouteName = keyof RouteParams;
 
 export type Route = {
   [Name in RouteName]: RouteParams[Name] extends undefined

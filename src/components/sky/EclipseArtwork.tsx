@@ -17,7 +17,7 @@ const STYLE_BY_TYPE = {
   partial: { x: 0.42, y: -0.3, radius: 1, glowColor: '#F6B957', glowOpacity: 0.75 },
 };
 
-/** An eclipse of one type, for a dark ground. The Sun spans about a quarter of `size`. */
+/** An eclipse of one type, for a dark background. The Sun spans about a quarter of `size`. */
 export function EclipseArtwork({ type, size }: { type: EclipseType; size: number }): ReactElement {
   const { x, y, radius, glowColor, glowOpacity } = STYLE_BY_TYPE[type];
   const centre = size / 2;

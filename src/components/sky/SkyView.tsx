@@ -1,5 +1,5 @@
 import { type ReactElement, useId } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import type { Eclipse } from '../../db/eclipses';
@@ -20,7 +20,6 @@ interface SkyViewProps {
   sunRadius: number;
   /** Distance of the Sun's centre from the top edge. */
   sunCentreY: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 interface SkyLayersProps extends Size {
@@ -104,16 +103,10 @@ function SkyLayers({ scene, width, height, sunRadius, sunCentreY }: SkyLayersPro
 }
 
 /** The sky at `timeMs` with true sizes, overlap and orientation, and the horizon to scale. */
-export function SkyView({
-  eclipse,
-  location,
-  timeMs,
-  style,
-  ...layout
-}: SkyViewProps): ReactElement {
+export function SkyView({ eclipse, location, timeMs, ...layout }: SkyViewProps): ReactElement {
   const [size, handleLayout] = useElementSize();
   return (
-    <View aria-hidden onLayout={handleLayout} style={[StyleSheet.absoluteFill, styles.sky, style]}>
+    <View aria-hidden onLayout={handleLayout} style={[StyleSheet.absoluteFill, styles.sky]}>
       {size && (
         <SkyLayers scene={computeSkyScene(eclipse, location, timeMs)} {...size} {...layout} />
       )}

@@ -1,5 +1,5 @@
 /** The Moon in drawing coordinates, relative to a Sun at the origin. */
-export interface MoonDisc {
+interface MoonDisc {
   x: number;
   y: number;
   radius: number;

@@ -22,7 +22,6 @@ interface ButtonProps {
   icon?: IconName;
   /** Replaces the icon with a spinner. */
   isBusy?: boolean;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,7 +31,6 @@ export function Button({
   variant = 'primary',
   icon,
   isBusy = false,
-  isDisabled = false,
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -44,7 +42,6 @@ export function Button({
   return (
     <Touchable
       onPress={onPress}
-      disabled={isDisabled}
       aria-busy={isBusy}
       aria-label={label}
       style={[styles.button, variant !== 'text' && [styles.filled, fillStyle], style]}

@@ -22,7 +22,7 @@ export function Card({ isPadded = false, style, ...viewProps }: CardProps): Reac
   );
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   const { colors } = useTheme();
   return <View style={{ height: 1, backgroundColor: colors.border }} />;
 }

@@ -16,7 +16,7 @@ function computeContrast(first, second) {
 const TEXT_TOKENS = ['textPrimary', 'accent', 'danger', ...Object.values(VERDICT_COLOR_TOKENS)];
 const PAIRS = [
   ...TEXT_TOKENS.flatMap((text) =>
-    ['background', 'surface', 'surfacePressed'].map((ground) => [text, ground]),
+    ['background', 'surface', 'surfacePressed'].map((background) => [text, background]),
   ),
   ['textOnFill', 'accentFill'],
   ['textOnFill', 'unfilteredViewing'],
@@ -27,6 +27,6 @@ test.each([
   ['light', lightTheme],
 ])('all text in the %s theme has a contrast of at least 4.5', (_name, { colors }) => {
   expect(
-    PAIRS.filter(([text, ground]) => computeContrast(colors[text], colors[ground]) < 4.5),
+    PAIRS.filter(([text, background]) => computeContrast(colors[text], colors[background]) < 4.5),
   ).toEqual([]);
 });

@@ -12,10 +12,14 @@ import { i18nByLanguage } from './i18n';
 const DATE_LOCALES = { en: enGB, es };
 const COMPASS_POINT_WIDTH_DEG = 22.5;
 
-export type DateStyle = 'short' | 'long' | 'day' | 'dayLong';
+type DateStyle = 'short' | 'long' | 'day' | 'dayLong';
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
+}
+
+function roundToSecond(timeMs: number): number {
+  return Math.round(timeMs / MS_PER_SECOND) * MS_PER_SECOND;
 }
 
 /** Writes numbers, times and directions in one language, whatever the phone's own time zone. */
@@ -45,14 +49,14 @@ export class Formatter {
 
   /** "10:45:26", rounded to the nearest second. */
   formatTime(timeMs: number, utcOffsetMinutes: number): string {
-    const roundedMs = Math.round(timeMs / MS_PER_SECOND) * MS_PER_SECOND;
-    return this.formatPattern(roundedMs, utcOffsetMinutes, this.use24h ? 'HH:mm:ss' : 'h:mm:ss a');
+    const pattern = this.use24h ? 'HH:mm:ss' : 'h:mm:ss a';
+    return this.formatPattern(roundToSecond(timeMs), utcOffsetMinutes, pattern);
   }
 
   /** "10:45": the minute that `formatTime` shows. */
   formatShortTime(timeMs: number, utcOffsetMinutes: number): string {
-    const roundedMs = Math.round(timeMs / MS_PER_SECOND) * MS_PER_SECOND;
-    return this.formatPattern(roundedMs, utcOffsetMinutes, this.use24h ? 'HH:mm' : 'h:mm a');
+    const pattern = this.use24h ? 'HH:mm' : 'h:mm a';
+    return this.formatPattern(roundToSecond(timeMs), utcOffsetMinutes, pattern);
   }
 
   formatDate(timeMs: number, utcOffsetMinutes: number, style: DateStyle): string {

@@ -9,9 +9,9 @@ import type { ComparisonRow } from '../../../services/places/comparison';
 import type { Circumstances } from '../../../services/verdict/types';
 import { CloudCoverLabel } from '../../forecast/CloudCoverLabel';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { PrimaryPlaceIcon } from '../../places/PrimaryPlaceIcon';
 import { AppText, DenseText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
 import { useTheme, VERDICT_COLOR_TOKENS } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { VerdictChip } from '../../verdict/VerdictChip';
@@ -99,7 +99,6 @@ export const ComparisonCard = memo(function ComparisonCard({
   eclipse,
   isPrimary,
 }: ComparisonCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { label, location } = row.savedPlace;
   const { verdict, mismatch, visible } = row.circumstances;
@@ -117,11 +116,7 @@ export const ComparisonCard = memo(function ComparisonCard({
                 <AppText variant="label" style={styles.label}>
                   {label}
                 </AppText>
-                {isPrimary && (
-                  <View role="img" aria-label={t('home.primaryPlace')}>
-                    <Icon name="star" size={13} color="accent" />
-                  </View>
-                )}
+                {isPrimary && <PrimaryPlaceIcon />}
               </View>
               {visible && <CloudCoverLabel eclipse={eclipse} location={location} />}
             </View>

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Eclipse } from '../../../db/eclipses';
@@ -8,8 +7,8 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { formatLocationSubtitle } from '../../../services/i18n/labels';
 import { getCircumstances } from '../../../services/verdict/circumstances';
 import { CloudCoverLabel } from '../../forecast/CloudCoverLabel';
+import { PrimaryPlaceIcon } from '../../places/PrimaryPlaceIcon';
 import { DenseText } from '../../ui/AppText';
-import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { CARD_RADIUS, SCREEN_MARGIN, useTheme } from '../../ui/theme';
 import { VerdictSummary } from '../../verdict/VerdictChip';
@@ -35,7 +34,6 @@ export const SavedPlaceRow = memo(function SavedPlaceRow({
   onOpen,
   onEdit,
 }: SavedPlaceRowProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormatter();
   const { label, location } = savedPlace;
@@ -52,13 +50,7 @@ export const SavedPlaceRow = memo(function SavedPlaceRow({
       <DenseText>
         <ListRow
           title={label}
-          titleAccessory={
-            isPrimary && (
-              <View role="img" aria-label={t('home.primaryPlace')}>
-                <Icon name="star" size={13} color="accent" />
-              </View>
-            )
-          }
+          titleAccessory={isPrimary && <PrimaryPlaceIcon />}
           subtitle={formatLocationSubtitle(format, location)}
           footer={<CloudCoverLabel eclipse={eclipse} location={location} />}
           leading={

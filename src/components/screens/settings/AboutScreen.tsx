@@ -48,7 +48,7 @@ function Masthead(): ReactElement {
         <View style={styles.artwork}>
           <EclipseArtwork type="total" size={220} />
         </View>
-        <AppText variant="headline">Umbrario</AppText>
+        <AppText variant="headline">{t('home.appName')}</AppText>
         <AppText color="textSecondary" isCentered>
           {t('about.tagline')}
         </AppText>
