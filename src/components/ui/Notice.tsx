@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 12, paddingHorizontal: 16, paddingVertical: 14 },
   text: { flex: 1, gap: 2, paddingTop: 1 },
   message: { fontSize: 14, lineHeight: 20 },
-  action: { alignSelf: 'flex-start', marginBottom: -10 },
+  action: { alignSelf: 'flex-start', justifyContent: 'flex-start', marginBottom: -10 },
 });

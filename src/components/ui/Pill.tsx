@@ -13,6 +13,7 @@ interface PillProps {
   leading?: ReactNode;
   trailingIcon?: IconName;
   isSelected?: boolean;
+  maxLineCount?: number;
   onLayout?(event: LayoutChangeEvent): void;
   style?: StyleProp<ViewStyle>;
 }
@@ -25,6 +26,7 @@ export function Pill({
   leading,
   trailingIcon,
   isSelected,
+  maxLineCount = 1,
   onLayout,
   style,
 }: PillProps): ReactElement {
@@ -47,7 +49,7 @@ export function Pill({
       {leading}
       <AppText
         color={isSelected ? 'accent' : 'textPrimary'}
-        numberOfLines={1}
+        numberOfLines={maxLineCount}
         maxFontSizeMultiplier={1.3}
         style={styles.label}
       >

@@ -22,6 +22,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const paddingBottom = SCREEN_MARGIN + (footer ? 0 : insets.bottom);
   return (
     <Modal
       transparent
@@ -42,14 +43,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
         />
         <Animated.View
           entering={SlideInDown.duration(240)}
-          style={[
-            styles.sheet,
-            {
-              backgroundColor: colors.background,
-              borderColor: colors.border,
-              paddingBottom: insets.bottom,
-            },
-          ]}
+          style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}
         >
           <View style={styles.titleLine}>
             <AppText variant="title" role="heading" style={styles.title}>
@@ -62,10 +56,19 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
               onPress={onClose}
             />
           </View>
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            contentContainerStyle={[styles.content, { paddingBottom }]}
+            keyboardShouldPersistTaps="handled"
+          >
             {children}
           </ScrollView>
-          {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
+          {footer && (
+            <View
+              style={[styles.footer, { borderColor: colors.border, marginBottom: insets.bottom }]}
+            >
+              {footer}
+            </View>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -90,6 +93,6 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   title: { flex: 1 },
-  content: { gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
+  content: { gap: 16, paddingHorizontal: SCREEN_MARGIN },
   footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12, borderTopWidth: 1 },
 });

@@ -5,6 +5,7 @@ import type { Eclipse } from '../../db/eclipses';
 import type { ObserverLocation } from '../../db/observerLocation';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useFormatter } from '../../hooks/useFormatter';
+import { formatTitleWithDate } from '../../services/i18n/labels';
 import { getCircumstances } from '../../services/verdict/circumstances';
 import { getPastEclipses, getUpcomingEclipses } from '../../services/verdict/eclipseSchedule';
 import { MS_PER_MINUTE } from '../../utils/time';
@@ -25,7 +26,7 @@ interface EclipseChoiceProps {
   onEclipseChange(eclipse: Eclipse): void;
 }
 
-export function EclipseSheet({
+function EclipseSheet({
   eclipse: selectedEclipse,
   location,
   onEclipseChange,
@@ -84,15 +85,19 @@ export function EclipseSwitcher({
   ...choiceProps
 }: EclipseSwitcherProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormatter();
   const theme = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const { id, type } = choiceProps.eclipse;
-  const date = useFormatter().formatEclipseDate(id);
+  const date = format.formatEclipseDate(id);
   return (
     <>
       <ThemeContext value={isOnSky ? darkTheme : theme}>
         <Pill
-          label={showsType ? `${t(`common.eclipseType.${type}`)} · ${date}` : date}
+          label={
+            showsType ? formatTitleWithDate(format, t(`common.eclipseType.${type}`), id) : date
+          }
+          maxLineCount={showsType ? 2 : 1}
           accessibilityLabel={t('common.switcher.open', { date })}
           leading={showsType && <VerdictGlyph verdict={type} size={22} />}
           trailingIcon="chevron-down"

@@ -8,15 +8,18 @@ import type { Circumstances, Verdict } from '../../services/verdict/types';
 import { AppText } from '../ui/AppText';
 import { applyOpacity, useTheme, VERDICT_COLOR_TOKENS } from '../ui/theme';
 
+/** The opaque base keeps the contrast and the outline of the chip on a selected or pressed row. */
 export function VerdictChip({ verdict }: { verdict: Verdict }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const colorToken = VERDICT_COLOR_TOKENS[verdict];
   return (
-    <View style={[styles.chip, { backgroundColor: applyOpacity(colors[colorToken], 0.13) }]}>
-      <AppText variant="captionStrong" color={colorToken} maxFontSizeMultiplier={1.3}>
-        {t(`common.verdict.${verdict}`)}
-      </AppText>
+    <View style={[styles.base, { backgroundColor: colors.surface }]}>
+      <View style={[styles.chip, { backgroundColor: applyOpacity(colors[colorToken], 0.13) }]}>
+        <AppText variant="captionStrong" color={colorToken} maxFontSizeMultiplier={1.3}>
+          {t(`common.verdict.${verdict}`)}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -42,6 +45,7 @@ export function VerdictSummary({ circumstances }: { circumstances: Circumstances
 }
 
 const styles = StyleSheet.create({
+  base: { padding: 1, margin: -1, borderRadius: 13 },
   chip: { paddingHorizontal: 10, paddingVertical: 2, borderRadius: 12 },
   summary: { alignItems: 'flex-end', gap: 2, maxWidth: '39%' },
   summaryText: { textAlign: 'right' },

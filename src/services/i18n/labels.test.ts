@@ -12,6 +12,16 @@ test('a subtitle leaves out a region that has the name of the place', () => {
   expect(formatLocationSubtitle(spanish, findLocation('Cádiz'))).toBe('España');
 });
 
+test('a subtitle leaves out a region that has the name of the place in another language', () => {
+  expect(formatLocationSubtitle(spanish, findLocation('Tokyo'))).toBe('Japón');
+});
+
+test('a subtitle keeps each coordinate on the line of its hemisphere', () => {
+  expect(formatLocationSubtitle(spanish, findLocation('36.83, -4.42'))).toBe(
+    '36,8300°\u00A0N, 4,4200°\u00A0O',
+  );
+});
+
 test('a Spanish date line capitalises the weekday alone', () => {
   expect(formatDateLine(spanish, Date.UTC(2027, 7, 2))).toBe('Lunes, 2 de agosto de 2027');
 });

@@ -21,11 +21,11 @@ export function formatDateLine(format: Formatter, dateMs: number): string {
   return date.charAt(0).toUpperCase() + date.slice(1);
 }
 
-/** "Cádiz, Spain" for Tarifa. A region that repeats the place's own name is left out. */
-export function formatRegion(format: Formatter, place: PlaceNames): string {
+/** "Cádiz, Spain" for Tarifa. A region with the place's name in any language is omitted. */
+function formatRegion(format: Formatter, place: PlaceNames): string {
   const countryName = getCountryName(place.countryCode, format.language);
   const regionName = place.regionName?.[format.language];
-  return regionName && regionName !== place.name[format.language]
+  return regionName && !Object.values(place.name).includes(regionName)
     ? `${regionName}, ${countryName}`
     : countryName;
 }
@@ -37,11 +37,11 @@ export function formatLocationTitle(format: Formatter, location: ObserverLocatio
   return location.kind === 'place' ? name : format.t('common.near', { name });
 }
 
-/** The region of a gazetteer place, else the coordinates. */
+/** The region of a gazetteer place, else the coordinates, which wrap only between the axes. */
 export function formatLocationSubtitle(format: Formatter, location: ObserverLocation): string {
   return location.kind === 'place' && location.place
     ? formatRegion(format, location.place)
-    : format.formatCoordinates(location);
+    : format.formatCoordinates(location).replaceAll('° ', '°\u00A0');
 }
 
 /** "Totality begins", "Ends at sunset". */

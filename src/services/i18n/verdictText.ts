@@ -13,7 +13,7 @@ export interface Figure {
   caption: string;
 }
 
-export interface FilterRule {
+interface FilterRule {
   title: string;
   message: string;
   hasUnfilteredInterval: boolean;
@@ -112,8 +112,8 @@ export function formatFilterRule(
   const message = isApproximateLocation(location)
     ? t('detail.filter.approximate')
     : t('detail.filter.totality', {
-        start: format.formatTime(interval.startMs, utcOffsetMinutes),
-        end: format.formatTime(interval.endMs, utcOffsetMinutes),
+        start: preventLineBreaks(format.formatTime(interval.startMs, utcOffsetMinutes)),
+        end: preventLineBreaks(format.formatTime(interval.endMs, utcOffsetMinutes)),
       });
   return { title: t('detail.filter.totalityTitle'), message, hasUnfilteredInterval: true };
 }

@@ -28,10 +28,11 @@ function SafeTownRow({ eclipse, town }: { eclipse: Eclipse; town: SafeTown }): R
   const circumstances = getCircumstances(eclipse, town.location);
   const route = `${format.formatDistance(town.distanceKm)} ${format.formatCompassPoint(town.bearingDeg)}`;
   const summary = formatVerdictSummary(format, circumstances) ?? '';
+  const phase = t(`detail.phase.${circumstances.verdict === 'annular' ? 'annular' : 'total'}`);
   return (
     <ListRow
       title={`${formatLocationTitle(format, town.location)} · ${preventLineBreaks(route)}`}
-      subtitle={t('detail.safeTown', { duration: preventLineBreaks(summary) })}
+      subtitle={t('detail.safeTown', { duration: preventLineBreaks(summary), phase })}
       leading={<VerdictGlyph verdict={circumstances.verdict} />}
       trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
       onPress={() =>

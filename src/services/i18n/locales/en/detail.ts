@@ -6,7 +6,7 @@ export const detail = {
   magnitude: 'Magnitude',
   elevation: 'Elevation',
   path: 'On the map',
-  safeTown: 'Nearest town safely inside · {{duration}}',
+  safeTown: 'Nearest town safely inside, with {{duration}} of {{phase}}',
   source: {
     official: 'Official municipal verdict',
     officialMethod: 'Read from IGN’s maps at the town centre',
@@ -37,9 +37,9 @@ export const detail = {
   },
   mismatch: {
     official: '{{municipality}}: {{verdict}} (official)',
-    outside: 'This spot is outside the path: no {{phase}} here',
-    outsideBy: 'This spot is {{distance}} outside the path: no {{phase}} here',
-    belowHorizon: 'At this spot the Sun is below the horizon by then: no {{phase}} here',
+    outside: 'This spot is outside the path: no\u00A0{{phase}} here',
+    outsideBy: 'This spot is {{distance}} outside the path: no\u00A0{{phase}} here',
+    belowHorizon: 'At this spot the Sun is below the horizon by then: no\u00A0{{phase}} here',
     inside: 'By calculation this spot is inside the path, with about {{duration}} of {{phase}}',
     insideBy:
       'By calculation this spot is {{distance}} inside the path, with about {{duration}} of {{phase}}',
@@ -52,8 +52,8 @@ export const detail = {
     officialLimit:
       'The edge of the path runs through this municipality. That is too close to say which side you will be on.',
     belowHorizon: {
-      total: 'Totality happens while the Sun is below the horizon here.',
-      annular: 'The ring forms while the Sun is below the horizon here.',
+      total: 'Totality happens while the Sun is below the horizon\u00A0here.',
+      annular: 'The ring forms while the Sun is below the horizon\u00A0here.',
     },
   },
   filter: {

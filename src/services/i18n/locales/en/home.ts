@@ -27,6 +27,6 @@ export const home = {
   emptyHint: 'Save a few to compare them.',
   finished: {
     title: 'The last eclipse in this almanac has passed',
-    message: 'Update Umbrario for eclipses after {{date}}. You can still look back at past ones.',
+    message: 'Update Umbrario for eclipses after {{date}}. Past ones are still here.',
   },
 };

@@ -1,7 +1,7 @@
 export const places = {
   save: 'Save place',
   edit: 'Edit saved place',
-  saved: 'Saved to your places. Go back to add another.',
+  saved: 'Saved to your places. Go back to add\u00A0another.',
   removed: 'Removed {{label}}',
   undo: 'Undo',
   limitReached: 'You can save up to {{limit}} places. Remove one to make room.',

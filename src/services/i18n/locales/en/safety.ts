@@ -1,7 +1,7 @@
 export const safety = {
   welcomeTitle: 'Welcome to Umbrario',
   title: 'Eye safety',
-  intro: 'Six rules before you look. The Sun can damage your eyes permanently, without pain.',
+  intro: 'Six rules before you look. The Sun can damage your eyes for life, without pain.',
   rules: {
     certifiedFilters: {
       title: 'Use only certified filters',

@@ -32,7 +32,7 @@ export const compare: typeof english = {
     'El inicio es el primer momento visible, en la hora de cada lugar. La altura del Sol es la del máximo del eclipse.',
   addPlace: 'Añadir un lugar',
   empty: {
-    title: 'Aún no hay nada que comparar',
+    title: 'Nada que comparar todavía',
     message: 'Guarda dos o más lugares para saber desde cuál se verá mejor.',
   },
 };

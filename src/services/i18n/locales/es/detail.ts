@@ -8,7 +8,7 @@ export const detail: typeof english = {
   magnitude: 'Magnitud',
   elevation: 'Altitud',
   path: 'En el mapa',
-  safeTown: 'Localidad más cercana bien dentro de la franja · {{duration}}',
+  safeTown: 'Localidad más cercana bien dentro de la franja, con {{duration}} de {{phase}}',
   source: {
     official: 'Dato oficial del municipio',
     officialMethod: 'Según los mapas del IGN, en el centro urbano',
@@ -39,9 +39,9 @@ export const detail: typeof english = {
   },
   mismatch: {
     official: '{{municipality}}: {{verdict}} (oficial)',
-    outside: 'Este punto queda fuera de la franja: aquí no hay {{phase}}',
-    outsideBy: 'Este punto queda {{distance}} fuera de la franja: aquí no hay {{phase}}',
-    belowHorizon: 'En este punto el Sol estará bajo el horizonte: aquí no hay {{phase}}',
+    outside: 'Este punto queda fuera de la franja: aquí no\u00A0hay\u00A0{{phase}}',
+    outsideBy: 'Este punto queda {{distance}} fuera de la franja: aquí no\u00A0hay\u00A0{{phase}}',
+    belowHorizon: 'En este punto el Sol estará bajo el horizonte: aquí no\u00A0hay\u00A0{{phase}}',
     inside:
       'Según el cálculo, este punto queda dentro de la franja, con aprox. {{duration}} de {{phase}}',
     insideBy:
@@ -74,8 +74,8 @@ export const detail: typeof english = {
       'Usa filtros con certificado ISO\u00A012312-2 siempre que veas luz solar. El tiempo sin ellos depende de tu posición exacta.',
   },
   approximate: {
-    title: 'Posición aproximada, con un margen de {{accuracy}}',
-    message: 'Activa la ubicación precisa o elige tu punto en el mapa.',
+    title: 'Posición aproximada (±{{accuracy}})',
+    message: 'Activa la ubicación precisa o elige tu punto en\u00A0el\u00A0mapa.',
   },
   notVisible: {
     outsideShadow: 'En este eclipse, la sombra de la Luna no llega hasta aquí.',

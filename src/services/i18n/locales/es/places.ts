@@ -3,7 +3,7 @@ import type { places as english } from '../en/places';
 export const places: typeof english = {
   save: 'Guardar lugar',
   edit: 'Editar lugar guardado',
-  saved: 'Guardado en tus lugares. Vuelve atrás para añadir otro.',
+  saved: 'Guardado en tus lugares. Vuelve atrás para\u00A0añadir\u00A0otro.',
   removed: 'Has quitado {{label}}',
   undo: 'Deshacer',
   limitReached: 'Puedes guardar hasta {{limit}} lugares. Quita alguno para hacer sitio.',
