@@ -13,6 +13,15 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 }));
 const toolingZone = { target: ['./src', './index.ts'], from: ['./dev', './test', './scripts'] };
 
+const NON_TEXT_PARENT = ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/])';
+const bareStringRestrictions = ['JSXText[value=/\\S/]', 'JSXExpressionContainer > Literal'].map(
+  (child) => ({
+    selector: `${NON_TEXT_PARENT} > ${child}`,
+    message:
+      'A string outside a Text component is an error on a phone, although a browser accepts it.',
+  }),
+);
+
 module.exports = defineConfig([
   { ignores: ['data/', 'screenshots/', '**/dist/', '**/.expo/', 'android/', 'ios/'] },
   expoConfig,
@@ -41,6 +50,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...layerZones, toolingZone] }],
+      'no-restricted-syntax': ['error', ...bareStringRestrictions],
       'no-restricted-globals': ['error', '__DEV__'],
       'no-restricted-properties': [
         'error',
