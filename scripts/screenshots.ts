@@ -68,6 +68,7 @@ async function captureScene(
   serverUrl: string,
   scene: Scene,
   language: Language,
+  size: string,
 ): Promise<string[]> {
   const { name, runSteps, scenario, settings, ...launchOptions } = scene;
   const { page, problems } = await openApp(
@@ -78,27 +79,23 @@ async function captureScene(
       scenario: { isClockRunning: false, ...scenario },
       settings: { ...settings, language },
     },
-    SIZES[options.size[0]].viewport,
+    SIZES[size].viewport,
   );
   const session = await page.context().newCDPSession(page);
-  await setSafeAreaInsets(session, SIZES[options.size[0]].insets);
+  await setSafeAreaInsets(session, SIZES[size].insets);
   await runSteps?.(page, i18nByLanguage[language].t);
   await page.waitForLoadState('networkidle');
   const scaleSuffix = fontScale > 1 ? `.x${fontScale}` : '';
-  for (const size of options.size) {
-    await page.setViewportSize(SIZES[size].viewport);
-    await setSafeAreaInsets(session, SIZES[size].insets);
-    for (const theme of THEMES.filter((candidate) => options.theme.includes(candidate))) {
-      await page.emulateMedia({ colorScheme: theme });
+  for (const theme of THEMES.filter((candidate) => options.theme.includes(candidate))) {
+    await page.emulateMedia({ colorScheme: theme });
+    await page.waitForTimeout(SETTLE_MS);
+    if (fontScale > 1) {
+      await applyFontScale(page, fontScale);
       await page.waitForTimeout(SETTLE_MS);
-      if (fontScale > 1) {
-        await applyFontScale(page, fontScale);
-        await page.waitForTimeout(SETTLE_MS);
-      }
-      await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, `${name}.${language}.${theme}.${size}${scaleSuffix}.png`),
-      });
     }
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `${name}.${language}.${theme}.${size}${scaleSuffix}.png`),
+    });
   }
   await page.close();
   return problems;
@@ -112,16 +109,20 @@ async function captureScenes(): Promise<void> {
   const browser = await launchChromium();
   const limit = pLimit(PAGE_CONCURRENCY);
 
-  async function reportScene(scene: Scene, language: Language): Promise<void> {
-    const problems = await captureScene(browser, server.url, scene, language).catch(
+  async function reportScene(scene: Scene, language: Language, size: string): Promise<void> {
+    const problems = await captureScene(browser, server.url, scene, language, size).catch(
       (error: Error) => [error.message],
     );
-    console.log([`${scene.name}.${language}`, ...problems].join('\n  '));
+    console.log([`${scene.name}.${language}.${size}`, ...problems].join('\n  '));
     if (problems.length > 0) process.exitCode = 1;
   }
 
   await Promise.all(
-    scenes.flatMap((scene) => languages.map((language) => limit(reportScene, scene, language))),
+    scenes.flatMap((scene) =>
+      languages.flatMap((language) =>
+        options.size.map((size) => limit(reportScene, scene, language, size)),
+      ),
+    ),
   );
   await browser.close();
   server.stopServer();
