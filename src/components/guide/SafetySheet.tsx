@@ -5,7 +5,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Milestone } from '../../services/guide/milestones';
-import { AppText } from '../ui/AppText';
+import { AppText, DenseText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { SCREEN_MARGIN, useTheme } from '../ui/theme';
@@ -100,10 +100,12 @@ export function SafetySheet({ milestone, isAnnular }: SafetySheetProps): ReactEl
           />
         </View>
         <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 8 }]}>
-          <Rules
-            filterRule={t(`guide.safetySheet.${rule}`)}
-            opticsRule={t('guide.safetySheet.optics')}
-          />
+          <DenseText>
+            <Rules
+              filterRule={t(`guide.safetySheet.${rule}`)}
+              opticsRule={t('guide.safetySheet.optics')}
+            />
+          </DenseText>
         </ScrollView>
       </View>
     </Animated.View>

@@ -9,6 +9,9 @@ import { AppText, DenseText } from '../../ui/AppText';
 import { applyOpacity, FONTS, MIN_TOUCH_SIZE, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
+/** At this scale, five labels still fit one row of a small phone with space between them. */
+const MAX_LABEL_FONT_SCALE = 1.15;
+
 interface EventPickerProps {
   circumstances: Circumstances;
   events: VisibleEvent[];
@@ -32,31 +35,32 @@ export function EventPicker({
   };
   return (
     <View style={styles.picker}>
-      <DenseText>
-        <View
-          style={[styles.segments, { backgroundColor: colors.surface, borderColor: colors.border }]}
-        >
-          {events.map((event) => {
-            const isSelected = event.name === selectedEvent.name;
-            return (
-              <Touchable
-                key={event.name}
-                aria-label={formatEventTitle(format, event, circumstances)}
-                aria-selected={isSelected}
-                onPress={() => onSelect(event)}
-                style={[styles.segment, isSelected && selectedStyle]}
+      <View
+        style={[styles.segments, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      >
+        {events.map((event) => {
+          const isSelected = event.name === selectedEvent.name;
+          return (
+            <Touchable
+              key={event.name}
+              aria-label={formatEventTitle(format, event, circumstances)}
+              aria-selected={isSelected}
+              onPress={() => onSelect(event)}
+              style={[styles.segment, isSelected && selectedStyle]}
+            >
+              <AppText
+                color={isSelected ? 'accent' : 'textPrimary'}
+                isCentered
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                style={styles.label}
               >
-                <AppText
-                  color={isSelected ? 'accent' : 'textPrimary'}
-                  isCentered
-                  style={styles.label}
-                >
-                  {format.t(`compass.event.${getEventKind(event, centralPhase)}`)}
-                </AppText>
-              </Touchable>
-            );
-          })}
-        </View>
+                {format.t(`compass.event.${getEventKind(event, centralPhase)}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+      <DenseText>
         <AppText variant="caption" color="textSecondary" isCentered>
           {formatEventTitle(format, selectedEvent, circumstances)}
           {' · '}
