@@ -65,7 +65,7 @@ export function GuideSky({ sunAreaTop, sunAreaSize, ...moment }: GuideSkyProps):
 
   const fadeStartY = Math.max(sunAreaCentreY, Math.min(sunCentreY + sunRadius / 2, horizonLimitY));
   const shadeStops = [
-    ...createFadeStops(0, sunAreaCentreY, HEADER_SHADE_OPACITY, 0),
+    ...createFadeStops(0, sunAreaCentreY - sunRadius / 2, HEADER_SHADE_OPACITY, 0),
     ...createFadeStops(fadeStartY, height, 0, 1),
   ];
 
