@@ -10,7 +10,7 @@ export const forecast = {
     unknown: 'No figure yet',
   },
   peakCloud: '{{percent}} cloud at {{time}}, near {{peak}}',
-  peakCloudMissing: 'The forecast has no value for {{time}}, near {{peak}}',
+  peakCloudMissing: 'No value for {{time}}, near {{peak}}',
   peakName: {
     total: 'totality',
     annular: 'the ring',

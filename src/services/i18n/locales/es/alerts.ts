@@ -17,7 +17,7 @@ export const alerts: typeof english = {
   settingsNote: 'Los avisos de cada lugar se activan en su pantalla. No necesitan conexión.',
   place: {
     switch: 'Avisos de este lugar',
-    unsaved: 'Al activarlos se guarda el lugar',
+    unsaved: 'Se guardará el lugar',
     off: 'No necesitan conexión',
     scheduled_one: '{{count}} aviso programado',
     scheduled_other: '{{count}} avisos programados',
@@ -25,7 +25,7 @@ export const alerts: typeof english = {
     otherEclipse: 'Para el próximo eclipse aquí, el {{date}}.',
     reason: {
       scheduling: 'Programando…',
-      permission: 'Las notificaciones no están permitidas',
+      permission: 'Notificaciones desactivadas',
       leftOut: 'No caben: hay demasiados lugares con avisos',
       failed: 'No se han podido programar',
       kindsOff: 'Los avisos que quedan están desactivados en Ajustes',

@@ -12,7 +12,7 @@ export const forecast: typeof english = {
     unknown: 'Aún sin dato',
   },
   peakCloud: '{{percent}} a las {{time}}, cerca {{peak}}',
-  peakCloudMissing: 'La previsión no tiene dato para las {{time}}, cerca {{peak}}',
+  peakCloudMissing: 'Sin dato a las {{time}}, cerca {{peak}}',
   peakName: {
     total: 'de la totalidad',
     annular: 'del anillo',
@@ -60,7 +60,7 @@ export const forecast: typeof english = {
   nextTry: 'Nuevo intento en {{count}} min.',
   loading: 'Consultando la previsión…',
   needsConnection: 'La previsión necesita conexión',
-  worksOffline: 'Las horas del eclipse y la brújula siguen funcionando.',
+  worksOffline: 'El horario y la brújula siguen funcionando.',
   notOpen: {
     title: 'Habrá previsión a partir del {{date}}',
     message:

@@ -119,7 +119,7 @@ export const guide: typeof english = {
   },
   safetySheet: {
     title: 'Protege tus ojos',
-    optics: 'Cámaras y prismáticos necesitan su propio filtro.',
+    optics: 'Cámaras y prismáticos exigen su propio filtro solar.',
     filterRule:
       'Mira al Sol solo con filtros certificados ISO\u00A012312-2, nunca con gafas de sol.',
     annular:
@@ -170,7 +170,7 @@ export const guide: typeof english = {
     title: 'Ensayo',
     subtitle: '{{place}} · No es el eclipse real',
     rowTitle: 'Ensaya el eclipse',
-    rowSubtitle: 'Dos minutos, con voz y vibración',
+    rowSubtitle: '2 min, con voz y vibración',
     warning: 'Ensayo · No mires al Sol',
     start: 'Empezar el ensayo',
     restart: 'Repetir el ensayo',
