@@ -7,6 +7,7 @@ import type { Scene } from './scene';
 const ECLIPSE_ID = '2027-08-02';
 const FINAL_WEEK_TIME = '2027-07-28T10:00:00Z';
 const cadiz = findLocation('Cádiz');
+const madrid = findLocation('Madrid');
 const savedPlaces = ['Cádiz', 'Tarifa', 'Madrid'].map((name) => ({ location: findLocation(name) }));
 
 function createScene(
@@ -45,7 +46,7 @@ export const scenes: Scene[] = [
     ),
     settings: { use24h: false },
   },
-  createScene('partial', {}, findLocation('Madrid')),
+  createScene('partial', {}, madrid),
   createOfflineScene('cached', '2027-07-28T08:00:00Z'),
   createOfflineScene('stale', '2027-07-27T08:00:00Z'),
   createOfflineScene('missing-values', '2027-07-28T09:48:00Z', (hour) =>
@@ -58,7 +59,7 @@ export const scenes: Scene[] = [
   createScene('refused', { connectivity: 'error' }),
   createScene('not-open', { time: '2027-01-10T12:00:00Z' }),
   createScene('past', { time: '2027-08-03T12:00:00Z' }),
-  createScene('not-visible', { time: '2027-02-02T12:00:00Z' }, cadiz, '2027-02-06'),
+  createScene('not-visible', { time: '2027-02-02T12:00:00Z' }, madrid, '2027-02-06'),
   { name: 'forecast-on-home', scenario: { time: FINAL_WEEK_TIME }, savedPlaces },
   {
     name: 'forecast-on-compare',
