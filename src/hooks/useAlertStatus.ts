@@ -40,10 +40,10 @@ export function useReconcileAlerts(): () => Promise<void> {
 /** Returns a function that asks for the notification permission and then reconciles. */
 export function useRequestAlertPermission(): () => Promise<void> {
   const { alertScheduler } = useServices();
-  const reconcile = useReconcileAlerts();
+  const runReconciliation = useReconcileAlerts();
   // After a failed prompt, the reconciliation reports the permission that is still missing.
   return useCallback(
-    () => ensureNotificationPermission(alertScheduler).then(reconcile, reconcile),
-    [alertScheduler, reconcile],
+    () => ensureNotificationPermission(alertScheduler).then(runReconciliation, runReconciliation),
+    [alertScheduler, runReconciliation],
   );
 }

@@ -15,7 +15,7 @@ export function TestAlertRow(): ReactElement {
   const { alertScheduler, clock } = useServices();
   const format = useFormatter();
   const showToast = useShowToast();
-  const reconcile = useReconcileAlerts();
+  const reconcileAlerts = useReconcileAlerts();
   const settingsAction = useSystemSettingsAction('notifications');
 
   async function sendAlert(): Promise<void> {
@@ -25,7 +25,7 @@ export function TestAlertRow(): ReactElement {
       action: result === 'denied' ? settingsAction : undefined,
     });
     // The test may have obtained the permission that other alerts were waiting for.
-    await reconcile();
+    await reconcileAlerts();
   }
 
   return (

@@ -23,7 +23,7 @@ const NO_PLACES = createUserData([]);
 
 function createFixture(overrides?: Partial<Scenario>) {
   const { scenario, clock, scheduler } = createSchedulerFixture(overrides);
-  const reconcile = (userData: UserData, request: Partial<ReconcileRequest> = {}) =>
+  const runReconciliation = (userData: UserData, request: Partial<ReconcileRequest> = {}) =>
     reconcileAlerts({
       scheduler,
       clock,
@@ -32,7 +32,7 @@ function createFixture(overrides?: Partial<Scenario>) {
       isUserDataComplete: true,
       ...request,
     });
-  return { scenario, clock, scheduler, reconcile };
+  return { scenario, clock, scheduler, runReconciliation };
 }
 
 function createOtherAlert(kind: Alert['kind']): Alert {
@@ -40,81 +40,87 @@ function createOtherAlert(kind: Alert['kind']): Alert {
 }
 
 test('a second reconciliation changes nothing', async () => {
-  const { scheduler, reconcile } = createFixture();
-  await reconcile(TARIFA_DATA);
-  await reconcile(TARIFA_DATA);
+  const { scheduler, runReconciliation } = createFixture();
+  await runReconciliation(TARIFA_DATA);
+  await runReconciliation(TARIFA_DATA);
   expect(scheduler.calls).toHaveLength(5);
 });
 
 test('overlapping reconciliations leave the alerts of the last call', async () => {
-  const { scheduler, reconcile } = createFixture();
-  await Promise.all([reconcile(TARIFA_DATA), reconcile(NO_PLACES)]);
+  const { scheduler, runReconciliation } = createFixture();
+  await Promise.all([runReconciliation(TARIFA_DATA), runReconciliation(NO_PLACES)]);
   expect(scheduler.getScheduledAlerts()).toEqual([]);
 });
 
 test('a change of language rewrites the alerts', async () => {
-  const { scheduler, reconcile } = createFixture();
-  await reconcile(TARIFA_DATA);
-  await reconcile(TARIFA_DATA, { format: SPANISH });
+  const { scheduler, runReconciliation } = createFixture();
+  await runReconciliation(TARIFA_DATA);
+  await runReconciliation(TARIFA_DATA, { format: SPANISH });
   expect(scheduler.getScheduledAlerts()[0].title).toBe('Place 0: eclipse mañana');
 });
 
 test('it never prompts for the permission', async () => {
-  const { reconcile } = createFixture({ notificationPermission: 'undetermined' });
-  expect((await reconcile(TARIFA_DATA)).permission).toBe('undetermined');
+  const { runReconciliation } = createFixture({ notificationPermission: 'undetermined' });
+  expect((await runReconciliation(TARIFA_DATA)).permission).toBe('undetermined');
 });
 
 test('alerts are scheduled again once exact alarms are allowed', async () => {
-  const { scenario, scheduler, reconcile } = createFixture({ hasExactAlarmPermission: false });
-  await reconcile(TARIFA_DATA);
+  const { scenario, scheduler, runReconciliation } = createFixture({
+    hasExactAlarmPermission: false,
+  });
+  await runReconciliation(TARIFA_DATA);
   scenario.setState({ hasExactAlarmPermission: true });
-  await reconcile(TARIFA_DATA);
+  await runReconciliation(TARIFA_DATA);
   expect(scheduler.calls).toHaveLength(10);
 });
 
 test('the filter reminder and the test alert are never cancelled', async () => {
-  const { scheduler, reconcile } = createFixture();
+  const { scheduler, runReconciliation } = createFixture();
   await scheduler.scheduleAlert(createOtherAlert('filterReminder'));
   await scheduler.scheduleAlert(createOtherAlert('test'));
-  await reconcile(NO_PLACES);
+  await runReconciliation(NO_PLACES);
   expect(scheduler.getScheduledAlerts()).toHaveLength(2);
 });
 
 test('a full schedule has room for the filter reminder and the test alert', async () => {
-  const { scheduler, reconcile } = createFixture();
-  await reconcile(createUserData(createTotalLocations(70), { alertKinds: ['totalityEnd'] }));
+  const { scheduler, runReconciliation } = createFixture();
+  await runReconciliation(
+    createUserData(createTotalLocations(70), { alertKinds: ['totalityEnd'] }),
+  );
   await scheduler.scheduleAlert(createOtherAlert('filterReminder'));
   await scheduler.scheduleAlert(createOtherAlert('test'));
   expect(scheduler.getScheduledAlerts()).toHaveLength(64);
 });
 
 test('an alert that is due but not yet delivered is not cancelled', async () => {
-  const { scheduler, reconcile } = createFixture();
-  await reconcile(TARIFA_DATA);
+  const { scheduler, runReconciliation } = createFixture();
+  await runReconciliation(TARIFA_DATA);
   const endAlert = scheduler.getScheduledAlerts()[4];
-  await reconcile(TARIFA_DATA, { clock: { getTimeMs: () => endAlert.fireAtMs + 500 } });
+  await runReconciliation(TARIFA_DATA, { clock: { getTimeMs: () => endAlert.fireAtMs + 500 } });
   expect(scheduler.getScheduledAlerts()).toContain(endAlert);
 });
 
 test('a notification in an unknown format is cancelled', async () => {
-  const { scheduler, reconcile } = createFixture();
+  const { scheduler, runReconciliation } = createFixture();
   scheduler.getPendingAlerts = async () => [{ id: 'old', alert: null, needsRescheduling: true }];
-  await reconcile(NO_PLACES);
+  await runReconciliation(NO_PLACES);
   expect(scheduler.calls).toEqual([{ method: 'cancelAlert', id: 'old' }]);
 });
 
 describe('after a failed storage read', () => {
   test('the alerts of a place that was not loaded are kept', async () => {
-    const { scheduler, reconcile } = createFixture();
-    await reconcile(TARIFA_DATA);
-    await reconcile(NO_PLACES, { isUserDataComplete: false });
+    const { scheduler, runReconciliation } = createFixture();
+    await runReconciliation(TARIFA_DATA);
+    await runReconciliation(NO_PLACES, { isUserDataComplete: false });
     expect(scheduler.getScheduledAlerts()).toHaveLength(5);
   });
 
   test('a place that was loaded still follows the settings', async () => {
-    const { scheduler, reconcile } = createFixture();
-    await reconcile(TARIFA_DATA);
-    await reconcile(createUserData([TARIFA], { alertKinds: [] }), { isUserDataComplete: false });
+    const { scheduler, runReconciliation } = createFixture();
+    await runReconciliation(TARIFA_DATA);
+    await runReconciliation(createUserData([TARIFA], { alertKinds: [] }), {
+      isUserDataComplete: false,
+    });
     expect(scheduler.getScheduledAlerts()).toEqual([]);
   });
 });
@@ -122,10 +128,10 @@ describe('after a failed storage read', () => {
 test.each(['getPendingAlerts', 'scheduleAlert', 'cancelAlert'] as const)(
   'a failure of %s is reported and not thrown',
   async (method) => {
-    const { scheduler, reconcile } = createFixture();
-    await reconcile(TARIFA_DATA);
+    const { scheduler, runReconciliation } = createFixture();
+    await runReconciliation(TARIFA_DATA);
     scheduler.failingMethods.add(method);
-    const status = await reconcile(createUserData([MADRID]));
+    const status = await runReconciliation(createUserData([MADRID]));
     expect(status.hasFailure).toBe(true);
   },
 );
@@ -159,7 +165,7 @@ describe('after any sequence of changes and scheduler failures', () => {
   test('one reconciliation leaves exactly the expected alerts', async () => {
     await fc.assert(
       fc.asyncProperty(fc.array(stepArbitrary, { minLength: 1 }), async (steps) => {
-        const { scenario, clock, scheduler, reconcile } = createFixture();
+        const { scenario, clock, scheduler, runReconciliation } = createFixture();
         const savedIndexes = new Set<number>();
         let userData = NO_PLACES;
         for (const step of steps) {
@@ -178,12 +184,12 @@ describe('after any sequence of changes and scheduler failures', () => {
           };
           scenario.setState(step.phone);
           step.failingMethods.forEach((method) => scheduler.failingMethods.add(method));
-          await reconcile(userData, { format: step.format });
+          await runReconciliation(userData, { format: step.format });
           scheduler.failingMethods.clear();
         }
 
         const { format, phone } = steps[steps.length - 1];
-        await reconcile(userData, { format });
+        await runReconciliation(userData, { format });
         const expectedAlerts = computeExpectedAlerts(userData, format, clock.getTimeMs())
           .flatMap(({ alerts }) => alerts)
           .filter(() => phone.notificationPermission === 'granted');

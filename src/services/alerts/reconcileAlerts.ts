@@ -30,7 +30,7 @@ interface SystemState {
 }
 
 /** The app and the background task share one JavaScript runtime, and so this queue. */
-const enqueue = pLimit(1);
+const enqueueTask = pLimit(1);
 
 async function readSystemState(scheduler: AlertScheduler): Promise<SystemState> {
   const [permission, canScheduleExactAlerts, allAlerts] = await Promise.all([
@@ -118,5 +118,5 @@ async function runReconciliation(request: ReconcileRequest): Promise<AlertStatus
  * one at a time, in call order. A scheduler failure is reported in the result and not thrown.
  */
 export function reconcileAlerts(request: ReconcileRequest): Promise<AlertStatus> {
-  return enqueue(runReconciliation, request);
+  return enqueueTask(runReconciliation, request);
 }

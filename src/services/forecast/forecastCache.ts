@@ -36,7 +36,7 @@ export class ForecastCache {
     fetchingPointKey: null,
   }));
 
-  private readonly enqueue = pLimit(1);
+  private readonly enqueueTask = pLimit(1);
   private readonly storedRecords = new Map<string, ForecastRecord>();
   private savedPointKeys = new Set<string>();
   private loading: Promise<void> | undefined;
@@ -61,7 +61,7 @@ export class ForecastCache {
     trigger: RequestTrigger,
     signal?: AbortSignal,
   ): Promise<void> {
-    return this.enqueue(async () => {
+    return this.enqueueTask(async () => {
       await this.ensureLoaded();
       if (signal?.aborted) return;
 

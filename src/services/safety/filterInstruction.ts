@@ -53,7 +53,7 @@ export function computeViewingConditions(
 }
 
 /** Null only for a total verdict that has an unfiltered interval. */
-export function findSpotRestriction(conditions: ViewingConditions): SpotRestriction | null {
+function findSpotRestriction(conditions: ViewingConditions): SpotRestriction | null {
   const { verdict, mismatch } = conditions.circumstances;
   if (verdict === 'none') return 'notVisible';
   if (mismatch !== null) return 'mismatch';
