@@ -11,7 +11,7 @@ import { startBrowserSession } from './browserSession';
 
 /** Longer than the map's inertia and its slowest animation. */
 const SETTLE_MS = 1500;
-const COORDINATES_PATTERN = /(\d+\.\d+)° ([NS]), (\d+\.\d+)° ([EW])/;
+const COORDINATES_PATTERN = /(\d+\.\d+)°\s([NS]), (\d+\.\d+)°\s([EW])/;
 const STRAIT = { latitude: 35.9, longitude: -5.6 };
 /** Clear of the controls, the notice and the card. */
 const TARGET = { x: 290, y: 230 };

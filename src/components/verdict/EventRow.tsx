@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatEventDetails, formatEventTitle } from '../../services/i18n/labels';
 import { getCircumstances } from '../../services/verdict/circumstances';
+import { getSymbolVerdict } from '../../services/verdict/verdictRules';
 import { VERDICT_COLOR_TOKENS } from '../ui/theme';
 import { EventGlyph, type EventProps } from './EventGlyph';
 import { TimeRow } from './TimeRow';
@@ -17,7 +18,7 @@ export function EventRow({ eclipse, location, event }: EventProps): ReactElement
       title={formatEventTitle(format, event, circumstances)}
       details={formatEventDetails(format, event, circumstances)}
       time={format.formatTime(event.timeMs, circumstances.utcOffsetMinutes)}
-      timeColor={isCentral ? VERDICT_COLOR_TOKENS[circumstances.verdict] : 'textPrimary'}
+      timeColor={isCentral ? VERDICT_COLOR_TOKENS[getSymbolVerdict(circumstances)] : 'textPrimary'}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { decideVerdict } from './verdictRules';
+import { decideVerdict, getSymbolVerdict } from './verdictRules';
 
 test.each([
   ['an invisible eclipse overrides the official row', 'none', null, 'total', 'none', 'computed'],
@@ -24,4 +24,8 @@ test.each([
   expect(decideVerdict({ visibleType, limitDistanceKm: null, officialVerdict }).mismatch).toBe(
     mismatch,
   );
+});
+
+test('an officially total spot outside the path does not get the symbol of totality', () => {
+  expect(getSymbolVerdict({ verdict: 'total', mismatch: 'spotOutsidePath' })).toBe('limit');
 });

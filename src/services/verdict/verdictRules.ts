@@ -14,6 +14,11 @@ export function isCentralVerdict(verdict: Verdict): verdict is 'total' | 'annula
   return verdict === 'total' || verdict === 'annular';
 }
 
+/** Where there is room for one colour or glyph, a mismatch takes that of an uncertain verdict. */
+export function getSymbolVerdict({ verdict, mismatch }: Circumstances): Verdict {
+  return mismatch ? 'limit' : verdict;
+}
+
 function findMismatch(official: Verdict, computed: Verdict): VerdictMismatch | null {
   if (isCentralVerdict(official) === isCentralVerdict(computed)) return null;
   return isCentralVerdict(official) ? 'spotOutsidePath' : 'spotInsidePath';

@@ -7,6 +7,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { formatVerdictSummary } from '../../../services/i18n/labels';
 import type { ComparisonRow } from '../../../services/places/comparison';
 import type { Circumstances } from '../../../services/verdict/types';
+import { getSymbolVerdict } from '../../../services/verdict/verdictRules';
 import { CloudCoverLabel } from '../../forecast/CloudCoverLabel';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { PrimaryPlaceIcon } from '../../places/PrimaryPlaceIcon';
@@ -101,7 +102,7 @@ export const ComparisonCard = memo(function ComparisonCard({
 }: ComparisonCardProps): ReactElement {
   const navigation = useAppNavigation();
   const { label, location } = row.savedPlace;
-  const { verdict, mismatch, visible } = row.circumstances;
+  const { verdict, visible } = row.circumstances;
   return (
     <Touchable
       testID="comparison-card"
@@ -110,7 +111,7 @@ export const ComparisonCard = memo(function ComparisonCard({
       <DenseText>
         <Card style={styles.card}>
           <View style={styles.titleLine}>
-            <VerdictGlyph verdict={mismatch ? 'limit' : verdict} size={28} />
+            <VerdictGlyph verdict={getSymbolVerdict(row.circumstances)} size={28} />
             <View style={styles.nameColumn}>
               <View style={styles.name}>
                 <AppText variant="label" style={styles.label}>

@@ -6,6 +6,7 @@ import type { SavedPlace } from '../../../db/savedPlaces';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { formatLocationSubtitle } from '../../../services/i18n/labels';
 import { getCircumstances } from '../../../services/verdict/circumstances';
+import { getSymbolVerdict } from '../../../services/verdict/verdictRules';
 import { CloudCoverLabel } from '../../forecast/CloudCoverLabel';
 import { PrimaryPlaceIcon } from '../../places/PrimaryPlaceIcon';
 import { DenseText } from '../../ui/AppText';
@@ -53,9 +54,7 @@ export const SavedPlaceRow = memo(function SavedPlaceRow({
           titleAccessory={isPrimary && <PrimaryPlaceIcon />}
           subtitle={formatLocationSubtitle(format, location)}
           footer={<CloudCoverLabel eclipse={eclipse} location={location} />}
-          leading={
-            <VerdictGlyph verdict={circumstances.mismatch ? 'limit' : circumstances.verdict} />
-          }
+          leading={<VerdictGlyph verdict={getSymbolVerdict(circumstances)} />}
           trailing={<VerdictSummary circumstances={circumstances} />}
           onPress={() => onOpen(savedPlace)}
           onLongPress={() => onEdit(savedPlace)}
