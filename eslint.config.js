@@ -36,7 +36,16 @@ module.exports = defineConfig([
       // require() defers the evaluation of a data set until its first use.
       '@typescript-eslint/no-require-imports': ['error', { allow: ['/data/generated/'] }],
       'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['internal', 'parent'], 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
     },
+    settings: { 'import/internal-regex': '^@/' },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -4,33 +4,38 @@ import { randomUUID } from 'expo-crypto';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
-import { App } from './src/components/App';
-import { createMapboxMapView } from './src/components/map/mapbox/createMapboxMapView';
-import { createNativeWidgetPublisher } from './src/components/widget/nativeWidgetPublisher';
-import { createExpoAlertScheduler } from './src/services/alerts/expoAlertScheduler';
-import { registerBackgroundTask } from './src/services/background/backgroundTask';
-import { systemClock } from './src/services/device/clock';
-import { expoHaptics } from './src/services/device/expoHaptics';
-import { expoHeadingProvider } from './src/services/device/expoHeadingProvider';
-import { expoLocationProvider } from './src/services/device/expoLocationProvider';
-import { expoScreenWakeLock } from './src/services/device/expoScreenWakeLock';
-import { expoSpeechSynthesizer } from './src/services/device/expoSpeechSynthesizer';
-import { nativeAppLifecycle } from './src/services/device/nativeAppLifecycle';
-import { createOpenMeteoClient } from './src/services/forecast/openMeteoClient';
-import type { Services } from './src/services/services';
-import { createPostHogTelemetry } from './src/services/telemetry/postHogTelemetry';
+import { App } from '@/components/App';
+import { createMapboxMapView } from '@/components/map/mapbox/createMapboxMapView';
+import { createNativeWidgetPublisher } from '@/components/widget/nativeWidgetPublisher';
+import { registerBackgroundTask } from '@/services/adapters/backgroundTask';
+import { systemClock } from '@/services/adapters/clock';
+import { createExpoAlertScheduler } from '@/services/adapters/expoAlertScheduler';
+import { expoDeviceLocale } from '@/services/adapters/expoDeviceLocale';
+import { expoHaptics } from '@/services/adapters/expoHaptics';
+import { expoHeadingProvider } from '@/services/adapters/expoHeadingProvider';
+import { expoLocationProvider } from '@/services/adapters/expoLocationProvider';
+import { expoScreenWakeLock } from '@/services/adapters/expoScreenWakeLock';
+import { expoSpeechSynthesizer } from '@/services/adapters/expoSpeechSynthesizer';
+import { nativeAppLifecycle } from '@/services/adapters/nativeAppLifecycle';
+import { nativeLinking } from '@/services/adapters/nativeLinking';
+import { createOpenMeteoClient } from '@/services/adapters/openMeteoClient';
+import { createPostHogTelemetry } from '@/services/adapters/postHogTelemetry';
+import type { Services } from '@/services/services';
+import { createStores } from '@/services/stores/createStores';
 
 const services: Services = {
   alertScheduler: createExpoAlertScheduler(),
   appLifecycle: nativeAppLifecycle,
   clock: systemClock,
   createId: randomUUID,
+  deviceLocale: expoDeviceLocale,
   forecastClient: createOpenMeteoClient({
     baseUrl: process.env.EXPO_PUBLIC_OPEN_METEO_BASE_URL,
     apiKey: process.env.EXPO_PUBLIC_OPEN_METEO_API_KEY,
   }),
   haptics: expoHaptics,
   headingProvider: expoHeadingProvider,
+  linking: nativeLinking,
   locationProvider: expoLocationProvider,
   OnlineMapView: createMapboxMapView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
   screenWakeLock: expoScreenWakeLock,
@@ -43,7 +48,9 @@ const services: Services = {
   widgetPublisher: createNativeWidgetPublisher(),
 };
 
+const pendingStores = createStores(services);
+
 void preventAutoHideAsync();
 // The system can start the task without any screen, so it is defined at module scope.
 void registerBackgroundTask(services);
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(App, { pendingStores }));

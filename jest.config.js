@@ -9,10 +9,21 @@ const TRANSPILED_PACKAGES = [
   'd3-',
   'internmap',
   'flatqueue',
+  'memoize',
+  'mimic-function',
 ];
 
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+const [, babelOptions] = expoPreset.transform[SOURCE_PATTERN];
+const caller = { ...babelOptions.caller, supportsReactCompiler: true };
+
 const sharedConfig = {
-  transform: { ...expoPreset.transform, '\\.mjs$': 'babel-jest' },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: {
+    ...expoPreset.transform,
+    [SOURCE_PATTERN]: ['babel-jest', { ...babelOptions, caller }],
+    '\\.mjs$': 'babel-jest',
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`],
   modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
 };

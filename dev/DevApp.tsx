@@ -3,11 +3,15 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
-import { App } from '../src/components/App';
-import { expoHaptics } from '../src/services/device/expoHaptics';
-import { expoScreenWakeLock } from '../src/services/device/expoScreenWakeLock';
-import { expoSpeechSynthesizer } from '../src/services/device/expoSpeechSynthesizer';
-import type { Services } from '../src/services/services';
+import { App } from '@/components/App';
+import { StoresContext } from '@/hooks/useStores';
+import { expoDeviceLocale } from '@/services/adapters/expoDeviceLocale';
+import { expoHaptics } from '@/services/adapters/expoHaptics';
+import { expoScreenWakeLock } from '@/services/adapters/expoScreenWakeLock';
+import { expoSpeechSynthesizer } from '@/services/adapters/expoSpeechSynthesizer';
+import type { Services } from '@/services/services';
+import { createStores } from '@/services/stores/createStores';
+
 import { createSeededStorage, type LaunchOptions } from './launchOptions';
 import { ScenarioPanel } from './panel/ScenarioPanel';
 import { createScenarioStore } from './scenario';
@@ -17,23 +21,27 @@ import { createStandIns } from './standIns/createStandIns';
 async function createPreparedApp(options: LaunchOptions): Promise<ReactElement> {
   const scenario = createScenarioStore(options.scenario);
   const standIns = createStandIns(scenario, await createSeededStorage(options), randomUUID);
-  return <App services={standIns} initialRoutes={options.routes} />;
+  return <App pendingStores={createStores(standIns)} initialRoutes={options.routes} />;
 }
 
 /** An ordinary launch keeps its data, and uses the adapters that need no key or permission. */
-function createInteractiveApp(): ReactElement {
+async function createInteractiveApp(): Promise<ReactElement> {
   const scenario = createScenarioStore();
   const standIns = createStandIns(scenario, AsyncStorage, randomUUID);
   const services: Services = {
     ...standIns,
+    deviceLocale: expoDeviceLocale,
     haptics: expoHaptics,
     screenWakeLock: expoScreenWakeLock,
     speechSynthesizer: expoSpeechSynthesizer,
   };
+  const pendingStores = createStores(services);
   return (
     <>
-      <App services={services} />
-      <ScenarioPanel scenario={scenario} standIns={standIns} />
+      <App pendingStores={pendingStores} />
+      <StoresContext value={await pendingStores}>
+        <ScenarioPanel scenario={scenario} standIns={standIns} />
+      </StoresContext>
     </>
   );
 }

@@ -1,14 +1,15 @@
-import type { Route } from '../src/components/navigation/routes';
-import { getEclipse } from '../src/db/eclipses';
-import type { ObserverLocation } from '../src/db/observerLocation';
-import { computeUnfilteredInterval } from '../src/services/safety/unfilteredInterval';
-import { getCircumstances } from '../src/services/verdict/circumstances';
-import type { TimeInterval } from '../src/utils/time';
+import { getEclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import type { Route } from '@/services/navigation/routes';
+import { computeUnfilteredInterval } from '@/services/safety/unfilteredInterval';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import type { TimeInterval } from '@/utils/time';
+
 import type { LaunchOptions } from './launchOptions';
 import { findLocation } from './sampleLocations';
 import type { Scenario } from './scenario';
 
-/** A spot and an eclipse that is visible from it. Times are in whole milliseconds. */
+/** A location and an eclipse that is visible from it. Times are in whole milliseconds. */
 export interface GuideSample {
   location: ObserverLocation;
   eclipseId: string;
@@ -37,7 +38,7 @@ export function getSampleInterval({ eclipseId, location }: GuideSample): TimeInt
   return { startMs: Math.ceil(interval.startMs), endMs: Math.ceil(interval.endMs) };
 }
 
-/** Opens `routeName` at `timeMs`, with the phone at the spot unless `scenario` says otherwise. */
+/** Opens `routeName` at `timeMs`, with the phone at the location unless `scenario` says otherwise. */
 export function createGuideLaunch(
   { location, eclipseId }: GuideSample,
   timeMs: number,

@@ -1,16 +1,17 @@
-import type { Route } from '../src/components/navigation/routes';
-import type { ObserverLocation } from '../src/db/observerLocation';
-import { savedPlaceCollection } from '../src/db/savedPlaces';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { savedPlaceCollection } from '@/db/savedPlaces';
 import {
   createDefaultSettings,
   type Settings,
   SETTINGS_RECORD_ID,
   settingsCollection,
-} from '../src/db/settings';
-import type { KeyValueStorage } from '../src/db/storage/keyValueStorage';
-import { RecordStorage } from '../src/db/storage/recordStorage';
-import { Formatter } from '../src/services/i18n/formatter';
-import { formatLocationTitle } from '../src/services/i18n/labels';
+} from '@/db/settings';
+import type { KeyValueStorage } from '@/db/storage/keyValueStorage';
+import { RecordStorage } from '@/db/storage/recordStorage';
+import { Formatter } from '@/services/i18n/formatter';
+import { formatLocationTitle } from '@/services/i18n/labels';
+import type { Route } from '@/services/navigation/routes';
+
 import type { Scenario } from './scenario';
 import { createMemoryStorage } from './standIns/fakeStorage';
 

@@ -1,8 +1,9 @@
-import { getEclipse } from '../src/db/eclipses';
-import { forecastCollection, type ForecastHour } from '../src/db/forecastSnapshots';
-import { encodeRecord } from '../src/db/storage/recordCodec';
-import { buildForecastRequest } from '../src/services/forecast/forecastWindow';
-import type { GeoPoint } from '../src/utils/geodesy';
+import { getEclipse } from '@/db/eclipses';
+import { forecastCollection, type ForecastHour } from '@/db/forecastSnapshots';
+import { encodeRecord } from '@/db/storage/recordCodec';
+import { buildForecastRequest } from '@/services/forecast/forecastWindow';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import { createSampleHours } from './standIns/fakeForecastClient';
 
 /** The `storageItems` of a phone that fetched the sample forecast for `location` at `fetchedAt`. */

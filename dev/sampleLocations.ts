@@ -1,6 +1,6 @@
-import type { ObserverLocation } from '../src/db/observerLocation';
-import { getResultLocations } from '../src/services/search/resultLocations';
-import { searchLocations } from '../src/services/search/searchLocations';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { getResultLocations } from '@/services/search/resultLocations';
+import { searchLocations } from '@/services/search/searchLocations';
 
 /** The first result of Search for a name or for coordinates, such as "36.83, -4.42". */
 export function findLocation(text: string): ObserverLocation {

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { PositionFix } from '../src/services/device/locationProvider';
-import type { PermissionStatus } from '../src/services/device/permissionStatus';
+import type { PositionFix } from '@/services/adapters/locationProvider';
+import type { PermissionStatus } from '@/services/adapters/permissionStatus';
 
 /** The state of the simulated phone. Every stand-in reads it on each call. */
 export interface Scenario {
@@ -25,6 +25,10 @@ export interface Scenario {
   /** 0 when the phone lies flat and 90 when it is upright. */
   tiltDeg: number;
   isStorageWritable: boolean;
+  /** ISO 639-1 code of the phone's language. */
+  languageCode: string;
+  /** IANA name of the phone's time zone. */
+  timeZone: string;
 }
 
 export type ScenarioStore = StoreApi<Scenario>;
@@ -52,6 +56,8 @@ const DEFAULT_SCENARIO: Scenario = {
   headingDeg: 62,
   tiltDeg: 0,
   isStorageWritable: true,
+  languageCode: 'en',
+  timeZone: 'Europe/Madrid',
 };
 
 export function createScenarioStore(overrides: Partial<Scenario> = {}): ScenarioStore {

@@ -4,8 +4,9 @@ import path from 'node:path';
 
 import { PNG } from 'pngjs';
 
-import { CORONA_EXTENT } from '../src/components/sky/coronaExtent';
-import { clamp, interpolateLinear } from '../src/utils/math';
+import { CORONA_EXTENT } from '@/components/sky/coronaExtent';
+import { clamp, interpolateLinear } from '@/utils/math';
+
 import { computeCoronaBrightness } from './artwork/corona';
 
 type Rgb = [red: number, green: number, blue: number];

@@ -8,8 +8,9 @@ import { parseArgs } from 'node:util';
 import pLimit from 'p-limit';
 import type { Browser, ViewportSize } from 'playwright-core';
 
-import { i18nByLanguage } from '../src/services/i18n/i18n';
-import { type Language, LANGUAGES } from '../src/utils/language';
+import { i18nByLanguage } from '@/services/i18n/i18n';
+import { type Language, LANGUAGES } from '@/utils/language';
+
 import { launchChromium, openApp } from './browser/appPage';
 import { startDevServer } from './browser/devServer';
 import { applyFontScale, type SafeAreaInsets, setSafeAreaInsets } from './browser/phoneEmulation';

@@ -2,8 +2,8 @@ import { act } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
-import type { MapCamera, MapView, MapViewProps } from '../src/services/map/mapView';
-import type { GeoPoint } from '../src/utils/geodesy';
+import type { MapCamera, MapView, MapViewProps } from '@/services/map/mapView';
+import type { GeoPoint } from '@/utils/geodesy';
 
 /** What the renderer does once it is mounted. `hang` reports neither a load nor an error. */
 export type FakeMapBehaviour = 'load' | 'fail' | 'hang';

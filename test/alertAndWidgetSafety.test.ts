@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
-import { computeExpectedAlerts } from '../src/services/alerts/expectedAlerts';
-import { en } from '../src/services/i18n/locales/en';
-import { es } from '../src/services/i18n/locales/es';
-import { buildWidgetTimeline } from '../src/services/widget/widgetTimeline';
-import { MS_PER_DAY } from '../src/utils/time';
+import { computeExpectedAlerts } from '@/services/alerts/expectedAlerts';
+import { en } from '@/services/i18n/locales/en';
+import { es } from '@/services/i18n/locales/es';
+import { buildWidgetTimeline } from '@/services/widget/widgetTimeline';
+import { MS_PER_DAY } from '@/utils/time';
+
 import { createUserData, ENGLISH, SPANISH, TARIFA } from './alertFixtures';
 import { createNearLimitArbitrary } from './eclipseArbitraries';
 
@@ -17,7 +18,7 @@ test.each([en, es])('no notification or widget string allows unfiltered viewing'
   expect(strings).not.toMatch(UNFILTERED_VIEWING_WORDS);
 });
 
-test('no alert or widget entry says "glasses off", for any spot, eclipse or language', () => {
+test('no alert or widget entry says "glasses off", for any location, eclipse or language', () => {
   const formatArbitrary = fc.constantFrom(ENGLISH, SPANISH);
   fc.assert(
     fc.property(createNearLimitArbitrary(100), formatArbitrary, ({ eclipse, observer }, format) => {

@@ -2,11 +2,11 @@ import { findLocation } from '../dev/sampleLocations';
 import { createScenarioStore, type Scenario } from '../dev/scenario';
 import { createFakeAlertScheduler } from '../dev/standIns/fakeAlertScheduler';
 import { createFakeClock } from '../dev/standIns/fakeClock';
-import type { ObserverLocation } from '../src/db/observerLocation';
-import type { SavedPlace } from '../src/db/savedPlaces';
-import { createDefaultSettings, type Settings } from '../src/db/settings';
-import type { UserData } from '../src/db/userData';
-import { Formatter } from '../src/services/i18n/formatter';
+import type { ObserverLocation } from '@/db/observerLocation';
+import type { SavedPlace } from '@/db/savedPlaces';
+import { createDefaultSettings, type Settings } from '@/db/settings';
+import type { UserData } from '@/db/userData';
+import { Formatter } from '@/services/i18n/formatter';
 
 export const JANUARY_2027 = '2027-01-10T12:00:00Z';
 export const ENGLISH = new Formatter('en', true);
@@ -16,7 +16,7 @@ export const TARIFA = findLocation('Tarifa');
 export const MADRID = findLocation('Madrid');
 export const BARCELONA = findLocation('Barcelona');
 
-/** Distinct spots near the centre line of 2027, each with five alerts. */
+/** Distinct locations near the centre line of 2027, each with five alerts. */
 export function createTotalLocations(count: number): ObserverLocation[] {
   return Array.from({ length: count }, (_, index) => ({
     ...TARIFA,

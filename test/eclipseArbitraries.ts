@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { getEclipsePath, getPathFeatures, type PathLine } from '../src/db/eclipsePaths';
-import { type Eclipse, getEclipses } from '../src/db/eclipses';
-import { computeDestination } from '../src/services/eclipse/greatCircle';
-import type { Observer } from '../src/services/eclipse/types';
-import type { GeoPoint } from '../src/utils/geodesy';
+import { getEclipsePath, getPathFeatures, type PathLine } from '@/db/eclipsePaths';
+import { type Eclipse, getEclipses } from '@/db/eclipses';
+import { computeDestination } from '@/services/eclipse/greatCircle';
+import type { Observer } from '@/services/eclipse/types';
+import type { GeoPoint } from '@/utils/geodesy';
 
 export interface EclipseObserver {
   eclipse: Eclipse;

@@ -1,5 +1,5 @@
 import { createMemoryStorage } from '../dev/standIns/fakeStorage';
-import type { KeyValueStorage } from '../src/db/storage/keyValueStorage';
+import type { KeyValueStorage } from '@/db/storage/keyValueStorage';
 
 /** Memory storage that rejects the reads and writes of the keys in its two sets. */
 export function createFaultyStorage(items: Record<string, string> = {}) {

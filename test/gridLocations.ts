@@ -1,6 +1,6 @@
-import type { ObserverLocation } from '../src/db/observerLocation';
+import type { ObserverLocation } from '@/db/observerLocation';
 
-/** Distinct spots 2.2 km apart, northwards from the centre line of 2027-08-02 near Tangier. */
+/** Distinct locations 2.2 km apart, northwards from the centre line of 2027-08-02 near Tangier. */
 export function createGridLocation(index: number): ObserverLocation {
   return {
     latitude: 35.7 + index * 0.02,

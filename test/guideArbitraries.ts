@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 
-import type { Eclipse } from '../src/db/eclipses';
-import type { Observer } from '../src/services/eclipse/types';
+import type { Eclipse } from '@/db/eclipses';
+import type { Observer } from '@/services/eclipse/types';
 import {
   computeViewingConditions,
   type ViewingConditions,
-} from '../src/services/safety/filterInstruction';
-import type { VerdictLocation } from '../src/services/verdict/circumstances';
+} from '@/services/safety/filterInstruction';
+import type { VerdictLocation } from '@/services/verdict/circumstances';
+
 import {
   anywhereArbitrary,
   CENTRAL_ECLIPSES,
@@ -15,20 +16,20 @@ import {
   getLinePoints,
 } from './eclipseArbitraries';
 
-export interface GuideSpot {
+export interface GuideLocation {
   eclipse: Eclipse;
   location: VerdictLocation;
   conditions: ViewingConditions;
 }
 
-/** Málaga, Almería, Madrid, Tarifa and Seville; pairing them with any spot yields mismatches. */
+/** Málaga, Almería, Madrid, Tarifa and Seville; pairing them with any location yields mismatches. */
 const MUNICIPALITY_CODES = ['29067', '04013', '28079', '11035', '41091'];
 
-function createGuideSpot(
+function createGuideLocation(
   eclipse: Eclipse,
   observer: Observer,
   municipalityCode: string | null,
-): GuideSpot {
+): GuideLocation {
   const location = { ...observer, timeZone: 'Europe/Madrid', municipalityCode };
   return { eclipse, location, conditions: computeViewingConditions(eclipse, location) };
 }
@@ -43,8 +44,8 @@ const nearCentreLineArbitrary = fc.oneof(
   ),
 );
 
-/** Spots of every verdict, concentrated inside the paths and around their limits. */
-export const guideSpotArbitrary: fc.Arbitrary<GuideSpot> = fc
+/** Locations of every verdict, concentrated inside the paths and around their limits. */
+export const guideLocationArbitrary: fc.Arbitrary<GuideLocation> = fc
   .tuple(
     fc.oneof(
       { arbitrary: nearCentreLineArbitrary, weight: 3 },
@@ -53,4 +54,4 @@ export const guideSpotArbitrary: fc.Arbitrary<GuideSpot> = fc
     ),
     fc.option(fc.constantFrom(...MUNICIPALITY_CODES), { freq: 2 }),
   )
-  .map(([{ eclipse, observer }, code]) => createGuideSpot(eclipse, observer, code));
+  .map(([{ eclipse, observer }, code]) => createGuideLocation(eclipse, observer, code));

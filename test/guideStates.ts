@@ -1,10 +1,10 @@
 import type { GuideSample } from '../dev/guideSamples';
-import { getEclipse } from '../src/db/eclipses';
-import { computeGuideState, type GuideState } from '../src/services/guide/guideState';
+import { getEclipse } from '@/db/eclipses';
+import { computeGuideState, type GuideState } from '@/services/guide/guideState';
 import {
   computeViewingConditions,
   type InstructionInputs,
-} from '../src/services/safety/filterInstruction';
+} from '@/services/safety/filterInstruction';
 
 /** Returns the guide's state at any instant, by default for a user with a position fix. */
 export function createStateGetter({ eclipseId, location }: GuideSample) {

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 
-import { getEclipsePath } from '../src/db/eclipsePaths';
-import { getEclipses } from '../src/db/eclipses';
-import { MAX_ZOOM, MIN_ZOOM } from '../src/services/map/camera';
-import { INTERACTIVE_OVERSCAN } from '../src/services/map/offline/mapFrame';
-import type { Viewport } from '../src/services/map/offline/viewport';
-import { constrainCamera, projectCamera } from '../src/services/map/offline/worldCamera';
-import type { GeoPoint } from '../src/utils/geodesy';
+import { getEclipsePath } from '@/db/eclipsePaths';
+import { getEclipses } from '@/db/eclipses';
+import { MAX_ZOOM, MIN_ZOOM } from '@/services/map/camera';
+import { INTERACTIVE_OVERSCAN } from '@/services/map/offline/mapFrame';
+import type { Viewport } from '@/services/map/offline/viewport';
+import { constrainCamera, projectCamera } from '@/services/map/offline/worldCamera';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import { createUniformArbitrary } from './eclipseArbitraries';
 
 /** A large phone, in points. */

@@ -1,13 +1,8 @@
 // Reads GeoJSON as a map renderer does, with straight edges in longitude and latitude.
 import type { MultiPolygon, Position } from 'geojson';
 
-import {
-  type GeoPoint,
-  KM_PER_DEGREE,
-  RADIANS_PER_DEGREE,
-  wrapDegrees,
-} from '../src/utils/geodesy';
-import { clamp } from '../src/utils/math';
+import { type GeoPoint, KM_PER_DEGREE, RADIANS_PER_DEGREE, wrapDegrees } from '@/utils/geodesy';
+import { clamp } from '@/utils/math';
 
 export function getEdges(lines: Position[][]): [Position, Position][] {
   return lines.flatMap((line) =>

@@ -5,9 +5,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createSeededStorage, type LaunchOptions } from '../dev/launchOptions';
 import { createScenarioStore, type Scenario } from '../dev/scenario';
 import { createStandIns } from '../dev/standIns/createStandIns';
-import { App } from '../src/components/App';
-import type { Route } from '../src/components/navigation/routes';
-import type { Services } from '../src/services/services';
+import { App } from '@/components/App';
+import type { Route } from '@/services/navigation/routes';
+import type { Services } from '@/services/services';
+import { createStores, type Stores } from '@/services/stores/createStores';
 
 const DEFAULT_TIME = '2027-01-10T12:00:00Z';
 
@@ -26,8 +27,11 @@ export async function renderApp(options: LaunchOptions = {}, overrides: Partial<
   const scenario = createScenarioStore({ time: DEFAULT_TIME, ...options.scenario });
   const standIns = createStandIns(scenario, await createSeededStorage(options), randomUUID);
 
+  let pendingStores: Promise<Stores>;
+
   async function startApp(routes?: Route[]) {
-    render(<App services={{ ...standIns, ...overrides }} initialRoutes={routes} />);
+    pendingStores = createStores({ ...standIns, ...overrides });
+    render(<App pendingStores={pendingStores} initialRoutes={routes} />);
     await advanceTime();
     await advanceTime();
   }
@@ -44,6 +48,7 @@ export async function renderApp(options: LaunchOptions = {}, overrides: Partial<
     async restartApp(routes?: Route[]) {
       await advanceTime();
       screen.unmount();
+      (await pendingStores).dispose();
       await startApp(routes);
     },
   };

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { LaunchOptions } from '../dev/launchOptions';
-import { OfflineMapView } from '../src/components/map/OfflineMapView';
-import type { RouteParams } from '../src/components/navigation/routes';
-import type { MapViewProps } from '../src/services/map/mapView';
+import { OfflineMapView } from '@/components/map/OfflineMapView';
+import type { MapViewProps } from '@/services/map/mapView';
+import type { RouteParams } from '@/services/navigation/routes';
+
 import { createFakeMap, type FakeMapBehaviour } from './FakeMapView';
 import { renderApp } from './renderApp';
 

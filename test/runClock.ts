@@ -1,4 +1,5 @@
-import { MS_PER_SECOND } from '../src/utils/time';
+import { MS_PER_SECOND } from '@/utils/time';
+
 import { advanceTime } from './renderApp';
 
 /** Like `advanceTime`, but React renders after each second instead of once at the end. */

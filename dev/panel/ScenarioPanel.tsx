@@ -1,22 +1,23 @@
 import { type ReactElement, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { AppText } from '../../src/components/ui/AppText';
-import { Icon } from '../../src/components/ui/Icon';
-import { PillGroup } from '../../src/components/ui/PillGroup';
-import { Section } from '../../src/components/ui/Section';
-import { Sheet } from '../../src/components/ui/Sheet';
-import { CONTROL_RADIUS, darkTheme, FONTS } from '../../src/components/ui/theme';
-import { Touchable } from '../../src/components/ui/Touchable';
-import { Formatter } from '../../src/services/i18n/formatter';
-import { i18nByLanguage } from '../../src/services/i18n/i18n';
-import { getResultLocations } from '../../src/services/search/resultLocations';
-import { searchLocations } from '../../src/services/search/searchLocations';
 import type { ScenarioStore } from '../scenario';
 import type { StandIns } from '../standIns/createStandIns';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { CONTROL_RADIUS } from '@/components/ui/metrics';
+import { PillGroup } from '@/components/ui/PillGroup';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { Touchable } from '@/components/ui/Touchable';
+import { FONTS } from '@/components/ui/typography';
+import { Formatter } from '@/services/i18n/formatter';
+import { getResultLocations } from '@/services/search/resultLocations';
+import { searchLocations } from '@/services/search/searchLocations';
+import { darkTheme } from '@/services/theme/colors';
+
 import { SCENARIO_CHOICES } from './scenarioChoices';
 import { WidgetPreview } from './WidgetPreview';
 
@@ -115,11 +116,9 @@ export function ScenarioPanel(props: ScenarioPanelProps): ReactElement {
   }
   return (
     <SafeAreaProvider style={StyleSheet.absoluteFill}>
-      <I18nextProvider i18n={i18nByLanguage.en}>
-        <Sheet title="Scenario" onClose={() => setIsOpen(false)}>
-          <ScenarioControls {...props} />
-        </Sheet>
-      </I18nextProvider>
+      <Sheet title="Scenario" onClose={() => setIsOpen(false)}>
+        <ScenarioControls {...props} />
+      </Sheet>
     </SafeAreaProvider>
   );
 }

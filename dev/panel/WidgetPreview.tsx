@@ -2,12 +2,12 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '../../src/components/ui/AppText';
-import { darkTheme, VERDICT_COLOR_TOKENS } from '../../src/components/ui/theme';
-import { VerdictGlyph } from '../../src/components/verdict/VerdictGlyph';
-import type { WidgetEntry } from '../../src/services/widget/widgetPublisher';
-import { MS_PER_SECOND } from '../../src/utils/time';
 import { type FakeWidgetPublisher, findWidgetEntry } from '../standIns/fakeWidgetPublisher';
+import { AppText } from '@/components/ui/AppText';
+import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
+import type { WidgetEntry } from '@/services/adapters/widgetPublisher';
+import { darkTheme, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
+import { MS_PER_SECOND } from '@/utils/time';
 
 /** The sizes of iOS's small and medium widgets on a 375-point screen. */
 const WIDGET_HEIGHT = 155;

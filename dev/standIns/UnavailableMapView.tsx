@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import type { MapViewProps } from '../../src/services/map/mapView';
+import type { MapViewProps } from '@/services/map/mapView';
 
 /** Reports an error and draws nothing, as the Mapbox renderer does without an access token. */
 export function UnavailableMapView({ onError }: MapViewProps): null {

@@ -1,11 +1,13 @@
-import type { KeyValueStorage } from '../../src/db/storage/keyValueStorage';
-import type { Services } from '../../src/services/services';
 import type { ScenarioStore } from '../scenario';
+import type { KeyValueStorage } from '@/db/storage/keyValueStorage';
+import type { Services } from '@/services/services';
+
 import { createFakeAlertScheduler, type FakeAlertScheduler } from './fakeAlertScheduler';
 import { createFakeClock } from './fakeClock';
 import { createFakeForecastClient, type FakeForecastClient } from './fakeForecastClient';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
 import { createFakeHeadingProvider, type FakeHeadingProvider } from './fakeHeadingProvider';
+import { createFakeLinking, type FakeLinking } from './fakeLinking';
 import { createFakeLocationProvider } from './fakeLocationProvider';
 import { createFakeScreenWakeLock, type FakeScreenWakeLock } from './fakeScreenWakeLock';
 import { createFakeSpeechSynthesizer, type FakeSpeechSynthesizer } from './fakeSpeechSynthesizer';
@@ -19,6 +21,7 @@ export interface StandIns extends Services {
   forecastClient: FakeForecastClient;
   haptics: FakeHaptics;
   headingProvider: FakeHeadingProvider;
+  linking: FakeLinking;
   screenWakeLock: FakeScreenWakeLock;
   speechSynthesizer: FakeSpeechSynthesizer;
   telemetry: FakeTelemetry;
@@ -37,9 +40,14 @@ export function createStandIns(
     appLifecycle: { subscribeToForeground: (listener) => scenario.subscribe(() => listener()) },
     clock,
     createId,
+    deviceLocale: {
+      getLanguageCodes: () => [scenario.getState().languageCode],
+      getTimeZone: () => scenario.getState().timeZone,
+    },
     forecastClient: createFakeForecastClient(scenario),
     haptics: createFakeHaptics(),
     headingProvider: createFakeHeadingProvider(scenario),
+    linking: createFakeLinking(),
     locationProvider: createFakeLocationProvider(scenario, clock),
     OnlineMapView: UnavailableMapView,
     screenWakeLock: createFakeScreenWakeLock(),

@@ -1,11 +1,11 @@
+import { answerPermissionPrompt, type ScenarioStore } from '../scenario';
 import type {
   Alert,
   AlertScheduler,
   AlertTarget,
   SystemSettingsPage,
-} from '../../src/services/alerts/alertScheduler';
-import type { Clock } from '../../src/services/device/clock';
-import { answerPermissionPrompt, type ScenarioStore } from '../scenario';
+} from '@/services/adapters/alertScheduler';
+import type { Clock } from '@/services/adapters/clock';
 
 const IOS_PENDING_ALERT_LIMIT = 64;
 

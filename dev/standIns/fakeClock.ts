@@ -1,5 +1,5 @@
-import type { Clock } from '../../src/services/device/clock';
 import type { ScenarioStore } from '../scenario';
+import type { Clock } from '@/services/adapters/clock';
 
 export function createFakeClock(scenario: ScenarioStore): Clock {
   let realStartMs = Date.now();

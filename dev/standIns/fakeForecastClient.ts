@@ -1,11 +1,11 @@
-import type { ForecastHour } from '../../src/db/forecastSnapshots';
+import type { ScenarioStore } from '../scenario';
+import type { ForecastHour } from '@/db/forecastSnapshots';
 import {
   FORECAST_TIMEOUT_MS,
   type ForecastClient,
   type ForecastRequest,
-} from '../../src/services/forecast/forecastClient';
-import { MS_PER_HOUR } from '../../src/utils/time';
-import type { ScenarioStore } from '../scenario';
+} from '@/services/adapters/forecastClient';
+import { MS_PER_HOUR } from '@/utils/time';
 
 /** Total, low, mid and high cloud in percent: morning stratus clears, then a front arrives. */
 const SAMPLE_CLOUD_CYCLE = [

@@ -1,4 +1,4 @@
-import type { Haptics } from '../../src/services/device/haptics';
+import type { Haptics } from '@/services/adapters/haptics';
 
 export interface FakeHaptics extends Haptics {
   /** The names of the effects played so far, oldest first. */

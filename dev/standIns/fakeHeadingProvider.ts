@@ -1,16 +1,14 @@
-import { computeGeomagneticField } from '../../src/services/compass/geomagneticField';
-import { createSensorSample, type SensorSample } from '../../src/services/compass/sensorSample';
-import {
-  type HeadingProvider,
-  SAMPLE_INTERVAL_MS,
-} from '../../src/services/device/headingProvider';
-import { MS_PER_SECOND } from '../../src/utils/time';
 import {
   answerPermissionPrompt,
   SAMPLE_POSITIONS,
   type Scenario,
   type ScenarioStore,
 } from '../scenario';
+import { type HeadingProvider, SAMPLE_INTERVAL_MS } from '@/services/adapters/headingProvider';
+import { computeGeomagneticField } from '@/services/compass/geomagneticField';
+import { createSensorSample, type SensorSample } from '@/services/compass/sensorSample';
+import { MS_PER_SECOND } from '@/utils/time';
+
 import { synthesizeMeasurements } from './syntheticSensors';
 
 /** A magnetic phone case multiplies the field's strength by about this factor. */

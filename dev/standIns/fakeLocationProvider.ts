@@ -1,6 +1,6 @@
-import type { Clock } from '../../src/services/device/clock';
-import type { LocationProvider, PositionFix } from '../../src/services/device/locationProvider';
 import { answerPermissionPrompt, type ScenarioStore } from '../scenario';
+import type { Clock } from '@/services/adapters/clock';
+import type { LocationProvider, PositionFix } from '@/services/adapters/locationProvider';
 
 const WATCH_INTERVAL_MS = 5000;
 

@@ -1,4 +1,4 @@
-import type { ScreenWakeLock } from '../../src/services/device/screenWakeLock';
+import type { ScreenWakeLock } from '@/services/adapters/screenWakeLock';
 
 export interface FakeScreenWakeLock extends ScreenWakeLock {
   isHeld(): boolean;

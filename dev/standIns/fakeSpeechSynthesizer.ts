@@ -1,5 +1,5 @@
-import type { SpeechSynthesizer } from '../../src/services/device/speechSynthesizer';
-import type { Language } from '../../src/utils/language';
+import type { SpeechSynthesizer } from '@/services/adapters/speechSynthesizer';
+import type { Language } from '@/utils/language';
 
 export interface Utterance {
   text: string;

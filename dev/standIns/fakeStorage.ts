@@ -1,5 +1,5 @@
-import type { KeyValueStorage } from '../../src/db/storage/keyValueStorage';
 import type { ScenarioStore } from '../scenario';
+import type { KeyValueStorage } from '@/db/storage/keyValueStorage';
 
 export function createMemoryStorage(items: Record<string, string> = {}): KeyValueStorage {
   const texts = new Map(Object.entries(items));

@@ -1,9 +1,5 @@
-import {
-  createTelemetry,
-  type Report,
-  type Telemetry,
-} from '../../src/services/telemetry/telemetry';
 import type { ScenarioStore } from '../scenario';
+import { createTelemetry, type Report, type Telemetry } from '@/services/telemetry/telemetry';
 
 export interface FakeTelemetry extends Telemetry {
   /** What a server would have received, oldest first. */

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { WidgetEntry, WidgetPublisher } from '../../src/services/widget/widgetPublisher';
+import type { WidgetEntry, WidgetPublisher } from '@/services/adapters/widgetPublisher';
 
 export interface FakeWidgetPublisher extends WidgetPublisher {
   /** The timeline that was published last. */

@@ -1,7 +1,7 @@
-import type { GeomagneticField } from '../../src/services/compass/geomagneticField';
-import type { RawMeasurements, SensorPlatform } from '../../src/services/compass/sensorSample';
-import type { Vector } from '../../src/services/compass/vector';
-import { RADIANS_PER_DEGREE } from '../../src/utils/geodesy';
+import type { GeomagneticField } from '@/services/compass/geomagneticField';
+import type { RawMeasurements, SensorPlatform } from '@/services/compass/sensorSample';
+import type { Vector } from '@/services/compass/vector';
+import { RADIANS_PER_DEGREE } from '@/utils/geodesy';
 
 /** A flat phone with its top edge to magnetic north is turned, then rolled, then tilted. */
 export interface PhonePose {

@@ -1,4 +1,4 @@
-import { interpolateLinear } from '../../src/utils/math';
+import { interpolateLinear } from '@/utils/math';
 
 /** Long streamers: position angle and half-width in radians, and relative brightness. */
 const STREAMERS = [

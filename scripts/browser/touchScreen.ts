@@ -1,6 +1,6 @@
 import type { CDPSession, Page } from 'playwright-core';
 
-import { interpolateLinear } from '../../src/utils/math';
+import { interpolateLinear } from '@/utils/math';
 
 export interface TouchPoint {
   x: number;

@@ -6,16 +6,17 @@ import { Catalogue } from '@astronomy-bundle/solar-eclipse/catalogue';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 
-import type { BesselianElements, Eclipse, GreatestEclipse } from '../../src/db/eclipses';
+import type { BesselianElements, Eclipse, GreatestEclipse } from '@/db/eclipses';
 import {
   computeShadowAxis,
   getReferenceTimeMs,
-} from '../../src/services/eclipse/besselianElements';
-import { computeAxisPoint } from '../../src/services/eclipse/earthSurface';
-import { findRoot } from '../../src/services/eclipse/findRoot';
-import { computeLocalGeometry } from '../../src/services/eclipse/localGeometry';
-import { solveShadowInterval } from '../../src/services/eclipse/shadowCone';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '../../src/utils/time';
+} from '@/services/eclipse/besselianElements';
+import { computeAxisPoint } from '@/services/eclipse/earthSurface';
+import { findRoot } from '@/services/eclipse/findRoot';
+import { computeLocalGeometry } from '@/services/eclipse/localGeometry';
+import { solveShadowInterval } from '@/services/eclipse/shadowCone';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '@/utils/time';
+
 import { DATA_DIRECTORY, writeGeneratedJson } from './generatedFiles';
 
 const UNIX_EPOCH_JULIAN_DAY = 2440587.5;

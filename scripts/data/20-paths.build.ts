@@ -1,10 +1,11 @@
 import { encode } from '@googlemaps/polyline-codec';
 
-import type { CoarsePathLines } from '../../src/db/coarsePathLines';
-import type { EncodedPathFeature } from '../../src/db/eclipsePaths';
-import { getEclipses } from '../../src/db/eclipses';
-import { encodeGeometry } from '../../src/db/encodedGeometry';
-import type { GeoPoint } from '../../src/utils/geodesy';
+import type { CoarsePathLines } from '@/db/coarsePathLines';
+import type { EncodedPathFeature } from '@/db/eclipsePaths';
+import { getEclipses } from '@/db/eclipses';
+import { encodeGeometry } from '@/db/encodedGeometry';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import { writeGeneratedJson } from './generatedFiles';
 import { buildEclipsePath } from './paths/buildEclipsePath';
 import { tracePathLines } from './paths/pathLines';

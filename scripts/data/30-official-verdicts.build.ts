@@ -1,9 +1,10 @@
 // Packs data/municipality_verdicts.csv into one string per eclipse.
 import { z } from 'zod';
 
-import type { OfficialVerdictData } from '../../src/db/officialVerdicts';
-import { readSourceCsv } from './readSourceCsv';
+import type { OfficialVerdictData } from '@/db/officialVerdicts';
+
 import { writeGeneratedJson } from './generatedFiles';
+import { readSourceCsv } from './readSourceCsv';
 
 const rowSchema = z.object({
   eclipse_id: z.iso.date(),

@@ -1,7 +1,8 @@
 // Extracts the UTC offsets of every IANA zone for the years of the eclipse catalogue.
 import moment from 'moment-timezone';
 
-import type { OffsetSchedule, UtcOffsetData } from '../../src/db/utcOffsets';
+import type { OffsetSchedule, UtcOffsetData } from '@/db/utcOffsets';
+
 import { writeGeneratedJson } from './generatedFiles';
 
 const START_MS = Date.UTC(2026, 0, 1);

@@ -1,6 +1,7 @@
 // Takes the name of every GeoNames country from the CLDR data in Node's ICU.
-import type { CountryData } from '../../src/db/countries';
-import type { Language } from '../../src/utils/language';
+import type { CountryData } from '@/db/countries';
+import type { Language } from '@/utils/language';
+
 import { writeGeneratedJson } from './generatedFiles';
 import { readGeoNamesRows } from './geoNames';
 

@@ -5,8 +5,9 @@ import type { FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson
 import Pbf from 'pbf';
 import simplify from 'simplify-js';
 
-import { type GeoBounds, splitBounds } from '../../src/db/gazetteerFormat';
-import type { TerritoryMask, TimeZoneData } from '../../src/db/timeZones';
+import { type GeoBounds, splitBounds } from '@/db/gazetteerFormat';
+import type { TerritoryMask, TimeZoneData } from '@/db/timeZones';
+
 import {
   buildPolygonIndex,
   intersectsBounds,

@@ -1,8 +1,9 @@
-import { getEclipses } from '../../src/db/eclipses';
-import { findLargestPlaces } from '../../src/db/gazetteer';
-import { WORLD_BOUNDS } from '../../src/db/gazetteerFormat';
-import type { SafeTownRow } from '../../src/db/safeTowns';
-import { isSafeTown } from '../../src/services/verdict/safeTown';
+import { getEclipses } from '@/db/eclipses';
+import { findLargestPlaces } from '@/db/gazetteer';
+import { WORLD_BOUNDS } from '@/db/gazetteerFormat';
+import type { SafeTownRow } from '@/db/safeTowns';
+import { isSafeTown } from '@/services/verdict/safeTown';
+
 import { writeGeneratedJson } from './generatedFiles';
 
 const places = findLargestPlaces(WORLD_BOUNDS, Infinity);

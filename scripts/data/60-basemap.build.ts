@@ -1,5 +1,6 @@
-import { type BasemapLevel, type BasemapTile } from '../../src/db/basemap';
-import { getWorldWidth } from '../../src/services/map/mercator';
+import { type BasemapLevel, type BasemapTile } from '@/db/basemap';
+import { getWorldWidth } from '@/services/map/mercator';
+
 import { buildTiles, type ShapeKind } from './basemap/buildTiles';
 import {
   type Line,

@@ -1,4 +1,5 @@
-import { getEclipses } from '../../src/db/eclipses';
+import { getEclipses } from '@/db/eclipses';
+
 import { computePopulatedRegion } from './basemap/populatedRegions';
 import { writeGeneratedJson } from './generatedFiles';
 

@@ -1,6 +1,7 @@
 import { type Font, openSync } from 'fontkit';
 
-import type { GlyphWidths } from '../../src/db/basemapGlyphs';
+import type { GlyphWidths } from '@/db/basemapGlyphs';
+
 import { writeGeneratedJson } from './generatedFiles';
 
 /** The end of Latin Extended-B. */

@@ -1,13 +1,13 @@
 import type { MultiPolygon, Polygon, Position } from 'geojson';
 
-import type { GeoBounds } from '../../src/db/gazetteerFormat';
+import type { GeoBounds } from '@/db/gazetteerFormat';
 import {
   MAX_POLYGON_DISTANCE_KM,
   POLYGON_UNITS_PER_DEGREE,
   type PolygonIndex,
-} from '../../src/db/polygonIndex';
-import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../../src/utils/geodesy';
-import { packColumn, packLists } from '../../src/utils/packedColumn';
+} from '@/db/polygonIndex';
+import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from '@/utils/geodesy';
+import { packColumn, packLists } from '@/utils/packedColumn';
 
 export interface LabelledPolygon {
   label: number;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { GeoPoint } from '../../src/utils/geodesy';
+import type { GeoPoint } from '@/utils/geodesy';
 
 /** A town from either GeoNames extract. The newer extract lacks the fields that can be null. */
 export interface GeoNamesRow extends GeoPoint {

@@ -1,16 +1,17 @@
-import { getEclipsePath } from '../../src/db/eclipsePaths';
-import { getEclipse } from '../../src/db/eclipses';
-import type { ObserverLocation } from '../../src/db/observerLocation';
-import { computeLocalGeometry } from '../../src/services/eclipse/localGeometry';
-import { computeLimitDistance } from '../../src/services/eclipse/pathDistance';
-import type { SunPosition } from '../../src/services/eclipse/sunPosition';
-import { CONTACT_NAMES } from '../../src/services/eclipse/types';
-import { resolveCoordinates } from '../../src/services/location/resolveLocation';
-import { computeUnfilteredInterval } from '../../src/services/safety/unfilteredInterval';
-import { getResultLocations } from '../../src/services/search/resultLocations';
-import { searchLocations } from '../../src/services/search/searchLocations';
-import { getCircumstances } from '../../src/services/verdict/circumstances';
-import { findNearestSafeTown } from '../../src/services/verdict/safeTown';
+import { getEclipsePath } from '@/db/eclipsePaths';
+import { getEclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { computeLocalGeometry } from '@/services/eclipse/localGeometry';
+import { computeLimitDistance } from '@/services/eclipse/pathDistance';
+import type { SunPosition } from '@/services/eclipse/sunPosition';
+import { CONTACT_NAMES } from '@/services/eclipse/types';
+import { resolveCoordinates } from '@/services/location/resolveLocation';
+import { computeUnfilteredInterval } from '@/services/safety/unfilteredInterval';
+import { getResultLocations } from '@/services/search/resultLocations';
+import { searchLocations } from '@/services/search/searchLocations';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { findNearestSafeTown } from '@/services/verdict/safeTown';
+
 import { parseQuery, type PointQuery, type Query } from './querySchema';
 
 function formatUtc(timeMs: number | undefined): string | null {

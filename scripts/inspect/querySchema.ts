@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getEclipses } from '../../src/db/eclipses';
+import { getEclipses } from '@/db/eclipses';
 
 const eclipseId = z.enum(getEclipses().map(({ id }) => id));
 

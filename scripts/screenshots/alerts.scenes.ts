@@ -1,4 +1,5 @@
 import { findLocation } from '../../dev/sampleLocations';
+
 import type { Scene } from './scene';
 
 const tarifa = findLocation('Tarifa');

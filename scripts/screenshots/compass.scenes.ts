@@ -1,5 +1,6 @@
 import { findLocation } from '../../dev/sampleLocations';
 import { SAMPLE_POSITIONS, type Scenario } from '../../dev/scenario';
+
 import type { Scene } from './scene';
 
 function createScene(

@@ -1,7 +1,8 @@
 import { createStoredForecast } from '../../dev/sampleForecasts';
 import { findLocation } from '../../dev/sampleLocations';
 import type { Scenario } from '../../dev/scenario';
-import type { ForecastHour } from '../../src/db/forecastSnapshots';
+import type { ForecastHour } from '@/db/forecastSnapshots';
+
 import type { Scene } from './scene';
 
 const ECLIPSE_ID = '2027-08-02';

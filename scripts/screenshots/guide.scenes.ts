@@ -2,7 +2,8 @@ import type { Page } from 'playwright-core';
 
 import { createGuideLaunch, createGuideSample, getSampleInterval } from '../../dev/guideSamples';
 import { SAMPLE_POSITIONS } from '../../dev/scenario';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../src/utils/time';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
+
 import type { Scene } from './scene';
 
 const tarifa = createGuideSample('Tarifa');

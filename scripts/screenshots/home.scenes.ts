@@ -2,7 +2,8 @@ import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 
 import { findLocation } from '../../dev/sampleLocations';
-import { POSITION_TIMEOUT_MS } from '../../src/services/places/requestPosition';
+import { POSITION_TIMEOUT_MS } from '@/services/places/requestPosition';
+
 import type { Scene } from './scene';
 
 const savedPlaces = ['Tarifa', 'Luxor', 'Madrid', '36.83, -4.42', '36.77703, -4.99905'].map(

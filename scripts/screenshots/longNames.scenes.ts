@@ -1,4 +1,5 @@
 import { findLocation } from '../../dev/sampleLocations';
+
 import type { Scene } from './scene';
 
 const eclipseId = '2027-08-02';

@@ -2,7 +2,8 @@ import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 
 import { findLocation } from '../../dev/sampleLocations';
-import type { Route } from '../../src/components/navigation/routes';
+import type { Route } from '@/services/navigation/routes';
+
 import type { Scene } from './scene';
 
 const savedPlaces = ['Tarifa', 'Sevilla', 'Luxor'].map((name) => ({

@@ -1,8 +1,9 @@
 import type { Page } from 'playwright-core';
 
 import { findLocation } from '../../dev/sampleLocations';
-import { getEclipses } from '../../src/db/eclipses';
 import { TouchScreen } from '../browser/touchScreen';
+import { getEclipses } from '@/db/eclipses';
+
 import type { Scene } from './scene';
 
 /** Longer than any animation of the camera. */

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 
 import { findLocation } from '../../dev/sampleLocations';
+
 import type { Scene } from './scene';
 
 const TIME = '2027-01-10T12:00:00Z';

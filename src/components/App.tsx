@@ -4,32 +4,32 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { type AppStore, loadAppStore } from '../hooks/appStore';
-import { AppStoreContext } from '../hooks/useAppState';
-import { ServicesContext } from '../hooks/useServices';
-import type { Services } from '../services/services';
+import { StoresContext } from '@/hooks/useStores';
+import type { Route } from '@/services/navigation/routes';
+import type { Stores } from '@/services/stores/createStores';
+
 import { ForecastProvider } from './forecast/ForecastProvider';
 import { AppNavigator } from './navigation/AppNavigator';
-import type { Route } from './navigation/routes';
-import { PreferencesProvider } from './PreferencesProvider';
 import { CrashBoundary } from './telemetry/CrashBoundary';
+import { ThemeProvider } from './ThemeProvider';
 import { FONT_ASSETS } from './ui/fonts';
-import { ToastProvider } from './ui/Toast';
+import { ToastView } from './ui/ToastView';
 
 interface AppProps {
-  services: Services;
+  /** The result of `createStores`. The splash screen stays until it resolves. */
+  pendingStores: Promise<Stores>;
   /** Screens that are open above Home at the start. */
   initialRoutes?: Route[];
 }
 
-export function App({ services, initialRoutes = [] }: AppProps): ReactElement | null {
+export function App({ pendingStores, initialRoutes = [] }: AppProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const [store, setStore] = useState<AppStore | null>(null);
-  const isReady = store !== null && (areFontsLoaded || fontError !== null);
+  const [stores, setStores] = useState<Stores | null>(null);
+  const isReady = stores !== null && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void loadAppStore(services).then(setStore);
-  }, [services]);
+    void pendingStores.then(setStores);
+  }, [pendingStores]);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();
@@ -39,19 +39,16 @@ export function App({ services, initialRoutes = [] }: AppProps): ReactElement | 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ServicesContext value={services}>
-          <AppStoreContext value={store}>
-            <PreferencesProvider>
-              <CrashBoundary>
-                <ToastProvider>
-                  <ForecastProvider>
-                    <AppNavigator initialRoutes={initialRoutes} />
-                  </ForecastProvider>
-                </ToastProvider>
-              </CrashBoundary>
-            </PreferencesProvider>
-          </AppStoreContext>
-        </ServicesContext>
+        <StoresContext value={stores}>
+          <ThemeProvider>
+            <CrashBoundary>
+              <ForecastProvider>
+                <AppNavigator initialRoutes={initialRoutes} />
+              </ForecastProvider>
+              <ToastView />
+            </CrashBoundary>
+          </ThemeProvider>
+        </StoresContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,4 +1,4 @@
-import { createLazyLoader } from '../utils/createLazyLoader';
+import { createLazyLoader } from '@/utils/createLazyLoader';
 
 export const BASEMAP_LAYERS = [
   'urbanAreas',

@@ -1,4 +1,4 @@
-import { createLazyLoader } from '../utils/createLazyLoader';
+import { createLazyLoader } from '@/utils/createLazyLoader';
 
 export type FontWeight = 'medium' | 'semiBold';
 

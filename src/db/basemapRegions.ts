@@ -1,5 +1,5 @@
-import { createLazyLoader } from '../utils/createLazyLoader';
-import type { GeoPoint } from '../utils/geodesy';
+import { createLazyLoader } from '@/utils/createLazyLoader';
+import type { GeoPoint } from '@/utils/geodesy';
 
 /** A circle around the people who see an eclipse best, centred on the centre line if it has one. */
 export interface PopulatedRegion extends GeoPoint {

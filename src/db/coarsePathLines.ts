@@ -1,7 +1,8 @@
 import { decode } from '@googlemaps/polyline-codec';
 
-import { createLazyLoader } from '../utils/createLazyLoader';
-import type { GeoPoint } from '../utils/geodesy';
+import { createLazyLoader } from '@/utils/createLazyLoader';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import type { PathLine } from './eclipsePaths';
 
 /** Encoded polylines of [latitude, longitude] pairs, by eclipse id. Partial eclipses are absent. */

@@ -1,5 +1,5 @@
-import { createLazyLoader } from '../utils/createLazyLoader';
-import type { Language, LocalizedText } from '../utils/language';
+import { createLazyLoader } from '@/utils/createLazyLoader';
+import type { Language, LocalizedText } from '@/utils/language';
 
 export type CountryData = Record<string, LocalizedText>;
 

@@ -1,4 +1,5 @@
 import { computeSignedArea, getEdges } from '../../test/planarGeometry';
+
 import { getEclipsePath, getPathFeatures } from './eclipsePaths';
 import { getEclipses } from './eclipses';
 

@@ -1,5 +1,5 @@
-import { createLazyLoader } from '../utils/createLazyLoader';
-import type { GeoPoint } from '../utils/geodesy';
+import { createLazyLoader } from '@/utils/createLazyLoader';
+import type { GeoPoint } from '@/utils/geodesy';
 
 export type EclipseType = 'total' | 'annular' | 'hybrid' | 'partial';
 

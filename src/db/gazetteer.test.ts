@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { computeDistanceKm, type GeoPoint, normalizeDegrees } from '../utils/geodesy';
-import { getColumnLength } from '../utils/packedColumn';
+import { computeDistanceKm, type GeoPoint, normalizeDegrees } from '@/utils/geodesy';
+import { getColumnLength } from '@/utils/packedColumn';
+
 import { findLargestPlaces, findNearestPlace, getPlace, loadGazetteer } from './gazetteer';
 
 const MADRID = { latitude: 40.4168, longitude: -3.7038 };

@@ -1,16 +1,17 @@
 import FlatQueue from 'flatqueue';
 
-import { createLazyLoader } from '../utils/createLazyLoader';
+import { createLazyLoader } from '@/utils/createLazyLoader';
 import {
   computeDistanceKm,
   type GeoPoint,
   KM_PER_DEGREE,
   normalizeDegrees,
   RADIANS_PER_DEGREE,
-} from '../utils/geodesy';
-import type { LocalizedText } from '../utils/language';
-import { clamp } from '../utils/math';
-import { readColumn, readList } from '../utils/packedColumn';
+} from '@/utils/geodesy';
+import type { LocalizedText } from '@/utils/language';
+import { clamp } from '@/utils/math';
+import { readColumn, readList } from '@/utils/packedColumn';
+
 import {
   type GazetteerData,
   type GeoBounds,

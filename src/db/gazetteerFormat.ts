@@ -1,4 +1,4 @@
-import type { PackedColumn, PackedLists } from '../utils/packedColumn';
+import type { PackedColumn, PackedLists } from '@/utils/packedColumn';
 
 /** A longitude and latitude box in degrees. */
 export interface GeoBounds {

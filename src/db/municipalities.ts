@@ -1,6 +1,7 @@
-import { createLazyLoader } from '../utils/createLazyLoader';
-import { findSortedRecord } from '../utils/findSortedRecord';
-import type { GeoPoint } from '../utils/geodesy';
+import { createLazyLoader } from '@/utils/createLazyLoader';
+import { findSortedRecord } from '@/utils/findSortedRecord';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import { findNearbyPolygons, type PolygonIndex } from './polygonIndex';
 
 export interface MunicipalityMatch {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /**
- * A spot with everything that its verdict and its title need. It is plain JSON, so it serves as a
+ * A location with everything that its verdict and its title need. It is plain JSON, so it serves as a
  * navigation parameter and as stored data, and using it never loads the gazetteer.
  */
 export const observerLocationSchema = z.object({
@@ -23,7 +23,7 @@ export const observerLocationSchema = z.object({
       countryCode: z.string(),
     })
     .nullable(),
-  /** Horizontal accuracy of the position fix that the spot came from. */
+  /** Horizontal accuracy of the position fix that the location came from. */
   accuracyM: z.number().nullable(),
 });
 

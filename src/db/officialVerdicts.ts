@@ -1,5 +1,5 @@
-import { createLazyLoader } from '../utils/createLazyLoader';
-import { findSortedRecord } from '../utils/findSortedRecord';
+import { createLazyLoader } from '@/utils/createLazyLoader';
+import { findSortedRecord } from '@/utils/findSortedRecord';
 
 export interface OfficialVerdict {
   verdict: 'total' | 'annular' | 'partial' | 'limit';

@@ -1,6 +1,6 @@
-import { type GeoPoint, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../utils/geodesy';
-import { clamp } from '../utils/math';
-import { type PackedColumn, type PackedLists, readColumn, readList } from '../utils/packedColumn';
+import { type GeoPoint, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '@/utils/geodesy';
+import { clamp } from '@/utils/math';
+import { type PackedColumn, type PackedLists, readColumn, readList } from '@/utils/packedColumn';
 
 /** Labelled polygons with a grid of one list of polygon ids per cell. None crosses 180°. */
 export interface PolygonIndex {

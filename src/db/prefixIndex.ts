@@ -1,4 +1,4 @@
-import { getColumnLength, packColumn, type PackedColumn, readColumn } from '../utils/packedColumn';
+import { getColumnLength, packColumn, type PackedColumn, readColumn } from '@/utils/packedColumn';
 
 /** Entries of a normalised key and an id, sorted by key, in blocks of `ENTRIES_PER_BLOCK`. */
 export interface PrefixIndex {

@@ -1,4 +1,4 @@
-import { createLazyLoader } from '../utils/createLazyLoader';
+import { createLazyLoader } from '@/utils/createLazyLoader';
 
 export type SafeTownRow = [placeId: number, latitude: number, longitude: number];
 

@@ -1,5 +1,6 @@
-import { createLazyLoader } from '../utils/createLazyLoader';
-import { readColumn } from '../utils/packedColumn';
+import { createLazyLoader } from '@/utils/createLazyLoader';
+import { readColumn } from '@/utils/packedColumn';
+
 import { loadGazetteer } from './gazetteer';
 import type { PrefixIndex } from './prefixIndex';
 

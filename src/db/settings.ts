@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { LANGUAGES } from '../utils/language';
+import { LANGUAGES } from '@/utils/language';
+
 import type { Collection } from './storage/recordCodec';
 
 export const ALERT_KINDS = [

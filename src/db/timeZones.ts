@@ -1,7 +1,8 @@
 import lookUpCoarseTimeZone from '@photostructure/tz-lookup';
 
-import { createLazyLoader } from '../utils/createLazyLoader';
-import type { GeoPoint } from '../utils/geodesy';
+import { createLazyLoader } from '@/utils/createLazyLoader';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import { findCellId, findContainingLabel, type PolygonIndex } from './polygonIndex';
 
 export interface TimeZoneData {

@@ -1,5 +1,6 @@
 import { createMemoryStorage } from '../../dev/standIns/fakeStorage';
 import version1Items from '../../test/fixtures/storageVersion1.json';
+
 import { RecordStorage } from './storage/recordStorage';
 import { loadUserData } from './userData';
 

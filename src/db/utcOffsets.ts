@@ -1,4 +1,4 @@
-import { createLazyLoader } from '../utils/createLazyLoader';
+import { createLazyLoader } from '@/utils/createLazyLoader';
 
 export interface OffsetSchedule {
   /** The instants at which the offset changes, ascending. */

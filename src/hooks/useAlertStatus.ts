@@ -1,14 +1,15 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import type { AlertStatus } from '../services/alerts/alertStatus';
-import { ensureNotificationPermission } from '../services/alerts/notificationPermission';
-import { precomputeAlertTimes } from '../services/alerts/precomputeAlertTimes';
-import { reconcileAlerts } from '../services/alerts/reconcileAlerts';
+import type { AlertStatus } from '@/services/alerts/alertStatus';
+import { ensureNotificationPermission } from '@/services/alerts/notificationPermission';
+import { precomputeAlertTimes } from '@/services/alerts/precomputeAlertTimes';
+import { reconcileAlerts } from '@/services/alerts/reconcileAlerts';
+
 import { createSessionStoreHook } from './createSessionStoreHook';
-import { useAppStore } from './useAppState';
 import { useFormatter } from './useFormatter';
 import { useServices } from './useServices';
+import { useUserDataStore } from './useUserData';
 
 const useStatusStore = createSessionStoreHook<AlertStatus | null>(null);
 
@@ -20,12 +21,12 @@ export function useAlertStatus(): AlertStatus | null {
 /** Returns a function that reconciles the alerts with the store and publishes the outcome. */
 export function useReconcileAlerts(): () => Promise<void> {
   const { alertScheduler, clock } = useServices();
-  const appStore = useAppStore();
+  const userDataStore = useUserDataStore();
   const statusStore = useStatusStore();
   const format = useFormatter();
   return useCallback(async () => {
-    await precomputeAlertTimes(appStore.getState().savedPlaces, clock.getTimeMs());
-    const { settings, savedPlaces, storageStatus } = appStore.getState();
+    await precomputeAlertTimes(userDataStore.getState().savedPlaces, clock.getTimeMs());
+    const { settings, savedPlaces, storageStatus } = userDataStore.getState();
     const status = await reconcileAlerts({
       scheduler: alertScheduler,
       clock,
@@ -34,7 +35,7 @@ export function useReconcileAlerts(): () => Promise<void> {
       isUserDataComplete: storageStatus.failedReadCount === 0,
     });
     statusStore.setState(status, true);
-  }, [alertScheduler, appStore, statusStore, clock, format]);
+  }, [alertScheduler, userDataStore, statusStore, clock, format]);
 }
 
 /** Returns a function that asks for the notification permission and then reconciles. */

@@ -1,10 +1,11 @@
 import { useCallback, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import type { CueDelivery } from '../services/guide/cuePlanner';
-import { useAppState } from './useAppState';
+import type { CueDelivery } from '@/services/guide/cuePlanner';
+
 import { useFormatter } from './useFormatter';
 import { useServices } from './useServices';
+import { useUserData } from './useUserData';
 import { useVoiceStore } from './useVoiceStore';
 
 /**
@@ -15,7 +16,7 @@ export function useAnnouncer(): (text: string, delivery: CueDelivery) => void {
   const { speechSynthesizer, haptics } = useServices();
   const voiceStore = useVoiceStore();
   const { language } = useFormatter();
-  const isVoiceEnabled = useAppState((state) => state.settings.isVoiceEnabled);
+  const isVoiceEnabled = useUserData((state) => state.settings.isVoiceEnabled);
 
   useEffect(
     () => (isVoiceEnabled ? () => speechSynthesizer.stopSpeech() : undefined),

@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import type { HeadingProvider } from '../services/device/headingProvider';
-import type { PermissionStatus } from '../services/device/permissionStatus';
+import type { HeadingProvider } from '@/services/adapters/headingProvider';
+import type { PermissionStatus } from '@/services/adapters/permissionStatus';
+
 import { useServices } from './useServices';
 
 export type CompassAccessStatus = PermissionStatus | 'checking' | 'noSensor';

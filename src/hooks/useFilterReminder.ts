@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import type { ObserverLocation } from '../db/observerLocation';
-import { ensureFilterReminder } from '../services/alerts/filterReminder';
-import { MS_PER_SECOND, type TimeInterval } from '../utils/time';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { ensureFilterReminder } from '@/services/alerts/filterReminder';
+import { MS_PER_SECOND, type TimeInterval } from '@/utils/time';
+
 import { useAlertStatus, useReconcileAlerts } from './useAlertStatus';
 import { useFormatter } from './useFormatter';
 import { useLocationTitle } from './useLocationTitle';

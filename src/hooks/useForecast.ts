@@ -2,22 +2,23 @@ import { useFocusEffect } from '@react-navigation/native';
 import { createContext, useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import type { Eclipse } from '../db/eclipses';
-import type { ObserverLocation } from '../db/observerLocation';
-import { type ForecastCache, selectForecastRecord } from '../services/forecast/forecastCache';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { type ForecastCache, selectForecastRecord } from '@/services/forecast/forecastCache';
 import {
   type ForecastState,
   getForecastState,
   getPeakCloudPercent,
-} from '../services/forecast/forecastState';
-import { getForecastWindow } from '../services/forecast/forecastWindow';
-import { RoundedPoint } from '../services/forecast/roundedPoint';
-import { getCircumstances } from '../services/verdict/circumstances';
-import { MS_PER_MINUTE } from '../utils/time';
-import { useAppState } from './useAppState';
+} from '@/services/forecast/forecastState';
+import { getForecastWindow } from '@/services/forecast/forecastWindow';
+import { RoundedPoint } from '@/services/forecast/roundedPoint';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { MS_PER_MINUTE } from '@/utils/time';
+
 import { useCurrentTimeMs } from './useCurrentTimeMs';
 import { useRequiredContext } from './useRequiredContext';
 import { useServices } from './useServices';
+import { useUserData } from './useUserData';
 
 export const ForecastCacheContext = createContext<ForecastCache | null>(null);
 
@@ -74,7 +75,7 @@ export function useForecast(eclipse: Eclipse, location: ObserverLocation): Forec
 
 /** Whether the row of any saved place shows cloud cover for `eclipse`. */
 export function useHasSavedCloudCover(eclipse: Eclipse): boolean {
-  const savedPlaces = useAppState((state) => state.savedPlaces);
+  const savedPlaces = useUserData((state) => state.savedPlaces);
   const nowMs = useCurrentTimeMs(MS_PER_MINUTE);
   return useStore(useForecastCache().store, (cacheState) =>
     savedPlaces.some(({ location }) => {

@@ -1,10 +1,11 @@
-import { createContext } from 'react';
+import { useSyncExternalStore } from 'react';
 
-import type { Formatter } from '../services/i18n/formatter';
-import { useRequiredContext } from './useRequiredContext';
+import type { Formatter } from '@/services/i18n/formatter';
 
-export const FormatterContext = createContext<Formatter | null>(null);
+import { useStores } from './useStores';
 
+/** The only source of translated text and formatted values in components. */
 export function useFormatter(): Formatter {
-  return useRequiredContext(FormatterContext, 'FormatterContext');
+  const { formatter } = useStores();
+  return useSyncExternalStore(formatter.subscribe, formatter.getState);
 }

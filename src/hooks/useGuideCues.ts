@@ -1,8 +1,9 @@
 import { useEffect, useRef } from 'react';
 
-import { CUE_DELIVERIES, planCue } from '../services/guide/cuePlanner';
-import { formatCueSpeech } from '../services/guide/cueSpeech';
-import { isLivePhase } from '../services/guide/guideState';
+import { CUE_DELIVERIES, planCue } from '@/services/guide/cuePlanner';
+import { formatCueSpeech } from '@/services/guide/cueSpeech';
+import { isLivePhase } from '@/services/guide/guideState';
+
 import { useAnnouncer } from './useAnnouncer';
 import { useFormatter } from './useFormatter';
 import type { LiveGuide } from './useLiveGuide';

@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import type { Clock } from '../services/device/clock';
-import type { PositionRecord } from '../services/safety/presence';
+import type { Clock } from '@/services/adapters/clock';
+import type { PositionRecord } from '@/services/safety/presence';
+
 import { type PositionStore, usePositionStore } from './usePositionStore';
 import { useServices } from './useServices';
 

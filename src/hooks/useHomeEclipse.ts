@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
-import type { Eclipse } from '../db/eclipses';
-import type { ObserverLocation } from '../db/observerLocation';
-import { getUpcomingEclipses, selectEclipse } from '../services/verdict/eclipseSchedule';
-import { MS_PER_MINUTE } from '../utils/time';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { getUpcomingEclipses, selectEclipse } from '@/services/verdict/eclipseSchedule';
+import { MS_PER_MINUTE } from '@/utils/time';
+
 import { useCurrentTimeMs } from './useCurrentTimeMs';
 
 export interface HomeEclipse {

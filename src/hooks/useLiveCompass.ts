@@ -4,14 +4,15 @@ import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-nati
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import { type CompassReading, computeNextReading } from '../services/compass/compassFilter';
+import { SAMPLE_INTERVAL_MS } from '@/services/adapters/headingProvider';
+import { type CompassReading, computeNextReading } from '@/services/compass/compassFilter';
 import {
   type CompassGuidance,
   computeNextGuidance,
   INITIAL_GUIDANCE,
-} from '../services/compass/compassGuidance';
-import type { MagneticReference } from '../services/compass/magneticReference';
-import { SAMPLE_INTERVAL_MS } from '../services/device/headingProvider';
+} from '@/services/compass/compassGuidance';
+import type { MagneticReference } from '@/services/compass/magneticReference';
+
 import { useServices } from './useServices';
 
 /** Each animation outlasts the sample interval, so that a late sample does not stall the dial. */

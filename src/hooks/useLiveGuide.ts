@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
-import type { Eclipse } from '../db/eclipses';
-import type { ObserverLocation } from '../db/observerLocation';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
 import {
   computeGuideState,
   getGuidePhase,
@@ -9,13 +9,14 @@ import {
   type GuideState,
   isLivePhase,
   TICK_INTERVAL_MS,
-} from '../services/guide/guideState';
+} from '@/services/guide/guideState';
 import {
   computeViewingConditions,
   selectUnfilteredInterval,
-} from '../services/safety/filterInstruction';
-import { addConfirmation, decidePresence } from '../services/safety/presence';
-import { clamp } from '../utils/math';
+} from '@/services/safety/filterInstruction';
+import { addConfirmation, decidePresence } from '@/services/safety/presence';
+import { clamp } from '@/utils/math';
+
 import { useFilterReminder } from './useFilterReminder';
 import { useGuideReading } from './useGuideReading';
 import { type LocationAccess, useFixRecorder, usePositionStore } from './usePositionStore';
@@ -28,11 +29,11 @@ export interface LiveGuide {
   /** An unfiltered interval lies ahead and no notification will announce its end on time. */
   isReminderMissing: boolean;
   requestReminderAccess(): Promise<void>;
-  /** "I am here". It has no effect while a recent fix excludes the spot. */
+  /** "I am here". It has no effect while a recent fix excludes the location. */
   confirmPresence(): void;
 }
 
-/** The React key for a caller of `useLiveGuide`, so that no state carries over to another spot. */
+/** The React key for a caller of `useLiveGuide`, so that no state carries over to another location. */
 export function getLiveGuideKey(eclipse: Eclipse, location: ObserverLocation): string {
   return `${eclipse.id} ${location.latitude} ${location.longitude}`;
 }

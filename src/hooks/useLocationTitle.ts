@@ -1,9 +1,10 @@
-import type { ObserverLocation } from '../db/observerLocation';
-import { formatLocationTitle } from '../services/i18n/labels';
-import { useSavedPlace } from './useAppState';
-import { useFormatter } from './useFormatter';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { formatLocationTitle } from '@/services/i18n/labels';
 
-/** The user's own label for a saved spot, else its gazetteer title. */
+import { useFormatter } from './useFormatter';
+import { useSavedPlace } from './useUserData';
+
+/** The user's own label for a saved location, else its gazetteer title. */
 export function useLocationTitle(location: ObserverLocation): string {
   const format = useFormatter();
   return useSavedPlace(location)?.label ?? formatLocationTitle(format, location);

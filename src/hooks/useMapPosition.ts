@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import type { PositionFix } from '../services/device/locationProvider';
+import type { PositionFix } from '@/services/adapters/locationProvider';
+
 import { type PositionRequestStatus, usePositionRequest } from './usePositionRequest';
 import { useServices } from './useServices';
 

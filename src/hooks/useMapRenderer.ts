@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { MS_PER_SECOND } from '../utils/time';
+import { MS_PER_SECOND } from '@/utils/time';
 
 export const ONLINE_MAP_TIMEOUT_MS = 8 * MS_PER_SECOND;
 

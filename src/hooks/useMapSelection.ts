@@ -1,25 +1,26 @@
 import { useMemo, useState } from 'react';
 
-import type { Eclipse } from '../db/eclipses';
-import type { ObserverLocation } from '../db/observerLocation';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
 import {
   fitCamera,
   getPopulatedPathCamera,
   getWholePathCamera,
   MAX_ZOOM,
   REGIONAL_ZOOM,
-} from '../services/map/camera';
-import type { MapCamera } from '../services/map/mapView';
+} from '@/services/map/camera';
+import type { MapCamera } from '@/services/map/mapView';
 import {
   getPinCamera,
   isPointInView,
   type MapViewport,
   revealPoint,
-} from '../services/map/screenFraming';
-import { getCircumstances } from '../services/verdict/circumstances';
-import { selectEclipse } from '../services/verdict/eclipseSchedule';
-import { usePrimaryPlace } from './useAppState';
+} from '@/services/map/screenFraming';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { selectEclipse } from '@/services/verdict/eclipseSchedule';
+
 import { useServices } from './useServices';
+import { usePrimaryPlace } from './useUserData';
 
 /** The eclipse, the pin and the camera, which both renderers share. */
 export interface MapSelection {

@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 
-import type { PositionFix } from '../services/device/locationProvider';
+import type { PositionFix } from '@/services/adapters/locationProvider';
+
 import { useServices } from './useServices';
 
 /** The first position fix, if the location permission is already granted. It never prompts. */

@@ -2,12 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import type { Eclipse } from '../db/eclipses';
-import type { MapSize } from '../services/map/camera';
-import type { MapCamera } from '../services/map/mapView';
-import { computePlaybackInterval, selectSpeedFactor } from '../services/map/playback';
-import { clamp } from '../utils/math';
-import type { TimeInterval } from '../utils/time';
+import type { Eclipse } from '@/db/eclipses';
+import type { MapSize } from '@/services/map/camera';
+import type { MapCamera } from '@/services/map/mapView';
+import { computePlaybackInterval, selectSpeedFactor } from '@/services/map/playback';
+import { clamp } from '@/utils/math';
+import type { TimeInterval } from '@/utils/time';
 
 const FRAME_INTERVAL_MS = 33;
 /** Precedes every interval, so it is clamped to the start of whichever applies. */

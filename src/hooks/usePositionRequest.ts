@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import type { PositionFix } from '../services/device/locationProvider';
-import { type PositionFailure, requestPosition } from '../services/places/requestPosition';
+import type { PositionFix } from '@/services/adapters/locationProvider';
+import { type PositionFailure, requestPosition } from '@/services/places/requestPosition';
+
 import { useServices } from './useServices';
 
 export type PositionRequestStatus = 'idle' | 'locating' | PositionFailure;

@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 import type { StoreApi } from 'zustand';
 
-import type { PermissionStatus } from '../services/device/permissionStatus';
-import { watchFixesWithRestart } from '../services/safety/fixWatch';
-import { addFix, EMPTY_POSITION_RECORD, type PositionRecord } from '../services/safety/presence';
+import type { PermissionStatus } from '@/services/adapters/permissionStatus';
+import { watchFixesWithRestart } from '@/services/safety/fixWatch';
+import { addFix, EMPTY_POSITION_RECORD, type PositionRecord } from '@/services/safety/presence';
+
 import { createSessionStoreHook } from './createSessionStoreHook';
 import { useServices } from './useServices';
 

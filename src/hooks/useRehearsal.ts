@@ -1,19 +1,20 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
-import type { Eclipse } from '../db/eclipses';
-import type { ObserverLocation } from '../db/observerLocation';
-import { computeGuideState, type GuideState } from '../services/guide/guideState';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { computeGuideState, type GuideState } from '@/services/guide/guideState';
 import {
   getRehearsalFrame,
   planRehearsal,
   REHEARSAL_DURATION_MS,
   REHEARSAL_VIBRATIONS,
   type RehearsalStepName,
-} from '../services/guide/rehearsal';
-import { computeViewingConditions } from '../services/safety/filterInstruction';
-import type { VisibleEclipse } from '../services/verdict/types';
-import { clamp } from '../utils/math';
-import { MS_PER_MINUTE } from '../utils/time';
+} from '@/services/guide/rehearsal';
+import { computeViewingConditions } from '@/services/safety/filterInstruction';
+import type { VisibleEclipse } from '@/services/verdict/types';
+import { clamp } from '@/utils/math';
+import { MS_PER_MINUTE } from '@/utils/time';
+
 import { useAnnouncer } from './useAnnouncer';
 import { useCurrentTimeMs } from './useCurrentTimeMs';
 import { useFormatter } from './useFormatter';

@@ -1,12 +1,12 @@
 import { useDeferredValue, useEffect, useMemo } from 'react';
 
-import type { ObserverLocation } from '../db/observerLocation';
-import { getResultLocations } from '../services/search/resultLocations';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { getResultLocations } from '@/services/search/resultLocations';
 import {
   preloadSearchIndex,
   searchLocations,
   type SearchResult,
-} from '../services/search/searchLocations';
+} from '@/services/search/searchLocations';
 
 interface Search {
   /** The trimmed text that `result` answers. It trails the field, so typing is never held up. */

@@ -1,10 +1,7 @@
-import { createContext } from 'react';
+import type { Services } from '@/services/services';
 
-import type { Services } from '../services/services';
-import { useRequiredContext } from './useRequiredContext';
-
-export const ServicesContext = createContext<Services | null>(null);
+import { useStores } from './useStores';
 
 export function useServices(): Services {
-  return useRequiredContext(ServicesContext, 'ServicesContext');
+  return useStores().services;
 }

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 
-import { findNextEclipse } from '../services/verdict/eclipseSchedule';
-import { MS_PER_MINUTE } from '../utils/time';
+import { findNextEclipse } from '@/services/verdict/eclipseSchedule';
+import { MS_PER_MINUTE } from '@/utils/time';
+
 import { useCurrentTimeMs } from './useCurrentTimeMs';
 import { useServices } from './useServices';
 

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 
-import { getReportingInstallId, type Telemetry } from '../services/telemetry/telemetry';
-import { useAppStore } from './useAppState';
+import { getReportingInstallId, type Telemetry } from '@/services/telemetry/telemetry';
+
 import { useServices } from './useServices';
+import { useUserDataStore } from './useUserData';
 
 /**
  * The telemetry service, kept in step with the usage-report switch. The setting is applied before
@@ -10,7 +11,7 @@ import { useServices } from './useServices';
  */
 export function useTelemetry(): Telemetry {
   const { telemetry } = useServices();
-  const store = useAppStore();
+  const store = useUserDataStore();
 
   useEffect(() => {
     function applyConsent(): void {

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 
-import type { Eclipse } from '../db/eclipses';
-import type { ObserverLocation } from '../db/observerLocation';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+
 import { createSessionStoreHook } from './createSessionStoreHook';
 
 export interface VoiceTarget {

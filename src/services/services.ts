@@ -1,16 +1,19 @@
-import type { KeyValueStorage } from '../db/storage/keyValueStorage';
-import type { AlertScheduler } from './alerts/alertScheduler';
-import type { AppLifecycle } from './device/appLifecycle';
-import type { Clock } from './device/clock';
-import type { Haptics } from './device/haptics';
-import type { HeadingProvider } from './device/headingProvider';
-import type { LocationProvider } from './device/locationProvider';
-import type { ScreenWakeLock } from './device/screenWakeLock';
-import type { SpeechSynthesizer } from './device/speechSynthesizer';
-import type { ForecastClient } from './forecast/forecastClient';
+import type { KeyValueStorage } from '@/db/storage/keyValueStorage';
+import type { DeviceLocale } from '@/services/adapters/deviceLocale';
+import type { Linking } from '@/services/adapters/linking';
+
+import type { AlertScheduler } from './adapters/alertScheduler';
+import type { AppLifecycle } from './adapters/appLifecycle';
+import type { Clock } from './adapters/clock';
+import type { ForecastClient } from './adapters/forecastClient';
+import type { Haptics } from './adapters/haptics';
+import type { HeadingProvider } from './adapters/headingProvider';
+import type { LocationProvider } from './adapters/locationProvider';
+import type { ScreenWakeLock } from './adapters/screenWakeLock';
+import type { SpeechSynthesizer } from './adapters/speechSynthesizer';
+import type { WidgetPublisher } from './adapters/widgetPublisher';
 import type { MapView } from './map/mapView';
 import type { Telemetry } from './telemetry/telemetry';
-import type { WidgetPublisher } from './widget/widgetPublisher';
 
 /** Every dependency outside the app. Only the two entries and the tests choose implementations. */
 export interface Services {
@@ -19,9 +22,11 @@ export interface Services {
   clock: Clock;
   /** Returns a random UUID. */
   createId(): string;
+  deviceLocale: DeviceLocale;
   forecastClient: ForecastClient;
   haptics: Haptics;
   headingProvider: HeadingProvider;
+  linking: Linking;
   locationProvider: LocationProvider;
   /** The renderer with online tiles. The offline renderer is part of the app. */
   OnlineMapView: MapView;

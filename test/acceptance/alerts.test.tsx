@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { LaunchOptions } from '../../dev/launchOptions';
-import type { Route } from '../../src/components/navigation/routes';
 import { createTotalLocations, MADRID, TARIFA } from '../alertFixtures';
 import { advanceTime, pressButton, renderApp } from '../renderApp';
+import type { Route } from '@/services/navigation/routes';
 
 const TARIFA_DETAIL: Route[] = [{ name: 'PlaceDetail', params: { location: TARIFA } }];
 const SAVED_TARIFA: LaunchOptions = { savedPlaces: [{ location: TARIFA, alertsEnabled: true }] };
@@ -13,7 +13,7 @@ async function toggleSwitch(name: string) {
   await advanceTime();
 }
 
-test('acceptance check 5: saving a total spot schedules and lists five alerts', async () => {
+test('acceptance check 5: saving a total location schedules and lists five alerts', async () => {
   const { alertScheduler } = await renderApp({ routes: TARIFA_DETAIL });
   await pressButton('Save place');
 
@@ -134,7 +134,7 @@ describe('a notice', () => {
 });
 
 describe('Place Detail', () => {
-  test('saves an unsaved spot when its alerts are turned on', async () => {
+  test('saves an unsaved location when its alerts are turned on', async () => {
     const { alertScheduler } = await renderApp({
       savedPlaces: [{ location: MADRID }],
       routes: TARIFA_DETAIL,

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { findLocation } from '../../dev/sampleLocations';
-import type { Route } from '../../src/components/navigation/routes';
 import { pressButton, renderApp } from '../renderApp';
+import type { Route } from '@/services/navigation/routes';
 
 const FIVE_DAYS_BEFORE = '2027-07-28T10:00:00Z';
 const location = findLocation('36.52981, -6.29264');

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createGuideLaunch, createGuideSample } from '../../dev/guideSamples';
-import { MS_PER_MINUTE } from '../../src/utils/time';
 import { renderApp } from '../renderApp';
 import { runClock } from '../runClock';
+import { MS_PER_MINUTE } from '@/utils/time';
 
 const seville = createGuideSample('Sevilla', '2028-01-26');
 

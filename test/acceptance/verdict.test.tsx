@@ -24,7 +24,7 @@ test('acceptance check 2: the centre line near Luxor has 6 min 23 s of totality'
   expect(screen.getByText('6 min 23 s')).toBeOnTheScreen();
 });
 
-test('acceptance check 3: a spot 1 km inside the limit names a safe town and its distance', async () => {
+test('acceptance check 3: a location 1 km inside the limit names a safe town and its distance', async () => {
   await renderApp();
   await openFromSearch('36.77703, -4.99905', /^Near/);
 

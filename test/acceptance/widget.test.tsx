@@ -1,8 +1,8 @@
 import { findWidgetEntry } from '../../dev/standIns/fakeWidgetPublisher';
-import { getEclipse } from '../../src/db/eclipses';
-import { getCircumstances } from '../../src/services/verdict/circumstances';
 import { TARIFA } from '../alertFixtures';
 import { pressButton, renderApp } from '../renderApp';
+import { getEclipse } from '@/db/eclipses';
+import { getCircumstances } from '@/services/verdict/circumstances';
 
 test('acceptance check 12: the widget names the next contact and changes after each', async () => {
   const { widgetPublisher, clock } = await renderApp({

@@ -6,8 +6,9 @@ import type { Locator, Page } from 'playwright-core';
 import type { LaunchOptions } from '../../dev/launchOptions';
 import { findLocation } from '../../dev/sampleLocations';
 import type { AppPage } from '../../scripts/browser/appPage';
-import { i18nByLanguage } from '../../src/services/i18n/i18n';
-import { MS_PER_MINUTE } from '../../src/utils/time';
+import { i18nByLanguage } from '@/services/i18n/i18n';
+import { MS_PER_MINUTE } from '@/utils/time';
+
 import { startBrowserSession } from './browserSession';
 
 type TextMatcher = string | RegExp;

@@ -6,7 +6,8 @@ import type { Page } from 'playwright-core';
 import { findLocation } from '../../dev/sampleLocations';
 import type { AppPage } from '../../scripts/browser/appPage';
 import { type TouchPoint, TouchScreen } from '../../scripts/browser/touchScreen';
-import { type GeoPoint, RADIANS_PER_DEGREE, wrapDegrees } from '../../src/utils/geodesy';
+import { type GeoPoint, RADIANS_PER_DEGREE, wrapDegrees } from '@/utils/geodesy';
+
 import { startBrowserSession } from './browserSession';
 
 /** Longer than the map's inertia and its slowest animation. */

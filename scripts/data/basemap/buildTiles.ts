@@ -1,7 +1,7 @@
 import lineclip, { type BoundingBox, type Point } from 'lineclip';
 
-import { type BasemapTile, CUT_EDGE_COMMAND } from '../../../src/db/basemap';
-import { WORLD_BOTTOM, WORLD_TOP, type WorldPoint } from '../../../src/services/map/mercator';
+import { type BasemapTile, CUT_EDGE_COMMAND } from '@/db/basemap';
+import { WORLD_BOTTOM, WORLD_TOP, type WorldPoint } from '@/services/map/mercator';
 
 /** `inversePolygon` is everything outside the rings: the sea, given the land. */
 export type ShapeKind = 'line' | 'polygon' | 'inversePolygon';

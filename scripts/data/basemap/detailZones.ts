@@ -1,7 +1,8 @@
 import type { Point } from 'lineclip';
 
-import { getEclipsePath, getPathFeatures } from '../../../src/db/eclipsePaths';
-import { getEclipses } from '../../../src/db/eclipses';
+import { getEclipsePath, getPathFeatures } from '@/db/eclipsePaths';
+import { getEclipses } from '@/db/eclipses';
+
 import { isInBox, REGION_BOX } from './readSources';
 
 /**

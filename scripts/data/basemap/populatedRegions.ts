@@ -1,14 +1,14 @@
-import type { PopulatedRegion } from '../../../src/db/basemapRegions';
-import type { Eclipse } from '../../../src/db/eclipses';
-import { findLargestPlaces, type Place } from '../../../src/db/gazetteer';
-import { WORLD_BOUNDS } from '../../../src/db/gazetteerFormat';
-import { computeLocalGeometry } from '../../../src/services/eclipse/localGeometry';
+import type { PopulatedRegion } from '@/db/basemapRegions';
+import type { Eclipse } from '@/db/eclipses';
+import { findLargestPlaces, type Place } from '@/db/gazetteer';
+import { WORLD_BOUNDS } from '@/db/gazetteerFormat';
+import { computeLocalGeometry } from '@/services/eclipse/localGeometry';
 import {
   computeLimitDistance,
   findNearestCentreLinePoint,
-} from '../../../src/services/eclipse/pathDistance';
-import { getCircumstances } from '../../../src/services/verdict/circumstances';
-import { computeDistanceKm, type GeoPoint } from '../../../src/utils/geodesy';
+} from '@/services/eclipse/pathDistance';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { computeDistanceKm, type GeoPoint } from '@/utils/geodesy';
 
 const CANDIDATE_COUNT = 300;
 /** The app's main audience, whose part of a path is preferred to a more populous one. */

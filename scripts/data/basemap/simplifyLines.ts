@@ -1,7 +1,8 @@
 import type { Point } from 'lineclip';
 import simplify from 'simplify-js';
 
-import { getWorldWidth, projectPoint, type WorldPoint } from '../../../src/services/map/mercator';
+import { getWorldWidth, projectPoint, type WorldPoint } from '@/services/map/mercator';
+
 import { type DetailZone, getDetailZone } from './detailZones';
 import type { Line } from './readSources';
 

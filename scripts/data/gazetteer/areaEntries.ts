@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { getCountryName } from '../../../src/db/countries';
-import { LANGUAGES } from '../../../src/utils/language';
 import { readSourceCsv } from '../readSourceCsv';
+import { getCountryName } from '@/db/countries';
+import { LANGUAGES } from '@/utils/language';
+
 import { PATH_COUNTRY_CODES } from './mergeExtracts';
 import { containsPlace } from './packGazetteer';
 import { listKeys } from './searchKeys';

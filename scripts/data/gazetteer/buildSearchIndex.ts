@@ -1,5 +1,6 @@
-import { buildPrefixIndex } from '../../../src/db/prefixIndex';
-import type { SearchIndex } from '../../../src/db/searchIndex';
+import { buildPrefixIndex } from '@/db/prefixIndex';
+import type { SearchIndex } from '@/db/searchIndex';
+
 import { listAreaEntries, listCountryNames, listRegionNames } from './areaEntries';
 import { PATH_COUNTRY_CODES } from './mergeExtracts';
 import { listDisplayKeys, listNameKeys, listShortenedKeys } from './nameKeys';

@@ -1,6 +1,7 @@
-import { computeDistanceKm } from '../../../src/utils/geodesy';
-import { normalizeSearchText } from '../../../src/utils/normalizeSearchText';
 import type { GeoNamesRow } from '../geoNames';
+import { computeDistanceKm } from '@/utils/geodesy';
+import { normalizeSearchText } from '@/utils/normalizeSearchText';
+
 import { DISTRICT_FEATURE_CODE, groupByKeys } from './sourcePlace';
 
 /** The countries on the path of 2027-08-02, apart from Gibraltar, which is a single town. */

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { removeLinkingWords } from '../../../src/utils/nameVariants';
 import { readSourceCsv } from '../readSourceCsv';
+import { removeLinkingWords } from '@/utils/nameVariants';
+
 import { PATH_COUNTRY_CODES } from './mergeExtracts';
 import { LATIN_KEY_PATTERN, listKeys } from './searchKeys';
 import type { SourcePlace } from './sourcePlace';

@@ -8,8 +8,9 @@ import {
   splitBounds,
   UNKNOWN_ELEVATION_M,
   WORLD_BOUNDS,
-} from '../../../src/db/gazetteerFormat';
-import { packColumn, type PackedColumn, packLists } from '../../../src/utils/packedColumn';
+} from '@/db/gazetteerFormat';
+import { packColumn, type PackedColumn, packLists } from '@/utils/packedColumn';
+
 import type { SourcePlace } from './sourcePlace';
 
 /** Few places in an inner node keep a descent cheap; more in a leaf keep the tree small. */

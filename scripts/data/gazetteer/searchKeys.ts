@@ -1,4 +1,4 @@
-import { APOSTROPHES, normalizeSearchText } from '../../../src/utils/normalizeSearchText';
+import { APOSTROPHES, normalizeSearchText } from '@/utils/normalizeSearchText';
 
 export const LATIN_KEY_PATTERN = /^[a-z\d ]+$/;
 

@@ -1,5 +1,5 @@
-import type { GeoPoint } from '../../../src/utils/geodesy';
-import type { LocalizedText } from '../../../src/utils/language';
+import type { GeoPoint } from '@/utils/geodesy';
+import type { LocalizedText } from '@/utils/language';
 
 /** A gazetteer row before it is packed. */
 export interface SourcePlace extends GeoPoint {

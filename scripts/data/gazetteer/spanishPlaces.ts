@@ -1,14 +1,15 @@
 import polylabel from 'polylabel';
 import { z } from 'zod';
 
-import { findNearbyMunicipalities } from '../../../src/db/municipalities';
-import { MAX_POLYGON_DISTANCE_KM } from '../../../src/db/polygonIndex';
-import type { GeoPoint } from '../../../src/utils/geodesy';
-import { removeLinkingWords } from '../../../src/utils/nameVariants';
-import { normalizeSearchText } from '../../../src/utils/normalizeSearchText';
 import type { GeoNamesRow } from '../geoNames';
 import { type Municipality, readMunicipalities } from '../readMunicipalities';
 import { readSourceCsv } from '../readSourceCsv';
+import { findNearbyMunicipalities } from '@/db/municipalities';
+import { MAX_POLYGON_DISTANCE_KM } from '@/db/polygonIndex';
+import type { GeoPoint } from '@/utils/geodesy';
+import { removeLinkingWords } from '@/utils/nameVariants';
+import { normalizeSearchText } from '@/utils/normalizeSearchText';
+
 import {
   DISTRICT_FEATURE_CODE,
   groupByKeys,

@@ -2,9 +2,10 @@ import { find as findTimeZones } from 'geo-tz/all';
 import moment from 'moment-timezone';
 import { z } from 'zod';
 
-import type { LocalizedText } from '../../../src/utils/language';
 import { type GeoNamesRow, readAdmin1Names } from '../geoNames';
 import { readSourceCsv } from '../readSourceCsv';
+import type { LocalizedText } from '@/utils/language';
+
 import { PATH_COUNTRY_CODES } from './mergeExtracts';
 import {
   DISTRICT_FEATURE_CODE,

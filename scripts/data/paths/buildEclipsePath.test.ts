@@ -2,17 +2,18 @@
 import fc from 'fast-check';
 import type { Position } from 'geojson';
 
-import { getEclipsePath, getPathFeatures } from '../../../src/db/eclipsePaths';
-import { getEclipses } from '../../../src/db/eclipses';
-import { computeLocalGeometry } from '../../../src/services/eclipse/localGeometry';
-import { computeLimitDistance, LIMIT_ZONE_KM } from '../../../src/services/eclipse/pathDistance';
-import type { GeoPoint } from '../../../src/utils/geodesy';
 import {
   CENTRAL_ECLIPSES,
   createNearbyArbitrary,
   createNearLimitArbitrary,
 } from '../../../test/eclipseArbitraries';
 import { computeDistanceToLinesKm, containsPoint } from '../../../test/planarGeometry';
+import { getEclipsePath, getPathFeatures } from '@/db/eclipsePaths';
+import { getEclipses } from '@/db/eclipses';
+import { computeLocalGeometry } from '@/services/eclipse/localGeometry';
+import { computeLimitDistance, LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import { computeVisibleDurationS, computeVisibleObscurationPercent } from './seaLevelFields';
 
 const BOUNDARY_TOLERANCE_KM = 0.05;

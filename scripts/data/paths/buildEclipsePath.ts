@@ -5,20 +5,21 @@ import type {
   PathFeature,
   PathFeatureProperties,
   TimeMarkFeature,
-} from '../../../src/db/eclipsePaths';
-import type { Eclipse } from '../../../src/db/eclipses';
+} from '@/db/eclipsePaths';
+import type { Eclipse } from '@/db/eclipses';
 import {
   cutLinesAtAntimeridian,
   cutRingAtAntimeridian,
-} from '../../../src/services/eclipse/antimeridian';
-import { computeShadowAxis } from '../../../src/services/eclipse/besselianElements';
+} from '@/services/eclipse/antimeridian';
+import { computeShadowAxis } from '@/services/eclipse/besselianElements';
 import {
   computeAxisPoint,
   computeEarthChord,
   getAxisRay,
-} from '../../../src/services/eclipse/earthSurface';
-import type { GeoPoint } from '../../../src/utils/geodesy';
-import { MS_PER_MINUTE } from '../../../src/utils/time';
+} from '@/services/eclipse/earthSurface';
+import type { GeoPoint } from '@/utils/geodesy';
+import { MS_PER_MINUTE } from '@/utils/time';
+
 import { traceDurationContours, traceObscurationContours } from './contours';
 import { traceLimitStrip } from './limitStrip';
 import { type PathLines, tracePathRing } from './pathLines';

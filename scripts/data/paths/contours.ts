@@ -1,6 +1,7 @@
-import type { Eclipse } from '../../../src/db/eclipses';
-import { computeDestination } from '../../../src/services/eclipse/greatCircle';
-import { computeBearingDeg, computeDistanceKm, type GeoPoint } from '../../../src/utils/geodesy';
+import type { Eclipse } from '@/db/eclipses';
+import { computeDestination } from '@/services/eclipse/greatCircle';
+import { computeBearingDeg, computeDistanceKm, type GeoPoint } from '@/utils/geodesy';
+
 import { findBoundaryPoint, traceBoundary } from './regionBoundary';
 import { computeVisibleDurationS, computeVisibleObscurationPercent } from './seaLevelFields';
 import type { Region } from './traceContour';

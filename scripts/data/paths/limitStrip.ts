@@ -1,6 +1,7 @@
-import { computeDestination } from '../../../src/services/eclipse/greatCircle';
-import { LIMIT_ZONE_KM } from '../../../src/services/eclipse/pathDistance';
-import { computeBearingDeg, type GeoPoint, wrapDegrees } from '../../../src/utils/geodesy';
+import { computeDestination } from '@/services/eclipse/greatCircle';
+import { LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
+import { computeBearingDeg, type GeoPoint, wrapDegrees } from '@/utils/geodesy';
+
 import { computeFinalBearingDeg } from './traceContour';
 
 /** The round end of the strip, as turns from the direction of the line. */

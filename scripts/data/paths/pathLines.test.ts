@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
-import { type Eclipse, getEclipse } from '../../../src/db/eclipses';
-import { cutRingAtAntimeridian } from '../../../src/services/eclipse/antimeridian';
-import { computeShadowAxis } from '../../../src/services/eclipse/besselianElements';
-import { computeAxisPoint } from '../../../src/services/eclipse/earthSurface';
 import { createNearbyArbitrary } from '../../../test/eclipseArbitraries';
 import { computeDistanceToLinesKm, containsPoint } from '../../../test/planarGeometry';
+import { type Eclipse, getEclipse } from '@/db/eclipses';
+import { cutRingAtAntimeridian } from '@/services/eclipse/antimeridian';
+import { computeShadowAxis } from '@/services/eclipse/besselianElements';
+import { computeAxisPoint } from '@/services/eclipse/earthSurface';
+
 import { tracePathLines, tracePathRing } from './pathLines';
 import { computeVisibleDurationS } from './seaLevelFields';
 

@@ -1,15 +1,16 @@
-import type { PathLine } from '../../../src/db/eclipsePaths';
-import type { Eclipse } from '../../../src/db/eclipses';
+import type { PathLine } from '@/db/eclipsePaths';
+import type { Eclipse } from '@/db/eclipses';
 import {
   computeCrossTrackGradient,
   computeCrossTrackOffset,
-} from '../../../src/services/eclipse/crossTrack';
-import { isSunUp } from '../../../src/services/eclipse/horizon';
+} from '@/services/eclipse/crossTrack';
+import { isSunUp } from '@/services/eclipse/horizon';
 import {
   computeBearingDeg,
   computeDistanceKm,
   type GeoPoint,
-} from '../../../src/utils/geodesy';
+} from '@/utils/geodesy';
+
 import { findBoundaryPoint, traceBoundary } from './regionBoundary';
 import { computeVisibleDurationS, solveSeaLevelMaximum } from './seaLevelFields';
 import { bisect, findNextPoint, type Region, traceContour } from './traceContour';

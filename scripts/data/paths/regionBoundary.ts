@@ -1,11 +1,12 @@
-import { computeDestination } from '../../../src/services/eclipse/greatCircle';
+import { computeDestination } from '@/services/eclipse/greatCircle';
 import {
   computeBearingDeg,
   computeDistanceKm,
   type GeoPoint,
   KM_PER_DEGREE,
   wrapDegrees,
-} from '../../../src/utils/geodesy';
+} from '@/utils/geodesy';
+
 import { bisect, type Region, traceContour, type TraceOptions } from './traceContour';
 
 const SEARCH_STEP_KM = 5;

@@ -1,14 +1,14 @@
 // The quantities that the map draws, from the same solver that gives the verdicts.
-import type { Eclipse } from '../../../src/db/eclipses';
-import { solveMaximum } from '../../../src/services/eclipse/contacts';
-import { computeGeocentricPosition } from '../../../src/services/eclipse/geocentricPosition';
-import { computeLocalGeometry } from '../../../src/services/eclipse/localGeometry';
-import type { LocalShadow } from '../../../src/services/eclipse/localShadow';
-import { computeSkyState } from '../../../src/services/eclipse/skyState';
-import type { Observer } from '../../../src/services/eclipse/types';
-import type { GeoPoint } from '../../../src/utils/geodesy';
-import { clamp } from '../../../src/utils/math';
-import { MS_PER_SECOND } from '../../../src/utils/time';
+import type { Eclipse } from '@/db/eclipses';
+import { solveMaximum } from '@/services/eclipse/contacts';
+import { computeGeocentricPosition } from '@/services/eclipse/geocentricPosition';
+import { computeLocalGeometry } from '@/services/eclipse/localGeometry';
+import type { LocalShadow } from '@/services/eclipse/localShadow';
+import { computeSkyState } from '@/services/eclipse/skyState';
+import type { Observer } from '@/services/eclipse/types';
+import type { GeoPoint } from '@/utils/geodesy';
+import { clamp } from '@/utils/math';
+import { MS_PER_SECOND } from '@/utils/time';
 
 function createObserver({ latitude, longitude }: GeoPoint): Observer {
   return { latitude, longitude, elevationM: 0 };

@@ -1,12 +1,12 @@
 // Follows the zero contour of a field on the sphere. Working with bearings and distances makes the
 // poles and the antimeridian ordinary cases.
-import { computeDestination } from '../../../src/services/eclipse/greatCircle';
+import { computeDestination } from '@/services/eclipse/greatCircle';
 import {
   computeBearingDeg,
   computeDistanceKm,
   type GeoPoint,
   wrapDegrees,
-} from '../../../src/utils/geodesy';
+} from '@/utils/geodesy';
 
 /** True on one side of the contour. The trace keeps that side on its left. */
 export type Region = (point: GeoPoint) => boolean;

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import type { IconName } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import {
   useAlertStatus,
   useReconcileAlerts,
   useRequestAlertPermission,
-} from '../../hooks/useAlertStatus';
-import { type AlertProblem, listAlertProblems } from '../../services/alerts/alertStatus';
-import type { IconName } from '../ui/Icon';
-import { type Action, Notice } from '../ui/Notice';
-import { useSystemSettingsAction } from './useSystemSettingsAction';
+} from '@/hooks/useAlertStatus';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
+import { type AlertProblem, listAlertProblems } from '@/services/alerts/alertStatus';
+import type { Action } from '@/services/stores/toastStore';
 
 const MAX_NAMED_PLACE_COUNT = 5;
 
@@ -23,7 +24,7 @@ const PROBLEM_ICONS: Record<ActionableProblemType, IconName> = {
 };
 
 function ActionableNotice({ type }: { type: ActionableProblemType }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const actions: Record<ActionableProblemType, Action> = {
     denied: useSystemSettingsAction('notifications'),
     undetermined: {
@@ -45,7 +46,7 @@ function ActionableNotice({ type }: { type: ActionableProblemType }): ReactEleme
 }
 
 function LeftOutNotice({ placeLabels }: { placeLabels: string[] }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const namedPlaces = placeLabels.slice(0, MAX_NAMED_PLACE_COUNT).join(', ');
   const unnamedCount = placeLabels.length - MAX_NAMED_PLACE_COUNT;
   const places =

@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ALERT_KINDS, type AlertKind } from '../../db/settings';
-import { useAppState } from '../../hooks/useAppState';
-import { AppText } from '../ui/AppText';
-import { ListCard } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Section } from '../ui/Section';
-import { SwitchRow } from '../ui/SwitchRow';
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { ALERT_KINDS, type AlertKind } from '@/db/settings';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useUserData } from '@/hooks/useUserData';
+
 import { ALERT_KIND_ICONS } from './alertKindIcons';
 import { TestAlertRow } from './TestAlertRow';
 
 export function AlertSettingsSection(): ReactElement {
-  const { t } = useTranslation();
-  const alertKinds = useAppState((state) => state.settings.alertKinds);
-  const updateSettings = useAppState((state) => state.updateSettings);
+  const { t } = useFormatter();
+  const alertKinds = useUserData((state) => state.settings.alertKinds);
+  const updateSettings = useUserData((state) => state.updateSettings);
 
   function setKindEnabled(changedKind: AlertKind, isEnabled: boolean): void {
     updateSettings({

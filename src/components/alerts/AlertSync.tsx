@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { UserData } from '../../db/userData';
-import { useReconcileAlerts, useRequestAlertPermission } from '../../hooks/useAlertStatus';
-import { useAppState, useAppStore } from '../../hooks/useAppState';
-import { useSyncEffect } from '../../hooks/useSyncEffect';
-import { useOpenTappedAlert } from './useOpenTappedAlert';
+import type { UserData } from '@/db/userData';
+import { useReconcileAlerts, useRequestAlertPermission } from '@/hooks/useAlertStatus';
+import { useOpenTappedAlert } from '@/hooks/useOpenTappedAlert';
+import { useSyncEffect } from '@/hooks/useSyncEffect';
+import { useUserData, useUserDataStore } from '@/hooks/useUserData';
 
 function countPlacesWithAlerts({ savedPlaces }: UserData): number {
   return savedPlaces.filter(({ alertsEnabled }) => alertsEnabled).length;
@@ -13,9 +13,9 @@ function countPlacesWithAlerts({ savedPlaces }: UserData): number {
 
 /** Keeps the system's scheduled alerts in sync with the user's data, and opens a tapped one. */
 export function AlertSync(): null {
-  const appStore = useAppStore();
+  const userDataStore = useUserDataStore();
   const requestPermission = useRequestAlertPermission();
-  const alertInputs = useAppState(
+  const alertInputs = useUserData(
     useShallow(({ savedPlaces, settings }) => [
       savedPlaces,
       settings.alertKinds,
@@ -29,11 +29,11 @@ export function AlertSync(): null {
   // The prompt follows the user's own action, and never appears at start-up.
   useEffect(
     () =>
-      appStore.subscribe((state, previous) => {
+      userDataStore.subscribe((state, previous) => {
         if (countPlacesWithAlerts(state) > countPlacesWithAlerts(previous))
           void requestPermission();
       }),
-    [appStore, requestPermission],
+    [userDataStore, requestPermission],
   );
   return null;
 }

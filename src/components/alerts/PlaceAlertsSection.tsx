@@ -1,33 +1,33 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { getUtcOffsetMinutes } from '../../db/utcOffsets';
-import { useAlertStatus } from '../../hooks/useAlertStatus';
-import { useAppState, useSavedPlace } from '../../hooks/useAppState';
-import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
-import { useFormatter } from '../../hooks/useFormatter';
-import { getPlaceAlertState } from '../../services/alerts/alertStatus';
-import type { PlaceAlert } from '../../services/alerts/placeAlert';
-import { MS_PER_SECOND } from '../../utils/time';
-import { useSavePlace } from '../places/useSavePlace';
-import { AppText } from '../ui/AppText';
-import { ListCard } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
-import { Section } from '../ui/Section';
-import { SwitchRow } from '../ui/SwitchRow';
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { getUtcOffsetMinutes } from '@/db/utcOffsets';
+import { useAlertStatus } from '@/hooks/useAlertStatus';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useSavePlace } from '@/hooks/useSavePlace';
+import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
+import { useUserData, useSavedPlace } from '@/hooks/useUserData';
+import { getPlaceAlertState } from '@/services/alerts/alertStatus';
+import type { PlaceAlert } from '@/services/alerts/placeAlert';
+import { MS_PER_SECOND } from '@/utils/time';
+
 import { ALERT_KIND_ICONS } from './alertKindIcons';
 import { TestAlertRow } from './TestAlertRow';
-import { useSystemSettingsAction } from './useSystemSettingsAction';
 
 /** A fired alert leaves the list within this time. */
 const REFRESH_INTERVAL_MS = 15 * MS_PER_SECOND;
 
 function AlertRow({ alert, timeZone }: { alert: PlaceAlert; timeZone: string }): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
   const { kind, fireAtMs } = alert;
   const offsetMinutes = getUtcOffsetMinutes(timeZone, fireAtMs);
   return (
@@ -46,7 +46,7 @@ function AlertRow({ alert, timeZone }: { alert: PlaceAlert; timeZone: string }):
 
 /** The notice that offers the same action is at the top of the screen, out of view. */
 function SystemSettingsRow(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   return (
     <ListRow
       title={t('alerts.place.allowInSettings')}
@@ -64,11 +64,11 @@ interface PlaceAlertsSectionProps {
 }
 
 export function PlaceAlertsSection({ eclipse, location }: PlaceAlertsSectionProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
   const savedPlace = useSavedPlace(location);
   const savePlace = useSavePlace();
-  const updatePlace = useAppState((state) => state.updatePlace);
+  const updatePlace = useUserData((state) => state.updatePlace);
   const status = useAlertStatus();
   const nowMs = useCurrentTimeMs(REFRESH_INTERVAL_MS);
 

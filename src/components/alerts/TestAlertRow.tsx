@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useReconcileAlerts } from '../../hooks/useAlertStatus';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useServices } from '../../hooks/useServices';
-import { sendTestAlert, TEST_ALERT_DELAY_S } from '../../services/alerts/testAlert';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
-import { useShowToast } from '../ui/Toast';
-import { useSystemSettingsAction } from './useSystemSettingsAction';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { useReconcileAlerts } from '@/hooks/useAlertStatus';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
+import { useShowToast } from '@/hooks/useShowToast';
+import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
+import { sendTestAlert, TEST_ALERT_DELAY_S } from '@/services/alerts/testAlert';
 
 export function TestAlertRow(): ReactElement {
-  const { t } = useTranslation();
   const { alertScheduler, clock } = useServices();
   const format = useFormatter();
+  const { t } = format;
   const showToast = useShowToast();
   const reconcileAlerts = useReconcileAlerts();
   const settingsAction = useSystemSettingsAction('notifications');

@@ -1,5 +1,5 @@
-import type { AlertKind } from '../../db/settings';
-import type { IconName } from '../ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
+import type { AlertKind } from '@/db/settings';
 
 export const ALERT_KIND_ICONS: Record<AlertKind, IconName> = {
   dayBefore: 'calendar-clear-outline',

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Defs, G, Path, RadialGradient, Rect, Stop, Text } from 'react-native-svg';
 
-import { buildCrescentPath } from '../sky/crescentPath';
-import { darkTheme, FONTS } from '../ui/theme';
+import { buildCrescentPath } from '@/components/sky/crescentPath';
+import { FONTS } from '@/components/ui/typography';
+import { darkTheme } from '@/services/theme/colors';
 
 const { colors } = darkTheme;
 const FRAME_PATH =

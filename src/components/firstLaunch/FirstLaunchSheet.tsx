@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useAppState } from '../../hooks/useAppState';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useUserData } from '@/hooks/useUserData';
+
 import { SafetySheet } from './SafetySheet';
 
 /** Opens at every start until the user has closed it once. */
 export function FirstLaunchSheet(): ReactElement | null {
-  const { t } = useTranslation();
-  const isCompleted = useAppState((state) => state.settings.hasCompletedFirstLaunch);
-  const updateSettings = useAppState((state) => state.updateSettings);
+  const { t } = useFormatter();
+  const isCompleted = useUserData((state) => state.settings.hasCompletedFirstLaunch);
+  const updateSettings = useUserData((state) => state.updateSettings);
   if (isCompleted) return null;
   return (
     <SafetySheet

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText, DenseText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Icon, type IconName } from '../ui/Icon';
-import { Sheet } from '../ui/Sheet';
-import { applyOpacity, darkTheme, useTheme } from '../ui/theme';
+import { AppText, DenseText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Sheet } from '@/components/ui/Sheet';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import { applyOpacity, darkTheme } from '@/services/theme/colors';
+
 import { EclipseGlassesDrawing } from './EclipseGlassesDrawing';
 import { UsageReportSwitch } from './UsageReportSwitch';
 
@@ -30,7 +32,7 @@ interface SafetySheetProps {
 
 /** The usage-report switch is in the fixed footer, so that it is seen without scrolling. */
 export function SafetySheet({ title, onClose }: SafetySheetProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const { height: windowHeight } = useWindowDimensions();
   return (

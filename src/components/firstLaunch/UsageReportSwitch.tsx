@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useAppState } from '../../hooks/useAppState';
-import { SwitchRow } from '../ui/SwitchRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useUserData } from '@/hooks/useUserData';
 
 export function UsageReportSwitch(): ReactElement {
-  const { t } = useTranslation();
-  const isEnabled = useAppState((state) => state.settings.analyticsEnabled);
-  const updateSettings = useAppState((state) => state.updateSettings);
+  const { t } = useFormatter();
+  const isEnabled = useUserData((state) => state.settings.analyticsEnabled);
+  const updateSettings = useUserData((state) => state.updateSettings);
   return (
     <SwitchRow
       title={t('settings.usageReports.title')}

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { useForecast } from '../../hooks/useForecast';
-import { useFormatter } from '../../hooks/useFormatter';
-import { getPeakCloudPercent } from '../../services/forecast/forecastState';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useForecast } from '@/hooks/useForecast';
+import { useFormatter } from '@/hooks/useFormatter';
+import { getPeakCloudPercent } from '@/services/forecast/forecastState';
+
 import { SKY_CONDITION_ICONS } from './skyConditionIcons';
 
 interface CloudCoverLabelProps {

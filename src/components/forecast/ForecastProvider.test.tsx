@@ -8,9 +8,9 @@ import { findLocation } from '../../../dev/sampleLocations';
 import { createScenarioStore } from '../../../dev/scenario';
 import { createStandIns } from '../../../dev/standIns/createStandIns';
 import { advanceTime } from '../../../test/renderApp';
-import { loadAppStore } from '../../hooks/appStore';
-import { AppStoreContext } from '../../hooks/useAppState';
-import { ServicesContext } from '../../hooks/useServices';
+import { StoresContext } from '@/hooks/useStores';
+import { createStores } from '@/services/stores/createStores';
+
 import { ForecastProvider } from './ForecastProvider';
 
 const location = findLocation('Cádiz');
@@ -20,16 +20,14 @@ async function renderProvider(savedPlaces: LaunchOptions['savedPlaces']) {
   const storageItems = createStoredForecast('2027-08-02', location, '2027-07-28T10:00:00Z');
   const storage = await createSeededStorage({ savedPlaces, storageItems });
   const services = createStandIns(createScenarioStore(), storage, randomUUID);
-  const store = await loadAppStore(services);
+  const stores = await createStores(services);
   render(
-    <ServicesContext value={services}>
-      <AppStoreContext value={store}>
-        <ForecastProvider>{null}</ForecastProvider>
-      </AppStoreContext>
-    </ServicesContext>,
+    <StoresContext value={stores}>
+      <ForecastProvider>{null}</ForecastProvider>
+    </StoresContext>,
   );
   await advanceTime();
-  return { store, storage };
+  return { store: stores.userData, storage };
 }
 
 test('deleting a place from the store removes its stored snapshot', async () => {

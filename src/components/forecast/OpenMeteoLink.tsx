@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 
-import { AppText } from '../ui/AppText';
-import { MIN_TOUCH_SIZE } from '../ui/theme';
-import { Touchable } from '../ui/Touchable';
+import { AppText } from '@/components/ui/AppText';
+import { MIN_TOUCH_SIZE } from '@/components/ui/metrics';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFormatter } from '@/hooks/useFormatter';
 
 const OPEN_METEO_URL = 'https://open-meteo.com/';
 
@@ -15,7 +15,7 @@ function openWebsite(): void {
 
 /** The attribution that Open-Meteo's licence requires beside its data. */
 export function OpenMeteoLink(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   return (
     <Touchable role="link" onPress={openWebsite} style={styles.link}>
       <AppText variant="caption" color="textSecondary" style={styles.text}>

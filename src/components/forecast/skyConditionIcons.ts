@@ -1,6 +1,6 @@
-import type { SkyCondition } from '../../services/forecast/forecastSummary';
-import type { IconName } from '../ui/Icon';
-import type { ColorToken } from '../ui/theme';
+import type { IconName } from '@/components/ui/Icon';
+import type { SkyCondition } from '@/services/forecast/forecastSummary';
+import type { ColorToken } from '@/services/theme/colors';
 
 export const SKY_CONDITION_ICONS: Record<SkyCondition, { name: IconName; color: ColorToken }> = {
   clear: { name: 'sunny', color: 'sun' },

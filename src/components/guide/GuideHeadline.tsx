@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { CountdownText } from '../../services/guide/guideLabels';
-import { AppText } from '../ui/AppText';
-import { FONTS, SCREEN_MARGIN } from '../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { SCREEN_MARGIN } from '@/components/ui/metrics';
+import { FONTS } from '@/components/ui/typography';
+import type { CountdownText } from '@/services/guide/guideLabels';
+
 import { FIXED_TEXT_SCALE } from './GuideLayout';
 
 const FONT_SIZE_PER_WINDOW_HEIGHT = 0.1;

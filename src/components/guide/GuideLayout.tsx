@@ -4,9 +4,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenHeader } from '../ui/ScreenHeader';
-import { darkTheme, SCREEN_MARGIN, type Theme, ThemeContext, useTheme } from '../ui/theme';
-import { useElementSize } from '../ui/useElementSize';
+import { SCREEN_MARGIN } from '@/components/ui/metrics';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useElementSize } from '@/hooks/useElementSize';
+import { ThemeContext, useTheme } from '@/hooks/useTheme';
+import { darkTheme, type Theme } from '@/services/theme/colors';
+
 import { GuideSky, type SkyMoment } from './GuideSky';
 import { MuteButton } from './MuteButton';
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { useFormatter } from '../../hooks/useFormatter';
-import type { LiveGuide } from '../../hooks/useLiveGuide';
-import { useVoiceStore } from '../../hooks/useVoiceStore';
-import { getGuideInterval } from '../../services/guide/guideSchedule';
-import { isLivePhase } from '../../services/guide/guideState';
-import type { Circumstances } from '../../services/verdict/types';
-import { Notice } from '../ui/Notice';
+import { Notice } from '@/components/ui/Notice';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { LiveGuide } from '@/hooks/useLiveGuide';
+import { useVoiceStore } from '@/hooks/useVoiceStore';
+import { getGuideInterval } from '@/services/guide/guideSchedule';
+import { isLivePhase } from '@/services/guide/guideState';
+import type { Circumstances } from '@/services/verdict/types';
 
 interface GuideNoticeProps {
   guide: LiveGuide;

@@ -2,13 +2,13 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { computeSkyScene } from '../../services/verdict/skyScene';
-import { interpolateLinear } from '../../utils/math';
-import { SkyView } from '../sky/SkyView';
-import { darkTheme } from '../ui/theme';
-import type { Size } from '../ui/useElementSize';
+import { SkyView } from '@/components/sky/SkyView';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import type { Size } from '@/hooks/useElementSize';
+import { darkTheme } from '@/services/theme/colors';
+import { computeSkyScene } from '@/services/verdict/skyScene';
+import { interpolateLinear } from '@/utils/math';
 
 const SUN_RADIUS_PER_HEIGHT = 0.27;
 const SUN_RADIUS_PER_WIDTH = 0.17;

@@ -5,7 +5,7 @@ import type { LaunchOptions } from '../../../dev/launchOptions';
 import { changeAppState } from '../../../test/changeAppState';
 import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
 import { runClock } from '../../../test/runClock';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../../utils/time';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
 const GLASSES_ON = 'Glasses on! Glasses on now.';
 

@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useGuideCues } from '../../hooks/useGuideCues';
-import { getLiveGuideKey, useLiveGuide } from '../../hooks/useLiveGuide';
-import { useVoiceStore, type VoiceTarget } from '../../hooks/useVoiceStore';
-import { MS_PER_SECOND } from '../../utils/time';
+import { useGuideCues } from '@/hooks/useGuideCues';
+import { getLiveGuideKey, useLiveGuide } from '@/hooks/useLiveGuide';
+import { useVoiceStore, type VoiceTarget } from '@/hooks/useVoiceStore';
+import { MS_PER_SECOND } from '@/utils/time';
 
 /** Longer than the "glasses on" utterance, which unmounting would stop. */
 const RELEASE_DELAY_MS = 5 * MS_PER_SECOND;

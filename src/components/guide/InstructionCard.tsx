@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatter } from '../../hooks/useFormatter';
-import { formatInstruction } from '../../services/guide/guideLabels';
-import type { GuideState } from '../../services/guide/guideState';
-import { AppText } from '../ui/AppText';
-import { CARD_RADIUS, FONTS, useTheme } from '../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { CARD_RADIUS } from '@/components/ui/metrics';
+import { FONTS } from '@/components/ui/typography';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import { formatInstruction } from '@/services/guide/guideLabels';
+import type { GuideState } from '@/services/guide/guideState';
+
 import { FIXED_TEXT_SCALE } from './GuideLayout';
 import { InstructionIcon } from './InstructionIcon';
 import { getInstructionStyle } from './instructionStyle';

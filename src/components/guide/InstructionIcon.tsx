@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { Icon } from '../ui/Icon';
-import { type ColorToken, useTheme } from '../ui/theme';
+import { Icon } from '@/components/ui/Icon';
+import { useTheme } from '@/hooks/useTheme';
+import type { ColorToken } from '@/services/theme/colors';
 
 /** A cardboard frame with two filter windows. The icon font's glasses look like sunglasses. */
 const ECLIPSE_GLASSES_PATH =

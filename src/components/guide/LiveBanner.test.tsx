@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createGuideLaunch, createGuideSample, getSampleInterval } from '../../../dev/guideSamples';
 import type { Scenario } from '../../../dev/scenario';
 import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '../../utils/time';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '@/utils/time';
 
 const tarifa = createGuideSample('Tarifa');
 const { endMs } = getSampleInterval(tarifa);

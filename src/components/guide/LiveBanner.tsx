@@ -2,26 +2,29 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
-import { useFormatter } from '../../hooks/useFormatter';
-import { getLiveGuideKey, useLiveGuide } from '../../hooks/useLiveGuide';
-import { useLocationTitle } from '../../hooks/useLocationTitle';
-import { useUnfilteredTarget } from '../../hooks/useVoiceStore';
-import { formatCountdown, formatInstruction } from '../../services/guide/guideLabels';
-import { isEclipseDay } from '../../services/guide/guideSchedule';
-import { isLivePhase, needsPresencePrompt } from '../../services/guide/guideState';
-import { getCircumstances } from '../../services/verdict/circumstances';
-import { MS_PER_MINUTE } from '../../utils/time';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { CARD_RADIUS, FONTS, useTheme } from '../ui/theme';
-import { Touchable } from '../ui/Touchable';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { CARD_RADIUS } from '@/components/ui/metrics';
+import { Touchable } from '@/components/ui/Touchable';
+import { FONTS } from '@/components/ui/typography';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
+import { useFormatter } from '@/hooks/useFormatter';
+import { getLiveGuideKey, useLiveGuide } from '@/hooks/useLiveGuide';
+import { useLocationTitle } from '@/hooks/useLocationTitle';
+import { useOpenGuide } from '@/hooks/useOpenGuide';
+import { useTheme } from '@/hooks/useTheme';
+import { useUnfilteredTarget } from '@/hooks/useVoiceStore';
+import { formatCountdown, formatInstruction } from '@/services/guide/guideLabels';
+import { isEclipseDay } from '@/services/guide/guideSchedule';
+import { isLivePhase, needsPresencePrompt } from '@/services/guide/guideState';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { MS_PER_MINUTE } from '@/utils/time';
+
 import { FIXED_TEXT_SCALE } from './GuideLayout';
 import { InstructionIcon } from './InstructionIcon';
 import { getInstructionStyle } from './instructionStyle';
-import { useOpenGuide } from './useOpenGuide';
 
 interface LiveBannerProps {
   eclipse: Eclipse;

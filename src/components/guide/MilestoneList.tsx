@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { useFormatter } from '../../hooks/useFormatter';
-import type { FilterChange, Milestone } from '../../services/guide/milestones';
-import { getCircumstances } from '../../services/verdict/circumstances';
-import { AppText } from '../ui/AppText';
-import { ListCard } from '../ui/Card';
-import { EventRow } from '../verdict/EventRow';
-import { TimeRow } from '../verdict/TimeRow';
-import { VerdictGlyph } from '../verdict/VerdictGlyph';
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
+import { EventRow } from '@/components/verdict/EventRow';
+import { TimeRow } from '@/components/verdict/TimeRow';
+import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { FilterChange, Milestone } from '@/services/guide/milestones';
+import { getCircumstances } from '@/services/verdict/circumstances';
+
 import { InstructionIcon } from './InstructionIcon';
 
 const GLYPH_SIZE = 28;

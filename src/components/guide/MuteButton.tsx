@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useAppState } from '../../hooks/useAppState';
-import { IconButton } from '../ui/IconButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useUserData } from '@/hooks/useUserData';
 
 export function MuteButton(): ReactElement {
-  const { t } = useTranslation();
-  const isVoiceEnabled = useAppState((state) => state.settings.isVoiceEnabled);
-  const updateSettings = useAppState((state) => state.updateSettings);
+  const { t } = useFormatter();
+  const isVoiceEnabled = useUserData((state) => state.settings.isVoiceEnabled);
+  const updateSettings = useUserData((state) => state.updateSettings);
   return (
     <IconButton
       icon={isVoiceEnabled ? 'volume-high' : 'volume-mute'}

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { ObserverLocation } from '../../db/observerLocation';
-import { useLocationTitle } from '../../hooks/useLocationTitle';
-import { useAppNavigation } from '../navigation/useAppNavigation';
-import { EmptyState } from '../ui/EmptyState';
-import { Screen } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLocationTitle } from '@/hooks/useLocationTitle';
 
 export function NotVisibleView({ location }: { location: ObserverLocation }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const navigation = useAppNavigation();
   const place = useLocationTitle(location);
   return (

@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import type { ObserverLocation } from '../../db/observerLocation';
-import { useFormatter } from '../../hooks/useFormatter';
-import type { LiveGuide } from '../../hooks/useLiveGuide';
-import type { PositionFix } from '../../services/device/locationProvider';
-import { isApproximateLocation } from '../../services/places/locationAccuracy';
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { MIN_TOUCH_SIZE } from '../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { MIN_TOUCH_SIZE } from '@/components/ui/metrics';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { LiveGuide } from '@/hooks/useLiveGuide';
+import type { PositionFix } from '@/services/adapters/locationProvider';
+import { isApproximateLocation } from '@/services/places/locationAccuracy';
+
 import { FIXED_TEXT_SCALE } from './GuideLayout';
 
 interface PresencePromptProps {

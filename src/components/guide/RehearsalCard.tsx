@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Rehearsal } from '../../hooks/useRehearsal';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { CARD_RADIUS, useTheme } from '../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { CARD_RADIUS } from '@/components/ui/metrics';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { Rehearsal } from '@/hooks/useRehearsal';
+import { useTheme } from '@/hooks/useTheme';
+
 import { FIXED_TEXT_SCALE } from './GuideLayout';
 
 /** Takes the instruction's position in a rehearsal, and shares none of its words or colours. */
 export function RehearsalCard({ rehearsal }: { rehearsal: Rehearsal }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   return (
     <View

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
-import { isRehearsalAvailable } from '../../services/guide/guideSchedule';
-import { getCircumstances } from '../../services/verdict/circumstances';
-import { MS_PER_MINUTE } from '../../utils/time';
-import { useAppNavigation } from '../navigation/useAppNavigation';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
+import { useFormatter } from '@/hooks/useFormatter';
+import { isRehearsalAvailable } from '@/services/guide/guideSchedule';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { MS_PER_MINUTE } from '@/utils/time';
 
 interface RehearsalRowProps {
   eclipse: Eclipse;
@@ -18,7 +18,7 @@ interface RehearsalRowProps {
 }
 
 export function RehearsalRow({ eclipse, location }: RehearsalRowProps): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const navigation = useAppNavigation();
   const nowMs = useCurrentTimeMs(MS_PER_MINUTE);
   if (!isRehearsalAvailable(nowMs) || !getCircumstances(eclipse, location).visible) return null;

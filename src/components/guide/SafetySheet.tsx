@@ -1,14 +1,16 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Milestone } from '../../services/guide/milestones';
-import { AppText, DenseText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
-import { SCREEN_MARGIN, useTheme } from '../ui/theme';
+import { AppText, DenseText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { SCREEN_MARGIN } from '@/components/ui/metrics';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import type { Milestone } from '@/services/guide/milestones';
+
 import { FIXED_TEXT_SCALE } from './GuideLayout';
 import { InstructionIcon } from './InstructionIcon';
 
@@ -59,7 +61,7 @@ function IllustratedRules({ filterRule, opticsRule }: RuleTexts): ReactElement {
 
 /** Fills its parent and is not modal, so the countdown and the instruction stay in view. */
 export function SafetySheet({ milestone, isAnnular }: SafetySheetProps): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();

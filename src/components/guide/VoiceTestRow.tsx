@@ -1,19 +1,19 @@
 import { type ReactElement, useState } from 'react';
 
-import { useAppState } from '../../hooks/useAppState';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useServices } from '../../hooks/useServices';
-import { useVoiceStore } from '../../hooks/useVoiceStore';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
+import { useUserData } from '@/hooks/useUserData';
+import { useVoiceStore } from '@/hooks/useVoiceStore';
 
 /** Speaks even while the guide is muted, and never interrupts a cue. */
 export function VoiceTestRow(): ReactElement {
   const { t, language } = useFormatter();
   const { speechSynthesizer, haptics } = useServices();
   const voiceStore = useVoiceStore();
-  const isVoiceEnabled = useAppState((state) => state.settings.isVoiceEnabled);
+  const isVoiceEnabled = useUserData((state) => state.settings.isVoiceEnabled);
   const [status, setStatus] = useState<'idle' | 'speaking' | 'failed'>('idle');
 
   async function testVoice(): Promise<void> {

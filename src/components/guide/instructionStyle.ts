@@ -1,5 +1,6 @@
-import type { GuideState } from '../../services/guide/guideState';
-import { type ColorToken, darkTheme, type Theme } from '../ui/theme';
+import type { GuideState } from '@/services/guide/guideState';
+import { type ColorToken, darkTheme, type Theme } from '@/services/theme/colors';
+
 import type { InstructionIconName } from './InstructionIcon';
 
 export interface InstructionStyle {

@@ -1,20 +1,20 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Line } from 'react-native-svg';
 
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { useFormatter } from '../../hooks/useFormatter';
-import { formatLocationTitle } from '../../services/i18n/labels';
-import type { MapSize } from '../../services/map/camera';
-import type { MapMarker } from '../../services/map/mapView';
-import { getMarkerVerdict } from '../../services/map/markerVerdict';
-import { getLocationMapCamera } from '../../services/map/offline/previewCameras';
-import { buildLocationMapFrame } from '../../services/map/offline/staticFrames';
-import { getScreenPoint } from '../../services/map/offline/viewport';
-import { useTheme } from '../ui/theme';
-import { Touchable } from '../ui/Touchable';
-import { useElementSize } from '../ui/useElementSize';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useElementSize } from '@/hooks/useElementSize';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import { formatLocationTitle } from '@/services/i18n/labels';
+import type { MapSize } from '@/services/map/camera';
+import type { MapMarker } from '@/services/map/mapView';
+import { getMarkerVerdict } from '@/services/map/markerVerdict';
+import { getLocationMapCamera } from '@/services/map/offline/previewCameras';
+import { buildLocationMapFrame } from '@/services/map/offline/staticFrames';
+import { getScreenPoint } from '@/services/map/offline/viewport';
+
 import { getCreditBox, MapCredit } from './offline/MapCredit';
 import { StaticMap } from './offline/StaticMap';
 
@@ -77,9 +77,9 @@ const LocationPicture = memo(function LocationPicture({
   );
 });
 
-/** Place Detail's picture of the spot, its nearer limit and its safe town. It opens the map. */
+/** Place Detail's picture of the location, its nearer limit and its safe town. It opens the map. */
 export function LocationMap({ onPress, ...pictureProps }: LocationMapProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const [size, handleLayout] = useElementSize();
   return (

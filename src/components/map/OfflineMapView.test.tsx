@@ -1,20 +1,17 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { PHONE_SIZE, ALL_LAYERS } from '../../../test/mapArbitraries';
-import { getEclipse } from '../../db/eclipses';
-import { FormatterContext } from '../../hooks/useFormatter';
-import { Formatter } from '../../services/i18n/formatter';
-import { i18nByLanguage } from '../../services/i18n/i18n';
-import { computeShadowOutline } from '../../services/eclipse/shadowOutline';
-import type { MapViewProps } from '../../services/map/mapView';
-import * as mapFrame from '../../services/map/offline/mapFrame';
+import { renderWithStores } from '../../../test/renderWithStores';
+import { getEclipse } from '@/db/eclipses';
+import { computeShadowOutline } from '@/services/eclipse/shadowOutline';
+import type { MapViewProps } from '@/services/map/mapView';
+import * as mapFrame from '@/services/map/offline/mapFrame';
+
 import { OfflineMapView } from './OfflineMapView';
 
 const eclipse = getEclipse('2027-08-02');
-const format = new Formatter('en', true);
 const STRAIT_CAMERA = { latitude: 36, longitude: -5.4, zoom: 6 };
 
 async function finishAnimations() {
@@ -37,14 +34,10 @@ async function renderMap() {
   };
   const createElement = (changes: Partial<MapViewProps>) => (
     <GestureHandlerRootView>
-      <I18nextProvider i18n={i18nByLanguage.en}>
-        <FormatterContext value={format}>
-          <OfflineMapView {...props} {...changes} />
-        </FormatterContext>
-      </I18nextProvider>
+      <OfflineMapView {...props} {...changes} />
     </GestureHandlerRootView>
   );
-  render(createElement({}));
+  await renderWithStores(createElement({}));
   fireEvent(screen.getByTestId('offline-map'), 'layout', { nativeEvent: { layout: PHONE_SIZE } });
   await finishAnimations();
   return {

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { MapViewProps } from '../../services/map/mapView';
-import { useTheme } from '../ui/theme';
-import { useElementSize } from '../ui/useElementSize';
+import { useElementSize } from '@/hooks/useElementSize';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import type { MapViewProps } from '@/services/map/mapView';
+
 import { InteractiveMap } from './offline/InteractiveMap';
 import { MapCredit } from './offline/MapCredit';
 
 /** The renderer that draws from bundled data alone. */
 export function OfflineMapView(props: MapViewProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const [size, handleLayout] = useElementSize();
   return (

@@ -1,21 +1,21 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { useFormatter } from '../../hooks/useFormatter';
-import type { MapSize } from '../../services/map/camera';
-import type { MapMarker } from '../../services/map/mapView';
-import { getMarkerVerdict } from '../../services/map/markerVerdict';
-import { getPathPreviewCamera } from '../../services/map/offline/previewCameras';
-import { buildPathPreviewFrame } from '../../services/map/offline/staticFrames';
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { useTheme } from '../ui/theme';
-import { Touchable } from '../ui/Touchable';
-import { useElementSize } from '../ui/useElementSize';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useElementSize } from '@/hooks/useElementSize';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import type { MapSize } from '@/services/map/camera';
+import type { MapMarker } from '@/services/map/mapView';
+import { getMarkerVerdict } from '@/services/map/markerVerdict';
+import { getPathPreviewCamera } from '@/services/map/offline/previewCameras';
+import { buildPathPreviewFrame } from '@/services/map/offline/staticFrames';
+
 import { StaticMap } from './offline/StaticMap';
 
 const HEIGHT = 132;
@@ -60,7 +60,7 @@ const PreviewPicture = memo(function PreviewPicture({
 
 /** Home's card: a picture of the path that opens the map. */
 export function PathPreview({ eclipse, location, onPress }: PathPreviewProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const [size, handleLayout] = useElementSize();
   return (

@@ -1,8 +1,8 @@
-import type { Eclipse } from '../../db/eclipses';
-import type { MapMarker } from '../../services/map/mapView';
-import type { LabelKind } from '../../services/map/offline/labelLayout';
-import { clamp } from '../../utils/math';
-import { darkTheme, lightTheme, type Theme, VERDICT_COLOR_TOKENS } from '../ui/theme';
+import type { Eclipse } from '@/db/eclipses';
+import type { MapMarker } from '@/services/map/mapView';
+import type { LabelKind } from '@/services/map/offline/labelLayout';
+import { darkTheme, lightTheme, type Theme, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
+import { clamp } from '@/utils/math';
 
 export interface FillStyle {
   color: string;

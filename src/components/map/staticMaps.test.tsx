@@ -1,23 +1,17 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
 
 import { findLocation } from '../../../dev/sampleLocations';
-import { getEclipse } from '../../db/eclipses';
-import { FormatterContext } from '../../hooks/useFormatter';
-import { Formatter } from '../../services/i18n/formatter';
-import { i18nByLanguage } from '../../services/i18n/i18n';
+import { renderWithStores } from '../../../test/renderWithStores';
+import { getEclipse } from '@/db/eclipses';
+
 import { LocationMap } from './LocationMap';
 import { PathPreview } from './PathPreview';
 
 const eclipse = getEclipse('2027-08-02');
 
 async function renderCard(card: ReactElement, height: number) {
-  render(
-    <I18nextProvider i18n={i18nByLanguage.en}>
-      <FormatterContext value={new Formatter('en', true)}>{card}</FormatterContext>
-    </I18nextProvider>,
-  );
+  await renderWithStores(card);
   const button = screen.getByRole('button', { name: 'Open the map' });
   fireEvent(button, 'layout', { nativeEvent: { layout: { width: 350, height } } });
   // The icon font loads asynchronously.
@@ -50,7 +44,7 @@ describe('PathPreview', () => {
 });
 
 describe('LocationMap', () => {
-  it('names the nearer limit and the safe town of a spot on the limit', async () => {
+  it('names the nearer limit and the safe town of a location on the limit', async () => {
     await renderCard(
       <LocationMap
         eclipse={eclipse}

@@ -2,25 +2,25 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { AlertSync } from '../alerts/AlertSync';
-import { FirstLaunchSheet } from '../firstLaunch/FirstLaunchSheet';
-import { GuideVoice } from '../guide/GuideVoice';
-import { FailedWriteMonitor } from '../places/FailedWriteMonitor';
-import { CompareScreen } from '../screens/compare/CompareScreen';
-import { CompassScreen } from '../screens/compass/CompassScreen';
-import { ForecastScreen } from '../screens/forecast/ForecastScreen';
-import { GuideScreen } from '../screens/guide/GuideScreen';
-import { RehearsalScreen } from '../screens/guide/RehearsalScreen';
-import { HomeScreen } from '../screens/home/HomeScreen';
-import { MapScreen } from '../screens/map/MapScreen';
-import { PlaceDetailScreen } from '../screens/placeDetail/PlaceDetailScreen';
-import { SearchScreen } from '../screens/search/SearchScreen';
-import { AboutScreen } from '../screens/settings/AboutScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { UsageReporter } from '../telemetry/UsageReporter';
-import { useTheme } from '../ui/theme';
-import { WidgetSync } from '../widget/WidgetSync';
-import type { Route, RouteParams } from './routes';
+import { AlertSync } from '@/components/alerts/AlertSync';
+import { FirstLaunchSheet } from '@/components/firstLaunch/FirstLaunchSheet';
+import { GuideVoice } from '@/components/guide/GuideVoice';
+import { FailedWriteMonitor } from '@/components/places/FailedWriteMonitor';
+import { CompareScreen } from '@/components/screens/compare/CompareScreen';
+import { CompassScreen } from '@/components/screens/compass/CompassScreen';
+import { ForecastScreen } from '@/components/screens/forecast/ForecastScreen';
+import { GuideScreen } from '@/components/screens/guide/GuideScreen';
+import { RehearsalScreen } from '@/components/screens/guide/RehearsalScreen';
+import { HomeScreen } from '@/components/screens/home/HomeScreen';
+import { MapScreen } from '@/components/screens/map/MapScreen';
+import { PlaceDetailScreen } from '@/components/screens/placeDetail/PlaceDetailScreen';
+import { SearchScreen } from '@/components/screens/search/SearchScreen';
+import { AboutScreen } from '@/components/screens/settings/AboutScreen';
+import { SettingsScreen } from '@/components/screens/settings/SettingsScreen';
+import { UsageReporter } from '@/components/telemetry/UsageReporter';
+import { WidgetSync } from '@/components/widget/WidgetSync';
+import { useTheme } from '@/hooks/useTheme';
+import type { Route, RouteParams } from '@/services/navigation/routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 

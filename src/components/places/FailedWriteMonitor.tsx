@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useAppStore } from '../../hooks/useAppState';
-import { useServices } from '../../hooks/useServices';
-import { useShowToast } from '../ui/Toast';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
+import { useShowToast } from '@/hooks/useShowToast';
+import { useUserDataStore } from '@/hooks/useUserData';
 
 /** Shows each failed write over the current screen, and retries on every foreground event. */
 export function FailedWriteMonitor(): null {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { appLifecycle } = useServices();
-  const store = useAppStore();
+  const store = useUserDataStore();
   const showToast = useShowToast();
 
   useEffect(

@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { MAX_LABEL_LENGTH, parseLabel } from '../../services/places/placeLabel';
-import { AppText } from '../ui/AppText';
-import { CONTROL_RADIUS, FONTS, useTheme } from '../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { CONTROL_RADIUS } from '@/components/ui/metrics';
+import { FONTS } from '@/components/ui/typography';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import { MAX_LABEL_LENGTH, parseLabel } from '@/services/places/placeLabel';
 
 interface LabelFieldProps {
   text: string;
@@ -14,7 +16,7 @@ interface LabelFieldProps {
 
 /** It sets no `maxLength`, which counts UTF-16 units and would cut a paste without notice. */
 export function LabelField({ text, onTextChange, onSubmit }: LabelFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const { length, error } = parseLabel(text);

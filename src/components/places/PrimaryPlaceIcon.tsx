@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '../ui/Icon';
+import { Icon } from '@/components/ui/Icon';
+import { useFormatter } from '@/hooks/useFormatter';
 
 /** The star after the name of the primary place. */
 export function PrimaryPlaceIcon(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   return (
     <View role="img" aria-label={t('home.primaryPlace')}>
       <Icon name="star" size={13} color="accent" />

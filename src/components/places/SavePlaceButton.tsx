@@ -1,18 +1,19 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { ObserverLocation } from '../../db/observerLocation';
-import { useSavedPlace } from '../../hooks/useAppState';
-import { useServices } from '../../hooks/useServices';
-import { IconButton } from '../ui/IconButton';
-import { useShowToast } from '../ui/Toast';
+import { IconButton } from '@/components/ui/IconButton';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useSavePlace } from '@/hooks/useSavePlace';
+import { useServices } from '@/hooks/useServices';
+import { useShowToast } from '@/hooks/useShowToast';
+import { useSavedPlace } from '@/hooks/useUserData';
+
 import { SavedPlaceSheet } from './SavedPlaceSheet';
-import { useSavePlace } from './useSavePlace';
 
 /** The bookmark: it saves `location`, and once that is saved it opens the place's sheet. */
 export function SavePlaceButton({ location }: { location: ObserverLocation }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { haptics } = useServices();
   const savedPlace = useSavedPlace(location);
   const savePlace = useSavePlace();

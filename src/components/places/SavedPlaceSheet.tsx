@@ -1,18 +1,19 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { SavedPlace } from '../../db/savedPlaces';
-import { useAppState, usePrimaryPlace } from '../../hooks/useAppState';
-import { useServices } from '../../hooks/useServices';
-import { parseLabel } from '../../services/places/placeLabel';
-import { Button } from '../ui/Button';
-import { ListCard } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
-import { Sheet } from '../ui/Sheet';
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import type { SavedPlace } from '@/db/savedPlaces';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useRemovePlace } from '@/hooks/useRemovePlace';
+import { useServices } from '@/hooks/useServices';
+import { useUserData, usePrimaryPlace } from '@/hooks/useUserData';
+import { parseLabel } from '@/services/places/placeLabel';
+
 import { LabelField } from './LabelField';
 import { FailedWriteNotice } from './StorageNotice';
-import { useRemovePlace } from './useRemovePlace';
 
 interface SavedPlaceSheetProps {
   savedPlace: SavedPlace;
@@ -24,10 +25,10 @@ interface SavedPlaceSheetProps {
  * valid name; an invalid one keeps the sheet open until it is corrected or explicitly discarded.
  */
 export function SavedPlaceSheet({ savedPlace, onClose }: SavedPlaceSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { haptics } = useServices();
-  const updatePlace = useAppState((state) => state.updatePlace);
-  const updateSettings = useAppState((state) => state.updateSettings);
+  const updatePlace = useUserData((state) => state.updatePlace);
+  const updateSettings = useUserData((state) => state.updateSettings);
   const removePlace = useRemovePlace();
   const isPrimary = usePrimaryPlace()?.id === savedPlace.id;
   const [text, setText] = useState(savedPlace.label);

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useAppState } from '../../hooks/useAppState';
-import { Notice } from '../ui/Notice';
+import { Notice } from '@/components/ui/Notice';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useUserData } from '@/hooks/useUserData';
 
 export function FailedWriteNotice(): ReactElement | null {
-  const { t } = useTranslation();
-  const records = useAppState((state) => state.records);
-  const hasFailedWrites = useAppState((state) => state.storageStatus.failedWriteCount > 0);
+  const { t } = useFormatter();
+  const records = useUserData((state) => state.records);
+  const hasFailedWrites = useUserData((state) => state.storageStatus.failedWriteCount > 0);
   if (!hasFailedWrites) return null;
   return (
     <Notice
@@ -22,9 +22,9 @@ export function FailedWriteNotice(): ReactElement | null {
 
 /** One notice for each kind of storage fault, and nothing while there is none. */
 export function StorageNotice(): ReactElement {
-  const { t } = useTranslation();
-  const records = useAppState((state) => state.records);
-  const status = useAppState((state) => state.storageStatus);
+  const { t } = useFormatter();
+  const records = useUserData((state) => state.records);
+  const status = useUserData((state) => state.storageStatus);
 
   return (
     <>

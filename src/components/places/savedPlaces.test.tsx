@@ -3,7 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { findLocation } from '../../../dev/sampleLocations';
 import { createGridPlaces } from '../../../test/gridLocations';
 import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
-import type { Route } from '../navigation/routes';
+import type { Route } from '@/services/navigation/routes';
 
 const tarifa = findLocation('Tarifa');
 const tarifaRoutes: Route[] = [{ name: 'PlaceDetail', params: { location: tarifa } }];

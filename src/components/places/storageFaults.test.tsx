@@ -4,7 +4,7 @@ import { findLocation } from '../../../dev/sampleLocations';
 import { createFaultyStorage } from '../../../test/faultyStorage';
 import version1Items from '../../../test/fixtures/storageVersion1.json';
 import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
-import type { Route } from '../navigation/routes';
+import type { Route } from '@/services/navigation/routes';
 
 const DAMAGED_TEXT = '{"version":1,"da';
 const NEWER_TEXT = '{"version":2,"data":{}}';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 
 import coronaImage from '../../../assets/corona.png';
+
 import { CORONA_EXTENT } from './coronaExtent';
 
 interface CoronaProps {

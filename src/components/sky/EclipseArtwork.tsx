@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import type { EclipseType } from '../../db/eclipses';
-import { darkTheme } from '../ui/theme';
+import type { EclipseType } from '@/db/eclipses';
+import { darkTheme } from '@/services/theme/colors';
+
 import { Corona } from './Corona';
 import { CORONA_EXTENT } from './coronaExtent';
 import { buildCrescentPath } from './crescentPath';

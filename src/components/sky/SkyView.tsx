@@ -2,11 +2,12 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { computeSkyScene, type SkyScene } from '../../services/verdict/skyScene';
-import { darkTheme } from '../ui/theme';
-import { type Size, useElementSize } from '../ui/useElementSize';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { type Size, useElementSize } from '@/hooks/useElementSize';
+import { darkTheme } from '@/services/theme/colors';
+import { computeSkyScene, type SkyScene } from '@/services/verdict/skyScene';
+
 import { Corona } from './Corona';
 import { buildCrescentPath } from './crescentPath';
 import { Glow } from './Glow';

@@ -1,6 +1,6 @@
 import { interpolateColor } from 'react-native-reanimated';
 
-import type { SkyScene } from '../../services/verdict/skyScene';
+import type { SkyScene } from '@/services/verdict/skyScene';
 
 /** Where each colour of a palette lies between the top of the drawing and the horizon. */
 export const SKY_STOP_OFFSETS = [0, 0.5, 0.82, 1];

@@ -1,13 +1,13 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 
-import { useTelemetry } from '../../hooks/useTelemetry';
-import { EmptyState } from '../ui/EmptyState';
-import { Screen } from '../ui/Screen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTelemetry } from '@/hooks/useTelemetry';
 
 function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const telemetry = useTelemetry();
 
   useEffect(() => {

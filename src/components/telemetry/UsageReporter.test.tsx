@@ -4,7 +4,7 @@ import { findLocation } from '../../../dev/sampleLocations';
 import { createMemoryStorage } from '../../../dev/standIns/fakeStorage';
 import type { FakeTelemetry } from '../../../dev/standIns/fakeTelemetry';
 import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
-import { MS_PER_MINUTE } from '../../utils/time';
+import { MS_PER_MINUTE } from '@/utils/time';
 
 function getEvents(telemetry: FakeTelemetry) {
   return telemetry.deliveredReports.flatMap((report) =>

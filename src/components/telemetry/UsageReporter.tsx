@@ -1,16 +1,16 @@
 import { type NavigationContainerRef, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useAppStore } from '../../hooks/useAppState';
-import { useTelemetry } from '../../hooks/useTelemetry';
-import { installUncaughtErrorHandler } from '../../services/telemetry/uncaughtErrors';
-import { getChangeEvents } from '../../services/telemetry/usageEvents';
-import type { RouteParams } from '../navigation/routes';
+import { useTelemetry } from '@/hooks/useTelemetry';
+import { useUserDataStore } from '@/hooks/useUserData';
+import type { RouteParams } from '@/services/navigation/routes';
+import { installUncaughtErrorHandler } from '@/services/telemetry/uncaughtErrors';
+import { getChangeEvents } from '@/services/telemetry/usageEvents';
 
 /** Derives every usage event from the store and the navigator, so that no screen tracks its own. */
 export function UsageReporter(): null {
   const telemetry = useTelemetry();
-  const store = useAppStore();
+  const store = useUserDataStore();
   // Outside any screen, useNavigation returns the container.
   const container = useNavigation<NavigationContainerRef<RouteParams>>();
 

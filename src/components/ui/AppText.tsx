@@ -1,7 +1,10 @@
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { type ColorToken, TEXT_STYLES, type TextVariant, useTheme } from './theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { ColorToken } from '@/services/theme/colors';
+
+import { TEXT_STYLES, type TextVariant } from './typography';
 
 /** The system's text scale enlarges text up to this size; larger text keeps its own size. */
 const MAX_SCALED_FONT_SIZE = 32;

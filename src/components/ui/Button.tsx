@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useTheme } from '@/hooks/useTheme';
+import type { ColorToken } from '@/services/theme/colors';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { type ColorToken, CONTROL_RADIUS, MIN_TOUCH_SIZE, useTheme } from './theme';
+import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from './metrics';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';

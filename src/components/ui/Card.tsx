@@ -1,7 +1,9 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { CARD_RADIUS, useTheme } from './theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { CARD_RADIUS } from './metrics';
 
 interface CardProps extends ViewProps {
   isPadded?: boolean;

@@ -2,11 +2,12 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
+import { useTheme } from '@/hooks/useTheme';
+import type { Action } from '@/services/stores/toastStore';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import type { Action } from './Notice';
-import { useTheme } from './theme';
 
 const DRAWING_SIZE = 148;
 const ICON_SIZE_FRACTION = 0.22;

@@ -1,7 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { type ColorToken, useTheme } from './theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { ColorToken } from '@/services/theme/colors';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 

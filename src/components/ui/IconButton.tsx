@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useTheme } from '@/hooks/useTheme';
+import type { ColorToken } from '@/services/theme/colors';
+
 import { Icon, type IconName } from './Icon';
-import { type ColorToken, MIN_TOUCH_SIZE, useTheme } from './theme';
+import { MIN_TOUCH_SIZE } from './metrics';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useTheme } from '@/hooks/useTheme';
+import type { ColorToken } from '@/services/theme/colors';
+
 import { AppText } from './AppText';
-import { type ColorToken, useTheme } from './theme';
 
 interface ListRowProps {
   title: string;

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '@/hooks/useTheme';
+import type { Action } from '@/services/stores/toastStore';
+import type { ColorToken } from '@/services/theme/colors';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { type ColorToken, useTheme } from './theme';
-
-export interface Action {
-  label: string;
-  onPress(): void;
-}
 
 interface NoticeProps {
   icon: IconName;

@@ -1,10 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type LayoutChangeEvent, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useTheme } from '@/hooks/useTheme';
+import { applyOpacity } from '@/services/theme/colors';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { applyOpacity, FONTS, MIN_TOUCH_SIZE, useTheme } from './theme';
+import { MIN_TOUCH_SIZE } from './metrics';
 import { Touchable } from './Touchable';
+import { FONTS } from './typography';
 
 interface PillProps {
   label: string;

@@ -2,9 +2,11 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN, useTheme } from './theme';
+import { useTheme } from '@/hooks/useTheme';
 
-interface ScreenProps {
+import { SCREEN_MARGIN } from './metrics';
+
+interface ScreenLayoutProps {
   header: ReactNode;
   /** Fixed below the content. It pads itself for the bottom safe area. */
   footer?: ReactNode;
@@ -21,7 +23,7 @@ export function Screen({
   isScrollable = true,
   scrollRef,
   children,
-}: ScreenProps): ReactElement {
+}: ScreenLayoutProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = SCREEN_MARGIN + (footer ? 0 : insets.bottom);

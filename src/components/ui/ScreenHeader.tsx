@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
+import { useFormatter } from '@/hooks/useFormatter';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -14,7 +15,7 @@ interface ScreenHeaderProps {
 }
 
 export function BackButton({ hasBackground }: { hasBackground?: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const navigation = useNavigation();
   return (
     <IconButton

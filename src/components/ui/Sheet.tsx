@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { SCREEN_MARGIN, useTheme } from './theme';
+import { SCREEN_MARGIN } from './metrics';
 
 interface SheetProps {
   title: string;
@@ -19,7 +21,7 @@ interface SheetProps {
 
 /** A modal bottom sheet that is open while it is mounted. */
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = SCREEN_MARGIN + (footer ? 0 : insets.bottom);

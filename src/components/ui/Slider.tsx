@@ -2,8 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { clamp } from '../../utils/math';
-import { type ColorToken, MIN_TOUCH_SIZE, useTheme } from './theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { ColorToken } from '@/services/theme/colors';
+import { clamp } from '@/utils/math';
+
+import { MIN_TOUCH_SIZE } from './metrics';
 
 const THUMB_SIZE = 24;
 const TRACK_HEIGHT = 4;

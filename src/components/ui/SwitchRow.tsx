@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useTheme } from '@/hooks/useTheme';
+
 import { ListRow } from './ListRow';
-import { useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 const THUMB_SIZE = 24;

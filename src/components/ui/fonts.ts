@@ -1,8 +1,8 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Fraunces_500Medium } from '@expo-google-fonts/fraunces/500Medium';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 
 export const FONT_ASSETS = {
   Fraunces_500Medium,

@@ -1,27 +1,28 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
-import { useFormatter } from '../../hooks/useFormatter';
-import { formatTitleWithDate } from '../../services/i18n/labels';
-import { getCircumstances } from '../../services/verdict/circumstances';
-import { getPastEclipses, getUpcomingEclipses } from '../../services/verdict/eclipseSchedule';
-import { MS_PER_MINUTE } from '../../utils/time';
-import { DenseText } from '../ui/AppText';
-import { ListCard } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
-import { Pill } from '../ui/Pill';
-import { Section } from '../ui/Section';
-import { Sheet } from '../ui/Sheet';
-import { darkTheme, ThemeContext, useTheme } from '../ui/theme';
+import { DenseText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
+import { useFormatter } from '@/hooks/useFormatter';
+import { ThemeContext, useTheme } from '@/hooks/useTheme';
+import { formatTitleWithDate } from '@/services/i18n/labels';
+import { darkTheme } from '@/services/theme/colors';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { getPastEclipses, getUpcomingEclipses } from '@/services/verdict/eclipseSchedule';
+import { MS_PER_MINUTE } from '@/utils/time';
+
 import { VerdictSummary } from './VerdictChip';
 import { VerdictGlyph } from './VerdictGlyph';
 
 interface EclipseChoiceProps {
   eclipse: Eclipse;
-  /** When given, each eclipse is listed with this spot's verdict. */
+  /** When given, each eclipse is listed with this location's verdict. */
   location?: ObserverLocation | null;
   onEclipseChange(eclipse: Eclipse): void;
 }
@@ -32,8 +33,8 @@ function EclipseSheet({
   onEclipseChange,
   onClose,
 }: EclipseChoiceProps & { onClose(): void }): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
   const nowMs = useCurrentTimeMs(MS_PER_MINUTE);
   const sections = [
     { title: t('common.switcher.upcoming'), eclipses: getUpcomingEclipses(nowMs) },
@@ -84,8 +85,8 @@ export function EclipseSwitcher({
   isOnSky = false,
   ...choiceProps
 }: EclipseSwitcherProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
   const theme = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const { id, type } = choiceProps.eclipse;

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { getCircumstances } from '../../services/verdict/circumstances';
-import { computeSkyScene } from '../../services/verdict/skyScene';
-import type { VisibleEvent } from '../../services/verdict/types';
-import { buildCrescentPath } from '../sky/crescentPath';
-import { useTheme } from '../ui/theme';
+import { buildCrescentPath } from '@/components/sky/crescentPath';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useTheme } from '@/hooks/useTheme';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { computeSkyScene } from '@/services/verdict/skyScene';
+import type { VisibleEvent } from '@/services/verdict/types';
+
 import { VerdictGlyph } from './VerdictGlyph';
 
 const SIZE = 28;

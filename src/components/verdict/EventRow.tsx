@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { useFormatter } from '../../hooks/useFormatter';
-import { formatEventDetails, formatEventTitle } from '../../services/i18n/labels';
-import { getCircumstances } from '../../services/verdict/circumstances';
-import { getSymbolVerdict } from '../../services/verdict/verdictRules';
-import { VERDICT_COLOR_TOKENS } from '../ui/theme';
+import { useFormatter } from '@/hooks/useFormatter';
+import { formatEventDetails, formatEventTitle } from '@/services/i18n/labels';
+import { VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { getSymbolVerdict } from '@/services/verdict/verdictRules';
+
 import { EventGlyph, type EventProps } from './EventGlyph';
 import { TimeRow } from './TimeRow';
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../ui/AppText';
-import type { ColorToken } from '../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import type { ColorToken } from '@/services/theme/colors';
 
 interface TimeRowProps {
   glyph: ReactNode;

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatter } from '../../hooks/useFormatter';
-import { formatVerdictSummary } from '../../services/i18n/labels';
-import type { Circumstances, Verdict } from '../../services/verdict/types';
-import { AppText } from '../ui/AppText';
-import { applyOpacity, useTheme, VERDICT_COLOR_TOKENS } from '../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import { formatVerdictSummary } from '@/services/i18n/labels';
+import { applyOpacity, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
+import type { Circumstances, Verdict } from '@/services/verdict/types';
 
 /** The opaque base keeps the contrast and the outline of the chip on a selected or pressed row. */
 export function VerdictChip({ verdict }: { verdict: Verdict }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const colorToken = VERDICT_COLOR_TOKENS[verdict];
   return (

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
-import type { Eclipse } from '../../db/eclipses';
-import type { Verdict } from '../../services/verdict/types';
-import { buildCrescentPath } from '../sky/crescentPath';
-import { useTheme, VERDICT_COLOR_TOKENS } from '../ui/theme';
+import { buildCrescentPath } from '@/components/sky/crescentPath';
+import type { Eclipse } from '@/db/eclipses';
+import { useTheme } from '@/hooks/useTheme';
+import { VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
+import type { Verdict } from '@/services/verdict/types';
 
 const PARTIAL_PATH = buildCrescentPath(11, { x: 5, y: -4, radius: 11 });
 const LIMIT_PATH = buildCrescentPath(11, { x: 1.8, y: -1.8, radius: 11 });
 
 interface VerdictGlyphProps {
-  /** A spot's verdict, or the type of an eclipse as a whole. */
+  /** A location's verdict, or the type of an eclipse as a whole. */
   verdict: Verdict | Eclipse['type'];
   size?: number;
 }

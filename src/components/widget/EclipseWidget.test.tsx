@@ -4,7 +4,8 @@ import * as modifiers from '@expo/ui/swift-ui/modifiers';
 import { createWidget } from 'expo-widgets';
 
 import { createSavedPlace, ENGLISH, TARIFA } from '../../../test/alertFixtures';
-import { publishWidget } from '../../services/widget/publishWidget';
+import { publishWidget } from '@/services/widget/publishWidget';
+
 import type { EclipseWidgetProps } from './EclipseWidget';
 import { createNativeWidgetPublisher } from './nativeWidgetPublisher.ios';
 

@@ -15,7 +15,7 @@ import {
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import type { WidgetEntry } from '../../services/widget/widgetPublisher';
+import type { WidgetEntry } from '@/services/adapters/widgetPublisher';
 
 export interface EclipseWidgetProps {
   entry: WidgetEntry;

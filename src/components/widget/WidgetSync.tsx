@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 
-import { usePrimaryPlace } from '../../hooks/useAppState';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useServices } from '../../hooks/useServices';
-import { useSyncEffect } from '../../hooks/useSyncEffect';
-import { publishWidget } from '../../services/widget/publishWidget';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
+import { useSyncEffect } from '@/hooks/useSyncEffect';
+import { usePrimaryPlace } from '@/hooks/useUserData';
+import { publishWidget } from '@/services/widget/publishWidget';
 
 /** Keeps the home screen widget in step with the primary place and the language. */
 export function WidgetSync(): null {

@@ -1,7 +1,8 @@
 import { createWidget } from 'expo-widgets';
 
-import type { WidgetEntry, WidgetPublisher } from '../../services/widget/widgetPublisher';
-import { darkTheme, VERDICT_COLOR_TOKENS } from '../ui/theme';
+import type { WidgetEntry, WidgetPublisher } from '@/services/adapters/widgetPublisher';
+import { darkTheme, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
+
 import { EclipseWidget, type EclipseWidgetProps } from './EclipseWidget';
 
 /** The same as `name` in the expo-widgets plugin's options. */

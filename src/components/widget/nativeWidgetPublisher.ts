@@ -1,6 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
 
-import type { WidgetPublisher } from '../../services/widget/widgetPublisher';
+import type { WidgetPublisher } from '@/services/adapters/widgetPublisher';
 
 /** The Kotlin module in modules/eclipse-widget. */
 interface EclipseWidgetModule {

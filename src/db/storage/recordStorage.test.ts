@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createFaultyStorage } from '../../../test/faultyStorage';
+
 import { type Collection, encodeRecord } from './recordCodec';
 import { RecordStorage } from './recordStorage';
 

@@ -1,5 +1,6 @@
-import type { SavedPlace } from '../../db/savedPlaces';
-import type { PermissionStatus } from '../device/permissionStatus';
+import type { SavedPlace } from '@/db/savedPlaces';
+import type { PermissionStatus } from '@/services/adapters/permissionStatus';
+
 import type { ExpectedPlaceAlerts, OmissionReason } from './expectedAlerts';
 import type { PlaceAlert } from './placeAlert';
 

@@ -3,9 +3,10 @@ import fc from 'fast-check';
 import { findLocation } from '../../../dev/sampleLocations';
 import { BARCELONA, MADRID, TARIFA } from '../../../test/alertFixtures';
 import { createNearLimitArbitrary } from '../../../test/eclipseArbitraries';
-import { type Eclipse, getEclipse } from '../../db/eclipses';
-import { computeUnfilteredInterval } from '../safety/unfilteredInterval';
-import { getCircumstances, type VerdictLocation } from '../verdict/circumstances';
+import { type Eclipse, getEclipse } from '@/db/eclipses';
+import { computeUnfilteredInterval } from '@/services/safety/unfilteredInterval';
+import { getCircumstances, type VerdictLocation } from '@/services/verdict/circumstances';
+
 import { getAlertTimes } from './alertTimes';
 
 const ECLIPSE_2027 = getEclipse('2027-08-02');

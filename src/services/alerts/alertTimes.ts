@@ -1,9 +1,9 @@
-import type { Eclipse } from '../../db/eclipses';
-import { ALERT_KINDS, type AlertKind } from '../../db/settings';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../utils/time';
-import { computeUnfilteredInterval } from '../safety/unfilteredInterval';
-import { getCircumstances, type VerdictLocation } from '../verdict/circumstances';
-import type { Circumstances } from '../verdict/types';
+import type { Eclipse } from '@/db/eclipses';
+import { ALERT_KINDS, type AlertKind } from '@/db/settings';
+import { computeUnfilteredInterval } from '@/services/safety/unfilteredInterval';
+import { getCircumstances, type VerdictLocation } from '@/services/verdict/circumstances';
+import type { Circumstances } from '@/services/verdict/types';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
 /** How long before the end of unfiltered viewing a notification says "glasses on". */
 export const FILTER_WARNING_LEAD_MS = 15 * MS_PER_SECOND;

@@ -8,7 +8,8 @@ import {
   SPANISH,
   TARIFA,
 } from '../../../test/alertFixtures';
-import type { UserData } from '../../db/userData';
+import type { UserData } from '@/db/userData';
+
 import { computeExpectedAlerts } from './expectedAlerts';
 
 function computeResults(userData: UserData, time = JANUARY_2027, format = ENGLISH) {

@@ -1,10 +1,11 @@
-import type { Eclipse } from '../../db/eclipses';
-import type { SavedPlace } from '../../db/savedPlaces';
-import type { AlertKind } from '../../db/settings';
-import type { UserData } from '../../db/userData';
-import type { Formatter } from '../i18n/formatter';
-import { getPrimaryPlace } from '../places/savedPlaceRules';
-import { findNextEclipse } from '../verdict/eclipseSchedule';
+import type { Eclipse } from '@/db/eclipses';
+import type { SavedPlace } from '@/db/savedPlaces';
+import type { AlertKind } from '@/db/settings';
+import type { UserData } from '@/db/userData';
+import type { Formatter } from '@/services/i18n/formatter';
+import { getPrimaryPlace } from '@/services/places/savedPlaceRules';
+import { findNextEclipse } from '@/services/verdict/eclipseSchedule';
+
 import { getAlertTimes } from './alertTimes';
 import { getPlaceAlerts, type PlaceAlert } from './placeAlert';
 

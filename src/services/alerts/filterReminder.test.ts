@@ -6,9 +6,10 @@ import {
   ENGLISH,
   TARIFA,
 } from '../../../test/alertFixtures';
-import { getEclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { computeUnfilteredInterval } from '../safety/unfilteredInterval';
+import { getEclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { computeUnfilteredInterval } from '@/services/safety/unfilteredInterval';
+
 import { ensureFilterReminder, type FilterReminderRequest } from './filterReminder';
 import { reconcileAlerts } from './reconcileAlerts';
 
@@ -73,7 +74,7 @@ test('an end alert is too late for the shorter interval of a confirmed position'
   expect(getReminders()).toHaveLength(1);
 });
 
-test('the end alert of another spot does not serve', async () => {
+test('the end alert of another location does not serve', async () => {
   const { ensureReminder, schedulePlaceAlerts, getReminders } = createFixture();
   await schedulePlaceAlerts(createTotalLocations(2)[1]);
   await ensureReminder();

@@ -1,11 +1,12 @@
-import type { ObserverLocation } from '../../db/observerLocation';
-import { computeDistanceKm } from '../../utils/geodesy';
-import { MS_PER_SECOND, type TimeInterval } from '../../utils/time';
-import type { Formatter } from '../i18n/formatter';
-import type { Alert, AlertScheduler, PendingAlert } from './alertScheduler';
+import type { ObserverLocation } from '@/db/observerLocation';
+import type { Alert, AlertScheduler, PendingAlert } from '@/services/adapters/alertScheduler';
+import type { Formatter } from '@/services/i18n/formatter';
+import { computeDistanceKm } from '@/utils/geodesy';
+import { MS_PER_SECOND, type TimeInterval } from '@/utils/time';
+
 import { FILTER_WARNING_LEAD_MS } from './alertTimes';
 
-/** The user is at one spot at a time, so each reminder replaces the previous one. */
+/** The user is at one location at a time, so each reminder replaces the previous one. */
 const FILTER_REMINDER_ID = 'filterReminder';
 
 /** An end alert this close in space and time serves as the reminder. */
@@ -61,7 +62,7 @@ function isEquivalentAlert(
 }
 
 /**
- * Schedules the live guide's "glasses on" notification, unless an end alert for the spot already
+ * Schedules the live guide's "glasses on" notification, unless an end alert for the location already
  * fires early enough. It never prompts and never rejects. Resolves to whether a reminder will
  * arrive on time: false without the notification or exact-alarm permission, and on any failure.
  */

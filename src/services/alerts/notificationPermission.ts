@@ -1,5 +1,5 @@
-import type { PermissionStatus } from '../device/permissionStatus';
-import type { AlertScheduler } from './alertScheduler';
+import type { AlertScheduler } from '@/services/adapters/alertScheduler';
+import type { PermissionStatus } from '@/services/adapters/permissionStatus';
 
 /** Shows the system prompt unless the user has already given a final answer. */
 export async function ensureNotificationPermission(

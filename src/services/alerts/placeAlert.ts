@@ -1,10 +1,11 @@
-import type { Eclipse } from '../../db/eclipses';
-import type { SavedPlace } from '../../db/savedPlaces';
-import type { AlertKind } from '../../db/settings';
-import type { Formatter } from '../i18n/formatter';
-import { getCircumstances } from '../verdict/circumstances';
-import type { Circumstances } from '../verdict/types';
-import type { Alert } from './alertScheduler';
+import type { Eclipse } from '@/db/eclipses';
+import type { SavedPlace } from '@/db/savedPlaces';
+import type { AlertKind } from '@/db/settings';
+import type { Alert } from '@/services/adapters/alertScheduler';
+import type { Formatter } from '@/services/i18n/formatter';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import type { Circumstances } from '@/services/verdict/types';
+
 import { type AlertTime, getAlertTimes } from './alertTimes';
 
 /** An alert of a saved place, as opposed to the filter reminder and the test alert. */

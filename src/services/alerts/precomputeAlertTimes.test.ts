@@ -1,4 +1,5 @@
 import { createTotalLocations, createUserData, JANUARY_2027 } from '../../../test/alertFixtures';
+
 import { precomputeAlertTimes } from './precomputeAlertTimes';
 
 /** Resolves to whether a timer ran before the work on three places had finished. */

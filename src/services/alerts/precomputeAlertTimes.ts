@@ -1,5 +1,6 @@
-import type { SavedPlace } from '../../db/savedPlaces';
-import { findNextEclipse } from '../verdict/eclipseSchedule';
+import type { SavedPlace } from '@/db/savedPlaces';
+import { findNextEclipse } from '@/services/verdict/eclipseSchedule';
+
 import { getAlertTimes } from './alertTimes';
 
 /** Under half of a 60 Hz frame. */

@@ -12,9 +12,10 @@ import {
   SPANISH,
   TARIFA,
 } from '../../../test/alertFixtures';
-import { ALERT_KINDS, type AlertKind } from '../../db/settings';
-import type { UserData } from '../../db/userData';
-import type { Alert } from './alertScheduler';
+import { ALERT_KINDS, type AlertKind } from '@/db/settings';
+import type { UserData } from '@/db/userData';
+import type { Alert } from '@/services/adapters/alertScheduler';
+
 import { computeExpectedAlerts } from './expectedAlerts';
 import { reconcileAlerts, type ReconcileRequest } from './reconcileAlerts';
 

@@ -1,11 +1,12 @@
 import pLimit from 'p-limit';
 
-import type { UserData } from '../../db/userData';
-import { MS_PER_MINUTE } from '../../utils/time';
-import type { Clock } from '../device/clock';
-import type { PermissionStatus } from '../device/permissionStatus';
-import type { Formatter } from '../i18n/formatter';
-import type { Alert, AlertScheduler, PendingAlert } from './alertScheduler';
+import type { UserData } from '@/db/userData';
+import type { Alert, AlertScheduler, PendingAlert } from '@/services/adapters/alertScheduler';
+import type { Clock } from '@/services/adapters/clock';
+import type { PermissionStatus } from '@/services/adapters/permissionStatus';
+import type { Formatter } from '@/services/i18n/formatter';
+import { MS_PER_MINUTE } from '@/utils/time';
+
 import type { AlertStatus } from './alertStatus';
 import { computeExpectedAlerts, MAX_PLACE_ALERT_COUNT } from './expectedAlerts';
 import { isAlertOfPlace } from './placeAlert';

@@ -1,7 +1,8 @@
-import { MS_PER_SECOND } from '../../utils/time';
-import type { Clock } from '../device/clock';
-import type { Formatter } from '../i18n/formatter';
-import type { AlertScheduler } from './alertScheduler';
+import type { AlertScheduler } from '@/services/adapters/alertScheduler';
+import type { Clock } from '@/services/adapters/clock';
+import type { Formatter } from '@/services/i18n/formatter';
+import { MS_PER_SECOND } from '@/utils/time';
+
 import { ensureNotificationPermission } from './notificationPermission';
 
 /** Long enough to lock the phone. */

@@ -1,6 +1,7 @@
 import { createSeededStorage } from '../../../dev/launchOptions';
 import { createFakeWidgetPublisher } from '../../../dev/standIns/fakeWidgetPublisher';
 import { createSchedulerFixture, TARIFA } from '../../../test/alertFixtures';
+
 import { refreshAlertsAndWidget } from './refreshAlertsAndWidget';
 
 async function createFixture() {

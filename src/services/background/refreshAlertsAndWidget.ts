@@ -1,11 +1,11 @@
-import { RecordStorage } from '../../db/storage/recordStorage';
-import { loadUserData } from '../../db/userData';
-import { reconcileAlerts } from '../alerts/reconcileAlerts';
-import { Formatter } from '../i18n/formatter';
-import { resolveLanguage } from '../i18n/i18n';
-import { getPrimaryPlace } from '../places/savedPlaceRules';
-import type { Services } from '../services';
-import { publishWidget } from '../widget/publishWidget';
+import { RecordStorage } from '@/db/storage/recordStorage';
+import { loadUserData } from '@/db/userData';
+import { reconcileAlerts } from '@/services/alerts/reconcileAlerts';
+import { Formatter } from '@/services/i18n/formatter';
+import { resolveLanguage } from '@/services/i18n/i18n';
+import { getPrimaryPlace } from '@/services/places/savedPlaceRules';
+import type { Services } from '@/services/services';
+import { publishWidget } from '@/services/widget/publishWidget';
 
 export type BackgroundServices = Pick<
   Services,

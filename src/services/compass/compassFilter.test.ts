@@ -1,4 +1,5 @@
 import { synthesizeMeasurements } from '../../../dev/standIns/syntheticSensors';
+
 import { type CompassReading, computeNextReading } from './compassFilter';
 import { createSensorSample } from './sensorSample';
 

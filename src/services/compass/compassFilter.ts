@@ -1,5 +1,6 @@
-import { wrapDegrees } from '../../utils/geodesy';
-import { interpolateLinear } from '../../utils/math';
+import { wrapDegrees } from '@/utils/geodesy';
+import { interpolateLinear } from '@/utils/math';
+
 import type { MagneticReference } from './magneticReference';
 import { computeMagneticHeadingDeg, computeTiltDeg, isSideways } from './orientation';
 import type { SensorSample } from './sensorSample';

@@ -1,4 +1,5 @@
-import { normalizeDegrees, wrapDegrees } from '../../utils/geodesy';
+import { normalizeDegrees, wrapDegrees } from '@/utils/geodesy';
+
 import type { CompassReading, CompassStatus } from './compassFilter';
 
 /** Alignment begins within the first angle and ends beyond the second, so it cannot flicker. */

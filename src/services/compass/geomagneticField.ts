@@ -1,7 +1,7 @@
 import { model as createMagneticModel } from 'geomagnetism';
 
-import type { GeoPoint } from '../../utils/geodesy';
-import { clamp } from '../../utils/math';
+import type { GeoPoint } from '@/utils/geodesy';
+import { clamp } from '@/utils/math';
 
 const NANOTESLA_PER_MICROTESLA = 1000;
 

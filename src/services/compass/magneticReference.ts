@@ -1,4 +1,5 @@
-import { type GeoPoint, normalizeDegrees } from '../../utils/geodesy';
+import { type GeoPoint, normalizeDegrees } from '@/utils/geodesy';
+
 import { computeGeomagneticField } from './geomagneticField';
 
 /** The Earth's field is between 22 and 67 µT everywhere on its surface. */

@@ -1,5 +1,6 @@
 import { type PhonePose, synthesizeMeasurements } from '../../../dev/standIns/syntheticSensors';
-import { wrapDegrees } from '../../utils/geodesy';
+import { wrapDegrees } from '@/utils/geodesy';
+
 import { computeMagneticHeadingDeg, computeTiltDeg } from './orientation';
 import { createSensorSample, type SensorPlatform } from './sensorSample';
 

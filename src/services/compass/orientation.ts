@@ -1,4 +1,5 @@
-import { normalizeDegrees, RADIANS_PER_DEGREE } from '../../utils/geodesy';
+import { normalizeDegrees, RADIANS_PER_DEGREE } from '@/utils/geodesy';
+
 import {
   computeCrossProduct,
   computeDotProduct,

@@ -1,4 +1,5 @@
-import { MS_PER_SECOND } from '../../utils/time';
+import { MS_PER_SECOND } from '@/utils/time';
+
 import { scaleVector, type Vector } from './vector';
 
 /** One simultaneous reading of both sensors, in the same convention on every platform. */

@@ -1,5 +1,5 @@
-import { computeDistanceKm, type GeoPoint, wrapDegrees } from '../../utils/geodesy';
-import type { VisibleEvent } from '../verdict/types';
+import type { VisibleEvent } from '@/services/verdict/types';
+import { computeDistanceKm, type GeoPoint, wrapDegrees } from '@/utils/geodesy';
 
 const MAX_LOW_ALTITUDE_DEG = 10;
 const MIN_OVERHEAD_ALTITUDE_DEG = 75;

@@ -1,4 +1,4 @@
-import { interpolateLinear } from '../../utils/math';
+import { interpolateLinear } from '@/utils/math';
 
 /** In the phone's axes: x to its right edge, y to its top edge and z out of its screen. */
 export interface Vector {

@@ -1,5 +1,6 @@
 import { computeSignedArea, containsPoint } from '../../../test/planarGeometry';
-import type { GeoPoint } from '../../utils/geodesy';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import { cutLinesAtAntimeridian, cutRingAtAntimeridian } from './antimeridian';
 
 function createPoints(...positions: [number, number][]): GeoPoint[] {

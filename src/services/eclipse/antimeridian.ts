@@ -2,7 +2,7 @@
 import { geoClipAntimeridian, type GeoStream } from 'd3-geo';
 import type { MultiLineString, MultiPolygon, Position } from 'geojson';
 
-import { type GeoPoint, RADIANS_PER_DEGREE } from '../../utils/geodesy';
+import { type GeoPoint, RADIANS_PER_DEGREE } from '@/utils/geodesy';
 
 function convertToPosition({ longitude, latitude }: GeoPoint): Position {
   return [longitude, latitude];

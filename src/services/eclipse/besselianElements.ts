@@ -1,7 +1,7 @@
 // The formulas in this directory follow Bessel's method. See docs/calculation.md.
-import type { BesselianElements } from '../../db/eclipses';
-import { RADIANS_PER_DEGREE } from '../../utils/geodesy';
-import { MS_PER_HOUR, MS_PER_SECOND } from '../../utils/time';
+import type { BesselianElements } from '@/db/eclipses';
+import { RADIANS_PER_DEGREE } from '@/utils/geodesy';
+import { MS_PER_HOUR, MS_PER_SECOND } from '@/utils/time';
 
 /** The polynomials are fitted to this many hours on either side of the reference hour. */
 export const ELEMENTS_RANGE_MS = 4 * MS_PER_HOUR;

@@ -1,7 +1,7 @@
-import { readCoarsePathLine } from '../../db/coarsePathLines';
-import type { PathLine } from '../../db/eclipsePaths';
-import { type GeoPoint, RADIANS_PER_DEGREE } from '../../utils/geodesy';
-import { clamp, interpolateLinear } from '../../utils/math';
+import { readCoarsePathLine } from '@/db/coarsePathLines';
+import type { PathLine } from '@/db/eclipsePaths';
+import { type GeoPoint, RADIANS_PER_DEGREE } from '@/utils/geodesy';
+import { clamp, interpolateLinear } from '@/utils/math';
 
 interface Vector {
   x: number;

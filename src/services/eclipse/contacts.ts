@@ -1,6 +1,7 @@
-import type { BesselianElements } from '../../db/eclipses';
-import { clamp } from '../../utils/math';
-import { MS_PER_HOUR } from '../../utils/time';
+import type { BesselianElements } from '@/db/eclipses';
+import { clamp } from '@/utils/math';
+import { MS_PER_HOUR } from '@/utils/time';
+
 import { ELEMENTS_RANGE_MS, getReferenceTimeMs } from './besselianElements';
 import type { GeocentricPosition } from './geocentricPosition';
 import { computeLocalShadow, computeSeparation, type LocalShadow } from './localShadow';

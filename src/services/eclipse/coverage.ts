@@ -1,4 +1,5 @@
-import { clamp } from '../../utils/math';
+import { clamp } from '@/utils/math';
+
 import { computeSeparation, type LocalShadow } from './localShadow';
 
 /** How the Moon's disc covers the Sun's. */

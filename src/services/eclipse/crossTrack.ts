@@ -1,5 +1,6 @@
-import type { PathLine } from '../../db/eclipsePaths';
-import { RADIANS_PER_DEGREE } from '../../utils/geodesy';
+import type { PathLine } from '@/db/eclipsePaths';
+import { RADIANS_PER_DEGREE } from '@/utils/geodesy';
+
 import { EARTH_EQUATORIAL_RADIUS_KM } from './geocentricPosition';
 import type { LocalShadow } from './localShadow';
 

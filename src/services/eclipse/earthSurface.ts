@@ -1,5 +1,6 @@
 // Converts from the axes of the fundamental plane (ξ east, η north, ζ towards the Sun) to the ground.
-import { type GeoPoint, RADIANS_PER_DEGREE, wrapDegrees } from '../../utils/geodesy';
+import { type GeoPoint, RADIANS_PER_DEGREE, wrapDegrees } from '@/utils/geodesy';
+
 import type { ShadowAxis } from './besselianElements';
 import { AXIS_RATIO_SQUARED } from './geocentricPosition';
 

@@ -1,4 +1,5 @@
-import { RADIANS_PER_DEGREE } from '../../utils/geodesy';
+import { RADIANS_PER_DEGREE } from '@/utils/geodesy';
+
 import type { Observer } from './types';
 
 /** The WGS 84 equatorial radius, which is the solver's unit of length. */

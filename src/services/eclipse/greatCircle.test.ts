@@ -1,4 +1,5 @@
-import { KM_PER_DEGREE } from '../../utils/geodesy';
+import { KM_PER_DEGREE } from '@/utils/geodesy';
+
 import { computeDestination } from './greatCircle';
 
 test('travelling east across the antimeridian wraps the longitude', () => {

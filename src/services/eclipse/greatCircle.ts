@@ -3,7 +3,7 @@ import {
   type GeoPoint,
   RADIANS_PER_DEGREE,
   wrapDegrees,
-} from '../../utils/geodesy';
+} from '@/utils/geodesy';
 
 /** The point at `distanceKm` from `origin` along the great circle with the initial `bearingDeg`. */
 export function computeDestination(

@@ -1,5 +1,6 @@
-import type { BesselianElements } from '../../db/eclipses';
-import { RADIANS_PER_DEGREE } from '../../utils/geodesy';
+import type { BesselianElements } from '@/db/eclipses';
+import { RADIANS_PER_DEGREE } from '@/utils/geodesy';
+
 import type { ContactPair } from './contacts';
 import { findRoot } from './findRoot';
 import { computeLocalShadow, type LocalShadow } from './localShadow';

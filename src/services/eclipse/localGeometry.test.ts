@@ -5,9 +5,10 @@ import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 
 import { anywhereArbitrary, createNearLimitArbitrary } from '../../../test/eclipseArbitraries';
-import { getEclipse } from '../../db/eclipses';
-import { RADIANS_PER_DEGREE, wrapDegrees } from '../../utils/geodesy';
-import { isWithinInterval, type TimeInterval } from '../../utils/time';
+import { getEclipse } from '@/db/eclipses';
+import { RADIANS_PER_DEGREE, wrapDegrees } from '@/utils/geodesy';
+import { isWithinInterval, type TimeInterval } from '@/utils/time';
+
 import { HORIZON_ALTITUDE_DEG } from './horizon';
 import { computeLocalGeometry, type LocalGeometry } from './localGeometry';
 import { computeSkyState } from './skyState';
@@ -39,7 +40,7 @@ describe('against JPL DE421, solved without Besselian elements', () => {
     geometry: solve(row.eclipse_id, +row.latitude, +row.longitude, +row.elevation_m),
   }));
 
-  test('the type agrees at every spot', () => {
+  test('the type agrees at every location', () => {
     expect(cases.map(({ geometry }) => geometry.geometricType)).toEqual(
       rows.map((row) => row.geometric_type),
     );
@@ -69,7 +70,7 @@ describe('against JPL DE421, solved without Besselian elements', () => {
   });
 });
 
-test('a spot that the penumbra misses has no geometry', () => {
+test('a location that the penumbra misses has no geometry', () => {
   const capeTown = { latitude: -33.92, longitude: 18.42, elevationM: 0 };
 
   expect(computeLocalGeometry(getEclipse('2027-08-02'), capeTown)).toBeNull();
@@ -158,7 +159,7 @@ describe('robustness', () => {
     fc.assert(property, { numRuns: 2000 });
   });
 
-  test('a spot without geometry is never inside the penumbra', () => {
+  test('a location without geometry is never inside the penumbra', () => {
     const property = fc.property(anywhereArbitrary, ({ eclipse, observer }) => {
       fc.pre(computeLocalGeometry(eclipse, observer) === null);
       const magnitudes = Array.from({ length: 73 }, (_, step) => {

@@ -1,5 +1,6 @@
-import type { Eclipse } from '../../db/eclipses';
-import type { TimeInterval } from '../../utils/time';
+import type { Eclipse } from '@/db/eclipses';
+import type { TimeInterval } from '@/utils/time';
+
 import {
   type ContactPair,
   getPenumbraRadius,
@@ -14,7 +15,7 @@ import { getCentralType } from './localShadow';
 import { computeSunPosition, type SunPosition } from './sunPosition';
 import type { LocalEclipseType, Observer } from './types';
 
-/** One eclipse at one spot, by computation alone. */
+/** One eclipse at one location, by computation alone. */
 export interface LocalGeometry {
   /** The type if the Earth were transparent. */
   geometricType: Exclude<LocalEclipseType, 'none'>;
@@ -66,7 +67,7 @@ function clipToIntervals(contacts: ContactPair, intervals: TimeInterval[]): Time
   return null;
 }
 
-/** Solves the contacts for `observer`. Returns null where the penumbra never covers the spot. */
+/** Solves the contacts for `observer`. Returns null where the penumbra never covers the location. */
 export function computeLocalGeometry(
   { besselianElements: elements }: Pick<Eclipse, 'besselianElements'>,
   observer: Observer,

@@ -1,4 +1,5 @@
-import type { BesselianElements } from '../../db/eclipses';
+import type { BesselianElements } from '@/db/eclipses';
+
 import { computeShadowAxis, type ShadowAxis } from './besselianElements';
 import type { GeocentricPosition } from './geocentricPosition';
 

@@ -1,11 +1,12 @@
-import type { PathLine } from '../../db/eclipsePaths';
-import type { BesselianElements, Eclipse } from '../../db/eclipses';
+import type { PathLine } from '@/db/eclipsePaths';
+import type { BesselianElements, Eclipse } from '@/db/eclipses';
 import {
   computeBearingDeg,
   computeDistanceKm,
   type GeoPoint,
   RADIANS_PER_DEGREE,
-} from '../../utils/geodesy';
+} from '@/utils/geodesy';
+
 import { type CoarseLinePoint, findCoarseLinePoint } from './coarseLinePoint';
 import { solveMaximum } from './contacts';
 import { computeCrossTrackGradient, computeCrossTrackOffset } from './crossTrack';

@@ -6,9 +6,10 @@ import {
   getLinePoints,
 } from '../../../test/eclipseArbitraries';
 import { computeDistanceToLinesKm } from '../../../test/planarGeometry';
-import { getEclipsePath, getPathFeatures } from '../../db/eclipsePaths';
-import { getEclipse } from '../../db/eclipses';
-import { computeDistanceKm } from '../../utils/geodesy';
+import { getEclipsePath, getPathFeatures } from '@/db/eclipsePaths';
+import { getEclipse } from '@/db/eclipses';
+import { computeDistanceKm } from '@/utils/geodesy';
+
 import { computeLocalGeometry } from './localGeometry';
 import {
   computeLimitDistance,

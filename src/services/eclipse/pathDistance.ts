@@ -1,5 +1,6 @@
-import type { Eclipse } from '../../db/eclipses';
-import type { GeoPoint } from '../../utils/geodesy';
+import type { Eclipse } from '@/db/eclipses';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import { solveMaximum } from './contacts';
 import { computeCrossTrackOffset } from './crossTrack';
 import { computeGeocentricPosition } from './geocentricPosition';
@@ -8,7 +9,7 @@ import { getCentralType, type LocalShadow } from './localShadow';
 import { findNearestLinePoint, type LinePoint } from './nearestLinePoint';
 import type { LimitSide, Observer } from './types';
 
-/** A spot within this distance of a limit of the visible path is "on the limit". */
+/** A location within this distance of a limit of the visible path is "on the limit". */
 export const LIMIT_ZONE_KM = 2;
 
 export interface LimitDistance {
@@ -37,7 +38,7 @@ function findNearerLimit(eclipse: Eclipse, observer: Observer): LimitPoint | nul
   return south && { side: 'south', nearest: south };
 }
 
-/** True if it is the horizon, and not this limit, that keeps a spot out of the visible path. */
+/** True if it is the horizon, and not this limit, that keeps a location out of the visible path. */
 function isBeyondPathEnd(eclipse: Eclipse, observer: Observer, limit: LimitPoint): boolean {
   if (limit.nearest.isLineEnd) return true;
   const maximum = solveMaximumAt(eclipse, observer);

@@ -1,4 +1,5 @@
-import { getEclipse } from '../../db/eclipses';
+import { getEclipse } from '@/db/eclipses';
+
 import { computeLocalGeometry } from './localGeometry';
 import { computeReducedUmbraInterval } from './reducedUmbra';
 
@@ -20,7 +21,7 @@ test('on the centre line each end moves in by the reduction over the speed of th
   expect((full.endMs - reduced.endMs) / 1000).toBeCloseTo(6.7, 0);
 });
 
-test('a spot 1 km inside a limit has no interval', () => {
+test('a location 1 km inside a limit has no interval', () => {
   const observer = { latitude: 36.77703, longitude: -4.99905, elevationM: 0 };
 
   expect(computeReducedUmbraInterval(ECLIPSE, observer, 4.5)).toBeNull();

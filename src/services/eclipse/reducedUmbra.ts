@@ -1,5 +1,6 @@
-import type { Eclipse } from '../../db/eclipses';
-import type { TimeInterval } from '../../utils/time';
+import type { Eclipse } from '@/db/eclipses';
+import type { TimeInterval } from '@/utils/time';
+
 import { solveContactPair, solveMaximum } from './contacts';
 import { computeGeocentricPosition, EARTH_EQUATORIAL_RADIUS_KM } from './geocentricPosition';
 import type { Observer } from './types';

@@ -1,5 +1,6 @@
-import type { BesselianElements } from '../../db/eclipses';
-import type { TimeInterval } from '../../utils/time';
+import type { BesselianElements } from '@/db/eclipses';
+import type { TimeInterval } from '@/utils/time';
+
 import { computeShadowAxis, ELEMENTS_RANGE_MS, type ShadowAxis } from './besselianElements';
 import { computeEarthChord, type ShadowRay } from './earthSurface';
 import { findRoot } from './findRoot';

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 
 import { CENTRAL_ECLIPSES, createUniformArbitrary } from '../../../test/eclipseArbitraries';
 import { computeSignedArea, containsPoint } from '../../../test/planarGeometry';
-import { type Eclipse, getEclipse, getEclipses } from '../../db/eclipses';
-import { interpolateLinear } from '../../utils/math';
+import { type Eclipse, getEclipse, getEclipses } from '@/db/eclipses';
+import { interpolateLinear } from '@/utils/math';
+
 import { HORIZON_ALTITUDE_DEG } from './horizon';
 import type { ShadowKind } from './shadowCone';
 import { computeShadowOutline, getShadowInterval } from './shadowOutline';

@@ -1,8 +1,9 @@
 import type { MultiPolygon } from 'geojson';
 
-import type { Eclipse } from '../../db/eclipses';
-import { interpolateLinear } from '../../utils/math';
-import type { TimeInterval } from '../../utils/time';
+import type { Eclipse } from '@/db/eclipses';
+import { interpolateLinear } from '@/utils/math';
+import type { TimeInterval } from '@/utils/time';
+
 import { cutRingAtAntimeridian } from './antimeridian';
 import { computeVertical, convertVerticalToPoint, type FundamentalVector } from './earthSurface';
 import { findRoot } from './findRoot';

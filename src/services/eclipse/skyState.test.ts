@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
 import { anywhereArbitrary, createUniformArbitrary } from '../../../test/eclipseArbitraries';
-import { getEclipse } from '../../db/eclipses';
-import { MS_PER_DAY } from '../../utils/time';
+import { getEclipse } from '@/db/eclipses';
+import { MS_PER_DAY } from '@/utils/time';
+
 import { computeLocalGeometry } from './localGeometry';
 import { computeSkyState } from './skyState';
 import type { ContactName, SkyState } from './types';

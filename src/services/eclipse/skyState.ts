@@ -1,4 +1,5 @@
-import type { Eclipse } from '../../db/eclipses';
+import type { Eclipse } from '@/db/eclipses';
+
 import { computeCoverage, computeSunRadius } from './coverage';
 import { computeGeocentricPosition } from './geocentricPosition';
 import { computeApparentAltitudeDeg } from './horizon';

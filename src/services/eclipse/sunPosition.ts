@@ -1,6 +1,7 @@
 // The Sun is taken to lie along the shadow axis, which holds to 0.002° inside the penumbra.
-import { normalizeDegrees, RADIANS_PER_DEGREE } from '../../utils/geodesy';
-import { clamp } from '../../utils/math';
+import { normalizeDegrees, RADIANS_PER_DEGREE } from '@/utils/geodesy';
+import { clamp } from '@/utils/math';
+
 import type { LocalShadow } from './localShadow';
 
 /** The Sun's centre at one instant, without refraction. */

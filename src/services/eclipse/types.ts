@@ -1,4 +1,4 @@
-import type { GeoPoint } from '../../utils/geodesy';
+import type { GeoPoint } from '@/utils/geodesy';
 
 export interface Observer extends GeoPoint {
   /** Height above sea level. */

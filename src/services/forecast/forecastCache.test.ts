@@ -1,12 +1,13 @@
 import { createScenarioStore } from '../../../dev/scenario';
 import { createFakeForecastClient } from '../../../dev/standIns/fakeForecastClient';
 import { createMemoryStorage } from '../../../dev/standIns/fakeStorage';
-import { getEclipse } from '../../db/eclipses';
-import { RecordStorage } from '../../db/storage/recordStorage';
-import type { GeoPoint } from '../../utils/geodesy';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../../utils/time';
+import { getEclipse } from '@/db/eclipses';
+import { RecordStorage } from '@/db/storage/recordStorage';
+import { FORECAST_TIMEOUT_MS } from '@/services/adapters/forecastClient';
+import type { GeoPoint } from '@/utils/geodesy';
+import { MS_PER_DAY, MS_PER_MINUTE } from '@/utils/time';
+
 import { ForecastCache, selectForecastRecord } from './forecastCache';
-import { FORECAST_TIMEOUT_MS } from './forecastClient';
 import type { RequestTrigger } from './requestLimit';
 
 const ECLIPSE = getEclipse('2027-08-02');

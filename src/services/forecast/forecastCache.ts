@@ -1,12 +1,13 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import type { Eclipse } from '../../db/eclipses';
-import { forecastCollection, type ForecastRecord } from '../../db/forecastSnapshots';
-import type { RecordStorage } from '../../db/storage/recordStorage';
-import type { GeoPoint } from '../../utils/geodesy';
-import type { Clock } from '../device/clock';
-import type { ForecastClient } from './forecastClient';
+import type { Eclipse } from '@/db/eclipses';
+import { forecastCollection, type ForecastRecord } from '@/db/forecastSnapshots';
+import type { RecordStorage } from '@/db/storage/recordStorage';
+import type { Clock } from '@/services/adapters/clock';
+import type { ForecastClient } from '@/services/adapters/forecastClient';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import { buildForecastRequest } from './forecastWindow';
 import { getRequestDelayMs, rebaseLastRequest, type RequestTrigger } from './requestLimit';
 import { RoundedPoint } from './roundedPoint';

@@ -1,5 +1,6 @@
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/time';
-import { Formatter } from '../i18n/formatter';
+import { Formatter } from '@/services/i18n/formatter';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
+
 import { formatSnapshotAge } from './forecastLabels';
 
 test.each([

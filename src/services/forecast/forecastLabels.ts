@@ -1,6 +1,7 @@
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/time';
-import type { Formatter } from '../i18n/formatter';
-import type { CentralPhase, VisibleEclipse } from '../verdict/types';
+import type { Formatter } from '@/services/i18n/formatter';
+import type { CentralPhase, VisibleEclipse } from '@/services/verdict/types';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
+
 import type { RequestFailure } from './forecastState';
 
 /** Stands for a missing value, which is never shown as 0. */

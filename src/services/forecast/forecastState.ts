@@ -1,6 +1,7 @@
-import type { ForecastRecord } from '../../db/forecastSnapshots';
-import type { Circumstances, VisibleEclipse } from '../verdict/types';
-import type { ForecastFailure } from './forecastClient';
+import type { ForecastRecord } from '@/db/forecastSnapshots';
+import type { ForecastFailure } from '@/services/adapters/forecastClient';
+import type { Circumstances, VisibleEclipse } from '@/services/verdict/types';
+
 import { type ForecastSummary, summarizeForecast } from './forecastSummary';
 import { type ForecastWindow, getForecastWindow } from './forecastWindow';
 import { getRequestDelayMs } from './requestLimit';

@@ -1,5 +1,6 @@
-import type { ForecastHour } from '../../db/forecastSnapshots';
-import { MS_PER_HOUR } from '../../utils/time';
+import type { ForecastHour } from '@/db/forecastSnapshots';
+import { MS_PER_HOUR } from '@/utils/time';
+
 import { classifySky, summarizeForecast } from './forecastSummary';
 
 const NINE_UTC_MS = Date.parse('2027-08-02T09:00Z');

@@ -1,7 +1,8 @@
-import type { ForecastHour, ForecastSnapshot } from '../../db/forecastSnapshots';
-import { clamp } from '../../utils/math';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/time';
-import type { VisibleEclipse } from '../verdict/types';
+import type { ForecastHour, ForecastSnapshot } from '@/db/forecastSnapshots';
+import type { VisibleEclipse } from '@/services/verdict/types';
+import { clamp } from '@/utils/math';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
+
 import { CHART_MARGIN_HOURS, roundToHourMs } from './forecastWindow';
 
 const STALE_AGE_MS = 6 * MS_PER_HOUR;

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { getEclipse, getEclipses } from '../../db/eclipses';
-import { getCircumstances } from '../verdict/circumstances';
+import { getEclipse, getEclipses } from '@/db/eclipses';
+import { getCircumstances } from '@/services/verdict/circumstances';
+
 import { summarizeForecast } from './forecastSummary';
 import { buildForecastRequest, getForecastWindow } from './forecastWindow';
 

@@ -1,8 +1,9 @@
-import type { Eclipse } from '../../db/eclipses';
-import type { GeoPoint } from '../../utils/geodesy';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/time';
-import type { Circumstances, VisibleEclipse } from '../verdict/types';
-import type { ForecastRequest } from './forecastClient';
+import type { Eclipse } from '@/db/eclipses';
+import type { ForecastRequest } from '@/services/adapters/forecastClient';
+import type { Circumstances, VisibleEclipse } from '@/services/verdict/types';
+import type { GeoPoint } from '@/utils/geodesy';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
+
 import { RoundedPoint } from './roundedPoint';
 
 const FORECAST_LEAD_DAYS = 7;

@@ -1,5 +1,5 @@
-import type { ForecastRecord, RequestOutcome } from '../../db/forecastSnapshots';
-import { MS_PER_MINUTE } from '../../utils/time';
+import type { ForecastRecord, RequestOutcome } from '@/db/forecastSnapshots';
+import { MS_PER_MINUTE } from '@/utils/time';
 
 const REFETCH_INTERVAL_MS = 30 * MS_PER_MINUTE;
 

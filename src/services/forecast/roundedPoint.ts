@@ -1,4 +1,4 @@
-import type { GeoPoint } from '../../utils/geodesy';
+import type { GeoPoint } from '@/utils/geodesy';
 
 /**
  * A position rounded to 0.1°, about 11 km. It keeps nothing of the exact position, and its private

@@ -2,10 +2,11 @@ import fc from 'fast-check';
 
 import { createGuideSample, getSampleInterval, type GuideSample } from '../../../dev/guideSamples';
 import { createStateGetter } from '../../../test/guideStates';
-import { LANGUAGES } from '../../utils/language';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../../utils/time';
-import { Formatter } from '../i18n/formatter';
-import type { InstructionInputs } from '../safety/filterInstruction';
+import { Formatter } from '@/services/i18n/formatter';
+import type { InstructionInputs } from '@/services/safety/filterInstruction';
+import { LANGUAGES } from '@/utils/language';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
+
 import { planCue } from './cuePlanner';
 import { formatCueSpeech } from './cueSpeech';
 import { getNextTickMs, type GuideState } from './guideState';

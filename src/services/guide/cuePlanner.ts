@@ -1,5 +1,6 @@
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../../utils/time';
-import type { VibrationPattern } from '../device/haptics';
+import type { VibrationPattern } from '@/services/adapters/haptics';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
+
 import { type GuideState, isLivePhase } from './guideState';
 import type { Milestone } from './milestones';
 

@@ -1,4 +1,5 @@
-import type { Formatter } from '../i18n/formatter';
+import type { Formatter } from '@/services/i18n/formatter';
+
 import type { Cue } from './cuePlanner';
 import { formatCountdown, formatSpokenDuration } from './guideLabels';
 import type { GuideState } from './guideState';

@@ -1,5 +1,6 @@
-import { MS_PER_DAY } from '../../utils/time';
-import { Formatter } from '../i18n/formatter';
+import { Formatter } from '@/services/i18n/formatter';
+import { MS_PER_DAY } from '@/utils/time';
+
 import { formatRemainingTime, formatSpokenDuration } from './guideLabels';
 
 const english = new Formatter('en', true);

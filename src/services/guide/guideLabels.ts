@@ -1,5 +1,6 @@
-import { MS_PER_DAY, MS_PER_SECOND } from '../../utils/time';
-import type { Formatter } from '../i18n/formatter';
+import type { Formatter } from '@/services/i18n/formatter';
+import { MS_PER_DAY, MS_PER_SECOND } from '@/utils/time';
+
 import { type GuideState, isLivePhase } from './guideState';
 
 const SECONDS_PER_MINUTE = 60;

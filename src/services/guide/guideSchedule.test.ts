@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
 import { createGuideSample } from '../../../dev/guideSamples';
-import { guideSpotArbitrary } from '../../../test/guideArbitraries';
-import { getEclipse } from '../../db/eclipses';
-import { MS_PER_SECOND } from '../../utils/time';
-import { getCircumstances } from '../verdict/circumstances';
+import { guideLocationArbitrary } from '../../../test/guideArbitraries';
+import { getEclipse } from '@/db/eclipses';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { MS_PER_SECOND } from '@/utils/time';
+
 import { getGuideInterval, isEclipseDay, isRehearsalAvailable } from './guideSchedule';
 
 const tarifa = createGuideSample('Tarifa');
@@ -26,9 +27,9 @@ describe('the rehearsal', () => {
     expect(isRehearsalAvailable(Date.parse('2027-08-01T20:00:00Z'))).toBe(true);
   });
 
-  it('is unavailable while the guide of any spot is live', () => {
+  it('is unavailable while the guide of any location is live', () => {
     fc.assert(
-      fc.property(guideSpotArbitrary, ({ conditions }) => {
+      fc.property(guideLocationArbitrary, ({ conditions }) => {
         const { visible } = conditions.circumstances;
         if (!visible) return;
         const { startMs, endMs } = getGuideInterval(visible);

@@ -1,13 +1,13 @@
-import { getEclipses } from '../../db/eclipses';
-import { clamp } from '../../utils/math';
+import { getEclipses } from '@/db/eclipses';
+import type { Circumstances, VisibleEclipse } from '@/services/verdict/types';
+import { clamp } from '@/utils/math';
 import {
   isWithinInterval,
   MS_PER_DAY,
   MS_PER_HOUR,
   MS_PER_MINUTE,
   type TimeInterval,
-} from '../../utils/time';
-import type { Circumstances, VisibleEclipse } from '../verdict/types';
+} from '@/utils/time';
 
 const GUIDE_LEAD_MS = MS_PER_HOUR;
 

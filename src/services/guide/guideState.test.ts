@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { createGuideSample, getSampleInterval } from '../../../dev/guideSamples';
 import { createStateGetter } from '../../../test/guideStates';
-import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../utils/time';
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
+
 import { getNextTickMs } from './guideState';
 
 const tarifa = createGuideSample('Tarifa');

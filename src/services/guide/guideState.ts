@@ -1,13 +1,14 @@
-import { isWithinInterval, MS_PER_SECOND, type TimeInterval } from '../../utils/time';
-import { FILTER_WARNING_LEAD_MS } from '../alerts/alertTimes';
+import { FILTER_WARNING_LEAD_MS } from '@/services/alerts/alertTimes';
 import {
   decideFilterInstruction,
   type FilterInstruction,
   type InstructionInputs,
   selectUnfilteredInterval,
-} from '../safety/filterInstruction';
-import type { Presence } from '../safety/presence';
-import type { Circumstances } from '../verdict/types';
+} from '@/services/safety/filterInstruction';
+import type { Presence } from '@/services/safety/presence';
+import type { Circumstances } from '@/services/verdict/types';
+import { isWithinInterval, MS_PER_SECOND, type TimeInterval } from '@/utils/time';
+
 import { getGuideInterval } from './guideSchedule';
 import { listMilestones, type Milestone } from './milestones';
 

@@ -1,5 +1,5 @@
-import type { TimeInterval } from '../../utils/time';
-import type { Circumstances, VisibleEvent } from '../verdict/types';
+import type { Circumstances, VisibleEvent } from '@/services/verdict/types';
+import type { TimeInterval } from '@/utils/time';
 
 /** A bound of the unfiltered interval. */
 export interface FilterChange {

@@ -1,12 +1,16 @@
 import fc from 'fast-check';
 
 import { createGuideSample } from '../../../dev/guideSamples';
-import { guideSpotArbitrary } from '../../../test/guideArbitraries';
-import { getEclipse } from '../../db/eclipses';
-import { computeViewingConditions, type ViewingConditions } from '../safety/filterInstruction';
+import { guideLocationArbitrary } from '../../../test/guideArbitraries';
+import { getEclipse } from '@/db/eclipses';
+import {
+  computeViewingConditions,
+  type ViewingConditions,
+} from '@/services/safety/filterInstruction';
+
 import { getRehearsalFrame, planRehearsal, REHEARSAL_DURATION_MS } from './rehearsal';
 
-const conditionsArbitrary = guideSpotArbitrary
+const conditionsArbitrary = guideLocationArbitrary
   .map(({ conditions }) => conditions)
   .filter(({ circumstances }) => circumstances.visible !== null);
 
@@ -26,7 +30,7 @@ it.each([
   expect(steps.map(({ name }) => name).join(' ')).toBe(expectedNames);
 });
 
-it('ends within two minutes at any spot', () => {
+it('ends within two minutes at any location', () => {
   fc.assert(
     fc.property(conditionsArbitrary, (conditions) => {
       expect(getRehearsalFrame(planSteps(conditions), REHEARSAL_DURATION_MS + 1)).toBeNull();

@@ -1,9 +1,9 @@
-import { clamp, interpolateLinear } from '../../utils/math';
-import { MS_PER_MINUTE, MS_PER_SECOND, type TimeInterval } from '../../utils/time';
-import { FILTER_WARNING_LEAD_MS } from '../alerts/alertTimes';
-import type { VibrationPattern } from '../device/haptics';
-import type { ViewingConditions } from '../safety/filterInstruction';
-import type { VisibleEclipse } from '../verdict/types';
+import type { VibrationPattern } from '@/services/adapters/haptics';
+import { FILTER_WARNING_LEAD_MS } from '@/services/alerts/alertTimes';
+import type { ViewingConditions } from '@/services/safety/filterInstruction';
+import type { VisibleEclipse } from '@/services/verdict/types';
+import { clamp, interpolateLinear } from '@/utils/math';
+import { MS_PER_MINUTE, MS_PER_SECOND, type TimeInterval } from '@/utils/time';
 
 export const REHEARSAL_DURATION_MS = 2 * MS_PER_MINUTE;
 

@@ -4,9 +4,10 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import type { TFunction } from 'i18next';
 
-import { type GeoPoint, normalizeDegrees } from '../../utils/geodesy';
-import type { Language } from '../../utils/language';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../../utils/time';
+import { type GeoPoint, normalizeDegrees } from '@/utils/geodesy';
+import type { Language } from '@/utils/language';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
+
 import { i18nByLanguage } from './i18n';
 
 const DATE_LOCALES = { en: enGB, es };
@@ -30,7 +31,7 @@ export class Formatter {
 
   constructor(
     readonly language: Language,
-    private readonly use24h: boolean,
+    readonly use24h: boolean,
   ) {
     this.t = i18nByLanguage[language].getFixedT(language);
     this.compassPoints = this.t('common.compassPoints').split(' ');

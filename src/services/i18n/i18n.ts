@@ -3,8 +3,9 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
-import type { Settings } from '../../db/settings';
-import type { Language } from '../../utils/language';
+import type { Settings } from '@/db/settings';
+import type { Language } from '@/utils/language';
+
 import { en } from './locales/en';
 import { es } from './locales/es';
 

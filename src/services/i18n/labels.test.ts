@@ -1,4 +1,5 @@
 import { findLocation } from '../../../dev/sampleLocations';
+
 import { Formatter } from './formatter';
 import { formatDateLine, formatLocationSubtitle } from './labels';
 

@@ -1,6 +1,7 @@
-import { getCountryName } from '../../db/countries';
-import type { ObserverLocation } from '../../db/observerLocation';
-import type { Circumstances, VisibleEvent } from '../verdict/types';
+import { getCountryName } from '@/db/countries';
+import type { ObserverLocation } from '@/db/observerLocation';
+import type { Circumstances, VisibleEvent } from '@/services/verdict/types';
+
 import type { Formatter } from './formatter';
 
 type PlaceNames = NonNullable<ObserverLocation['place']>;
@@ -32,7 +33,7 @@ function formatRegion(format: Formatter, place: PlaceNames): string {
 
 /** "Tarifa", or "Near Barbate" for coordinates. */
 export function formatLocationTitle(format: Formatter, location: ObserverLocation): string {
-  if (!location.place) return format.t('common.remoteSpot');
+  if (!location.place) return format.t('common.remoteLocation');
   const name = location.place.name[format.language];
   return location.kind === 'place' ? name : format.t('common.near', { name });
 }

@@ -1,10 +1,11 @@
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { isApproximateLocation } from '../places/locationAccuracy';
-import { computeUnfilteredInterval } from '../safety/unfilteredInterval';
-import { getCircumstances } from '../verdict/circumstances';
-import type { Circumstances, VisibleEclipse } from '../verdict/types';
-import { isCentralVerdict } from '../verdict/verdictRules';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { isApproximateLocation } from '@/services/places/locationAccuracy';
+import { computeUnfilteredInterval } from '@/services/safety/unfilteredInterval';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import type { Circumstances, VisibleEclipse } from '@/services/verdict/types';
+import { isCentralVerdict } from '@/services/verdict/verdictRules';
+
 import type { Formatter } from './formatter';
 import { preventLineBreaks } from './labels';
 
@@ -53,8 +54,8 @@ export function formatLimitDistance(
   });
 }
 
-/** What the computation says of a spot whose official verdict differs. */
-export function formatSpotMismatch(format: Formatter, circumstances: Circumstances): string {
+/** What the computation says of a location whose official verdict differs. */
+export function formatLocationMismatch(format: Formatter, circumstances: Circumstances): string {
   const { verdict, limit, computedCentralPhase, geometricType } = circumstances;
   const distance = limit && preventLineBreaks(format.formatDistance(limit.distanceKm));
   if (computedCentralPhase) {
@@ -69,7 +70,7 @@ export function formatSpotMismatch(format: Formatter, circumstances: Circumstanc
   return format.t(`detail.mismatch.${distance ? 'outsideBy' : 'outside'}`, { distance, phase });
 }
 
-/** Why a spot is on the limit, or is partial although it lies under the Moon's central shadow. */
+/** Why a location is on the limit, or is partial although it lies under the Moon's central shadow. */
 export function formatVerdictExplanation(
   format: Formatter,
   { verdict, source, limit, geometricType }: Circumstances,

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { observerLocationSchema } from '../../db/observerLocation';
-import { searchPlaces } from '../search/searchPlaces';
+import { observerLocationSchema } from '@/db/observerLocation';
+import { searchPlaces } from '@/services/search/searchPlaces';
+
 import { createPlaceLocation, resolveCoordinates } from './resolveLocation';
 
 const MADRID = { latitude: 40.4168, longitude: -3.7038 };

@@ -1,8 +1,8 @@
-import { findNearestPlace, getPlace, type NearestPlace, type Place } from '../../db/gazetteer';
-import { findNearbyMunicipalities, getMunicipalityName } from '../../db/municipalities';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { findTerritorialTimeZone, getNauticalTimeZone } from '../../db/timeZones';
-import type { GeoPoint } from '../../utils/geodesy';
+import { findNearestPlace, getPlace, type NearestPlace, type Place } from '@/db/gazetteer';
+import { findNearbyMunicipalities, getMunicipalityName } from '@/db/municipalities';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { findTerritorialTimeZone, getNauticalTimeZone } from '@/db/timeZones';
+import type { GeoPoint } from '@/utils/geodesy';
 
 export interface FixDetails {
   elevationM: number | null;

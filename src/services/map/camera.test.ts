@@ -1,6 +1,7 @@
 import { getLinePoints, CENTRAL_ECLIPSES } from '../../../test/eclipseArbitraries';
-import { getEclipse } from '../../db/eclipses';
-import type { GeoPoint } from '../../utils/geodesy';
+import { getEclipse } from '@/db/eclipses';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import {
   fitCamera,
   getMetresPerPoint,

@@ -1,8 +1,9 @@
-import { getPopulatedRegion } from '../../db/basemapRegions';
-import { getEclipsePath, getPathFeatures } from '../../db/eclipsePaths';
-import type { Eclipse } from '../../db/eclipses';
-import { type GeoPoint, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../../utils/geodesy';
-import { clamp } from '../../utils/math';
+import { getPopulatedRegion } from '@/db/basemapRegions';
+import { getEclipsePath, getPathFeatures } from '@/db/eclipsePaths';
+import type { Eclipse } from '@/db/eclipses';
+import { type GeoPoint, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '@/utils/geodesy';
+import { clamp } from '@/utils/math';
+
 import type { MapCamera } from './mapView';
 import { getWorldWidth, projectPoint, unprojectPoint, type WorldPoint } from './mercator';
 

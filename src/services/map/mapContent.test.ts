@@ -1,5 +1,6 @@
 import { findLocation } from '../../../dev/sampleLocations';
-import { getEclipse } from '../../db/eclipses';
+import { getEclipse } from '@/db/eclipses';
+
 import { buildMarkers, resolveTap, selectUtcOffsetMinutes } from './mapContent';
 
 const eclipse = getEclipse('2027-08-02');
@@ -20,7 +21,7 @@ describe('buildMarkers', () => {
     ]);
   });
 
-  it('does not colour a spot outside the path as total', () => {
+  it('does not colour a location outside the path as total', () => {
     const pin = findLocation('36.83, -4.42');
     expect(buildMarkers(eclipse, { savedPlaces: [], pin, fix: null })[0].verdict).toBe('limit');
   });

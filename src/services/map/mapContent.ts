@@ -1,12 +1,13 @@
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import type { SavedPlace } from '../../db/savedPlaces';
-import { getUtcOffsetMinutes } from '../../db/utcOffsets';
-import type { GeoPoint } from '../../utils/geodesy';
-import type { PositionFix } from '../device/locationProvider';
-import { resolveCoordinates } from '../location/resolveLocation';
-import { findSavedPlace } from '../places/savedPlaceRules';
-import { getCircumstances } from '../verdict/circumstances';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import type { SavedPlace } from '@/db/savedPlaces';
+import { getUtcOffsetMinutes } from '@/db/utcOffsets';
+import type { PositionFix } from '@/services/adapters/locationProvider';
+import { resolveCoordinates } from '@/services/location/resolveLocation';
+import { findSavedPlace } from '@/services/places/savedPlaceRules';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import type { MapCamera, MapLayerVisibility, MapMarker } from './mapView';
 import { getMarkerVerdict } from './markerVerdict';
 import { findTappedPoint } from './screenFraming';

@@ -1,9 +1,9 @@
 import type { MultiPolygon } from 'geojson';
 import type { ComponentType } from 'react';
 
-import type { Eclipse } from '../../db/eclipses';
-import type { GeoPoint } from '../../utils/geodesy';
-import type { Verdict } from '../verdict/types';
+import type { Eclipse } from '@/db/eclipses';
+import type { Verdict } from '@/services/verdict/types';
+import type { GeoPoint } from '@/utils/geodesy';
 
 /** A north-up Web Mercator view of its centre. The world is 512 × 2^zoom points wide. */
 export interface MapCamera extends GeoPoint {

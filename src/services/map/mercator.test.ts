@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createUniformArbitrary } from '../../../test/eclipseArbitraries';
+
 import { projectPoint, unprojectPoint, wrapWorldOffset } from './mercator';
 
 describe('Web Mercator', () => {

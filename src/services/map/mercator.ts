@@ -1,5 +1,5 @@
-import { type GeoPoint, RADIANS_PER_DEGREE, wrapDegrees } from '../../utils/geodesy';
-import { clamp } from '../../utils/math';
+import { type GeoPoint, RADIANS_PER_DEGREE, wrapDegrees } from '@/utils/geodesy';
+import { clamp } from '@/utils/math';
 
 /**
  * A Web Mercator position in world widths: x runs east from the antimeridian and y runs south from

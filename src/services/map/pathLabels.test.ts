@@ -1,4 +1,5 @@
-import { Formatter } from '../i18n/formatter';
+import { Formatter } from '@/services/i18n/formatter';
+
 import { formatPathLabel } from './pathLabels';
 
 const format = new Formatter('en', true);

@@ -1,5 +1,5 @@
-import type { PathFeatureProperties } from '../../db/eclipsePaths';
-import type { Formatter } from '../i18n/formatter';
+import type { PathFeatureProperties } from '@/db/eclipsePaths';
+import type { Formatter } from '@/services/i18n/formatter';
 
 /** "2 min", "1 min 30 s", "30 s". */
 function formatContourDuration(format: Formatter, durationS: number): string {

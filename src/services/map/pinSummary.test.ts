@@ -1,5 +1,6 @@
 import { findLocation } from '../../../dev/sampleLocations';
-import { getEclipse } from '../../db/eclipses';
+import { getEclipse } from '@/db/eclipses';
+
 import { computePinSummary } from './pinSummary';
 
 function summarise(eclipseId: string, locationText: string) {

@@ -1,11 +1,11 @@
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { computeBearingDeg } from '../../utils/geodesy';
-import { MS_PER_SECOND } from '../../utils/time';
-import { computeLocalGeometry } from '../eclipse/localGeometry';
-import { findNearestCentreLinePoint } from '../eclipse/pathDistance';
-import { getCircumstances } from '../verdict/circumstances';
-import type { Circumstances } from '../verdict/types';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { computeLocalGeometry } from '@/services/eclipse/localGeometry';
+import { findNearestCentreLinePoint } from '@/services/eclipse/pathDistance';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import type { Circumstances } from '@/services/verdict/types';
+import { computeBearingDeg } from '@/utils/geodesy';
+import { MS_PER_SECOND } from '@/utils/time';
 
 /** The nearest point of the centre line, as seen from a pin. */
 export interface CentreLineComparison {

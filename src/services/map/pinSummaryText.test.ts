@@ -1,6 +1,7 @@
 import { findLocation } from '../../../dev/sampleLocations';
-import { getEclipse } from '../../db/eclipses';
-import { Formatter } from '../i18n/formatter';
+import { getEclipse } from '@/db/eclipses';
+import { Formatter } from '@/services/i18n/formatter';
+
 import { type CentreLineComparison, computePinSummary } from './pinSummary';
 import { formatPinSummary } from './pinSummaryText';
 

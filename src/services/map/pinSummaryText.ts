@@ -1,6 +1,7 @@
-import type { Formatter } from '../i18n/formatter';
-import { type Figure, formatSpotMismatch } from '../i18n/verdictText';
-import type { Circumstances } from '../verdict/types';
+import type { Formatter } from '@/services/i18n/formatter';
+import { type Figure, formatLocationMismatch } from '@/services/i18n/verdictText';
+import type { Circumstances } from '@/services/verdict/types';
+
 import type { CentreLineComparison, PinSummary } from './pinSummary';
 
 /** Within this distance a direction to the centre line is of no use. */
@@ -9,7 +10,7 @@ const CENTRE_LINE_TOLERANCE_KM = 0.5;
 export interface PinSummaryText {
   /** Duration or obscuration, start time, and limit distance or altitude; empty for `none`. */
   figures: Figure[];
-  /** The official verdict and the computation for the exact spot, where they differ. */
+  /** The official verdict and the computation for the exact location, where they differ. */
   mismatch: { official: string; computed: string } | null;
   /** The way to the centre line and what it gains. */
   centreLine: { route: string; benefit: string | null } | null;
@@ -52,7 +53,7 @@ function formatMismatch(
       municipality: location.municipalityName,
       verdict: t(`common.verdict.${verdict}`),
     }),
-    computed: formatSpotMismatch(format, circumstances),
+    computed: formatLocationMismatch(format, circumstances),
   };
 }
 

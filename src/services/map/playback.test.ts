@@ -1,8 +1,9 @@
 import { findLocation } from '../../../dev/sampleLocations';
-import { getEclipse, getEclipses } from '../../db/eclipses';
-import { MS_PER_HOUR, MS_PER_MINUTE, type TimeInterval } from '../../utils/time';
-import { getShadowInterval } from '../eclipse/shadowOutline';
-import { getCircumstances } from '../verdict/circumstances';
+import { getEclipse, getEclipses } from '@/db/eclipses';
+import { getShadowInterval } from '@/services/eclipse/shadowOutline';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { MS_PER_HOUR, MS_PER_MINUTE, type TimeInterval } from '@/utils/time';
+
 import { getWholePathCamera, MAX_ZOOM, REGIONAL_ZOOM } from './camera';
 import {
   computePinObscurationPercent,

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { getEclipses } from '../../db/eclipses';
+import { getEclipses } from '@/db/eclipses';
+
 import { REGIONAL_ZOOM } from './camera';
 import {
   findTappedPoint,

@@ -1,7 +1,8 @@
-import type { Eclipse } from '../../db/eclipses';
-import type { GeoPoint } from '../../utils/geodesy';
-import { clamp } from '../../utils/math';
-import { findCoarseLinePoint } from '../eclipse/coarseLinePoint';
+import type { Eclipse } from '@/db/eclipses';
+import { findCoarseLinePoint } from '@/services/eclipse/coarseLinePoint';
+import type { GeoPoint } from '@/utils/geodesy';
+import { clamp } from '@/utils/math';
+
 import { fitCamera, type MapSize, REGIONAL_ZOOM } from './camera';
 import type { MapCamera } from './mapView';
 import { getWorldWidth, projectPoint, unprojectPoint, wrapWorldOffset } from './mercator';

@@ -1,5 +1,6 @@
 import { findLocation } from '../../../dev/sampleLocations';
-import { getEclipse } from '../../db/eclipses';
+import { getEclipse } from '@/db/eclipses';
+
 import {
   buildComparison,
   type ComparisonRow,
@@ -39,7 +40,7 @@ test('bars show the obscuration when no place has a central phase', () => {
   expect(compareTowns(['Madrid']).rows[0].barFraction).toBeCloseTo(0.863);
 });
 
-test('a spot outside the path gains no bar from its official verdict', () => {
+test('a location outside the path gains no bar from its official verdict', () => {
   const { rows } = compareTowns(['36.83, -4.42', 'Cádiz']);
 
   expect(rows[1]).toMatchObject({ circumstances: { verdict: 'total' }, barFraction: 0 });

@@ -1,8 +1,8 @@
-import type { Eclipse } from '../../db/eclipses';
-import type { SavedPlace } from '../../db/savedPlaces';
-import { normalizeSearchText } from '../../utils/normalizeSearchText';
-import { getCircumstances } from '../verdict/circumstances';
-import type { Circumstances } from '../verdict/types';
+import type { Eclipse } from '@/db/eclipses';
+import type { SavedPlace } from '@/db/savedPlaces';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import type { Circumstances } from '@/services/verdict/types';
+import { normalizeSearchText } from '@/utils/normalizeSearchText';
 
 export const SORT_KEYS = ['duration', 'start', 'altitude', 'limit', 'name'] as const;
 

@@ -1,6 +1,6 @@
-import type { ObserverLocation } from '../../db/observerLocation';
+import type { ObserverLocation } from '@/db/observerLocation';
 
-/** A coarser position fix cannot place a user at a spot. */
+/** A coarser position fix cannot place a user at a location. */
 export const MAX_PRECISE_ACCURACY_M = 250;
 
 export function isApproximateLocation({ accuracyM }: ObserverLocation): boolean {

@@ -1,5 +1,5 @@
-import { MS_PER_SECOND } from '../../utils/time';
-import type { LocationProvider, PositionFix } from '../device/locationProvider';
+import type { LocationProvider, PositionFix } from '@/services/adapters/locationProvider';
+import { MS_PER_SECOND } from '@/utils/time';
 
 /** Without a network to assist it, a satellite fix can take half a minute. */
 export const POSITION_TIMEOUT_MS = 30 * MS_PER_SECOND;

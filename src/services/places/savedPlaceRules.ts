@@ -1,16 +1,17 @@
-import type { SavedPlace } from '../../db/savedPlaces';
-import type { UserData } from '../../db/userData';
-import { computeDistanceKm, type GeoPoint } from '../../utils/geodesy';
+import type { SavedPlace } from '@/db/savedPlaces';
+import type { UserData } from '@/db/userData';
+import { computeDistanceKm, type GeoPoint } from '@/utils/geodesy';
 
 export const MAX_SAVED_PLACE_COUNT = 200;
 
-/** Two position fixes taken at one spot differ by less than this. */
-const SAME_SPOT_RADIUS_KM = 0.025;
+/** Two position fixes taken at one location differ by less than this. */
+const SAME_LOCATION_RADIUS_KM = 0.025;
 
 export function findSavedPlace(savedPlaces: SavedPlace[], point: GeoPoint): SavedPlace | null {
   return (
-    savedPlaces.find(({ location }) => computeDistanceKm(location, point) <= SAME_SPOT_RADIUS_KM) ??
-    null
+    savedPlaces.find(
+      ({ location }) => computeDistanceKm(location, point) <= SAME_LOCATION_RADIUS_KM,
+    ) ?? null
   );
 }
 

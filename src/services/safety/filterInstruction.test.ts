@@ -2,11 +2,12 @@ import fc from 'fast-check';
 
 import { createGuideSample, getSampleInterval, type GuideSample } from '../../../dev/guideSamples';
 import { createUniformArbitrary } from '../../../test/eclipseArbitraries';
-import { type GuideSpot, guideSpotArbitrary } from '../../../test/guideArbitraries';
-import { getEclipse } from '../../db/eclipses';
-import { isWithinInterval, MS_PER_MINUTE, MS_PER_SECOND } from '../../utils/time';
-import { computeDestination } from '../eclipse/greatCircle';
-import { computeSkyState } from '../eclipse/skyState';
+import { type GuideLocation, guideLocationArbitrary } from '../../../test/guideArbitraries';
+import { getEclipse } from '@/db/eclipses';
+import { computeDestination } from '@/services/eclipse/greatCircle';
+import { computeSkyState } from '@/services/eclipse/skyState';
+import { isWithinInterval, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
+
 import {
   computeViewingConditions,
   decideFilterInstruction,
@@ -79,21 +80,23 @@ describe('the reason', () => {
 });
 
 describe('"glasses off"', () => {
-  const spots = fc.sample(guideSpotArbitrary, { seed: 5, numRuns: 3000 });
-  const totalSpots = spots.filter(({ conditions }) => conditions.unfilteredIntervals.positionFix);
+  const spots = fc.sample(guideLocationArbitrary, { seed: 5, numRuns: 3000 });
+  const totalLocations = spots.filter(
+    ({ conditions }) => conditions.unfilteredIntervals.positionFix,
+  );
   const offsetArbitrary = createUniformArbitrary(-4 * MS_PER_MINUTE, 4 * MS_PER_MINUTE);
   const evidenceArbitrary = fc.constantFrom(...EVIDENCE_KINDS);
   const RUNS = { numRuns: 2000 };
 
-  function createSpotArbitrary(candidates: GuideSpot[]) {
+  function createLocationArbitrary(candidates: GuideLocation[]) {
     return fc.noBias(fc.nat(candidates.length - 1)).map((index) => candidates[index]);
   }
 
-  function getPeakMs({ conditions, eclipse }: GuideSpot) {
+  function getPeakMs({ conditions, eclipse }: GuideLocation) {
     return (conditions.circumstances.visible?.peak ?? eclipse.greatest).timeMs;
   }
 
-  function isUnfiltered({ conditions }: GuideSpot, presence: Presence, nowMs: number) {
+  function isUnfiltered({ conditions }: GuideLocation, presence: Presence, nowMs: number) {
     const instruction = decideFilterInstruction({
       conditions,
       presence,
@@ -103,7 +106,7 @@ describe('"glasses off"', () => {
     return instruction.viewing === 'unfiltered';
   }
 
-  it.each(['annular', 'partial', 'limit', 'none', 'spotOutsidePath', 'spotInsidePath'])(
+  it.each(['annular', 'partial', 'limit', 'none', 'locationOutsidePath', 'locationInsidePath'])(
     'never appears where the verdict or the mismatch is %s',
     (category) => {
       const candidates = spots.filter(({ conditions: { circumstances } }) =>
@@ -112,7 +115,7 @@ describe('"glasses off"', () => {
       expect(candidates.length).toBeGreaterThan(10);
       fc.assert(
         fc.property(
-          createSpotArbitrary(candidates),
+          createLocationArbitrary(candidates),
           evidenceArbitrary,
           fc.oneof(fc.constant(0), offsetArbitrary),
           (spot, status, offsetMs) => !isUnfiltered(spot, { status }, getPeakMs(spot) + offsetMs),
@@ -125,7 +128,7 @@ describe('"glasses off"', () => {
   it('never appears for a user elsewhere, even after "I am here"', () => {
     fc.assert(
       fc.property(
-        createSpotArbitrary(totalSpots),
+        createLocationArbitrary(totalLocations),
         createUniformArbitrary(0, 360),
         createUniformArbitrary(1, 5000),
         createUniformArbitrary(0.26, 50),
@@ -148,13 +151,15 @@ describe('"glasses off"', () => {
 
   it('never appears while the position is unknown', () => {
     const presence: Presence = { status: 'unknown' };
-    expect(totalSpots.filter((spot) => isUnfiltered(spot, presence, getPeakMs(spot)))).toEqual([]);
+    expect(totalLocations.filter((spot) => isUnfiltered(spot, presence, getPeakMs(spot)))).toEqual(
+      [],
+    );
   });
 
   it('appears exactly inside the interval for the evidence', () => {
     fc.assert(
       fc.property(
-        createSpotArbitrary(totalSpots),
+        createLocationArbitrary(totalLocations),
         evidenceArbitrary,
         offsetArbitrary,
         (spot, status, offsetMs) => {
@@ -170,7 +175,7 @@ describe('"glasses off"', () => {
 
   it('appears only while the Sun is up and stays fully covered for 3 s either side', () => {
     fc.assert(
-      fc.property(createSpotArbitrary(totalSpots), offsetArbitrary, (spot, offsetMs) => {
+      fc.property(createLocationArbitrary(totalLocations), offsetArbitrary, (spot, offsetMs) => {
         const nowMs = getPeakMs(spot) + offsetMs;
         fc.pre(isUnfiltered(spot, { status: 'positionFix' }, nowMs));
         const getSky = (offsetS: number) =>
@@ -182,15 +187,17 @@ describe('"glasses off"', () => {
     );
   });
 
-  it('appears at the maximum of each total spot 15 km inside the path with the Sun up', () => {
-    const innerSpots = spots.filter(({ conditions: { circumstances } }) => {
+  it('appears at the maximum of each total location 15 km inside the path with the Sun up', () => {
+    const innerLocations = spots.filter(({ conditions: { circumstances } }) => {
       const { verdict, mismatch, limit, visible } = circumstances;
       const isWellInside = (limit?.distanceKm ?? 0) > 15 && (visible?.peak.altitudeDeg ?? 0) > 30;
       return verdict === 'total' && mismatch === null && isWellInside;
     });
-    expect(innerSpots.length).toBeGreaterThan(100);
+    expect(innerLocations.length).toBeGreaterThan(100);
     expect(
-      innerSpots.filter((spot) => !isUnfiltered(spot, { status: 'positionFix' }, getPeakMs(spot))),
+      innerLocations.filter(
+        (spot) => !isUnfiltered(spot, { status: 'positionFix' }, getPeakMs(spot)),
+      ),
     ).toEqual([]);
   });
 

@@ -1,22 +1,23 @@
-import type { Eclipse } from '../../db/eclipses';
-import { isWithinInterval, type TimeInterval } from '../../utils/time';
-import { getCircumstances, type VerdictLocation } from '../verdict/circumstances';
-import type { Circumstances } from '../verdict/types';
+import type { Eclipse } from '@/db/eclipses';
+import { getCircumstances, type VerdictLocation } from '@/services/verdict/circumstances';
+import type { Circumstances } from '@/services/verdict/types';
+import { isWithinInterval, type TimeInterval } from '@/utils/time';
+
 import type { Presence } from './presence';
 import { computeUnfilteredInterval, type PresenceEvidence } from './unfilteredInterval';
 
-/** The inputs of the instruction that depend only on the eclipse and the spot. */
+/** The inputs of the instruction that depend only on the eclipse and the location. */
 export interface ViewingConditions {
   circumstances: Circumstances;
   unfilteredIntervals: Record<PresenceEvidence, TimeInterval | null>;
 }
 
-/** Reasons that hold at a spot for the whole eclipse. `nearLimit` is totality with no interval. */
-export type SpotRestriction =
+/** Reasons that hold at a location for the whole eclipse. `nearLimit` is totality with no interval. */
+export type LocationRestriction =
   'notVisible' | 'mismatch' | 'limit' | 'annular' | 'partial' | 'nearLimit';
 
 export type FilteredReason =
-  | SpotRestriction
+  | LocationRestriction
   | 'elsewhere'
   | 'unconfirmed'
   /** A position fix would give an interval, but a confirmation does not. */
@@ -53,7 +54,7 @@ export function computeViewingConditions(
 }
 
 /** Null only for a total verdict that has an unfiltered interval. */
-function findSpotRestriction(conditions: ViewingConditions): SpotRestriction | null {
+function findLocationRestriction(conditions: ViewingConditions): LocationRestriction | null {
   const { verdict, mismatch } = conditions.circumstances;
   if (verdict === 'none') return 'notVisible';
   if (mismatch !== null) return 'mismatch';
@@ -61,7 +62,7 @@ function findSpotRestriction(conditions: ViewingConditions): SpotRestriction | n
   return conditions.unfilteredIntervals.positionFix ? null : 'nearLimit';
 }
 
-/** The interval that applies to this user; null unless the user is at the spot. */
+/** The interval that applies to this user; null unless the user is at the location. */
 export function selectUnfilteredInterval(
   { unfilteredIntervals }: ViewingConditions,
   { status }: Presence,
@@ -72,7 +73,7 @@ export function selectUnfilteredInterval(
 }
 
 function findFilteredReason({ conditions, presence, nowMs }: InstructionInputs): FilteredReason {
-  const restriction = findSpotRestriction(conditions);
+  const restriction = findLocationRestriction(conditions);
   if (restriction) return restriction;
   if (presence.status === 'elsewhere') return 'elsewhere';
 
@@ -88,7 +89,7 @@ export function decideFilterInstruction(inputs: InstructionInputs): FilterInstru
   const { conditions, presence, nowMs, isGuideReady } = inputs;
   const interval = selectUnfilteredInterval(conditions, presence);
   const isUnfilteredViewingSafe =
-    findSpotRestriction(conditions) === null &&
+    findLocationRestriction(conditions) === null &&
     interval !== null &&
     isWithinInterval(nowMs, interval) &&
     isGuideReady;

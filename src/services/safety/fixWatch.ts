@@ -1,5 +1,5 @@
-import { MS_PER_MINUTE } from '../../utils/time';
-import type { LocationProvider, PositionFix } from '../device/locationProvider';
+import type { LocationProvider, PositionFix } from '@/services/adapters/locationProvider';
+import { MS_PER_MINUTE } from '@/utils/time';
 
 /** Several attempts fit in MAX_FIX_AGE_MS. */
 const RESTART_DELAY_MS = 2 * MS_PER_MINUTE;

@@ -1,6 +1,7 @@
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../../utils/time';
-import type { PositionFix } from '../device/locationProvider';
-import { computeDestination } from '../eclipse/greatCircle';
+import type { PositionFix } from '@/services/adapters/locationProvider';
+import { computeDestination } from '@/services/eclipse/greatCircle';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
+
 import {
   addConfirmation,
   addFix,
@@ -51,19 +52,19 @@ describe('a position fix', () => {
     expect(getStatus(record, NOW_MS + MAX_FIX_AGE_MS + 1)).toBe('unknown');
   });
 
-  it('does not confirm the spot when it is future-dated', () => {
+  it('does not confirm the location when it is future-dated', () => {
     expect(getStatus(createRecord(createFix(0, 5, NOW_MS + 4 * MS_PER_SECOND)))).toBe('unknown');
   });
 
-  it('excludes the spot even when it is future-dated', () => {
+  it('excludes the location even when it is future-dated', () => {
     expect(getStatus(createRecord(createFix(900, 5, NOW_MS + MS_PER_MINUTE)))).toBe('elsewhere');
   });
 
-  it('does not confirm the spot when its coordinates are NaN', () => {
+  it('does not confirm the location when its coordinates are NaN', () => {
     expect(getStatus(createRecord({ ...createFix(0, 5), latitude: NaN }))).not.toBe('positionFix');
   });
 
-  it('reports the distance to the spot', () => {
+  it('reports the distance to the location', () => {
     expect(decidePresence(createRecord(createFix(4000, 5)), SPOT, NOW_MS)).toMatchObject({
       distanceKm: expect.closeTo(4),
     });
@@ -110,22 +111,22 @@ describe('"I am here"', () => {
     expect(getStatus(confirmedRecord, NOW_MS - MS_PER_MINUTE)).toBe('unknown');
   });
 
-  it('does not apply to another spot', () => {
-    const otherSpot = computeDestination(SPOT, 90, 1);
-    expect(decidePresence(confirmedRecord, otherSpot, NOW_MS).status).toBe('unknown');
+  it('does not apply to another location', () => {
+    const otherLocation = computeDestination(SPOT, 90, 1);
+    expect(decidePresence(confirmedRecord, otherLocation, NOW_MS).status).toBe('unknown');
   });
 
-  it('is accepted while a coarse fix includes the spot', () => {
+  it('is accepted while a coarse fix includes the location', () => {
     const record = addConfirmation(createRecord(createFix(2000, 3000)), SPOT, NOW_MS);
     expect(getStatus(record)).toBe('userConfirmation');
   });
 
-  it('is refused when any recent coarse fix excludes the spot', () => {
+  it('is refused when any recent coarse fix excludes the location', () => {
     const record = createRecord(createFix(9000, 3000, NOW_MS - 1), createFix(9000, 20_000));
     expect(addConfirmation(record, SPOT, NOW_MS).confirmation).toBeNull();
   });
 
-  it('stays revoked after the fix that excluded the spot has expired', () => {
+  it('stays revoked after the fix that excluded the location has expired', () => {
     const record = addFix(confirmedRecord, createFix(9000, 3000), NOW_MS);
     expect(getStatus(record, NOW_MS + 2 * MAX_FIX_AGE_MS)).toBe('unknown');
   });

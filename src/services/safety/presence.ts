@@ -1,9 +1,9 @@
-import { computeDistanceKm, type GeoPoint } from '../../utils/geodesy';
-import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../utils/time';
-import type { PositionFix } from '../device/locationProvider';
-import { MAX_PRECISE_ACCURACY_M } from '../places/locationAccuracy';
+import type { PositionFix } from '@/services/adapters/locationProvider';
+import { MAX_PRECISE_ACCURACY_M } from '@/services/places/locationAccuracy';
+import { computeDistanceKm, type GeoPoint } from '@/utils/geodesy';
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
-const SPOT_RADIUS_M = 250;
+const LOCATION_RADIUS_M = 250;
 export const MAX_FIX_AGE_MS = 10 * MS_PER_MINUTE;
 export const CONFIRMATION_LIFETIME_MS = 3 * MS_PER_HOUR;
 
@@ -37,21 +37,21 @@ function isAccurate({ accuracyM }: PositionFix): boolean {
   return accuracyM !== null && accuracyM <= MAX_PRECISE_ACCURACY_M;
 }
 
-/** A coarse fix excludes `spot` only if its whole circle of uncertainty does. */
-function isSpotExcluded(fix: PositionFix, spot: GeoPoint): boolean {
+/** A coarse fix excludes `location` only if its whole circle of uncertainty does. */
+function isLocationExcluded(fix: PositionFix, spot: GeoPoint): boolean {
   const uncertaintyM = isAccurate(fix) ? 0 : (fix.accuracyM ?? 0);
   const distanceM = computeDistanceKm(fix, spot) * METRES_PER_KM;
-  return Number.isNaN(distanceM) || distanceM > SPOT_RADIUS_M + uncertaintyM;
+  return Number.isNaN(distanceM) || distanceM > LOCATION_RADIUS_M + uncertaintyM;
 }
 
 /**
- * Whether the user is at `spot`. The newest fix that confirms or excludes the spot decides; without
- * one, the user's confirmation does. A future-dated fix can exclude the spot but never confirm it.
+ * Whether the user is at `location`. The newest fix that confirms or excludes the location decides; without
+ * one, the user's confirmation does. A future-dated fix can exclude the location but never confirm it.
  */
 export function decidePresence(record: PositionRecord, spot: GeoPoint, nowMs: number): Presence {
   for (const fix of [...record.fixes].reverse()) {
     if (nowMs - fix.timeMs > MAX_FIX_AGE_MS) continue;
-    if (isSpotExcluded(fix, spot)) {
+    if (isLocationExcluded(fix, spot)) {
       return { status: 'elsewhere', fix, distanceKm: computeDistanceKm(fix, spot) };
     }
     if (isAccurate(fix) && isCurrent(fix, MAX_FIX_AGE_MS, nowMs)) return { status: 'positionFix' };
@@ -67,7 +67,7 @@ export function decidePresence(record: PositionRecord, spot: GeoPoint, nowMs: nu
 }
 
 /**
- * Adds `fix` and drops the fixes that it supersedes. A fix that excludes the confirmed spot deletes
+ * Adds `fix` and drops the fixes that it supersedes. A fix that excludes the confirmed location deletes
  * the confirmation, which would otherwise apply again once that fix has expired.
  */
 export function addFix(record: PositionRecord, fix: PositionFix, nowMs: number): PositionRecord {
@@ -81,11 +81,11 @@ export function addFix(record: PositionRecord, fix: PositionFix, nowMs: number):
   const { confirmation } = record;
   return {
     fixes: [...retainedFixes, fix].sort((first, second) => first.timeMs - second.timeMs),
-    confirmation: confirmation && !isSpotExcluded(fix, confirmation) ? confirmation : null,
+    confirmation: confirmation && !isLocationExcluded(fix, confirmation) ? confirmation : null,
   };
 }
 
-/** Records "I am here" for `spot`. Returns `record` unchanged if a recent fix excludes the spot. */
+/** Records "I am here" for `location`. Returns `record` unchanged if a recent fix excludes the location. */
 export function addConfirmation(
   record: PositionRecord,
   spot: GeoPoint,

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
 import { findLocation } from '../../../dev/sampleLocations';
-import { guideSpotArbitrary } from '../../../test/guideArbitraries';
-import { getEclipse } from '../../db/eclipses';
-import { MS_PER_SECOND, type TimeInterval } from '../../utils/time';
-import { getCircumstances } from '../verdict/circumstances';
+import { guideLocationArbitrary } from '../../../test/guideArbitraries';
+import { getEclipse } from '@/db/eclipses';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { MS_PER_SECOND, type TimeInterval } from '@/utils/time';
+
 import { computeUnfilteredInterval } from './unfilteredInterval';
 
 const eclipse = getEclipse('2027-08-02');
@@ -23,7 +24,7 @@ it('costs about 9 s at each end of totality on the centre line', () => {
   }
 });
 
-it('is null for a total spot 3 km inside a limit', () => {
+it('is null for a total location 3 km inside a limit', () => {
   const location = findLocation('34.665, -5.5');
   expect(getCircumstances(eclipse, location).verdict).toBe('total');
   expect(computeUnfilteredInterval(eclipse, location, 'positionFix')).toBeNull();
@@ -31,7 +32,7 @@ it('is null for a total spot 3 km inside a limit', () => {
 
 it('lies inside the visible totality', () => {
   fc.assert(
-    fc.property(guideSpotArbitrary, ({ conditions: { unfilteredIntervals, circumstances } }) =>
+    fc.property(guideLocationArbitrary, ({ conditions: { unfilteredIntervals, circumstances } }) =>
       isContained(unfilteredIntervals.positionFix, circumstances.centralPhase),
     ),
     { numRuns: 1000 },
@@ -40,7 +41,7 @@ it('lies inside the visible totality', () => {
 
 it('is never longer for a confirmation than for a position fix', () => {
   fc.assert(
-    fc.property(guideSpotArbitrary, ({ conditions: { unfilteredIntervals } }) =>
+    fc.property(guideLocationArbitrary, ({ conditions: { unfilteredIntervals } }) =>
       isContained(unfilteredIntervals.userConfirmation, unfilteredIntervals.positionFix),
     ),
     { numRuns: 1000 },

@@ -1,14 +1,14 @@
-import type { Eclipse } from '../../db/eclipses';
-import { MS_PER_SECOND, type TimeInterval } from '../../utils/time';
-import { computeReducedUmbraInterval } from '../eclipse/reducedUmbra';
-import { getCircumstances, type VerdictLocation } from '../verdict/circumstances';
+import type { Eclipse } from '@/db/eclipses';
+import { computeReducedUmbraInterval } from '@/services/eclipse/reducedUmbra';
+import { getCircumstances, type VerdictLocation } from '@/services/verdict/circumstances';
+import { MS_PER_SECOND, type TimeInterval } from '@/utils/time';
 
-/** How the app knows that the user is at the spot. */
+/** How the app knows that the user is at the location. */
 export type PresenceEvidence = 'positionFix' | 'userConfirmation';
 
 /**
  * Lunar valleys let sunlight through inside the textbook interval; the deepest that was sampled
- * needs 3.93 km. A confirmation without a fix also allows for a user who is 3 km from the spot.
+ * needs 3.93 km. A confirmation without a fix also allows for a user who is 3 km from the location.
  */
 const UMBRA_REDUCTION_KM: Record<PresenceEvidence, number> = {
   positionFix: 4.5,

@@ -1,5 +1,6 @@
-import type { ObserverLocation } from '../../db/observerLocation';
-import { createPlaceLocation, resolveCoordinates } from '../location/resolveLocation';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { createPlaceLocation, resolveCoordinates } from '@/services/location/resolveLocation';
+
 import type { SearchResult } from './searchLocations';
 
 /** The rows that Search lists for a result. */

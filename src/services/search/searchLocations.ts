@@ -1,8 +1,9 @@
-import { loadGazetteer, type Place } from '../../db/gazetteer';
-import { loadSearchIndex } from '../../db/searchIndex';
-import type { GeoPoint } from '../../utils/geodesy';
-import { containsLink, extractLinkCoordinates } from '../../utils/mapLinks';
-import { type CoordinateErrorReason, parseCoordinates } from '../../utils/parseCoordinates';
+import { loadGazetteer, type Place } from '@/db/gazetteer';
+import { loadSearchIndex } from '@/db/searchIndex';
+import type { GeoPoint } from '@/utils/geodesy';
+import { containsLink, extractLinkCoordinates } from '@/utils/mapLinks';
+import { type CoordinateErrorReason, parseCoordinates } from '@/utils/parseCoordinates';
+
 import { searchPlaces } from './searchPlaces';
 
 export const MAX_QUERY_LENGTH = 100;

@@ -1,4 +1,5 @@
-import { normalizeSearchText } from '../../utils/normalizeSearchText';
+import { normalizeSearchText } from '@/utils/normalizeSearchText';
+
 import { MAX_RESULT_COUNT, searchPlaces } from './searchPlaces';
 
 const listNames = (text: string) => searchPlaces(text).map(({ name }) => name.en);

@@ -1,8 +1,8 @@
-import { getPlace, type Place } from '../../db/gazetteer';
-import { findExactRange, findLowestIds, findPrefixRange } from '../../db/prefixIndex';
-import { createRegionFilter, loadSearchIndex } from '../../db/searchIndex';
-import { expandAbbreviations, removeLinkingWords } from '../../utils/nameVariants';
-import { normalizeSearchText } from '../../utils/normalizeSearchText';
+import { getPlace, type Place } from '@/db/gazetteer';
+import { findExactRange, findLowestIds, findPrefixRange } from '@/db/prefixIndex';
+import { createRegionFilter, loadSearchIndex } from '@/db/searchIndex';
+import { expandAbbreviations, removeLinkingWords } from '@/utils/nameVariants';
+import { normalizeSearchText } from '@/utils/normalizeSearchText';
 
 export const MAX_RESULT_COUNT = 20;
 

@@ -1,4 +1,5 @@
-import type { Settings } from '../../db/settings';
+import type { Settings } from '@/db/settings';
+
 import { type ScrubbedError, scrubError } from './scrubError';
 import type { UsageEvent } from './usageEvents';
 

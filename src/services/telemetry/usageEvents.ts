@@ -1,6 +1,6 @@
-import type { SavedPlace } from '../../db/savedPlaces';
-import type { Settings } from '../../db/settings';
-import type { UserData } from '../../db/userData';
+import type { SavedPlace } from '@/db/savedPlaces';
+import type { Settings } from '@/db/settings';
+import type { UserData } from '@/db/userData';
 
 type ScreenName =
   | 'Home'

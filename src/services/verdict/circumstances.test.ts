@@ -2,14 +2,15 @@ import fc from 'fast-check';
 
 import { findLocation } from '../../../dev/sampleLocations';
 import { createPointArbitrary } from '../../../test/eclipseArbitraries';
-import { getEclipse, getEclipses } from '../../db/eclipses';
+import { getEclipse, getEclipses } from '@/db/eclipses';
+
 import { getCircumstances } from './circumstances';
 
 const compute = (text, eclipseId = '2027-08-02') =>
   getCircumstances(getEclipse(eclipseId), findLocation(text));
 const getEventNames = ({ visible }) => visible.events.map(({ name }) => name);
 
-test('a total spot lists all five contacts', () => {
+test('a total location lists all five contacts', () => {
   expect(getEventNames(compute('Cádiz'))).toEqual(['c1', 'c2', 'max', 'c3', 'c4']);
 });
 
@@ -21,7 +22,7 @@ test.each([
   expect(getEventNames(compute(text))).toEqual(['c1', 'max', 'c4']);
 });
 
-test('an officially partial spot inside the path does not read 100%', () => {
+test('an officially partial location inside the path does not read 100%', () => {
   expect(compute('36.783, -2.243').visible.obscurationPercent).toBe(99.9);
 });
 

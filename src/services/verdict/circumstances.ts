@@ -1,11 +1,12 @@
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { getOfficialVerdict } from '../../db/officialVerdicts';
-import { getUtcOffsetMinutes } from '../../db/utcOffsets';
-import { MS_PER_SECOND } from '../../utils/time';
-import { computeLocalGeometry, type LocalGeometry } from '../eclipse/localGeometry';
-import { computeLimitDistance } from '../eclipse/pathDistance';
-import type { Observer } from '../eclipse/types';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { getOfficialVerdict } from '@/db/officialVerdicts';
+import { getUtcOffsetMinutes } from '@/db/utcOffsets';
+import { computeLocalGeometry, type LocalGeometry } from '@/services/eclipse/localGeometry';
+import { computeLimitDistance } from '@/services/eclipse/pathDistance';
+import type { Observer } from '@/services/eclipse/types';
+import { MS_PER_SECOND } from '@/utils/time';
+
 import type { CentralPhase, Circumstances } from './types';
 import { decideVerdict, isCentralVerdict } from './verdictRules';
 import { computeVisibleEclipse } from './visibleEclipse';

@@ -1,5 +1,6 @@
 import { findLocation } from '../../../dev/sampleLocations';
-import { getEclipse } from '../../db/eclipses';
+import { getEclipse } from '@/db/eclipses';
+
 import { getDaysUntilEclipse, getLocalEclipseDateMs } from './countdown';
 
 test.each([

@@ -1,6 +1,7 @@
-import type { Eclipse } from '../../db/eclipses';
-import { getUtcOffsetMinutes } from '../../db/utcOffsets';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../../utils/time';
+import type { Eclipse } from '@/db/eclipses';
+import { getUtcOffsetMinutes } from '@/db/utcOffsets';
+import { MS_PER_DAY, MS_PER_MINUTE } from '@/utils/time';
+
 import { getCircumstances, type VerdictLocation } from './circumstances';
 
 /** The offset at `location`, or the phone's own when there is none. */

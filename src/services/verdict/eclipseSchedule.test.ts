@@ -1,5 +1,6 @@
 import { findLocation } from '../../../dev/sampleLocations';
-import { getEclipse } from '../../db/eclipses';
+import { getEclipse } from '@/db/eclipses';
+
 import { findNextEclipse, getEclipseStatus, selectEclipse } from './eclipseSchedule';
 
 const JANUARY_2027_MS = Date.parse('2027-01-10T12:00:00Z');

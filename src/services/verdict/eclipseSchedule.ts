@@ -1,5 +1,6 @@
-import { type Eclipse, getEclipse, getEclipses } from '../../db/eclipses';
-import { MS_PER_DAY } from '../../utils/time';
+import { type Eclipse, getEclipse, getEclipses } from '@/db/eclipses';
+import { MS_PER_DAY } from '@/utils/time';
+
 import { getCircumstances, type VerdictLocation } from './circumstances';
 
 /** A smaller eclipse is listed, but is never chosen as a place's next eclipse. */

@@ -1,4 +1,5 @@
-import { interpolateLinear } from '../../utils/math';
+import { interpolateLinear } from '@/utils/math';
+
 import type { CentralPhase, VisibleEvent } from './types';
 
 /** A central phase lasts minutes among hours, so it gets a fixed share of the slider instead. */

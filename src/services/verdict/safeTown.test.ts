@@ -1,7 +1,8 @@
 import { findLocation } from '../../../dev/sampleLocations';
-import { getEclipse, getEclipses } from '../../db/eclipses';
-import { findNearestPlace, getPlace } from '../../db/gazetteer';
-import { getSafeTownRows } from '../../db/safeTowns';
+import { getEclipse, getEclipses } from '@/db/eclipses';
+import { findNearestPlace, getPlace } from '@/db/gazetteer';
+import { getSafeTownRows } from '@/db/safeTowns';
+
 import { findNearestSafeTown, isSafeTown } from './safeTown';
 
 const findTown = (text, eclipseId = '2027-08-02') =>
@@ -32,11 +33,11 @@ test('a Spanish municipality whose population is unknown is not safe', () => {
   expect(isSafeTown(getEclipse('2027-08-02'), place)).toBe(false);
 });
 
-test('a total spot gets no safe town', () => {
+test('a total location gets no safe town', () => {
   expect(findTown('Tarifa')).toBeNull();
 });
 
-test('a partial spot more than 500 km from the path gets no safe town', () => {
+test('a partial location more than 500 km from the path gets no safe town', () => {
   expect(findTown('Bilbao')).toBeNull();
 });
 

@@ -1,9 +1,10 @@
-import type { Eclipse } from '../../db/eclipses';
-import { getPlace, type Place } from '../../db/gazetteer';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { getSafeTownRows } from '../../db/safeTowns';
-import { computeBearingDeg, computeDistanceKm, KM_PER_DEGREE } from '../../utils/geodesy';
-import { createPlaceLocation } from '../location/resolveLocation';
+import type { Eclipse } from '@/db/eclipses';
+import { getPlace, type Place } from '@/db/gazetteer';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { getSafeTownRows } from '@/db/safeTowns';
+import { createPlaceLocation } from '@/services/location/resolveLocation';
+import { computeBearingDeg, computeDistanceKm, KM_PER_DEGREE } from '@/utils/geodesy';
+
 import { getCircumstances, type VerdictLocation } from './circumstances';
 import type { Circumstances } from './types';
 
@@ -41,7 +42,7 @@ function getSearchRadiusKm({ verdict, mismatch }: Circumstances): number | null 
   return verdict === 'partial' ? PARTIAL_SEARCH_RADIUS_KM : null;
 }
 
-/** Offered on the limit, for a mismatch, and for a partial spot within 500 km of such a town. */
+/** Offered on the limit, for a mismatch, and for a partial location within 500 km of such a town. */
 export function findNearestSafeTown(eclipse: Eclipse, location: VerdictLocation): SafeTown | null {
   let nearestDistanceKm = getSearchRadiusKm(getCircumstances(eclipse, location));
   if (nearestDistanceKm === null) return null;

@@ -1,5 +1,6 @@
 import { findLocation } from '../../../dev/sampleLocations';
-import { getEclipse } from '../../db/eclipses';
+import { getEclipse } from '@/db/eclipses';
+
 import { getCircumstances } from './circumstances';
 import { computeSkyScene } from './skyScene';
 
@@ -12,7 +13,7 @@ function computePeakScene(text, eclipseId = '2027-08-02') {
   );
 }
 
-test('a total spot shows the corona and no sunlight at maximum', () => {
+test('a total location shows the corona and no sunlight at maximum', () => {
   expect(computePeakScene('Tarifa')).toMatchObject({ coronaOpacity: 1, beadOpacity: 0 });
 });
 

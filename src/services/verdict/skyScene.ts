@@ -1,6 +1,7 @@
-import type { Eclipse } from '../../db/eclipses';
-import { clamp } from '../../utils/math';
-import { computeSkyState } from '../eclipse/skyState';
+import type { Eclipse } from '@/db/eclipses';
+import { computeSkyState } from '@/services/eclipse/skyState';
+import { clamp } from '@/utils/math';
+
 import { getCircumstances, type VerdictLocation } from './circumstances';
 
 export const SUN_ANGULAR_RADIUS_DEG = 0.267;

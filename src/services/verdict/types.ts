@@ -1,16 +1,16 @@
-import type { TimeInterval } from '../../utils/time';
-import type { ContactName, LimitSide, LocalEclipseType } from '../eclipse/types';
+import type { ContactName, LimitSide, LocalEclipseType } from '@/services/eclipse/types';
+import type { TimeInterval } from '@/utils/time';
 
 export type Verdict = LocalEclipseType | 'limit';
 
 export type VerdictSource = 'official' | 'computed';
 
 /**
- * How the computation for the exact spot differs from its municipality's official verdict:
- * official total or annular with no visible central phase at the spot (`spotOutsidePath`), or
- * official partial with one (`spotInsidePath`).
+ * How the computation for the exact location differs from its municipality's official verdict:
+ * official total or annular with no visible central phase at the location (`locationOutsidePath`), or
+ * official partial with one (`locationInsidePath`).
  */
-export type VerdictMismatch = 'spotOutsidePath' | 'spotInsidePath';
+export type VerdictMismatch = 'locationOutsidePath' | 'locationInsidePath';
 
 export type EventName = ContactName | 'sunrise' | 'sunset';
 
@@ -47,7 +47,7 @@ export interface CentralPhase extends TimeInterval {
   durationS: number;
 }
 
-/** What one spot sees of one eclipse. */
+/** What one location sees of one eclipse. */
 export interface Circumstances {
   eclipseId: string;
   verdict: Verdict;
@@ -55,7 +55,7 @@ export interface Circumstances {
   mismatch: VerdictMismatch | null;
   /** The computed type if the Earth were transparent. It explains what the horizon hides. */
   geometricType: LocalEclipseType;
-  /** Offset of the spot's time zone at the time of the eclipse. */
+  /** Offset of the location's time zone at the time of the eclipse. */
   utcOffsetMinutes: number;
   /** Null exactly when the verdict is `none`. */
   visible: VisibleEclipse | null;
@@ -65,7 +65,7 @@ export interface Circumstances {
   computedCentralPhase: CentralPhase | null;
   /**
    * Ground distance to the nearer limit of the visible path, positive inside. Null where there is
-   * no visible limit abreast of the spot: a partial eclipse, or beyond the ends of the path.
+   * no visible limit abreast of the location: a partial eclipse, or beyond the ends of the path.
    */
   limit: { side: LimitSide; distanceKm: number; centralType: CentralPhase['type'] } | null;
 }

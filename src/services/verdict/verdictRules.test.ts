@@ -15,9 +15,9 @@ test.each([
 });
 
 test.each([
-  ['total', 'partial', 'spotOutsidePath'],
-  ['annular', 'partial', 'spotOutsidePath'],
-  ['partial', 'total', 'spotInsidePath'],
+  ['total', 'partial', 'locationOutsidePath'],
+  ['annular', 'partial', 'locationOutsidePath'],
+  ['partial', 'total', 'locationInsidePath'],
   ['total', 'total', null],
   ['partial', 'partial', null],
 ])('official %s with computed %s has mismatch %s', (officialVerdict, visibleType, mismatch) => {
@@ -26,6 +26,6 @@ test.each([
   );
 });
 
-test('an officially total spot outside the path does not get the symbol of totality', () => {
-  expect(getSymbolVerdict({ verdict: 'total', mismatch: 'spotOutsidePath' })).toBe('limit');
+test('an officially total location outside the path does not get the symbol of totality', () => {
+  expect(getSymbolVerdict({ verdict: 'total', mismatch: 'locationOutsidePath' })).toBe('limit');
 });

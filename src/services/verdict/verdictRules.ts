@@ -1,6 +1,7 @@
-import type { OfficialVerdict } from '../../db/officialVerdicts';
-import { LIMIT_ZONE_KM } from '../eclipse/pathDistance';
-import type { LocalEclipseType } from '../eclipse/types';
+import type { OfficialVerdict } from '@/db/officialVerdicts';
+import { LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
+import type { LocalEclipseType } from '@/services/eclipse/types';
+
 import type { Circumstances, Verdict, VerdictMismatch } from './types';
 
 interface VerdictInputs {
@@ -21,7 +22,7 @@ export function getSymbolVerdict({ verdict, mismatch }: Circumstances): Verdict 
 
 function findMismatch(official: Verdict, computed: Verdict): VerdictMismatch | null {
   if (isCentralVerdict(official) === isCentralVerdict(computed)) return null;
-  return isCentralVerdict(official) ? 'spotOutsidePath' : 'spotInsidePath';
+  return isCentralVerdict(official) ? 'locationOutsidePath' : 'locationInsidePath';
 }
 
 /** The order of precedence: not visible, on the limit, the official row, the computation. */

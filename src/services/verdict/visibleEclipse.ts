@@ -1,9 +1,10 @@
-import type { Eclipse } from '../../db/eclipses';
-import { computeApparentAltitudeDeg } from '../eclipse/horizon';
-import type { LocalGeometry } from '../eclipse/localGeometry';
-import { computeSkyState } from '../eclipse/skyState';
-import type { SunPosition } from '../eclipse/sunPosition';
-import { CONTACT_NAMES, type ContactName, type Observer } from '../eclipse/types';
+import type { Eclipse } from '@/db/eclipses';
+import { computeApparentAltitudeDeg } from '@/services/eclipse/horizon';
+import type { LocalGeometry } from '@/services/eclipse/localGeometry';
+import { computeSkyState } from '@/services/eclipse/skyState';
+import type { SunPosition } from '@/services/eclipse/sunPosition';
+import { CONTACT_NAMES, type ContactName, type Observer } from '@/services/eclipse/types';
+
 import type { CentralPhase, EventName, VisibleEclipse, VisibleEvent } from './types';
 
 /** Only a listed totality may read 100%. */

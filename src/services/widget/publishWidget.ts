@@ -1,4 +1,5 @@
-import type { WidgetPublisher } from './widgetPublisher';
+import type { WidgetPublisher } from '@/services/adapters/widgetPublisher';
+
 import { buildWidgetTimeline, type WidgetTimelineRequest } from './widgetTimeline';
 
 /** Resolves to whether the platform accepted the timeline. */

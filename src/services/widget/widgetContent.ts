@@ -1,11 +1,11 @@
-import type { Eclipse } from '../../db/eclipses';
-import type { SavedPlace } from '../../db/savedPlaces';
-import type { Formatter } from '../i18n/formatter';
-import { formatEventTitle } from '../i18n/labels';
-import { getCircumstances } from '../verdict/circumstances';
-import { getLocalEclipseDateMs } from '../verdict/countdown';
-import type { Circumstances, Verdict, VisibleEvent } from '../verdict/types';
-import type { WidgetContent } from './widgetPublisher';
+import type { Eclipse } from '@/db/eclipses';
+import type { SavedPlace } from '@/db/savedPlaces';
+import type { WidgetContent } from '@/services/adapters/widgetPublisher';
+import type { Formatter } from '@/services/i18n/formatter';
+import { formatEventTitle } from '@/services/i18n/labels';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { getLocalEclipseDateMs } from '@/services/verdict/countdown';
+import type { Circumstances, Verdict, VisibleEvent } from '@/services/verdict/types';
 
 /** One eclipse as the widget presents it. */
 export class WidgetEclipse {

@@ -11,9 +11,10 @@ import {
   TARIFA,
 } from '../../../test/alertFixtures';
 import { createUniformArbitrary } from '../../../test/eclipseArbitraries';
-import type { ObserverLocation } from '../../db/observerLocation';
-import { getDaysUntilEclipse } from '../verdict/countdown';
-import { findNextEclipse } from '../verdict/eclipseSchedule';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { getDaysUntilEclipse } from '@/services/verdict/countdown';
+import { findNextEclipse } from '@/services/verdict/eclipseSchedule';
+
 import { buildWidgetTimeline } from './widgetTimeline';
 
 function buildTimeline(
@@ -60,7 +61,7 @@ test('the day count changes at midnight at the place', () => {
   });
 });
 
-test('a partial spot counts down to its three contacts', () => {
+test('a partial location counts down to its three contacts', () => {
   expect(listCountdownCaptions(MADRID, JANUARY_2027, '2027-08-02')).toEqual([
     'Eclipse begins',
     'Maximum',
@@ -107,7 +108,7 @@ test('after the eclipse after next it asks for the app to be opened', () => {
   expect(getEntry(TARIFA, '2028-01-27T00:00:00Z')?.detail).toBe('Open the app to see it');
 });
 
-test('an officially total spot outside the path is not shown as total', () => {
+test('an officially total location outside the path is not shown as total', () => {
   expect(buildTimeline(findLocation('36.83, -4.42'))[0]).toMatchObject({
     glyph: 'partial',
     detail: 'Spot outside the path · 2 Aug 2027',

@@ -1,12 +1,13 @@
-import type { Eclipse } from '../../db/eclipses';
-import type { ObserverLocation } from '../../db/observerLocation';
-import type { SavedPlace } from '../../db/savedPlaces';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../../utils/time';
-import type { Formatter } from '../i18n/formatter';
-import { getCalendarOffsetMinutes, getDaysUntilEclipse } from '../verdict/countdown';
-import { findNextEclipse, getEclipseExpiryMs } from '../verdict/eclipseSchedule';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import type { SavedPlace } from '@/db/savedPlaces';
+import type { WidgetEntry } from '@/services/adapters/widgetPublisher';
+import type { Formatter } from '@/services/i18n/formatter';
+import { getCalendarOffsetMinutes, getDaysUntilEclipse } from '@/services/verdict/countdown';
+import { findNextEclipse, getEclipseExpiryMs } from '@/services/verdict/eclipseSchedule';
+import { MS_PER_DAY, MS_PER_MINUTE } from '@/utils/time';
+
 import { createFinalContent, WidgetEclipse } from './widgetContent';
-import type { WidgetEntry } from './widgetPublisher';
 
 /** The next eclipse and the one after it. */
 const COVERED_ECLIPSE_COUNT = 2;

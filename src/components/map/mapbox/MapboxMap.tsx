@@ -2,14 +2,15 @@ import { Camera, MapView } from '@rnmapbox/maps';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useFormatter } from '../../../hooks/useFormatter';
-import { MIN_ZOOM } from '../../../services/map/camera';
-import type { MapViewProps } from '../../../services/map/mapView';
-import { useTheme } from '../../ui/theme';
+import { useFormatter } from '@/hooks/useFormatter';
+import { convertToGeoPoint, useMapboxCamera } from '@/hooks/useMapboxCamera';
+import { useTheme } from '@/hooks/useTheme';
+import { MIN_ZOOM } from '@/services/map/camera';
+import type { MapViewProps } from '@/services/map/mapView';
+
 import { MarkerLayers } from './MarkerLayers';
 import { PathLayers } from './PathLayers';
 import { ShadowLayers } from './ShadowLayers';
-import { convertToGeoPoint, useMapboxCamera } from './useMapboxCamera';
 
 const DARK_STYLE_URL = 'mapbox://styles/mapbox/dark-v11';
 const LIGHT_STYLE_URL = 'mapbox://styles/mapbox/light-v11';

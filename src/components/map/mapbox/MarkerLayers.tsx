@@ -2,9 +2,11 @@ import { CircleLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import type { FeatureCollection } from 'geojson';
 import { memo, type ReactElement } from 'react';
 
-import type { MapMarker, MapViewProps } from '../../../services/map/mapView';
-import { type Theme, useTheme } from '../../ui/theme';
-import { getMapStyle, getMarkerStyle } from '../mapStyle';
+import { getMapStyle, getMarkerStyle } from '@/components/map/mapStyle';
+import { useTheme } from '@/hooks/useTheme';
+import type { MapMarker, MapViewProps } from '@/services/map/mapView';
+import type { Theme } from '@/services/theme/colors';
+
 import { createLabelStyle } from './layerStyles';
 
 const LABEL_SIZE = 13;

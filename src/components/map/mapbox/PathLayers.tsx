@@ -8,16 +8,14 @@ import {
 } from '@rnmapbox/maps';
 import { type ComponentProps, memo, type ReactElement, useMemo } from 'react';
 
-import type { PathFeatureKind } from '../../../db/eclipsePaths';
-import { useFormatter } from '../../../hooks/useFormatter';
-import {
-  buildPathSource,
-  type PathSourceProperties,
-} from '../../../services/map/mapbox/pathSource';
-import type { MapLayerVisibility, MapViewProps } from '../../../services/map/mapView';
-import { MIN_ZOOM_BY_LAYER, TIME_MARK_STEPS } from '../../../services/map/zoomThresholds';
-import { useTheme } from '../../ui/theme';
-import { getEclipseMapStyle, type MapStyle } from '../mapStyle';
+import { getEclipseMapStyle, type MapStyle } from '@/components/map/mapStyle';
+import type { PathFeatureKind } from '@/db/eclipsePaths';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import { buildPathSource, type PathSourceProperties } from '@/services/map/mapbox/pathSource';
+import type { MapLayerVisibility, MapViewProps } from '@/services/map/mapView';
+import { MIN_ZOOM_BY_LAYER, TIME_MARK_STEPS } from '@/services/map/zoomThresholds';
+
 import {
   createFillStyle,
   createLabelStyle,

@@ -1,10 +1,11 @@
 import { FillLayer, LineLayer, ShapeSource } from '@rnmapbox/maps';
 import { memo, type ReactElement } from 'react';
 
-import { buildShadowSource } from '../../../services/map/mapbox/shadowSource';
-import type { MapViewProps } from '../../../services/map/mapView';
-import { useTheme } from '../../ui/theme';
-import { getMapStyle } from '../mapStyle';
+import { getMapStyle } from '@/components/map/mapStyle';
+import { useTheme } from '@/hooks/useTheme';
+import { buildShadowSource } from '@/services/map/mapbox/shadowSource';
+import type { MapViewProps } from '@/services/map/mapView';
+
 import { createFillStyle, createLineStyle } from './layerStyles';
 
 /** Stays mounted without a shadow, which keeps its layers below the markers. */

@@ -10,21 +10,22 @@ import {
   ShapeSource,
   SymbolLayer,
 } from '@rnmapbox/maps';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { FeatureCollection } from 'geojson';
 import type { ComponentType } from 'react';
 import { NativeModules, View } from 'react-native';
 
 import { advanceTime } from '../../../../test/renderApp';
-import { getEclipse } from '../../../db/eclipses';
-import { FormatterContext } from '../../../hooks/useFormatter';
-import { Formatter } from '../../../services/i18n/formatter';
-import type { MapViewProps } from '../../../services/map/mapView';
-import { computeMapShadow } from '../../../services/map/playback';
-import type { Language } from '../../../utils/language';
-import { darkTheme, lightTheme, type Theme, ThemeContext } from '../../ui/theme';
+import { renderWithStores } from '../../../../test/renderWithStores';
+import { getEclipse } from '@/db/eclipses';
+import { CAMERA_DEBOUNCE_MS } from '@/hooks/useMapboxCamera';
+import { ThemeContext } from '@/hooks/useTheme';
+import type { MapViewProps } from '@/services/map/mapView';
+import { computeMapShadow } from '@/services/map/playback';
+import { darkTheme, lightTheme, type Theme } from '@/services/theme/colors';
+import type { Language } from '@/utils/language';
+
 import { createMapboxMapView } from './createMapboxMapView';
-import { CAMERA_DEBOUNCE_MS } from './useMapboxCamera';
 
 const { RNMBXModule, RNMBXCameraModule } = NativeModules;
 // Both native modules export these event types, which the library's own mock lacks.
@@ -47,7 +48,6 @@ interface RenderOptions {
 async function renderMap(options: RenderOptions = {}) {
   const { accessToken, theme, language } = { accessToken: 'pk.test', ...options };
   const MapboxMapView = createMapboxMapView(accessToken);
-  const format = new Formatter(language ?? 'en', true);
   const props = {
     eclipse,
     utcOffsetMinutes: 120,
@@ -65,13 +65,11 @@ async function renderMap(options: RenderOptions = {}) {
   } satisfies MapViewProps;
   const createElement = (changes: Partial<MapViewProps> = {}) => (
     <ThemeContext value={theme ?? darkTheme}>
-      <FormatterContext value={format}>
-        <MapboxMapView {...props} {...changes} />
-      </FormatterContext>
+      <MapboxMapView {...props} {...changes} />
     </ThemeContext>
   );
 
-  render(createElement());
+  await renderWithStores(createElement(), { settings: { language: language ?? 'en' } });
   await advanceTime();
   // Mapbox mounts its native view and its children after the first layout.
   const container = screen.UNSAFE_queryByType(MapView)?.findByType(View);

@@ -1,9 +1,10 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { useFormatter } from '../../../hooks/useFormatter';
-import type { MapView, MapViewProps } from '../../../services/map/mapView';
-import { useTheme } from '../../ui/theme';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import type { MapView, MapViewProps } from '@/services/map/mapView';
+
 import { MapboxMap } from './MapboxMap';
 
 /**

@@ -1,6 +1,6 @@
 import type { FillLayerStyle, LineLayerStyle, SymbolLayerStyle } from '@rnmapbox/maps';
 
-import type { FillStyle, LineStyle, MapStyle } from '../mapStyle';
+import type { FillStyle, LineStyle, MapStyle } from '@/components/map/mapStyle';
 
 /** Mapbox draws text only in fonts that it hosts. These are the fonts of its own base styles. */
 const LABEL_FONTS = ['DIN Pro Medium', 'Arial Unicode MS Regular'];

@@ -1,11 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
 
-import type { MapSize } from '../../../services/map/camera';
-import type { MapViewProps } from '../../../services/map/mapView';
-import { INTERACTIVE_OVERSCAN } from '../../../services/map/offline/mapFrame';
-import type { WorldCamera } from '../../../services/map/offline/worldCamera';
-import { useTheme } from '../../ui/theme';
-import { getMapStyle } from '../mapStyle';
+import { getMapStyle } from '@/components/map/mapStyle';
+import { useTheme } from '@/hooks/useTheme';
+import type { MapSize } from '@/services/map/camera';
+import type { MapViewProps } from '@/services/map/mapView';
+import { INTERACTIVE_OVERSCAN } from '@/services/map/offline/mapFrame';
+import type { WorldCamera } from '@/services/map/offline/worldCamera';
+
 import { FrameContent } from './FrameContent';
 import { ShadowShape } from './ShadowShape';
 

@@ -1,15 +1,16 @@
 import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { useFormatter } from '../../../hooks/useFormatter';
-import { FLOATING_CONTROLS_HEIGHT, type MapViewProps } from '../../../services/map/mapView';
-import { layOutFrameLabels } from '../../../services/map/offline/frameLabels';
+import { useFormatter } from '@/hooks/useFormatter';
+import { FLOATING_CONTROLS_HEIGHT, type MapViewProps } from '@/services/map/mapView';
+import { layOutFrameLabels } from '@/services/map/offline/frameLabels';
 import {
   BACKDROP_MAGNIFICATION,
   buildBackdropFrame,
   buildMapFrame,
-} from '../../../services/map/offline/mapFrame';
-import type { Viewport } from '../../../services/map/offline/viewport';
+} from '@/services/map/offline/mapFrame';
+import type { Viewport } from '@/services/map/offline/viewport';
+
 import { MapDrawing } from './MapDrawing';
 import { MapLabels } from './MapLabels';
 

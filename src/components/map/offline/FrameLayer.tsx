@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { computeViewTransform, type WorldCamera } from '../../../services/map/offline/worldCamera';
+import { computeViewTransform, type WorldCamera } from '@/services/map/offline/worldCamera';
 
 const FADE_DURATION_MS = 120;
 

@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
-import type { MapSize } from '../../../services/map/camera';
-import type { MapViewProps } from '../../../services/map/mapView';
-import { planFlight } from '../../../services/map/offline/cameraFlight';
+import { useFrameQueue } from '@/hooks/useFrameQueue';
+import { useMapGestures } from '@/hooks/useMapGestures';
+import { useScaleReports } from '@/hooks/useScaleReports';
+import type { MapSize } from '@/services/map/camera';
+import type { MapViewProps } from '@/services/map/mapView';
+import { planFlight } from '@/services/map/offline/cameraFlight';
 import {
   constrainCamera,
   isSameCamera,
@@ -13,16 +16,14 @@ import {
   type ScreenPoint,
   unprojectCamera,
   type WorldCamera,
-} from '../../../services/map/offline/worldCamera';
-import type { GeoPoint } from '../../../utils/geodesy';
+} from '@/services/map/offline/worldCamera';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import { animateCamera } from './animateCamera';
 import { CameraFrame } from './CameraFrame';
 import { FrameLayer } from './FrameLayer';
 import { LiveMarker } from './LiveMarker';
 import { TapRipple } from './TapRipple';
-import { useFrameQueue } from './useFrameQueue';
-import { useMapGestures } from './useMapGestures';
-import { useScaleReports } from './useScaleReports';
 
 export function InteractiveMap({ map, size }: { map: MapViewProps; size: MapSize }): ReactElement {
   const [initialCamera] = useState(() => constrainCamera(projectCamera(map.camera), size));

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import type { MapSize } from '../../../services/map/camera';
-import type { MapMarker } from '../../../services/map/mapView';
-import { projectPoint } from '../../../services/map/mercator';
-import { convertWorldToScreen, type WorldCamera } from '../../../services/map/offline/worldCamera';
+import type { MapSize } from '@/services/map/camera';
+import type { MapMarker } from '@/services/map/mapView';
+import { projectPoint } from '@/services/map/mercator';
+import { convertWorldToScreen, type WorldCamera } from '@/services/map/offline/worldCamera';
+
 import { MarkerDot } from './MarkerDot';
 
 interface LiveMarkerProps {

@@ -2,10 +2,12 @@ import type { BoundingBox } from 'lineclip';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { measureTextWidth } from '../../../db/basemapGlyphs';
-import type { MapSize } from '../../../services/map/camera';
-import { AppText } from '../../ui/AppText';
-import { applyOpacity, FONTS, useTheme } from '../../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { FONTS } from '@/components/ui/typography';
+import { measureTextWidth } from '@/db/basemapGlyphs';
+import { useTheme } from '@/hooks/useTheme';
+import type { MapSize } from '@/services/map/camera';
+import { applyOpacity } from '@/services/theme/colors';
 
 const CREDIT = '© OpenStreetMap · Natural Earth';
 const FONT_SIZE = 9;

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import type { MapFrame } from '../../../services/map/offline/mapFrame';
+import type { MapFrame } from '@/services/map/offline/mapFrame';
+
 import { MapShapes } from './MapShapes';
 
 interface MapDrawingProps {

@@ -1,10 +1,11 @@
 import { Fragment, memo, type ReactElement } from 'react';
 import { Circle, Text, type TextProps } from 'react-native-svg';
 
-import { LABEL_FONTS, type MapLabel } from '../../../services/map/offline/labelLayout';
-import { RADIANS_PER_DEGREE } from '../../../utils/geodesy';
-import { FONTS, useTheme } from '../../ui/theme';
-import { getMapStyle } from '../mapStyle';
+import { getMapStyle } from '@/components/map/mapStyle';
+import { FONTS } from '@/components/ui/typography';
+import { useTheme } from '@/hooks/useTheme';
+import { LABEL_FONTS, type MapLabel } from '@/services/map/offline/labelLayout';
+import { RADIANS_PER_DEGREE } from '@/utils/geodesy';
 
 /** From the middle of Inter's capitals down to its baseline. */
 const BASELINE_OFFSET_EM = 0.36;

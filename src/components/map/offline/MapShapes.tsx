@@ -1,13 +1,19 @@
 import { memo, type ReactElement } from 'react';
 import { G, Path, type PathProps, Rect } from 'react-native-svg';
 
-import { getEclipse } from '../../../db/eclipses';
-import type { BasemapShape } from '../../../services/map/offline/basemapFrame';
-import type { MapFrame } from '../../../services/map/offline/mapFrame';
-import type { PathShape } from '../../../services/map/offline/pathFrame';
-import { getZoom } from '../../../services/map/offline/worldCamera';
-import { useTheme } from '../../ui/theme';
-import { getEclipseMapStyle, getLimitWidth, getRoadWidthFactor, type LineStyle } from '../mapStyle';
+import {
+  getEclipseMapStyle,
+  getLimitWidth,
+  getRoadWidthFactor,
+  type LineStyle,
+} from '@/components/map/mapStyle';
+import { getEclipse } from '@/db/eclipses';
+import { useTheme } from '@/hooks/useTheme';
+import type { BasemapShape } from '@/services/map/offline/basemapFrame';
+import type { MapFrame } from '@/services/map/offline/mapFrame';
+import type { PathShape } from '@/services/map/offline/pathFrame';
+import { getZoom } from '@/services/map/offline/worldCamera';
+
 import { getFillProps, getStrokeProps } from './svgPaint';
 
 function drawShapes<Shape extends string>(

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import type { MapMarker } from '../../../services/map/mapView';
-import { applyOpacity, useTheme } from '../../ui/theme';
-import { getMarkerStyle } from '../mapStyle';
+import { getMarkerStyle } from '@/components/map/mapStyle';
+import { useTheme } from '@/hooks/useTheme';
+import type { MapMarker } from '@/services/map/mapView';
+import { applyOpacity } from '@/services/theme/colors';
 
 /** A disc centred on its parent's top left corner. */
 export function getDiscStyle(radius: number, color: string): ViewStyle {

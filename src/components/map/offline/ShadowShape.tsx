@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import type { FillStyle, LineStyle } from '@/components/map/mapStyle';
 import {
   clipOutline,
   clipRings,
   computeBounds,
   formatPathData,
-} from '../../../services/map/offline/screenGeometry';
-import type { Viewport } from '../../../services/map/offline/viewport';
-import type { FillStyle, LineStyle } from '../mapStyle';
+} from '@/services/map/offline/screenGeometry';
+import type { Viewport } from '@/services/map/offline/viewport';
+
 import { getFillProps, getStrokeProps } from './svgPaint';
 
 /** Android allocates a bitmap of the SVG at every step, so a larger shadow is drawn magnified. */

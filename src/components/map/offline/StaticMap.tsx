@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { MapMarker } from '../../../services/map/mapView';
-import type { StaticFrame } from '../../../services/map/offline/staticFrames';
-import { getScreenPoint } from '../../../services/map/offline/viewport';
+import type { MapMarker } from '@/services/map/mapView';
+import type { StaticFrame } from '@/services/map/offline/staticFrames';
+import { getScreenPoint } from '@/services/map/offline/viewport';
+
 import { MapDrawing } from './MapDrawing';
 import { MapLabels } from './MapLabels';
 import { MarkerDot } from './MarkerDot';

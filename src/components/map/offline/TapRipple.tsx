@@ -8,9 +8,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { ScreenPoint } from '../../../services/map/offline/worldCamera';
-import { interpolateLinear } from '../../../utils/math';
-import { useTheme } from '../../ui/theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { ScreenPoint } from '@/services/map/offline/worldCamera';
+import { interpolateLinear } from '@/utils/math';
+
 import { getDiscStyle } from './MarkerDot';
 
 const RADIUS = 26;

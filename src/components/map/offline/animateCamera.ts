@@ -1,8 +1,8 @@
 import { Easing, type SharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { computeLegFraction, type FlightLeg } from '../../../services/map/offline/cameraFlight';
-import type { WorldCamera } from '../../../services/map/offline/worldCamera';
+import { computeLegFraction, type FlightLeg } from '@/services/map/offline/cameraFlight';
+import type { WorldCamera } from '@/services/map/offline/worldCamera';
 
 /**
  * Animates the camera through `legs` and then calls `onArrive` on the JavaScript thread, unless a

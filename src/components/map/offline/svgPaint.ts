@@ -1,6 +1,6 @@
 import type { PathProps } from 'react-native-svg';
 
-import type { FillStyle, LineStyle } from '../mapStyle';
+import type { FillStyle, LineStyle } from '@/components/map/mapStyle';
 
 export function getFillProps({ color, opacity }: FillStyle): PathProps {
   return { fill: color, fillOpacity: opacity };

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ComparisonRow } from '../../../services/places/comparison';
-import { AppText } from '../../ui/AppText';
-import { VERDICT_COLOR_TOKENS } from '../../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { ComparisonRow } from '@/services/places/comparison';
+import { VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
 
 /** A longer label takes the smaller type size, to stay within two lines. */
 const MAX_DISPLAY_LABEL_LENGTH = 12;
 
 export function BestPlaceHeadline({ row }: { row: ComparisonRow }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { label } = row.savedPlace;
   const type = row.circumstances.centralPhase?.type ?? 'partial';
   return (

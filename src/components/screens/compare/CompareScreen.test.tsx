@@ -55,7 +55,7 @@ test('a card gives the verdict, duration, local start, Sun height and limit', as
   ]);
 });
 
-test('a spot outside the path of a total municipality says so, in Spanish too', async () => {
+test('a location outside the path of a total municipality says so, in Spanish too', async () => {
   await renderCompare(createPlaces('36.83, -4.42'), { language: 'es' });
 
   expect(getCardTexts(0)).toEqual(

@@ -1,32 +1,33 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getEclipse } from '../../../db/eclipses';
-import { useAppState, usePrimaryPlace } from '../../../hooks/useAppState';
+import { CloudCoverCredit } from '@/components/forecast/CloudCoverCredit';
+import type { ScreenProps } from '@/components/navigation/screenProps';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SCREEN_MARGIN } from '@/components/ui/metrics';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { EclipseSwitcher } from '@/components/verdict/EclipseSwitcher';
+import { getEclipse } from '@/db/eclipses';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useUserData, usePrimaryPlace } from '@/hooks/useUserData';
 import {
   buildComparison,
   DEFAULT_SORT_ORDER,
   sortComparisonRows,
-} from '../../../services/places/comparison';
-import { CloudCoverCredit } from '../../forecast/CloudCoverCredit';
-import type { ScreenProps } from '../../navigation/routes';
-import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
-import { SCREEN_MARGIN } from '../../ui/theme';
-import { EclipseSwitcher } from '../../verdict/EclipseSwitcher';
+} from '@/services/places/comparison';
+
 import { BestPlaceHeadline } from './BestPlaceHeadline';
 import { ComparisonCard } from './ComparisonCard';
 import { SortBar } from './SortBar';
 
 export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const insets = useSafeAreaInsets();
-  const savedPlaces = useAppState((state) => state.savedPlaces);
+  const savedPlaces = useUserData((state) => state.savedPlaces);
   const primaryPlace = usePrimaryPlace();
   const [order, setOrder] = useState(DEFAULT_SORT_ORDER);
   const { eclipseId } = route.params;

@@ -1,22 +1,22 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
-import type { Eclipse } from '../../../db/eclipses';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { formatVerdictSummary } from '../../../services/i18n/labels';
-import type { ComparisonRow } from '../../../services/places/comparison';
-import type { Circumstances } from '../../../services/verdict/types';
-import { getSymbolVerdict } from '../../../services/verdict/verdictRules';
-import { CloudCoverLabel } from '../../forecast/CloudCoverLabel';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { PrimaryPlaceIcon } from '../../places/PrimaryPlaceIcon';
-import { AppText, DenseText } from '../../ui/AppText';
-import { Card } from '../../ui/Card';
-import { useTheme, VERDICT_COLOR_TOKENS } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
-import { VerdictChip } from '../../verdict/VerdictChip';
-import { VerdictGlyph } from '../../verdict/VerdictGlyph';
+import { CloudCoverLabel } from '@/components/forecast/CloudCoverLabel';
+import { PrimaryPlaceIcon } from '@/components/places/PrimaryPlaceIcon';
+import { AppText, DenseText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Touchable } from '@/components/ui/Touchable';
+import { VerdictChip } from '@/components/verdict/VerdictChip';
+import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
+import type { Eclipse } from '@/db/eclipses';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import { formatVerdictSummary } from '@/services/i18n/labels';
+import type { ComparisonRow } from '@/services/places/comparison';
+import { VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
+import type { Circumstances } from '@/services/verdict/types';
+import { getSymbolVerdict } from '@/services/verdict/verdictRules';
 
 function DurationBar({ row }: { row: ComparisonRow }): ReactElement {
   const { colors } = useTheme();
@@ -62,8 +62,8 @@ function Figure({ value, caption, width }: FigureProps): ReactElement {
 }
 
 function Figures({ circumstances }: { circumstances: Circumstances }): ReactElement | null {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
   const { visible, limit, utcOffsetMinutes } = circumstances;
   if (!visible) return null;
   return (

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useServices } from '../../../hooks/useServices';
+import { SCREEN_MARGIN } from '@/components/ui/metrics';
+import { Pill } from '@/components/ui/Pill';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
 import {
   getNextSortOrder,
   SORT_KEYS,
   type SortKey,
   type SortOrder,
-} from '../../../services/places/comparison';
-import { Pill } from '../../ui/Pill';
-import { SCREEN_MARGIN } from '../../ui/theme';
+} from '@/services/places/comparison';
 
 interface SortBarProps {
   order: SortOrder;
@@ -18,7 +18,7 @@ interface SortBarProps {
 }
 
 export function SortBar({ order, onOrderChange }: SortBarProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { haptics } = useServices();
   const direction = order.isDescending ? 'descending' : 'ascending';
   const directionIcon = order.isDescending ? 'arrow-down' : 'arrow-up';

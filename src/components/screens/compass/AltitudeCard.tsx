@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { useFormatter } from '../../../hooks/useFormatter';
-import type { LiveCompass } from '../../../hooks/useLiveCompass';
-import { classifyAltitude, computeFistCount } from '../../../services/compass/sunTarget';
-import type { VisibleEvent } from '../../../services/verdict/types';
-import { clamp } from '../../../utils/math';
-import { AppText, DenseText } from '../../ui/AppText';
-import { Card } from '../../ui/Card';
-import { useTheme } from '../../ui/theme';
-import { useElementSize } from '../../ui/useElementSize';
+import { AppText, DenseText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { useElementSize } from '@/hooks/useElementSize';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { LiveCompass } from '@/hooks/useLiveCompass';
+import { useTheme } from '@/hooks/useTheme';
+import { classifyAltitude, computeFistCount } from '@/services/compass/sunTarget';
+import type { VisibleEvent } from '@/services/verdict/types';
+import { clamp } from '@/utils/math';
 
 const ZENITH_DEG = 90;
 const TRACK_HEIGHT = 8;

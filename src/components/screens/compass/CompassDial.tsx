@@ -4,11 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 
-import { useFormatter } from '../../../hooks/useFormatter';
-import type { LiveCompass } from '../../../hooks/useLiveCompass';
-import type { VisibleEvent } from '../../../services/verdict/types';
-import { clamp } from '../../../utils/math';
-import { SCREEN_MARGIN, useTheme } from '../../ui/theme';
+import { SCREEN_MARGIN } from '@/components/ui/metrics';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { LiveCompass } from '@/hooks/useLiveCompass';
+import { useTheme } from '@/hooks/useTheme';
+import type { VisibleEvent } from '@/services/verdict/types';
+import { clamp } from '@/utils/math';
+
 import { DialCard } from './DialCard';
 import { FigureEight } from './FigureEight';
 import { SunPointer } from './SunPointer';

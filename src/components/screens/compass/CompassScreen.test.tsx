@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { findLocation } from '../../../../dev/sampleLocations';
 import type { Scenario } from '../../../../dev/scenario';
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
-import { Formatter } from '../../../services/i18n/formatter';
+import { Formatter } from '@/services/i18n/formatter';
 
 /** Long enough for the filter to settle on a new pose. */
 const SETTLE_MS = 2000;

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { getEclipse } from '../../../db/eclipses';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { useLocationTitle } from '../../../hooks/useLocationTitle';
-import { formatTitleWithDate } from '../../../services/i18n/labels';
-import { getCircumstances } from '../../../services/verdict/circumstances';
-import type { ScreenProps } from '../../navigation/routes';
-import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
+import type { ScreenProps } from '@/components/navigation/screenProps';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { getEclipse } from '@/db/eclipses';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLocationTitle } from '@/hooks/useLocationTitle';
+import { formatTitleWithDate } from '@/services/i18n/labels';
+import { getCircumstances } from '@/services/verdict/circumstances';
+
 import { SafetyFooter } from './SafetyFooter';
 import { SunFinder } from './SunFinder';
 

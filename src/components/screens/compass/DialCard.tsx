@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { useFormatter } from '../../../hooks/useFormatter';
-import { computeAzimuthRange } from '../../../services/compass/sunTarget';
-import type { VisibleEvent } from '../../../services/verdict/types';
-import { AppText } from '../../ui/AppText';
-import { useTheme } from '../../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import { computeAzimuthRange } from '@/services/compass/sunTarget';
+import type { VisibleEvent } from '@/services/verdict/types';
+
 import {
   buildRimArcPath,
   buildTickPath,

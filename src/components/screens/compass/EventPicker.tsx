@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatter } from '../../../hooks/useFormatter';
-import { getEventKind } from '../../../services/guide/milestones';
-import { formatEventTitle } from '../../../services/i18n/labels';
-import type { Circumstances, VisibleEvent } from '../../../services/verdict/types';
-import { AppText, DenseText } from '../../ui/AppText';
-import { applyOpacity, FONTS, MIN_TOUCH_SIZE, useTheme } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { AppText, DenseText } from '@/components/ui/AppText';
+import { MIN_TOUCH_SIZE } from '@/components/ui/metrics';
+import { Touchable } from '@/components/ui/Touchable';
+import { FONTS } from '@/components/ui/typography';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import { getEventKind } from '@/services/guide/milestones';
+import { formatEventTitle } from '@/services/i18n/labels';
+import { applyOpacity } from '@/services/theme/colors';
+import type { Circumstances, VisibleEvent } from '@/services/verdict/types';
 
 /** At this scale, five labels still fit one row of a small phone with space between them. */
 const MAX_LABEL_FONT_SCALE = 1.15;

@@ -9,7 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { useTheme } from '../../ui/theme';
+import { useTheme } from '@/hooks/useTheme';
+
 import { DIAL_UNITS, DIAL_VIEW_BOX } from './dialGeometry';
 
 const LOOP_DURATION_MS = 3200;

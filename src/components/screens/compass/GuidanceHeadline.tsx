@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
-import { useFormatter } from '../../../hooks/useFormatter';
-import type { LiveCompass } from '../../../hooks/useLiveCompass';
-import { AppText } from '../../ui/AppText';
+import { AppText } from '@/components/ui/AppText';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { LiveCompass } from '@/hooks/useLiveCompass';
 
 /** The bearings keep to one line, so that the dial does not jump as they change. */
 const MAX_BEARINGS_FONT_SCALE = 1.15;

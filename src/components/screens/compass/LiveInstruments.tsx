@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useLiveCompass } from '../../../hooks/useLiveCompass';
-import type { MagneticReference } from '../../../services/compass/magneticReference';
-import type { VisibleEvent } from '../../../services/verdict/types';
-import { AppText } from '../../ui/AppText';
+import { AppText } from '@/components/ui/AppText';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLiveCompass } from '@/hooks/useLiveCompass';
+import type { MagneticReference } from '@/services/compass/magneticReference';
+import type { VisibleEvent } from '@/services/verdict/types';
+
 import { AltitudeCard } from './AltitudeCard';
 import { CompassDial } from './CompassDial';
 import { GuidanceHeadline } from './GuidanceHeadline';
@@ -16,7 +17,7 @@ interface LiveInstrumentsProps {
 }
 
 export function LiveInstruments({ events, target, reference }: LiveInstrumentsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const compass = useLiveCompass(target.azimuthDeg, reference);
   return (
     <>

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../../ui/AppText';
-import { Icon } from '../../ui/Icon';
-import { SCREEN_MARGIN, useTheme } from '../../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { SCREEN_MARGIN } from '@/components/ui/metrics';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
 
 /** Fixed below the content, so that the warning is visible whenever the arrow is. */
 export function SafetyFooter(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { useFormatter } from '../../../hooks/useFormatter';
-import type { VisibleEvent } from '../../../services/verdict/types';
-import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { VisibleEvent } from '@/services/verdict/types';
+
 import { AltitudeCard } from './AltitudeCard';
 
 interface StaticBearingProps {

@@ -1,19 +1,20 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import type { ObserverLocation } from '../../../db/observerLocation';
-import { useCompassAccess } from '../../../hooks/useCompassAccess';
-import { useCurrentTimeMs } from '../../../hooks/useCurrentTimeMs';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { useKeepScreenAwake } from '../../../hooks/useKeepScreenAwake';
-import { usePermittedPosition } from '../../../hooks/usePermittedPosition';
+import { AppText } from '@/components/ui/AppText';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useCompassAccess } from '@/hooks/useCompassAccess';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useKeepScreenAwake } from '@/hooks/useKeepScreenAwake';
+import { usePermittedPosition } from '@/hooks/usePermittedPosition';
 import {
   computeMagneticBearingDeg,
   computeMagneticReference,
-} from '../../../services/compass/magneticReference';
-import { computeRemoteDistanceKm } from '../../../services/compass/sunTarget';
-import type { Circumstances, EventName, VisibleEclipse } from '../../../services/verdict/types';
-import { MS_PER_DAY } from '../../../utils/time';
-import { AppText } from '../../ui/AppText';
+} from '@/services/compass/magneticReference';
+import { computeRemoteDistanceKm } from '@/services/compass/sunTarget';
+import type { Circumstances, EventName, VisibleEclipse } from '@/services/verdict/types';
+import { MS_PER_DAY } from '@/utils/time';
+
 import { EventPicker } from './EventPicker';
 import { LiveInstruments } from './LiveInstruments';
 import { StaticBearing } from './StaticBearing';

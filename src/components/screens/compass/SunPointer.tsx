@@ -8,8 +8,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import { wrapDegrees } from '../../../utils/geodesy';
-import { useTheme } from '../../ui/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { wrapDegrees } from '@/utils/geodesy';
+
 import { DIAL_VIEW_BOX, RIM_RADIUS } from './dialGeometry';
 
 const MARKER_RADIUS = 13;

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '../../../utils/geodesy';
+import { RADIANS_PER_DEGREE } from '@/utils/geodesy';
 
 /** The dial's drawings share this square, centred on the origin, whatever their size on screen. */
 export const DIAL_UNITS = 340;

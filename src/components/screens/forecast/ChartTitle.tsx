@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../ui/AppText';
+import { AppText } from '@/components/ui/AppText';
 
 export function ChartTitle({ title, note }: { title: string; note: string }): ReactElement {
   return (

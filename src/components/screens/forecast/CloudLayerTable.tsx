@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatter } from '../../../hooks/useFormatter';
-import { formatHourValue, MISSING_VALUE_MARK } from '../../../services/forecast/forecastLabels';
-import { interpolateLinear } from '../../../utils/math';
-import { AppText } from '../../ui/AppText';
-import { Card } from '../../ui/Card';
-import { applyOpacity, FONTS, useTheme } from '../../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { FONTS } from '@/components/ui/typography';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import { formatHourValue, MISSING_VALUE_MARK } from '@/services/forecast/forecastLabels';
+import { applyOpacity } from '@/services/theme/colors';
+import { interpolateLinear } from '@/utils/math';
+
 import { ChartTitle } from './ChartTitle';
 import { HourAxis, type HourlyProps, MAX_COLUMN_FONT_SCALE } from './HourAxis';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { useTheme } from '../../ui/theme';
+import { useTheme } from '@/hooks/useTheme';
 
 /** A gold line over a glow that fades downwards. `style` gives its position and size. */
 export function EclipseBand({ style }: { style: StyleProp<ViewStyle> }): ReactElement {

@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatter } from '../../../hooks/useFormatter';
-import {
-  formatFailure,
-  formatSnapshotAge,
-  getNamedPeak,
-} from '../../../services/forecast/forecastLabels';
-import type { ReadyForecast } from '../../../services/forecast/forecastState';
-import { RoundedPoint } from '../../../services/forecast/roundedPoint';
-import type { Circumstances } from '../../../services/verdict/types';
-import type { GeoPoint } from '../../../utils/geodesy';
-import { OpenMeteoLink } from '../../forecast/OpenMeteoLink';
-import { SKY_CONDITION_ICONS } from '../../forecast/skyConditionIcons';
-import { AppText } from '../../ui/AppText';
-import { Icon } from '../../ui/Icon';
-import { type Action, Notice } from '../../ui/Notice';
+import { OpenMeteoLink } from '@/components/forecast/OpenMeteoLink';
+import { SKY_CONDITION_ICONS } from '@/components/forecast/skyConditionIcons';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { useFormatter } from '@/hooks/useFormatter';
+import { formatFailure, formatSnapshotAge, getNamedPeak } from '@/services/forecast/forecastLabels';
+import type { ReadyForecast } from '@/services/forecast/forecastState';
+import { RoundedPoint } from '@/services/forecast/roundedPoint';
+import type { Action } from '@/services/stores/toastStore';
+import type { Circumstances } from '@/services/verdict/types';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import { CloudLayerTable } from './CloudLayerTable';
 import { TotalCloudChart } from './TotalCloudChart';
 

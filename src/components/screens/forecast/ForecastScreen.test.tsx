@@ -6,7 +6,7 @@ import { createStoredForecast } from '../../../../dev/sampleForecasts';
 import { findLocation } from '../../../../dev/sampleLocations';
 import type { Scenario } from '../../../../dev/scenario';
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
-import { MS_PER_MINUTE } from '../../../utils/time';
+import { MS_PER_MINUTE } from '@/utils/time';
 
 const ECLIPSE_ID = '2027-08-02';
 const location = findLocation('Cádiz');

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { getEclipse } from '../../../db/eclipses';
-import { useForecast } from '../../../hooks/useForecast';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { useLocationTitle } from '../../../hooks/useLocationTitle';
-import { formatFailure } from '../../../services/forecast/forecastLabels';
-import type { RequestFailure } from '../../../services/forecast/forecastState';
-import { formatTitleWithDate } from '../../../services/i18n/labels';
-import { getCircumstances } from '../../../services/verdict/circumstances';
-import type { ScreenProps } from '../../navigation/routes';
-import { EmptyState } from '../../ui/EmptyState';
-import type { Action } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
+import type { ScreenProps } from '@/components/navigation/screenProps';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { getEclipse } from '@/db/eclipses';
+import { useForecast } from '@/hooks/useForecast';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLocationTitle } from '@/hooks/useLocationTitle';
+import { formatFailure } from '@/services/forecast/forecastLabels';
+import type { RequestFailure } from '@/services/forecast/forecastState';
+import { formatTitleWithDate } from '@/services/i18n/labels';
+import type { Action } from '@/services/stores/toastStore';
+import { getCircumstances } from '@/services/verdict/circumstances';
+
 import { ForecastReport } from './ForecastReport';
 import { ForecastSkeleton } from './ForecastSkeleton';
 

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../ui/AppText';
-import { Card } from '../../ui/Card';
-import { useTheme } from '../../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
 
 const BAR_KEYS = [0, 1, 2, 3, 4, 5, 6];
 const ROW_KEYS = [0, 1, 2];
 
 /** The outline of the report while the first response is awaited. */
 export function ForecastSkeleton(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const fill = { backgroundColor: colors.surfacePressed };
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatter } from '../../../hooks/useFormatter';
-import type { ForecastSummary } from '../../../services/forecast/forecastSummary';
-import { AppText } from '../../ui/AppText';
-import { FONTS } from '../../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { FONTS } from '@/components/ui/typography';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { ForecastSummary } from '@/services/forecast/forecastSummary';
 
 /** Seven columns must fit a small phone, so their text follows the system's scale only this far. */
 export const MAX_COLUMN_FONT_SCALE = 1.1;

@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
-import { useFormatter } from '../../../hooks/useFormatter';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { FONTS } from '@/components/ui/typography';
+import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
 import {
   formatHourValue,
   getNamedPeak,
   MISSING_VALUE_MARK,
-} from '../../../services/forecast/forecastLabels';
-import type { ReadyForecast } from '../../../services/forecast/forecastState';
-import type { Circumstances } from '../../../services/verdict/types';
-import { AppText } from '../../ui/AppText';
-import { Card } from '../../ui/Card';
-import { applyOpacity, FONTS, useTheme } from '../../ui/theme';
-import { VerdictGlyph } from '../../verdict/VerdictGlyph';
+} from '@/services/forecast/forecastLabels';
+import type { ReadyForecast } from '@/services/forecast/forecastState';
+import { applyOpacity } from '@/services/theme/colors';
+import type { Circumstances } from '@/services/verdict/types';
+
 import { ChartTitle } from './ChartTitle';
 import { EclipseBand } from './EclipseBand';
 import { HourAxis, MAX_COLUMN_FONT_SCALE } from './HourAxis';

@@ -10,7 +10,7 @@ import { SAMPLE_POSITIONS, type Scenario } from '../../../../dev/scenario';
 import { changeAppState } from '../../../../test/changeAppState';
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
 import { runClock } from '../../../../test/runClock';
-import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../../utils/time';
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
 const tarifa = createGuideSample('Tarifa');
 const { startMs, endMs } = getSampleInterval(tarifa);
@@ -29,7 +29,7 @@ beforeEach(() => {
   jest.mocked(AppState.addEventListener).mockClear();
 });
 
-describe('a total spot', () => {
+describe('a total location', () => {
   it('says when the guide starts if it is opened too early', async () => {
     await openGuide(tarifa.startMs - 5 * MS_PER_HOUR);
     expect(screen.getByText('The live guide starts at 08:40')).toBeOnTheScreen();
@@ -72,7 +72,7 @@ describe('a total spot', () => {
   });
 });
 
-describe('a spot with no safe moment', () => {
+describe('a location with no safe moment', () => {
   it.each([
     ['Madrid', /never fully covered here/],
     ['36.77703, -4.99905', /on the limit of the path/],
@@ -123,7 +123,7 @@ describe('presence', () => {
     expect(screen.queryByRole('button', { name: 'I am here' })).toBeNull();
   });
 
-  it('warns before "I am here" when the spot came from an approximate fix', async () => {
+  it('warns before "I am here" when the location came from an approximate fix', async () => {
     const sample = { ...tarifa, location: { ...tarifa.location, accuracyM: 3000 } };
     await renderApp(createGuideLaunch(sample, APPROACH_MS, { position: null }));
     expect(screen.getByText(/This spot may be 3.0 km out/)).toBeOnTheScreen();

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { getEclipse } from '../../../db/eclipses';
-import { getLiveGuideKey } from '../../../hooks/useLiveGuide';
-import { resolveCoordinates } from '../../../services/location/resolveLocation';
-import { getCircumstances } from '../../../services/verdict/circumstances';
-import { NotVisibleView } from '../../guide/NotVisibleView';
-import type { ScreenProps } from '../../navigation/routes';
+import { NotVisibleView } from '@/components/guide/NotVisibleView';
+import type { ScreenProps } from '@/components/navigation/screenProps';
+import { getEclipse } from '@/db/eclipses';
+import { getLiveGuideKey } from '@/hooks/useLiveGuide';
+import { resolveCoordinates } from '@/services/location/resolveLocation';
+import { getCircumstances } from '@/services/verdict/circumstances';
+
 import { LiveGuideView } from './LiveGuideView';
 
 export function GuideScreen({ route, navigation }: ScreenProps<'Guide'>): ReactElement {

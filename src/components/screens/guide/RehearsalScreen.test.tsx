@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { createGuideLaunch, createGuideSample } from '../../../../dev/guideSamples';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 import { runClock } from '../../../../test/runClock';
-import { getEclipse } from '../../../db/eclipses';
-import { REHEARSAL_DURATION_MS } from '../../../services/guide/rehearsal';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '../../../utils/time';
-import { darkTheme } from '../../ui/theme';
+import { getEclipse } from '@/db/eclipses';
+import { REHEARSAL_DURATION_MS } from '@/services/guide/rehearsal';
+import { darkTheme } from '@/services/theme/colors';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '@/utils/time';
 
 const tarifa = createGuideSample('Tarifa');
 const ORDINARY_DAY_MS = tarifa.startMs - 30 * MS_PER_DAY;

@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { getEclipse } from '../../../db/eclipses';
-import { useCurrentTimeMs } from '../../../hooks/useCurrentTimeMs';
-import { isEclipseDay, isRehearsalAvailable } from '../../../services/guide/guideSchedule';
-import { getCircumstances } from '../../../services/verdict/circumstances';
-import { MS_PER_SECOND } from '../../../utils/time';
-import { NotVisibleView } from '../../guide/NotVisibleView';
-import { useOpenGuide } from '../../guide/useOpenGuide';
-import type { ScreenProps } from '../../navigation/routes';
-import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
+import { NotVisibleView } from '@/components/guide/NotVisibleView';
+import type { ScreenProps } from '@/components/navigation/screenProps';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { getEclipse } from '@/db/eclipses';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useOpenGuide } from '@/hooks/useOpenGuide';
+import { isEclipseDay, isRehearsalAvailable } from '@/services/guide/guideSchedule';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { MS_PER_SECOND } from '@/utils/time';
+
 import { RehearsalView } from './RehearsalView';
 
 export function RehearsalScreen({ route, navigation }: ScreenProps<'Rehearsal'>): ReactElement {
   const { location, eclipseId } = route.params;
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const openGuide = useOpenGuide(eclipseId, location);
   const nowMs = useCurrentTimeMs(MS_PER_SECOND);
   const eclipse = getEclipse(eclipseId);

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 
-import type { Eclipse } from '../../../db/eclipses';
-import type { ObserverLocation } from '../../../db/observerLocation';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { useKeepScreenAwake } from '../../../hooks/useKeepScreenAwake';
-import { useLocationTitle } from '../../../hooks/useLocationTitle';
-import { useRehearsal } from '../../../hooks/useRehearsal';
-import { formatCountdown } from '../../../services/guide/guideLabels';
-import type { VisibleEclipse } from '../../../services/verdict/types';
-import { Countdown, StatusHeadline } from '../../guide/GuideHeadline';
-import { GuideLayout } from '../../guide/GuideLayout';
-import { RehearsalCard } from '../../guide/RehearsalCard';
-import { VoiceTestRow } from '../../guide/VoiceTestRow';
-import { Button } from '../../ui/Button';
+import { Countdown, StatusHeadline } from '@/components/guide/GuideHeadline';
+import { GuideLayout } from '@/components/guide/GuideLayout';
+import { RehearsalCard } from '@/components/guide/RehearsalCard';
+import { VoiceTestRow } from '@/components/guide/VoiceTestRow';
+import { Button } from '@/components/ui/Button';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useKeepScreenAwake } from '@/hooks/useKeepScreenAwake';
+import { useLocationTitle } from '@/hooks/useLocationTitle';
+import { useRehearsal } from '@/hooks/useRehearsal';
+import { formatCountdown } from '@/services/guide/guideLabels';
+import type { VisibleEclipse } from '@/services/verdict/types';
 
 interface RehearsalViewProps {
   eclipse: Eclipse;

@@ -7,8 +7,8 @@ import {
 } from '../../../../dev/guideSamples';
 import type { Scenario } from '../../../../dev/scenario';
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
-import { computeDestination } from '../../../services/eclipse/greatCircle';
-import { MS_PER_MINUTE } from '../../../utils/time';
+import { computeDestination } from '@/services/eclipse/greatCircle';
+import { MS_PER_MINUTE } from '@/utils/time';
 
 const tarifa = createGuideSample('Tarifa');
 const { startMs } = getSampleInterval(tarifa);

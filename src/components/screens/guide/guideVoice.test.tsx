@@ -8,7 +8,7 @@ import {
 import type { LaunchOptions } from '../../../../dev/launchOptions';
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
 import { runClock } from '../../../../test/runClock';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../../../utils/time';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
 const tarifa = createGuideSample('Tarifa');
 const { startMs, endMs } = getSampleInterval(tarifa);

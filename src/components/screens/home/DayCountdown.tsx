@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../ui/AppText';
+import { AppText } from '@/components/ui/AppText';
+import { useFormatter } from '@/hooks/useFormatter';
 
 export function DayCountdown({ dayCount }: { dayCount: number }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   if (dayCount === 0) return <AppText variant="display">{t('home.today')}</AppText>;
   if (dayCount === 1) {
     return (

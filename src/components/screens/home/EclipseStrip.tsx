@@ -1,13 +1,12 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { Eclipse } from '../../../db/eclipses';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { Pill } from '../../ui/Pill';
-import { SCREEN_MARGIN } from '../../ui/theme';
-import { VerdictGlyph } from '../../verdict/VerdictGlyph';
+import { SCREEN_MARGIN } from '@/components/ui/metrics';
+import { Pill } from '@/components/ui/Pill';
+import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
+import type { Eclipse } from '@/db/eclipses';
+import { useFormatter } from '@/hooks/useFormatter';
 
 interface EclipseStripProps {
   eclipses: Eclipse[];
@@ -26,8 +25,8 @@ export function EclipseStrip({
   selectedEclipse,
   onSelect,
 }: EclipseStripProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
   const { width: windowWidth } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { ObserverLocation } from '../../../db/observerLocation';
-import { useFormatter } from '../../../hooks/useFormatter';
-import type { HomeEclipse } from '../../../hooks/useHomeEclipse';
-import { formatDateLine, preventLineBreaks } from '../../../services/i18n/labels';
-import { getDaysUntilEclipse, getLocalEclipseDateMs } from '../../../services/verdict/countdown';
-import { LiveBanner } from '../../guide/LiveBanner';
-import { AppText } from '../../ui/AppText';
+import { LiveBanner } from '@/components/guide/LiveBanner';
+import { AppText } from '@/components/ui/AppText';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { HomeEclipse } from '@/hooks/useHomeEclipse';
+import { formatDateLine, preventLineBreaks } from '@/services/i18n/labels';
+import { getDaysUntilEclipse, getLocalEclipseDateMs } from '@/services/verdict/countdown';
+
 import { DayCountdown } from './DayCountdown';
 import { EclipseStrip } from './EclipseStrip';
 import { HomeHero } from './HomeHero';
@@ -26,8 +26,8 @@ export function EclipseSummary({
   eclipse,
   chooseEclipse,
 }: EclipseSummaryProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
 
   if (upcomingEclipses.length === 0) {
     return (

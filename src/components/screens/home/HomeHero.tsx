@@ -1,16 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg from 'react-native-svg';
 
-import type { EclipseType } from '../../../db/eclipses';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { EclipseArtwork } from '../../sky/EclipseArtwork';
-import { Stars } from '../../sky/Stars';
-import { AppText, DenseText } from '../../ui/AppText';
-import { IconButton } from '../../ui/IconButton';
-import { darkTheme, SCREEN_MARGIN, ThemeContext, useTheme } from '../../ui/theme';
+import { EclipseArtwork } from '@/components/sky/EclipseArtwork';
+import { Stars } from '@/components/sky/Stars';
+import { AppText, DenseText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { SCREEN_MARGIN } from '@/components/ui/metrics';
+import type { EclipseType } from '@/db/eclipses';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormatter } from '@/hooks/useFormatter';
+import { ThemeContext, useTheme } from '@/hooks/useTheme';
+import { darkTheme } from '@/services/theme/colors';
 
 const STAR_FIELD_HEIGHT = 280;
 
@@ -30,7 +32,7 @@ export function HomeHero({
   countdown,
   children,
 }: HomeHeroProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const navigation = useAppNavigation();
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();

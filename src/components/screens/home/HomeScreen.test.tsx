@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { findLocation } from '../../../../dev/sampleLocations';
 import { SAMPLE_POSITIONS } from '../../../../dev/scenario';
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
-import { POSITION_TIMEOUT_MS } from '../../../services/places/requestPosition';
+import { POSITION_TIMEOUT_MS } from '@/services/places/requestPosition';
 
 const savedPlaces = [{ location: findLocation('Tarifa') }];
 
@@ -32,7 +32,7 @@ test('the strip changes the chips of the saved places', async () => {
   expect(screen.getByRole('button', { name: 'Sevilla' })).toHaveTextContent(/Annular/);
 });
 
-test('a chip shows when the spot differs from the official verdict', async () => {
+test('a chip shows when the location differs from the official verdict', async () => {
   await renderApp({ savedPlaces: [{ location: findLocation('36.83, -4.42') }] });
   expect(screen.getByText('Spot outside the path')).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ test('after the last eclipse Home says so', async () => {
 });
 
 describe('Use my location', () => {
-  test('opens the spot of the fix', async () => {
+  test('opens the location of the fix', async () => {
     await renderApp({ scenario: { locationPermission: 'undetermined' } });
     await pressButton('Use my location');
     expect(screen.getByRole('heading', { name: 'Near Tarifa' })).toBeOnTheScreen();

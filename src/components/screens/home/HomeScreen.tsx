@@ -1,33 +1,36 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { SavedPlace } from '../../../db/savedPlaces';
-import { useAppState, usePrimaryPlace } from '../../../hooks/useAppState';
-import { useHomeEclipse } from '../../../hooks/useHomeEclipse';
-import { AlertProblemNotice } from '../../alerts/AlertProblemNotice';
-import { CloudCoverCredit } from '../../forecast/CloudCoverCredit';
-import { PathPreview } from '../../map/PathPreview';
-import type { ScreenProps } from '../../navigation/routes';
-import { SavedPlaceSheet } from '../../places/SavedPlaceSheet';
-import { StorageNotice } from '../../places/StorageNotice';
-import { AppText, DenseText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
-import { darkTheme, MIN_TOUCH_SIZE, SCREEN_MARGIN, useTheme } from '../../ui/theme';
+import { AlertProblemNotice } from '@/components/alerts/AlertProblemNotice';
+import { CloudCoverCredit } from '@/components/forecast/CloudCoverCredit';
+import { PathPreview } from '@/components/map/PathPreview';
+import type { ScreenProps } from '@/components/navigation/screenProps';
+import { SavedPlaceSheet } from '@/components/places/SavedPlaceSheet';
+import { StorageNotice } from '@/components/places/StorageNotice';
+import { AppText, DenseText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '@/components/ui/metrics';
+import type { SavedPlace } from '@/db/savedPlaces';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useHomeEclipse } from '@/hooks/useHomeEclipse';
+import { useTheme } from '@/hooks/useTheme';
+import { useUserData, usePrimaryPlace } from '@/hooks/useUserData';
+import { darkTheme } from '@/services/theme/colors';
+
 import { EclipseSummary } from './EclipseSummary';
 import { LocationActions } from './LocationActions';
 import { NoPlacesCard } from './NoPlacesCard';
 import { SavedPlaceRow } from './SavedPlaceRow';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const savedPlaces = useAppState((state) => state.savedPlaces);
+  const savedPlaces = useUserData((state) => state.savedPlaces);
   const primaryPlace = usePrimaryPlace();
   const primaryLocation = primaryPlace?.location ?? null;
   const homeEclipse = useHomeEclipse(primaryLocation);

@@ -1,18 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePositionRequest } from '../../../hooks/usePositionRequest';
-import { resolveCoordinates } from '../../../services/location/resolveLocation';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormatter } from '@/hooks/useFormatter';
+import { usePositionRequest } from '@/hooks/usePositionRequest';
+import { resolveCoordinates } from '@/services/location/resolveLocation';
 
-/** The two ways to a spot from Home: Search and the phone's position. */
+/** The two ways to a location from Home: Search and the phone's position. */
 export function LocationActions({ chosenEclipseId }: { chosenEclipseId?: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const navigation = useAppNavigation();
   const { status, requestFix, cancelRequest } = usePositionRequest();
 

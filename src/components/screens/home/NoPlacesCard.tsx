@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, DenseText } from '../../ui/AppText';
-import { Card } from '../../ui/Card';
-import { EmptyStateDrawing } from '../../ui/EmptyState';
-import { SCREEN_MARGIN } from '../../ui/theme';
+import { AppText, DenseText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { EmptyStateDrawing } from '@/components/ui/EmptyState';
+import { SCREEN_MARGIN } from '@/components/ui/metrics';
+import { useFormatter } from '@/hooks/useFormatter';
 
 const DRAWING_SIZE = 96;
 
 export function NoPlacesCard(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   return (
     <Card style={styles.card}>
       <EmptyStateDrawing icon="bookmark-outline" size={DRAWING_SIZE} />

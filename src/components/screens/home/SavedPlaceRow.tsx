@@ -1,19 +1,20 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Eclipse } from '../../../db/eclipses';
-import type { SavedPlace } from '../../../db/savedPlaces';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { formatLocationSubtitle } from '../../../services/i18n/labels';
-import { getCircumstances } from '../../../services/verdict/circumstances';
-import { getSymbolVerdict } from '../../../services/verdict/verdictRules';
-import { CloudCoverLabel } from '../../forecast/CloudCoverLabel';
-import { PrimaryPlaceIcon } from '../../places/PrimaryPlaceIcon';
-import { DenseText } from '../../ui/AppText';
-import { ListRow } from '../../ui/ListRow';
-import { CARD_RADIUS, SCREEN_MARGIN, useTheme } from '../../ui/theme';
-import { VerdictSummary } from '../../verdict/VerdictChip';
-import { VerdictGlyph } from '../../verdict/VerdictGlyph';
+import { CloudCoverLabel } from '@/components/forecast/CloudCoverLabel';
+import { PrimaryPlaceIcon } from '@/components/places/PrimaryPlaceIcon';
+import { DenseText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
+import { CARD_RADIUS, SCREEN_MARGIN } from '@/components/ui/metrics';
+import { VerdictSummary } from '@/components/verdict/VerdictChip';
+import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
+import type { Eclipse } from '@/db/eclipses';
+import type { SavedPlace } from '@/db/savedPlaces';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import { formatLocationSubtitle } from '@/services/i18n/labels';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { getSymbolVerdict } from '@/services/verdict/verdictRules';
 
 interface SavedPlaceRowProps {
   savedPlace: SavedPlace;

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Ellipse, Line, Rect } from 'react-native-svg';
 
-import type { MapScreenLayers } from '../../../services/map/mapContent';
 import {
   type FillStyle,
   getMapStyle,
   getMarkerStyle,
   type LineStyle,
   type MarkerStyle,
-} from '../../map/mapStyle';
-import { type Theme, useTheme } from '../../ui/theme';
+} from '@/components/map/mapStyle';
+import { useTheme } from '@/hooks/useTheme';
+import type { MapScreenLayers } from '@/services/map/mapContent';
+import type { Theme } from '@/services/theme/colors';
 
 const WIDTH = 48;
 const HEIGHT = 36;

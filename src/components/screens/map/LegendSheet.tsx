@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { Eclipse } from '../../../db/eclipses';
-import { LIMIT_ZONE_KM } from '../../../services/eclipse/pathDistance';
-import type { MapScreenLayers } from '../../../services/map/mapContent';
-import { AppText, DenseText } from '../../ui/AppText';
-import { ListCard } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
-import { Notice } from '../../ui/Notice';
-import { Sheet } from '../../ui/Sheet';
-import { SwitchRow } from '../../ui/SwitchRow';
+import { AppText, DenseText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { Eclipse } from '@/db/eclipses';
+import { useFormatter } from '@/hooks/useFormatter';
+import { LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
+import type { MapScreenLayers } from '@/services/map/mapContent';
+
 import { LegendSample, type LegendSampleKind } from './LegendSample';
 
 type LayerName = keyof MapScreenLayers;
@@ -44,7 +45,7 @@ export function LegendSheet({
   onRetry,
   onClose,
 }: LegendSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const hasPath = type !== 'partial';
   return (
     <Sheet title={t('map.legend.title')} onClose={onClose}>

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
 import { queryOfflineMapProps, renderMapScreen } from '../../../../test/renderMapScreen';
-import { ONLINE_MAP_TIMEOUT_MS } from '../../../hooks/useMapRenderer';
-import { MAX_ZOOM } from '../../../services/map/camera';
+import { ONLINE_MAP_TIMEOUT_MS } from '@/hooks/useMapRenderer';
+import { MAX_ZOOM } from '@/services/map/camera';
 
 const NOTICE = 'Map needs a connection';
 const CAMERA = { latitude: 25.7, longitude: 32.6, zoom: 9 };

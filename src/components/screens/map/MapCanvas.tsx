@@ -1,12 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { MapRenderer } from '../../../hooks/useMapRenderer';
-import { type Playback, usePlaybackTimeMs } from '../../../hooks/usePlayback';
-import { useServices } from '../../../hooks/useServices';
-import type { MapViewProps } from '../../../services/map/mapView';
-import { computeMapShadow } from '../../../services/map/playback';
-import { OfflineMapView } from '../../map/OfflineMapView';
+import { OfflineMapView } from '@/components/map/OfflineMapView';
+import type { MapRenderer } from '@/hooks/useMapRenderer';
+import { type Playback, usePlaybackTimeMs } from '@/hooks/usePlayback';
+import { useServices } from '@/hooks/useServices';
+import type { MapViewProps } from '@/services/map/mapView';
+import { computeMapShadow } from '@/services/map/playback';
 
 interface MapCanvasProps extends Omit<MapViewProps, 'shadow' | 'onLoad' | 'onError'> {
   renderer: MapRenderer;

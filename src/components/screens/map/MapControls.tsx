@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { StoreApi } from 'zustand';
 
-import { FLOATING_CONTROLS_HEIGHT, type MapCamera } from '../../../services/map/mapView';
-import { IconButton } from '../../ui/IconButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { useFormatter } from '@/hooks/useFormatter';
+import { FLOATING_CONTROLS_HEIGHT, type MapCamera } from '@/services/map/mapView';
+
 import { ScaleBar } from './ScaleBar';
 
 export const CONTROL_MARGIN = 12;
@@ -26,7 +27,7 @@ export function MapControls({
   onShowWholePath,
   onLocate,
 }: MapControlsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   return (
     <View style={styles.controls}>
       <ScaleBar cameraStore={cameraStore} offsetLabel={offsetLabel} />

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../ui/AppText';
-import { Icon } from '../../ui/Icon';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { useFormatter } from '@/hooks/useFormatter';
+
 import { MapPanel } from './MapPanel';
 
 /** Takes the place of the pin card until the first pin. */
 export function MapHint(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   return (
     <MapPanel>
       <View style={styles.hint}>

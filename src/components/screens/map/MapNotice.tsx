@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../ui/AppText';
-import { Icon, type IconName } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
-import { MIN_TOUCH_SIZE, useTheme } from '../../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { MIN_TOUCH_SIZE } from '@/components/ui/metrics';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
 
 /** Larger text wraps on a small phone, and the notice then hides the map. */
 const MAX_FONT_SCALE = 1.1;
@@ -27,7 +28,7 @@ export function MapNotice({
   onRetry,
   onDismiss,
 }: MapNoticeProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   return (
     <View

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DenseText } from '../../ui/AppText';
-import { SCREEN_MARGIN, useTheme } from '../../ui/theme';
+import { DenseText } from '@/components/ui/AppText';
+import { SCREEN_MARGIN } from '@/components/ui/metrics';
+import { useTheme } from '@/hooks/useTheme';
 
 const VERTICAL_PADDING = 14;
 /** Android's three-button bar fills the whole bottom inset. */

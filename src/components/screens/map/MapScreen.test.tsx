@@ -5,10 +5,10 @@ import { SAMPLE_POSITIONS } from '../../../../dev/scenario';
 import type { FakeMap } from '../../../../test/FakeMapView';
 import { advanceTime, pressButton } from '../../../../test/renderApp';
 import { layOutBottomPanel, MAP_SIZE, renderMapScreen } from '../../../../test/renderMapScreen';
-import { isPointInView, unprojectFromScreen } from '../../../services/map/screenFraming';
-import { POSITION_TIMEOUT_MS } from '../../../services/places/requestPosition';
-import type { GeoPoint } from '../../../utils/geodesy';
-import { PlaceDetailScreen } from '../placeDetail/PlaceDetailScreen';
+import { PlaceDetailScreen } from '@/components/screens/placeDetail/PlaceDetailScreen';
+import { isPointInView, unprojectFromScreen } from '@/services/map/screenFraming';
+import { POSITION_TIMEOUT_MS } from '@/services/places/requestPosition';
+import type { GeoPoint } from '@/utils/geodesy';
 
 const eclipseId = '2027-08-02';
 const tarifa = findLocation('Tarifa');

@@ -1,31 +1,33 @@
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
 
-import type { Eclipse } from '../../../db/eclipses';
-import type { ObserverLocation } from '../../../db/observerLocation';
-import { useAppState, usePrimaryPlace } from '../../../hooks/useAppState';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { useMapPosition } from '../../../hooks/useMapPosition';
-import { useMapRenderer } from '../../../hooks/useMapRenderer';
-import { useMapSelection } from '../../../hooks/useMapSelection';
-import { usePlayback } from '../../../hooks/usePlayback';
-import { useServices } from '../../../hooks/useServices';
-import { resolveCoordinates } from '../../../services/location/resolveLocation';
+import type { ScreenProps } from '@/components/navigation/screenProps';
+import { IconButton } from '@/components/ui/IconButton';
+import { BackButton } from '@/components/ui/ScreenHeader';
+import { EclipseSwitcher } from '@/components/verdict/EclipseSwitcher';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useBackInterception } from '@/hooks/useBackInterception';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useMapLayout } from '@/hooks/useMapLayout';
+import { useMapPosition } from '@/hooks/useMapPosition';
+import { useMapRenderer } from '@/hooks/useMapRenderer';
+import { useMapSelection } from '@/hooks/useMapSelection';
+import { usePlayback } from '@/hooks/usePlayback';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
+import { resolveCoordinates } from '@/services/location/resolveLocation';
 import {
   buildMarkers,
   type MapScreenLayers,
   resolveTap,
   selectUtcOffsetMinutes,
-} from '../../../services/map/mapContent';
-import type { GeoPoint } from '../../../utils/geodesy';
-import type { ScreenProps } from '../../navigation/routes';
-import { IconButton } from '../../ui/IconButton';
-import { BackButton } from '../../ui/ScreenHeader';
-import { useTheme } from '../../ui/theme';
-import { EclipseSwitcher } from '../../verdict/EclipseSwitcher';
+} from '@/services/map/mapContent';
+import type { GeoPoint } from '@/utils/geodesy';
+import { useUserData, usePrimaryPlace } from '@/hooks/useUserData';
+
 import { LegendSheet } from './LegendSheet';
 import { MapCanvas } from './MapCanvas';
 import { CONTROL_MARGIN, MapControls } from './MapControls';
@@ -33,8 +35,6 @@ import { MapHint } from './MapHint';
 import { MapStatusNotice } from './MapStatusNotice';
 import { PinCard } from './PinCard';
 import { PlaybackPanel } from './PlaybackPanel';
-import { useBackInterception } from './useBackInterception';
-import { useMapLayout } from './useMapLayout';
 
 const EDGE_GAP = 8;
 
@@ -46,12 +46,12 @@ const DEFAULT_LAYERS: MapScreenLayers = {
 };
 
 export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormatter();
+  const { t } = format;
   const { haptics } = useServices();
   const safeArea = useSafeAreaInsets();
-  const allSavedPlaces = useAppState((state) => state.savedPlaces);
+  const allSavedPlaces = useUserData((state) => state.savedPlaces);
   const primaryLocation = usePrimaryPlace()?.location ?? null;
   const [layers, setLayers] = useState(DEFAULT_LAYERS);
   const [isLegendOpen, setIsLegendOpen] = useState(false);

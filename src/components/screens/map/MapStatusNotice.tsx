@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { MapPosition } from '../../../hooks/useMapPosition';
-import type { MapRenderer } from '../../../hooks/useMapRenderer';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { MapPosition } from '@/hooks/useMapPosition';
+import type { MapRenderer } from '@/hooks/useMapRenderer';
+
 import { MapNotice } from './MapNotice';
 
 interface MapStatusNoticeProps {
@@ -17,7 +18,7 @@ export function MapStatusNotice({
   renderer,
   onLocate,
 }: MapStatusNoticeProps): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { requestStatus } = position;
 
   if (requestStatus !== 'idle') {

@@ -1,22 +1,23 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import type { Eclipse } from '../../../db/eclipses';
-import type { ObserverLocation } from '../../../db/observerLocation';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { useLocationTitle } from '../../../hooks/useLocationTitle';
-import { formatLocationSubtitle } from '../../../services/i18n/labels';
-import { computePinSummary } from '../../../services/map/pinSummary';
-import { formatPinSummary, type PinSummaryText } from '../../../services/map/pinSummaryText';
-import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
-import { Icon, type IconName } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
-import { type ColorToken, MIN_TOUCH_SIZE, VERDICT_COLOR_TOKENS } from '../../ui/theme';
-import { VerdictChip } from '../../verdict/VerdictChip';
-import { VerdictGlyph } from '../../verdict/VerdictGlyph';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { MIN_TOUCH_SIZE } from '@/components/ui/metrics';
+import { VerdictChip } from '@/components/verdict/VerdictChip';
+import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLocationTitle } from '@/hooks/useLocationTitle';
+import { formatLocationSubtitle } from '@/services/i18n/labels';
+import { computePinSummary } from '@/services/map/pinSummary';
+import { formatPinSummary, type PinSummaryText } from '@/services/map/pinSummaryText';
+import { type ColorToken, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
+
 import { MapPanel } from './MapPanel';
 
 /** With large text the content scrolls within this share of the screen height. */
@@ -61,8 +62,8 @@ function FigureRow({ figures }: Pick<PinSummaryText, 'figures'>): ReactElement {
 
 /** What the pinned location sees of `eclipse`. */
 export function PinCard({ eclipse, location, onOpen, onDismiss }: PinCardProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
   const frame = useSafeAreaFrame();
   const title = useLocationTitle(location);
   const summary = useMemo(() => computePinSummary(eclipse, location), [eclipse, location]);

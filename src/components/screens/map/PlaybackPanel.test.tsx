@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { findLocation } from '../../../../dev/sampleLocations';
 import { advanceTime, pressButton } from '../../../../test/renderApp';
 import { renderMapScreen } from '../../../../test/renderMapScreen';
+
 import { MapControls } from './MapControls';
 import { MapScreen } from './MapScreen';
 

@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Eclipse } from '../../../db/eclipses';
-import type { ObserverLocation } from '../../../db/observerLocation';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { useLocationTitle } from '../../../hooks/useLocationTitle';
-import { type Playback, usePlaybackTimeMs } from '../../../hooks/usePlayback';
-import { computePinObscurationPercent, selectSpeedFactor } from '../../../services/map/playback';
-import { interpolateLinear } from '../../../utils/math';
-import { AppText } from '../../ui/AppText';
-import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
-import { Slider } from '../../ui/Slider';
-import { MIN_TOUCH_SIZE, useTheme } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { MIN_TOUCH_SIZE } from '@/components/ui/metrics';
+import { Slider } from '@/components/ui/Slider';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLocationTitle } from '@/hooks/useLocationTitle';
+import { type Playback, usePlaybackTimeMs } from '@/hooks/usePlayback';
+import { useTheme } from '@/hooks/useTheme';
+import { computePinObscurationPercent, selectSpeedFactor } from '@/services/map/playback';
+import { interpolateLinear } from '@/utils/math';
+
 import { MapPanel } from './MapPanel';
 
 /** A screen reader crosses the slider in this many steps. */
@@ -27,8 +28,8 @@ interface PinCoverageProps {
 }
 
 function PinCoverage({ eclipse, pin, timeMs }: PinCoverageProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
   const title = useLocationTitle(pin);
   const percent = computePinObscurationPercent(eclipse, pin, timeMs);
   return (
@@ -58,9 +59,9 @@ export function PlaybackPanel({
   pin,
   utcOffsetMinutes,
 }: PlaybackPanelProps): ReactElement | null {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormatter();
+  const { t } = format;
   const timeMs = usePlaybackTimeMs(playback);
   const { interval, isPlaying, seekToTime } = playback;
   if (interval === null || timeMs === null) return null;

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type StoreApi, useStore } from 'zustand';
 
-import type { MapCamera } from '../../../services/map/mapView';
-import { computeScaleBar } from '../../../services/map/scaleBar';
-import { AppText } from '../../ui/AppText';
-import { applyOpacity, useTheme } from '../../ui/theme';
+import { AppText } from '@/components/ui/AppText';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import type { MapCamera } from '@/services/map/mapView';
+import { computeScaleBar } from '@/services/map/scaleBar';
+import { applyOpacity } from '@/services/theme/colors';
 
 const MAX_BAR_WIDTH = 100;
 
@@ -18,7 +19,7 @@ interface ScaleBarProps {
 }
 
 export function ScaleBar({ cameraStore, offsetLabel }: ScaleBarProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const { width, label } = computeScaleBar(useStore(cameraStore), MAX_BAR_WIDTH);
   return (

@@ -4,6 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import { findLocation } from '../../../../dev/sampleLocations';
 import { advanceTime, pressButton } from '../../../../test/renderApp';
 import { renderMapScreen } from '../../../../test/renderMapScreen';
+
 import { MapScreen } from './MapScreen';
 
 const tarifa = findLocation('Tarifa');

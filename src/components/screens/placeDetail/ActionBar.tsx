@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../../ui/AppText';
-import { Icon, type IconName } from '../../ui/Icon';
-import type { Action } from '../../ui/Notice';
-import { FONTS, useTheme } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { FONTS } from '@/components/ui/typography';
+import { useTheme } from '@/hooks/useTheme';
+import type { Action } from '@/services/stores/toastStore';
 
 export function ActionBar({ actions }: { actions: (Action & { icon: IconName })[] }): ReactElement {
   const { colors } = useTheme();

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { Eclipse } from '../../../db/eclipses';
-import type { ObserverLocation } from '../../../db/observerLocation';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { getCircumstances } from '../../../services/verdict/circumstances';
-import { findNotableEclipse } from '../../../services/verdict/eclipseSchedule';
-import { EmptyState } from '../../ui/EmptyState';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useFormatter } from '@/hooks/useFormatter';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { findNotableEclipse } from '@/services/verdict/eclipseSchedule';
 
 interface NotVisibleStateProps {
   eclipse: Eclipse;
@@ -21,8 +20,8 @@ export function NotVisibleState({
   nowMs,
   onEclipseChange,
 }: NotVisibleStateProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
   const isOutsideShadow = getCircumstances(eclipse, location).geometricType === 'none';
   const nextEclipse = findNotableEclipse(location, nowMs);
   return (

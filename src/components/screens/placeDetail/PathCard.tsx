@@ -1,29 +1,28 @@
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { Eclipse } from '../../../db/eclipses';
-import type { ObserverLocation } from '../../../db/observerLocation';
-import { useFormatter } from '../../../hooks/useFormatter';
+import { LocationMap } from '@/components/map/LocationMap';
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormatter } from '@/hooks/useFormatter';
 import {
   formatLocationTitle,
   formatVerdictSummary,
   preventLineBreaks,
-} from '../../../services/i18n/labels';
-import { formatLimitDistance } from '../../../services/i18n/verdictText';
-import { getCircumstances } from '../../../services/verdict/circumstances';
-import { findNearestSafeTown, type SafeTown } from '../../../services/verdict/safeTown';
-import { LocationMap } from '../../map/LocationMap';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { AppText } from '../../ui/AppText';
-import { ListCard } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
-import { ListRow } from '../../ui/ListRow';
-import { Section } from '../../ui/Section';
-import { VerdictGlyph } from '../../verdict/VerdictGlyph';
+} from '@/services/i18n/labels';
+import { formatLimitDistance } from '@/services/i18n/verdictText';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import { findNearestSafeTown, type SafeTown } from '@/services/verdict/safeTown';
 
 function SafeTownRow({ eclipse, town }: { eclipse: Eclipse; town: SafeTown }): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
   const navigation = useAppNavigation();
   const circumstances = getCircumstances(eclipse, town.location);
   const route = `${format.formatDistance(town.distanceKm)} ${format.formatCompassPoint(town.bearingDeg)}`;
@@ -42,7 +41,7 @@ function SafeTownRow({ eclipse, town }: { eclipse: Eclipse; town: SafeTown }): R
   );
 }
 
-/** The spot on a small map, with its distance to the limit and the nearest safe town. */
+/** The location on a small map, with its distance to the limit and the nearest safe town. */
 export function PathCard({
   eclipse,
   location,
@@ -50,8 +49,8 @@ export function PathCard({
   eclipse: Eclipse;
   location: ObserverLocation;
 }): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
   const navigation = useAppNavigation();
   const { limit, mismatch, source, verdict } = getCircumstances(eclipse, location);
   const isDistanceInBanner = mismatch !== null || (verdict === 'limit' && source === 'computed');

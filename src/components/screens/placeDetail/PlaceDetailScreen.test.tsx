@@ -20,7 +20,7 @@ test('the table of times names its date and offset', async () => {
   expect(screen.getByText('Mon 2 Aug · local time, UTC+0')).toBeOnTheScreen();
 });
 
-test('an officially total spot outside the path shows both statements', async () => {
+test('an officially total location outside the path shows both statements', async () => {
   await openPlace('36.83, -4.42');
   expect(screen.getByText('Málaga: Total (official)')).toBeOnTheScreen();
   expect(
@@ -28,7 +28,7 @@ test('an officially total spot outside the path shows both statements', async ()
   ).toBeOnTheScreen();
 });
 
-test('an officially partial spot inside the path shows both statements', async () => {
+test('an officially partial location inside the path shows both statements', async () => {
   await openPlace('36.783, -2.243');
   expect(screen.getByText('Almería: Partial (official)')).toBeOnTheScreen();
   expect(
@@ -46,7 +46,7 @@ test.each([
   expect(screen.getByText('There is no safe moment')).toBeOnTheScreen();
 });
 
-test('a total spot 3 km from the limit keeps filters on', async () => {
+test('a total location 3 km from the limit keeps filters on', async () => {
   await openPlace('36.755, -4.99905');
   expect(screen.getByText('Keep your glasses on here')).toBeOnTheScreen();
 });
@@ -62,7 +62,7 @@ test('an eclipse that is not visible leads to the next one that is', async () =>
   expect(screen.getByRole('heading', { name: 'Partial' })).toBeOnTheScreen();
 });
 
-test('a spot on the limit states its distance to the limit once', async () => {
+test('a location on the limit states its distance to the limit once', async () => {
   await openPlace('36.77703, -4.99905');
   expect(screen.getAllByText(/inside the northern limit/)).toHaveLength(1);
 });

@@ -1,28 +1,28 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Eclipse } from '../../../db/eclipses';
-import type { ObserverLocation } from '../../../db/observerLocation';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { useServices } from '../../../hooks/useServices';
-import { computeSkyState } from '../../../services/eclipse/skyState';
-import { formatEventTitle } from '../../../services/i18n/labels';
-import { getCircumstances } from '../../../services/verdict/circumstances';
+import { SkyView } from '@/components/sky/SkyView';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Slider } from '@/components/ui/Slider';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
+import { ThemeContext } from '@/hooks/useTheme';
+import { computeSkyState } from '@/services/eclipse/skyState';
+import { formatEventTitle } from '@/services/i18n/labels';
+import { darkTheme, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
+import { getCircumstances } from '@/services/verdict/circumstances';
 import {
   buildTimelineStops,
   findAdjacentFraction,
   getInitialFraction,
   getStopFraction,
   resolveTimelinePosition,
-} from '../../../services/verdict/eventTimeline';
-import { SUN_ANGULAR_RADIUS_DEG } from '../../../services/verdict/skyScene';
-import type { VisibleEclipse } from '../../../services/verdict/types';
-import { SkyView } from '../../sky/SkyView';
-import { AppText } from '../../ui/AppText';
-import { Card } from '../../ui/Card';
-import { Slider } from '../../ui/Slider';
-import { darkTheme, ThemeContext, VERDICT_COLOR_TOKENS } from '../../ui/theme';
+} from '@/services/verdict/eventTimeline';
+import { SUN_ANGULAR_RADIUS_DEG } from '@/services/verdict/skyScene';
+import type { VisibleEclipse } from '@/services/verdict/types';
 
 const SKY_HEIGHT = 160;
 const SUN_RADIUS = 36;
@@ -42,8 +42,8 @@ interface SkyCardProps {
 
 /** The sky drawing with its time slider. It starts at the deepest visible moment. */
 export function SkyCard({ eclipse, location, visible, children }: SkyCardProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
   const { haptics } = useServices();
   const circumstances = getCircumstances(eclipse, location);
   const { centralPhase, utcOffsetMinutes } = circumstances;

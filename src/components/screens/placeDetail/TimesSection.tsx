@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Eclipse } from '../../../db/eclipses';
-import type { ObserverLocation } from '../../../db/observerLocation';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { getCircumstances } from '../../../services/verdict/circumstances';
-import type { VisibleEclipse } from '../../../services/verdict/types';
-import { AppText } from '../../ui/AppText';
-import { ListCard } from '../../ui/Card';
-import { Section } from '../../ui/Section';
-import { EventRow } from '../../verdict/EventRow';
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+import { EventRow } from '@/components/verdict/EventRow';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useFormatter } from '@/hooks/useFormatter';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import type { VisibleEclipse } from '@/services/verdict/types';
 
 interface TimesSectionProps {
   eclipse: Eclipse;
@@ -19,8 +18,8 @@ interface TimesSectionProps {
 }
 
 export function TimesSection({ eclipse, location, visible }: TimesSectionProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
   const { utcOffsetMinutes } = getCircumstances(eclipse, location);
   const figures = [
     { label: t('detail.obscuration'), value: format.formatPercent(visible.obscurationPercent) },

@@ -1,25 +1,24 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ObserverLocation } from '../../../db/observerLocation';
-import { useFormatter } from '../../../hooks/useFormatter';
+import { AppText, DenseText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useFormatter } from '@/hooks/useFormatter';
 import {
   formatHeadlineFigure,
-  formatSpotMismatch,
+  formatLocationMismatch,
   formatVerdictExplanation,
-} from '../../../services/i18n/verdictText';
+} from '@/services/i18n/verdictText';
+import { VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
 import type {
   Circumstances,
   Verdict,
   VerdictSource,
   VisibleEclipse,
-} from '../../../services/verdict/types';
-import { AppText, DenseText } from '../../ui/AppText';
-import { ListCard } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
-import { VERDICT_COLOR_TOKENS } from '../../ui/theme';
-import { VerdictGlyph } from '../../verdict/VerdictGlyph';
+} from '@/services/verdict/types';
 
 interface VerdictBannerProps {
   location: ObserverLocation;
@@ -28,7 +27,7 @@ interface VerdictBannerProps {
 }
 
 function SourceLabel({ source }: { source: VerdictSource }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   return (
     <View style={styles.source}>
       <Icon
@@ -66,10 +65,10 @@ function MismatchPart({ verdict, text }: { verdict: Verdict; text: string }): Re
   );
 }
 
-/** Two parts of equal weight: the municipality's verdict and the computation for the spot. */
+/** Two parts of equal weight: the municipality's verdict and the computation for the location. */
 function MismatchBanner({ location, circumstances }: VerdictBannerProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
   const { verdict } = circumstances;
   const officialText = t('detail.mismatch.official', {
     municipality: location.municipalityName,
@@ -79,7 +78,7 @@ function MismatchBanner({ location, circumstances }: VerdictBannerProps): ReactE
     <View style={styles.banner}>
       <ListCard>
         <MismatchPart verdict={verdict} text={officialText} />
-        <MismatchPart verdict="limit" text={formatSpotMismatch(format, circumstances)} />
+        <MismatchPart verdict="limit" text={formatLocationMismatch(format, circumstances)} />
       </ListCard>
       <SourceLabel source="official" />
     </View>
@@ -87,8 +86,8 @@ function MismatchBanner({ location, circumstances }: VerdictBannerProps): ReactE
 }
 
 export function VerdictBanner(props: VerdictBannerProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
+  const { t } = format;
   const { circumstances, visible } = props;
   const { verdict, source, mismatch } = circumstances;
   if (mismatch) return <MismatchBanner {...props} />;

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
-import type { Eclipse } from '../../../db/eclipses';
-import type { ObserverLocation } from '../../../db/observerLocation';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { formatFilterRule } from '../../../services/i18n/verdictText';
-import { getCircumstances } from '../../../services/verdict/circumstances';
-import type { VisibleEclipse } from '../../../services/verdict/types';
-import { RehearsalRow } from '../../guide/RehearsalRow';
-import { Notice } from '../../ui/Notice';
+import { RehearsalRow } from '@/components/guide/RehearsalRow';
+import { Notice } from '@/components/ui/Notice';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useFormatter } from '@/hooks/useFormatter';
+import { formatFilterRule } from '@/services/i18n/verdictText';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import type { VisibleEclipse } from '@/services/verdict/types';
+
 import { PathCard } from './PathCard';
 import { TimesSection } from './TimesSection';
 import { VerdictBanner } from './VerdictBanner';

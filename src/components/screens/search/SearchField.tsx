@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
-import { BackButton } from '../../ui/ScreenHeader';
-import { CONTROL_RADIUS, FONTS, SCREEN_MARGIN, useTheme } from '../../ui/theme';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { CONTROL_RADIUS, SCREEN_MARGIN } from '@/components/ui/metrics';
+import { BackButton } from '@/components/ui/ScreenHeader';
+import { FONTS } from '@/components/ui/typography';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
 
 interface SearchFieldProps {
   text: string;
@@ -14,7 +16,7 @@ interface SearchFieldProps {
 
 /** The field has no maxLength, which would cut a pasted link in the middle of a number. */
 export function SearchField({ text, onTextChange }: SearchFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors, isDark } = useTheme();
   return (
     <View style={styles.header}>

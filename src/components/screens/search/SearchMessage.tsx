@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useFormatter } from '@/hooks/useFormatter';
 import {
   type InvalidQueryReason,
   MAX_QUERY_LENGTH,
   type SearchResult,
-} from '../../../services/search/searchLocations';
-import { EmptyState } from '../../ui/EmptyState';
+} from '@/services/search/searchLocations';
 
 const TITLE_KEYS = {
   latitudeOutOfRange: 'coordinates',
@@ -33,7 +33,7 @@ export function SearchMessage({
   hasDrawing,
   onPickOnMap,
 }: SearchMessageProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const action = { label: t('search.pickOnMap'), onPress: onPickOnMap };
   if (result.kind === 'invalid') {
     return (

@@ -1,14 +1,14 @@
 import { memo, type ReactElement, useDeferredValue } from 'react';
 
-import type { Eclipse } from '../../../db/eclipses';
-import type { ObserverLocation } from '../../../db/observerLocation';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { formatLocationSubtitle, formatLocationTitle } from '../../../services/i18n/labels';
-import { getCircumstances } from '../../../services/verdict/circumstances';
-import { DenseText } from '../../ui/AppText';
-import { Icon } from '../../ui/Icon';
-import { ListRow } from '../../ui/ListRow';
-import { VerdictSummary } from '../../verdict/VerdictChip';
+import { DenseText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { VerdictSummary } from '@/components/verdict/VerdictChip';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useFormatter } from '@/hooks/useFormatter';
+import { formatLocationSubtitle, formatLocationTitle } from '@/services/i18n/labels';
+import { getCircumstances } from '@/services/verdict/circumstances';
 
 interface SearchResultRowProps {
   location: ObserverLocation;

@@ -1,13 +1,14 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
-import { getEclipse } from '../../../db/eclipses';
-import type { ObserverLocation } from '../../../db/observerLocation';
-import { useSearch } from '../../../hooks/useSearch';
-import type { ScreenProps } from '../../navigation/routes';
-import { ListCard } from '../../ui/Card';
-import { Screen } from '../../ui/Screen';
-import { useElementSize } from '../../ui/useElementSize';
+import type { ScreenProps } from '@/components/navigation/screenProps';
+import { ListCard } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { getEclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { useElementSize } from '@/hooks/useElementSize';
+import { useSearch } from '@/hooks/useSearch';
+
 import { SearchField } from './SearchField';
 import { SearchMessage } from './SearchMessage';
 import { SearchResultRow } from './SearchResultRow';

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { APP_VERSION } from '../../../utils/appVersion';
-import { EclipseArtwork } from '../../sky/EclipseArtwork';
-import { AppText } from '../../ui/AppText';
-import { Card, ListCard } from '../../ui/Card';
-import { Icon, type IconName } from '../../ui/Icon';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
-import { Section } from '../../ui/Section';
-import { darkTheme, ThemeContext } from '../../ui/theme';
+import { EclipseArtwork } from '@/components/sky/EclipseArtwork';
+import { AppText } from '@/components/ui/AppText';
+import { Card, ListCard } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Section } from '@/components/ui/Section';
+import { useFormatter } from '@/hooks/useFormatter';
+import { ThemeContext } from '@/hooks/useTheme';
+import { darkTheme } from '@/services/theme/colors';
+import { APP_VERSION } from '@/utils/appVersion';
+
 import { CreditList } from './CreditList';
 
 const TOPIC_ICONS = {
@@ -26,7 +28,7 @@ const TOPIC_ICONS = {
 } as const satisfies Record<string, IconName>;
 
 function Topic({ name }: { name: keyof typeof TOPIC_ICONS }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   return (
     <View accessible style={styles.topic}>
       <View style={styles.topicTitleLine}>
@@ -41,7 +43,7 @@ function Topic({ name }: { name: keyof typeof TOPIC_ICONS }): ReactElement {
 }
 
 function Masthead(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   return (
     <ThemeContext value={darkTheme}>
       <Card style={styles.masthead}>
@@ -61,7 +63,7 @@ function Masthead(): ReactElement {
 }
 
 export function AboutScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   return (
     <Screen header={<ScreenHeader title={t('about.title')} />}>
       <Masthead />

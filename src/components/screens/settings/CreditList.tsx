@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { ListCard } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
-import { ListRow } from '../../ui/ListRow';
-import { useShowToast } from '../../ui/Toast';
+import { ListCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useShowToast } from '@/hooks/useShowToast';
 
 const CREDITS = [
   { key: 'eclipses', url: 'https://eclipse.gsfc.nasa.gov/' },
@@ -26,7 +26,7 @@ const CREDITS = [
 ] as const;
 
 export function CreditList(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const showToast = useShowToast();
 
   function openLink(url: string): void {

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useAppState } from '../../../hooks/useAppState';
-import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
-import { Sheet } from '../../ui/Sheet';
-import { useShowToast } from '../../ui/Toast';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useShowToast } from '@/hooks/useShowToast';
+import { useUserData } from '@/hooks/useUserData';
 
 export function DeleteAllPlacesSheet({ onClose }: { onClose(): void }): ReactElement {
-  const { t } = useTranslation();
-  const savedPlaceCount = useAppState((state) => state.savedPlaces.length);
-  const deleteAllPlaces = useAppState((state) => state.deleteAllPlaces);
+  const { t } = useFormatter();
+  const savedPlaceCount = useUserData((state) => state.savedPlaces.length);
+  const deleteAllPlaces = useUserData((state) => state.deleteAllPlaces);
   const showToast = useShowToast();
 
   function confirmDeletion(): void {

@@ -1,15 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LANGUAGE_SETTINGS, THEME_SETTINGS } from '../../../db/settings';
-import { useAppState } from '../../../hooks/useAppState';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { AppText } from '../../ui/AppText';
-import { ListCard } from '../../ui/Card';
-import { PillGroup } from '../../ui/PillGroup';
-import { Section } from '../../ui/Section';
-import { SwitchRow } from '../../ui/SwitchRow';
+import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
+import { PillGroup } from '@/components/ui/PillGroup';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { LANGUAGE_SETTINGS, THEME_SETTINGS } from '@/db/settings';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useUserData } from '@/hooks/useUserData';
 
 /** An afternoon time, so that the two formats differ. */
 const EXAMPLE_TIME_MS = Date.UTC(2028, 0, 26, 17, 53, 28);
@@ -37,10 +36,10 @@ function ChoiceRow({ title, hint, children }: ChoiceRowProps): ReactElement {
 }
 
 export function DisplaySection(): ReactElement {
-  const { t } = useTranslation();
   const format = useFormatter();
-  const settings = useAppState((state) => state.settings);
-  const updateSettings = useAppState((state) => state.updateSettings);
+  const { t } = format;
+  const settings = useUserData((state) => state.settings);
+  const updateSettings = useUserData((state) => state.updateSettings);
   return (
     <Section title={t('settings.display')}>
       <ListCard>

@@ -3,9 +3,9 @@ import { Linking } from 'react-native';
 
 import { findLocation } from '../../../../dev/sampleLocations';
 import { pressButton, renderApp } from '../../../../test/renderApp';
-import { APP_VERSION } from '../../../utils/appVersion';
-import type { Route } from '../../navigation/routes';
-import { darkTheme, lightTheme } from '../../ui/theme';
+import type { Route } from '@/services/navigation/routes';
+import { darkTheme, lightTheme } from '@/services/theme/colors';
+import { APP_VERSION } from '@/utils/appVersion';
 
 const routes: Route[] = [{ name: 'Settings' }];
 const tarifa = findLocation('Tarifa');

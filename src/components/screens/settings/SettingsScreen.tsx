@@ -1,24 +1,25 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useAppState } from '../../../hooks/useAppState';
-import { AlertSettingsSection } from '../../alerts/AlertSettingsSection';
-import { SafetySheet } from '../../firstLaunch/SafetySheet';
-import { UsageReportSwitch } from '../../firstLaunch/UsageReportSwitch';
-import type { ScreenProps } from '../../navigation/routes';
-import { StorageNotice } from '../../places/StorageNotice';
-import { ListCard } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
-import { ListRow } from '../../ui/ListRow';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
-import { Section } from '../../ui/Section';
+import { AlertSettingsSection } from '@/components/alerts/AlertSettingsSection';
+import { SafetySheet } from '@/components/firstLaunch/SafetySheet';
+import { UsageReportSwitch } from '@/components/firstLaunch/UsageReportSwitch';
+import type { ScreenProps } from '@/components/navigation/screenProps';
+import { StorageNotice } from '@/components/places/StorageNotice';
+import { ListCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Section } from '@/components/ui/Section';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useUserData } from '@/hooks/useUserData';
+
 import { DeleteAllPlacesSheet } from './DeleteAllPlacesSheet';
 import { DisplaySection } from './DisplaySection';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
-  const { t } = useTranslation();
-  const savedPlaceCount = useAppState((state) => state.savedPlaces.length);
+  const { t } = useFormatter();
+  const savedPlaceCount = useUserData((state) => state.savedPlaces.length);
   const [openSheet, setOpenSheet] = useState<'safety' | 'deleteAll' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const chevron = <Icon name="chevron-forward" size={18} color="textSecondary" />;

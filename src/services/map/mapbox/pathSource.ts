@@ -1,9 +1,10 @@
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
 
-import { getEclipsePath, getPathFeatures, type PathFeatureKind } from '../../../db/eclipsePaths';
-import { MS_PER_MINUTE } from '../../../utils/time';
-import type { Formatter } from '../../i18n/formatter';
-import { formatPathLabel } from '../pathLabels';
+import { getEclipsePath, getPathFeatures, type PathFeatureKind } from '@/db/eclipsePaths';
+import type { Formatter } from '@/services/i18n/formatter';
+import { formatPathLabel } from '@/services/map/pathLabels';
+import { MS_PER_MINUTE } from '@/utils/time';
+
 import { traceOutline } from './traceOutline';
 
 export interface PathSourceProperties {

@@ -1,7 +1,8 @@
 import type { MultiLineString } from 'geojson';
 
-import { getEclipse } from '../../../db/eclipses';
-import { computeMapShadow } from '../playback';
+import { getEclipse } from '@/db/eclipses';
+import { computeMapShadow } from '@/services/map/playback';
+
 import { buildShadowSource } from './shadowSource';
 
 function buildGreatestSource(eclipseId: string) {

@@ -5,7 +5,8 @@ import {
   CUT_EDGE_COMMAND,
   getBasemapLevel,
   selectBasemapLevel,
-} from '../../../db/basemap';
+} from '@/db/basemap';
+
 import { getWorldWindows, isOverlapping, type Viewport } from './viewport';
 import { getZoom } from './worldCamera';
 

@@ -1,4 +1,5 @@
 import { PHONE_SIZE } from '../../../../test/mapArbitraries';
+
 import { computeLegFraction, planFlight } from './cameraFlight';
 import { getZoom, projectCamera } from './worldCamera';
 

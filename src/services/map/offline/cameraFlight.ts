@@ -1,5 +1,6 @@
-import type { MapSize } from '../camera';
-import { wrapWorldOffset } from '../mercator';
+import type { MapSize } from '@/services/map/camera';
+import { wrapWorldOffset } from '@/services/map/mercator';
+
 import { constrainCamera, type WorldCamera } from './worldCamera';
 
 export interface FlightLeg {

@@ -6,8 +6,9 @@ import {
   mapViewArbitrary,
   PHONE_SIZE,
 } from '../../../../test/mapArbitraries';
-import { Formatter } from '../../i18n/formatter';
-import type { MapMarker } from '../mapView';
+import { Formatter } from '@/services/i18n/formatter';
+import type { MapMarker } from '@/services/map/mapView';
+
 import { type LabelOptions, layOutFrameLabels } from './frameLabels';
 import { type MapLabel, measureLabel } from './labelLayout';
 import { createLineObstacles, isCrossingLine } from './lineObstacles';

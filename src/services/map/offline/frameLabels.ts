@@ -1,9 +1,10 @@
 import type { BoundingBox } from 'lineclip';
 
-import type { GeoPoint } from '../../../utils/geodesy';
-import type { Formatter } from '../../i18n/formatter';
-import type { MapInsets } from '../camera';
-import type { MapMarker } from '../mapView';
+import type { Formatter } from '@/services/i18n/formatter';
+import type { MapInsets } from '@/services/map/camera';
+import type { MapMarker } from '@/services/map/mapView';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import { getSquareAround, LabelLayout, listPositionsAround, type MapLabel } from './labelLayout';
 import type { MapFrame } from './mapFrame';
 import { addContourLabels, addPathLineLabels, addTimeMarks } from './pathLabelLayout';
@@ -64,7 +65,7 @@ export function layOutFrameLabels(frame: MapFrame, options: LabelOptions): MapLa
   for (const disc of discs) layout.reserveBox(getSquareAround(disc, disc.radius));
   for (const disc of discs) {
     if (!disc.label) continue;
-    // A larger marker on the same spot, such as the pin, sets the label's distance.
+    // A larger marker on the same location, such as the pin, sets the label's distance.
     const radius = Math.max(
       ...discs
         .filter(({ x, y }) => Math.hypot(x - disc.x, y - disc.y) < 1)

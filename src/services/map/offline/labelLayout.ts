@@ -1,6 +1,7 @@
 import type { BoundingBox } from 'lineclip';
 
-import { type FontWeight, measureTextWidth } from '../../../db/basemapGlyphs';
+import { type FontWeight, measureTextWidth } from '@/db/basemapGlyphs';
+
 import { createLineObstacles, isCrossingLine, type LineObstacle } from './lineObstacles';
 import type { ScreenLine } from './screenGeometry';
 import { isContained, isOverlapping } from './viewport';

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { ALL_LAYERS, createViewport, mapViewArbitrary } from '../../../../test/mapArbitraries';
+
 import { buildBackdropFrame, buildMapFrame, countFrameVertices, type MapFrame } from './mapFrame';
 import { clipLine, type ScreenLine } from './screenGeometry';
 

@@ -1,5 +1,6 @@
-import { BASEMAP_LAYERS, MAX_BASEMAP_LEVEL } from '../../../db/basemap';
-import type { MapLayerVisibility } from '../mapView';
+import { BASEMAP_LAYERS, MAX_BASEMAP_LEVEL } from '@/db/basemap';
+import type { MapLayerVisibility } from '@/services/map/mapView';
+
 import { type BasemapFrame, buildBasemapFrame } from './basemapFrame';
 import { buildBandFrame, buildPathFrame, type PathFrame } from './pathFrame';
 import type { Viewport } from './viewport';

@@ -3,9 +3,10 @@ import {
   getPathFeatures,
   type PathFeature,
   type PathFeatureProperties,
-} from '../../../db/eclipsePaths';
-import type { MapLayerVisibility } from '../mapView';
-import { MIN_ZOOM_BY_LAYER } from '../zoomThresholds';
+} from '@/db/eclipsePaths';
+import type { MapLayerVisibility } from '@/services/map/mapView';
+import { MIN_ZOOM_BY_LAYER } from '@/services/map/zoomThresholds';
+
 import {
   clipLines,
   clipOutline,

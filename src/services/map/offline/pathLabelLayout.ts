@@ -1,14 +1,11 @@
-import {
-  getEclipsePath,
-  getPathFeatures,
-  type PathFeatureProperties,
-} from '../../../db/eclipsePaths';
-import { MS_PER_MINUTE } from '../../../utils/time';
-import { LIMIT_ZONE_KM } from '../../eclipse/pathDistance';
-import type { Formatter } from '../../i18n/formatter';
-import { getMetresPerPoint } from '../camera';
-import { formatPathLabel } from '../pathLabels';
-import { getTimeMarkIntervalMinutes, MIN_ZOOM_BY_LAYER } from '../zoomThresholds';
+import { getEclipsePath, getPathFeatures, type PathFeatureProperties } from '@/db/eclipsePaths';
+import { LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
+import type { Formatter } from '@/services/i18n/formatter';
+import { getMetresPerPoint } from '@/services/map/camera';
+import { formatPathLabel } from '@/services/map/pathLabels';
+import { getTimeMarkIntervalMinutes, MIN_ZOOM_BY_LAYER } from '@/services/map/zoomThresholds';
+import { MS_PER_MINUTE } from '@/utils/time';
+
 import {
   DOT_RADIUS,
   getSquareAround,

@@ -1,19 +1,19 @@
-import type { Eclipse } from '../../../db/eclipses';
-import type { GeoPoint } from '../../../utils/geodesy';
-import { findNearestLinePoint } from '../../eclipse/nearestLinePoint';
-import { fitCamera, getPopulatedPathCamera, type MapSize } from '../camera';
-import type { MapCamera } from '../mapView';
+import type { Eclipse } from '@/db/eclipses';
+import { findNearestLinePoint } from '@/services/eclipse/nearestLinePoint';
+import { fitCamera, getPopulatedPathCamera, type MapSize } from '@/services/map/camera';
+import type { MapCamera } from '@/services/map/mapView';
+import type { GeoPoint } from '@/utils/geodesy';
 
 const LIMITS = ['northLimit', 'southLimit'] as const;
 
-/** A limit further away than this is left out, since the spot would be lost in the picture. */
+/** A limit further away than this is left out, since the location would be lost in the picture. */
 const MAX_LIMIT_DISTANCE_KM = 700;
 const PATH_PREVIEW_MAX_ZOOM = 5.2;
-/** The right inset keeps the spot clear of the card's pill. */
+/** The right inset keeps the location clear of the card's pill. */
 const PATH_PREVIEW_INSETS = { top: 20, bottom: 20, left: 32, right: 120 };
 const LOCATION_MAP_MAX_ZOOM = 9.2;
 const LOCATION_MAP_INSETS = { top: 44, bottom: 44, left: 72, right: 72 };
-/** Wide enough for a few obscuration contours around a spot that is far from any path. */
+/** Wide enough for a few obscuration contours around a location that is far from any path. */
 const LOCATION_MAP_CONTOUR_ZOOM = 3.4;
 
 /** The nearest point of each limit, nearer limit first; empty if neither is near. */

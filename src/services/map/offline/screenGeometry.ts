@@ -1,7 +1,8 @@
 import type { MultiLineString, MultiPolygon, Position } from 'geojson';
 import lineclip, { type BoundingBox, type Point } from 'lineclip';
 
-import { getWorldWidth, projectPoint } from '../mercator';
+import { getWorldWidth, projectPoint } from '@/services/map/mercator';
+
 import { getWorldWindows, isContained, isOverlapping, type Viewport } from './viewport';
 import { getZoom } from './worldCamera';
 

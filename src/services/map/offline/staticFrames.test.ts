@@ -1,6 +1,7 @@
-import { getEclipse, getEclipses } from '../../../db/eclipses';
-import { Formatter } from '../../i18n/formatter';
-import { getPopulatedPathCamera } from '../camera';
+import { getEclipse, getEclipses } from '@/db/eclipses';
+import { Formatter } from '@/services/i18n/formatter';
+import { getPopulatedPathCamera } from '@/services/map/camera';
+
 import { getPathPreviewCamera } from './previewCameras';
 import { buildPathPreviewFrame } from './staticFrames';
 

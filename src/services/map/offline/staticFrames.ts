@@ -1,10 +1,11 @@
 import type { BoundingBox } from 'lineclip';
 
-import { MAX_BASEMAP_LEVEL } from '../../../db/basemap';
-import type { Eclipse } from '../../../db/eclipses';
-import type { Formatter } from '../../i18n/formatter';
-import type { MapSize } from '../camera';
-import type { MapCamera, MapMarker } from '../mapView';
+import { MAX_BASEMAP_LEVEL } from '@/db/basemap';
+import type { Eclipse } from '@/db/eclipses';
+import type { Formatter } from '@/services/i18n/formatter';
+import type { MapSize } from '@/services/map/camera';
+import type { MapCamera, MapMarker } from '@/services/map/mapView';
+
 import { type LabelOptions, layOutFrameLabels } from './frameLabels';
 import type { MapLabel } from './labelLayout';
 import { buildMapFrame, type MapFrame } from './mapFrame';

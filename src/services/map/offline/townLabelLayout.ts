@@ -1,9 +1,10 @@
 import type { BoundingBox } from 'lineclip';
 
-import { findLargestPlaces } from '../../../db/gazetteer';
-import type { Language } from '../../../utils/language';
-import { getMetresPerPoint } from '../camera';
-import { unprojectPoint } from '../mercator';
+import { findLargestPlaces } from '@/db/gazetteer';
+import { getMetresPerPoint } from '@/services/map/camera';
+import { unprojectPoint } from '@/services/map/mercator';
+import type { Language } from '@/utils/language';
+
 import { DOT_RADIUS, isCoveringDot, type LabelLayout, listPositionsAround } from './labelLayout';
 import { getScreenPoint, type Viewport } from './viewport';
 import { convertScreenToWorld, type ScreenPoint, unprojectCamera } from './worldCamera';

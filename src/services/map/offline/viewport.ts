@@ -1,8 +1,9 @@
 import type { BoundingBox } from 'lineclip';
 
-import type { GeoPoint } from '../../../utils/geodesy';
-import type { MapSize } from '../camera';
-import { projectPoint } from '../mercator';
+import type { MapSize } from '@/services/map/camera';
+import { projectPoint } from '@/services/map/mercator';
+import type { GeoPoint } from '@/utils/geodesy';
+
 import { convertWorldToScreen, type ScreenPoint, type WorldCamera } from './worldCamera';
 
 /** What one drawing covers. Its coordinates start at the top left corner of `size`. */

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 
 import { createUniformArbitrary } from '../../../../test/eclipseArbitraries';
 import { PHONE_SIZE } from '../../../../test/mapArbitraries';
-import { MAX_ZOOM } from '../camera';
-import { projectPoint, WORLD_TOP } from '../mercator';
+import { MAX_ZOOM } from '@/services/map/camera';
+import { projectPoint, WORLD_TOP } from '@/services/map/mercator';
+
 import {
   computeViewTransform,
   constrainCamera,

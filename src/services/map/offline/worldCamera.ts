@@ -1,8 +1,6 @@
 // Gestures call these functions on the UI thread, so all of them are worklets.
-import { RADIANS_PER_DEGREE } from '../../../utils/geodesy';
-import { clamp } from '../../../utils/math';
-import { type MapSize, MAX_ZOOM, MIN_ZOOM } from '../camera';
-import type { MapCamera } from '../mapView';
+import { type MapSize, MAX_ZOOM, MIN_ZOOM } from '@/services/map/camera';
+import type { MapCamera } from '@/services/map/mapView';
 import {
   getWorldWidth,
   projectPoint,
@@ -11,7 +9,9 @@ import {
   WORLD_TOP,
   type WorldPoint,
   wrapWorldOffset,
-} from '../mercator';
+} from '@/services/map/mercator';
+import { RADIANS_PER_DEGREE } from '@/utils/geodesy';
+import { clamp } from '@/utils/math';
 
 /**
  * A camera in projected coordinates. Interpolating its three fields linearly pans and zooms about

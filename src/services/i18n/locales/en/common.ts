@@ -6,7 +6,7 @@ export const common = {
   retry: 'Try again',
   openSettings: 'Open settings',
   near: 'Near {{name}}',
-  remoteSpot: 'Remote spot',
+  remoteLocation: 'Remote spot',
   percent: '{{value}}%',
   covered: '{{percent}} covered',
   altitude: '{{degrees}}° high',
@@ -28,8 +28,8 @@ export const common = {
     none: 'Not visible',
   },
   mismatch: {
-    spotOutsidePath: 'Spot outside the path',
-    spotInsidePath: 'Spot inside the path',
+    locationOutsidePath: 'Spot outside the path',
+    locationInsidePath: 'Spot inside the path',
   },
   eclipseType: { total: 'Total', annular: 'Annular', hybrid: 'Hybrid', partial: 'Partial' },
   eclipseName: {

@@ -79,12 +79,12 @@ export const guide = {
       message:
         'Here a few hundred metres decide what you see, and the Moon’s rough edge can let sunlight through. Move further into the path.',
     },
-    spotOutsidePath: {
+    locationOutsidePath: {
       title: 'This spot is outside the path',
       message:
         'The official verdict describes the town centre. Here, part of the Sun stays uncovered throughout.',
     },
-    spotInsidePath: {
+    locationInsidePath: {
       title: 'Officially a partial eclipse',
       message:
         'By calculation this spot is just inside the path, but the official verdict for the municipality comes first.',

@@ -1,4 +1,4 @@
-import type { about as english } from '../en/about';
+import type { about as english } from '@/services/i18n/locales/en/about';
 
 export const about: typeof english = {
   title: 'Acerca de Umbrario',

@@ -1,4 +1,4 @@
-import type { alerts as english } from '../en/alerts';
+import type { alerts as english } from '@/services/i18n/locales/en/alerts';
 
 export const alerts: typeof english = {
   title: 'Avisos',

@@ -1,4 +1,4 @@
-import type { common as english } from '../en/common';
+import type { common as english } from '@/services/i18n/locales/en/common';
 
 export const common: typeof english = {
   back: 'Atrás',
@@ -8,7 +8,7 @@ export const common: typeof english = {
   retry: 'Reintentar',
   openSettings: 'Abrir ajustes',
   near: 'Cerca de {{name}}',
-  remoteSpot: 'Lugar remoto',
+  remoteLocation: 'Lugar remoto',
   percent: '{{value}}\u00A0%',
   covered: '{{percent}} cubierto',
   altitude: '{{degrees}}° de altura',
@@ -28,8 +28,8 @@ export const common: typeof english = {
     none: 'No visible',
   },
   mismatch: {
-    spotOutsidePath: 'Punto fuera de la franja',
-    spotInsidePath: 'Punto dentro de la franja',
+    locationOutsidePath: 'Punto fuera de la franja',
+    locationInsidePath: 'Punto dentro de la franja',
   },
   eclipseType: { total: 'Total', annular: 'Anular', hybrid: 'Híbrido', partial: 'Parcial' },
   eclipseName: {

@@ -1,4 +1,4 @@
-import type { compare as english } from '../en/compare';
+import type { compare as english } from '@/services/i18n/locales/en/compare';
 
 export const compare: typeof english = {
   title: 'Comparar',

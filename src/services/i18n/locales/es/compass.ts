@@ -1,4 +1,4 @@
-import type { compass as english } from '../en/compass';
+import type { compass as english } from '@/services/i18n/locales/en/compass';
 
 export const compass: typeof english = {
   title: 'Dónde estará el Sol',

@@ -1,4 +1,4 @@
-import type { detail as english } from '../en/detail';
+import type { detail as english } from '@/services/i18n/locales/en/detail';
 
 export const detail: typeof english = {
   timeSlider: 'Hora que muestra el dibujo del cielo',

@@ -1,4 +1,4 @@
-import type { forecast as english } from '../en/forecast';
+import type { forecast as english } from '@/services/i18n/locales/en/forecast';
 
 export const forecast: typeof english = {
   title: 'Previsión de nubes',

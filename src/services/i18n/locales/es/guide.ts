@@ -1,4 +1,4 @@
-import type { guide as english } from '../en/guide';
+import type { guide as english } from '@/services/i18n/locales/en/guide';
 
 export const guide: typeof english = {
   title: 'Guía en directo',
@@ -80,12 +80,12 @@ export const guide: typeof english = {
       message:
         'Aquí unos cientos de metros deciden lo que ves, y el borde irregular de la Luna puede dejar pasar luz. Adéntrate más en la franja.',
     },
-    spotOutsidePath: {
+    locationOutsidePath: {
       title: 'Este punto está fuera de la franja',
       message:
         'El dato oficial describe el centro del municipio. Aquí siempre queda parte del Sol a la vista.',
     },
-    spotInsidePath: {
+    locationInsidePath: {
       title: 'Oficialmente es parcial',
       message:
         'Según el cálculo, este punto queda justo dentro de la franja, pero prevalece el dato oficial del municipio.',

@@ -1,4 +1,4 @@
-import type { home as english } from '../en/home';
+import type { home as english } from '@/services/i18n/locales/en/home';
 
 export const home: typeof english = {
   appName: 'Umbrario',

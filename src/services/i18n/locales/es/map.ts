@@ -1,4 +1,4 @@
-import type { map as english } from '../en/map';
+import type { map as english } from '@/services/i18n/locales/en/map';
 
 export const map: typeof english = {
   title: 'Mapa del eclipse',

@@ -1,4 +1,4 @@
-import type { places as english } from '../en/places';
+import type { places as english } from '@/services/i18n/locales/en/places';
 
 export const places: typeof english = {
   save: 'Guardar lugar',

@@ -1,4 +1,4 @@
-import type { safety as english } from '../en/safety';
+import type { safety as english } from '@/services/i18n/locales/en/safety';
 
 export const safety: typeof english = {
   welcomeTitle: 'Te damos la bienvenida',

@@ -1,4 +1,4 @@
-import type { search as english } from '../en/search';
+import type { search as english } from '@/services/i18n/locales/en/search';
 
 export const search: typeof english = {
   label: 'Busca una localidad o escribe unas coordenadas',

@@ -1,4 +1,4 @@
-import type { settings as english } from '../en/settings';
+import type { settings as english } from '@/services/i18n/locales/en/settings';
 
 export const settings: typeof english = {
   title: 'Ajustes',

@@ -1,4 +1,4 @@
-import type { widget as english } from '../en/widget';
+import type { widget as english } from '@/services/i18n/locales/en/widget';
 
 export const widget: typeof english = {
   dayToGo: 'día para el eclipse',

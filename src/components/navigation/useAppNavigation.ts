@@ -1,8 +1,0 @@
-import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-
-import type { RouteParams } from './routes';
-
-export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
-  return useNavigation();
-}

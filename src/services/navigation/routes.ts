@@ -1,0 +1,29 @@
+import type { ObserverLocation } from '@/db/observerLocation';
+
+interface EclipseAtLocation {
+  location: ObserverLocation;
+  eclipseId: string;
+}
+
+/** An optional `eclipseId` is present only once the user has chosen an eclipse. */
+export type RouteParams = {
+  Home: undefined;
+  Search: { eclipseId?: string };
+  PlaceDetail: { location: ObserverLocation; eclipseId?: string };
+  Map: { location?: ObserverLocation; eclipseId?: string };
+  Compare: { eclipseId: string };
+  Compass: EclipseAtLocation;
+  Forecast: EclipseAtLocation;
+  Guide: EclipseAtLocation;
+  Rehearsal: EclipseAtLocation;
+  Settings: undefined;
+  About: undefined;
+};
+
+export type RouteName = keyof RouteParams;
+
+export type Route = {
+  [Name in RouteName]: RouteParams[Name] extends undefined
+    ? { name: Name }
+    : { name: Name; params: RouteParams[Name] };
+}[RouteName];
