@@ -18,6 +18,7 @@ import { useMapSelection } from '@/hooks/useMapSelection';
 import { usePlayback } from '@/hooks/usePlayback';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
+import { useUserData, usePrimaryPlace } from '@/hooks/useUserData';
 import { resolveCoordinates } from '@/services/location/resolveLocation';
 import {
   buildMarkers,
@@ -26,7 +27,6 @@ import {
   selectUtcOffsetMinutes,
 } from '@/services/map/mapContent';
 import type { GeoPoint } from '@/utils/geodesy';
-import { useUserData, usePrimaryPlace } from '@/hooks/useUserData';
 
 import { LegendSheet } from './LegendSheet';
 import { MapCanvas } from './MapCanvas';
