@@ -1,4 +1,5 @@
-import { createLazyLoader } from '@/utils/createLazyLoader';
+import memoize from 'memoize';
+
 import type { GeoPoint } from '@/utils/geodesy';
 
 export type EclipseType = 'total' | 'annular' | 'hybrid' | 'partial';
@@ -58,9 +59,7 @@ export interface Eclipse {
 }
 
 /** Returns the catalogue in date order. */
-export const getEclipses = createLazyLoader<Eclipse[]>(() =>
-  require('../../data/generated/eclipses.json'),
-);
+export const getEclipses = memoize((): Eclipse[] => require('../../data/generated/eclipses.json'));
 
 export function getEclipse(eclipseId: string): Eclipse {
   const eclipse = getEclipses().find(({ id }) => id === eclipseId);

@@ -1,6 +1,7 @@
 import { getCountryName } from '@/db/countries';
 import type { ObserverLocation } from '@/db/observerLocation';
 import type { Circumstances, VisibleEvent } from '@/services/verdict/types';
+import { getCentralContactName } from '@/services/verdict/verdictRules';
 
 import type { Formatter } from './formatter';
 
@@ -51,12 +52,10 @@ export function formatEventTitle(
   { name, timeMs }: VisibleEvent,
   { centralPhase, visible }: Circumstances,
 ): string {
-  const isRing = centralPhase?.type === 'annular';
   switch (name) {
     case 'c2':
-      return t(isRing ? 'common.event.ringStart' : 'common.event.totalityStart');
     case 'c3':
-      return t(isRing ? 'common.event.ringEnd' : 'common.event.totalityEnd');
+      return t(`common.event.${getCentralContactName(name, centralPhase)}`);
     case 'sunrise':
       return t(
         timeMs === visible?.interval.startMs

@@ -75,6 +75,11 @@ export function formatVerdictExplanation(
   format: Formatter,
   { verdict, source, limit, geometricType }: Circumstances,
 ): string | null {
+  if (verdict === 'none') {
+    return format.t(
+      `detail.notVisible.${geometricType === 'none' ? 'outsideShadow' : 'belowHorizon'}`,
+    );
+  }
   if (verdict === 'limit') {
     if (source === 'official' || !limit) return format.t('detail.explanation.officialLimit');
     return format.t(`detail.explanation.limit.${limit.centralType}`, {

@@ -5,6 +5,7 @@ import { getUtcOffsetMinutes } from '@/db/utcOffsets';
 import { computeLocalGeometry, type LocalGeometry } from '@/services/eclipse/localGeometry';
 import { computeLimitDistance } from '@/services/eclipse/pathDistance';
 import type { Observer } from '@/services/eclipse/types';
+import { memoizePair } from '@/utils/memoizePair';
 import { MS_PER_SECOND } from '@/utils/time';
 
 import type { CentralPhase, Circumstances } from './types';
@@ -12,9 +13,6 @@ import { decideVerdict, isCentralVerdict } from './verdictRules';
 import { computeVisibleEclipse } from './visibleEclipse';
 
 export type VerdictLocation = Observer & Pick<ObserverLocation, 'timeZone' | 'municipalityCode'>;
-
-/** Kept in memory only, so that a data update can never leave a stale time. */
-const circumstancesByLocation = new WeakMap<VerdictLocation, Map<Eclipse, Circumstances>>();
 
 function getCentralPhase({
   visibleType,
@@ -59,12 +57,5 @@ function computeCircumstances(eclipse: Eclipse, location: VerdictLocation): Circ
   };
 }
 
-/** What `location` sees of `eclipse`. The same two objects always give the same result object. */
-export function getCircumstances(eclipse: Eclipse, location: VerdictLocation): Circumstances {
-  const circumstancesByEclipse =
-    circumstancesByLocation.get(location) ?? new Map<Eclipse, Circumstances>();
-  const circumstances =
-    circumstancesByEclipse.get(eclipse) ?? computeCircumstances(eclipse, location);
-  circumstancesByLocation.set(location, circumstancesByEclipse.set(eclipse, circumstances));
-  return circumstances;
-}
+/** What `location` sees of `eclipse`. Memoised and never stored, so a data update leaves no stale time. */
+export const getCircumstances = memoizePair(computeCircumstances);

@@ -1,6 +1,7 @@
 import type { Eclipse } from '@/db/eclipses';
 import { getUtcOffsetMinutes } from '@/db/utcOffsets';
-import { MS_PER_DAY, MS_PER_MINUTE } from '@/utils/time';
+import { getLocalDayIndex } from '@/utils/localDay';
+import { MS_PER_DAY } from '@/utils/time';
 
 import { getCircumstances, type VerdictLocation } from './circumstances';
 
@@ -11,10 +12,8 @@ export function getCalendarOffsetMinutes(location: VerdictLocation | null, timeM
     : -new Date(timeMs).getTimezoneOffset();
 }
 
-/** Whole days from 1970-01-01 to the local date of `timeMs`. */
-function getLocalDayIndex(location: VerdictLocation | null, timeMs: number): number {
-  const offsetMs = getCalendarOffsetMinutes(location, timeMs) * MS_PER_MINUTE;
-  return Math.floor((timeMs + offsetMs) / MS_PER_DAY);
+function getCalendarDayIndex(location: VerdictLocation | null, timeMs: number): number {
+  return getLocalDayIndex(timeMs, getCalendarOffsetMinutes(location, timeMs));
 }
 
 /**
@@ -24,7 +23,7 @@ function getLocalDayIndex(location: VerdictLocation | null, timeMs: number): num
 export function getLocalEclipseDateMs(eclipse: Eclipse, location: VerdictLocation | null): number {
   const visible = location && getCircumstances(eclipse, location).visible;
   return visible
-    ? getLocalDayIndex(location, visible.interval.startMs) * MS_PER_DAY
+    ? getCalendarDayIndex(location, visible.interval.startMs) * MS_PER_DAY
     : Date.parse(eclipse.id);
 }
 
@@ -35,5 +34,5 @@ export function getDaysUntilEclipse(
   nowMs: number,
 ): number {
   const eclipseDayIndex = getLocalEclipseDateMs(eclipse, location) / MS_PER_DAY;
-  return Math.max(0, eclipseDayIndex - getLocalDayIndex(location, nowMs));
+  return Math.max(0, eclipseDayIndex - getCalendarDayIndex(location, nowMs));
 }

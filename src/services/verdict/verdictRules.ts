@@ -2,7 +2,7 @@ import type { OfficialVerdict } from '@/db/officialVerdicts';
 import { LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
 import type { LocalEclipseType } from '@/services/eclipse/types';
 
-import type { Circumstances, Verdict, VerdictMismatch } from './types';
+import type { CentralPhase, Circumstances, Verdict, VerdictMismatch } from './types';
 
 interface VerdictInputs {
   /** The computed type of the part above the horizon. */
@@ -41,4 +41,15 @@ export function decideVerdict({
     return { verdict: officialVerdict, source: 'official', mismatch };
   }
   return { verdict: visibleType, source: 'computed', mismatch: null };
+}
+
+export type CentralContactName = `${'totality' | 'annularity'}${'Start' | 'End'}`;
+
+/** Names C2 or C3 after the phase that it starts or ends. */
+export function getCentralContactName(
+  contact: 'c2' | 'c3',
+  centralPhase: CentralPhase | null,
+): CentralContactName {
+  const phase = centralPhase?.type === 'annular' ? 'annularity' : 'totality';
+  return `${phase}${contact === 'c2' ? 'Start' : 'End'}`;
 }

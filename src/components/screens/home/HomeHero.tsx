@@ -38,7 +38,7 @@ export function HomeHero({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const artworkSize = Math.min(width, 480) * 1.02;
-  const stageHeight = artworkSize * 0.41;
+  const artworkRowHeight = artworkSize * 0.41;
   return (
     <ThemeContext value={darkTheme}>
       <View style={[styles.hero, { paddingTop: insets.top }, !isDark && styles.heroOnLight]}>
@@ -56,11 +56,11 @@ export function HomeHero({
           </View>
           {banner}
         </View>
-        <View style={[styles.stage, { minHeight: stageHeight }]}>
+        <View style={[styles.artworkRow, { minHeight: artworkRowHeight }]}>
           <View
             style={[
               styles.artwork,
-              { top: (stageHeight - artworkSize) / 2 - 8, right: -artworkSize * 0.285 },
+              { top: (artworkRowHeight - artworkSize) / 2 - 8, right: -artworkSize * 0.285 },
             ]}
           >
             <EclipseArtwork type={eclipseType} size={artworkSize} />
@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginRight: -10,
   },
-  stage: { justifyContent: 'center' },
+  artworkRow: { justifyContent: 'center' },
   artwork: { position: 'absolute', pointerEvents: 'none' },
 });

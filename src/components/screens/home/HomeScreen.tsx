@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -39,12 +39,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const [editedPlaceId, setEditedPlaceId] = useState<string | null>(null);
   const editedPlace = savedPlaces.find(({ id }) => id === editedPlaceId);
 
-  const openPlace = useCallback(
-    ({ location }: SavedPlace) =>
-      navigation.navigate('PlaceDetail', { location, eclipseId: chosenEclipseId }),
-    [navigation, chosenEclipseId],
-  );
-  const editPlace = useCallback(({ id }: SavedPlace) => setEditedPlaceId(id), []);
+  const openPlace = ({ location }: SavedPlace): void =>
+    navigation.navigate('PlaceDetail', { location, eclipseId: chosenEclipseId });
+  const editPlace = ({ id }: SavedPlace): void => setEditedPlaceId(id);
 
   const header = (
     <>

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CloudCoverLabel } from '@/components/forecast/CloudCoverLabel';
@@ -27,7 +27,7 @@ interface SavedPlaceRowProps {
 }
 
 /** One row of a virtualised list, drawn as its slice of a card. */
-export const SavedPlaceRow = memo(function SavedPlaceRow({
+export function SavedPlaceRow({
   savedPlace,
   eclipse,
   isPrimary,
@@ -63,7 +63,7 @@ export const SavedPlaceRow = memo(function SavedPlaceRow({
       </DenseText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: SCREEN_MARGIN, overflow: 'hidden', borderWidth: 1, borderTopWidth: 0 },

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { LocationMap } from '@/components/map/LocationMap';
 import { AppText } from '@/components/ui/AppText';
@@ -54,7 +54,7 @@ export function PathCard({
   const navigation = useAppNavigation();
   const { limit, mismatch, source, verdict } = getCircumstances(eclipse, location);
   const isDistanceInBanner = mismatch !== null || (verdict === 'limit' && source === 'computed');
-  const safeTown = useMemo(() => findNearestSafeTown(eclipse, location), [eclipse, location]);
+  const safeTown = findNearestSafeTown(eclipse, location);
   return (
     <Section
       title={t('detail.path')}

@@ -5,26 +5,11 @@ import { AppText, DenseText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
-import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
-import {
-  formatHeadlineFigure,
-  formatLocationMismatch,
-  formatVerdictExplanation,
-} from '@/services/i18n/verdictText';
+import { formatLocationSummary } from '@/services/i18n/summaryText';
 import { VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
-import type {
-  Circumstances,
-  Verdict,
-  VerdictSource,
-  VisibleEclipse,
-} from '@/services/verdict/types';
-
-interface VerdictBannerProps {
-  location: ObserverLocation;
-  circumstances: Circumstances;
-  visible: VisibleEclipse;
-}
+import type { LocationSummary } from '@/services/verdict/locationSummary';
+import type { Verdict, VerdictSource } from '@/services/verdict/types';
 
 function SourceLabel({ source }: { source: VerdictSource }): ReactElement {
   const { t } = useFormatter();
@@ -66,40 +51,39 @@ function MismatchPart({ verdict, text }: { verdict: Verdict; text: string }): Re
 }
 
 /** Two parts of equal weight: the municipality's verdict and the computation for the location. */
-function MismatchBanner({ location, circumstances }: VerdictBannerProps): ReactElement {
-  const format = useFormatter();
-  const { t } = format;
-  const { verdict } = circumstances;
-  const officialText = t('detail.mismatch.official', {
-    municipality: location.municipalityName,
-    verdict: t(`common.verdict.${verdict}`),
-  });
+function MismatchBanner({
+  verdict,
+  official,
+  computed,
+}: {
+  verdict: Verdict;
+  official: string;
+  computed: string;
+}): ReactElement {
   return (
     <View style={styles.banner}>
       <ListCard>
-        <MismatchPart verdict={verdict} text={officialText} />
-        <MismatchPart verdict="limit" text={formatLocationMismatch(format, circumstances)} />
+        <MismatchPart verdict={verdict} text={official} />
+        <MismatchPart verdict="limit" text={computed} />
       </ListCard>
       <SourceLabel source="official" />
     </View>
   );
 }
 
-export function VerdictBanner(props: VerdictBannerProps): ReactElement {
-  const format = useFormatter();
-  const { t } = format;
-  const { circumstances, visible } = props;
-  const { verdict, source, mismatch } = circumstances;
-  if (mismatch) return <MismatchBanner {...props} />;
+export function VerdictBanner({ summary }: { summary: LocationSummary }): ReactElement {
+  const { verdict, source } = summary.circumstances;
+  const text = formatLocationSummary(useFormatter(), summary);
+  if (text.mismatch) return <MismatchBanner verdict={verdict} {...text.mismatch} />;
 
-  const figure = verdict === 'limit' ? null : formatHeadlineFigure(format, circumstances, visible);
-  const explanation = formatVerdictExplanation(format, circumstances);
+  const figure = verdict === 'limit' ? null : text.figure;
+  const { explanation } = text;
   return (
     <View style={styles.banner}>
       <DenseText>
         <View style={styles.headline}>
           <AppText variant="display" role="heading" color={VERDICT_COLOR_TOKENS[verdict]}>
-            {t(`common.verdict.${verdict}`)}
+            {text.verdict}
           </AppText>
           {figure && (
             <View accessible style={styles.figure}>

@@ -7,6 +7,7 @@ import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatFilterRule } from '@/services/i18n/verdictText';
 import { getCircumstances } from '@/services/verdict/circumstances';
+import { getLocationSummary } from '@/services/verdict/locationSummary';
 import type { VisibleEclipse } from '@/services/verdict/types';
 
 import { PathCard } from './PathCard';
@@ -41,7 +42,7 @@ export function VisibleEclipseDetails({
   const pathCard = <PathCard eclipse={eclipse} location={location} />;
   return (
     <>
-      <VerdictBanner location={location} circumstances={circumstances} visible={visible} />
+      <VerdictBanner summary={getLocationSummary(eclipse, location)} />
       {isNearLimit && pathCard}
       {!hasUnfilteredInterval && filterNotice}
       <TimesSection eclipse={eclipse} location={location} visible={visible} />

@@ -41,10 +41,10 @@ export const common = {
   event: {
     c1: 'Eclipse begins',
     totalityStart: 'Totality begins',
-    ringStart: 'Ring begins',
+    annularityStart: 'Ring begins',
     max: 'Maximum',
     totalityEnd: 'Totality ends',
-    ringEnd: 'Ring ends',
+    annularityEnd: 'Ring ends',
     c4: 'Eclipse ends',
     sunrise: 'Begins at sunrise',
     sunset: 'Ends at sunset',

@@ -41,10 +41,10 @@ export const common: typeof english = {
   event: {
     c1: 'Inicio del eclipse',
     totalityStart: 'Inicio de la totalidad',
-    ringStart: 'Inicio del anillo',
+    annularityStart: 'Inicio del anillo',
     max: 'Máximo',
     totalityEnd: 'Fin de la totalidad',
-    ringEnd: 'Fin del anillo',
+    annularityEnd: 'Fin del anillo',
     c4: 'Fin del eclipse',
     sunrise: 'Empieza al amanecer',
     sunset: 'Termina en el ocaso',
