@@ -1,4 +1,5 @@
-import { createLazyLoader } from '@/utils/createLazyLoader';
+import memoize from 'memoize';
+
 import { findSortedRecord } from '@/utils/findSortedRecord';
 import type { GeoPoint } from '@/utils/geodesy';
 
@@ -12,12 +13,12 @@ export interface MunicipalityMatch {
 }
 
 /** The label of each polygon is its INE code as a number. */
-const loadPolygons = createLazyLoader<PolygonIndex>(() =>
+const loadPolygons = memoize((): PolygonIndex =>
   require('../../data/generated/municipalityPolygons.json'),
 );
 
 /** `records` ascend, with a line break on both sides of each: a code, a space and a name. */
-const loadNames = createLazyLoader<{ records: string }>(() =>
+const loadNames = memoize((): { records: string } =>
   require('../../data/generated/municipalityNames.json'),
 );
 

@@ -31,7 +31,7 @@ export interface PolygonMatch {
 }
 
 /** A query point in polygon units; `xScale` makes an x unit as long as a y unit. */
-interface Probe {
+interface QueryPoint {
   x: number;
   y: number;
   xScale: number;
@@ -52,11 +52,11 @@ function computeSegmentDistance(x1: number, y1: number, x2: number, y2: number):
   return Math.hypot(x1 + fraction * deltaX, y1 + fraction * deltaY);
 }
 
-/** Calls `visitEdge` for each edge of each ring, in scaled coordinates relative to the probe. */
+/** Calls `visitEdge` for each edge of each ring, in scaled coordinates relative to the query point. */
 function forEachEdge(
   index: PolygonIndex,
   polygonId: number,
-  { x, y, xScale }: Probe,
+  { x, y, xScale }: QueryPoint,
   visitEdge: (x1: number, y1: number, x2: number, y2: number) => void,
 ): void {
   const ringEnd = readColumn(index.ringStarts, polygonId + 1);
@@ -69,25 +69,33 @@ function forEachEdge(
   }
 }
 
-/** The even-odd rule, with a ray from the probe to the east. */
-function containsProbe(index: PolygonIndex, polygonId: number, probe: Probe): boolean {
+/** The even-odd rule, with a ray from the query point to the east. */
+function containsQueryPoint(
+  index: PolygonIndex,
+  polygonId: number,
+  queryPoint: QueryPoint,
+): boolean {
   let isInside = false;
-  forEachEdge(index, polygonId, probe, (x1, y1, x2, y2) => {
+  forEachEdge(index, polygonId, queryPoint, (x1, y1, x2, y2) => {
     if (y1 > 0 !== y2 > 0 && x1 - (y1 * (x2 - x1)) / (y2 - y1) > 0) isInside = !isInside;
   });
   return isInside;
 }
 
-function computePolygonDistanceKm(index: PolygonIndex, polygonId: number, probe: Probe): number {
-  if (containsProbe(index, polygonId, probe)) return 0;
+function computePolygonDistanceKm(
+  index: PolygonIndex,
+  polygonId: number,
+  queryPoint: QueryPoint,
+): number {
+  if (containsQueryPoint(index, polygonId, queryPoint)) return 0;
   let distance = Infinity;
-  forEachEdge(index, polygonId, probe, (x1, y1, x2, y2) => {
+  forEachEdge(index, polygonId, queryPoint, (x1, y1, x2, y2) => {
     distance = Math.min(distance, computeSegmentDistance(x1, y1, x2, y2));
   });
   return distance * KM_PER_UNIT;
 }
 
-function createProbe({ latitude, longitude }: GeoPoint): Probe {
+function createQueryPoint({ latitude, longitude }: GeoPoint): QueryPoint {
   return {
     x: longitude * POLYGON_UNITS_PER_DEGREE,
     y: latitude * POLYGON_UNITS_PER_DEGREE,
@@ -98,7 +106,7 @@ function createProbe({ latitude, longitude }: GeoPoint): Probe {
 function findCandidateIds(index: PolygonIndex, point: GeoPoint, marginKm: number): number[] {
   const cellId = findCellId(index.grid, point);
   if (cellId === null) return [];
-  const { x, y, xScale } = createProbe(point);
+  const { x, y, xScale } = createQueryPoint(point);
   const yMargin = marginKm / KM_PER_UNIT;
   const xMargin = yMargin / xScale;
   const { west, south, east, north } = index.boxes;
@@ -113,8 +121,10 @@ function findCandidateIds(index: PolygonIndex, point: GeoPoint, marginKm: number
 
 /** Returns the label of a polygon that contains `point`, or null. */
 export function findContainingLabel(index: PolygonIndex, point: GeoPoint): number | null {
-  const probe = createProbe(point);
-  const polygonId = findCandidateIds(index, point, 0).find((id) => containsProbe(index, id, probe));
+  const queryPoint = createQueryPoint(point);
+  const polygonId = findCandidateIds(index, point, 0).find((id) =>
+    containsQueryPoint(index, id, queryPoint),
+  );
   return polygonId === undefined ? null : readColumn(index.labels, polygonId);
 }
 
@@ -127,11 +137,11 @@ export function findNearbyPolygons(
   if (maxDistanceKm > MAX_POLYGON_DISTANCE_KM) {
     throw new RangeError(`maxDistanceKm ${maxDistanceKm} exceeds ${MAX_POLYGON_DISTANCE_KM}`);
   }
-  const probe = createProbe(point);
+  const queryPoint = createQueryPoint(point);
   return findCandidateIds(index, point, maxDistanceKm)
     .map((polygonId) => ({
       label: readColumn(index.labels, polygonId),
-      distanceKm: computePolygonDistanceKm(index, polygonId, probe),
+      distanceKm: computePolygonDistanceKm(index, polygonId, queryPoint),
     }))
     .filter(({ distanceKm }) => distanceKm <= maxDistanceKm)
     .sort((first, second) => first.distanceKm - second.distanceKm);

@@ -1,6 +1,6 @@
 import lookUpCoarseTimeZone from '@photostructure/tz-lookup';
+import memoize from 'memoize';
 
-import { createLazyLoader } from '@/utils/createLazyLoader';
 import type { GeoPoint } from '@/utils/geodesy';
 
 import { findCellId, findContainingLabel, type PolygonIndex } from './polygonIndex';
@@ -19,11 +19,9 @@ export type TerritoryMask = string[];
 
 const DEGREES_PER_HOUR = 15;
 
-const loadData = createLazyLoader<TimeZoneData>(() =>
-  require('../../data/generated/timeZonePolygons.json'),
-);
+const loadData = memoize((): TimeZoneData => require('../../data/generated/timeZonePolygons.json'));
 
-const loadTerritoryMask = createLazyLoader<TerritoryMask>(() =>
+const loadTerritoryMask = memoize((): TerritoryMask =>
   require('../../data/generated/territoryMask.json'),
 );
 

@@ -1,4 +1,4 @@
-import { createLazyLoader } from '@/utils/createLazyLoader';
+import memoize from 'memoize';
 
 export interface OffsetSchedule {
   /** The instants at which the offset changes, ascending. */
@@ -12,9 +12,7 @@ export interface UtcOffsetData {
   scheduleIndexByTimeZone: Record<string, number>;
 }
 
-const loadData = createLazyLoader<UtcOffsetData>(() =>
-  require('../../data/generated/utcOffsets.json'),
-);
+const loadData = memoize((): UtcOffsetData => require('../../data/generated/utcOffsets.json'));
 
 /**
  * Returns the offset of an IANA zone in minutes east of Greenwich. It reads bundled tzdata, because

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { HeadingProvider } from '@/services/adapters/headingProvider';
 import type { PermissionStatus } from '@/services/adapters/permissionStatus';
@@ -29,9 +29,9 @@ export function useCompassAccess(): CompassAccess {
     return appLifecycle.subscribeToForeground(refreshStatus);
   }, [headingProvider, appLifecycle]);
 
-  const requestPermission = useCallback(() => {
+  function requestPermission(): void {
     headingProvider.requestPermission().then(setStatus, () => setStatus('denied'));
-  }, [headingProvider]);
+  }
 
   return { status, requestPermission };
 }

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
@@ -15,7 +15,7 @@ import type { MagneticReference } from '@/services/compass/magneticReference';
 
 import { useServices } from './useServices';
 
-/** Each animation outlasts the sample interval, so that a late sample does not stall the dial. */
+/** Longer than the sample interval, so that the animation is still running at a late sample. */
 const SAMPLE_ANIMATION = { duration: 2 * SAMPLE_INTERVAL_MS, easing: Easing.linear };
 
 export interface LiveCompass {
@@ -40,22 +40,18 @@ export function useLiveCompass(
   const [guidanceStore] = useState(() => createStore(() => INITIAL_GUIDANCE));
   const latestReading = useRef<CompassReading | null>(null);
 
-  useFocusEffect(
-    useCallback(
-      () =>
-        headingProvider.watchSamples((sample) => {
-          const reading = computeNextReading(latestReading.current, sample, reference);
-          latestReading.current = reading;
-          headingDeg.set(withTiming(reading.headingDeg, SAMPLE_ANIMATION));
-          tiltDeg.set(withTiming(reading.tiltDeg, SAMPLE_ANIMATION));
+  useFocusEffect(() =>
+    headingProvider.watchSamples((sample) => {
+      const reading = computeNextReading(latestReading.current, sample, reference);
+      latestReading.current = reading;
+      headingDeg.set(withTiming(reading.headingDeg, SAMPLE_ANIMATION));
+      tiltDeg.set(withTiming(reading.tiltDeg, SAMPLE_ANIMATION));
 
-          const previous = guidanceStore.getState();
-          const guidance = computeNextGuidance(previous, reading, targetAzimuthDeg);
-          if (guidance.isAligned && !previous.isAligned) haptics.playTick();
-          if (!shallow(guidance, previous)) guidanceStore.setState(guidance);
-        }),
-      [headingProvider, haptics, headingDeg, tiltDeg, guidanceStore, reference, targetAzimuthDeg],
-    ),
+      const previous = guidanceStore.getState();
+      const guidance = computeNextGuidance(previous, reading, targetAzimuthDeg);
+      if (guidance.isAligned && !previous.isAligned) haptics.playTick();
+      if (!shallow(guidance, previous)) guidanceStore.setState(guidance);
+    }),
   );
 
   return { headingDeg, tiltDeg, guidanceStore };

@@ -11,7 +11,7 @@ test.each([
   expect(extractLinkCoordinates(link)).toBe('36.01, -5.6');
 });
 
-test('the marker of a link wins over its viewport centre', () => {
+test('the marker of a link has priority over its viewport centre', () => {
   const link = 'https://www.google.com/maps/place/Tarifa/@36.2,-5.9,9z/data=!8m2!3d36.01!4d-5.6';
   expect(extractLinkCoordinates(link)).toBe('36.01, -5.6');
 });

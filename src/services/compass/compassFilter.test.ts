@@ -35,7 +35,7 @@ test('an easterly declination is added to the magnetic heading', () => {
   expect(lastReading.headingDeg).toBeCloseTo(103);
 });
 
-test('noise around north never swings the heading through south', () => {
+test('noise around 0° does not wrap the heading through 180°', () => {
   const steps = repeatStep({}).map((_, index) => ({ headingDeg: index % 2 ? 358 : 2 }));
   const headingsDeg = filterSteps(steps).readings.map(({ headingDeg }) => headingDeg);
   expect(Math.max(...headingsDeg.map(Math.abs))).toBeLessThan(2.01);

@@ -18,7 +18,7 @@ export interface CompassReading {
   status: CompassStatus;
   /**
    * Clockwise from true north, and continuous: 359 is followed by 360, never by 0, so an animation
-   * between two readings takes the short way. It holds its last value while the phone is sideways.
+   * between two readings has no discontinuity. It holds its last value while the phone is sideways.
    */
   headingDeg: number;
   tiltDeg: number;

@@ -7,7 +7,7 @@ const MIN_OVERHEAD_ALTITUDE_DEG = 75;
 /** The angle that a fist spans at arm's length. */
 const FIST_WIDTH_DEG = 10;
 
-/** Beyond this distance the skyline around the phone says nothing about the one at the location. */
+/** Beyond this distance the skyline at the phone differs from the skyline at the location. */
 const MAX_NEARBY_DISTANCE_KM = 2;
 
 export type AltitudeClass = 'low' | 'medium' | 'overhead';

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { findLocation } from '../../../../dev/sampleLocations';
 import type { Scenario } from '../../../../dev/scenario';
@@ -118,12 +117,14 @@ describe('states', () => {
     expect(screen.getByText('Turn 33° right')).toBeOnTheScreen();
   });
 
-  test('refusing the motion permission offers the settings', async () => {
-    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-    await renderCompass({ motionPermission: 'undetermined', promptAnswer: 'denied' });
+  test('denying the motion permission offers the settings', async () => {
+    const { linking } = await renderCompass({
+      motionPermission: 'undetermined',
+      promptAnswer: 'denied',
+    });
     await pressButton('Allow motion sensors');
     await pressButton('Open settings');
-    expect(openSettings).toHaveBeenCalled();
+    expect(linking.settingsOpenCount).toBe(1);
   });
 
   test('a permission granted in the settings starts the compass on return', async () => {
@@ -164,7 +165,7 @@ describe('focus', () => {
     expect(headingProvider.isWatching()).toBe(false);
   });
 
-  test('the sensors do not run beneath another screen', async () => {
+  test('the sensors do not run while another screen has focus', async () => {
     const params = { location: findLocation('Tarifa'), eclipseId: '2027-08-02' };
     const { headingProvider } = await renderApp({
       routes: [

@@ -29,7 +29,7 @@ interface RotatingProps {
   headingDeg: SharedValue<number>;
 }
 
-/** A letter that travels with the card and turns against it, so that it stays upright. */
+/** A letter that is positioned on the rotating card and counter-rotated to stay upright. */
 function CardinalLetter({
   size,
   headingDeg,

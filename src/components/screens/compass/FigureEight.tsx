@@ -15,7 +15,7 @@ import { DIAL_UNITS, DIAL_VIEW_BOX } from './dialGeometry';
 
 const LOOP_DURATION_MS = 3200;
 const PATH_POINT_COUNT = 96;
-const MAX_LEAN_DEG = 25;
+const MAX_ROTATION_DEG = 25;
 
 /** The lemniscate of Gerono in dial units; `fraction` runs from 0 to 1 around the loop. */
 function computeLoopPoint(fraction: number): { x: number; y: number } {
@@ -29,7 +29,7 @@ const LOOP_PATH = `M${Array.from({ length: PATH_POINT_COUNT }, (_, index) => {
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }).join('L')}Z`;
 
-/** A phone that traces the calibration movement. With reduced motion it rests at the centre. */
+/** A phone that traces the calibration movement. With reduced motion it is static at the centre. */
 export function FigureEight({ size }: { size: number }): ReactElement {
   const { colors } = useTheme();
   const fraction = useSharedValue(0);
@@ -42,12 +42,12 @@ export function FigureEight({ size }: { size: number }): ReactElement {
 
   const motionStyle = useAnimatedStyle(() => {
     const { x, y } = computeLoopPoint(fraction.get());
-    const leanDeg = MAX_LEAN_DEG * Math.sin(2 * Math.PI * fraction.get());
+    const rotationDeg = MAX_ROTATION_DEG * Math.sin(2 * Math.PI * fraction.get());
     return {
       transform: [
         { translateX: x * scale },
         { translateY: y * scale },
-        { rotate: `${leanDeg}deg` },
+        { rotate: `${rotationDeg}deg` },
       ],
     };
   });

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
 import type { VisibleEvent } from '@/services/verdict/types';
 
 import { AltitudeCard } from './AltitudeCard';
@@ -26,6 +27,7 @@ export function StaticBearing({
 }: StaticBearingProps): ReactElement {
   const format = useFormatter();
   const { t } = format;
+  const { linking } = useServices();
   return (
     <>
       <View style={styles.bearing}>
@@ -49,7 +51,7 @@ export function StaticBearing({
         <Button label={t('compass.allowMotion')} onPress={onRequestPermission} />
       )}
       {status === 'denied' && (
-        <Button label={t('common.openSettings')} onPress={() => void Linking.openSettings()} />
+        <Button label={t('common.openSettings')} onPress={() => void linking.openSettings()} />
       )}
     </>
   );

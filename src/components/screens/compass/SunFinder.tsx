@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import type { ObserverLocation } from '@/db/observerLocation';
@@ -35,10 +35,7 @@ export function SunFinder({ location, circumstances, visible }: SunFinderProps):
   const [targetName, setTargetName] = useState<EventName | null>(null);
   useKeepScreenAwake(true);
 
-  const reference = useMemo(
-    () => computeMagneticReference(location, phonePosition, nowMs),
-    [location, phonePosition, nowMs],
-  );
+  const reference = computeMagneticReference(location, phonePosition, nowMs);
   const target = visible.events.find(({ name }) => name === targetName) ?? visible.peak;
   const remoteDistanceKm = computeRemoteDistanceKm(location, phonePosition);
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { ListCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
 import { useShowToast } from '@/hooks/useShowToast';
 
 const CREDITS = [
@@ -27,10 +27,11 @@ const CREDITS = [
 
 export function CreditList(): ReactElement {
   const { t } = useFormatter();
+  const { linking } = useServices();
   const showToast = useShowToast();
 
   function openLink(url: string): void {
-    Linking.openURL(url).catch(() => showToast({ message: t('about.credits.linkFailed') }));
+    linking.openUrl(url).catch(() => showToast({ message: t('about.credits.linkFailed') }));
   }
 
   return (

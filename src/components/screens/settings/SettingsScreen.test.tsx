@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { findLocation } from '../../../../dev/sampleLocations';
 import { pressButton, renderApp } from '../../../../test/renderApp';
@@ -130,12 +129,12 @@ describe('About', () => {
   });
 
   test('says when a credit link cannot be opened', async () => {
-    jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No browser'));
-    await renderApp({ routes: [{ name: 'About' }] });
+    const { linking } = await renderApp({ routes: [{ name: 'About' }] });
+    jest.spyOn(linking, 'openUrl').mockRejectedValueOnce(new Error('No browser'));
 
     await pressButton(/GeoNames/);
 
-    expect(Linking.openURL).toHaveBeenCalledWith('https://www.geonames.org/');
+    expect(linking.openUrl).toHaveBeenCalledWith('https://www.geonames.org/');
     expect(screen.getByText('That link could not be opened.')).toBeOnTheScreen();
   });
 });
