@@ -15,11 +15,11 @@ type Rgba = [...Rgb, opacity: number];
 type Shader = (x: number, y: number, pixelSize: number) => Rgba;
 
 const ASSET_DIRECTORY = path.join(__dirname, '../assets');
-const NIGHT: Rgb = [9, 12, 24];
-const MOON: Rgb = [3, 5, 11];
-const PEARL: Rgb = [255, 250, 236];
-const GOLD: Rgb = [246, 205, 128];
-const MIST: Rgb = [198, 204, 235];
+const BACKGROUND_COLOR: Rgb = [9, 12, 24];
+const MOON_COLOR: Rgb = [3, 5, 11];
+const INNER_CORONA_COLOR: Rgb = [255, 250, 236];
+const MID_CORONA_COLOR: Rgb = [246, 205, 128];
+const OUTER_CORONA_COLOR: Rgb = [198, 204, 235];
 /** The last bead of sunlight, on the upper right limb. */
 const BEAD = { x: 0.72, y: -0.72 };
 
@@ -41,26 +41,26 @@ function computeCoverage(depth: number, pixelSize: number): number {
   return clamp(depth / pixelSize + 0.5, 0, 1);
 }
 
-function shadeCorona(x: number, y: number, extent: number, warmth: number): Rgba {
+function shadeCorona(x: number, y: number, extent: number, tintOffset: number): Rgba {
   const radius = Math.hypot(x, y);
   const brightness = computeCoronaBrightness(x, y);
   const edgeFade = clamp((extent - radius) / (0.45 * extent), 0, 1) ** 1.5;
-  const tint = mixColors(MIST, GOLD, warmth + 0.75 * brightness);
+  const tint = mixColors(OUTER_CORONA_COLOR, MID_CORONA_COLOR, tintOffset + 0.75 * brightness);
   return [
-    ...mixColors(tint, PEARL, (brightness - 0.35) / 0.55),
+    ...mixColors(tint, INNER_CORONA_COLOR, (brightness - 0.35) / 0.55),
     radius < 0.9 ? 0 : brightness * edgeFade,
   ];
 }
 
 function createEmblemShader(extent: number): Shader {
   return (x, y, pixelSize) => {
-    const moon: Rgba = [...MOON, computeCoverage(1 - Math.hypot(x, y), pixelSize)];
+    const moon: Rgba = [...MOON_COLOR, computeCoverage(1 - Math.hypot(x, y), pixelSize)];
     const beadDistance = Math.hypot(x - BEAD.x, y - BEAD.y);
     const glare = Math.min(
       1,
       1.5 * Math.exp(-((beadDistance / 0.2) ** 2)) + 0.8 * Math.exp(-beadDistance / 0.2),
     );
-    const bead: Rgba = [...mixColors(GOLD, PEARL, glare), glare];
+    const bead: Rgba = [...mixColors(MID_CORONA_COLOR, INNER_CORONA_COLOR, glare), glare];
     return compositeColors(bead, compositeColors(moon, shadeCorona(x, y, extent, 0.7)));
   };
 }
@@ -72,7 +72,7 @@ const shadeSilhouette: Shader = (x, y, pixelSize) => {
 };
 
 const shadeIcon: Shader = (x, y, pixelSize) =>
-  compositeColors(createEmblemShader(3)(x, y, pixelSize), [...NIGHT, 1]);
+  compositeColors(createEmblemShader(3)(x, y, pixelSize), [...BACKGROUND_COLOR, 1]);
 
 /** Writes a square image whose edges are `extent` solar radii from its centre. */
 function writeImage(fileName: string, size: number, extent: number, shade: Shader): void {

@@ -2,9 +2,8 @@ import fc from 'fast-check';
 
 import { getEclipsePath, getPathFeatures, type PathLine } from '@/db/eclipsePaths';
 import { type Eclipse, getEclipses } from '@/db/eclipses';
-import { computeDestination } from '@/services/eclipse/greatCircle';
 import type { Observer } from '@/services/eclipse/types';
-import type { GeoPoint } from '@/utils/geodesy';
+import { computeDestination, type GeoPoint } from '@/utils/geodesy';
 
 export interface EclipseObserver {
   eclipse: Eclipse;

@@ -1,7 +1,7 @@
 import type { GeomagneticField } from '@/services/compass/geomagneticField';
 import type { RawMeasurements, SensorPlatform } from '@/services/compass/sensorSample';
-import type { Vector } from '@/services/compass/vector';
 import { RADIANS_PER_DEGREE } from '@/utils/geodesy';
+import type { Vector } from '@/utils/vector';
 
 /** A flat phone with its top edge to magnetic north is turned, then rolled, then tilted. */
 export interface PhonePose {

@@ -1,13 +1,13 @@
 import type { KeyValueStorage } from '@/db/storage/keyValueStorage';
-import type { DeviceLocale } from '@/services/adapters/deviceLocale';
-import type { Linking } from '@/services/adapters/linking';
 
 import type { AlertScheduler } from './adapters/alertScheduler';
 import type { AppLifecycle } from './adapters/appLifecycle';
 import type { Clock } from './adapters/clock';
+import type { DeviceLocale } from './adapters/deviceLocale';
 import type { ForecastClient } from './adapters/forecastClient';
 import type { Haptics } from './adapters/haptics';
 import type { HeadingProvider } from './adapters/headingProvider';
+import type { Linking } from './adapters/linking';
 import type { LocationProvider } from './adapters/locationProvider';
 import type { ScreenWakeLock } from './adapters/screenWakeLock';
 import type { SpeechSynthesizer } from './adapters/speechSynthesizer';

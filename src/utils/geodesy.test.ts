@@ -1,4 +1,11 @@
-import { computeBearingDeg, computeDistanceKm, normalizeDegrees, wrapDegrees } from './geodesy';
+import {
+  computeBearingDeg,
+  computeDestination,
+  computeDistanceKm,
+  KM_PER_DEGREE,
+  normalizeDegrees,
+  wrapDegrees,
+} from './geodesy';
 
 test('one degree of latitude is 111.2 km', () => {
   const distanceKm = computeDistanceKm(
@@ -28,4 +35,17 @@ test('normalizeDegrees maps a negative angle into 0 to 360', () => {
 
 test('wrapDegrees maps an angle above 180 to a negative one', () => {
   expect(wrapDegrees(350)).toBe(-10);
+});
+
+test('travelling east across the antimeridian wraps the longitude', () => {
+  const destination = computeDestination({ latitude: 0, longitude: 179 }, 90, 2 * KM_PER_DEGREE);
+
+  expect(destination.longitude).toBeCloseTo(-179, 9);
+});
+
+test('travelling north over the pole arrives on the opposite meridian', () => {
+  const destination = computeDestination({ latitude: 89, longitude: 10 }, 0, 3 * KM_PER_DEGREE);
+
+  expect(destination.latitude).toBeCloseTo(88, 9);
+  expect(destination.longitude).toBeCloseTo(-170, 9);
 });

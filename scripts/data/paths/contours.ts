@@ -1,6 +1,5 @@
 import type { Eclipse } from '@/db/eclipses';
-import { computeDestination } from '@/services/eclipse/greatCircle';
-import { computeBearingDeg, computeDistanceKm, type GeoPoint } from '@/utils/geodesy';
+import { computeDestination, computeBearingDeg, computeDistanceKm, type GeoPoint } from '@/utils/geodesy';
 
 import { findBoundaryPoint, traceBoundary } from './regionBoundary';
 import { computeVisibleDurationS, computeVisibleObscurationPercent } from './seaLevelFields';

@@ -1,6 +1,5 @@
-import { computeDestination } from '@/services/eclipse/greatCircle';
 import { LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
-import { computeBearingDeg, type GeoPoint, wrapDegrees } from '@/utils/geodesy';
+import { computeDestination, computeBearingDeg, type GeoPoint, wrapDegrees } from '@/utils/geodesy';
 
 import { computeFinalBearingDeg } from './traceContour';
 

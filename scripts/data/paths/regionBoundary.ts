@@ -1,11 +1,4 @@
-import { computeDestination } from '@/services/eclipse/greatCircle';
-import {
-  computeBearingDeg,
-  computeDistanceKm,
-  type GeoPoint,
-  KM_PER_DEGREE,
-  wrapDegrees,
-} from '@/utils/geodesy';
+import { computeDestination, computeBearingDeg, computeDistanceKm, type GeoPoint, KM_PER_DEGREE, wrapDegrees } from '@/utils/geodesy';
 
 import { bisect, type Region, traceContour, type TraceOptions } from './traceContour';
 

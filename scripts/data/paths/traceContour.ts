@@ -1,12 +1,6 @@
 // Follows the zero contour of a field on the sphere. Working with bearings and distances makes the
 // poles and the antimeridian ordinary cases.
-import { computeDestination } from '@/services/eclipse/greatCircle';
-import {
-  computeBearingDeg,
-  computeDistanceKm,
-  type GeoPoint,
-  wrapDegrees,
-} from '@/utils/geodesy';
+import { computeDestination, computeBearingDeg, computeDistanceKm, type GeoPoint, wrapDegrees } from '@/utils/geodesy';
 
 /** True on one side of the contour. The trace keeps that side on its left. */
 export type Region = (point: GeoPoint) => boolean;

@@ -6,7 +6,7 @@ function renderFirstLaunch() {
   return renderApp({ settings: { hasCompletedFirstLaunch: false } });
 }
 
-test('the sheet gives the six safety rules', async () => {
+test('the sheet lists the six safety rules', async () => {
   await renderFirstLaunch();
 
   for (const rule of [
@@ -57,7 +57,7 @@ test('reporting starts when the sheet is closed', async () => {
   ]);
 });
 
-test('switching reports off on the sheet keeps the app silent, also after a restart', async () => {
+test('no report is sent after reports are disabled on the sheet, also after a restart', async () => {
   const app = await renderFirstLaunch();
   fireEvent.press(screen.getByRole('switch', { name: 'Usage reports' }));
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useUserData } from '@/hooks/useUserData';
 
-import { SafetySheet } from './SafetySheet';
+import { SafetyRulesSheet } from './SafetyRulesSheet';
 
 /** Opens at every start until the user has closed it once. */
 export function FirstLaunchSheet(): ReactElement | null {
@@ -12,7 +12,7 @@ export function FirstLaunchSheet(): ReactElement | null {
   const updateSettings = useUserData((state) => state.updateSettings);
   if (isCompleted) return null;
   return (
-    <SafetySheet
+    <SafetyRulesSheet
       title={t('safety.welcomeTitle')}
       onClose={() => updateSettings({ hasCompletedFirstLaunch: true })}
     />

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Circle } from 'react-native-svg';
 
 const STAR_COUNT = 34;
@@ -11,13 +11,7 @@ const STARS = Array.from({ length: STAR_COUNT }, (_, index) => ({
 }));
 
 /** Decorative stars for an `Svg` of the given size. */
-export const Stars = memo(function Stars({
-  width,
-  height,
-}: {
-  width: number;
-  height: number;
-}): ReactElement[] {
+export function Stars({ width, height }: { width: number; height: number }): ReactElement[] {
   return STARS.map(({ x, y, brightness }, index) => (
     <Circle
       key={index}
@@ -28,4 +22,4 @@ export const Stars = memo(function Stars({
       opacity={0.2 + 0.5 * brightness}
     />
   ));
-});
+}

@@ -6,7 +6,7 @@ test('a covered Sun has an empty path', () => {
   expect(buildCrescentPath(10, { x: 0.2, y: 0, radius: 10.5 })).toBe('');
 });
 
-test('a ring is two circles', () => {
+test('an annulus is two circles', () => {
   expect(countSubpaths(buildCrescentPath(10, { x: 0, y: 0, radius: 9 }))).toBe(2);
 });
 

@@ -13,7 +13,7 @@ const DRAWING_SIZE = 148;
 const ICON_SIZE_FRACTION = 0.22;
 
 interface EmptyStateProps {
-  /** Null leaves out the drawing, where there is no room for it. */
+  /** Null omits the drawing. */
   icon: IconName | null;
   title: string;
   message?: string;

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   leading: { minWidth: 28, alignItems: 'center' },
   text: { flex: 1, gap: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flexShrink: 1, minWidth: 0 },
+  title: { flexShrink: 1 },
 });

@@ -14,7 +14,7 @@ interface NoticeProps {
   icon: IconName;
   title: string;
   message?: string;
-  /** Colours the icon and the border. Without it the notice is quiet. */
+  /** Colours the icon and the border. Neutral by default. */
   color?: ColorToken;
   action?: Action;
 }

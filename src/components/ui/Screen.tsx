@@ -10,7 +10,7 @@ interface ScreenLayoutProps {
   header: ReactNode;
   /** Fixed below the content. It pads itself for the bottom safe area. */
   footer?: ReactNode;
-  /** False when the children bring their own list. */
+  /** False when the children contain their own scroll view. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;

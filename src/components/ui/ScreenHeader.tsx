@@ -10,7 +10,7 @@ import { IconButton } from './IconButton';
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
-  /** Controls at the right end. */
+  /** Controls after the title. */
   children?: ReactNode;
 }
 
@@ -56,9 +56,9 @@ const styles = StyleSheet.create({
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 4,
-    paddingRight: 8,
+    paddingStart: 4,
+    paddingEnd: 8,
     paddingVertical: 4,
   },
-  titles: { flex: 1, paddingRight: 8 },
+  titles: { flex: 1, paddingEnd: 8 },
 });

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 
 interface SectionProps {
   title: string;
-  /** A note or a text button at the right end of the title line. */
+  /** A note or a text button at the end of the title line. */
   accessory?: ReactNode;
   children: ReactNode;
 }

@@ -39,7 +39,6 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
       >
         <Pressable
           accessible={false}
-          tabIndex={-1}
           onPress={onClose}
           style={[styles.dismissArea, { minHeight: insets.top + 16 }]}
         />
@@ -79,7 +78,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
 
 const styles = StyleSheet.create({
   scrim: { flex: 1 },
-  dismissArea: { flexGrow: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  dismissArea: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: 28,
@@ -90,8 +89,8 @@ const styles = StyleSheet.create({
   titleLine: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SCREEN_MARGIN,
-    paddingRight: 8,
+    paddingStart: SCREEN_MARGIN,
+    paddingEnd: 8,
     paddingVertical: 12,
   },
   title: { flex: 1 },

@@ -53,7 +53,7 @@ export function Slider({
   const getCentre = (position: number): number => THUMB_SIZE / 2 + position * trackWidth;
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         accessibilityRole="adjustable"

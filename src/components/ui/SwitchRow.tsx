@@ -1,15 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
-
-const THUMB_SIZE = 24;
-const THUMB_TRAVEL = 20;
-const TRACK_PADDING = 3;
 
 interface SwitchRowProps {
   title: string;
@@ -19,15 +14,9 @@ interface SwitchRowProps {
   onValueChange(value: boolean): void;
 }
 
-/** A row that is one switch: the whole row toggles, and screen readers announce it once. */
+/** The whole row toggles `value`, and screen readers announce it as one switch. */
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
-  const thumbStyle = useAnimatedStyle(
-    () => ({
-      transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
-    }),
-    [value],
-  );
+  const { colors, isDark } = useTheme();
   return (
     <Touchable
       role="switch"
@@ -39,13 +28,12 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
       <ListRow
         {...rowProps}
         trailing={
-          <View style={[styles.track, { backgroundColor: value ? colors.accent : colors.track }]}>
-            <Animated.View
-              style={[
-                styles.thumb,
-                { backgroundColor: value ? colors.surface : colors.textSecondary },
-                thumbStyle,
-              ]}
+          <View aria-hidden style={styles.indicator}>
+            <Switch
+              value={value}
+              trackColor={{ false: colors.track, true: colors.sun }}
+              thumbColor={isDark ? colors.textPrimary : colors.surface}
+              ios_backgroundColor={colors.track}
             />
           </View>
         }
@@ -54,11 +42,4 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
   );
 }
 
-const styles = StyleSheet.create({
-  track: {
-    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
-    padding: TRACK_PADDING,
-    borderRadius: THUMB_SIZE,
-  },
-  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: THUMB_SIZE / 2 },
-});
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });

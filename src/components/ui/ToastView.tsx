@@ -48,8 +48,8 @@ export function ToastView(): ReactElement | null {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
+    start: SCREEN_MARGIN,
+    end: SCREEN_MARGIN,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 16,

@@ -2,7 +2,7 @@ import { Accelerometer, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
 import { createSensorSample } from '@/services/compass/sensorSample';
-import type { Vector } from '@/services/compass/vector';
+import type { Vector } from '@/utils/vector';
 
 import { type HeadingProvider, SAMPLE_INTERVAL_MS } from './headingProvider';
 

@@ -1,10 +1,10 @@
 import { wrapDegrees } from '@/utils/geodesy';
 import { interpolateLinear } from '@/utils/math';
+import { computeLength, interpolateVector } from '@/utils/vector';
 
 import type { MagneticReference } from './magneticReference';
 import { computeMagneticHeadingDeg, computeTiltDeg, isSideways } from './orientation';
 import type { SensorSample } from './sensorSample';
-import { computeLength, interpolateVector } from './vector';
 
 const DIRECTION_TIME_CONSTANT_MS = 150;
 const STRENGTH_TIME_CONSTANT_MS = 400;

@@ -1,12 +1,11 @@
 import { normalizeDegrees, RADIANS_PER_DEGREE } from '@/utils/geodesy';
-
 import {
   computeCrossProduct,
   computeDotProduct,
   computeLength,
   scaleVector,
   type Vector,
-} from './vector';
+} from '@/utils/vector';
 
 const RIGHT_AXIS: Vector = { x: 1, y: 0, z: 0 };
 

@@ -1,6 +1,5 @@
 import { MS_PER_SECOND } from '@/utils/time';
-
-import { scaleVector, type Vector } from './vector';
+import { scaleVector, type Vector } from '@/utils/vector';
 
 /** One simultaneous reading of both sensors, in the same convention on every platform. */
 export interface SensorSample {

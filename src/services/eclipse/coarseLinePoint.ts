@@ -1,21 +1,16 @@
+import memoize from 'memoize';
+
 import { readCoarsePathLine } from '@/db/coarsePathLines';
 import type { PathLine } from '@/db/eclipsePaths';
 import { type GeoPoint, RADIANS_PER_DEGREE } from '@/utils/geodesy';
-import { clamp, interpolateLinear } from '@/utils/math';
-
-interface Vector {
-  x: number;
-  y: number;
-  z: number;
-}
+import { clamp } from '@/utils/math';
+import { computeDotProduct, interpolateVector, type Vector } from '@/utils/vector';
 
 export interface CoarseLinePoint {
   point: GeoPoint;
-  /** True if `point` is the sunrise or sunset end of the line, so the line is not abreast. */
+  /** True if `point` is the sunrise or sunset end of the line, not a perpendicular foot. */
   isLineEnd: boolean;
 }
-
-const verticesByLineKey = new Map<string, Vector[]>();
 
 function convertToVector({ latitude, longitude }: GeoPoint): Vector {
   const cosLatitude = Math.cos(latitude * RADIANS_PER_DEGREE);
@@ -33,17 +28,10 @@ function convertToPoint({ x, y, z }: Vector): GeoPoint {
   };
 }
 
-function computeDotProduct(first: Vector, second: Vector): number {
-  return first.x * second.x + first.y * second.y + first.z * second.z;
-}
-
-function getVertices(eclipseId: string, line: PathLine): Vector[] {
-  const lineKey = `${eclipseId} ${line}`;
-  const vertices =
-    verticesByLineKey.get(lineKey) ?? readCoarsePathLine(eclipseId, line).map(convertToVector);
-  verticesByLineKey.set(lineKey, vertices);
-  return vertices;
-}
+const getVertices = memoize(
+  (eclipseId: string, line: PathLine) => readCoarsePathLine(eclipseId, line).map(convertToVector),
+  { cacheKey: ([eclipseId, line]) => `${eclipseId} ${line}` },
+);
 
 function findNearestIndex(vertices: Vector[], target: Vector): number {
   let nearestIndex = 0;
@@ -68,11 +56,7 @@ function projectOnArc(start: Vector, end: Vector, target: Vector): Vector | null
   const endWeight = endCosine - startCosine * arcCosine;
   if (endWeight <= 0) return null;
   const fraction = clamp(endWeight / (startWeight + endWeight), 0, 1);
-  return {
-    x: interpolateLinear(start.x, end.x, fraction),
-    y: interpolateLinear(start.y, end.y, fraction),
-    z: interpolateLinear(start.z, end.z, fraction),
-  };
+  return interpolateVector(start, end, fraction);
 }
 
 /** The nearest point of the bundled coarse `line`; null if the eclipse has no such line. */

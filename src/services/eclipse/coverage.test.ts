@@ -16,6 +16,6 @@ test('equal discs one radius apart overlap by 2/3 - √3/2π', () => {
   expect(computeObscuration(1, 1)).toBeCloseTo(2 / 3 - Math.sqrt(3) / (2 * Math.PI), 12);
 });
 
-test('the obscuration is continuous where the ring closes', () => {
+test('the obscuration is continuous at the start of annularity', () => {
   expect(computeObscuration(0.9, 0.1 + 1e-12)).toBeCloseTo(0.81, 6);
 });

@@ -5,6 +5,7 @@ import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 
 import { anywhereArbitrary, createNearLimitArbitrary } from '../../../test/eclipseArbitraries';
+import { LUXOR_CENTRE_LINE } from '../../../test/locations';
 import { getEclipse } from '@/db/eclipses';
 import { RADIANS_PER_DEGREE, wrapDegrees } from '@/utils/geodesy';
 import { isWithinInterval, type TimeInterval } from '@/utils/time';
@@ -17,7 +18,7 @@ import { CONTACT_NAMES } from './types';
 /** Below this magnitude a small error in the shadow's position moves a contact by much more. */
 const GRAZING_MAGNITUDE = 0.05;
 
-function solve(
+function solveGeometry(
   eclipseId: string,
   latitude: number,
   longitude: number,
@@ -37,7 +38,7 @@ describe('against JPL DE421, solved without Besselian elements', () => {
   const rows: Record<string, string>[] = parse(readFileSync(fixturePath), { columns: true });
   const cases = rows.map((row) => ({
     row,
-    geometry: solve(row.eclipse_id, +row.latitude, +row.longitude, +row.elevation_m),
+    geometry: solveGeometry(row.eclipse_id, +row.latitude, +row.longitude, +row.elevation_m),
   }));
 
   test('the type agrees at every location', () => {
@@ -77,26 +78,33 @@ test('a location that the penumbra misses has no geometry', () => {
 });
 
 test('totality lasts 382.65 s on the centre line near Luxor in 2027', () => {
-  const { visibleCentralInterval } = solve('2027-08-02', 25.8, 32.75);
+  const { visibleCentralInterval } = solveGeometry(
+    '2027-08-02',
+    LUXOR_CENTRE_LINE.latitude,
+    LUXOR_CENTRE_LINE.longitude,
+  );
 
   expect(getDurationS(visibleCentralInterval)).toBeCloseTo(382.65, 1);
 });
 
-test('the 2031 hybrid is total in the middle of its path and annular in Panama', () => {
-  expect(solve('2031-11-14', -0.6322, -137.6622).visibleType).toBe('total');
-  expect(solve('2031-11-14', 7.75, -80.5).visibleType).toBe('annular');
+test('the 2031 hybrid is total in the middle of its path', () => {
+  expect(solveGeometry('2031-11-14', -0.6322, -137.6622).visibleType).toBe('total');
+});
+
+test('the 2031 hybrid is annular in Panama', () => {
+  expect(solveGeometry('2031-11-14', 7.75, -80.5).visibleType).toBe('annular');
 });
 
 describe('the horizon', () => {
-  test('sunset cuts the ring in Barcelona in 2028 to 5 min 44 s', () => {
-    const { visibleCentralInterval, sunset } = solve('2028-01-26', 41.3874, 2.1686);
+  test('sunset clips annularity in Barcelona in 2028 to 5 min 44 s', () => {
+    const { visibleCentralInterval, sunset } = solveGeometry('2028-01-26', 41.3874, 2.1686);
 
     expect(visibleCentralInterval?.endMs).toBe(sunset?.timeMs);
     expect(Math.abs(getDurationS(visibleCentralInterval) - 344)).toBeLessThan(1);
   });
 
-  test('a ring that begins after sunset is seen as a partial eclipse', () => {
-    expect(solve('2028-01-26', 39.8885, 4.2658)).toMatchObject({
+  test('annularity that begins after sunset is seen as a partial eclipse', () => {
+    expect(solveGeometry('2028-01-26', 39.8885, 4.2658)).toMatchObject({
       geometricType: 'annular',
       visibleType: 'partial',
       visibleCentralInterval: null,
@@ -104,14 +112,18 @@ describe('the horizon', () => {
   });
 
   test('an eclipse that begins after sunset is not visible', () => {
-    expect(solve('2027-02-06', 25.7, 32.64)).toMatchObject({
+    expect(solveGeometry('2027-02-06', 25.7, 32.64)).toMatchObject({
       visibleType: 'none',
       visibleIntervals: [],
     });
   });
 
   test('an eclipse is visible when the Sun rises and sets between two contacts', () => {
-    const { contacts, sunrise, sunset, visibleIntervals } = solve('2029-01-14', 69.554, -89.521);
+    const { contacts, sunrise, sunset, visibleIntervals } = solveGeometry(
+      '2029-01-14',
+      69.554,
+      -89.521,
+    );
 
     for (const contact of [contacts.c1, contacts.max, contacts.c4]) {
       expect(contact.altitudeDeg).toBeLessThan(HORIZON_ALTITUDE_DEG);
@@ -120,7 +132,11 @@ describe('the horizon', () => {
   });
 
   test('there are two visible intervals when the Sun sets and rises again', () => {
-    const { contacts, sunrise, sunset, visibleIntervals } = solve('2026-02-17', -77.1, -167);
+    const { contacts, sunrise, sunset, visibleIntervals } = solveGeometry(
+      '2026-02-17',
+      -77.1,
+      -167,
+    );
 
     expect(visibleIntervals).toEqual([
       { startMs: contacts.c1.timeMs, endMs: sunset?.timeMs },
@@ -128,7 +144,7 @@ describe('the horizon', () => {
     ]);
   });
 
-  test('the visible intervals hold exactly the times with the Sun up', () => {
+  test('the visible intervals contain exactly the times with the Sun up', () => {
     const property = fc.property(anywhereArbitrary, fc.nat(99), ({ eclipse, observer }, step) => {
       const geometry = computeLocalGeometry(eclipse, observer);
       fc.pre(geometry !== null);
@@ -183,15 +199,15 @@ describe('robustness', () => {
         outsideLatitude = latitude;
       }
     }
-    const { c1, c4 } = solve(eclipse.id, insideLatitude, 10).contacts;
+    const { c1, c4 } = solveGeometry(eclipse.id, insideLatitude, 10).contacts;
 
     expect(c4.timeMs - c1.timeMs).toBeGreaterThanOrEqual(0);
     expect(c4.timeMs - c1.timeMs).toBeLessThan(30_000);
   });
 
   test('longitudes 180 and -180 give the same times', () => {
-    expect(solve('2031-11-14', 10, 180).contacts.c1.timeMs).toBeCloseTo(
-      solve('2031-11-14', 10, -180).contacts.c1.timeMs,
+    expect(solveGeometry('2031-11-14', 10, 180).contacts.c1.timeMs).toBeCloseTo(
+      solveGeometry('2031-11-14', 10, -180).contacts.c1.timeMs,
       0,
     );
   });

@@ -1,6 +1,7 @@
 import type { PathLine } from '@/db/eclipsePaths';
 import type { BesselianElements, Eclipse } from '@/db/eclipses';
 import {
+  computeDestination,
   computeBearingDeg,
   computeDistanceKm,
   type GeoPoint,
@@ -11,7 +12,6 @@ import { type CoarseLinePoint, findCoarseLinePoint } from './coarseLinePoint';
 import { solveMaximum } from './contacts';
 import { computeCrossTrackGradient, computeCrossTrackOffset } from './crossTrack';
 import { computeGeocentricPosition } from './geocentricPosition';
-import { computeDestination } from './greatCircle';
 import type { Observer } from './types';
 
 /** Beyond this distance the coarse line alone is accurate to 0.2% at sea level. */
@@ -29,7 +29,7 @@ export interface LinePoint extends CoarseLinePoint {
 
 /**
  * Newton's method on the ground. Each step moves across `line` until the cross-track offset is 0,
- * and along it until the observer is abreast. Returns null if the steps do not converge.
+ * and along it until the along-track offset is 0. Returns null if the steps do not converge.
  */
 function refineLinePoint(
   elements: BesselianElements,

@@ -4,8 +4,8 @@ import { createGuideSample, getSampleInterval, type GuideSample } from '../../..
 import { createUniformArbitrary } from '../../../test/eclipseArbitraries';
 import { type GuideLocation, guideLocationArbitrary } from '../../../test/guideArbitraries';
 import { getEclipse } from '@/db/eclipses';
-import { computeDestination } from '@/services/eclipse/greatCircle';
 import { computeSkyState } from '@/services/eclipse/skyState';
+import { computeDestination } from '@/utils/geodesy';
 import { isWithinInterval, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
 import {

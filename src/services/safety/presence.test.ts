@@ -1,5 +1,5 @@
 import type { PositionFix } from '@/services/adapters/locationProvider';
-import { computeDestination } from '@/services/eclipse/greatCircle';
+import { computeDestination } from '@/utils/geodesy';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
 import {

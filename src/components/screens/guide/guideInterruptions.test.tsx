@@ -7,7 +7,7 @@ import {
 } from '../../../../dev/guideSamples';
 import type { Scenario } from '../../../../dev/scenario';
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
-import { computeDestination } from '@/services/eclipse/greatCircle';
+import { computeDestination } from '@/utils/geodesy';
 import { MS_PER_MINUTE } from '@/utils/time';
 
 const tarifa = createGuideSample('Tarifa');

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { AlertSettingsSection } from '@/components/alerts/AlertSettingsSection';
-import { SafetySheet } from '@/components/firstLaunch/SafetySheet';
+import { SafetyRulesSheet } from '@/components/firstLaunch/SafetyRulesSheet';
 import { UsageReportSwitch } from '@/components/firstLaunch/UsageReportSwitch';
 import type { ScreenProps } from '@/components/navigation/screenProps';
 import { StorageNotice } from '@/components/places/StorageNotice';
@@ -56,7 +56,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           />
         </ListCard>
       </Section>
-      {openSheet === 'safety' && <SafetySheet title={t('safety.title')} onClose={closeSheet} />}
+      {openSheet === 'safety' && (
+        <SafetyRulesSheet title={t('safety.title')} onClose={closeSheet} />
+      )}
       {openSheet === 'deleteAll' && <DeleteAllPlacesSheet onClose={closeSheet} />}
     </Screen>
   );

@@ -22,16 +22,16 @@ const RULES = [
   { key: 'children', icon: 'people-outline' },
 ] as const satisfies { key: string; icon: IconName }[];
 
-/** Of the window, so that a small phone keeps its room for the rules. */
+/** Relative to the window height, so that the drawing shrinks on a small screen. */
 const DRAWING_HEIGHT_FRACTION = 0.135;
 
-interface SafetySheetProps {
+interface SafetyRulesSheetProps {
   title: string;
   onClose(): void;
 }
 
 /** The usage-report switch is in the fixed footer, so that it is seen without scrolling. */
-export function SafetySheet({ title, onClose }: SafetySheetProps): ReactElement {
+export function SafetyRulesSheet({ title, onClose }: SafetyRulesSheetProps): ReactElement {
   const { t } = useFormatter();
   const { colors } = useTheme();
   const { height: windowHeight } = useWindowDimensions();

@@ -1,6 +1,6 @@
-import { interpolateLinear } from '@/utils/math';
+import { interpolateLinear } from './math';
 
-/** In the phone's axes: x to its right edge, y to its top edge and z out of its screen. */
+/** Cartesian components in a right-handed frame. */
 export interface Vector {
   x: number;
   y: number;
