@@ -1,27 +1,36 @@
-// Regenerates data/generated/. Usage: npm run build:data [-- NAME...]
+// Regenerates data/generated/. Usage: npm run build:data [-- NAME... --terrain DIRECTORY]
 import { execFileSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 
 const BUILDER_DIRECTORY = path.join(__dirname, 'data');
 const BUILDER_SUFFIX = '.build.ts';
 
-const requestedNames = process.argv.slice(2);
+const { positionals: requestedNames, values: options } = parseArgs({
+  allowPositionals: true,
+  options: { terrain: { type: 'string' } },
+});
+const builderArguments = options.terrain ? ['--terrain', options.terrain] : [];
+
 // A builder may read the output of those before it, so the file names start with a sequence number.
-const builderFileNames = readdirSync(BUILDER_DIRECTORY)
+const fileNames = readdirSync(BUILDER_DIRECTORY)
   .filter((fileName) => fileName.endsWith(BUILDER_SUFFIX))
-  .filter(
-    (fileName) =>
-      requestedNames.length === 0 || requestedNames.some((name) => fileName.includes(name)),
-  )
   .sort();
 
-if (builderFileNames.length === 0) {
-  throw new Error(`No builder in ${BUILDER_DIRECTORY} matches "${requestedNames.join(' ')}"`);
+for (const name of requestedNames) {
+  if (!fileNames.some((fileName) => fileName.includes(name))) {
+    throw new Error(`No builder matches "${name}"; expected part of: ${fileNames.join(', ')}`);
+  }
 }
-for (const fileName of builderFileNames) {
+
+const isRequested = (fileName: string): boolean =>
+  requestedNames.length === 0 || requestedNames.some((name) => fileName.includes(name));
+
+for (const fileName of fileNames.filter(isRequested)) {
   console.log(fileName);
-  execFileSync(process.execPath, ['--import', 'tsx', path.join(BUILDER_DIRECTORY, fileName)], {
+  const builderPath = path.join(BUILDER_DIRECTORY, fileName);
+  execFileSync(process.execPath, ['--import', 'tsx', builderPath, ...builderArguments], {
     stdio: 'inherit',
   });
 }

@@ -3,11 +3,11 @@ import { encode } from '@googlemaps/polyline-codec';
 import type { CoarsePathLines } from '@/db/coarsePathLines';
 import type { EncodedPathFeature } from '@/db/eclipsePaths';
 import { getEclipses } from '@/db/eclipses';
-import { encodeGeometry } from '@/db/encodedGeometry';
 import type { GeoPoint } from '@/utils/geodesy';
 
-import { writeGeneratedJson } from './generatedFiles';
+import { writeGeneratedDirectory, writeGeneratedJson } from './generatedFiles';
 import { buildEclipsePath } from './paths/buildEclipsePath';
+import { encodeGeometry } from './paths/encodeGeometry';
 import { tracePathLines } from './paths/pathLines';
 
 /** A segment's error grows with the square of its length, here from 25 m to 900 m. */
@@ -21,16 +21,16 @@ function encodeCoarseLine(line: GeoPoint[]): string {
   );
 }
 
+const featuresByEclipseId: Record<string, EncodedPathFeature[]> = {};
 const coarseLines: CoarsePathLines = {};
 for (const eclipse of getEclipses()) {
   const lines = eclipse.type === 'partial' ? null : tracePathLines(eclipse);
-  const features = buildEclipsePath(eclipse, lines).features.map(
+  featuresByEclipseId[eclipse.id] = buildEclipsePath(eclipse, lines).features.map(
     ({ properties, geometry }): EncodedPathFeature => ({
       properties,
       geometry: encodeGeometry(geometry),
     }),
   );
-  writeGeneratedJson(`paths/${eclipse.id}.json`, features);
   if (lines) {
     coarseLines[eclipse.id] = {
       northLimit: encodeCoarseLine(lines.northLimit),
@@ -39,4 +39,5 @@ for (const eclipse of getEclipses()) {
     };
   }
 }
+writeGeneratedDirectory('paths', featuresByEclipseId);
 writeGeneratedJson('coarsePathLines.json', coarseLines);

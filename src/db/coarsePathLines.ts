@@ -1,6 +1,6 @@
 import { decode } from '@googlemaps/polyline-codec';
+import memoize from 'memoize';
 
-import { createLazyLoader } from '@/utils/createLazyLoader';
 import type { GeoPoint } from '@/utils/geodesy';
 
 import type { PathLine } from './eclipsePaths';
@@ -8,7 +8,7 @@ import type { PathLine } from './eclipsePaths';
 /** Encoded polylines of [latitude, longitude] pairs, by eclipse id. Partial eclipses are absent. */
 export type CoarsePathLines = Record<string, Record<PathLine, string>>;
 
-const getEncodedLines = createLazyLoader<CoarsePathLines>(() =>
+const getEncodedLines = memoize((): CoarsePathLines =>
   require('../../data/generated/coarsePathLines.json'),
 );
 

@@ -1,6 +1,8 @@
+import { decode } from '@googlemaps/polyline-codec';
 import type { Feature, FeatureCollection, MultiLineString, MultiPolygon, Point } from 'geojson';
+import memoize from 'memoize';
 
-import { decodeGeometry, type EncodedGeometry } from './encodedGeometry';
+import pathLoaders from '../../data/generated/paths';
 
 /** North is the left of the shadow's motion. */
 export type PathLine = 'northLimit' | 'centreLine' | 'southLimit';
@@ -56,57 +58,39 @@ export interface EclipsePath extends FeatureCollection {
   features: PathFeature[];
 }
 
-/** A feature as it is stored. */
+/**
+ * Hermes compiles each position of a nested array to several instructions, so lines are stored as
+ * encoded polylines of [longitude, latitude] pairs, with five decimals.
+ */
+export type EncodedGeometry = { point: string } | { lines: string[] } | { polygons: string[][] };
+
 export interface EncodedPathFeature {
   properties: PathFeatureProperties;
   geometry: EncodedGeometry;
 }
 
-// The bundler needs a literal path in each call.
-const PATH_LOADERS = new Map<string, () => EncodedPathFeature[]>([
-  ['2026-02-17', () => require('../../data/generated/paths/2026-02-17.json')],
-  ['2026-08-12', () => require('../../data/generated/paths/2026-08-12.json')],
-  ['2027-02-06', () => require('../../data/generated/paths/2027-02-06.json')],
-  ['2027-08-02', () => require('../../data/generated/paths/2027-08-02.json')],
-  ['2028-01-26', () => require('../../data/generated/paths/2028-01-26.json')],
-  ['2028-07-22', () => require('../../data/generated/paths/2028-07-22.json')],
-  ['2029-01-14', () => require('../../data/generated/paths/2029-01-14.json')],
-  ['2029-06-12', () => require('../../data/generated/paths/2029-06-12.json')],
-  ['2029-07-11', () => require('../../data/generated/paths/2029-07-11.json')],
-  ['2029-12-05', () => require('../../data/generated/paths/2029-12-05.json')],
-  ['2030-06-01', () => require('../../data/generated/paths/2030-06-01.json')],
-  ['2030-11-25', () => require('../../data/generated/paths/2030-11-25.json')],
-  ['2031-05-21', () => require('../../data/generated/paths/2031-05-21.json')],
-  ['2031-11-14', () => require('../../data/generated/paths/2031-11-14.json')],
-  ['2032-05-09', () => require('../../data/generated/paths/2032-05-09.json')],
-  ['2032-11-03', () => require('../../data/generated/paths/2032-11-03.json')],
-  ['2033-03-30', () => require('../../data/generated/paths/2033-03-30.json')],
-  ['2033-09-23', () => require('../../data/generated/paths/2033-09-23.json')],
-  ['2034-03-20', () => require('../../data/generated/paths/2034-03-20.json')],
-  ['2034-09-12', () => require('../../data/generated/paths/2034-09-12.json')],
-  ['2035-03-09', () => require('../../data/generated/paths/2035-03-09.json')],
-  ['2035-09-02', () => require('../../data/generated/paths/2035-09-02.json')],
-]);
+function decodeGeometry(encoded: EncodedGeometry): PathFeature['geometry'] {
+  if ('point' in encoded) return { type: 'Point', coordinates: decode(encoded.point)[0] };
+  if ('lines' in encoded) {
+    return { type: 'MultiLineString', coordinates: encoded.lines.map((line) => decode(line)) };
+  }
+  return {
+    type: 'MultiPolygon',
+    coordinates: encoded.polygons.map((rings) => rings.map((ring) => decode(ring))),
+  };
+}
 
-const pathsByEclipseId = new Map<string, EclipsePath>();
-
-function loadPath(eclipseId: string): EclipsePath {
-  const loadFeatures = PATH_LOADERS.get(eclipseId);
+/** Loads the path on first use and returns the same object on every call. */
+export const getEclipsePath = memoize((eclipseId: string): EclipsePath => {
+  const loadFeatures = pathLoaders.get(eclipseId);
   if (!loadFeatures) throw new Error(`No path for eclipseId "${eclipseId}"`);
   // Decoding keeps the geometry type, which the builder matched to each kind.
-  const features = loadFeatures().map(
+  const features = (loadFeatures() as EncodedPathFeature[]).map(
     ({ properties, geometry }) =>
       ({ type: 'Feature', properties, geometry: decodeGeometry(geometry) }) as PathFeature,
   );
   return { type: 'FeatureCollection', features };
-}
-
-/** Loads the path on first use and returns the same object on every call. */
-export function getEclipsePath(eclipseId: string): EclipsePath {
-  const path = pathsByEclipseId.get(eclipseId) ?? loadPath(eclipseId);
-  pathsByEclipseId.set(eclipseId, path);
-  return path;
-}
+});
 
 /** Returns the features of one kind, with their geometry and properties typed. */
 export function getPathFeatures<Kind extends PathFeatureKind>(

@@ -1,12 +1,12 @@
-import { createLazyLoader } from '@/utils/createLazyLoader';
+import memoize from 'memoize';
 
 export type SafeTownRow = [placeId: number, latitude: number, longitude: number];
 
-const loadData = createLazyLoader<Record<string, SafeTownRow[]>>(() =>
+const getRowsByEclipseId = memoize((): Record<string, SafeTownRow[]> =>
   require('../../data/generated/safeTowns.json'),
 );
 
 /** The gazetteer places that satisfy `isSafeTown`, evaluated at build time. */
 export function getSafeTownRows(eclipseId: string): SafeTownRow[] {
-  return loadData()[eclipseId];
+  return getRowsByEclipseId()[eclipseId];
 }

@@ -18,7 +18,7 @@ import { computeVisibleDurationS, computeVisibleObscurationPercent } from './sea
 
 const BOUNDARY_TOLERANCE_KM = 0.05;
 
-/** Leaves out the vertices that the cut at the antimeridian added. */
+/** Excludes the vertices that the cut at the antimeridian added. */
 function getTracedPoints(lines: Position[][]): GeoPoint[] {
   return lines
     .flat()
@@ -31,7 +31,7 @@ function getMedian(values: number[]): number {
 }
 
 test.each(CENTRAL_ECLIPSES)(
-  'a point is in the band of $id exactly when it sees a central phase',
+  'a point is in the band of $id exactly when its central phase is visible',
   (eclipse) => {
     const [{ geometry }] = getPathFeatures(getEclipsePath(eclipse.id), 'pathPolygon');
     const rings = geometry.coordinates.flat();

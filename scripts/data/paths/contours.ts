@@ -45,7 +45,7 @@ function findEntryPoints(isInside: Region, line: GeoPoint[]): GeoPoint[] {
   });
 }
 
-/** Each contour is one or more loops around stretches of `centreLine`. */
+/** Each contour is one or more loops around sections of `centreLine`. */
 export function traceDurationContours(eclipse: Eclipse, centreLine: GeoPoint[]): Contour[] {
   const durationsS = centreLine.map((point) => computeVisibleDurationS(eclipse, point));
   return selectDurationLevelsS(Math.max(0, ...durationsS)).map((level) => {

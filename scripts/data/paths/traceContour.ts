@@ -35,7 +35,7 @@ export function bisect(isMatch: (value: number) => boolean, match: number, misma
   return lastMatch;
 }
 
-/** The point at `stepKm` from `origin` where the contour leads on, nearest to `bearingDeg`. */
+/** The point at `stepKm` from `origin` on the contour, nearest to `bearingDeg`. */
 export function findNextPoint(
   isInside: Region,
   origin: GeoPoint,

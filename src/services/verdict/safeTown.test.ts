@@ -15,7 +15,7 @@ test.each([
   ['partial', 'Madrid', '2027-08-02'],
   ['past the sunset end', 'Maó', '2028-01-26'],
 ])(
-  'a spot %s gets the town that a search of the whole gazetteer finds',
+  'for a location that is %s, the result equals a search of the whole gazetteer',
   (_title, text, eclipseId) => {
     const expected = findNearestPlace(findLocation(text), 500, ({ id }) =>
       isSafeTown(getEclipse(eclipseId), getPlace(id)),
@@ -41,7 +41,7 @@ test('a partial location more than 500 km from the path gets no safe town', () =
   expect(findTown('Bilbao')).toBeNull();
 });
 
-test('a town whose ring is cut by sunset is not safe', () => {
+test('a town whose annularity is clipped by sunset is not safe', () => {
   const { place } = findNearestPlace(findLocation('Barcelona'), 1);
   expect(isSafeTown(getEclipse('2028-01-26'), place)).toBe(false);
 });

@@ -26,7 +26,7 @@ function isPopulous({ population, countryCode }: Place): boolean {
   return population === 0 ? countryCode !== 'ES' : population >= MIN_POPULATION;
 }
 
-/** A town well inside the path that sees the whole central phase above its horizon. */
+/** A town at least 5 km inside the path whose whole central phase is above the horizon. */
 export function isSafeTown(eclipse: Eclipse, place: Place): boolean {
   if (place.isDistrict || !isPopulous(place)) return false;
   const { centralPhase, limit, visible } = getCircumstances(eclipse, createPlaceLocation(place));
