@@ -15,10 +15,10 @@ export interface AppPage {
 }
 
 /** Launches the Chromium that CHROMIUM_PATH names, else the one on PATH. */
-export function launchChromium(): Promise<Browser> {
+export function launchChromium(args: string[] = []): Promise<Browser> {
   const executablePath =
     process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  return chromium.launch({ executablePath });
+  return chromium.launch({ executablePath, args });
 }
 
 function buildLaunchUrl(serverUrl: string, options: LaunchOptions | null): string {

@@ -7,6 +7,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const REPOSITORY_DIRECTORY = path.join(__dirname, '../..');
 const START_TIMEOUT_MS = 120_000;
 
+export const EXPO_ENVIRONMENT = {
+  ...process.env,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+};
+
 export interface DevServer {
   url: string;
   stopServer(): void;
@@ -32,13 +40,7 @@ export async function startDevServer(): Promise<DevServer> {
     {
       cwd: REPOSITORY_DIRECTORY,
       stdio: ['ignore', 'ignore', 'inherit'],
-      env: {
-        ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_UNSTABLE_HEADLESS: '1',
-        BROWSER: 'none',
-      },
+      env: EXPO_ENVIRONMENT,
     },
   );
   const stopServer = (): void => void metro.kill();
