@@ -7,7 +7,8 @@ import {
   type PolygonIndex,
 } from '@/db/polygonIndex';
 import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from '@/utils/geodesy';
-import { packColumn, packLists } from '@/utils/packedColumn';
+
+import { packColumn, packLists } from './packColumn';
 
 export interface LabelledPolygon {
   label: number;

@@ -7,6 +7,6 @@ test('a country has a name in each language', () => {
   ]);
 });
 
-test('an unknown code stands for itself', () => {
+test('an unknown code is returned unchanged', () => {
   expect(getCountryName('ZZ', 'en')).toBe('ZZ');
 });

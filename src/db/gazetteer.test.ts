@@ -90,7 +90,7 @@ describe('findLargestPlaces', () => {
     expect(labels.map(({ name }) => name.en)).toEqual(expect.arrayContaining(['Suva', 'Apia']));
   });
 
-  test('leaves out city districts', () => {
+  test('excludes city districts', () => {
     const labels = findLargestPlaces({ west: -3.75, south: 40.38, east: -3.65, north: 40.47 }, 5);
     expect(labels.map(({ name }) => name.en)).toEqual(['Madrid']);
   });

@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
+import memoize from 'memoize';
 
-import { createLazyLoader } from '@/utils/createLazyLoader';
 import {
   computeDistanceKm,
   type GeoPoint,
@@ -54,7 +54,7 @@ interface QuadtreeNode {
 
 const ROOT_NODE: QuadtreeNode = { nodeId: 0, bounds: WORLD_BOUNDS };
 
-export const loadGazetteer = createLazyLoader<GazetteerData>(() =>
+export const loadGazetteer = memoize((): GazetteerData =>
   require('../../data/generated/gazetteer.json'),
 );
 

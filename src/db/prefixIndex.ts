@@ -1,4 +1,4 @@
-import { getColumnLength, packColumn, type PackedColumn, readColumn } from '@/utils/packedColumn';
+import { getColumnLength, type PackedColumn, readColumn } from '@/utils/packedColumn';
 
 /** Entries of a normalised key and an id, sorted by key, in blocks of `ENTRIES_PER_BLOCK`. */
 export interface PrefixIndex {
@@ -17,8 +17,8 @@ export interface EntryRange {
   end: number;
 }
 
-const ENTRIES_PER_BLOCK = 64;
-const SHARED_LENGTH_MARKERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+export const ENTRIES_PER_BLOCK = 64;
+export const SHARED_LENGTH_MARKERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const CODED_KEY_PATTERN = /[A-Z][^A-Z]*/g;
 const FIRST_CODED_KEY_PATTERN = /^A([^A-Z]*)/;
 
@@ -26,40 +26,12 @@ const FIRST_CODED_KEY_PATTERN = /^A([^A-Z]*)/;
 const LOWEST_CHARACTER = ' ';
 const HIGHEST_CHARACTER = '\uffff';
 
-function encodeKeys(keys: string[]): string {
-  return keys
-    .map((key, index) => {
-      const previousKey = keys[index - 1] ?? '';
-      const maxLength = Math.min(key.length, SHARED_LENGTH_MARKERS.length - 1);
-      let length = 0;
-      while (length < maxLength && key[length] === previousKey[length]) length++;
-      return SHARED_LENGTH_MARKERS[length] + key.slice(length);
-    })
-    .join('');
-}
-
 function decodeKeys(keyBlock: string): string[] {
   let key = '';
   return (keyBlock.match(CODED_KEY_PATTERN) ?? []).map((codedKey) => {
     key = key.slice(0, SHARED_LENGTH_MARKERS.indexOf(codedKey[0])) + codedKey.slice(1);
     return key;
   });
-}
-
-/** Builds the index from keys that `normalizeSearchText` returned. */
-export function buildPrefixIndex(entries: { key: string; id: number }[]): PrefixIndex {
-  const sortedEntries = [...entries].sort((first, second) => {
-    if (first.key === second.key) return first.id - second.id;
-    return first.key < second.key ? -1 : 1;
-  });
-  const blocks = Array.from({ length: Math.ceil(entries.length / ENTRIES_PER_BLOCK) }, (_, index) =>
-    sortedEntries.slice(index * ENTRIES_PER_BLOCK, (index + 1) * ENTRIES_PER_BLOCK),
-  );
-  return {
-    keyBlocks: blocks.map((block) => encodeKeys(block.map(({ key }) => key))),
-    ids: packColumn(sortedEntries.map(({ id }) => id)),
-    blockMinimumIds: packColumn(blocks.map((block) => Math.min(...block.map(({ id }) => id)))),
-  };
 }
 
 /** Counts the entries whose key sorts before `key`. */

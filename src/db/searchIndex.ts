@@ -1,4 +1,5 @@
-import { createLazyLoader } from '@/utils/createLazyLoader';
+import memoize from 'memoize';
+
 import { readColumn } from '@/utils/packedColumn';
 
 import { loadGazetteer } from './gazetteer';
@@ -15,7 +16,7 @@ export interface SearchIndex {
   regionTerms: string[];
 }
 
-export const loadSearchIndex = createLazyLoader<SearchIndex>(() =>
+export const loadSearchIndex = memoize((): SearchIndex =>
   require('../../data/generated/searchIndex.json'),
 );
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 
 import type { ObserverLocation } from '@/db/observerLocation';
 import { getResultLocations } from '@/services/search/resultLocations';
@@ -9,7 +9,7 @@ import {
 } from '@/services/search/searchLocations';
 
 interface Search {
-  /** The trimmed text that `result` answers. It trails the field, so typing is never held up. */
+  /** The trimmed text that produced `result`. It is deferred, so a search never blocks input. */
   query: string;
   result: SearchResult;
   locations: ObserverLocation[];
@@ -19,8 +19,6 @@ export function useSearch(text: string): Search {
   // The data loads while the keyboard opens, before the first keystroke.
   useEffect(() => preloadSearchIndex(), []);
   const query = useDeferredValue(text.trim());
-  return useMemo(() => {
-    const result = searchLocations(query);
-    return { query, result, locations: getResultLocations(result) };
-  }, [query]);
+  const result = searchLocations(query);
+  return { query, result, locations: getResultLocations(result) };
 }

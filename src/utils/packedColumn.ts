@@ -11,29 +11,8 @@ export interface PackedColumn {
 }
 
 /** The digits are the printable ASCII characters from "!" to "~". */
-const ZERO_CHAR_CODE = 33;
-const RADIX = 94;
-
-export function packColumn(values: number[]): PackedColumn {
-  const invalidValue = values.find((value) => !Number.isSafeInteger(value));
-  if (invalidValue !== undefined) throw new Error(`values holds the non-integer ${invalidValue}`);
-
-  const minimum = values.reduce((lowest, value) => Math.min(lowest, value), values[0] ?? 0);
-  const maximum = values.reduce((highest, value) => Math.max(highest, value), minimum);
-  let width = 1;
-  while (RADIX ** width <= maximum - minimum) width++;
-
-  const digits = values.map((value) => packInteger(value - minimum, width)).join('');
-  return { minimum, width, digits };
-}
-
-function packInteger(value: number, width: number): string {
-  let digits = '';
-  for (let rest = value; digits.length < width; rest = Math.floor(rest / RADIX)) {
-    digits = String.fromCharCode(ZERO_CHAR_CODE + (rest % RADIX)) + digits;
-  }
-  return digits;
-}
+export const ZERO_CHAR_CODE = 33;
+export const RADIX = 94;
 
 export function readColumn({ minimum, width, digits }: PackedColumn, index: number): number {
   let value = 0;
@@ -51,12 +30,6 @@ export function getColumnLength({ width, digits }: PackedColumn): number {
 export interface PackedLists {
   starts: PackedColumn;
   values: PackedColumn;
-}
-
-export function packLists(lists: number[][]): PackedLists {
-  const starts = [0];
-  for (const list of lists) starts.push(starts[starts.length - 1] + list.length);
-  return { starts: packColumn(starts), values: packColumn(lists.flat()) };
 }
 
 export function readList({ starts, values }: PackedLists, index: number): number[] {

@@ -1,7 +1,7 @@
-import { buildPrefixIndex } from '@/db/prefixIndex';
 import type { SearchIndex } from '@/db/searchIndex';
 
 import { listAreaEntries, listCountryNames, listRegionNames } from './areaEntries';
+import { buildPrefixIndex } from './buildPrefixIndex';
 import { PATH_COUNTRY_CODES } from './mergeExtracts';
 import { listDisplayKeys, listNameKeys, listShortenedKeys } from './nameKeys';
 import type { RegionTable } from './packGazetteer';

@@ -1,3 +1,4 @@
+import { packColumn, packLists } from '../packColumn';
 import {
   type GazetteerData,
   type GeoBounds,
@@ -9,7 +10,7 @@ import {
   UNKNOWN_ELEVATION_M,
   WORLD_BOUNDS,
 } from '@/db/gazetteerFormat';
-import { packColumn, type PackedColumn, packLists } from '@/utils/packedColumn';
+import type { PackedColumn } from '@/utils/packedColumn';
 
 import type { SourcePlace } from './sourcePlace';
 

@@ -6,8 +6,8 @@ import { normalizeSearchText } from '@/utils/normalizeSearchText';
 
 export const MAX_RESULT_COUNT = 20;
 
-/** One reading of a query, normalised: a name, and regions or countries that the place is in. */
-interface Reading {
+/** One interpretation of a query, normalised: a name, and regions or countries that the place is in. */
+interface Interpretation {
   name: string;
   qualifiers: string[];
 }
@@ -21,7 +21,7 @@ const MAX_QUALIFIER_WORD_COUNT = 4;
 const POSTCODE_PATTERN = /\b\d{4,5}\b/g;
 
 /** Place ids ascend in search order, so the lowest ids of a tier are its best matches. */
-function findPlaceIds({ name, qualifiers }: Reading): number[] {
+function findPlaceIds({ name, qualifiers }: Interpretation): number[] {
   const { names, areas, laterWords } = loadSearchIndex();
   const spellings = expandAbbreviations(name);
   const tiers = [
@@ -49,30 +49,30 @@ function findPlaceIds({ name, qualifiers }: Reading): number[] {
 }
 
 /** "tarifa cadiz" is a name, or else the name "tarifa" in the region "cadiz". */
-function listUnpunctuatedReadings(text: string): Reading[] {
+function listUnpunctuatedInterpretations(text: string): Interpretation[] {
   const words = text.split(' ');
-  const readings: Reading[] = [{ name: text, qualifiers: [] }];
+  const interpretations: Interpretation[] = [{ name: text, qualifiers: [] }];
   for (let count = 1; count <= MAX_QUALIFIER_WORD_COUNT && count < words.length; count++) {
     const qualifier = words.slice(-count).join(' ');
-    readings.push({ name: words.slice(0, -count).join(' '), qualifiers: [qualifier] });
+    interpretations.push({ name: words.slice(0, -count).join(' '), qualifiers: [qualifier] });
   }
-  return readings;
+  return interpretations;
 }
 
-/** Lists the readings of `text`, likeliest first. */
-function listReadings(text: string): Reading[] {
+/** Lists the interpretations of `text`, likeliest first. */
+function listInterpretations(text: string): Interpretation[] {
   const [name, ...qualifiers] = text
     .split(/[,،()]/)
     .map(normalizeSearchText)
     .filter(Boolean);
   if (!name) return [];
-  if (qualifiers.length === 0) return listUnpunctuatedReadings(name);
+  if (qualifiers.length === 0) return listUnpunctuatedInterpretations(name);
 
-  const articleReadings = TRAILING_ARTICLE_PATTERN.test(qualifiers[0])
+  const articleInterpretations = TRAILING_ARTICLE_PATTERN.test(qualifiers[0])
     ? [{ name: `${qualifiers[0]} ${name}`, qualifiers: qualifiers.slice(1) }]
     : [];
   return [
-    ...articleReadings,
+    ...articleInterpretations,
     { name, qualifiers },
     // The comma is part of the name: "Saus, Camallera i Llampaies".
     { name: [name, ...qualifiers].join(' '), qualifiers: [] },
@@ -82,7 +82,7 @@ function listReadings(text: string): Reading[] {
 }
 
 /** For a name that matches nothing as typed: "11380 Tarifa", "Jerez de Frontera", "Torre Molinos". */
-function listLenientReadings(text: string): Reading[] {
+function listLenientInterpretations(text: string): Interpretation[] {
   const name = normalizeSearchText(text.replace(POSTCODE_PATTERN, ''));
   return [...new Set([name, removeLinkingWords(name), name.replaceAll(' ', '')])]
     .filter(Boolean)
@@ -96,8 +96,11 @@ function listLenientReadings(text: string): Reading[] {
  */
 export function searchPlaces(text: string): Place[] {
   const spellings = text.includes('/') ? [text, ...text.split('/', 2)] : [text];
-  for (const reading of [...spellings.flatMap(listReadings), ...listLenientReadings(text)]) {
-    const placeIds = findPlaceIds(reading);
+  for (const interpretation of [
+    ...spellings.flatMap(listInterpretations),
+    ...listLenientInterpretations(text),
+  ]) {
+    const placeIds = findPlaceIds(interpretation);
     if (placeIds.length > 0) return placeIds.map(getPlace);
   }
   return [];

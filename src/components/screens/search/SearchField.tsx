@@ -56,8 +56,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 4,
-    paddingRight: SCREEN_MARGIN,
+    paddingStart: 4,
+    paddingEnd: SCREEN_MARGIN,
     paddingVertical: 8,
   },
   field: {
@@ -65,17 +65,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingLeft: 14,
+    paddingStart: 14,
     borderRadius: CONTROL_RADIUS,
     borderWidth: 1,
   },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: 48,
     fontFamily: FONTS.regular,
     fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

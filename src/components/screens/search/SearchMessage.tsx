@@ -26,7 +26,7 @@ interface SearchMessageProps {
   onPickOnMap(): void;
 }
 
-/** What Search shows instead of rows: the invitation, "no match", or the fault in the query. */
+/** The state without rows: an empty query, no match, or an invalid query. */
 export function SearchMessage({
   query,
   result,

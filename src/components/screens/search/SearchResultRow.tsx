@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import { DenseText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -17,7 +17,7 @@ interface SearchResultRowProps {
   onSelect(location: ObserverLocation): void;
 }
 
-export const SearchResultRow = memo(function SearchResultRow({
+export function SearchResultRow({
   location,
   eclipse,
   onSelect,
@@ -43,4 +43,4 @@ export const SearchResultRow = memo(function SearchResultRow({
       />
     </DenseText>
   );
-});
+}

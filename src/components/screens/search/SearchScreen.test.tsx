@@ -28,7 +28,7 @@ test('an out-of-range latitude is named', async () => {
   expect(screen.getByText(/Latitude 96.5 is out of range/)).toBeOnTheScreen();
 });
 
-test('a query of 101 characters is refused with the limit', async () => {
+test('a query of 101 characters shows the length limit', async () => {
   await renderApp();
   await searchFromHome('a'.repeat(101));
   expect(screen.getByText('A search can have up to 100 characters.')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import type { ScreenProps } from '@/components/navigation/screenProps';
@@ -24,13 +24,10 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
   const hasDrawing = freeSize === null || freeSize.height >= MIN_HEIGHT_FOR_DRAWING;
   const eclipse = eclipseId === undefined ? null : getEclipse(eclipseId);
 
-  const openLocation = useCallback(
-    (location: ObserverLocation) => {
-      Keyboard.dismiss();
-      navigation.navigate('PlaceDetail', { location, eclipseId });
-    },
-    [navigation, eclipseId],
-  );
+  function openLocation(location: ObserverLocation): void {
+    Keyboard.dismiss();
+    navigation.navigate('PlaceDetail', { location, eclipseId });
+  }
 
   function openMap(): void {
     Keyboard.dismiss();

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
-import { getColumnLength, packColumn, packLists, readColumn, readList } from './packedColumn';
+import { getColumnLength, readColumn, readList } from '@/utils/packedColumn';
+
+import { packColumn, packLists } from './packColumn';
 
 test('a column returns the integers that were packed', () => {
   fc.assert(
@@ -18,7 +20,7 @@ test('a column gains a digit when its range reaches the radix', () => {
   expect([packColumn([5, 98]).width, packColumn([5, 99]).width]).toEqual([1, 2]);
 });
 
-test('packing a fraction names the value', () => {
+test('packing a non-integer throws an error that contains the value', () => {
   expect(() => packColumn([1, 2.5])).toThrow('2.5');
 });
 

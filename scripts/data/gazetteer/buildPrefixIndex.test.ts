@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
-import { buildPrefixIndex, findExactRange, findLowestIds, findPrefixRange } from './prefixIndex';
+import { findExactRange, findLowestIds, findPrefixRange } from '@/db/prefixIndex';
+
+import { buildPrefixIndex } from './buildPrefixIndex';
 
 // Few letters and many entries, so that ranges span several blocks.
 const anyKey = fc.string({ unit: fc.constantFrom('a', 'b', ' ', 'ق'), minLength: 1, maxLength: 4 });
