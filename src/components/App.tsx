@@ -8,7 +8,6 @@ import { StoresContext } from '@/hooks/useStores';
 import type { Route } from '@/services/navigation/routes';
 import type { Stores } from '@/services/stores/createStores';
 
-import { ForecastProvider } from './forecast/ForecastProvider';
 import { AppNavigator } from './navigation/AppNavigator';
 import { CrashBoundary } from './telemetry/CrashBoundary';
 import { ThemeProvider } from './ThemeProvider';
@@ -42,9 +41,7 @@ export function App({ pendingStores, initialRoutes = [] }: AppProps): ReactEleme
         <StoresContext value={stores}>
           <ThemeProvider>
             <CrashBoundary>
-              <ForecastProvider>
-                <AppNavigator initialRoutes={initialRoutes} />
-              </ForecastProvider>
+              <AppNavigator initialRoutes={initialRoutes} />
               <ToastView />
             </CrashBoundary>
           </ThemeProvider>

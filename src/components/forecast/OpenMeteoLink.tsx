@@ -1,21 +1,24 @@
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { MIN_TOUCH_SIZE } from '@/components/ui/metrics';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
 
 const OPEN_METEO_URL = 'https://open-meteo.com/';
-
-function openWebsite(): void {
-  // The call rejects on a phone without a browser, where the visible credit still names the source.
-  Linking.openURL(OPEN_METEO_URL).catch(() => undefined);
-}
 
 /** The attribution that Open-Meteo's licence requires beside its data. */
 export function OpenMeteoLink(): ReactElement {
   const { t } = useFormatter();
+  const { linking } = useServices();
+
+  function openWebsite(): void {
+    // The call rejects on a phone without a browser, where the credit still names the source.
+    linking.openUrl(OPEN_METEO_URL).catch(() => undefined);
+  }
+
   return (
     <Touchable role="link" onPress={openWebsite} style={styles.link}>
       <AppText variant="caption" color="textSecondary" style={styles.text}>

@@ -2,7 +2,8 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ForecastRequest } from '@/services/adapters/forecastClient';
 import type { Circumstances, VisibleEclipse } from '@/services/verdict/types';
 import type { GeoPoint } from '@/utils/geodesy';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
+import { getLocalMidnightMs } from '@/utils/localDay';
+import { MS_PER_HOUR } from '@/utils/time';
 
 import { RoundedPoint } from './roundedPoint';
 
@@ -25,9 +26,7 @@ export function getForecastWindow(
   if (!visible) return { status: 'notVisible' };
   if (nowMs >= visible.interval.endMs) return { status: 'past' };
 
-  const utcOffsetMs = utcOffsetMinutes * MS_PER_MINUTE;
-  const localDayIndex = Math.floor((visible.peak.timeMs + utcOffsetMs) / MS_PER_DAY);
-  const opensAtMs = (localDayIndex - FORECAST_LEAD_DAYS) * MS_PER_DAY - utcOffsetMs;
+  const opensAtMs = getLocalMidnightMs(visible.peak.timeMs, utcOffsetMinutes, -FORECAST_LEAD_DAYS);
   return nowMs < opensAtMs ? { status: 'notOpen', opensAtMs } : { status: 'open', visible };
 }
 

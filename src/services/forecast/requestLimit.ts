@@ -6,7 +6,7 @@ const REFETCH_INTERVAL_MS = 30 * MS_PER_MINUTE;
 /** `manual` is a press of "Try again"; every other request is `automatic`. */
 export type RequestTrigger = 'automatic' | 'manual';
 
-/** Every response starts the 30-minute interval. A request without one locks nobody out. */
+/** Every response starts the 30-minute interval. Without one, a manual retry has no delay. */
 const REQUEST_DELAYS_MS: Record<RequestOutcome, Record<RequestTrigger, number>> = {
   success: { automatic: REFETCH_INTERVAL_MS, manual: REFETCH_INTERVAL_MS },
   refused: { automatic: REFETCH_INTERVAL_MS, manual: REFETCH_INTERVAL_MS },

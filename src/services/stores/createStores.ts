@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 
 import { type ClockStore, createClockStore } from './clockStore';
+import { createForecastStore, type ForecastStore } from './forecastStore';
 import { createFormatterStore, type FormatterStore } from './formatterStore';
 import type { StoreContext } from './storeContext';
 import { createToastStore, type ToastStore } from './toastStore';
@@ -10,6 +11,7 @@ import { loadUserDataStore, type UserDataStore } from './userDataStore';
 export interface Stores {
   services: Services;
   clock: ClockStore;
+  forecast: ForecastStore;
   formatter: FormatterStore;
   toast: ToastStore;
   userData: UserDataStore;
@@ -24,12 +26,14 @@ export async function createStores(services: Services): Promise<Stores> {
 
   const userData = await loadUserDataStore(services);
   const clock = createClockStore(services);
+  const forecast = createForecastStore(context, userData, clock);
   const formatter = createFormatterStore(context, userData);
   const toast = createToastStore(context);
 
   return {
     services,
     clock,
+    forecast,
     formatter,
     toast,
     userData,

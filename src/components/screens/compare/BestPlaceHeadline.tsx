@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { ComparisonRow } from '@/services/places/comparison';
+import type { ComparisonRow } from '@/services/comparison/comparison';
 import { VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
 
 /** A longer label takes the smaller type size, to stay within two lines. */

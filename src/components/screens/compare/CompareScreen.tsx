@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,7 +18,7 @@ import {
   buildComparison,
   DEFAULT_SORT_ORDER,
   sortComparisonRows,
-} from '@/services/places/comparison';
+} from '@/services/comparison/comparison';
 
 import { BestPlaceHeadline } from './BestPlaceHeadline';
 import { ComparisonCard } from './ComparisonCard';
@@ -32,11 +32,8 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>): Re
   const [order, setOrder] = useState(DEFAULT_SORT_ORDER);
   const { eclipseId } = route.params;
   const eclipse = getEclipse(eclipseId);
-  const { rows, bestRow } = useMemo(
-    () => buildComparison(eclipse, savedPlaces),
-    [eclipse, savedPlaces],
-  );
-  const sortedRows = useMemo(() => sortComparisonRows(rows, order), [rows, order]);
+  const { rows, bestRow } = buildComparison(eclipse, savedPlaces);
+  const sortedRows = sortComparisonRows(rows, order);
 
   const addPlaceAction = {
     label: t('compare.addPlace'),

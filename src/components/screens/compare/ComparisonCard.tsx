@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { CloudCoverLabel } from '@/components/forecast/CloudCoverLabel';
@@ -12,16 +12,15 @@ import type { Eclipse } from '@/db/eclipses';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
-import { formatVerdictSummary } from '@/services/i18n/labels';
-import type { ComparisonRow } from '@/services/places/comparison';
+import type { ComparisonRow } from '@/services/comparison/comparison';
+import { formatLocationSummary } from '@/services/i18n/summaryText';
 import { VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
 import type { Circumstances } from '@/services/verdict/types';
-import { getSymbolVerdict } from '@/services/verdict/verdictRules';
 
 function DurationBar({ row }: { row: ComparisonRow }): ReactElement {
   const { colors } = useTheme();
   const { circumstances, barFraction } = row;
-  const summary = formatVerdictSummary(useFormatter(), circumstances);
+  const summary = formatLocationSummary(useFormatter(), row.summary).note;
   const color = colors[VERDICT_COLOR_TOKENS[circumstances.verdict]];
   return (
     <View style={styles.duration}>
@@ -95,11 +94,7 @@ interface ComparisonCardProps {
   isPrimary: boolean;
 }
 
-export const ComparisonCard = memo(function ComparisonCard({
-  row,
-  eclipse,
-  isPrimary,
-}: ComparisonCardProps): ReactElement {
+export function ComparisonCard({ row, eclipse, isPrimary }: ComparisonCardProps): ReactElement {
   const navigation = useAppNavigation();
   const { label, location } = row.savedPlace;
   const { verdict, visible } = row.circumstances;
@@ -111,7 +106,7 @@ export const ComparisonCard = memo(function ComparisonCard({
       <DenseText>
         <Card style={styles.card}>
           <View style={styles.titleLine}>
-            <VerdictGlyph verdict={getSymbolVerdict(row.circumstances)} size={28} />
+            <VerdictGlyph verdict={row.summary.symbolVerdict} size={28} />
             <View style={styles.nameColumn}>
               <View style={styles.name}>
                 <AppText variant="label" style={styles.label}>
@@ -129,7 +124,7 @@ export const ComparisonCard = memo(function ComparisonCard({
       </DenseText>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { gap: 8, paddingHorizontal: 16, paddingVertical: 12 },

@@ -10,7 +10,7 @@ import {
   SORT_KEYS,
   type SortKey,
   type SortOrder,
-} from '@/services/places/comparison';
+} from '@/services/comparison/comparison';
 
 interface SortBarProps {
   order: SortOrder;

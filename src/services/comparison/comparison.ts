@@ -1,6 +1,7 @@
 import type { Eclipse } from '@/db/eclipses';
 import type { SavedPlace } from '@/db/savedPlaces';
 import { getCircumstances } from '@/services/verdict/circumstances';
+import { getLocationSummary, type LocationSummary } from '@/services/verdict/locationSummary';
 import type { Circumstances } from '@/services/verdict/types';
 import { normalizeSearchText } from '@/utils/normalizeSearchText';
 
@@ -17,6 +18,7 @@ export const DEFAULT_SORT_ORDER: SortOrder = { key: 'duration', isDescending: tr
 
 export interface ComparisonRow {
   savedPlace: SavedPlace;
+  summary: LocationSummary;
   circumstances: Circumstances;
   /** From 0 to 1: the share of the longest central phase, or the obscuration if no row has one. */
   barFraction: number;
@@ -66,6 +68,7 @@ export function getNextSortOrder(current: SortOrder, key: SortKey): SortOrder {
 export function buildComparison(eclipse: Eclipse, savedPlaces: SavedPlace[]): Comparison {
   const results = savedPlaces.map((savedPlace) => ({
     savedPlace,
+    summary: getLocationSummary(eclipse, savedPlace.location),
     circumstances: getCircumstances(eclipse, savedPlace.location),
   }));
   const longestDurationS = Math.max(
