@@ -18,7 +18,7 @@ test.each([
   ['on the limit', '36.77703, -4.99905'],
   ['officially total but outside the path', '36.83, -4.42'],
   ['officially partial but inside the path', '36.783, -2.243'],
-])('a spot %s lists no C2 or C3', (_title, text) => {
+])('a location %s lists no C2 or C3', (_title, text) => {
   expect(getEventNames(compute(text))).toEqual(['c1', 'max', 'c4']);
 });
 
@@ -30,7 +30,7 @@ test('the official obscuration replaces the computed one', () => {
   expect(compute('40.58, -3.7', '2026-08-12').visible.obscurationPercent).toBe(99.9);
 });
 
-test('sunset shortens the ring in Barcelona to 5 min 44 s', () => {
+test('sunset shortens annularity in Barcelona to 5 min 44 s', () => {
   expect(compute('41.3874, 2.1686', '2028-01-26').centralPhase.durationS).toBeCloseTo(344, -0.3);
 });
 
@@ -38,7 +38,7 @@ test('contacts after sunset are reported as below the horizon', () => {
   expect(compute('Barcelona', '2028-01-26').visible.belowHorizonContacts).toEqual(['c3', 'c4']);
 });
 
-test('a ring entirely below the horizon is a partial eclipse', () => {
+test('annularity entirely below the horizon is a partial eclipse', () => {
   expect(compute('Maó', '2028-01-26')).toMatchObject({
     verdict: 'partial',
     geometricType: 'annular',

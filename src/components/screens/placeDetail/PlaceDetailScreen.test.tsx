@@ -41,7 +41,7 @@ test.each([
   ['partial', 'Madrid', '2027-08-02'],
   ['limit', '36.77703, -4.99905', '2027-08-02'],
   ['mismatched', '36.83, -4.42', '2027-08-02'],
-])('a spot that is %s has no safe moment', async (_title, text, eclipseId) => {
+])('a location that is %s has no safe moment', async (_title, text, eclipseId) => {
   await openPlace(text, eclipseId);
   expect(screen.getByText('There is no safe moment')).toBeOnTheScreen();
 });
