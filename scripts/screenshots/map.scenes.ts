@@ -30,8 +30,8 @@ export const scenes: Scene[] = [
   { name: 'map-card-annular', routes: createRoutes('2028-01-26', 'Barcelona') },
   { name: 'map-card-partial', routes: createRoutes('2027-08-02', 'Madrid') },
   { name: 'map-card-limit', routes: createRoutes('2027-08-02', '36.77703, -4.99905') },
-  { name: 'map-card-spot-outside', routes: createRoutes('2027-08-02', '36.83, -4.42') },
-  { name: 'map-card-spot-inside', routes: createRoutes('2027-08-02', '36.783, -2.243') },
+  { name: 'map-card-mismatch-outside', routes: createRoutes('2027-08-02', '36.83, -4.42') },
+  { name: 'map-card-mismatch-inside', routes: createRoutes('2027-08-02', '36.783, -2.243') },
   { name: 'map-card-not-visible', routes: createRoutes('2027-02-06', 'Luxor') },
   { name: 'map-card-partial-eclipse', routes: createRoutes('2029-01-14', 'Chicago') },
   {

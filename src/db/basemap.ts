@@ -1,4 +1,4 @@
-import { createLazyLoader } from '@/utils/createLazyLoader';
+import memoize from 'memoize';
 
 export const BASEMAP_LAYERS = [
   'urbanAreas',
@@ -38,7 +38,7 @@ export interface BasemapLevel {
 }
 
 // The bundler needs a literal path in each call.
-const LEVEL_LOADERS = [
+const LEVEL_LOADERS: (() => BasemapLevel)[] = [
   () => require('../../data/generated/basemap/level0.json'),
   () => require('../../data/generated/basemap/level1.json'),
   () => require('../../data/generated/basemap/level2.json'),
@@ -46,7 +46,7 @@ const LEVEL_LOADERS = [
   () => require('../../data/generated/basemap/level4.json'),
   () => require('../../data/generated/basemap/level5.json'),
   () => require('../../data/generated/basemap/level6.json'),
-].map(createLazyLoader<BasemapLevel>);
+];
 
 /** The zoom from which each level is drawn. Only a backdrop has a negative zoom. */
 const LEVEL_MIN_ZOOMS = [-Infinity, -1, 0.7, 1.6, 2.6, 3.9, 5.8];
@@ -58,8 +58,8 @@ export function selectBasemapLevel(zoom: number): number {
 }
 
 /** Loads that level alone, on first use. */
-export function getBasemapLevel(level: number): BasemapLevel {
+export const getBasemapLevel = memoize((level: number): BasemapLevel => {
   const loadLevel = LEVEL_LOADERS[level];
   if (!loadLevel) throw new Error(`level ${level} is not an integer in [0, ${MAX_BASEMAP_LEVEL}]`);
   return loadLevel();
-}
+});

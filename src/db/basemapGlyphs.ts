@@ -1,4 +1,4 @@
-import { createLazyLoader } from '@/utils/createLazyLoader';
+import memoize from 'memoize';
 
 export type FontWeight = 'medium' | 'semiBold';
 
@@ -8,7 +8,7 @@ export type GlyphWidths = Record<FontWeight, number[]>;
 /** Wider than any accented Latin letter, so that a label's box always holds its text. */
 const UNLISTED_GLYPH_WIDTH_EM = 1;
 
-const loadGlyphWidths = createLazyLoader<GlyphWidths>(() =>
+const loadGlyphWidths = memoize((): GlyphWidths =>
   require('../../data/generated/basemap/glyphWidths.json'),
 );
 

@@ -1,4 +1,5 @@
-import { createLazyLoader } from '@/utils/createLazyLoader';
+import memoize from 'memoize';
+
 import type { GeoPoint } from '@/utils/geodesy';
 
 /** A circle around the people who see an eclipse best, centred on the centre line if it has one. */
@@ -6,7 +7,7 @@ export interface PopulatedRegion extends GeoPoint {
   radiusKm: number;
 }
 
-const loadRegions = createLazyLoader<Record<string, PopulatedRegion>>(() =>
+const loadRegions = memoize((): Record<string, PopulatedRegion> =>
   require('../../data/generated/basemap/populatedRegions.json'),
 );
 

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -20,7 +20,7 @@ export interface QueuedFrame {
 }
 
 export interface FrameQueue {
-  /** Oldest first. All but the last are on their way out. */
+  /** Oldest first. All but the last are removed once a later frame is opaque. */
   frames: QueuedFrame[];
   requestFrame(camera: WorldCamera): void;
   handleFrameShown(frameId: number): void;
@@ -33,27 +33,27 @@ function isFrameStale(drawnCamera: WorldCamera, camera: WorldCamera): boolean {
   return shift > MAX_SHIFT || scale > MAX_SCALE || scale < MIN_SCALE;
 }
 
-/** Decides when to draw. During motion it asks for one frame at a time, so none pile up. */
+/** Decides when to draw. During motion at most one frame is pending. */
 export function useFrameQueue(
   liveCamera: SharedValue<WorldCamera>,
   initialCamera: WorldCamera,
 ): FrameQueue {
   const [frames, setFrames] = useState<QueuedFrame[]>([{ id: 0, camera: initialCamera }]);
-  /** The camera of the frame in view, or null while a newer frame is on its way. */
+  /** The camera of the frame in view, or null while a newer frame is pending. */
   const shownCamera = useSharedValue<WorldCamera | null>(initialCamera);
 
-  const requestFrame = useCallback((camera: WorldCamera) => {
+  const requestFrame = (camera: WorldCamera): void => {
     setFrames((previous) => {
       const last = previous[previous.length - 1];
       return isSameCamera(last.camera, camera)
         ? previous
         : [...previous, { id: last.id + 1, camera }];
     });
-  }, []);
+  };
 
-  const handleFrameShown = useCallback((frameId: number) => {
+  const handleFrameShown = (frameId: number): void => {
     setFrames((previous) => previous.filter(({ id }) => id >= frameId));
-  }, []);
+  };
 
   useEffect(() => {
     shownCamera.set(frames.length === 1 ? frames[0].camera : null);

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -22,7 +21,7 @@ import type { GeoPoint } from '@/utils/geodesy';
 
 /** A finger that moves less than this is tapping or holding, in points. */
 const TOUCH_SLOP = 8;
-/** A tap waits this long for a second one. `onTapStart` answers the finger meanwhile. */
+/** A tap waits this long for a second one. `onTapStart` is called without that delay. */
 const DOUBLE_TAP_TIMEOUT_MS = 180;
 const DOUBLE_TAP_MAX_DISTANCE = 40;
 const DOUBLE_TAP_SCALE = 2;
@@ -34,7 +33,6 @@ const INERTIA_TRAVEL_S = INERTIA_DURATION_MS / 3000;
 /** In points per second. */
 const MIN_INERTIA_SPEED = 120;
 
-/** The identity of each must be stable, or the gestures are rebuilt. */
 export interface MapGestureHandlers {
   onSettle(camera: WorldCamera): void;
   onPress(point: GeoPoint): void;
@@ -51,78 +49,76 @@ export function useMapGestures(
 ): ComposedGesture {
   const hasPinched = useSharedValue(false);
 
-  return useMemo(() => {
-    const glideTo = (target: WorldCamera, durationMs: number): void => {
-      'worklet';
-      const timing = { duration: durationMs, easing: Easing.out(Easing.cubic) };
-      liveCamera.set(
-        withTiming({ ...target }, timing, (isFinished) => {
-          if (isFinished) scheduleOnRN(onSettle, target);
-        }),
-      );
-    };
-    const getGeoPoint = ({ x, y }: ScreenPoint): GeoPoint => {
-      'worklet';
-      return unprojectPoint(convertScreenToWorld(liveCamera.get(), size, { x, y }));
-    };
-
-    const pan = Gesture.Pan()
-      .withTestId('mapPan')
-      .averageTouches(true)
-      .minDistance(TOUCH_SLOP)
-      .onBegin(() => {
-        cancelAnimation(liveCamera);
-        hasPinched.set(false);
-      })
-      .onChange(({ changeX, changeY }) => {
-        liveCamera.set(panCamera(liveCamera.get(), size, { x: changeX, y: changeY }));
-      })
-      .onFinalize(({ velocityX, velocityY }, isCompleted) => {
-        const isFling = Math.hypot(velocityX, velocityY) >= MIN_INERTIA_SPEED;
-        if (isCompleted && isFling && !hasPinched.get()) {
-          const offset = { x: velocityX * INERTIA_TRAVEL_S, y: velocityY * INERTIA_TRAVEL_S };
-          glideTo(panCamera(liveCamera.get(), size, offset), INERTIA_DURATION_MS);
-        } else {
-          scheduleOnRN(onSettle, liveCamera.get());
-        }
-      });
-
-    const pinch = Gesture.Pinch()
-      .withTestId('mapPinch')
-      .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
-        // The focal point jumps to the remaining finger when the other one lifts.
-        if (numberOfPointers < 2) return;
-        hasPinched.set(true);
-        liveCamera.set(zoomCamera(liveCamera.get(), size, { x: focalX, y: focalY }, scaleChange));
-      })
-      .onEnd(() => scheduleOnRN(onSettle, liveCamera.get()));
-
-    const doubleTap = Gesture.Tap()
-      .withTestId('mapDoubleTap')
-      .numberOfTaps(2)
-      .maxDelay(DOUBLE_TAP_TIMEOUT_MS)
-      .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
-      .onStart(({ x, y }) => {
-        const target = zoomCamera(liveCamera.get(), size, { x, y }, DOUBLE_TAP_SCALE);
-        glideTo(target, DOUBLE_TAP_DURATION_MS);
-      });
-
-    const tap = Gesture.Tap()
-      .withTestId('mapTap')
-      .maxDistance(TOUCH_SLOP)
-      .onTouchesUp(({ changedTouches: [{ x, y }] }) => onTapStart({ x, y }))
-      .onStart((event) => scheduleOnRN(onPress, getGeoPoint(event)));
-
-    const longPress = Gesture.LongPress()
-      .withTestId('mapLongPress')
-      .minDuration(LONG_PRESS_DURATION_MS)
-      .maxDistance(TOUCH_SLOP)
-      .onStart((event) => scheduleOnRN(onLongPress, getGeoPoint(event)));
-
-    return Gesture.Race(
-      Gesture.Simultaneous(pan, pinch),
-      longPress,
-      Gesture.Exclusive(doubleTap, tap),
+  const animateDeceleration = (target: WorldCamera, durationMs: number): void => {
+    'worklet';
+    const timing = { duration: durationMs, easing: Easing.out(Easing.cubic) };
+    liveCamera.set(
+      withTiming({ ...target }, timing, (isFinished) => {
+        if (isFinished) scheduleOnRN(onSettle, target);
+      }),
     );
-  }, [liveCamera, size, hasPinched, onSettle, onPress, onLongPress, onTapStart]);
+  };
+  const getGeoPoint = ({ x, y }: ScreenPoint): GeoPoint => {
+    'worklet';
+    return unprojectPoint(convertScreenToWorld(liveCamera.get(), size, { x, y }));
+  };
+
+  const pan = Gesture.Pan()
+    .withTestId('mapPan')
+    .averageTouches(true)
+    .minDistance(TOUCH_SLOP)
+    .onBegin(() => {
+      cancelAnimation(liveCamera);
+      hasPinched.set(false);
+    })
+    .onChange(({ changeX, changeY }) => {
+      liveCamera.set(panCamera(liveCamera.get(), size, { x: changeX, y: changeY }));
+    })
+    .onFinalize(({ velocityX, velocityY }, isCompleted) => {
+      const isFling = Math.hypot(velocityX, velocityY) >= MIN_INERTIA_SPEED;
+      if (isCompleted && isFling && !hasPinched.get()) {
+        const offset = { x: velocityX * INERTIA_TRAVEL_S, y: velocityY * INERTIA_TRAVEL_S };
+        animateDeceleration(panCamera(liveCamera.get(), size, offset), INERTIA_DURATION_MS);
+      } else {
+        scheduleOnRN(onSettle, liveCamera.get());
+      }
+    });
+
+  const pinch = Gesture.Pinch()
+    .withTestId('mapPinch')
+    .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
+      // The focal point jumps to the remaining finger when the other one lifts.
+      if (numberOfPointers < 2) return;
+      hasPinched.set(true);
+      liveCamera.set(zoomCamera(liveCamera.get(), size, { x: focalX, y: focalY }, scaleChange));
+    })
+    .onEnd(() => scheduleOnRN(onSettle, liveCamera.get()));
+
+  const doubleTap = Gesture.Tap()
+    .withTestId('mapDoubleTap')
+    .numberOfTaps(2)
+    .maxDelay(DOUBLE_TAP_TIMEOUT_MS)
+    .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
+    .onStart(({ x, y }) => {
+      const target = zoomCamera(liveCamera.get(), size, { x, y }, DOUBLE_TAP_SCALE);
+      animateDeceleration(target, DOUBLE_TAP_DURATION_MS);
+    });
+
+  const tap = Gesture.Tap()
+    .withTestId('mapTap')
+    .maxDistance(TOUCH_SLOP)
+    .onTouchesUp(({ changedTouches: [{ x, y }] }) => onTapStart({ x, y }))
+    .onStart((event) => scheduleOnRN(onPress, getGeoPoint(event)));
+
+  const longPress = Gesture.LongPress()
+    .withTestId('mapLongPress')
+    .minDuration(LONG_PRESS_DURATION_MS)
+    .maxDistance(TOUCH_SLOP)
+    .onStart((event) => scheduleOnRN(onLongPress, getGeoPoint(event)));
+
+  return Gesture.Race(
+    Gesture.Simultaneous(pan, pinch),
+    longPress,
+    Gesture.Exclusive(doubleTap, tap),
+  );
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,11 +27,8 @@ export function useMapLayout(hasInitialPin: boolean): MapLayout {
   const bottom =
     bottomSize?.height ?? safeArea.bottom + ESTIMATED_HEIGHTS[hasInitialPin ? 'pinCard' : 'hint'];
 
-  const size = useMemo(() => ({ width, height }), [width, height]);
-  const coveredInsets = useMemo(() => ({ top, bottom }), [top, bottom]);
-  const viewport = useMemo(
-    () => ({ size, insets: { top, bottom: bottom + FLOATING_CONTROLS_HEIGHT } }),
-    [size, top, bottom],
-  );
+  const size = { width, height };
+  const coveredInsets = { top, bottom };
+  const viewport = { size, insets: { top, bottom: bottom + FLOATING_CONTROLS_HEIGHT } };
   return { coveredInsets, viewport, handleTopLayout, handleBottomLayout };
 }

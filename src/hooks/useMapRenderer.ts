@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { MS_PER_SECOND } from '@/utils/time';
 
@@ -23,17 +23,15 @@ export function useMapRenderer(): MapRenderer {
   const [isNoticeDismissed, setIsNoticeDismissed] = useState(false);
 
   // A load event can follow an error, and then means that every request has ended, not succeeded.
-  const handleLoad = useCallback(
-    () => setStatus((previous) => (previous === 'offline' ? previous : 'online')),
-    [],
-  );
-  const handleError = useCallback(() => setStatus('offline'), []);
+  const handleLoad = (): void =>
+    setStatus((previous) => (previous === 'offline' ? previous : 'online'));
+  const handleError = (): void => setStatus('offline');
 
   useEffect(() => {
     if (status !== 'loading' && status !== 'retrying') return;
-    const timer = setTimeout(handleError, ONLINE_MAP_TIMEOUT_MS);
+    const timer = setTimeout(() => setStatus('offline'), ONLINE_MAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [status, handleError]);
+  }, [status]);
 
   return {
     status,

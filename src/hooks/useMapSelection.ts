@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
@@ -14,7 +14,7 @@ import {
   getPinCamera,
   isPointInView,
   type MapViewport,
-  revealPoint,
+  panPointIntoView,
 } from '@/services/map/screenFraming';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import { selectEclipse } from '@/services/verdict/eclipseSchedule';
@@ -61,20 +61,17 @@ export function useMapSelection(
     selectEclipse(initial.eclipseId, pin ?? primaryLocation, clock.getTimeMs()),
   );
   const [requestedCamera, setCamera] = useState(() => frameEclipse(eclipse, pin, viewport));
-  const camera = useMemo(
-    () =>
-      isOnline || requestedCamera.zoom <= MAX_ZOOM
-        ? requestedCamera
-        : { ...requestedCamera, zoom: MAX_ZOOM },
-    [requestedCamera, isOnline],
-  );
+  const camera =
+    isOnline || requestedCamera.zoom <= MAX_ZOOM
+      ? requestedCamera
+      : { ...requestedCamera, zoom: MAX_ZOOM };
 
   // A card or a notice that appears or grows must not cover a pin that was in view.
   const [previousViewport, setPreviousViewport] = useState(viewport);
   if (viewport !== previousViewport) {
     setPreviousViewport(viewport);
     if (pin && isPointInView(pin, camera, previousViewport)) {
-      setCamera(revealPoint(pin, camera, viewport));
+      setCamera(panPointIntoView(pin, camera, viewport));
     }
   }
 
@@ -85,7 +82,7 @@ export function useMapSelection(
     setCamera,
     dropPin(location) {
       setPin(location);
-      setCamera(revealPoint(location, camera, viewport));
+      setCamera(panPointIntoView(location, camera, viewport));
     },
     centrePin(location) {
       setPin(location);

@@ -1,5 +1,5 @@
 import type { Camera, CameraStop, MapState } from '@rnmapbox/maps';
-import { type RefObject, useCallback, useEffect, useMemo, useRef } from 'react';
+import { type RefObject, useEffect, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MapCamera, MapViewProps } from '@/services/map/mapView';
@@ -58,19 +58,16 @@ export function useMapboxCamera({
   useEffect(() => () => clearTimeout(reportTimer.current), []);
 
   // Debounced, since `onMapIdle` also waits for tiles and never fires while the shadow moves.
-  const handleCameraChanged = useCallback(
-    ({ properties: { center, zoom } }: MapState) => {
-      const movedCamera = { ...convertToGeoPoint(center), zoom };
-      onCameraMove?.(movedCamera);
-      clearTimeout(reportTimer.current);
-      reportTimer.current = setTimeout(() => {
-        shownCamera.current = movedCamera;
-        onCameraChange(movedCamera);
-      }, CAMERA_DEBOUNCE_MS);
-    },
-    [onCameraChange, onCameraMove],
-  );
+  const handleCameraChanged = ({ properties: { center, zoom } }: MapState): void => {
+    const movedCamera = { ...convertToGeoPoint(center), zoom };
+    onCameraMove?.(movedCamera);
+    clearTimeout(reportTimer.current);
+    reportTimer.current = setTimeout(() => {
+      shownCamera.current = movedCamera;
+      onCameraChange(movedCamera);
+    }, CAMERA_DEBOUNCE_MS);
+  };
 
-  const defaultSettings = useMemo(() => createCameraStop(camera), [camera]);
+  const defaultSettings = createCameraStop(camera);
   return { cameraRef, defaultSettings, handleCameraChanged };
 }

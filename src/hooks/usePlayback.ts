@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import type { Eclipse } from '@/db/eclipses';
@@ -11,7 +11,7 @@ import type { TimeInterval } from '@/utils/time';
 
 const FRAME_INTERVAL_MS = 33;
 /** Precedes every interval, so it is clamped to the start of whichever applies. */
-const REWOUND_TIME_MS = 0;
+const INITIAL_TIME_MS = 0;
 
 export interface Playback {
   /** When the shadow crosses the present view; null while the playback is closed. */
@@ -27,26 +27,26 @@ export interface Playback {
   seekToTime(timeMs: number): void;
 }
 
+type PlaybackStatus = 'closed' | 'playing' | 'paused';
+
+function getPausedStatus(status: PlaybackStatus): PlaybackStatus {
+  return status === 'playing' ? 'paused' : status;
+}
+
 function clampTime(timeMs: number, { startMs, endMs }: TimeInterval): number {
   return clamp(timeMs, startMs, endMs);
 }
 
 /** Plays the shadow's passage through the view. It pauses when the screen loses focus. */
 export function usePlayback(eclipse: Eclipse, camera: MapCamera, size: MapSize): Playback {
-  const [status, setStatus] = useState<'closed' | 'playing' | 'paused'>('closed');
-  const [timeStore] = useState(() => createStore(() => REWOUND_TIME_MS));
+  const [status, setStatus] = useState<PlaybackStatus>('closed');
+  const [timeStore] = useState(() => createStore(() => INITIAL_TIME_MS));
   const isOpen = status !== 'closed';
   const isPlaying = status === 'playing';
-  const interval = useMemo(
-    () => (isOpen ? computePlaybackInterval(eclipse, camera, size) : null),
-    [isOpen, eclipse, camera, size],
-  );
+  const interval = isOpen ? computePlaybackInterval(eclipse, camera, size) : null;
 
-  const pausePlayback = useCallback(
-    () => setStatus((previous) => (previous === 'playing' ? 'paused' : previous)),
-    [],
-  );
-  useFocusEffect(useCallback(() => pausePlayback, [pausePlayback]));
+  const pausePlayback = (): void => setStatus(getPausedStatus);
+  useFocusEffect(useCallback(() => () => setStatus(getPausedStatus), []));
 
   useEffect(() => {
     if (!isPlaying || !interval) return;
@@ -56,17 +56,17 @@ export function usePlayback(eclipse: Eclipse, camera: MapCamera, size: MapSize):
     const timer = setInterval(() => {
       const timeMs = firstTimeMs + (performance.now() - firstFrameMs) * speedFactor;
       timeStore.setState(clampTime(timeMs, interval));
-      if (timeMs >= interval.endMs) pausePlayback();
+      if (timeMs >= interval.endMs) setStatus(getPausedStatus);
     }, FRAME_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isPlaying, interval, timeStore, pausePlayback]);
+  }, [isPlaying, interval, timeStore]);
 
   return {
     interval,
     isPlaying,
     timeStore,
     startPlayback() {
-      if (!interval || timeStore.getState() >= interval.endMs) timeStore.setState(REWOUND_TIME_MS);
+      if (!interval || timeStore.getState() >= interval.endMs) timeStore.setState(INITIAL_TIME_MS);
       setStatus('playing');
     },
     pausePlayback,

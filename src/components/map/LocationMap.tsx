@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Line } from 'react-native-svg';
 
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,10 +10,10 @@ import { useTheme } from '@/hooks/useTheme';
 import { formatLocationTitle } from '@/services/i18n/labels';
 import type { MapSize } from '@/services/map/camera';
 import type { MapMarker } from '@/services/map/mapView';
-import { getMarkerVerdict } from '@/services/map/markerVerdict';
 import { getLocationMapCamera } from '@/services/map/offline/previewCameras';
 import { buildLocationMapFrame } from '@/services/map/offline/staticFrames';
 import { getScreenPoint } from '@/services/map/offline/viewport';
+import { getLocationSummary } from '@/services/verdict/locationSummary';
 
 import { getCreditBox, MapCredit } from './offline/MapCredit';
 import { StaticMap } from './offline/StaticMap';
@@ -28,7 +28,7 @@ interface LocationMapProps {
   onPress(): void;
 }
 
-const LocationPicture = memo(function LocationPicture({
+function LocationPicture({
   eclipse,
   location,
   safeTown,
@@ -41,7 +41,7 @@ const LocationPicture = memo(function LocationPicture({
     kind,
     point,
     label: point.kind === 'place' ? formatLocationTitle(format, point) : undefined,
-    verdict: getMarkerVerdict(eclipse, point),
+    verdict: getLocationSummary(eclipse, point).symbolVerdict,
   });
   const markers = [
     ...(safeTown ? [createMarker('safeTown', safeTown)] : []),
@@ -75,7 +75,7 @@ const LocationPicture = memo(function LocationPicture({
       )}
     </StaticMap>
   );
-});
+}
 
 /** Place Detail's picture of the location, its nearer limit and its safe town. It opens the map. */
 export function LocationMap({ onPress, ...pictureProps }: LocationMapProps): ReactElement {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -12,9 +12,9 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import type { MapSize } from '@/services/map/camera';
 import type { MapMarker } from '@/services/map/mapView';
-import { getMarkerVerdict } from '@/services/map/markerVerdict';
 import { getPathPreviewCamera } from '@/services/map/offline/previewCameras';
 import { buildPathPreviewFrame } from '@/services/map/offline/staticFrames';
+import { getLocationSummary } from '@/services/verdict/locationSummary';
 
 import { StaticMap } from './offline/StaticMap';
 
@@ -30,7 +30,7 @@ interface PathPreviewProps {
   onPress(): void;
 }
 
-const PreviewPicture = memo(function PreviewPicture({
+function PreviewPicture({
   eclipse,
   location,
   size,
@@ -42,7 +42,7 @@ const PreviewPicture = memo(function PreviewPicture({
           id: 'pin',
           kind: 'pin',
           point: location,
-          verdict: getMarkerVerdict(eclipse, location),
+          verdict: getLocationSummary(eclipse, location).symbolVerdict,
         },
       ]
     : [];
@@ -56,7 +56,7 @@ const PreviewPicture = memo(function PreviewPicture({
     coveredBoxes: [[width - PILL_CLEARANCE, height - PILL_MARGIN - PILL_HEIGHT, width, height]],
   });
   return <StaticMap {...staticFrame} markers={markers} />;
-});
+}
 
 /** Home's card: a picture of the path that opens the map. */
 export function PathPreview({ eclipse, location, onPress }: PathPreviewProps): ReactElement {

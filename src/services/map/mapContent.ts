@@ -6,10 +6,10 @@ import type { PositionFix } from '@/services/adapters/locationProvider';
 import { resolveCoordinates } from '@/services/location/resolveLocation';
 import { findSavedPlace } from '@/services/places/savedPlaceRules';
 import { getCircumstances } from '@/services/verdict/circumstances';
+import { getLocationSummary } from '@/services/verdict/locationSummary';
 import type { GeoPoint } from '@/utils/geodesy';
 
 import type { MapCamera, MapLayerVisibility, MapMarker } from './mapView';
-import { getMarkerVerdict } from './markerVerdict';
 import { findTappedPoint } from './screenFraming';
 
 /** A phone shows about 35° of longitude at this zoom. */
@@ -39,7 +39,7 @@ export function buildMarkers(
       kind: 'savedPlace',
       point: location,
       label,
-      verdict: getMarkerVerdict(eclipse, location),
+      verdict: getLocationSummary(eclipse, location).symbolVerdict,
     }));
   if (pin) {
     const label = pinnedPlace?.label;
@@ -48,7 +48,7 @@ export function buildMarkers(
       kind: 'pin',
       point: pin,
       label,
-      verdict: getMarkerVerdict(eclipse, pin),
+      verdict: getLocationSummary(eclipse, pin).symbolVerdict,
     });
   }
   if (fix) markers.push({ id: 'user', kind: 'user', point: fix });

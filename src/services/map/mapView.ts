@@ -54,7 +54,7 @@ export interface MapViewProps {
   onLongPress(point: GeoPoint): void;
   /** Called by an online renderer once it has drawn its tiles. */
   onLoad?(): void;
-  /** Called by an online renderer that has no token or is refused. */
+  /** Called by an online renderer that has no token or fails to load. */
   onError?(): void;
 }
 

@@ -2,7 +2,7 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { computeLocalGeometry } from '@/services/eclipse/localGeometry';
 import { findNearestCentreLinePoint } from '@/services/eclipse/pathDistance';
-import { getCircumstances } from '@/services/verdict/circumstances';
+import { getLocationSummary, type LocationSummary } from '@/services/verdict/locationSummary';
 import type { Circumstances } from '@/services/verdict/types';
 import { computeBearingDeg } from '@/utils/geodesy';
 import { MS_PER_SECOND } from '@/utils/time';
@@ -18,9 +18,7 @@ export interface CentreLineComparison {
 }
 
 /** The data of the card for a pinned location. */
-export interface PinSummary {
-  location: ObserverLocation;
-  circumstances: Circumstances;
+export interface PinSummary extends LocationSummary {
   /** Null for a partial eclipse, for the verdict `none` and beyond the ends of the line. */
   centreLine: CentreLineComparison | null;
 }
@@ -45,11 +43,11 @@ function compareWithCentreLine(
 }
 
 export function computePinSummary(eclipse: Eclipse, location: ObserverLocation): PinSummary {
-  const circumstances = getCircumstances(eclipse, location);
+  const summary = getLocationSummary(eclipse, location);
+  const { circumstances } = summary;
   const isVisible = circumstances.visible !== null;
   return {
-    location,
-    circumstances,
+    ...summary,
     centreLine: isVisible ? compareWithCentreLine(eclipse, location, circumstances) : null,
   };
 }

@@ -29,7 +29,7 @@ describe('formatPinSummary', () => {
 
   it('gives the obscuration and the first contact outside the path', () => {
     expect(formatCard('2027-08-02', 'Madrid').figures).toEqual([
-      { value: expect.stringMatching(/^86\.\d%$/), caption: 'covered' },
+      { value: expect.stringMatching(/^86\.\d%$/), caption: 'of the Sun covered' },
       { value: expect.stringMatching(/^09:4\d:\d\d$/), caption: 'begins, UTC+2' },
       { value: expect.stringMatching(/^\d{3} km$/), caption: 'outside the limit' },
     ]);
@@ -37,7 +37,7 @@ describe('formatPinSummary', () => {
 
   it('promises no duration on the limit', () => {
     const [extent, , position] = formatCard('2027-08-02', '36.77703, -4.99905').figures;
-    expect(extent).toEqual({ value: '99.9%', caption: 'covered' });
+    expect(extent).toEqual({ value: '99.9%', caption: 'of the Sun covered' });
     expect(position.caption).toBe('inside the limit');
   });
 

@@ -1,5 +1,5 @@
 import type { Formatter } from '@/services/i18n/formatter';
-import { type Figure, formatLocationMismatch } from '@/services/i18n/verdictText';
+import { type Figure, formatLocationSummary } from '@/services/i18n/summaryText';
 import type { Circumstances } from '@/services/verdict/types';
 
 import type { CentreLineComparison, PinSummary } from './pinSummary';
@@ -18,16 +18,14 @@ export interface PinSummaryText {
   notVisibleReason: string | null;
 }
 
-function formatFigures(format: Formatter, circumstances: Circumstances): Figure[] {
+function formatFigures(
+  format: Formatter,
+  circumstances: Circumstances,
+  headline: Figure | null,
+): Figure[] {
   const { t } = format;
   const { visible, centralPhase, limit, utcOffsetMinutes } = circumstances;
-  if (!visible) return [];
-  const extent = centralPhase
-    ? {
-        value: format.formatDuration(centralPhase.durationS),
-        caption: t(`detail.duration.${centralPhase.type}.whole`),
-      }
-    : { value: format.formatPercent(visible.obscurationPercent), caption: t('map.card.covered') };
+  if (!visible || !headline) return [];
   const start = {
     value: format.formatTime((centralPhase ?? visible.interval).startMs, utcOffsetMinutes),
     caption: t('map.card.begins', { offset: format.formatUtcOffset(utcOffsetMinutes) }),
@@ -38,23 +36,7 @@ function formatFigures(format: Formatter, circumstances: Circumstances): Figure[
         caption: t(limit.distanceKm >= 0 ? 'map.card.insideLimit' : 'map.card.outsideLimit'),
       }
     : { value: `${Math.round(visible.peak.altitudeDeg)}°`, caption: t('map.card.altitude') };
-  return [extent, start, position];
-}
-
-function formatMismatch(
-  format: Formatter,
-  { location, circumstances }: PinSummary,
-): PinSummaryText['mismatch'] {
-  const { t } = format;
-  const { mismatch, verdict } = circumstances;
-  if (!mismatch) return null;
-  return {
-    official: t('detail.mismatch.official', {
-      municipality: location.municipalityName,
-      verdict: t(`common.verdict.${verdict}`),
-    }),
-    computed: formatLocationMismatch(format, circumstances),
-  };
+  return [headline, start, position];
 }
 
 function formatBenefit(format: Formatter, { durationS, gainS }: CentreLineComparison): string {
@@ -82,11 +64,11 @@ function formatCentreLine(
 
 export function formatPinSummary(format: Formatter, summary: PinSummary): PinSummaryText {
   const { circumstances, centreLine } = summary;
-  const notVisibleKey = circumstances.geometricType === 'none' ? 'outsideShadow' : 'belowHorizon';
+  const { figure, mismatch, explanation } = formatLocationSummary(format, summary);
   return {
-    figures: formatFigures(format, circumstances),
-    mismatch: formatMismatch(format, summary),
+    figures: formatFigures(format, circumstances, figure),
+    mismatch,
     centreLine: centreLine && formatCentreLine(format, centreLine),
-    notVisibleReason: circumstances.visible ? null : format.t(`detail.notVisible.${notVisibleKey}`),
+    notVisibleReason: circumstances.visible ? null : explanation,
   };
 }

@@ -7,7 +7,7 @@ import {
   findTappedPoint,
   getPinCamera,
   isPointInView,
-  revealPoint,
+  panPointIntoView,
   unprojectFromScreen,
 } from './screenFraming';
 
@@ -21,18 +21,20 @@ const cameraArbitrary = fc.record({
 });
 const screenPointArbitrary = fc.record({ x: fc.nat(360), y: fc.nat(640) });
 
-describe('revealPoint', () => {
+describe('panPointIntoView', () => {
   it('brings every point of the screen clear of the insets', () => {
     fc.assert(
       fc.property(cameraArbitrary, screenPointArbitrary, (camera, screenPoint) => {
         const point = unprojectFromScreen(screenPoint, camera, VIEWPORT.size);
-        expect(isPointInView(point, revealPoint(point, camera, VIEWPORT), VIEWPORT)).toBe(true);
+        expect(isPointInView(point, panPointIntoView(point, camera, VIEWPORT), VIEWPORT)).toBe(
+          true,
+        );
       }),
     );
   });
 
   it('returns the same camera object for a point that is clear', () => {
-    expect(revealPoint(CAMERA, CAMERA, VIEWPORT)).toBe(CAMERA);
+    expect(panPointIntoView(CAMERA, CAMERA, VIEWPORT)).toBe(CAMERA);
   });
 });
 

@@ -50,7 +50,7 @@ export function isPointInView(
 }
 
 /** Pans as little as possible to clear `point` of the insets. Returns `camera` if it is clear. */
-export function revealPoint(
+export function panPointIntoView(
   point: GeoPoint,
   camera: MapCamera,
   { size, insets }: MapViewport,
@@ -76,7 +76,7 @@ export function getPinCamera(eclipse: Eclipse, point: GeoPoint, viewport: MapVie
   };
   const camera = fitCamera([point, centreLine.point], size, margins, REGIONAL_ZOOM);
   // Two points on opposite sides of the world do not both fit, even at the least zoom.
-  return revealPoint(point, camera, viewport);
+  return panPointIntoView(point, camera, viewport);
 }
 
 /** The candidate nearest to a tap, if it lies within a touch target of it. */

@@ -1,5 +1,5 @@
 import { Camera, MapView } from '@rnmapbox/maps';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
@@ -25,7 +25,7 @@ export function MapboxMap(props: MapViewProps): ReactElement {
   const { isDark, colors } = useTheme();
   const { language } = useFormatter();
   const { cameraRef, defaultSettings, handleCameraChanged } = useMapboxCamera(props);
-  const labelLocale = useMemo(() => ({ locale: language }), [language]);
+  const labelLocale = { locale: language };
   const creditBottom = coveredInsets.bottom + LOGO_OFFSET.bottom;
 
   return (

@@ -1,6 +1,6 @@
 import { CircleLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import type { FeatureCollection } from 'geojson';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import { getMapStyle, getMarkerStyle } from '@/components/map/mapStyle';
 import { useTheme } from '@/hooks/useTheme';
@@ -25,9 +25,7 @@ function buildMarkerSource(markers: MapMarker[], theme: Theme): FeatureCollectio
 }
 
 /** The user's position is one of these markers: Mapbox's own puck would start its location service. */
-export const MarkerLayers = memo(function MarkerLayers({
-  markers,
-}: Pick<MapViewProps, 'markers'>): ReactElement {
+export function MarkerLayers({ markers }: Pick<MapViewProps, 'markers'>): ReactElement {
   const theme = useTheme();
   const style = getMapStyle(theme);
   return (
@@ -60,4 +58,4 @@ export const MarkerLayers = memo(function MarkerLayers({
       />
     </ShapeSource>
   );
-});
+}

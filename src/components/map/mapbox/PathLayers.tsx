@@ -6,7 +6,7 @@ import {
   SymbolLayer,
   type SymbolLayerStyle,
 } from '@rnmapbox/maps';
-import { type ComponentProps, memo, type ReactElement, useMemo } from 'react';
+import { type ComponentProps, type ReactElement } from 'react';
 
 import { getEclipseMapStyle, type MapStyle } from '@/components/map/mapStyle';
 import type { PathFeatureKind } from '@/db/eclipsePaths';
@@ -187,17 +187,14 @@ function renderTimeMarks(style: MapStyle, isVisible: boolean): ReactElement[] {
 }
 
 /** Memoised, because `ShapeSource` serialises the whole path on each render. */
-export const PathLayers = memo(function PathLayers({
+export function PathLayers({
   eclipse,
   utcOffsetMinutes,
   layers,
 }: Pick<MapViewProps, 'eclipse' | 'utcOffsetMinutes' | 'layers'>): ReactElement {
   const style = getEclipseMapStyle(useTheme(), eclipse);
   const format = useFormatter();
-  const shape = useMemo(
-    () => buildPathSource(eclipse.id, format, utcOffsetMinutes),
-    [eclipse.id, format, utcOffsetMinutes],
-  );
+  const shape = buildPathSource(eclipse.id, format, utcOffsetMinutes);
   return (
     <ShapeSource id="eclipse-path" shape={shape}>
       {[
@@ -208,4 +205,4 @@ export const PathLayers = memo(function PathLayers({
       ]}
     </ShapeSource>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { FillLayer, LineLayer, ShapeSource } from '@rnmapbox/maps';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import { getMapStyle } from '@/components/map/mapStyle';
 import { useTheme } from '@/hooks/useTheme';
@@ -9,9 +9,7 @@ import type { MapViewProps } from '@/services/map/mapView';
 import { createFillStyle, createLineStyle } from './layerStyles';
 
 /** Stays mounted without a shadow, which keeps its layers below the markers. */
-export const ShadowLayers = memo(function ShadowLayers({
-  shadow,
-}: Pick<MapViewProps, 'shadow'>): ReactElement {
+export function ShadowLayers({ shadow }: Pick<MapViewProps, 'shadow'>): ReactElement {
   const style = getMapStyle(useTheme());
   return (
     <ShapeSource id="eclipse-shadow" shape={buildShadowSource(shadow)}>
@@ -31,4 +29,4 @@ export const ShadowLayers = memo(function ShadowLayers({
       ])}
     </ShapeSource>
   );
-});
+}

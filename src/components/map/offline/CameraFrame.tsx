@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement } from 'react';
 
 import { getMapStyle } from '@/components/map/mapStyle';
 import { useTheme } from '@/hooks/useTheme';
@@ -19,10 +19,7 @@ interface CameraFrameProps {
 /** What the map shows for one camera. A new shadow leaves the drawing under it untouched. */
 export function CameraFrame({ map, camera, size }: CameraFrameProps): ReactElement {
   const style = getMapStyle(useTheme());
-  const viewport = useMemo(
-    () => ({ camera, size, overscan: INTERACTIVE_OVERSCAN }),
-    [camera, size],
-  );
+  const viewport = { camera, size, overscan: INTERACTIVE_OVERSCAN };
   return (
     <>
       <FrameContent

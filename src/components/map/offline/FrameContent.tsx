@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
@@ -21,7 +21,7 @@ interface FrameContentProps extends Pick<MapViewProps, 'layers' | 'markers' | 'u
   bottomInset: number;
 }
 
-const Backdrop = memo(function Backdrop({
+function Backdrop({
   eclipseId,
   viewport,
 }: Pick<FrameContentProps, 'eclipseId' | 'viewport'>): ReactElement {
@@ -41,7 +41,7 @@ const Backdrop = memo(function Backdrop({
       <MapDrawing frame={frame} />
     </View>
   );
-});
+}
 
 /** The map for one viewport, over a coarse backdrop that reaches far beyond it. */
 export function FrameContent(props: FrameContentProps): ReactElement {
@@ -53,30 +53,26 @@ export function FrameContent(props: FrameContentProps): ReactElement {
   const topInset = useDeferredValue(props.topInset);
   const bottomInset = useDeferredValue(props.bottomInset);
 
-  const frame = useMemo(
-    () => buildMapFrame(eclipseId, viewport, { durationContours, obscurationContours, timeMarks }),
-    [eclipseId, viewport, durationContours, obscurationContours, timeMarks],
-  );
-  const drawing = useMemo(() => {
-    const labels = layOutFrameLabels(frame, {
-      format,
-      markers,
-      insets: { top: topInset, bottom: bottomInset + FLOATING_CONTROLS_HEIGHT },
-      coveredBoxes: [],
-      timeMarkUtcOffsetMinutes: timeMarks ? utcOffsetMinutes : null,
-      hasTowns: true,
-    });
-    return (
-      <MapDrawing frame={frame}>
-        <MapLabels labels={labels} />
-      </MapDrawing>
-    );
-  }, [frame, format, markers, topInset, bottomInset, timeMarks, utcOffsetMinutes]);
+  const frame = buildMapFrame(eclipseId, viewport, {
+    durationContours,
+    obscurationContours,
+    timeMarks,
+  });
+  const labels = layOutFrameLabels(frame, {
+    format,
+    markers,
+    insets: { top: topInset, bottom: bottomInset + FLOATING_CONTROLS_HEIGHT },
+    coveredBoxes: [],
+    timeMarkUtcOffsetMinutes: timeMarks ? utcOffsetMinutes : null,
+    hasTowns: true,
+  });
 
   return (
     <>
       <Backdrop eclipseId={eclipseId} viewport={viewport} />
-      {drawing}
+      <MapDrawing frame={frame}>
+        <MapLabels labels={labels} />
+      </MapDrawing>
     </>
   );
 }

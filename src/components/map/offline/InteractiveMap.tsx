@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -8,7 +8,7 @@ import { useMapGestures } from '@/hooks/useMapGestures';
 import { useScaleReports } from '@/hooks/useScaleReports';
 import type { MapSize } from '@/services/map/camera';
 import type { MapViewProps } from '@/services/map/mapView';
-import { planFlight } from '@/services/map/offline/cameraFlight';
+import { planCameraTransition } from '@/services/map/offline/cameraTransition';
 import {
   constrainCamera,
   isSameCamera,
@@ -37,7 +37,7 @@ export function InteractiveMap({ map, size }: { map: MapViewProps; size: MapSize
   useEffect(() => {
     mapRef.current = map;
   });
-  /** Cameras that need no flight when they arrive as a prop, however late that is. */
+  /** Cameras that need no transition when they arrive as a prop, however late that is. */
   const [handledCameras] = useState(() => new WeakSet([map.camera]));
   /** The camera that the parent last set or was told of. */
   const parentCameraRef = useRef(initialCamera);
@@ -45,36 +45,30 @@ export function InteractiveMap({ map, size }: { map: MapViewProps; size: MapSize
   useEffect(() => {
     if (handledCameras.has(map.camera)) return;
     handledCameras.add(map.camera);
-    const legs = planFlight(
+    const segments = planCameraTransition(
       liveCamera.get(),
       constrainCamera(projectCamera(map.camera), size),
       size,
     );
-    parentCameraRef.current = legs[legs.length - 1].target;
-    animateCamera(liveCamera, legs, requestFrame);
+    parentCameraRef.current = segments[segments.length - 1].target;
+    animateCamera(liveCamera, segments, requestFrame);
   }, [map.camera, size, liveCamera, requestFrame, handledCameras]);
 
   const gesture = useMapGestures(liveCamera, size, {
-    onSettle: useCallback(
-      (worldCamera: WorldCamera) => {
-        requestFrame(worldCamera);
-        if (isSameCamera(worldCamera, parentCameraRef.current)) return;
-        parentCameraRef.current = worldCamera;
-        const camera = unprojectCamera(worldCamera);
-        handledCameras.add(camera);
-        mapRef.current.onCameraChange(camera);
-      },
-      [requestFrame, handledCameras],
-    ),
-    onPress: useCallback((point: GeoPoint) => mapRef.current.onPress(point), []),
-    onLongPress: useCallback((point: GeoPoint) => mapRef.current.onLongPress(point), []),
-    onTapStart: useCallback(
-      (point: ScreenPoint) => {
-        'worklet';
-        tapPoint.set(point);
-      },
-      [tapPoint],
-    ),
+    onSettle: (worldCamera: WorldCamera) => {
+      requestFrame(worldCamera);
+      if (isSameCamera(worldCamera, parentCameraRef.current)) return;
+      parentCameraRef.current = worldCamera;
+      const camera = unprojectCamera(worldCamera);
+      handledCameras.add(camera);
+      mapRef.current.onCameraChange(camera);
+    },
+    onPress: (point: GeoPoint) => mapRef.current.onPress(point),
+    onLongPress: (point: GeoPoint) => mapRef.current.onLongPress(point),
+    onTapStart: (point: ScreenPoint) => {
+      'worklet';
+      tapPoint.set(point);
+    },
   });
 
   return (

@@ -1,4 +1,4 @@
-import { Fragment, memo, type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { Circle, Text, type TextProps } from 'react-native-svg';
 
 import { getMapStyle } from '@/components/map/mapStyle';
@@ -24,7 +24,7 @@ function getTextProps({ kind, x, y, angleRad }: MapLabel): TextProps {
 }
 
 /** Each halo is a stroked copy of its text, because the native renderers have no `paintOrder`. */
-export const MapLabels = memo(function MapLabels({ labels }: { labels: MapLabel[] }): ReactElement {
+export function MapLabels({ labels }: { labels: MapLabel[] }): ReactElement {
   const { labelColors, labelHalo, timeMark } = getMapStyle(useTheme());
   return (
     <>
@@ -59,4 +59,4 @@ export const MapLabels = memo(function MapLabels({ labels }: { labels: MapLabel[
       })}
     </>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { G, Path, type PathProps, Rect } from 'react-native-svg';
 
 import {
@@ -29,7 +29,7 @@ function drawShapes<Shape extends string>(
  * The sea is drawn over the land's details, which trims them to the coast. Inland water and the
  * coast are drawn over the band, whose tint would turn them grey.
  */
-export const MapShapes = memo(function MapShapes({ frame }: { frame: MapFrame }): ReactElement {
+export function MapShapes({ frame }: { frame: MapFrame }): ReactElement {
   const style = getEclipseMapStyle(useTheme(), getEclipse(frame.eclipseId));
   const { basemap, path, viewport } = frame;
   const { size, overscan } = viewport;
@@ -77,4 +77,4 @@ export const MapShapes = memo(function MapShapes({ frame }: { frame: MapFrame })
       ])}
     </>
   );
-});
+}

@@ -1,27 +1,30 @@
 import { Easing, type SharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { computeLegFraction, type FlightLeg } from '@/services/map/offline/cameraFlight';
+import {
+  computeSegmentFraction,
+  type TransitionSegment,
+} from '@/services/map/offline/cameraTransition';
 import type { WorldCamera } from '@/services/map/offline/worldCamera';
 
 /**
- * Animates the camera through `legs` and then calls `onArrive` on the JavaScript thread, unless a
+ * Animates the camera through `segments` and then calls `onComplete` on the JavaScript thread, unless a
  * touch or another animation interrupts it. With reduced motion, Reanimated jumps to the end.
  */
 export function animateCamera(
   liveCamera: SharedValue<WorldCamera>,
-  legs: FlightLeg[],
-  onArrive: (camera: WorldCamera) => void,
+  segments: TransitionSegment[],
+  onComplete: (camera: WorldCamera) => void,
 ): void {
-  const animations = legs.map(({ target, resolutionRatio, durationMs }, index) => {
+  const animations = segments.map(({ target, resolutionRatio, durationMs }, index) => {
     const easeZoom = (timeFraction: number): number => {
       'worklet';
-      return computeLegFraction(Easing.inOut(Easing.quad)(timeFraction), resolutionRatio);
+      return computeSegmentFraction(Easing.inOut(Easing.quad)(timeFraction), resolutionRatio);
     };
-    const isLastLeg = index === legs.length - 1;
+    const isLastSegment = index === segments.length - 1;
     return withTiming({ ...target }, { duration: durationMs, easing: easeZoom }, (isFinished) => {
       'worklet';
-      if (isFinished && isLastLeg) scheduleOnRN(onArrive, target);
+      if (isFinished && isLastSegment) scheduleOnRN(onComplete, target);
     });
   });
   liveCamera.set(withSequence(...animations));

@@ -32,7 +32,7 @@ describe('renderer switch', () => {
     expect(map.isMounted()).toBe(false);
   });
 
-  it('shows the notice at once on a refusal', async () => {
+  it('shows the notice immediately on a load error', async () => {
     await renderMapScreen(undefined, { behaviour: 'fail' });
     expect(screen.getByText(NOTICE)).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OfflineMapView } from '@/components/map/OfflineMapView';
@@ -20,10 +20,7 @@ export function MapCanvas({ renderer, playback, ...mapProps }: MapCanvasProps): 
   const { OnlineMapView } = useServices();
   const { eclipse, onCameraChange, onCameraMove } = mapProps;
   const timeMs = usePlaybackTimeMs(playback);
-  const shadow = useMemo(
-    () => (timeMs === null ? null : computeMapShadow(eclipse, timeMs)),
-    [eclipse, timeMs],
-  );
+  const shadow = timeMs === null ? null : computeMapShadow(eclipse, timeMs);
   const isOnline = renderer.status === 'online';
 
   return (

@@ -7,7 +7,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 
 import { MapPanel } from './MapPanel';
 
-/** Takes the place of the pin card until the first pin. */
+/** Shown instead of the pin card until the first pin. */
 export function MapHint(): ReactElement {
   const { t } = useFormatter();
   return (

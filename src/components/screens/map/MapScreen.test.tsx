@@ -85,7 +85,7 @@ describe('pin', () => {
     expect(screen.queryByRole('button', { name: 'See all times' })).toBeNull();
   });
 
-  it('leaves the camera alone when it is clear of the card', async () => {
+  it('does not move the camera when the card does not cover it', async () => {
     const { map } = await renderMapScreen();
     const { camera } = map.getProps();
     map.emitPress(unprojectFromScreen({ x: 160, y: 200 }, camera, MAP_SIZE));
@@ -211,7 +211,7 @@ describe('position', () => {
     expect(findMarker(map, 'user')?.point).toMatchObject(SAMPLE_POSITIONS.madrid);
   });
 
-  it('is not asked for on opening', async () => {
+  it('does not request the permission on opening', async () => {
     const scenario = { locationPermission: 'undetermined' } as const;
     const { app } = await renderMapScreen(undefined, { scenario });
     expect(await app.locationProvider.getPermissionStatus()).toBe('undetermined');
@@ -249,7 +249,7 @@ describe('position', () => {
     expect(screen.queryByText('Location is not allowed')).toBeNull();
   });
 
-  it('explains why the button goes when the prompt is refused', async () => {
+  it('shows a notice when the permission is denied at the prompt', async () => {
     const scenario = { locationPermission: 'undetermined', promptAnswer: 'denied' } as const;
     await renderMapScreen(undefined, { scenario });
     await pressButton('Go to my position');

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
@@ -68,15 +68,13 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
   const playback = usePlayback(eclipse, camera, viewport.size);
   const isPlaybackOpen = playback.interval !== null;
 
-  const markerSources = useMemo(
-    () => ({ savedPlaces: layers.savedPlaces ? allSavedPlaces : [], pin, fix: position.fix }),
-    [layers.savedPlaces, allSavedPlaces, pin, position.fix],
-  );
-  const markers = useMemo(() => buildMarkers(eclipse, markerSources), [eclipse, markerSources]);
-  const utcOffsetMinutes = useMemo(
-    () => selectUtcOffsetMinutes(eclipse, pin, primaryLocation, camera),
-    [eclipse, pin, primaryLocation, camera],
-  );
+  const markerSources = {
+    savedPlaces: layers.savedPlaces ? allSavedPlaces : [],
+    pin,
+    fix: position.fix,
+  };
+  const markers = buildMarkers(eclipse, markerSources);
+  const utcOffsetMinutes = selectUtcOffsetMinutes(eclipse, pin, primaryLocation, camera);
   const offsetLabel = format.formatUtcOffset(utcOffsetMinutes);
 
   // Back closes the playback, then a pin that was dropped on this screen, then the screen.

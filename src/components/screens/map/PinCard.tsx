@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -66,7 +66,7 @@ export function PinCard({ eclipse, location, onOpen, onDismiss }: PinCardProps):
   const { t } = format;
   const frame = useSafeAreaFrame();
   const title = useLocationTitle(location);
-  const summary = useMemo(() => computePinSummary(eclipse, location), [eclipse, location]);
+  const summary = computePinSummary(eclipse, location);
   const { figures, mismatch, centreLine, notVisibleReason } = formatPinSummary(format, summary);
   const { verdict } = summary.circumstances;
 
@@ -120,7 +120,7 @@ export function PinCard({ eclipse, location, onOpen, onDismiss }: PinCardProps):
       </ScrollView>
       <View style={styles.row}>
         <Button
-          label={t(verdict === 'none' ? 'map.card.seePlace' : 'map.card.seeTimes')}
+          label={t(verdict === 'none' ? 'map.card.openPlace' : 'map.card.seeTimes')}
           onPress={onOpen}
           style={styles.openButton}
         />

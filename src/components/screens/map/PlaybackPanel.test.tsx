@@ -94,7 +94,7 @@ describe('playback', () => {
     expect(screen.getByRole('button', { name: 'See all times' })).toBeOnTheScreen();
   });
 
-  it('gives way to the card on a tap', async () => {
+  it('is closed by a tap, which shows the card', async () => {
     const map = await startPlayback();
     map.emitPress({ latitude: 36.4, longitude: -5 });
     expect(screen.queryByRole('adjustable')).toBeNull();

@@ -23,7 +23,7 @@ export function ScaleBar({ cameraStore, offsetLabel }: ScaleBarProps): ReactElem
   const { colors } = useTheme();
   const { width, label } = computeScaleBar(useStore(cameraStore), MAX_BAR_WIDTH);
   return (
-    <View style={[styles.plate, { backgroundColor: applyOpacity(colors.surface, 0.85) }]}>
+    <View style={[styles.container, { backgroundColor: applyOpacity(colors.surface, 0.85) }]}>
       <View style={styles.labels}>
         <AppText
           aria-label={t('map.scale', { distance: label })}
@@ -50,7 +50,7 @@ export function ScaleBar({ cameraStore, offsetLabel }: ScaleBarProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  plate: {
+  container: {
     paddingHorizontal: 8,
     paddingTop: 3,
     paddingBottom: 6,

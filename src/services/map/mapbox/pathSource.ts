@@ -3,9 +3,8 @@ import type { Feature, FeatureCollection, Geometry } from 'geojson';
 import { getEclipsePath, getPathFeatures, type PathFeatureKind } from '@/db/eclipsePaths';
 import type { Formatter } from '@/services/i18n/formatter';
 import { formatPathLabel } from '@/services/map/pathLabels';
+import { traceOutline } from '@/services/map/traceOutline';
 import { MS_PER_MINUTE } from '@/utils/time';
-
-import { traceOutline } from './traceOutline';
 
 export interface PathSourceProperties {
   kind: PathFeatureKind | 'bandOutline';

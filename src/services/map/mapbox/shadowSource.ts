@@ -1,8 +1,7 @@
 import type { Feature, FeatureCollection } from 'geojson';
 
 import type { MapShadow } from '@/services/map/mapView';
-
-import { traceOutline } from './traceOutline';
+import { traceOutline } from '@/services/map/traceOutline';
 
 /** The fill and the outline of each shadow that is on the ground, told apart by `kind`. */
 export function buildShadowSource(shadow: MapShadow | null): FeatureCollection {

@@ -3,7 +3,7 @@ import type { BoundingBox } from 'lineclip';
 import { type FontWeight, measureTextWidth } from '@/db/basemapGlyphs';
 
 import { createLineObstacles, isCrossingLine, type LineObstacle } from './lineObstacles';
-import type { ScreenLine } from './screenGeometry';
+import type { LabelPosition, ScreenLine } from './screenGeometry';
 import { isContained, isOverlapping } from './viewport';
 import type { ScreenPoint } from './worldCamera';
 
@@ -20,11 +20,6 @@ export const LABEL_FONTS = {
 } satisfies Record<string, { size: number; weight: FontWeight }>;
 
 export type LabelKind = keyof typeof LABEL_FONTS;
-
-/** Where the centre of a text goes, and its clockwise rotation about that centre. */
-export interface LabelPosition extends ScreenPoint {
-  angleRad: number;
-}
 
 export interface MapLabel extends LabelPosition {
   kind: LabelKind;
@@ -55,7 +50,11 @@ export function getSquareAround({ x, y }: ScreenPoint, radius: number): Bounding
 }
 
 /** Boxes that cover a rotated rectangle: one if it is level, else one for each short section of it. */
-function coverStrip(position: LabelPosition, width: number, height: number): BoundingBox[] {
+function computeCoveringBoxes(
+  position: LabelPosition,
+  width: number,
+  height: number,
+): BoundingBox[] {
   const sectionCount = position.angleRad === 0 ? 1 : Math.ceil(width / height);
   const sectionWidth = width / sectionCount;
   const cos = Math.cos(position.angleRad);
@@ -72,7 +71,7 @@ function coverStrip(position: LabelPosition, width: number, height: number): Bou
   return boxes;
 }
 
-/** Whether a text at `position` would leave no room for one of `dots`. */
+/** Whether a text at `position` overlaps one of `dots`. */
 export function isCoveringDot(
   kind: LabelKind,
   text: string,
@@ -80,7 +79,7 @@ export function isCoveringDot(
   dots: ScreenPoint[],
 ): boolean {
   const { width, height } = measureLabel(kind, text);
-  return coverStrip(position, width, height).some((box) =>
+  return computeCoveringBoxes(position, width, height).some((box) =>
     dots.some((dot) => isOverlapping(box, getSquareAround(dot, DOT_RADIUS))),
   );
 }
@@ -103,7 +102,7 @@ export function listPositionsAround(
   ];
 }
 
-/** Collects labels in order of priority, and refuses each that would overlap an earlier one. */
+/** Collects labels in order of priority, and rejects each that would overlap an earlier one. */
 export class LabelLayout {
   readonly labels: MapLabel[] = [];
   private readonly occupiedBoxes: BoundingBox[] = [];
@@ -124,10 +123,12 @@ export class LabelLayout {
       y: start.y + offsetY / 2,
       angleRad: Math.atan2(offsetY, offsetX),
     };
-    this.occupiedBoxes.push(...coverStrip(centre, Math.hypot(offsetX, offsetY), SEGMENT_WIDTH));
+    this.occupiedBoxes.push(
+      ...computeCoveringBoxes(centre, Math.hypot(offsetX, offsetY), SEGMENT_WIDTH),
+    );
   }
 
-  /** Labels keep off `lines` where they can, and the labels of contours always. */
+  /** Contour labels never intersect `lines`; other labels do only if no other position is free. */
   avoidLines(lines: ScreenLine[]): void {
     this.lineObstacles.push(...createLineObstacles(lines));
   }
@@ -166,7 +167,7 @@ export class LabelLayout {
     const mayCrossLine = kind !== 'durationContour' && kind !== 'obscurationContour';
     let crossingPlacement: Placement | null = null;
     for (const position of positions) {
-      const boxes = coverStrip(position, width, height);
+      const boxes = computeCoveringBoxes(position, width, height);
       if (!boxes.every((box) => this.isFree(box))) continue;
       if (!isCrossingLine(position, width, height, this.lineObstacles)) return { position, boxes };
       if (mayCrossLine) crossingPlacement ??= { position, boxes };

@@ -1,10 +1,9 @@
 import type { BoundingBox, Point } from 'lineclip';
 
-import type { LabelPosition } from './labelLayout';
-import { clipLine, computeBounds, type ScreenLine } from './screenGeometry';
+import { clipLine, computeBounds, type LabelPosition, type ScreenLine } from './screenGeometry';
 import { isOverlapping } from './viewport';
 
-/** A short section of a line that labels keep off. */
+/** A short section of a line that labels avoid. */
 export interface LineObstacle {
   points: Point[];
   bounds: BoundingBox;
@@ -35,9 +34,9 @@ export function isCrossingLine(
   const sin = Math.sin(angleRad);
   const halfWidth = width / 2;
   const halfHeight = height / 2 + TEXT_CLEARANCE;
-  const reachX = Math.abs(cos) * halfWidth + Math.abs(sin) * halfHeight;
-  const reachY = Math.abs(sin) * halfWidth + Math.abs(cos) * halfHeight;
-  const screenBox: BoundingBox = [x - reachX, y - reachY, x + reachX, y + reachY];
+  const extentX = Math.abs(cos) * halfWidth + Math.abs(sin) * halfHeight;
+  const extentY = Math.abs(sin) * halfWidth + Math.abs(cos) * halfHeight;
+  const screenBox: BoundingBox = [x - extentX, y - extentY, x + extentX, y + extentY];
   const textBox: BoundingBox = [-halfWidth, -halfHeight, halfWidth, halfHeight];
   const convertToText = (point: Point): Point => [
     (point[0] - x) * cos + (point[1] - y) * sin,

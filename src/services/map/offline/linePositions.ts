@@ -1,7 +1,6 @@
 import type { BoundingBox, Point } from 'lineclip';
 
-import type { LabelPosition } from './labelLayout';
-import type { ScreenLine } from './screenGeometry';
+import type { LabelPosition, ScreenLine } from './screenGeometry';
 import type { Viewport } from './viewport';
 import { convertScreenToWorld } from './worldCamera';
 
@@ -17,10 +16,10 @@ interface Anchor {
 const MIN_GRID_SPACING = 20;
 const MAX_GRID_RANK = 4;
 const MAX_ANCHOR_COUNT = 16;
-/** How far a line may bend away from a straight label, in points. */
-const MAX_SAG = 2.5;
+/** The maximum distance between a line and the chord under its label, in points. */
+const MAX_LINE_DEVIATION = 2.5;
 
-/** Every second grid line outranks its neighbours, every fourth outranks those, and so on. */
+/** The number of times that 2 divides `gridIndex`, up to `MAX_GRID_RANK`. */
 function getGridRank(gridIndex: number): number {
   let rank = 0;
   while (rank < MAX_GRID_RANK && gridIndex % 2 ** (rank + 1) === 0) rank++;
@@ -54,7 +53,7 @@ function findAnchors(lines: ScreenLine[], { camera, size }: Viewport, area: Boun
 }
 
 /** The point `distance` along the line from `anchor`, or null where the line ends before it. */
-function walkLine(anchor: Anchor, direction: 1 | -1, distance: number): Point | null {
+function findPointAlongLine(anchor: Anchor, direction: 1 | -1, distance: number): Point | null {
   let [x, y] = anchor.point;
   let remaining = distance;
   let index = direction === 1 ? anchor.index + 1 : anchor.index;
@@ -85,11 +84,12 @@ export function* generateLinePositions(
   const anchors = findAnchors(lines, viewport, area);
   for (const offset of offsets) {
     for (const anchor of anchors) {
-      const start = walkLine(anchor, -1, width / 2);
-      const end = walkLine(anchor, 1, width / 2);
+      const start = findPointAlongLine(anchor, -1, width / 2);
+      const end = findPointAlongLine(anchor, 1, width / 2);
       if (!start || !end) continue;
       const [x, y] = anchor.point;
-      if (Math.hypot((start[0] + end[0]) / 2 - x, (start[1] + end[1]) / 2 - y) > MAX_SAG) continue;
+      if (Math.hypot((start[0] + end[0]) / 2 - x, (start[1] + end[1]) / 2 - y) > MAX_LINE_DEVIATION)
+        continue;
       const headingRad = Math.atan2(end[1] - start[1], end[0] - start[0]);
       yield {
         x: x + offset * Math.sin(headingRad),

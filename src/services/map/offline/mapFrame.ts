@@ -37,7 +37,7 @@ export function buildMapFrame(
   return { eclipseId, viewport, basemap, path };
 }
 
-/** Land, sea and the band far around a frame, for a gesture that outruns the next frame. */
+/** Land, sea and the band far around a frame, visible when a gesture moves beyond its overscan. */
 export function buildBackdropFrame(eclipseId: string, { camera, size }: Viewport): MapFrame {
   const viewport: Viewport = {
     camera: { ...camera, resolution: camera.resolution * BACKDROP_MAGNIFICATION },

@@ -4,20 +4,20 @@ import type { Formatter } from '@/services/i18n/formatter';
 import { getMetresPerPoint } from '@/services/map/camera';
 import { formatPathLabel } from '@/services/map/pathLabels';
 import { getTimeMarkIntervalMinutes, MIN_ZOOM_BY_LAYER } from '@/services/map/zoomThresholds';
+import { memoizePair } from '@/utils/memoizePair';
 import { MS_PER_MINUTE } from '@/utils/time';
 
 import {
   DOT_RADIUS,
   getSquareAround,
   type LabelKind,
-  type LabelPosition,
   type LabelLayout,
   measureLabel,
 } from './labelLayout';
 import { createLineObstacles, isCrossingLine } from './lineObstacles';
 import { generateLinePositions } from './linePositions';
 import type { MapFrame } from './mapFrame';
-import type { ScreenLine } from './screenGeometry';
+import type { LabelPosition, ScreenLine } from './screenGeometry';
 import { getScreenPoint } from './viewport';
 import { getGroundZoom, type ScreenPoint, unprojectCamera } from './worldCamera';
 
@@ -28,8 +28,6 @@ const MIN_LABELLED_STRIP_WIDTH = 22;
 const MIN_TIME_MARK_SPACING = 56;
 /** From the centre line to the nearest corner of a time. */
 const TIME_MARK_GAP = 7;
-
-const contourTexts = new WeakMap<PathFeatureProperties, { format: Formatter; text: string }>();
 
 function addLineLabel(
   layout: LabelLayout,
@@ -50,7 +48,7 @@ export function addPathLineLabels(layout: LabelLayout, frame: MapFrame, format: 
   const stripWidth = (LIMIT_ZONE_KM * 1000) / getMetresPerPoint(camera);
   const hasStripLabel =
     camera.zoom >= MIN_ZOOM_BY_LAYER.limitStrip && stripWidth >= MIN_LABELLED_STRIP_WIDTH;
-  // Further out, the band is one stroke and the names of its lines would crowd it.
+  // Below this zoom the band is too narrow for line labels.
   if (getGroundZoom(frame.viewport.camera) < MIN_ZOOM_BY_LAYER.lineLabel) return;
 
   for (const { shape, properties, lines } of frame.path.features) {
@@ -73,14 +71,11 @@ export function addPathLineLabels(layout: LabelLayout, frame: MapFrame, format: 
   }
 }
 
-/** Translating costs more than placing a label, so each contour's text is kept. */
-function getContourText(format: Formatter, properties: PathFeatureProperties): string {
-  const cached = contourTexts.get(properties);
-  if (cached?.format === format) return cached.text;
-  const text = formatPathLabel(format, properties, 0) ?? '';
-  contourTexts.set(properties, { format, text });
-  return text;
-}
+/** Memoised because translation costs more than label placement. */
+const getContourText = memoizePair(
+  (format: Formatter, properties: PathFeatureProperties) =>
+    formatPathLabel(format, properties, 0) ?? '',
+);
 
 function* filterPositions(
   positions: Iterable<LabelPosition>,
@@ -90,8 +85,8 @@ function* filterPositions(
 }
 
 /**
- * Labels every separate part of each contour once, highest level first. A label keeps off the
- * neighbouring contours, so that it is clear which one it names.
+ * Labels every separate part of each contour once, highest level first. A label never intersects
+ * an adjacent contour, which would make it ambiguous.
  */
 export function addContourLabels(layout: LabelLayout, frame: MapFrame, format: Formatter): void {
   for (const kind of ['durationContour', 'obscurationContour'] as const) {

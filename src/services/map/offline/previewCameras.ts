@@ -6,7 +6,7 @@ import type { GeoPoint } from '@/utils/geodesy';
 
 const LIMITS = ['northLimit', 'southLimit'] as const;
 
-/** A limit further away than this is left out, since the location would be lost in the picture. */
+/** A limit further away than this is not framed, because the zoom would be too low. */
 const MAX_LIMIT_DISTANCE_KM = 700;
 const PATH_PREVIEW_MAX_ZOOM = 5.2;
 /** The right inset keeps the location clear of the card's pill. */

@@ -1,13 +1,20 @@
 import type { MultiLineString, MultiPolygon, Position } from 'geojson';
 import lineclip, { type BoundingBox, type Point } from 'lineclip';
+import memoize from 'memoize';
 
 import { getWorldWidth, projectPoint } from '@/services/map/mercator';
+import { traceOutline } from '@/services/map/traceOutline';
 
 import { getWorldWindows, isContained, isOverlapping, type Viewport } from './viewport';
-import { getZoom } from './worldCamera';
+import { getZoom, type ScreenPoint } from './worldCamera';
 
 /** A line or a ring in the coordinates of a drawing. */
 export type ScreenLine = Point[];
+
+/** The centre of a text, and its clockwise rotation about that centre. */
+export interface LabelPosition extends ScreenPoint {
+  angleRad: number;
+}
 
 interface WorldLine {
   points: Point[];
@@ -18,12 +25,7 @@ type Geometry = MultiLineString | MultiPolygon;
 
 /** A vertex is dropped when it is nearer than this to the previous one, in points along x and y. */
 const MIN_VERTEX_SPACING = 4;
-const MAX_THINNED_ZOOM = 5;
-
-const linesByGeometry = new WeakMap<
-  Geometry,
-  { lines: WorldLine[]; thinnedLinesByZoom: Record<number, WorldLine[]> }
->();
+const MAX_DECIMATED_ZOOM = 5;
 
 export function computeBounds(points: Point[]): BoundingBox {
   const bounds: BoundingBox = [Infinity, Infinity, -Infinity, -Infinity];
@@ -48,33 +50,36 @@ function isOnAntimeridian(point: Point): boolean {
   return point[0] === 0 || point[0] === 1;
 }
 
-function thinLine({ points, bounds }: WorldLine, zoom: number): WorldLine {
+function decimateLine({ points, bounds }: WorldLine, zoom: number): WorldLine {
   const minSpacing = MIN_VERTEX_SPACING / getWorldWidth(zoom);
-  const keptPoints = [points[0]];
+  const retainedPoints = [points[0]];
   let previous = points[0];
   for (let index = 1; index < points.length; index++) {
     const point = points[index];
     const spacing = Math.abs(point[0] - previous[0]) + Math.abs(point[1] - previous[1]);
     if (spacing >= minSpacing || index === points.length - 1 || isOnAntimeridian(point)) {
-      keptPoints.push(point);
+      retainedPoints.push(point);
       previous = point;
     }
   }
-  return { points: keptPoints, bounds };
+  return { points: retainedPoints, bounds };
 }
 
-/** Projects a geometry once, and thins it once for each whole zoom at which it is drawn. */
-function getWorldLines(geometry: Geometry, { camera }: Viewport): WorldLine[] {
-  let cached = linesByGeometry.get(geometry);
-  if (!cached) {
-    const { type, coordinates } = geometry;
+/** Projects a geometry once, and returns a function that decimates it once per integer zoom. */
+const getLineDecimator = memoize(
+  ({ type, coordinates }: Geometry) => {
     const lines = (type === 'MultiPolygon' ? coordinates.flat() : coordinates).map(projectLine);
-    cached = { lines, thinnedLinesByZoom: {} };
-    linesByGeometry.set(geometry, cached);
-  }
-  const zoom = Math.round(getZoom(camera));
-  if (zoom > MAX_THINNED_ZOOM) return cached.lines;
-  return (cached.thinnedLinesByZoom[zoom] ??= cached.lines.map((line) => thinLine(line, zoom)));
+    return memoize((zoom: number) =>
+      zoom > MAX_DECIMATED_ZOOM ? lines : lines.map((line) => decimateLine(line, zoom)),
+    );
+  },
+  { cache: new WeakMap() },
+);
+
+const getOutline = memoize(traceOutline, { cache: new WeakMap() });
+
+function getWorldLines(geometry: Geometry, { camera }: Viewport): WorldLine[] {
+  return getLineDecimator(geometry)(Math.round(getZoom(camera)));
 }
 
 /** The parts of a line inside `box`. A cheap pass first drops the segments that are far from it. */
@@ -133,20 +138,9 @@ export function clipRings(geometry: MultiPolygon, viewport: Viewport): ScreenLin
   ]);
 }
 
-function splitAtAntimeridian({ points, bounds }: WorldLine): WorldLine[] {
-  if (bounds[0] > 0 && bounds[2] < 1) return [{ points, bounds }];
-  const parts: Point[][] = [[points[0]]];
-  for (let index = 1; index < points.length; index++) {
-    if (isOnAntimeridian(points[index - 1]) && isOnAntimeridian(points[index])) parts.push([]);
-    parts[parts.length - 1].push(points[index]);
-  }
-  return parts.map((part) => ({ points: part, bounds }));
-}
-
 /** The outline of a polygon geometry in view, without the edges where it was cut in two. */
 export function clipOutline(geometry: MultiPolygon, viewport: Viewport): ScreenLine[] {
-  const lines = getWorldLines(geometry, viewport).flatMap(splitAtAntimeridian);
-  return clipToViewport(lines, viewport, clipLine);
+  return clipLines(getOutline(geometry), viewport);
 }
 
 export function countVertices(lines: ScreenLine[]): number {

@@ -31,10 +31,10 @@ const MIN_POPULATION_EXPONENT = 1.4;
 const CITY_POPULATION_FACTOR = 12;
 const MIN_CITY_POPULATION = 20_000;
 const VILLAGE_POPULATION = 500;
-/** A name keeps off the dot of a city with at least this share of its own town's population. */
+/** A label avoids the dot of a city with at least this share of its own town's population. */
 const MIN_PEER_POPULATION_RATIO = 0.4;
 
-/** The places worth a label in `area`, most populous first and well apart. */
+/** The places to label in `area`, most populous first and at least `MIN_SPACINGS` apart. */
 export function findTowns(viewport: Viewport, area: BoundingBox, language: Language): Town[] {
   const { camera, size } = viewport;
   const kmPerPoint = getMetresPerPoint(unprojectCamera(camera)) / 1000;

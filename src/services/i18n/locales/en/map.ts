@@ -25,9 +25,8 @@ export const map = {
   },
   card: {
     seeTimes: 'See all times',
-    seePlace: 'See this spot',
+    openPlace: 'See this spot',
     removePin: 'Remove the pin',
-    covered: 'covered',
     begins: 'begins, {{offset}}',
     insideLimit: 'inside the limit',
     outsideLimit: 'outside the limit',

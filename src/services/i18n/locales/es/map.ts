@@ -27,9 +27,8 @@ export const map: typeof english = {
   },
   card: {
     seeTimes: 'Ver todas las horas',
-    seePlace: 'Ver este lugar',
+    openPlace: 'Ver este lugar',
     removePin: 'Quitar el marcador',
-    covered: 'cubierto',
     begins: 'inicio, {{offset}}',
     insideLimit: 'dentro del límite',
     outsideLimit: 'fuera del límite',
