@@ -3,10 +3,12 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 
 import { App } from '@/components/App';
 import { createMapboxMapView } from '@/components/map/mapbox/createMapboxMapView';
-import { createNativeWidgetPublisher } from '@/components/widget/nativeWidgetPublisher';
+import { EclipseWidget } from '@/components/widget/EclipseWidget';
+import { createAndroidWidgetPublisher } from '@/services/adapters/androidWidgetPublisher';
 import { registerBackgroundTask } from '@/services/adapters/backgroundTask';
 import { systemClock } from '@/services/adapters/clock';
 import { createExpoAlertScheduler } from '@/services/adapters/expoAlertScheduler';
@@ -16,12 +18,14 @@ import { expoHeadingProvider } from '@/services/adapters/expoHeadingProvider';
 import { expoLocationProvider } from '@/services/adapters/expoLocationProvider';
 import { expoScreenWakeLock } from '@/services/adapters/expoScreenWakeLock';
 import { expoSpeechSynthesizer } from '@/services/adapters/expoSpeechSynthesizer';
+import { createIosWidgetPublisher } from '@/services/adapters/iosWidgetPublisher';
 import { nativeAppLifecycle } from '@/services/adapters/nativeAppLifecycle';
 import { nativeLinking } from '@/services/adapters/nativeLinking';
 import { createOpenMeteoClient } from '@/services/adapters/openMeteoClient';
 import { createPostHogTelemetry } from '@/services/adapters/postHogTelemetry';
 import type { Services } from '@/services/services';
 import { createStores } from '@/services/stores/createStores';
+import { refreshAlertsAndWidget } from '@/services/stores/refreshAlertsAndWidget';
 
 const services: Services = {
   alertScheduler: createExpoAlertScheduler(),
@@ -45,12 +49,15 @@ const services: Services = {
     endpoint: process.env.EXPO_PUBLIC_POSTHOG_ENDPOINT,
     apiKey: process.env.EXPO_PUBLIC_POSTHOG_API_KEY,
   }),
-  widgetPublisher: createNativeWidgetPublisher(),
+  widgetPublisher:
+    Platform.OS === 'ios'
+      ? createIosWidgetPublisher(EclipseWidget)
+      : createAndroidWidgetPublisher(),
 };
 
 const pendingStores = createStores(services);
 
 void preventAutoHideAsync();
 // The system can start the task without any screen, so it is defined at module scope.
-void registerBackgroundTask(services);
+void registerBackgroundTask(() => pendingStores.then(refreshAlertsAndWidget));
 registerRootComponent(() => createElement(App, { pendingStores }));

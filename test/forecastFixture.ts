@@ -4,6 +4,7 @@ import { createSeededStorage, type LaunchOptions } from '../dev/launchOptions';
 import { createScenarioStore } from '../dev/scenario';
 import { createStandIns } from '../dev/standIns/createStandIns';
 import type { ObserverLocation } from '@/db/observerLocation';
+import { RecordStorage } from '@/db/storage/recordStorage';
 import { createClockStore } from '@/services/stores/clockStore';
 import { createForecastStore } from '@/services/stores/forecastStore';
 import { loadUserDataStore } from '@/services/stores/userDataStore';
@@ -19,9 +20,10 @@ export async function createForecastFixture(
   const services = createStandIns(scenario, storage, randomUUID);
 
   async function startStores() {
-    const userData = await loadUserDataStore(services);
+    const records = new RecordStorage(services.storage);
+    const userData = await loadUserDataStore(services, records);
     const context = { services, addDisposer: jest.fn() };
-    const store = createForecastStore(context, userData, createClockStore(services));
+    const store = createForecastStore(context, userData, createClockStore(services), records);
     await jest.advanceTimersByTimeAsync(0);
     return { userData, store };
   }

@@ -6,7 +6,6 @@ import { registerRootComponent } from 'expo';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 
-import '../index';
 import storageItems from './fixtures/storageVersion1.json';
 import { advanceTime, pressButton } from './renderApp';
 
@@ -47,12 +46,13 @@ jest.mock('expo-widgets', () => ({
 }));
 jest.mock('react-native-permissions', () => ({}));
 
-const [[RootComponent]] = jest.mocked(registerRootComponent).mock.calls;
+/** With a cold cache, Jest transforms the whole app inside the hook. */
+const START_UP_TIMEOUT_MS = 240_000;
+const START_TIME = new Date('2027-01-10T12:00:00Z');
 
-/** The stored settings select Spanish. Tarifa has alerts, and Luxor is the primary place. */
-async function startApp() {
-  jest.setSystemTime(new Date('2027-01-10T12:00:00Z'));
-  await AsyncStorage.multiSet(Object.entries(storageItems));
+async function renderHome() {
+  const [[RootComponent]] = jest.mocked(registerRootComponent).mock.calls;
+  jest.setSystemTime(START_TIME);
   render(<RootComponent />);
   await advanceTime();
   await advanceTime();
@@ -62,41 +62,54 @@ async function startApp() {
   await advanceTime(1000);
 }
 
-beforeEach(() => {
-  jest.mocked(scheduleNotificationAsync).mockClear();
-  mockUpdateTimeline.mockClear();
-});
+/** The stored settings select Spanish. Tarifa has alerts, and Luxor is the primary place. */
+async function recordStartUp() {
+  jest.useFakeTimers({ now: START_TIME });
+  await AsyncStorage.multiSet(Object.entries(storageItems));
+  jest.requireActual('../index');
+  await renderHome();
+  screen.unmount();
+  return {
+    loadedDataSets: [...mockLoadedDataSets],
+    scheduledAlertIds: jest
+      .mocked(scheduleNotificationAsync)
+      .mock.calls.map(([{ identifier }]) => identifier),
+    publishedTimelineCount: mockUpdateTimeline.mock.calls.length,
+  };
+}
 
 describe('the production entry', () => {
-  // Jest loads each data set once per file, so this test precedes the one that opens the map.
-  it('reaches Home without the gazetteer or the detailed basemap', async () => {
-    await startApp();
-    expect(mockLoadedDataSets).toEqual([]);
+  // A module is evaluated once per test file, so its effects are recorded before any test runs.
+  let startUp: Awaited<ReturnType<typeof recordStartUp>>;
+  beforeAll(async () => {
+    startUp = await recordStartUp();
+  }, START_UP_TIMEOUT_MS);
+
+  it('reaches Home without the gazetteer or the detailed basemap', () => {
+    expect(startUp.loadedDataSets).toEqual([]);
   });
 
-  it('lists the stored places on Home', async () => {
-    await startApp();
-    expect(screen.getByText('Tarifa')).toBeOnTheScreen();
-  });
-
-  it('schedules the alerts of a stored place', async () => {
-    await startApp();
-    expect(scheduleNotificationAsync).toHaveBeenCalledWith(
-      expect.objectContaining({ identifier: expect.stringMatching(/2027-08-02\/totalityEnd$/) }),
+  it('schedules the alerts of a stored place', () => {
+    expect(startUp.scheduledAlertIds).toContainEqual(
+      expect.stringMatching(/2027-08-02\/totalityEnd$/),
     );
   });
 
-  it('publishes the timeline of the widget', async () => {
-    await startApp();
-    expect(mockUpdateTimeline).toHaveBeenCalledTimes(1);
+  it('publishes the timeline of the widget', () => {
+    expect(startUp.publishedTimelineCount).toBe(1);
   });
 
-  it('defines the background task without a screen', () => {
-    expect(defineTask).toHaveBeenCalledTimes(1);
+  it('defines the background task', () => {
+    expect(defineTask).toHaveBeenCalledWith('refreshAlertsAndWidget', expect.any(Function));
+  });
+
+  it('lists the stored places on Home', async () => {
+    await renderHome();
+    expect(screen.getByText('Tarifa')).toBeOnTheScreen();
   });
 
   it('shows the offline map when there is no Mapbox token', async () => {
-    await startApp();
+    await renderHome();
     await pressButton('Abrir el mapa');
     expect(screen.getByText('El mapa necesita conexión')).toBeOnTheScreen();
   });

@@ -47,7 +47,7 @@ export const scenes: Scene[] = [
     scenario: { notificationPermission: 'undetermined' },
   },
   {
-    name: 'alerts-inexact-and-left-out',
+    name: 'alerts-inexact-and-over-limit',
     savedPlaces: MANY_TOWNS.split(' ').map((town) => ({
       location: findLocation(town),
       alertsEnabled: true,

@@ -17,16 +17,6 @@ const savedPlaces = [
   { location: findLocation('Sydney') },
 ];
 
-function createCompareScene(name: string, eclipseId: string, overrides?: Partial<Scene>): Scene {
-  return {
-    name,
-    scenario: { time: TIME },
-    savedPlaces,
-    routes: [{ name: 'Compare', params: { eclipseId } }],
-    ...overrides,
-  };
-}
-
 const tarifaDetail: Omit<Scene, 'name'> = {
   scenario: { time: TIME },
   savedPlaces: [{ location: findLocation('Luxor') }, { location: tarifa }],
@@ -48,14 +38,6 @@ function openSavedPlaceSheet(page: Page, t: TFunction): Promise<void> {
 
 export const scenes: Scene[] = [
   { name: 'first-launch', scenario: { time: TIME }, settings: { hasCompletedFirstLaunch: false } },
-  createCompareScene('compare-total', '2027-08-02'),
-  createCompareScene('compare-annular', '2028-01-26'),
-  createCompareScene('compare-partial', '2030-06-01', { savedPlaces: savedPlaces.slice(0, 4) }),
-  createCompareScene('compare-final-week', '2027-08-02', {
-    scenario: { time: '2027-07-29T12:00:00Z' },
-  }),
-  createCompareScene('compare-not-visible', '2028-07-22', { savedPlaces: savedPlaces.slice(0, 4) }),
-  createCompareScene('compare-empty', '2027-08-02', { savedPlaces: [] }),
   { ...tarifaDetail, name: 'saved-place-sheet', runSteps: openSavedPlaceSheet },
   {
     ...tarifaDetail,
@@ -83,10 +65,10 @@ export const scenes: Scene[] = [
     runSteps: (page, t) => clickButton(page, t('places.save')),
   },
   {
-    name: 'storage-damaged',
+    name: 'storage-corrupt',
     scenario: { time: TIME },
     savedPlaces: savedPlaces.slice(0, 2),
-    storageItems: { 'places/damaged': '{"version":1,"da', 'places/newer': '{"version":2}' },
+    storageItems: { 'places/corrupt': '{"version":1,"da', 'places/newer': '{"version":2}' },
   },
   { ...settings, name: 'settings' },
   {

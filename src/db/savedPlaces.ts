@@ -4,7 +4,7 @@ import { observerLocationSchema } from './observerLocation';
 import type { Collection } from './storage/recordCodec';
 import { getUtcOffsetMinutes } from './utcOffsets';
 
-/** A record with any other zone counts as damaged, since no time could be shown for it. */
+/** A record with any other zone counts as corrupt, since no time could be shown for it. */
 function isKnownTimeZone(timeZone: string): boolean {
   try {
     getUtcOffsetMinutes(timeZone, 0);

@@ -43,9 +43,9 @@ test('a fresh install has reporting on, a new install id and no places', async (
 });
 
 test.each([
-  ['damaged', '{"version":1,"da'],
+  ['corrupt', '{"version":1,"da'],
   ['newer', '{"version":2}'],
-])('%s settings leave reporting off and cost no place', async (_, text) => {
+])('%s settings leave reporting off, and every place loads', async (_, text) => {
   const { settings, savedPlaces } = await loadItems({ ...version1Items, 'settings/current': text });
 
   expect(settings.analyticsEnabled).toBe(false);
@@ -55,12 +55,12 @@ test.each([
 test.each([
   ['an unknown time zone', 'Europe/Madrid', 'Europe/Mxdrid'],
   ['a latitude out of range', '"latitude":36', '"latitude":136'],
-])('a place with %s counts as damaged', async (_, validText, damagedText) => {
+])('a place with %s counts as corrupt', async (_, validText, corruptText) => {
   const key = 'places/1e9a4c77-6b20-4f3d-b1d8-93a5c0e2746f';
-  const text = version1Items[key].replace(validText, damagedText);
+  const text = version1Items[key].replace(validText, corruptText);
 
   const { savedPlaces, status } = await loadItems({ ...version1Items, [key]: text });
 
   expect(savedPlaces).toHaveLength(2);
-  expect(status.damagedRecordCount).toBe(1);
+  expect(status.corruptRecordCount).toBe(1);
 });

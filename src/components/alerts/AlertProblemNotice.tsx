@@ -2,19 +2,16 @@ import type { ReactElement } from 'react';
 
 import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import {
-  useAlertStatus,
-  useReconcileAlerts,
-  useRequestAlertPermission,
-} from '@/hooks/useAlertStatus';
+import { useAlertStatus } from '@/hooks/useAlertStatus';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useStores } from '@/hooks/useStores';
 import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
 import { type AlertProblem, listAlertProblems } from '@/services/alerts/alertStatus';
 import type { Action } from '@/services/stores/toastStore';
 
 const MAX_NAMED_PLACE_COUNT = 5;
 
-type ActionableProblemType = Exclude<AlertProblem['type'], 'leftOut'>;
+type ActionableProblemType = Exclude<AlertProblem['type'], 'overLimit'>;
 
 const PROBLEM_ICONS: Record<ActionableProblemType, IconName> = {
   denied: 'notifications-off-outline',
@@ -25,14 +22,15 @@ const PROBLEM_ICONS: Record<ActionableProblemType, IconName> = {
 
 function ActionableNotice({ type }: { type: ActionableProblemType }): ReactElement {
   const { t } = useFormatter();
+  const { alerts } = useStores();
   const actions: Record<ActionableProblemType, Action> = {
     denied: useSystemSettingsAction('notifications'),
     undetermined: {
       label: t('alerts.problem.undetermined.action'),
-      onPress: useRequestAlertPermission(),
+      onPress: alerts.requestPermission,
     },
     inexact: useSystemSettingsAction('exactAlarms'),
-    failed: { label: t('common.retry'), onPress: useReconcileAlerts() },
+    failed: { label: t('common.retry'), onPress: alerts.reconcile },
   };
   return (
     <Notice
@@ -45,29 +43,29 @@ function ActionableNotice({ type }: { type: ActionableProblemType }): ReactEleme
   );
 }
 
-function LeftOutNotice({ placeLabels }: { placeLabels: string[] }): ReactElement {
+function OverLimitNotice({ placeLabels }: { placeLabels: string[] }): ReactElement {
   const { t } = useFormatter();
   const namedPlaces = placeLabels.slice(0, MAX_NAMED_PLACE_COUNT).join(', ');
   const unnamedCount = placeLabels.length - MAX_NAMED_PLACE_COUNT;
   const places =
     unnamedCount > 0
-      ? t('alerts.problem.leftOut.more', { places: namedPlaces, count: unnamedCount })
+      ? t('alerts.problem.overLimit.more', { places: namedPlaces, count: unnamedCount })
       : namedPlaces;
   return (
     <Notice
       icon="notifications-off-outline"
-      title={t('alerts.problem.leftOut.title', { count: placeLabels.length })}
-      message={t('alerts.problem.leftOut.message', { places })}
+      title={t('alerts.problem.overLimit.title', { count: placeLabels.length })}
+      message={t('alerts.problem.overLimit.message', { places })}
     />
   );
 }
 
-/** One notice for each reason why an alert may not arrive. Renders nothing when all is well. */
+/** One notice for each reason why an alert may not arrive. Renders nothing without a problem. */
 export function AlertProblemNotice(): ReactElement[] {
   const status = useAlertStatus();
   return (status ? listAlertProblems(status) : []).map((problem) =>
-    problem.type === 'leftOut' ? (
-      <LeftOutNotice key={problem.type} placeLabels={problem.placeLabels} />
+    problem.type === 'overLimit' ? (
+      <OverLimitNotice key={problem.type} placeLabels={problem.placeLabels} />
     ) : (
       <ActionableNotice key={problem.type} type={problem.type} />
     ),

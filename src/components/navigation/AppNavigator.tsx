@@ -2,10 +2,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { AlertSync } from '@/components/alerts/AlertSync';
+import { AlertTapHandler } from '@/components/alerts/AlertTapHandler';
 import { FirstLaunchSheet } from '@/components/firstLaunch/FirstLaunchSheet';
 import { GuideVoice } from '@/components/guide/GuideVoice';
-import { FailedWriteMonitor } from '@/components/places/FailedWriteMonitor';
 import { CompareScreen } from '@/components/screens/compare/CompareScreen';
 import { CompassScreen } from '@/components/screens/compass/CompassScreen';
 import { ForecastScreen } from '@/components/screens/forecast/ForecastScreen';
@@ -18,7 +17,6 @@ import { SearchScreen } from '@/components/screens/search/SearchScreen';
 import { AboutScreen } from '@/components/screens/settings/AboutScreen';
 import { SettingsScreen } from '@/components/screens/settings/SettingsScreen';
 import { UsageReporter } from '@/components/telemetry/UsageReporter';
-import { WidgetSync } from '@/components/widget/WidgetSync';
 import { useTheme } from '@/hooks/useTheme';
 import type { Route, RouteParams } from '@/services/navigation/routes';
 
@@ -46,11 +44,9 @@ export function AppNavigator({ initialRoutes }: { initialRoutes: Route[] }): Rea
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
       <FirstLaunchSheet />
-      <AlertSync />
+      <AlertTapHandler />
       <GuideVoice />
-      <WidgetSync />
       <UsageReporter />
-      <FailedWriteMonitor />
     </NavigationContainer>
   );
 }

@@ -71,8 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: CONTROL_RADIUS,
     borderWidth: 1,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     fontFamily: FONTS.medium,
     fontSize: 17,
   },

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import type { ObserverLocation } from '@/db/observerLocation';
@@ -22,7 +22,7 @@ export function SavePlaceButton({ location }: { location: ObserverLocation }): R
   const hideToastRef = useRef<() => void>(null);
 
   // The message says to go back, so it must not follow the user to the previous screen.
-  useFocusEffect(useCallback(() => () => hideToastRef.current?.(), []));
+  useFocusEffect(() => () => hideToastRef.current?.());
 
   function saveLocation(): void {
     if (!savePlace(location)) return;

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useUserData } from '@/hooks/useUserData';
+import { useStorageStatus } from '@/hooks/useStorageStatus';
+import { useStores } from '@/hooks/useStores';
 
 export function FailedWriteNotice(): ReactElement | null {
   const { t } = useFormatter();
-  const records = useUserData((state) => state.records);
-  const hasFailedWrites = useUserData((state) => state.storageStatus.failedWriteCount > 0);
-  if (!hasFailedWrites) return null;
+  const { records } = useStores().storage;
+  const { failedWriteCount } = useStorageStatus();
+  if (failedWriteCount === 0) return null;
   return (
     <Notice
       icon="alert-circle-outline"
@@ -23,8 +24,8 @@ export function FailedWriteNotice(): ReactElement | null {
 /** One notice for each kind of storage fault, and nothing while there is none. */
 export function StorageNotice(): ReactElement {
   const { t } = useFormatter();
-  const records = useUserData((state) => state.records);
-  const status = useUserData((state) => state.storageStatus);
+  const { records } = useStores().storage;
+  const status = useStorageStatus();
 
   return (
     <>
@@ -37,15 +38,15 @@ export function StorageNotice(): ReactElement {
           message={t('places.storage.failedRead.message')}
         />
       )}
-      {status.damagedRecordCount > 0 && (
+      {status.corruptRecordCount > 0 && (
         <Notice
           icon="warning-outline"
           color="accent"
-          title={t('places.storage.damaged.title', { count: status.damagedRecordCount })}
-          message={t('places.storage.damaged.message')}
+          title={t('places.storage.corrupt.title', { count: status.corruptRecordCount })}
+          message={t('places.storage.corrupt.message')}
           action={{
-            label: t('places.storage.damaged.acknowledge'),
-            onPress: () => void records.archiveDamagedRecords(),
+            label: t('places.storage.corrupt.acknowledge'),
+            onPress: () => void records.archiveCorruptRecords(),
           }}
         />
       )}

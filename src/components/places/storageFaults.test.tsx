@@ -6,7 +6,7 @@ import version1Items from '../../../test/fixtures/storageVersion1.json';
 import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
 import type { Route } from '@/services/navigation/routes';
 
-const DAMAGED_TEXT = '{"version":1,"da';
+const CORRUPT_TEXT = '{"version":1,"da';
 const NEWER_TEXT = '{"version":2,"data":{}}';
 const TOAST_TIMEOUT_MS = 10_000;
 const tarifa = findLocation('Tarifa');
@@ -22,8 +22,8 @@ test('the app opens data of format version 1', async () => {
   }
 });
 
-describe('a damaged place', () => {
-  const options = { savedPlaces, storageItems: { 'places/damaged': DAMAGED_TEXT } };
+describe('a corrupt place', () => {
+  const options = { savedPlaces, storageItems: { 'places/corrupt': CORRUPT_TEXT } };
 
   test('is reported at every start, beside the intact places', async () => {
     const app = await renderApp(options);
@@ -41,12 +41,12 @@ describe('a damaged place', () => {
     await app.restartApp();
 
     expect(screen.queryByText(/damaged/)).toBeNull();
-    expect(await app.storage.getItem('damaged/places/damaged')).toBe(DAMAGED_TEXT);
+    expect(await app.storage.getItem('damaged/places/corrupt')).toBe(CORRUPT_TEXT);
   });
 });
 
-test('damaged settings are still reported after the first-launch sheet replaces them', async () => {
-  await renderApp({ storageItems: { 'settings/current': DAMAGED_TEXT } });
+test('corrupt settings are still reported after the first-launch sheet replaces them', async () => {
+  await renderApp({ storageItems: { 'settings/current': CORRUPT_TEXT } });
 
   await pressButton('I understand');
 

@@ -2,16 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import type { LaunchOptions } from '../../../dev/launchOptions';
 import { findLocation } from '../../../dev/sampleLocations';
+import { createSchedulerFixture } from '../../../test/alertFixtures';
 import { pressButton, renderApp } from '../../../test/renderApp';
 
-/** Starts the app with a service that throws once, while the first screen mounts. */
+/** Starts the app with a service that throws once, while the navigator mounts. */
 function renderCrashingApp(options: LaunchOptions = {}) {
-  const subscribeToForeground = jest
-    .fn(() => jest.fn())
-    .mockImplementationOnce(() => {
-      throw new TypeError('No verdict for Tarifa at 36.0139');
-    });
-  return renderApp(options, { appLifecycle: { subscribeToForeground } });
+  const { scheduler } = createSchedulerFixture();
+  jest.spyOn(scheduler, 'subscribeToAlertTaps').mockImplementationOnce(() => {
+    throw new TypeError('No verdict for Tarifa at 36.0139');
+  });
+  return renderApp(options, { alertScheduler: scheduler });
 }
 
 beforeEach(() => {

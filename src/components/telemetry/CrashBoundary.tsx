@@ -4,11 +4,11 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useTelemetry } from '@/hooks/useTelemetry';
+import { useServices } from '@/hooks/useServices';
 
 function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useFormatter();
-  const telemetry = useTelemetry();
+  const { telemetry } = useServices();
 
   useEffect(() => {
     void telemetry.reportError(error, 'render');

@@ -1,15 +1,14 @@
 import { type NavigationContainerRef, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useTelemetry } from '@/hooks/useTelemetry';
+import { useServices } from '@/hooks/useServices';
 import { useUserDataStore } from '@/hooks/useUserData';
 import type { RouteParams } from '@/services/navigation/routes';
 import { installUncaughtErrorHandler } from '@/services/telemetry/uncaughtErrors';
-import { getChangeEvents } from '@/services/telemetry/usageEvents';
 
-/** Derives every usage event from the store and the navigator, so that no screen tracks its own. */
+/** Reports the start of the UI, screen views and uncaught errors, so that no screen tracks its own. */
 export function UsageReporter(): null {
-  const telemetry = useTelemetry();
+  const { telemetry } = useServices();
   const store = useUserDataStore();
   // Outside any screen, useNavigation returns the container.
   const container = useNavigation<NavigationContainerRef<RouteParams>>();
@@ -19,9 +18,6 @@ export function UsageReporter(): null {
   useEffect(() => {
     const savedPlaceCount = store.getState().savedPlaces.length;
     void telemetry.trackEvent({ name: 'app_opened', savedPlaceCount });
-    return store.subscribe((current, previous) => {
-      for (const event of getChangeEvents(previous, current)) void telemetry.trackEvent(event);
-    });
   }, [telemetry, store]);
 
   useEffect(() => {

@@ -4,10 +4,13 @@ import * as modifiers from '@expo/ui/swift-ui/modifiers';
 import { createWidget } from 'expo-widgets';
 
 import { createSavedPlace, ENGLISH, TARIFA } from '../../../test/alertFixtures';
-import { publishWidget } from '@/services/widget/publishWidget';
+import {
+  createIosWidgetPublisher,
+  type IosWidgetProps,
+} from '@/services/adapters/iosWidgetPublisher';
+import { buildWidgetTimeline } from '@/services/widget/widgetTimeline';
 
-import type { EclipseWidgetProps } from './EclipseWidget';
-import { createNativeWidgetPublisher } from './nativeWidgetPublisher.ios';
+import { EclipseWidget } from './EclipseWidget';
 
 jest.mock('expo-widgets', () => ({ createWidget: jest.fn() }));
 
@@ -20,12 +23,15 @@ interface ViewNode {
 async function publishTimeline() {
   const updateTimeline = jest.fn();
   (createWidget as jest.Mock).mockReturnValue({ updateTimeline });
-  await publishWidget(createNativeWidgetPublisher(), {
-    primaryPlace: createSavedPlace(TARIFA),
-    format: ENGLISH,
-    nowMs: Date.parse('2027-08-01T12:00:00Z'),
-  });
-  const entries: { date: Date; props: EclipseWidgetProps }[] = updateTimeline.mock.calls[0][0];
+  await createIosWidgetPublisher(EclipseWidget).publishTimeline(
+    buildWidgetTimeline({
+      primaryPlace: createSavedPlace(TARIFA),
+      format: ENGLISH,
+      nowMs: Date.parse('2027-08-01T12:00:00Z'),
+      dailyEntryLimit: 60,
+    }),
+  );
+  const entries: { date: Date; props: IosWidgetProps }[] = updateTimeline.mock.calls[0][0];
   return { entries, layoutSource: (createWidget as jest.Mock).mock.lastCall[1] as string };
 }
 

@@ -15,19 +15,14 @@ import {
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import type { WidgetEntry } from '@/services/adapters/widgetPublisher';
-
-export interface EclipseWidgetProps {
-  entry: WidgetEntry;
-  colors: { background: string; textPrimary: string; textSecondary: string; glyph: string };
-}
+import type { IosWidgetProps } from '@/services/adapters/iosWidgetPublisher';
 
 /**
  * The iOS widget. Babel turns this function into a string that runs in the widget extension, so it
  * can use only its parameters and the imports from @expo/ui. WidgetKit's placeholder has no props.
  */
 export function EclipseWidget(
-  props: Partial<EclipseWidgetProps>,
+  props: Partial<IosWidgetProps>,
   environment: WidgetEnvironment,
 ): ReactElement {
   'widget';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** A kind of stored record. Each record has its own key, so damage to one never reaches another. */
+/** A kind of stored record. Each record has its own key, so corruption of one never affects another. */
 export interface Collection<Value> {
   name: string;
   /** The format version that this release writes. */
@@ -9,7 +9,7 @@ export interface Collection<Value> {
 }
 
 export type DecodedRecord<Value> =
-  { status: 'valid'; value: Value } | { status: 'damaged' } | { status: 'newer' };
+  { status: 'valid'; value: Value } | { status: 'corrupt' } | { status: 'newer' };
 
 const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown().optional() });
 
@@ -30,9 +30,9 @@ export function decodeRecord<Value>(
   text: string,
 ): DecodedRecord<Value> {
   const envelope = envelopeSchema.safeParse(parseJson(text));
-  if (!envelope.success) return { status: 'damaged' };
+  if (!envelope.success) return { status: 'corrupt' };
   if (envelope.data.version > collection.version) return { status: 'newer' };
 
   const record = collection.schema.safeParse(envelope.data.data);
-  return record.success ? { status: 'valid', value: record.data } : { status: 'damaged' };
+  return record.success ? { status: 'valid', value: record.data } : { status: 'corrupt' };
 }

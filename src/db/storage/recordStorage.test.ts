@@ -8,7 +8,7 @@ import { RecordStorage } from './recordStorage';
 const notes: Collection<string> = { name: 'notes', version: 1, schema: z.string() };
 const preferences: Collection<string> = { name: 'preferences', version: 1, schema: z.string() };
 const VALID_TEXT = encodeRecord(notes, 'valid');
-const DAMAGED_TEXT = '{"version":1,"da';
+const CORRUPT_TEXT = '{"version":1,"da';
 const NEWER_TEXT = '{"version":2,"data":{"text":"newer"}}';
 
 async function loadRecords(items: Record<string, string> = {}, unreadableKey?: string) {
@@ -18,84 +18,84 @@ async function loadRecords(items: Record<string, string> = {}, unreadableKey?: s
   return { storage, records, values: await records.readRecords(notes) };
 }
 
-describe('a damaged record', () => {
+describe('a corrupt record', () => {
   test.each([
-    ['truncated JSON', DAMAGED_TEXT],
+    ['truncated JSON', CORRUPT_TEXT],
     ['empty text', ''],
     ['JSON null', 'null'],
     ['no version', '{"data":"text"}'],
     ['data of the wrong type', '{"version":1,"data":7}'],
-  ])('with %s is reported and costs no other record', async (_, text) => {
+  ])('with %s is reported, and other records load', async (_, text) => {
     const { records, values } = await loadRecords({ 'notes/a': text, 'notes/b': VALID_TEXT });
 
     expect(values).toEqual(['valid']);
-    expect(records.getStatus().damagedRecordCount).toBe(1);
+    expect(records.getStatus().corruptRecordCount).toBe(1);
   });
 
   test('is backed up before it is overwritten', async () => {
-    const { storage, records } = await loadRecords({ 'notes/a': DAMAGED_TEXT });
+    const { storage, records } = await loadRecords({ 'notes/a': CORRUPT_TEXT });
 
     await records.writeRecord(notes, 'a', 'replacement');
 
-    expect(await storage.getItem('damaged/notes/a')).toBe(DAMAGED_TEXT);
+    expect(await storage.getItem('damaged/notes/a')).toBe(CORRUPT_TEXT);
   });
 
   test('is still reported after it is overwritten', async () => {
-    const { records } = await loadRecords({ 'notes/a': DAMAGED_TEXT });
+    const { records } = await loadRecords({ 'notes/a': CORRUPT_TEXT });
 
     await records.writeRecord(notes, 'a', 'replacement');
 
-    expect(records.getStatus().damagedRecordCount).toBe(1);
+    expect(records.getStatus().corruptRecordCount).toBe(1);
   });
 
   test('is not overwritten when its backup fails', async () => {
-    const { storage, records } = await loadRecords({ 'notes/a': DAMAGED_TEXT });
+    const { storage, records } = await loadRecords({ 'notes/a': CORRUPT_TEXT });
     storage.unwritableKeys.add('damaged/notes/a');
 
     await records.writeRecord(notes, 'a', 'replacement');
 
-    expect(await storage.getItem('notes/a')).toBe(DAMAGED_TEXT);
+    expect(await storage.getItem('notes/a')).toBe(CORRUPT_TEXT);
   });
 
   test('moves to its backup key when it is archived', async () => {
-    const { storage, records } = await loadRecords({ 'notes/a': DAMAGED_TEXT });
+    const { storage, records } = await loadRecords({ 'notes/a': CORRUPT_TEXT });
 
-    await records.archiveDamagedRecords();
+    await records.archiveCorruptRecords();
 
     expect(await storage.getAllKeys()).toEqual(['damaged/notes/a']);
-    expect(records.getStatus().damagedRecordCount).toBe(0);
+    expect(records.getStatus().corruptRecordCount).toBe(0);
   });
 
   test('keeps its unsaved replacement when it is archived', async () => {
-    const { storage, records } = await loadRecords({ 'notes/a': DAMAGED_TEXT });
+    const { storage, records } = await loadRecords({ 'notes/a': CORRUPT_TEXT });
     storage.unwritableKeys.add('notes/a');
     await records.writeRecord(notes, 'a', 'replacement');
     storage.unwritableKeys.clear();
 
-    await records.archiveDamagedRecords();
+    await records.archiveCorruptRecords();
 
     expect(await records.readRecord(notes, 'a')).toBe('replacement');
   });
 
   test('is purged with every backup, except in the kept collection', async () => {
     const { storage, records } = await loadRecords({
-      'notes/a': DAMAGED_TEXT,
+      'notes/a': CORRUPT_TEXT,
       'notes/b': VALID_TEXT,
-      'damaged/notes/c': DAMAGED_TEXT,
-      'damaged/preferences/a': DAMAGED_TEXT,
+      'damaged/notes/c': CORRUPT_TEXT,
+      'damaged/preferences/a': CORRUPT_TEXT,
     });
 
-    await records.purgeDamagedRecords(preferences);
+    await records.purgeCorruptRecords(preferences);
 
     expect(await storage.getAllKeys()).toEqual(['notes/b', 'damaged/preferences/a']);
   });
 });
 
 describe('a record from a newer version', () => {
-  test('is reported as newer and not as damaged', async () => {
+  test('is reported as newer and not as corrupt', async () => {
     const { records } = await loadRecords({ 'notes/a': NEWER_TEXT });
 
-    expect(records.getStatus()).toMatchObject({ newerRecordCount: 1, damagedRecordCount: 0 });
+    expect(records.getStatus()).toMatchObject({ newerRecordCount: 1, corruptRecordCount: 0 });
   });
 
   test('survives a write, a deletion and a purge', async () => {
@@ -103,14 +103,14 @@ describe('a record from a newer version', () => {
 
     await records.writeRecord(notes, 'a', 'replacement');
     await records.deleteRecord(notes, 'a');
-    await records.purgeDamagedRecords(preferences);
+    await records.purgeCorruptRecords(preferences);
 
     expect(await storage.getItem('notes/a')).toBe(NEWER_TEXT);
   });
 });
 
 describe('a failed read', () => {
-  test('is reported and costs no other record', async () => {
+  test('is reported, and other records load', async () => {
     const items = { 'notes/a': VALID_TEXT, 'notes/b': VALID_TEXT };
     const { records, values } = await loadRecords(items, 'notes/a');
 

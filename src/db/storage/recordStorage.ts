@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import type { KeyValueStorage } from './keyValueStorage';
 import { type Collection, decodeRecord, encodeRecord } from './recordCodec';
 
+/** A stored value, so it does not follow the identifiers. */
 const BACKUP_PREFIX = 'damaged/';
 
 function getRecordKey({ name }: { name: string }, id: string): string {
@@ -11,7 +12,7 @@ function getRecordKey({ name }: { name: string }, id: string): string {
 
 export interface StorageStatus {
   /** Records that failed validation and that the user has not acknowledged. */
-  damagedRecordCount: number;
+  corruptRecordCount: number;
   /** Records that a later release wrote. They are never changed. */
   newerRecordCount: number;
   /** Reads that the storage rejected. Those records are never changed. */
@@ -25,8 +26,8 @@ export interface StorageStatus {
 /** Versioned records over key-value storage. Operations run in call order and never reject. */
 export class RecordStorage {
   private readonly enqueue = pLimit(1);
-  /** Damaged text that is still at its own key, with no backup yet. */
-  private readonly damagedTexts = new Map<string, string>();
+  /** Corrupt text that is still at its own key, with no backup yet. */
+  private readonly corruptTexts = new Map<string, string>();
   private readonly unacknowledgedKeys = new Set<string>();
   private readonly newerKeys = new Set<string>();
   private readonly unreadableKeys = new Set<string>();
@@ -41,7 +42,7 @@ export class RecordStorage {
 
   getStatus(): StorageStatus {
     return {
-      damagedRecordCount: this.unacknowledgedKeys.size,
+      corruptRecordCount: this.unacknowledgedKeys.size,
       newerRecordCount: this.newerKeys.size,
       failedReadCount: this.unreadableKeys.size,
       failedWriteCount: this.failedWrites.size,
@@ -52,7 +53,7 @@ export class RecordStorage {
   /** True when a read of this record returned null although the record may exist. */
   isRecordUnusable<Value>(collection: Collection<Value>, id: string): boolean {
     const key = getRecordKey(collection, id);
-    return this.damagedTexts.has(key) || this.isKeyProtected(key);
+    return this.corruptTexts.has(key) || this.isKeyProtected(key);
   }
 
   readRecord<Value>(collection: Collection<Value>, id: string): Promise<Value | null> {
@@ -82,23 +83,23 @@ export class RecordStorage {
     });
   }
 
-  /** Acknowledges the damaged records and moves each one to its backup key. */
-  archiveDamagedRecords(): Promise<void> {
+  /** Acknowledges the corrupt records and moves each one to its backup key. */
+  archiveCorruptRecords(): Promise<void> {
     return this.runInOrder(async () => {
       this.unacknowledgedKeys.clear();
-      for (const key of [...this.damagedTexts.keys()]) {
+      for (const key of [...this.corruptTexts.keys()]) {
         await this.writeKey(key, this.failedWrites.get(key) ?? null);
       }
     });
   }
 
-  /** Deletes the damaged records and backups of every collection except `keptCollection`. */
-  purgeDamagedRecords<Value>(keptCollection: Collection<Value>): Promise<void> {
+  /** Deletes the corrupt records and backups of every collection except `keptCollection`. */
+  purgeCorruptRecords<Value>(keptCollection: Collection<Value>): Promise<void> {
     const keptPrefix = getRecordKey(keptCollection, '');
     return this.runInOrder(async () => {
-      for (const key of [...this.damagedTexts.keys()]) {
+      for (const key of [...this.corruptTexts.keys()]) {
         if (key.startsWith(keptPrefix)) continue;
-        this.damagedTexts.delete(key);
+        this.corruptTexts.delete(key);
         this.unacknowledgedKeys.delete(key);
         await this.writeKey(key, null);
       }
@@ -141,7 +142,7 @@ export class RecordStorage {
     if (record.status === 'newer') {
       this.newerKeys.add(key);
     } else {
-      this.damagedTexts.set(key, text);
+      this.corruptTexts.set(key, text);
       this.unacknowledgedKeys.add(key);
     }
     return null;
@@ -150,10 +151,10 @@ export class RecordStorage {
   private async writeKey(key: string, text: string | null): Promise<void> {
     if (this.isKeyProtected(key)) return;
     try {
-      const damagedText = this.damagedTexts.get(key);
-      if (damagedText !== undefined) await this.storage.setItem(BACKUP_PREFIX + key, damagedText);
+      const corruptText = this.corruptTexts.get(key);
+      if (corruptText !== undefined) await this.storage.setItem(BACKUP_PREFIX + key, corruptText);
       await (text === null ? this.storage.removeItem(key) : this.storage.setItem(key, text));
-      this.damagedTexts.delete(key);
+      this.corruptTexts.delete(key);
       this.failedWrites.delete(key);
     } catch {
       this.failedWrites.set(key, text);

@@ -1,25 +1,18 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
-import { getLocales } from 'expo-localization';
 import { defineTask } from 'expo-task-manager';
-
-import {
-  type BackgroundServices,
-  refreshAlertsAndWidget,
-} from '@/services/background/refreshAlertsAndWidget';
 
 const TASK_NAME = 'refreshAlertsAndWidget';
 const MINIMUM_INTERVAL_MINUTES = 12 * 60;
 
 /**
  * Call it at module scope of the entry file: the system starts the task without mounting a view.
- * It never rejects. Where background work is refused, foreground events still refresh everything.
+ * `runTask` resolves to whether it succeeded. Registration never rejects, because foreground events
+ * do the same work on a phone that restricts background tasks.
  */
-export async function registerBackgroundTask(services: BackgroundServices): Promise<void> {
-  defineTask(TASK_NAME, async () => {
-    const languageCodes = getLocales().map(({ languageCode }) => languageCode);
-    const isRefreshed = await refreshAlertsAndWidget(services, languageCodes);
-    return isRefreshed ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
-  });
+export async function registerBackgroundTask(runTask: () => Promise<boolean>): Promise<void> {
+  defineTask(TASK_NAME, async () =>
+    (await runTask()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed,
+  );
   await registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES }).catch(
     () => undefined,
   );

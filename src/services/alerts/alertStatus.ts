@@ -17,7 +17,7 @@ export interface AlertStatus {
 
 export type AlertProblem =
   | { type: 'denied' | 'undetermined' | 'inexact' | 'failed' }
-  | { type: 'leftOut'; placeLabels: string[] };
+  | { type: 'overLimit'; placeLabels: string[] };
 
 export interface PlaceAlertState {
   /** Scheduled and not yet fired, in time order. */
@@ -26,7 +26,7 @@ export interface PlaceAlertState {
   emptyReason: OmissionReason | 'scheduling' | 'permission' | 'failed' | null;
 }
 
-/** The most serious first. A missing permission is a problem only while it holds alerts back. */
+/** The most serious first. A missing permission is a problem only while it blocks expected alerts. */
 export function listAlertProblems(status: AlertStatus): AlertProblem[] {
   const { permission, places } = status;
   const hasExpectedAlerts = places.some(({ alerts }) => alerts.length > 0);
@@ -37,11 +37,11 @@ export function listAlertProblems(status: AlertStatus): AlertProblem[] {
 
   const problems: AlertProblem[] = [];
   const placeLabels = places
-    .filter(({ omissionReason }) => omissionReason === 'leftOut')
+    .filter(({ omissionReason }) => omissionReason === 'overLimit')
     .map(({ savedPlace }) => savedPlace.label);
   if (status.hasFailure) problems.push({ type: 'failed' });
   if (hasExpectedAlerts && !status.canScheduleExactAlerts) problems.push({ type: 'inexact' });
-  if (placeLabels.length > 0) problems.push({ type: 'leftOut', placeLabels });
+  if (placeLabels.length > 0) problems.push({ type: 'overLimit', placeLabels });
   return problems;
 }
 
@@ -59,7 +59,7 @@ export function getPlaceAlertState(
   }
 
   const futureAlerts = expected.alerts.filter(({ fireAtMs }) => fireAtMs > nowMs);
-  if (futureAlerts.length === 0) return { alerts: [], emptyReason: 'noneLeft' };
+  if (futureAlerts.length === 0) return { alerts: [], emptyReason: 'allElapsed' };
   const alerts = futureAlerts.filter(({ id }) => status.scheduledAlertIds.has(id));
   return { alerts, emptyReason: alerts.length === 0 ? 'failed' : null };
 }

@@ -54,11 +54,11 @@ test('without an unfiltered interval, the end alert fires 15 s before C3', () =>
 });
 
 test.each([
-  ['a partial spot', '2027-08-02', MADRID],
-  ['an annular spot', '2028-01-26', BARCELONA],
-  ['a spot on the limit', '2027-08-02', findLocation('36.77703, -4.99905')],
-  ['an officially total spot outside the path', '2027-08-02', findLocation('36.83, -4.42')],
-  ['an officially partial spot inside the path', '2027-08-02', findLocation('36.783, -2.243')],
+  ['a partial location', '2027-08-02', MADRID],
+  ['an annular location', '2028-01-26', BARCELONA],
+  ['a location on the limit', '2027-08-02', findLocation('36.77703, -4.99905')],
+  ['an officially total location outside the path', '2027-08-02', findLocation('36.83, -4.42')],
+  ['an officially partial location inside the path', '2027-08-02', findLocation('36.783, -2.243')],
 ])('%s has no totality alerts', (_description, eclipseId, location) => {
   expect(Object.keys(getFireTimes(getEclipse(eclipseId), location))).toEqual(ADVANCE_KINDS);
 });

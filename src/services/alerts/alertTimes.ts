@@ -2,7 +2,7 @@ import type { Eclipse } from '@/db/eclipses';
 import { ALERT_KINDS, type AlertKind } from '@/db/settings';
 import { computeUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { getCircumstances, type VerdictLocation } from '@/services/verdict/circumstances';
-import type { Circumstances } from '@/services/verdict/types';
+import { memoizePair } from '@/utils/memoizePair';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
 /** How long before the end of unfiltered viewing a notification says "glasses on". */
@@ -15,8 +15,6 @@ export interface AlertTime {
 
 type FireTimes = Partial<Record<AlertKind, number>>;
 
-const alertTimesByCircumstances = new WeakMap<Circumstances, AlertTime[]>();
-
 function computeAdvanceFireTimes(eclipse: Eclipse, location: VerdictLocation): FireTimes {
   const { visible } = getCircumstances(eclipse, location);
   if (!visible) return {};
@@ -28,7 +26,7 @@ function computeAdvanceFireTimes(eclipse: Eclipse, location: VerdictLocation): F
   };
 }
 
-/** `centralPhase` is clipped to the horizon, so a sunrise or sunset stands in for C2 or C3. */
+/** `centralPhase` is clipped to the horizon, so a sunrise or sunset replaces C2 or C3. */
 function computeTotalityFireTimes(eclipse: Eclipse, location: VerdictLocation): FireTimes {
   const { centralPhase } = getCircumstances(eclipse, location);
   if (centralPhase?.type !== 'total') return {};
@@ -51,10 +49,4 @@ function computeAlertTimes(eclipse: Eclipse, location: VerdictLocation): AlertTi
 }
 
 /** Every alert that `eclipse` has at `location`, in time order, whatever the clock and settings. */
-export function getAlertTimes(eclipse: Eclipse, location: VerdictLocation): AlertTime[] {
-  const circumstances = getCircumstances(eclipse, location);
-  const alertTimes =
-    alertTimesByCircumstances.get(circumstances) ?? computeAlertTimes(eclipse, location);
-  alertTimesByCircumstances.set(circumstances, alertTimes);
-  return alertTimes;
-}
+export const getAlertTimes = memoizePair(computeAlertTimes);

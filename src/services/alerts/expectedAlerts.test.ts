@@ -16,9 +16,9 @@ function computeResults(userData: UserData, time = JANUARY_2027, format = ENGLIS
   return computeExpectedAlerts(userData, format, Date.parse(time));
 }
 
-function listLeftOutIds(userData: UserData) {
+function listOverLimitIds(userData: UserData) {
   return computeResults(userData)
-    .filter(({ omissionReason }) => omissionReason === 'leftOut')
+    .filter(({ omissionReason }) => omissionReason === 'overLimit')
     .map(({ savedPlace }) => savedPlace.id);
 }
 
@@ -44,8 +44,8 @@ test('an alert whose time has passed is not expected', () => {
 });
 
 test.each([
-  ['kindsOff', JANUARY_2027, { alertKinds: [] }],
-  ['noneLeft', '2027-08-02T09:00:00Z', {}],
+  ['kindsDisabled', JANUARY_2027, { alertKinds: [] }],
+  ['allElapsed', '2027-08-02T09:00:00Z', {}],
   ['noEclipse', '2036-01-01T00:00:00Z', {}],
 ])('a place without alerts gives the reason %s', (reason, time, settings) => {
   expect(computeResults(createUserData([TARIFA], settings), time)[0].omissionReason).toBe(reason);
@@ -80,21 +80,21 @@ test('the last alert of an annular eclipse says that there is no safe moment', (
 });
 
 describe('the limit of pending alerts', () => {
-  test('leaves out the newest places, whole', () => {
-    expect(listLeftOutIds(createUserData(createTotalLocations(14)))).toEqual([
+  test('omits all alerts of the newest places', () => {
+    expect(listOverLimitIds(createUserData(createTotalLocations(14)))).toEqual([
       'place-12',
       'place-13',
     ]);
   });
 
-  test('never leaves out the primary place', () => {
+  test('never omits the primary place', () => {
     const userData = createUserData(createTotalLocations(13), { primaryPlaceId: 'place-12' });
-    expect(listLeftOutIds(userData)).toEqual(['place-11']);
+    expect(listOverLimitIds(userData)).toEqual(['place-11']);
   });
 
   test('prefers a place whose eclipse comes sooner', () => {
     const sydney = { ...TARIFA, latitude: -33.87, longitude: 151.21, municipalityCode: null };
     const userData = createUserData([MADRID, sydney, ...createTotalLocations(11)]);
-    expect(listLeftOutIds(userData)).toEqual(['place-1']);
+    expect(listOverLimitIds(userData)).toEqual(['place-1']);
   });
 });

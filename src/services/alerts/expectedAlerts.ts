@@ -13,7 +13,7 @@ import { getPlaceAlerts, type PlaceAlert } from './placeAlert';
 export const MAX_PLACE_ALERT_COUNT = 62;
 
 /** Why a place with alerts turned on has none. */
-export type OmissionReason = 'noEclipse' | 'noneLeft' | 'kindsOff' | 'leftOut';
+export type OmissionReason = 'noEclipse' | 'allElapsed' | 'kindsDisabled' | 'overLimit';
 
 export interface ExpectedPlaceAlerts {
   savedPlace: SavedPlace;
@@ -46,12 +46,12 @@ function findCandidate(
   if (!eclipse || allTimes.length === 0) return 'noEclipse';
 
   const futureTimes = allTimes.filter(({ fireAtMs }) => fireAtMs > nowMs);
-  if (futureTimes.length === 0) return 'noneLeft';
+  if (futureTimes.length === 0) return 'allElapsed';
 
   const kinds = futureTimes
     .map(({ kind }) => kind)
     .filter((kind) => settings.alertKinds.includes(kind));
-  return kinds.length === 0 ? 'kindsOff' : { savedPlace, eclipse, kinds };
+  return kinds.length === 0 ? 'kindsDisabled' : { savedPlace, eclipse, kinds };
 }
 
 /** The primary place first, then the earlier eclipse, then the older place. */
@@ -86,7 +86,7 @@ export function computeExpectedAlerts(
   for (const candidate of sortByPriority(candidates, getPrimaryPlace(userData))) {
     const { savedPlace, eclipse, kinds } = candidate;
     if (kinds.length > freeSlotCount) {
-      results.push(createOmission(savedPlace, 'leftOut'));
+      results.push(createOmission(savedPlace, 'overLimit'));
     } else {
       freeSlotCount -= kinds.length;
       const alerts = getPlaceAlerts(format, savedPlace, eclipse).filter(({ kind }) =>

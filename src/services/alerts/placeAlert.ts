@@ -1,3 +1,5 @@
+import memoize from 'memoize';
+
 import type { Eclipse } from '@/db/eclipses';
 import type { SavedPlace } from '@/db/savedPlaces';
 import type { AlertKind } from '@/db/settings';
@@ -5,6 +7,7 @@ import type { Alert } from '@/services/adapters/alertScheduler';
 import type { Formatter } from '@/services/i18n/formatter';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import type { Circumstances } from '@/services/verdict/types';
+import { memoizePair } from '@/utils/memoizePair';
 
 import { type AlertTime, getAlertTimes } from './alertTimes';
 
@@ -12,12 +15,6 @@ import { type AlertTime, getAlertTimes } from './alertTimes';
 export interface PlaceAlert extends Alert {
   kind: AlertKind;
 }
-
-/** Formatting the text of 62 alerts takes a whole frame, and most changes affect only one place. */
-const cacheByPlace = new WeakMap<
-  SavedPlace,
-  { format: Formatter; eclipse: Eclipse; alerts: PlaceAlert[] }
->();
 
 export function isAlertOfPlace(alertId: string, savedPlace: SavedPlace): boolean {
   return alertId.startsWith(`${savedPlace.id}/`);
@@ -56,17 +53,22 @@ function createPlaceAlert(
   };
 }
 
+/** Formatting the text of 62 alerts takes a whole frame, and most changes affect only one place. */
+const bindAlertBuilder = memoize(
+  (format: Formatter) =>
+    memoizePair((savedPlace: SavedPlace, eclipse: Eclipse) =>
+      getAlertTimes(eclipse, savedPlace.location).map((time) =>
+        createPlaceAlert(format, savedPlace, eclipse, time),
+      ),
+    ),
+  { cache: new WeakMap() },
+);
+
 /** One alert for each result of `getAlertTimes`. */
 export function getPlaceAlerts(
   format: Formatter,
   savedPlace: SavedPlace,
   eclipse: Eclipse,
 ): PlaceAlert[] {
-  const cached = cacheByPlace.get(savedPlace);
-  if (cached?.format === format && cached.eclipse === eclipse) return cached.alerts;
-  const alerts = getAlertTimes(eclipse, savedPlace.location).map((time) =>
-    createPlaceAlert(format, savedPlace, eclipse, time),
-  );
-  cacheByPlace.set(savedPlace, { format, eclipse, alerts });
-  return alerts;
+  return bindAlertBuilder(format)(savedPlace, eclipse);
 }

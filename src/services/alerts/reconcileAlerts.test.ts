@@ -83,7 +83,7 @@ test('the filter reminder and the test alert are never cancelled', async () => {
   expect(scheduler.getScheduledAlerts()).toHaveLength(2);
 });
 
-test('a full schedule has room for the filter reminder and the test alert', async () => {
+test('a full schedule leaves slots for the filter reminder and the test alert', async () => {
   const { scheduler, runReconciliation } = createFixture();
   await runReconciliation(
     createUserData(createTotalLocations(70), { alertKinds: ['totalityEnd'] }),
@@ -151,7 +151,7 @@ describe('after any sequence of changes and scheduler failures', () => {
   const stepArbitrary = fc.record({
     savedIndexes: fc.uniqueArray(indexArbitrary, { maxLength: 20, size: 'max' }),
     deletedIndexes: fc.uniqueArray(indexArbitrary, { maxLength: 5 }),
-    mutedIndex: indexArbitrary,
+    disabledIndex: indexArbitrary,
     primaryIndex: indexArbitrary,
     alertKinds: fc.oneof(fc.constant<AlertKind[]>([...ALERT_KINDS]), fc.subarray([...ALERT_KINDS])),
     format: fc.constantFrom(ENGLISH, SPANISH),
@@ -180,7 +180,7 @@ describe('after any sequence of changes and scheduler failures', () => {
             },
             savedPlaces: [...savedIndexes].map((index) => ({
               ...createSavedPlace(LOCATIONS[index], index),
-              alertsEnabled: index !== step.mutedIndex,
+              alertsEnabled: index !== step.disabledIndex,
             })),
           };
           scenario.setState(step.phone);

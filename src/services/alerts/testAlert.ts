@@ -1,30 +1,17 @@
-import type { AlertScheduler } from '@/services/adapters/alertScheduler';
-import type { Clock } from '@/services/adapters/clock';
+import type { Alert } from '@/services/adapters/alertScheduler';
 import type { Formatter } from '@/services/i18n/formatter';
 import { MS_PER_SECOND } from '@/utils/time';
-
-import { ensureNotificationPermission } from './notificationPermission';
 
 /** Long enough to lock the phone. */
 export const TEST_ALERT_DELAY_S = 5;
 
-export async function sendTestAlert(
-  scheduler: AlertScheduler,
-  clock: Clock,
-  format: Formatter,
-): Promise<'sent' | 'denied' | 'failed'> {
-  try {
-    if ((await ensureNotificationPermission(scheduler)) !== 'granted') return 'denied';
-    await scheduler.scheduleAlert({
-      id: 'test',
-      kind: 'test',
-      fireAtMs: clock.getTimeMs() + TEST_ALERT_DELAY_S * MS_PER_SECOND,
-      title: format.t('alerts.notification.test.title'),
-      body: format.t('alerts.notification.test.body'),
-      target: null,
-    });
-    return 'sent';
-  } catch {
-    return 'failed';
-  }
+export function createTestAlert({ t }: Formatter, nowMs: number): Alert {
+  return {
+    id: 'test',
+    kind: 'test',
+    fireAtMs: nowMs + TEST_ALERT_DELAY_S * MS_PER_SECOND,
+    title: t('alerts.notification.test.title'),
+    body: t('alerts.notification.test.body'),
+    target: null,
+  };
 }

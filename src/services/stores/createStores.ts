@@ -1,20 +1,28 @@
 import type { Services } from '@/services/services';
 
+import { type AlertsStore, createAlertsStore } from './alertsStore';
 import { type ClockStore, createClockStore } from './clockStore';
+import { monitorFailedWrites } from './failedWriteMonitor';
 import { createForecastStore, type ForecastStore } from './forecastStore';
 import { createFormatterStore, type FormatterStore } from './formatterStore';
+import { createStorageStore, type StorageStore } from './storageStore';
 import type { StoreContext } from './storeContext';
 import { createToastStore, type ToastStore } from './toastStore';
+import { monitorUsage } from './usageMonitor';
 import { loadUserDataStore, type UserDataStore } from './userDataStore';
+import { createWidgetStore, type WidgetStore } from './widgetStore';
 
 /** The runtime state of the app. It needs no React tree, so background tasks use it too. */
 export interface Stores {
   services: Services;
+  alerts: AlertsStore;
   clock: ClockStore;
   forecast: ForecastStore;
   formatter: FormatterStore;
+  storage: StorageStore;
   toast: ToastStore;
   userData: UserDataStore;
+  widget: WidgetStore;
   /** Stops every timer, watch and subscription, as the end of the process does. */
   dispose(): void;
 }
@@ -24,19 +32,27 @@ export async function createStores(services: Services): Promise<Stores> {
   const disposers: (() => void)[] = [];
   const context: StoreContext = { services, addDisposer: (dispose) => disposers.push(dispose) };
 
-  const userData = await loadUserDataStore(services);
+  const storage = createStorageStore(context);
+  const userData = await loadUserDataStore(services, storage.records);
   const clock = createClockStore(services);
-  const forecast = createForecastStore(context, userData, clock);
+  const forecast = createForecastStore(context, userData, clock, storage.records);
   const formatter = createFormatterStore(context, userData);
   const toast = createToastStore(context);
+  const alerts = createAlertsStore(context, { clock, formatter, storage, userData });
+  const widget = createWidgetStore(context, { clock, formatter, userData });
+  monitorFailedWrites(context, { formatter, storage, toast });
+  monitorUsage(context, userData);
 
   return {
     services,
+    alerts,
     clock,
     forecast,
     formatter,
+    storage,
     toast,
     userData,
+    widget,
     dispose: () => disposers.splice(0).forEach((dispose) => dispose()),
   };
 }

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Eclipse } from '@/db/eclipses';
 import { forecastCollection, type ForecastRecord } from '@/db/forecastSnapshots';
+import type { RecordStorage } from '@/db/storage/recordStorage';
 import { buildForecastRequest, getForecastWindow } from '@/services/forecast/forecastWindow';
 import { createPointRecordMirror, type RecordsById } from '@/services/forecast/pointRecordMirror';
 import {
@@ -49,17 +50,14 @@ export function createForecastStore(
   { services: { clock, forecastClient }, addDisposer }: StoreContext,
   userData: UserDataStore,
   clockStore: ClockStore,
+  records: RecordStorage,
 ): ForecastStore {
   const { getState, setState, subscribe } = createStore<ForecastStoreState>(() => ({
     forecasts: {},
     fetchingPointKey: null,
   }));
   const enqueueTask = pLimit(1);
-  const mirror = createPointRecordMirror(
-    userData.getState().records,
-    forecastCollection,
-    ({ pointKey }) => pointKey,
-  );
+  const mirror = createPointRecordMirror(records, forecastCollection, ({ pointKey }) => pointKey);
 
   function syncStorage(): void {
     const { savedPlaces } = userData.getState();

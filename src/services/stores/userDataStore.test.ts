@@ -4,17 +4,17 @@ import fc from 'fast-check';
 
 import { createMemoryStorage } from '../../../dev/standIns/fakeStorage';
 import { createGridLocation } from '../../../test/gridLocations';
-import type { KeyValueStorage } from '@/db/storage/keyValueStorage';
+import { RecordStorage } from '@/db/storage/recordStorage';
 import { getPrimaryPlace, MAX_SAVED_PLACE_COUNT } from '@/services/places/savedPlaceRules';
 
 import { type UserDataStore, loadUserDataStore } from './userDataStore';
 
-function loadStore(storage: KeyValueStorage = createMemoryStorage(), getTimeMs = () => 0) {
-  return loadUserDataStore({ storage, clock: { getTimeMs }, createId: randomUUID });
+function loadStore(records = new RecordStorage(createMemoryStorage()), getTimeMs = () => 0) {
+  return loadUserDataStore({ clock: { getTimeMs }, createId: randomUUID }, records);
 }
 
 function saveLocation(store: UserDataStore, index: number) {
-  return store.getState().savePlace(createGridLocation(index), `Spot ${index}`);
+  return store.getState().savePlace(createGridLocation(index), `Place ${index}`);
 }
 
 async function loadStoreWithLocations(locationCount: number) {
@@ -38,7 +38,7 @@ test('alerts are on for the first place only', async () => {
   expect(savedPlaces.map(({ alertsEnabled }) => alertsEnabled)).toEqual([true, false]);
 });
 
-test('a place beyond the limit is refused', async () => {
+test('a place beyond the limit is not saved', async () => {
   const store = await loadStoreWithLocations(MAX_SAVED_PLACE_COUNT);
 
   expect(saveLocation(store, MAX_SAVED_PLACE_COUNT)).toBeNull();
@@ -47,12 +47,12 @@ test('a place beyond the limit is refused', async () => {
 
 test('a new place comes last even after the clock is set back', async () => {
   const getTimeMs = jest.fn().mockReturnValueOnce(5000).mockReturnValue(1000);
-  const store = await loadStore(createMemoryStorage(), getTimeMs);
+  const store = await loadStore(undefined, getTimeMs);
 
   saveLocation(store, 0);
   saveLocation(store, 1);
 
-  expect(store.getState().savedPlaces.map(({ label }) => label)).toEqual(['Spot 0', 'Spot 1']);
+  expect(store.getState().savedPlaces.map(({ label }) => label)).toEqual(['Place 0', 'Place 1']);
 });
 
 test('deleting the primary place makes the oldest place primary', async () => {
@@ -96,12 +96,13 @@ test('rapid changes over slow, failing storage are all stored after a retry', as
           for (let tick = 0; tick < (fault?.delayTickCount ?? 0); tick += 1) await null;
           if (fault?.isRejected) throw new Error('Injected fault');
         }
-        const store = await loadStore({
+        const records = new RecordStorage({
           ...storage,
           setItem: (key, text) => injectFault().then(() => storage.setItem(key, text)),
           removeItem: (key) => injectFault().then(() => storage.removeItem(key)),
         });
-        const { records, updatePlace, deletePlace, deleteAllPlaces } = store.getState();
+        const store = await loadStore(records);
+        const { updatePlace, deletePlace, deleteAllPlaces } = store.getState();
 
         for (const { action, index } of commands) {
           const savedPlace = store.getState().savedPlaces.at(index);
@@ -116,7 +117,7 @@ test('rapid changes over slow, failing storage are all stored after a retry', as
           await records.retryFailedWrites();
         } while (records.getStatus().failedWriteCount > 0);
 
-        const reloadedStore = await loadStore(storage);
+        const reloadedStore = await loadStore(new RecordStorage(storage));
         expect(reloadedStore.getState().savedPlaces).toEqual(store.getState().savedPlaces);
       },
     ),

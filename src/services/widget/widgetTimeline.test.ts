@@ -89,7 +89,7 @@ test('a countdown during totality carries the filter rule', () => {
   expect(getEntry(TARIFA, '2027-08-02T08:49:00Z')?.detail).toBe('Glasses on before totality ends');
 });
 
-test('a countdown during the ring says to keep the glasses on', () => {
+test('a countdown during annularity says to keep the glasses on', () => {
   expect(getEntry(BARCELONA, '2028-01-26T16:55:00Z')?.detail).toBe('Keep glasses on');
 });
 

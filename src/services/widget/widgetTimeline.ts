@@ -5,6 +5,7 @@ import type { WidgetEntry } from '@/services/adapters/widgetPublisher';
 import type { Formatter } from '@/services/i18n/formatter';
 import { getCalendarOffsetMinutes, getDaysUntilEclipse } from '@/services/verdict/countdown';
 import { findNextEclipse, getEclipseExpiryMs } from '@/services/verdict/eclipseSchedule';
+import { getLocalMidnightMs } from '@/utils/localDay';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@/utils/time';
 
 import { createFinalContent, WidgetEclipse } from './widgetContent';
@@ -30,17 +31,15 @@ function getExpiryMs(eclipse: Eclipse): number {
 
 /** The first instant of the next calendar day at `location`, allowing for a change of offset. */
 function findNextDayStartMs(location: ObserverLocation | null, timeMs: number): number {
-  const getOffsetMs = (atMs: number): number =>
-    getCalendarOffsetMinutes(location, atMs) * MS_PER_MINUTE;
-  const offsetMs = getOffsetMs(timeMs);
-  const localMidnightMs = (Math.floor((timeMs + offsetMs) / MS_PER_DAY) + 1) * MS_PER_DAY;
-  const dayStartMs = localMidnightMs - offsetMs;
-  const nextOffsetMs = getOffsetMs(dayStartMs);
-  if (nextOffsetMs === offsetMs) return dayStartMs;
+  const offsetMinutes = getCalendarOffsetMinutes(location, timeMs);
+  const dayStartMs = getLocalMidnightMs(timeMs, offsetMinutes, 1);
+  const nextOffsetMinutes = getCalendarOffsetMinutes(location, dayStartMs);
+  if (nextOffsetMinutes === offsetMinutes) return dayStartMs;
 
   // Where the clocks go forward at midnight, no instant is midnight under the new offset.
-  const shiftedStartMs = localMidnightMs - nextOffsetMs;
-  return getOffsetMs(shiftedStartMs) === nextOffsetMs ? shiftedStartMs : dayStartMs;
+  const shiftedStartMs = dayStartMs + (offsetMinutes - nextOffsetMinutes) * MS_PER_MINUTE;
+  const isMidnight = getCalendarOffsetMinutes(location, shiftedStartMs) === nextOffsetMinutes;
+  return isMidnight ? shiftedStartMs : dayStartMs;
 }
 
 /** The entries from the start of the eclipse's day, or from `startMs` if that is later. */

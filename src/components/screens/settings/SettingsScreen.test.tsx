@@ -88,7 +88,7 @@ describe('deleting all places', () => {
     expect(screen.getByText(/No places yet/)).toBeOnTheScreen();
   });
 
-  test('leaves only the settings in storage, with no damaged place or backup', async () => {
+  test('leaves only the settings in storage, with no corrupt place or backup', async () => {
     const storageItems = { 'places/a': '{"latitude":36', 'damaged/places/b': '{"latitude":25' };
     const app = await renderApp({ savedPlaces, storageItems, routes });
     await pressButton(/Delete all places/);

@@ -24,10 +24,10 @@ export const alerts = {
     reason: {
       scheduling: 'Scheduling…',
       permission: 'Notifications are not allowed',
-      leftOut: 'No room: too many places have alerts',
+      overLimit: 'No room: too many places have alerts',
       failed: 'They could not be scheduled',
-      kindsOff: 'The alerts still to come are off in Settings',
-      noneLeft: 'No alerts left for this eclipse',
+      kindsDisabled: 'The alerts still to come are off in Settings',
+      allElapsed: 'No alerts left for this eclipse',
       noEclipse: 'No eclipse ahead is visible from here',
     },
   },
@@ -56,7 +56,7 @@ export const alerts = {
       title: 'Alerts could not be updated',
       message: 'Your phone refused the change, so some may be missing.',
     },
-    leftOut: {
+    overLimit: {
       title_one: 'No room for the alerts of {{count}} place',
       title_other: 'No room for the alerts of {{count}} places',
       message:

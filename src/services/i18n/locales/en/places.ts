@@ -35,7 +35,7 @@ export const places = {
       message:
         'It has been left as it was. Update the app to see it. Until then, some changes may not be kept.',
     },
-    damaged: {
+    corrupt: {
       title_one: '{{count}} saved item is damaged',
       title_other: '{{count}} saved items are damaged',
       message:

@@ -26,10 +26,10 @@ export const alerts: typeof english = {
     reason: {
       scheduling: 'Programando…',
       permission: 'Notificaciones desactivadas',
-      leftOut: 'No caben: hay demasiados lugares con avisos',
+      overLimit: 'No caben: hay demasiados lugares con avisos',
       failed: 'No se han podido programar',
-      kindsOff: 'Los avisos que quedan están desactivados en Ajustes',
-      noneLeft: 'No quedan avisos de este eclipse',
+      kindsDisabled: 'Los avisos que quedan están desactivados en Ajustes',
+      allElapsed: 'No quedan avisos de este eclipse',
       noEclipse: 'Ningún eclipse futuro se verá desde aquí',
     },
   },
@@ -58,7 +58,7 @@ export const alerts: typeof english = {
       title: 'No se han actualizado los avisos',
       message: 'El móvil ha rechazado el cambio y puede que falte alguno.',
     },
-    leftOut: {
+    overLimit: {
       title_one: 'No caben los avisos de {{count}} lugar',
       title_other: 'No caben los avisos de {{count}} lugares',
       message:

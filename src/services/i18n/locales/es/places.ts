@@ -37,7 +37,7 @@ export const places: typeof english = {
       message:
         'Siguen como estaban. Actualiza Umbrario para verlos. Hasta entonces, puede que algunos cambios no se conserven.',
     },
-    damaged: {
+    corrupt: {
       title_one: 'Hay {{count}} elemento dañado',
       title_other: 'Hay {{count}} elementos dañados',
       message:

@@ -1,9 +1,9 @@
-import { createWidget } from 'expo-widgets';
+import { createWidget, type WidgetEnvironment } from 'expo-widgets';
+import type { ReactElement } from 'react';
 
-import type { WidgetEntry, WidgetPublisher } from '@/services/adapters/widgetPublisher';
 import { darkTheme, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
 
-import { EclipseWidget, type EclipseWidgetProps } from './EclipseWidget';
+import type { WidgetEntry, WidgetPublisher } from './widgetPublisher';
 
 /** The same as `name` in the expo-widgets plugin's options. */
 const WIDGET_NAME = 'EclipseWidget';
@@ -11,15 +11,23 @@ const WIDGET_NAME = 'EclipseWidget';
 /** WidgetKit renders every entry in advance, in an extension with little memory. */
 const DAILY_ENTRY_LIMIT = 60;
 
-/** Props are stored as a property list, so none may be null. */
-function createProps(entry: WidgetEntry): EclipseWidgetProps {
+/** Stored as a property list, so no value may be null. */
+export interface IosWidgetProps {
+  entry: WidgetEntry;
+  colors: { background: string; textPrimary: string; textSecondary: string; glyph: string };
+}
+
+function createProps(entry: WidgetEntry): IosWidgetProps {
   const { background, textPrimary, textSecondary } = darkTheme.colors;
   const glyph = darkTheme.colors[VERDICT_COLOR_TOKENS[entry.glyph]];
   return { entry, colors: { background, textPrimary, textSecondary, glyph } };
 }
 
-export function createNativeWidgetPublisher(): WidgetPublisher {
-  const widget = createWidget(WIDGET_NAME, EclipseWidget);
+/** `layout` is a function with the `'widget'` directive. */
+export function createIosWidgetPublisher(
+  layout: (props: IosWidgetProps, environment: WidgetEnvironment) => ReactElement,
+): WidgetPublisher {
+  const widget = createWidget(WIDGET_NAME, layout);
   return {
     dailyEntryLimit: DAILY_ENTRY_LIMIT,
     publishTimeline: async (entries) =>

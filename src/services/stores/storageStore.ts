@@ -1,0 +1,25 @@
+import { createStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
+
+import { RecordStorage, type StorageStatus } from '@/db/storage/recordStorage';
+
+import type { ReadableStore, StoreContext } from './storeContext';
+
+export interface StorageStore extends ReadableStore<StorageStatus> {
+  /** The one queue of reads and writes, which every store that persists data shares. */
+  records: RecordStorage;
+}
+
+/** Publishes the faults of the phone's storage, and retries failed writes on each foreground event. */
+export function createStorageStore({ services, addDisposer }: StoreContext): StorageStore {
+  const records = new RecordStorage(services.storage, publishStatus);
+  const { getState, setState, subscribe } = createStore(() => records.getStatus());
+
+  function publishStatus(): void {
+    const status = records.getStatus();
+    if (!shallow(status, getState())) setState(status);
+  }
+
+  addDisposer(services.appLifecycle.subscribeToForeground(() => void records.retryFailedWrites()));
+  return { getState, subscribe, records };
+}
