@@ -15,7 +15,7 @@ import { createExpoAlertScheduler } from '@/services/adapters/expoAlertScheduler
 import { expoDeviceLocale } from '@/services/adapters/expoDeviceLocale';
 import { expoHaptics } from '@/services/adapters/expoHaptics';
 import { expoHeadingProvider } from '@/services/adapters/expoHeadingProvider';
-import { expoLocationProvider } from '@/services/adapters/expoLocationProvider';
+import { createExpoLocationProvider } from '@/services/adapters/expoLocationProvider';
 import { expoScreenWakeLock } from '@/services/adapters/expoScreenWakeLock';
 import { expoSpeechSynthesizer } from '@/services/adapters/expoSpeechSynthesizer';
 import { createIosWidgetPublisher } from '@/services/adapters/iosWidgetPublisher';
@@ -40,7 +40,7 @@ const services: Services = {
   haptics: expoHaptics,
   headingProvider: expoHeadingProvider,
   linking: nativeLinking,
-  locationProvider: expoLocationProvider,
+  locationProvider: createExpoLocationProvider(),
   OnlineMapView: createMapboxMapView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
   screenWakeLock: expoScreenWakeLock,
   speechSynthesizer: expoSpeechSynthesizer,

@@ -8,9 +8,13 @@ export interface Scenario {
   /** ISO 8601 time at which the clock starts; null for the real time. */
   time: string | null;
   isClockRunning: boolean;
+  /** How far the phone's clock is ahead of the true time, which position fixes carry. */
+  clockErrorS: number;
+  isForeground: boolean;
   /** Null when there is no satellite reception. */
   position: Omit<PositionFix, 'timeMs'> | null;
   isLocationServiceEnabled: boolean;
+  isPreciseLocationAllowed: boolean;
   locationPermission: PermissionStatus;
   notificationPermission: PermissionStatus;
   motionPermission: PermissionStatus;
@@ -44,8 +48,11 @@ export const SAMPLE_POSITIONS = {
 const DEFAULT_SCENARIO: Scenario = {
   time: null,
   isClockRunning: true,
+  clockErrorS: 0,
+  isForeground: true,
   position: SAMPLE_POSITIONS.tarifa,
   isLocationServiceEnabled: true,
+  isPreciseLocationAllowed: true,
   locationPermission: 'granted',
   notificationPermission: 'granted',
   motionPermission: 'granted',

@@ -3,12 +3,13 @@ import type { KeyValueStorage } from '@/db/storage/keyValueStorage';
 import type { Services } from '@/services/services';
 
 import { createFakeAlertScheduler, type FakeAlertScheduler } from './fakeAlertScheduler';
+import { createFakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeClock } from './fakeClock';
 import { createFakeForecastClient, type FakeForecastClient } from './fakeForecastClient';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
 import { createFakeHeadingProvider, type FakeHeadingProvider } from './fakeHeadingProvider';
 import { createFakeLinking, type FakeLinking } from './fakeLinking';
-import { createFakeLocationProvider } from './fakeLocationProvider';
+import { createFakeLocationProvider, type FakeLocationProvider } from './fakeLocationProvider';
 import { createFakeScreenWakeLock, type FakeScreenWakeLock } from './fakeScreenWakeLock';
 import { createFakeSpeechSynthesizer, type FakeSpeechSynthesizer } from './fakeSpeechSynthesizer';
 import { createFallibleStorage } from './fakeStorage';
@@ -22,6 +23,7 @@ export interface StandIns extends Services {
   haptics: FakeHaptics;
   headingProvider: FakeHeadingProvider;
   linking: FakeLinking;
+  locationProvider: FakeLocationProvider;
   screenWakeLock: FakeScreenWakeLock;
   speechSynthesizer: FakeSpeechSynthesizer;
   telemetry: FakeTelemetry;
@@ -36,8 +38,7 @@ export function createStandIns(
   const clock = createFakeClock(scenario);
   return {
     alertScheduler: createFakeAlertScheduler(scenario, clock),
-    // A change of scenario is a visit to the phone's settings and a return to the app.
-    appLifecycle: { subscribeToForeground: (listener) => scenario.subscribe(() => listener()) },
+    appLifecycle: createFakeAppLifecycle(scenario),
     clock,
     createId,
     deviceLocale: {

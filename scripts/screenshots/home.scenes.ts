@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 
 import { findLocation } from '../../dev/sampleLocations';
-import { POSITION_TIMEOUT_MS } from '@/services/places/requestPosition';
+import { POSITION_TIMEOUT_MS } from '@/services/stores/positionStore';
 
 import type { Scene } from './scene';
 
@@ -45,7 +45,7 @@ export const scenes: Scene[] = [
       await requestPosition(page, t);
       await page.getByText(t('home.locating')).waitFor();
       await page.clock.fastForward(POSITION_TIMEOUT_MS);
-      await page.getByText(t('home.position.timeout.title')).waitFor();
+      await page.getByText(t('position.timeout.title')).waitFor();
     },
   },
   { name: 'home-distant-eclipse', savedPlaces: [{ location: findLocation('Tokyo') }] },

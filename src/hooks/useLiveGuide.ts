@@ -19,13 +19,12 @@ import { clamp } from '@/utils/math';
 
 import { useFilterReminder } from './useFilterReminder';
 import { useGuideReading } from './useGuideReading';
-import { type LocationAccess, useFixRecorder, usePositionStore } from './usePositionStore';
+import { useFixRecorder, usePositionStore } from './usePositionStore';
 import { useServices } from './useServices';
 
 export interface LiveGuide {
   state: GuideState;
   resumeCount: number;
-  locationAccess: LocationAccess;
   /** An unfiltered interval lies ahead and no notification will announce its end on time. */
   isReminderMissing: boolean;
   requestReminderAccess(): Promise<void>;
@@ -50,7 +49,7 @@ export function useLiveGuide(eclipse: Eclipse, location: ObserverLocation): Live
   const { nowMs, resumeCount } = reading;
 
   const isLive = isLivePhase(getGuidePhase(conditions.circumstances, nowMs));
-  const locationAccess = useFixRecorder(isLive);
+  useFixRecorder(isLive);
   const presence = useMemo(
     () => decidePresence(reading.positionRecord, location, reading.nowMs),
     [reading, location],
@@ -75,7 +74,6 @@ export function useLiveGuide(eclipse: Eclipse, location: ObserverLocation): Live
   return {
     state,
     resumeCount,
-    locationAccess,
     isReminderMissing: remainingInterval !== null && reminder.status === 'missing',
     requestReminderAccess: reminder.requestAccess,
     confirmPresence: () =>

@@ -1,14 +1,16 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-
 import type { PositionFix } from '@/services/adapters/locationProvider';
+import { canReceiveFixes } from '@/services/location/locationAccess';
 
+import { useFocusedStore } from './useFocusedStore';
+import { useLocationAccess, usePositionWatch } from './usePosition';
 import { type PositionRequestStatus, usePositionRequest } from './usePositionRequest';
-import { useServices } from './useServices';
+import { useStores } from './useStores';
 
 export interface MapPosition {
   /** The latest fix; null without one or without the permission. */
   fix: PositionFix | null;
+  /** False when `fix` is only the last known position. */
+  isFixLive: boolean;
   /** False while the permission is denied. */
   canLocate: boolean;
   /** The progress or the failure of the user's last request, until it is dismissed. */
@@ -20,40 +22,19 @@ export interface MapPosition {
 
 /** Follows the phone's position while the screen has focus. Only `locateUser` ever prompts. */
 export function useMapPosition(): MapPosition {
-  const { locationProvider } = useServices();
+  const { position } = useStores();
   const { status, requestFix, cancelRequest } = usePositionRequest();
-  const [fix, setFix] = useState<PositionFix | null>(null);
-  const [isRequestShown, setIsRequestShown] = useState(false);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (status !== 'idle') return;
-      const pendingWatch = locationProvider
-        .getPermissionStatus()
-        .then((permission) =>
-          permission === 'granted' ? locationProvider.watchFixes(setFix) : null,
-        );
-      return () => void pendingWatch.then((stopWatch) => stopWatch?.());
-    }, [locationProvider, status]),
-  );
-
-  async function locateUser(): Promise<PositionFix | null> {
-    setIsRequestShown(true);
-    const requestedFix = await requestFix();
-    if (requestedFix) setFix(requestedFix);
-    return requestedFix;
-  }
-
-  const dismissRequest = useCallback(() => {
-    cancelRequest();
-    setIsRequestShown(false);
-  }, [cancelRequest]);
+  const access = useLocationAccess();
+  const fix = useFocusedStore(position, (state) => state.fix);
+  const isFixLive = useFocusedStore(position, (state) => state.isFixLive);
+  usePositionWatch();
 
   return {
-    fix: status === 'denied' ? null : fix,
-    canLocate: status !== 'denied',
-    requestStatus: isRequestShown ? status : 'idle',
-    locateUser,
-    dismissRequest,
+    fix: canReceiveFixes(access) || access === 'serviceOff' ? fix : null,
+    isFixLive,
+    canLocate: access !== 'denied',
+    requestStatus: status,
+    locateUser: requestFix,
+    dismissRequest: cancelRequest,
   };
 }

@@ -1,52 +1,53 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 
 import type { PositionFix } from '@/services/adapters/locationProvider';
-import { type PositionFailure, requestPosition } from '@/services/places/requestPosition';
+import { canReceiveFixes } from '@/services/location/locationAccess';
+import type { PositionFailure, PositionState } from '@/services/stores/positionStore';
 
-import { useServices } from './useServices';
+import { useFocusedStore } from './useFocusedStore';
+import { useStores } from './useStores';
 
 export type PositionRequestStatus = 'idle' | 'locating' | PositionFailure;
 
-interface PositionRequest {
+export interface PositionRequest {
   status: PositionRequestStatus;
-  /** Resolves to null on failure, and when the request was cancelled or superseded. */
+  /** Resolves to null on failure, on cancellation, and at once while a request is in progress. */
   requestFix(): Promise<PositionFix | null>;
+  /** Cancels the request in progress and clears its failure. Losing focus does the same. */
   cancelRequest(): void;
 }
 
-/** One position fix on demand. The status follows the permission when it changes in Settings. */
+function isFailureResolved(status: PositionRequestStatus, state: PositionState): boolean {
+  if (status === 'timeout') return state.isFixLive;
+  if (status === 'serviceOff') return state.access !== 'serviceOff';
+  return status === 'denied' && canReceiveFixes(state.access);
+}
+
+/** The progress of one screen's request to the position store. A failure ends with its cause. */
 export function usePositionRequest(): PositionRequest {
-  const { locationProvider, appLifecycle } = useServices();
+  const { position } = useStores();
   const [status, setStatus] = useState<PositionRequestStatus>('idle');
-  const latestRequestId = useRef(0);
+  const controllerRef = useRef<AbortController | null>(null);
+  if (useFocusedStore(position, (state) => isFailureResolved(status, state))) setStatus('idle');
 
-  const cancelRequest = useCallback(() => {
-    latestRequestId.current += 1;
-    setStatus((previous) => (previous === 'locating' ? 'idle' : previous));
-  }, []);
+  function cancelRequest(): void {
+    controllerRef.current?.abort();
+    controllerRef.current = null;
+    setStatus('idle');
+  }
+  useFocusEffect(() => cancelRequest);
 
-  useEffect(() => {
-    async function refreshPermission(): Promise<void> {
-      const isDenied = (await locationProvider.getPermissionStatus()) === 'denied';
-      if (isDenied) setStatus('denied');
-      else setStatus((previous) => (previous === 'denied' ? 'idle' : previous));
-    }
-    void refreshPermission();
-    const unsubscribe = appLifecycle.subscribeToForeground(refreshPermission);
-    return () => {
-      unsubscribe();
-      cancelRequest();
-    };
-  }, [locationProvider, appLifecycle, cancelRequest]);
-
-  const requestFix = useCallback(async () => {
-    const requestId = (latestRequestId.current += 1);
+  async function requestFix(): Promise<PositionFix | null> {
+    if (controllerRef.current) return null;
+    controllerRef.current = new AbortController();
     setStatus('locating');
-    const result = await requestPosition(locationProvider);
-    if (requestId !== latestRequestId.current) return null;
+    const result = await position.requestFix(controllerRef.current.signal);
+    if (result.status === 'cancelled') return null;
+    controllerRef.current = null;
     setStatus(result.status === 'located' ? 'idle' : result.status);
     return result.status === 'located' ? result.fix : null;
-  }, [locationProvider]);
+  }
 
   return { status, requestFix, cancelRequest };
 }

@@ -1,46 +1,31 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import type { StoreApi } from 'zustand';
 
-import type { PermissionStatus } from '@/services/adapters/permissionStatus';
-import { watchFixesWithRestart } from '@/services/safety/fixWatch';
 import { addFix, EMPTY_POSITION_RECORD, type PositionRecord } from '@/services/safety/presence';
 
 import { createSessionStoreHook } from './createSessionStoreHook';
-import { useServices } from './useServices';
+import { useStores } from './useStores';
 
 export type PositionStore = StoreApi<PositionRecord>;
 
 /** The fixes and the confirmation that every banner and guide share. None is written to disk. */
 export const usePositionStore = createSessionStoreHook(EMPTY_POSITION_RECORD);
 
-export interface LocationAccess {
-  /** Null until it has been read. */
-  permission: PermissionStatus | null;
-  requestPermission(): Promise<void>;
-}
-
-/** Records fixes while `isEnabled` is true and the permission is granted. It never prompts. */
-export function useFixRecorder(isEnabled: boolean): LocationAccess {
-  const { locationProvider, appLifecycle, clock } = useServices();
+/** Records the fixes of the shared watch while `isEnabled` is true. It never prompts. */
+export function useFixRecorder(isEnabled: boolean): void {
+  const { position, services } = useStores();
   const store = usePositionStore();
-  const [permission, setPermission] = useState<PermissionStatus | null>(null);
 
   useEffect(() => {
-    const refreshPermission = (): void =>
-      void locationProvider.getPermissionStatus().then(setPermission);
-    refreshPermission();
-    return appLifecycle.subscribeToForeground(refreshPermission);
-  }, [locationProvider, appLifecycle]);
-
-  useEffect(() => {
-    if (!isEnabled || permission !== 'granted') return;
-    return watchFixesWithRestart(locationProvider, (fix) =>
-      store.setState((record) => addFix(record, fix, clock.getTimeMs())),
-    );
-  }, [isEnabled, permission, locationProvider, store, clock]);
-
-  return {
-    permission,
-    requestPermission: async () => setPermission(await locationProvider.requestPermission()),
-  };
+    if (!isEnabled) return;
+    const releaseWatch = position.acquireWatch();
+    const unsubscribe = position.subscribe(() => {
+      const { fix } = position.getState();
+      if (fix) store.setState((record) => addFix(record, fix, services.clock.getTimeMs()));
+    });
+    return () => {
+      unsubscribe();
+      releaseWatch();
+    };
+  }, [isEnabled, position, store, services]);
 }

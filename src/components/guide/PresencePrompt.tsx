@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -7,6 +7,7 @@ import { MIN_TOUCH_SIZE } from '@/components/ui/metrics';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { LiveGuide } from '@/hooks/useLiveGuide';
+import { useLocationAccess, useLocationAccessAction } from '@/hooks/usePosition';
 import type { PositionFix } from '@/services/adapters/locationProvider';
 import { isApproximateLocation } from '@/services/places/locationAccuracy';
 
@@ -34,7 +35,8 @@ export function PresencePrompt({ guide, location, onUseFix }: PresencePromptProp
   const format = useFormatter();
   const { t } = format;
   const { presence, instruction } = guide.state;
-  const { permission, requestPermission } = guide.locationAccess;
+  const access = useLocationAccess();
+  const accessAction = useLocationAccessAction();
 
   if (presence.status === 'elsewhere') {
     const distance = format.formatDistance(presence.distanceKm);
@@ -50,12 +52,12 @@ export function PresencePrompt({ guide, location, onUseFix }: PresencePromptProp
     );
   }
 
-  const locationButton = permission !== null && permission !== 'granted' && (
+  const locationButton = access !== null && access !== 'granted' && (
     <Button
       label={t('guide.presence.useLocation')}
       variant="secondary"
       style={styles.button}
-      onPress={permission === 'denied' ? () => Linking.openSettings() : requestPermission}
+      onPress={accessAction.onPress}
     />
   );
   if (instruction.reason === 'fixRequired') {

@@ -1,4 +1,7 @@
+/** Each subscription returns its unsubscriber. */
 export interface AppLifecycle {
-  /** Calls `listener` each time the app returns to the foreground. Returns the unsubscriber. */
+  /** False while another app, the lock screen or a system dialog covers the app. */
+  isForeground(): boolean;
   subscribeToForeground(listener: () => void): () => void;
+  subscribeToBackground(listener: () => void): () => void;
 }

@@ -5,6 +5,7 @@ import { type ClockStore, createClockStore } from './clockStore';
 import { monitorFailedWrites } from './failedWriteMonitor';
 import { createForecastStore, type ForecastStore } from './forecastStore';
 import { createFormatterStore, type FormatterStore } from './formatterStore';
+import { createPositionStore, type PositionStore } from './positionStore';
 import { createStorageStore, type StorageStore } from './storageStore';
 import type { StoreContext } from './storeContext';
 import { createToastStore, type ToastStore } from './toastStore';
@@ -20,6 +21,7 @@ export interface Stores {
   forecast: ForecastStore;
   formatter: FormatterStore;
   storage: StorageStore;
+  position: PositionStore;
   toast: ToastStore;
   userData: UserDataStore;
   widget: WidgetStore;
@@ -37,6 +39,7 @@ export async function createStores(services: Services): Promise<Stores> {
   const clock = createClockStore(services);
   const forecast = createForecastStore(context, userData, clock, storage.records);
   const formatter = createFormatterStore(context, userData);
+  const position = createPositionStore(context);
   const toast = createToastStore(context);
   const alerts = createAlertsStore(context, { clock, formatter, storage, userData });
   const widget = createWidgetStore(context, { clock, formatter, userData });
@@ -50,6 +53,7 @@ export async function createStores(services: Services): Promise<Stores> {
     forecast,
     formatter,
     storage,
+    position,
     toast,
     userData,
     widget,

@@ -6,7 +6,7 @@ import { useCompassAccess } from '@/hooks/useCompassAccess';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useKeepScreenAwake } from '@/hooks/useKeepScreenAwake';
-import { usePermittedPosition } from '@/hooks/usePermittedPosition';
+import { useFirstFix } from '@/hooks/usePosition';
 import {
   computeMagneticBearingDeg,
   computeMagneticReference,
@@ -30,7 +30,7 @@ export function SunFinder({ location, circumstances, visible }: SunFinderProps):
   const format = useFormatter();
   const { t } = format;
   const { status, requestPermission } = useCompassAccess();
-  const phonePosition = usePermittedPosition();
+  const phonePosition = useFirstFix();
   const nowMs = useCurrentTimeMs(MS_PER_DAY);
   const [targetName, setTargetName] = useState<EventName | null>(null);
   useKeepScreenAwake(true);

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { findLocation } from '../../../../dev/sampleLocations';
 import { SAMPLE_POSITIONS } from '../../../../dev/scenario';
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
-import { POSITION_TIMEOUT_MS } from '@/services/places/requestPosition';
+import { POSITION_TIMEOUT_MS } from '@/services/stores/positionStore';
 
 const savedPlaces = [{ location: findLocation('Tarifa') }];
 

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,17 +6,53 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatter } from '@/hooks/useFormatter';
-import { usePositionRequest } from '@/hooks/usePositionRequest';
+import { useLocationAccess, useLocationAccessAction } from '@/hooks/usePosition';
+import { type PositionRequestStatus, usePositionRequest } from '@/hooks/usePositionRequest';
 import { resolveCoordinates } from '@/services/location/resolveLocation';
+
+function RequestNotice({ status }: { status: PositionRequestStatus }): ReactElement | null {
+  const { t } = useFormatter();
+  const access = useLocationAccess();
+  const action = useLocationAccessAction();
+
+  if (access === 'denied') {
+    return (
+      <View>
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('position.deniedHint')}
+        </AppText>
+        <Button variant="text" {...action} />
+      </View>
+    );
+  }
+  if (status === 'idle') return null;
+  if (status === 'locating') {
+    return (
+      <AppText variant="caption" color="textSecondary" isCentered>
+        {t('position.slowFix')}
+      </AppText>
+    );
+  }
+  const key =
+    status === 'timeout'
+      ? 'position.timeout'
+      : (`position.problem.${status === 'denied' ? 'undetermined' : status}` as const);
+  return (
+    <Notice
+      icon="navigate-outline"
+      title={t(`${key}.title`)}
+      message={t(`${key}.message`)}
+      action={status === 'timeout' ? undefined : action}
+    />
+  );
+}
 
 /** The two ways to a location from Home: Search and the phone's position. */
 export function LocationActions({ chosenEclipseId }: { chosenEclipseId?: string }): ReactElement {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
-  const { status, requestFix, cancelRequest } = usePositionRequest();
-
-  // A fix that arrives after the user has gone elsewhere must not open a screen.
-  useFocusEffect(useCallback(() => cancelRequest, [cancelRequest]));
+  const access = useLocationAccess();
+  const { status, requestFix } = usePositionRequest();
 
   async function openPosition(): Promise<void> {
     const fix = await requestFix();
@@ -38,28 +73,17 @@ export function LocationActions({ chosenEclipseId }: { chosenEclipseId?: string 
           onPress={() => navigation.navigate('Search', { eclipseId: chosenEclipseId })}
           style={styles.button}
         />
-        {status !== 'denied' && (
+        {access !== 'denied' && (
           <Button
             icon="navigate"
             label={t(status === 'locating' ? 'home.locating' : 'home.useLocation')}
             isBusy={status === 'locating'}
-            onPress={status === 'locating' ? cancelRequest : openPosition}
+            onPress={openPosition}
             style={styles.button}
           />
         )}
       </View>
-      {status === 'denied' && (
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {t('home.position.denied')}
-        </AppText>
-      )}
-      {(status === 'timeout' || status === 'unavailable') && (
-        <Notice
-          icon="navigate-outline"
-          title={t(`home.position.${status}.title`)}
-          message={t(`home.position.${status}.message`)}
-        />
-      )}
+      <RequestNotice status={status} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { advanceTime, pressButton } from '../../../../test/renderApp';
 import { layOutBottomPanel, MAP_SIZE, renderMapScreen } from '../../../../test/renderMapScreen';
 import { PlaceDetailScreen } from '@/components/screens/placeDetail/PlaceDetailScreen';
 import { isPointInView, unprojectFromScreen } from '@/services/map/screenFraming';
-import { POSITION_TIMEOUT_MS } from '@/services/places/requestPosition';
+import { POSITION_TIMEOUT_MS } from '@/services/stores/positionStore';
 import type { GeoPoint } from '@/utils/geodesy';
 
 const eclipseId = '2027-08-02';

@@ -9,6 +9,7 @@ import { guide } from './en/guide';
 import { home } from './en/home';
 import { map } from './en/map';
 import { places } from './en/places';
+import { position } from './en/position';
 import { safety } from './en/safety';
 import { search } from './en/search';
 import { settings } from './en/settings';
@@ -26,6 +27,7 @@ export const en = {
   home,
   map,
   places,
+  position,
   safety,
   search,
   settings,

@@ -9,6 +9,7 @@ import { guide } from './es/guide';
 import { home } from './es/home';
 import { map } from './es/map';
 import { places } from './es/places';
+import { position } from './es/position';
 import { safety } from './es/safety';
 import { search } from './es/search';
 import { settings } from './es/settings';
@@ -26,6 +27,7 @@ export const es = {
   home,
   map,
   places,
+  position,
   safety,
   search,
   settings,

@@ -9,17 +9,6 @@ export const home = {
   search: 'Search a town',
   useLocation: 'Use my location',
   locating: 'Locating…',
-  position: {
-    timeout: {
-      title: 'No position yet',
-      message: 'Step outside with a clear view of the sky and try again, or search a town.',
-    },
-    unavailable: {
-      title: 'Location is switched off',
-      message: 'Turn on your phone’s location and try again, or search a town.',
-    },
-    denied: 'Location access is off. Search, or use the map.',
-  },
   places: 'Your places',
   primaryPlace: 'Primary place',
   compare: 'Compare',

@@ -20,7 +20,7 @@ export const map = {
   position: {
     locating: { title: 'Finding your position…', message: 'Quickest under open sky' },
     timeout: { title: 'No position yet', message: 'Try again under open sky' },
-    unavailable: { title: 'Location is switched off', message: 'Turn it on, or tap the map' },
+    serviceOff: { title: 'Location is switched off', message: 'Turn it on, or tap the map' },
     denied: { title: 'Location is not allowed', message: 'Tap the map instead' },
   },
   card: {

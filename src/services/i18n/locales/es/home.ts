@@ -10,17 +10,6 @@ export const home: typeof english = {
   search: 'Buscar lugar',
   useLocation: 'Mi ubicación',
   locating: 'Localizando…',
-  position: {
-    timeout: {
-      title: 'Aún no hay señal GPS',
-      message: 'Sal a cielo abierto y vuelve a intentarlo, o busca una localidad.',
-    },
-    unavailable: {
-      title: 'La ubicación está desactivada',
-      message: 'Activa la ubicación del móvil y vuelve a intentarlo, o busca una localidad.',
-    },
-    denied: 'Sin acceso a tu ubicación. Busca una localidad o usa el mapa.',
-  },
   places: 'Tus lugares',
   primaryPlace: 'Lugar principal',
   compare: 'Comparar',

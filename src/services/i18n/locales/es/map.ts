@@ -22,7 +22,7 @@ export const map: typeof english = {
   position: {
     locating: { title: 'Buscando tu ubicación…', message: 'Es más rápido al aire libre' },
     timeout: { title: 'Aún no hay señal', message: 'Prueba otra vez al aire libre' },
-    unavailable: { title: 'Ubicación desactivada', message: 'Actívala o toca el mapa' },
+    serviceOff: { title: 'Ubicación desactivada', message: 'Actívala o toca el mapa' },
     denied: { title: 'Sin permiso de ubicación', message: 'Elige un punto en el mapa' },
   },
   card: {
