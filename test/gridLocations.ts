@@ -9,6 +9,7 @@ export function createGridLocation(index: number): ObserverLocation {
     timeZone: 'Europe/Madrid',
     municipalityCode: null,
     municipalityName: null,
+    elevationSource: 'default',
     kind: 'coordinates',
     place: null,
     accuracyM: null,

@@ -8,15 +8,16 @@ import {
   normalizeDegrees,
   RADIANS_PER_DEGREE,
 } from '@/utils/geodesy';
-import type { LocalizedText } from '@/utils/language';
 import { clamp } from '@/utils/math';
 import { readColumn, readList } from '@/utils/packedColumn';
+import type { PlaceName } from '@/utils/placeName';
 
 import {
   type GazetteerData,
   type GeoBounds,
   NAMES_PER_BLOCK,
   PLACE_UNITS_PER_DEGREE,
+  type PlaceKind,
   splitBounds,
   UNKNOWN_ELEVATION_M,
   WORLD_BOUNDS,
@@ -33,9 +34,10 @@ export interface PlaceRow extends GeoPoint {
 }
 
 export interface Place extends PlaceRow {
-  name: LocalizedText;
+  kind: PlaceKind;
+  name: PlaceName;
   /** The province in Spain, and the first-level division elsewhere. */
-  regionName: LocalizedText | null;
+  regionName: PlaceName | null;
   countryCode: string;
   elevationM: number | null;
   timeZone: string;
@@ -79,6 +81,7 @@ export function getPlace(id: number): Place {
   const municipalityCode = readColumn(data.municipalityCodes, id);
   return {
     ...readRow(data, id),
+    kind: id >= data.firstDistrictId ? 'district' : 'town',
     name: { en: englishName, es: spanishName },
     regionName: englishRegionName
       ? { en: englishRegionName, es: spanishRegionName ?? englishRegionName }

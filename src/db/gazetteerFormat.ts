@@ -8,6 +8,21 @@ export interface GeoBounds {
   north: number;
 }
 
+export const PLACE_KINDS = [
+  'city',
+  'town',
+  'district',
+  'locality',
+  'beach',
+  'cape',
+  'summit',
+  'viewpoint',
+  'landmark',
+  'airport',
+] as const;
+
+export type PlaceKind = (typeof PLACE_KINDS)[number];
+
 /** What the places of one administrative region and time zone share. */
 export type RegionRecord = [
   countryCode: string,

@@ -21,13 +21,26 @@ const TOWN_CENTRE_RADIUS_KM = 0.4;
 
 const SPANISH_TIME_ZONES = ['Europe/Madrid', 'Africa/Ceuta', 'Atlantic/Canary'];
 
-function estimateElevationM(point: GeoPoint): number {
+type Elevation = Pick<ObserverLocation, 'elevationM' | 'elevationSource'>;
+
+function estimateElevation(point: GeoPoint): Elevation {
   const nearest = findNearestPlace(
     point,
     ELEVATION_RADIUS_KM,
     ({ id }) => getPlace(id).elevationM !== null,
   );
-  return nearest?.place.elevationM ?? 0;
+  const elevationM = nearest?.place.elevationM ?? null;
+  return elevationM === null
+    ? { elevationM: 0, elevationSource: 'default' }
+    : { elevationM, elevationSource: 'estimate' };
+}
+
+function resolveElevation(
+  point: GeoPoint,
+  elevationM: number | null,
+  elevationSource: 'fix' | 'gazetteer',
+): Elevation {
+  return elevationM === null ? estimateElevation(point) : { elevationM, elevationSource };
 }
 
 function resolveTimeZone(point: GeoPoint): string {
@@ -54,8 +67,8 @@ function describeMunicipality(
   };
 }
 
-function describePlace({ name, regionName, countryCode }: Place): ObserverLocation['place'] {
-  return { name, regionName, countryCode };
+function describePlace({ name, regionName, countryCode, kind }: Place): ObserverLocation['place'] {
+  return { name, regionName, countryCode, kind };
 }
 
 /** The place keeps its own municipality and time zone, whichever polygon its point lies in. */
@@ -63,7 +76,7 @@ export function createPlaceLocation(place: Place): ObserverLocation {
   return {
     latitude: place.latitude,
     longitude: place.longitude,
-    elevationM: place.elevationM ?? estimateElevationM(place),
+    ...resolveElevation(place, place.elevationM, 'gazetteer'),
     timeZone: place.timeZone,
     ...describeMunicipality(place.municipalityCode),
     kind: 'place',
@@ -85,7 +98,7 @@ export function resolveCoordinates(point: GeoPoint, fix?: FixDetails): ObserverL
   return {
     latitude,
     longitude,
-    elevationM: fix?.elevationM ?? estimateElevationM(point),
+    ...resolveElevation(point, fix?.elevationM ?? null, 'fix'),
     timeZone,
     ...describeMunicipality(isInSpain ? findMunicipalityCode(point, nearestTown) : null),
     kind: 'coordinates',

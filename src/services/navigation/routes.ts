@@ -8,7 +8,8 @@ interface EclipseAtLocation {
 /** An optional `eclipseId` is present only once the user has chosen an eclipse. */
 export type RouteParams = {
   Home: undefined;
-  Search: { eclipseId?: string };
+  /** With `returnsToMap`, a result becomes the map's pin instead of opening Place Detail. */
+  Search: { eclipseId?: string; returnsToMap?: boolean };
   PlaceDetail: { location: ObserverLocation; eclipseId?: string };
   Map: { location?: ObserverLocation; eclipseId?: string };
   Compare: { eclipseId: string };

@@ -17,7 +17,7 @@ import { SearchResultRow } from './SearchResultRow';
 const MIN_HEIGHT_FOR_DRAWING = 500;
 
 export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
-  const { eclipseId } = route.params;
+  const { eclipseId, returnsToMap } = route.params;
   const [text, setText] = useState('');
   const { query, result, locations } = useSearch(text);
   const [freeSize, handleLayout] = useElementSize();
@@ -26,7 +26,8 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
 
   function openLocation(location: ObserverLocation): void {
     Keyboard.dismiss();
-    navigation.navigate('PlaceDetail', { location, eclipseId });
+    if (returnsToMap) navigation.popTo('Map', { location, eclipseId });
+    else navigation.navigate('PlaceDetail', { location, eclipseId });
   }
 
   function openMap(): void {
