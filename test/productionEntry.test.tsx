@@ -28,7 +28,9 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent:
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-background-task', () => ({ registerTaskAsync: async () => undefined }));
 jest.mock('expo-location', () => ({
-  getForegroundPermissionsAsync: async () => ({ status: 'undetermined' }),
+  Accuracy: { High: 4 },
+  getForegroundPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+  hasServicesEnabledAsync: async () => true,
 }));
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),

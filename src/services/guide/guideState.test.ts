@@ -43,7 +43,7 @@ describe('the countdown', () => {
 
   it('omits contacts below the horizon', () => {
     const { upcomingMilestones } = getBarcelonaState(barcelona.startMs - 1);
-    expect(upcomingMilestones.map(({ kind }) => kind)).toEqual(['c1', 'ringStart', 'sunset']);
+    expect(upcomingMilestones.map(({ kind }) => kind)).toEqual(['c1', 'annularityStart', 'sunset']);
   });
 
   it('runs to the maximum of a partial eclipse', () => {

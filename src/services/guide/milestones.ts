@@ -1,4 +1,5 @@
-import type { Circumstances, VisibleEvent } from '@/services/verdict/types';
+import type { Circumstances, EventName, VisibleEvent } from '@/services/verdict/types';
+import { type CentralContactName, getCentralContactName } from '@/services/verdict/verdictRules';
 import type { TimeInterval } from '@/utils/time';
 
 /** A bound of the unfiltered interval. */
@@ -10,26 +11,14 @@ export interface FilterChange {
 /** A visible contact, a sunrise or sunset, or a change of filter. */
 export type Milestone = FilterChange | { kind: EventKind; timeMs: number; event: VisibleEvent };
 
-type EventKind =
-  | 'c1'
-  | 'totalityStart'
-  | 'ringStart'
-  | 'max'
-  | 'totalityEnd'
-  | 'ringEnd'
-  | 'c4'
-  | 'sunrise'
-  | 'sunset';
+type EventKind = Exclude<EventName, 'c2' | 'c3'> | CentralContactName;
 
 /** The event's name, with C2 and C3 resolved to the type of `centralPhase`. */
 export function getEventKind(
   { name }: VisibleEvent,
   centralPhase: Circumstances['centralPhase'],
 ): EventKind {
-  const isRing = centralPhase?.type === 'annular';
-  if (name === 'c2') return isRing ? 'ringStart' : 'totalityStart';
-  if (name === 'c3') return isRing ? 'ringEnd' : 'totalityEnd';
-  return name;
+  return name === 'c2' || name === 'c3' ? getCentralContactName(name, centralPhase) : name;
 }
 
 /**

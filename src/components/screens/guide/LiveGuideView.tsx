@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ContactSafetyPanel } from '@/components/guide/ContactSafetyPanel';
 import { Countdown, StatusHeadline } from '@/components/guide/GuideHeadline';
 import { GuideLayout } from '@/components/guide/GuideLayout';
 import { GuideNotice } from '@/components/guide/GuideNotice';
@@ -7,7 +8,6 @@ import { InstructionCard } from '@/components/guide/InstructionCard';
 import { MilestoneList } from '@/components/guide/MilestoneList';
 import { PresencePrompt } from '@/components/guide/PresencePrompt';
 import { RehearsalRow } from '@/components/guide/RehearsalRow';
-import { SafetySheet } from '@/components/guide/SafetySheet';
 import { VoiceTestRow } from '@/components/guide/VoiceTestRow';
 import { Button } from '@/components/ui/Button';
 import type { Eclipse } from '@/db/eclipses';
@@ -74,7 +74,7 @@ export function LiveGuideView(props: LiveGuideViewProps): ReactElement {
       areDetailsCompact={!countdown}
       sheet={
         safetySheetMilestone && (
-          <SafetySheet
+          <ContactSafetyPanel
             key={safetySheetMilestone.kind}
             milestone={safetySheetMilestone}
             isAnnular={circumstances.verdict === 'annular'}

@@ -3,10 +3,10 @@ export const compass = {
   event: {
     c1: 'Start',
     totalityStart: 'Totality\nbegins',
-    ringStart: 'Ring\nbegins',
+    annularityStart: 'Ring\nbegins',
     max: 'Maximum',
     totalityEnd: 'Totality\nends',
-    ringEnd: 'Ring\nends',
+    annularityEnd: 'Ring\nends',
     c4: 'End',
     sunrise: 'Sunrise',
     sunset: 'Sunset',

@@ -5,10 +5,10 @@ export const compass: typeof english = {
   event: {
     c1: 'Inicio',
     totalityStart: 'Inicio de\ntotalidad',
-    ringStart: 'Inicio del\nanillo',
+    annularityStart: 'Inicio del\nanillo',
     max: 'Máximo',
     totalityEnd: 'Fin de\ntotalidad',
-    ringEnd: 'Fin del\nanillo',
+    annularityEnd: 'Fin del\nanillo',
     c4: 'Fin',
     sunrise: 'Amanecer',
     sunset: 'Ocaso',

@@ -18,7 +18,7 @@ import { InstructionIcon } from './InstructionIcon';
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
 const RULE_ICON_SIZE = 30;
 
-interface SafetySheetProps {
+interface ContactSafetyPanelProps {
   milestone: Milestone;
   isAnnular: boolean;
 }
@@ -60,7 +60,10 @@ function IllustratedRules({ filterRule, opticsRule }: RuleTexts): ReactElement {
 }
 
 /** Fills its parent and is not modal, so the countdown and the instruction stay in view. */
-export function SafetySheet({ milestone, isAnnular }: SafetySheetProps): ReactElement | null {
+export function ContactSafetyPanel({
+  milestone,
+  isAnnular,
+}: ContactSafetyPanelProps): ReactElement | null {
   const { t } = useFormatter();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
