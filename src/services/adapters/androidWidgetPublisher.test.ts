@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { requireNativeModule } from 'expo';
+import { requireOptionalNativeModule } from 'expo';
 
 import { type ColorToken, darkTheme } from '@/services/theme/colors';
 
 import { createAndroidWidgetPublisher } from './androidWidgetPublisher';
 import type { WidgetEntry } from './widgetPublisher';
 
-jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
+jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
 
 const COLORS_PATH = path.join(
   __dirname,
@@ -21,9 +21,14 @@ const ENTRIES: WidgetEntry[] = [
 
 test('the Android module receives the timeline as JSON', async () => {
   const publishTimeline = jest.fn();
-  jest.mocked(requireNativeModule).mockReturnValue({ publishTimeline });
+  jest.mocked(requireOptionalNativeModule).mockReturnValue({ publishTimeline });
   await createAndroidWidgetPublisher().publishTimeline(ENTRIES);
   expect(JSON.parse(publishTimeline.mock.calls[0][0])).toEqual(ENTRIES);
+});
+
+test('a build without the Android module publishes without an error', async () => {
+  jest.mocked(requireOptionalNativeModule).mockReturnValue(null);
+  await expect(createAndroidWidgetPublisher().publishTimeline(ENTRIES)).resolves.toBeUndefined();
 });
 
 test("the Android widget's colours are those of the dark theme", () => {

@@ -1,4 +1,4 @@
-import { requireNativeModule } from 'expo';
+import { requireOptionalNativeModule } from 'expo';
 
 import type { WidgetPublisher } from './widgetPublisher';
 
@@ -7,10 +7,11 @@ interface EclipseWidgetModule {
   publishTimeline(timelineJson: string): Promise<void>;
 }
 
+/** A build can exclude the module, and publishing then has no effect. */
 export function createAndroidWidgetPublisher(): WidgetPublisher {
-  const nativeModule = requireNativeModule<EclipseWidgetModule>('EclipseWidget');
+  const nativeModule = requireOptionalNativeModule<EclipseWidgetModule>('EclipseWidget');
   return {
     dailyEntryLimit: Infinity,
-    publishTimeline: (entries) => nativeModule.publishTimeline(JSON.stringify(entries)),
+    publishTimeline: async (entries) => nativeModule?.publishTimeline(JSON.stringify(entries)),
   };
 }
