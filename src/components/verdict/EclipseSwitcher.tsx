@@ -11,9 +11,9 @@ import type { ObserverLocation } from '@/db/observerLocation';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useFormatter';
 import { ThemeContext, useTheme } from '@/hooks/useTheme';
-import { formatTitleWithDate } from '@/services/i18n/labels';
+import { formatLocalEclipseDate, formatTitleWithDate } from '@/services/i18n/labels';
 import { darkTheme } from '@/services/theme/colors';
-import { getCircumstances } from '@/services/verdict/circumstances';
+import { getLocationSummary } from '@/services/verdict/locationSummary';
 import { getPastEclipses, getUpcomingEclipses } from '@/services/verdict/eclipseSchedule';
 import { MS_PER_MINUTE } from '@/utils/time';
 
@@ -49,7 +49,7 @@ function EclipseSheet({
         subtitle={t(`common.eclipseName.${eclipse.type}`)}
         leading={<VerdictGlyph verdict={eclipse.type} size={28} />}
         trailing={
-          location && <VerdictSummary circumstances={getCircumstances(eclipse, location)} />
+          location && <VerdictSummary summary={getLocationSummary(eclipse, location)} />
         }
         isSelected={eclipse.id === selectedEclipse.id}
         onPress={() => {
@@ -89,14 +89,15 @@ export function EclipseSwitcher({
   const { t } = format;
   const theme = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const { id, type } = choiceProps.eclipse;
-  const date = format.formatEclipseDate(id);
+  const { eclipse, location = null } = choiceProps;
+ const { type } = eclipse;
+  const date = formatLocalEclipseDate(format, eclipse, location);
   return (
     <>
       <ThemeContext value={isOnSky ? darkTheme : theme}>
         <Pill
           label={
-            showsType ? formatTitleWithDate(format, t(`common.eclipseType.${type}`), id) : date
+            showsType ? formatTitleWithDate(format, t(`common.eclipseType.${type}`), eclipse, location) : date
           }
           maxLineCount={showsType ? 2 : 1}
           accessibilityLabel={t('common.switcher.open', { date })}

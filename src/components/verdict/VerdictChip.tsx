@@ -4,40 +4,38 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
-import { formatVerdictSummary } from '@/services/i18n/labels';
+import { formatVerdictLabel, formatVerdictNote } from '@/services/i18n/summaryText';
 import { applyOpacity, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
-import type { Circumstances, Verdict } from '@/services/verdict/types';
+import type { LocationSummary } from '@/services/verdict/locationSummary';
 
-/** The opaque base keeps the contrast and the outline of the chip on a selected or pressed row. */
-export function VerdictChip({ verdict }: { verdict: Verdict }): ReactElement {
-  const { t } = useFormatter();
+export function VerdictChip({ summary }: { summary: LocationSummary }): ReactElement {
   const { colors } = useTheme();
-  const colorToken = VERDICT_COLOR_TOKENS[verdict];
+  const colorToken = VERDICT_COLOR_TOKENS[summary.symbolVerdict];
+  const format = useFormatter();
   return (
-    <View style={[styles.base, { backgroundColor: colors.surface }]}>
-      <View style={[styles.chip, { backgroundColor: applyOpacity(colors[colorToken], 0.13) }]}>
-        <AppText variant="captionStrong" color={colorToken} maxFontSizeMultiplier={1.3}>
-          {t(`common.verdict.${verdict}`)}
-        </AppText>
-      </View>
-    </View>
+    <AppText variant="captionStrong" color={colorToken} maxFontSizeMultiplier={1.3}
+      style={[styles.chip, { backgroundColor: applyOpacity(colors[colorToken], 0.11) }]}>
+      {formatVerdictLabel(format, summary)}
+    </AppText>
   );
 }
 
-/** The end of a list row: the chip over the duration, the obscuration or the mismatch. */
-export function VerdictSummary({ circumstances }: { circumstances: Circumstances }): ReactElement {
-  const summary = formatVerdictSummary(useFormatter(), circumstances);
+/** The end of a list row: the verdict's chip over its main qualifier or its figure. */
+export function VerdictSummary({ summary }: { summary: LocationSummary }): ReactElement {
+  const note = formatVerdictNote(useFormatter(), summary);
+  const colorToken = VERDICT_COLOR_TOKENS[summary.symbolVerdict];
+  const isWarning = summary.circumstances.mismatch !== null || summary.view === 'hidden';
   return (
     <View style={styles.summary}>
-      <VerdictChip verdict={circumstances.verdict} />
-      {summary !== null && (
+      <VerdictChip summary={summary} />
+      {note !== null && (
         <AppText
-          variant="caption"
-          color={circumstances.mismatch ? 'verdictLimit' : 'textSecondary'}
+          variant={isWarning ? 'captionStrong' : 'caption'}
+          color={isWarning ? colorToken : 'textSecondary'}
           maxFontSizeMultiplier={1.3}
-          style={styles.summaryText}
+          style={styles.note}
         >
-          {summary}
+          {note}
         </AppText>
       )}
     </View>
@@ -45,8 +43,8 @@ export function VerdictSummary({ circumstances }: { circumstances: Circumstances
 }
 
 const styles = StyleSheet.create({
-  base: { padding: 1, margin: -1, borderRadius: 13 },
-  chip: { paddingHorizontal: 10, paddingVertical: 2, borderRadius: 12 },
-  summary: { alignItems: 'flex-end', gap: 2, maxWidth: '39%' },
-  summaryText: { textAlign: 'right' },
+  summary: { alignItems: 'flex-end', gap: 2, maxWidth: '44%' },
+  chip: { paddingHorizontal: 10, paddingVertical: 2, borderRadius: 11, overflow: 'hidden' },
+  // React Native mirrors this value in a right-to-left layout.
+  note: { textAlign: 'right' },
 });

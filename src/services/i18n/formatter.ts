@@ -8,12 +8,12 @@ import { type GeoPoint, normalizeDegrees } from '@/utils/geodesy';
 import type { Language } from '@/utils/language';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
+import { LOW_SUN_ALTITUDE_DEG } from '@/services/verdict/verdictRules';
 import { i18nByLanguage } from './i18n';
 
 const DATE_LOCALES = { en: enGB, es };
-const COMPASS_POINT_WIDTH_DEG = 22.5;
 
-type DateStyle = 'short' | 'long' | 'day' | 'dayLong';
+export type DateStyle = 'short' | 'long' | 'day' | 'dayLong';
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -21,6 +21,15 @@ function padTwoDigits(value: number): string {
 
 function roundToSecond(timeMs: number): number {
   return Math.round(timeMs / MS_PER_SECOND) * MS_PER_SECOND;
+}
+
+/** `names` divide the circle evenly, clockwise from north. */
+function selectDirectionName(names: string[], azimuthDeg: number): string {
+  return names[Math.round((normalizeDegrees(azimuthDeg) / 360) * names.length) % names.length];
+}
+
+function getAngleDigitCount(altitudeDeg: number): number {
+  return altitudeDeg < LOW_SUN_ALTITUDE_DEG ? 1 : 0;
 }
 
 /** Writes numbers, times and directions in one language, whatever the phone's own time zone. */
@@ -48,6 +57,11 @@ export class Formatter {
     return this.t('common.percent', { value });
   }
 
+  /** "86.3%". An obscuration is rounded down, so 0 stands for a trace: "<0.1%". */
+  formatObscuration(percent: number): string {
+    return percent > 0 ? this.formatPercent(percent) : this.t('common.lessThan', { value: this.formatPercent(0.1) });
+  }
+
   /** "10:45:26", rounded to the nearest second. */
   formatTime(timeMs: number, utcOffsetMinutes: number): string {
     const pattern = this.use24h ? 'HH:mm:ss' : 'h:mm:ss a';
@@ -64,7 +78,7 @@ export class Formatter {
     return this.formatPattern(timeMs, utcOffsetMinutes, this.t(`common.datePattern.${style}`));
   }
 
-  /** The catalogue (UTC) date that names an eclipse. */
+  /** The catalogue (UTC) date. Beside a place, use `formatLocalEclipseDate`. */
   formatEclipseDate(eclipseId: string, style: DateStyle = 'short'): string {
     return this.formatDate(Date.parse(eclipseId), 0, style);
   }
@@ -94,8 +108,12 @@ export class Formatter {
 
   /** "WSW". */
   formatCompassPoint(azimuthDeg: number): string {
-    const index = Math.round(normalizeDegrees(azimuthDeg) / COMPASS_POINT_WIDTH_DEG);
-    return this.compassPoints[index % this.compassPoints.length];
+    return selectDirectionName(this.compassPoints, azimuthDeg);
+  }
+
+  /** "south-west". */
+  formatDirection(azimuthDeg: number): string {
+    return selectDirectionName(this.t('common.directions').split('|'), azimuthDeg);
   }
 
   /** "WSW 245°". */
@@ -103,9 +121,16 @@ export class Formatter {
     return `${this.formatCompassPoint(azimuthDeg)} ${normalizeDegrees(Math.round(azimuthDeg))}°`;
   }
 
-  /** "37° high". */
+  /** "E 95°", or "WSW 245.3°" for a low Sun. */
+  formatSunAzimuth({ altitudeDeg, azimuthDeg }: { altitudeDeg: number; azimuthDeg: number }): string {
+    if (getAngleDigitCount(altitudeDeg) === 0) return this.formatAzimuth(azimuthDeg);
+    return `${this.formatCompassPoint(azimuthDeg)} ${this.formatNumber(azimuthDeg, 1)}°`;
+  }
+
+  /** "37° high", or "1.2° high" for a low Sun. */
   formatAltitude(altitudeDeg: number): string {
-    return this.t('common.altitude', { degrees: Math.round(altitudeDeg) });
+    const degrees = this.formatNumber(altitudeDeg, getAngleDigitCount(altitudeDeg));
+    return this.t('common.altitude', { degrees });
   }
 
   /** "36.1375° N, 5.8460° W". */

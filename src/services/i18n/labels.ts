@@ -1,9 +1,12 @@
+import type { Eclipse } from '@/db/eclipses';
+import type { VerdictLocation } from '@/services/verdict/circumstances';
+import { getLocalEclipseDateMs } from '@/services/verdict/countdown';
 import { getCountryName } from '@/db/countries';
 import type { ObserverLocation } from '@/db/observerLocation';
 import type { Circumstances, VisibleEvent } from '@/services/verdict/types';
 import { getCentralContactName } from '@/services/verdict/verdictRules';
 
-import type { Formatter } from './formatter';
+import type { DateStyle, Formatter } from './formatter';
 
 type PlaceNames = NonNullable<ObserverLocation['place']>;
 
@@ -12,9 +15,14 @@ export function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00A0');
 }
 
+/** The date on which `location` sees `eclipse`; without a location, the catalogue date. */
+export function formatLocalEclipseDate(format: Formatter, eclipse: Eclipse, location: VerdictLocation | null, style: DateStyle = 'short'): string {
+  return format.formatDate(getLocalEclipseDateMs(eclipse, location), 0, style);
+}
+
 /** "Tarifa · 2 Aug 2027". */
-export function formatTitleWithDate(format: Formatter, title: string, eclipseId: string): string {
-  return `${title} · ${preventLineBreaks(format.formatEclipseDate(eclipseId))}`;
+export function formatTitleWithDate(format: Formatter, title: string, eclipse: Eclipse, location: VerdictLocation | null): string {
+  return `${title} · ${preventLineBreaks(formatLocalEclipseDate(format, eclipse, location))}`;
 }
 
 /** "Lunes, 2 de agosto de 2027": Spanish weekdays take a capital only at the start of a line. */
@@ -74,10 +82,11 @@ export function formatEventTitle(
 /** "C2 · 37° high · E 95°", or for a sunset "C3, C4 below horizon · WSW 246°". */
 export function formatEventDetails(
   format: Formatter,
-  { name, altitudeDeg, azimuthDeg }: VisibleEvent,
+  event: VisibleEvent,
   { visible }: Circumstances,
 ): string {
-  const azimuth = format.formatAzimuth(azimuthDeg);
+  const { name, altitudeDeg } = event;
+  const azimuth = format.formatSunAzimuth(event);
   if (name !== 'sunrise' && name !== 'sunset') {
     const sunPosition = `${format.formatAltitude(altitudeDeg)} · ${azimuth}`;
     return name === 'max' ? sunPosition : `${format.t(`common.contact.${name}`)} · ${sunPosition}`;
@@ -86,15 +95,4 @@ export function formatEventDetails(
     visible?.belowHorizonContacts.map((contact) => format.t(`common.contact.${contact}`)) ?? [];
   if (contacts.length === 0) return azimuth;
   return `${format.t('common.belowHorizon', { contacts: contacts.join(', ') })} · ${azimuth}`;
-}
-
-/** The line beside a verdict chip: a mismatch, else the central duration, else the obscuration. */
-export function formatVerdictSummary(
-  format: Formatter,
-  { mismatch, centralPhase, visible }: Circumstances,
-): string | null {
-  if (mismatch) return format.t(`common.mismatch.${mismatch}`);
-  if (centralPhase) return format.formatDuration(centralPhase.durationS);
-  if (!visible) return null;
-  return format.t('common.covered', { percent: format.formatPercent(visible.obscurationPercent) });
 }

@@ -1,7 +1,10 @@
 import type { HeadlineFigure, LocationSummary } from '@/services/verdict/locationSummary';
+import { getCentralContactName } from '@/services/verdict/verdictRules';
 
 import type { Formatter } from './formatter';
+import { formatEventTitle, preventLineBreaks } from './labels';
 import { formatLocationMismatch, formatVerdictExplanation } from './verdictText';
+import { formatViewWarning, type ViewWarning } from './viewText';
 
 export interface Figure {
   value: string;
@@ -10,50 +13,121 @@ export interface Figure {
 
 /** The wording of a `LocationSummary`. Screens choose among these texts and compose none. */
 export interface SummaryText {
-  /** "Total", for a chip. */
+  /** For a chip: "Total", or "Total (official)" where the computation differs. */
   verdict: string;
-  /** "5 min 46 s" with "of ring before sunset". */
+  /** One answer: "Total · 4 min 24 s", "Annular, but behind hills". */
+  headline: string;
+  /** "5 min 46 s" with "of ring before sunset". Null where a number would mislead. */
   figure: Figure | null;
   /** The line under a chip: the main qualifier, else the duration or the obscuration. */
   note: string | null;
+  /** When the central phase begins, else the eclipse. */
+  start: { caption: string; time: string } | null;
   /** The official verdict and the computation for the exact location, where they differ. */
-  mismatch: { official: string; computed: string } | null;
-  /** Why the verdict is `limit` or `none`, or `partial` under the central shadow. */
+  mismatch: { official: string; computed: string; advice: string } | null;
+  /** Why the verdict is `limit` or `none`, or what the horizon does to the central phase. */
   explanation: string | null;
+  view: ViewWarning | null;
+  /** The mismatch, the explanation and the view as sentences, for a message or an alert. */
+  qualifiers: string[];
 }
 
-function formatFigure(format: Formatter, figure: HeadlineFigure): Figure {
-  return figure.kind === 'duration'
-    ? {
-        value: format.formatDuration(figure.durationS),
-        caption: format.t(`detail.duration.${figure.type}.${figure.extent}`),
-      }
-    : {
-        value: format.formatPercent(figure.percent),
-        caption: format.t(`detail.coverage.${figure.moment}`),
-      };
+function formatFigure(format: Formatter, figure: HeadlineFigure | null): Figure | null {
+  if (figure?.kind === 'duration') {
+    return {
+      value: format.formatDuration(figure.durationS),
+      caption: format.t(`summary.duration.${figure.type}.${figure.extent}`),
+    };
+  }
+  if (figure?.kind !== 'obscuration') return null;
+  return {
+    value: format.formatObscuration(figure.percent),
+    caption: format.t(`summary.coverage.${figure.moment}`),
+  };
 }
 
-function formatNote(format: Formatter, { circumstances, figure }: LocationSummary): string | null {
-  if (circumstances.mismatch) return format.t(`common.mismatch.${circumstances.mismatch}`);
+function formatFigureNote(format: Formatter, figure: HeadlineFigure): string {
+  switch (figure.kind) {
+    case 'duration':
+      return preventLineBreaks(format.formatDuration(figure.durationS));
+    case 'clippedPhase':
+      return format.t(`summary.clippedPhaseNote.${figure.extent}`);
+    case 'obscuration':
+      return format.t('summary.covered', { percent: format.formatObscuration(figure.percent) });
+  }
+}
+
+/** `SummaryText.note` alone, for a list row. */
+export function formatVerdictNote(format: Formatter, summary: LocationSummary): string | null {
+  const { circumstances, figure, view } = summary;
+  if (circumstances.mismatch) return format.t(`summary.mismatchNote.${circumstances.mismatch}`);
+  if (view === 'hidden' || view === 'partlyHidden') return format.t(`summary.view.label.${view}`);
   if (!figure) return null;
-  return figure.kind === 'duration'
-    ? format.formatDuration(figure.durationS)
-    : format.t('common.covered', { percent: format.formatPercent(figure.percent) });
+  const note = formatFigureNote(format, figure);
+  return view === 'lowSun' && figure.kind !== 'clippedPhase'
+    ? format.t('summary.view.lowSunNote', { note })
+    : note;
+}
+
+function formatHeadline(format: Formatter, summary: LocationSummary, verdict: string): string {
+  const { circumstances, figure, view } = summary;
+  if (circumstances.mismatch) {
+    return format.t(`summary.mismatchHeadline.${circumstances.mismatch}`, { verdict });
+  }
+  if (summary.verdict === 'limit' || !figure) return verdict;
+  if (view === 'hidden' || view === 'partlyHidden') {
+    return format.t(`summary.view.headline.${view}`, { verdict });
+  }
+  return `${verdict} · ${formatFigureNote(format, figure)}`;
+}
+
+function formatStart(format: Formatter, { circumstances }: LocationSummary): SummaryText['start'] {
+  const { centralPhase, visible, utcOffsetMinutes } = circumstances;
+  if (!visible) return null;
+  const caption = centralPhase
+    ? format.t(`common.event.${getCentralContactName('c2', centralPhase)}`)
+    : formatEventTitle(format, visible.events[0], circumstances);
+  const { startMs } = centralPhase ?? visible.interval;
+  return { caption, time: format.formatTime(startMs, utcOffsetMinutes) };
+}
+
+function formatMismatch(format: Formatter, summary: LocationSummary): SummaryText['mismatch'] {
+  const { circumstances, location } = summary;
+  if (!circumstances.mismatch) return null;
+  return {
+    official: format.t('summary.mismatch.official', {
+      municipality: location.municipalityName,
+      verdict: format.t(`common.verdict.${summary.verdict}`),
+    }),
+    computed: formatLocationMismatch(format, circumstances),
+    advice: format.t('summary.mismatch.advice'),
+  };
+}
+
+/** `SummaryText.verdict` alone, for a list row. */
+export function formatVerdictLabel({ t }: Formatter, summary: LocationSummary): string {
+  const verdict = t(`common.verdict.${summary.verdict}`);
+  return summary.circumstances.mismatch ? t('summary.official', { verdict }) : verdict;
 }
 
 export function formatLocationSummary(format: Formatter, summary: LocationSummary): SummaryText {
-  const { t } = format;
-  const { circumstances, figure, location } = summary;
-  const verdict = t(`common.verdict.${summary.verdict}`);
+  const verdict = formatVerdictLabel(format, summary);
+  const mismatch = formatMismatch(format, summary);
+  const explanation = formatVerdictExplanation(format, summary);
+  const view = formatViewWarning(format, summary);
   return {
     verdict,
-    figure: figure && formatFigure(format, figure),
-    note: formatNote(format, summary),
-    mismatch: circumstances.mismatch && {
-      official: t('detail.mismatch.official', { municipality: location.municipalityName, verdict }),
-      computed: formatLocationMismatch(format, circumstances),
-    },
-    explanation: formatVerdictExplanation(format, circumstances),
+ note: formatVerdictNote(format, summary),
+    headline: formatHeadline(format, summary, verdict),
+    figure: summary.verdict === 'limit' ? null : formatFigure(format, summary.figure),
+    start: formatStart(format, summary),
+    mismatch,
+    explanation,
+    view,
+    qualifiers: [
+      mismatch && `${mismatch.official}. ${mismatch.computed}. ${mismatch.advice}`,
+      explanation,
+      view && `${view.title}. ${view.message}`,
+    ].filter((sentence) => sentence !== null),
   };
 }

@@ -1,18 +1,15 @@
+import { LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
+import type { LocationSummary } from '@/services/verdict/locationSummary';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { isApproximateLocation } from '@/services/places/locationAccuracy';
 import { computeUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { getCircumstances } from '@/services/verdict/circumstances';
-import type { Circumstances, VisibleEclipse } from '@/services/verdict/types';
+import type { Circumstances } from '@/services/verdict/types';
 import { isCentralVerdict } from '@/services/verdict/verdictRules';
 
 import type { Formatter } from './formatter';
 import { preventLineBreaks } from './labels';
-
-export interface Figure {
-  value: string;
-  caption: string;
-}
 
 interface FilterRule {
   title: string;
@@ -20,37 +17,14 @@ interface FilterRule {
   hasUnfilteredInterval: boolean;
 }
 
-/** The large number beside the verdict: the central duration, else the obscuration. */
-export function formatHeadlineFigure(
-  format: Formatter,
-  { centralPhase }: Circumstances,
-  visible: VisibleEclipse,
-): Figure {
-  const { t } = format;
-  if (!centralPhase) {
-    const { name } = visible.peak;
-    return {
-      value: format.formatPercent(visible.obscurationPercent),
-      caption: t(`detail.coverage.${name === 'sunrise' || name === 'sunset' ? name : 'max'}`),
-    };
-  }
-  const isCutBySunrise = visible.belowHorizonContacts.includes('c2');
-  const isCutBySunset = visible.belowHorizonContacts.includes('c3');
-  const extent = isCutBySunrise ? 'afterSunrise' : isCutBySunset ? 'beforeSunset' : 'whole';
-  return {
-    value: format.formatDuration(centralPhase.durationS),
-    caption: t(`detail.duration.${centralPhase.type}.${extent}`),
-  };
-}
-
 /** "1.0 km inside the northern limit". */
 export function formatLimitDistance(
   format: Formatter,
   { side, distanceKm }: NonNullable<Circumstances['limit']>,
 ): string {
-  return format.t(`detail.limitDistance.${distanceKm >= 0 ? 'inside' : 'outside'}`, {
+  return format.t(`summary.limitDistance.${distanceKm >= 0 ? 'inside' : 'outside'}`, {
     distance: format.formatDistance(distanceKm),
-    limit: format.t(`detail.limitName.${side}`),
+    limit: format.t(`summary.limitName.${side}`),
   });
 }
 
@@ -59,35 +33,43 @@ export function formatLocationMismatch(format: Formatter, circumstances: Circums
   const { verdict, limit, computedCentralPhase, geometricType } = circumstances;
   const distance = limit && preventLineBreaks(format.formatDistance(limit.distanceKm));
   if (computedCentralPhase) {
-    return format.t(`detail.mismatch.${distance ? 'insideBy' : 'inside'}`, {
+    return format.t(`summary.mismatch.${distance ? 'insideBy' : 'inside'}`, {
       distance,
       duration: preventLineBreaks(format.formatDuration(computedCentralPhase.durationS)),
-      phase: format.t(`detail.phase.${computedCentralPhase.type}`),
+      phase: format.t(`summary.phase.${computedCentralPhase.type}`),
     });
   }
-  const phase = format.t(`detail.phase.${verdict === 'annular' ? 'annular' : 'total'}`);
-  if (isCentralVerdict(geometricType)) return format.t('detail.mismatch.belowHorizon', { phase });
-  return format.t(`detail.mismatch.${distance ? 'outsideBy' : 'outside'}`, { distance, phase });
+  const phase = format.t(`summary.phase.${verdict === 'annular' ? 'annular' : 'total'}`);
+  if (isCentralVerdict(geometricType)) return format.t('summary.mismatch.belowHorizon', { phase });
+  return format.t(`summary.mismatch.${distance ? 'outsideBy' : 'outside'}`, { distance, phase });
 }
 
-/** Why a location is on the limit, or is partial although it lies under the Moon's central shadow. */
+/** Why the verdict is `limit` or `none`, or what the horizon does to the central phase. */
 export function formatVerdictExplanation(
   format: Formatter,
-  { verdict, source, limit, geometricType }: Circumstances,
+  { circumstances, figure, location }: LocationSummary,
 ): string | null {
+  const { verdict, source, limit, geometricType } = circumstances;
+  if (figure?.kind === 'clippedPhase') return format.t(`summary.clippedPhase.${figure.type}.${figure.extent}`);
   if (verdict === 'none') {
     return format.t(
-      `detail.notVisible.${geometricType === 'none' ? 'outsideShadow' : 'belowHorizon'}`,
+      `summary.notVisible.${geometricType === 'none' ? 'outsideShadow' : 'belowHorizon'}`,
     );
   }
   if (verdict === 'limit') {
-    if (source === 'official' || !limit) return format.t('detail.explanation.officialLimit');
-    return format.t(`detail.explanation.limit.${limit.centralType}`, {
+    if (source === 'official' || !limit) return format.t('summary.explanation.officialLimit');
+    if (Math.abs(limit.distanceKm) > LIMIT_ZONE_KM) {
+      return format.t('summary.explanation.accuracy', {
+        accuracy: preventLineBreaks(format.formatDistance((location.accuracyM ?? 0) / 1000)),
+        distance: preventLineBreaks(format.formatDistance(limit.distanceKm)),
+      });
+    }
+    return format.t(`summary.explanation.limit.${limit.centralType}`, {
       position: formatLimitDistance(format, limit),
     });
   }
   if (verdict === 'partial' && isCentralVerdict(geometricType)) {
-    return format.t(`detail.explanation.belowHorizon.${geometricType}`);
+    return format.t(`summary.explanation.belowHorizon.${geometricType}`);
   }
   return null;
 }

@@ -12,7 +12,7 @@ import type { CentralPhase, Circumstances } from './types';
 import { decideVerdict, isCentralVerdict } from './verdictRules';
 import { computeVisibleEclipse } from './visibleEclipse';
 
-export type VerdictLocation = Observer & Pick<ObserverLocation, 'timeZone' | 'municipalityCode'>;
+export type VerdictLocation = Observer & Pick<ObserverLocation, 'timeZone' | 'municipalityCode'> & Partial<Pick<ObserverLocation, 'accuracyM'>>;
 
 function getCentralPhase({
   visibleType,
@@ -34,6 +34,7 @@ function computeCircumstances(eclipse: Eclipse, location: VerdictLocation): Circ
   const decision = decideVerdict({
     visibleType: visibleGeometry?.visibleType ?? 'none',
     limitDistanceKm: limit?.distanceKm ?? null,
+    accuracyKm: (location.accuracyM ?? 0) / 1000,
     officialVerdict: official?.verdict ?? null,
   });
   const computedCentralPhase = visibleGeometry && getCentralPhase(visibleGeometry);

@@ -1,3 +1,4 @@
+import { LOW_SUN_ALTITUDE_DEG } from './verdictRules';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { memoizePair } from '@/utils/memoizePair';
@@ -5,15 +6,19 @@ import { memoizePair } from '@/utils/memoizePair';
 import { getCircumstances } from './circumstances';
 import type { CentralPhase, Circumstances, Verdict } from './types';
 
+/** A central phase that the horizon clips to less than this is described without a duration. */
+const MIN_CLIPPED_DURATION_S = 30;
+
+export type HorizonClip = 'afterSunrise' | 'beforeSunset';
+
 /** The number that accompanies a verdict. */
 export type HeadlineFigure =
-  | {
-      kind: 'duration';
-      type: CentralPhase['type'];
-      durationS: number;
-      extent: 'whole' | 'afterSunrise' | 'beforeSunset';
-    }
+  | { kind: 'duration'; type: CentralPhase['type']; durationS: number; extent: 'whole' | HorizonClip }
+  | { kind: 'clippedPhase'; type: CentralPhase['type']; extent: HorizonClip }
   | { kind: 'obscuration'; percent: number; moment: 'max' | 'sunrise' | 'sunset' };
+
+/** `lowSun` means that the skyline is unknown and may hide the Sun. */
+export type View = 'clear' | 'partlyHidden' | 'hidden' | 'lowSun';
 
 /** What every screen, alert and message says of one location and one eclipse. */
 export interface LocationSummary {
@@ -24,6 +29,10 @@ export interface LocationSummary {
   symbolVerdict: Verdict;
   /** Null when the verdict is `none`. */
   figure: HeadlineFigure | null;
+  /** Null for a high Sun, and when the verdict is `none`. */
+  view: View | null;
+  /** The part of the listed central phase that is above the skyline. Places are ranked by it. */
+  seenDurationS: number;
 }
 
 function selectFigure({ centralPhase, visible }: Circumstances): HeadlineFigure | null {
@@ -33,21 +42,27 @@ function selectFigure({ centralPhase, visible }: Circumstances): HeadlineFigure 
     const moment = name === 'sunrise' || name === 'sunset' ? name : 'max';
     return { kind: 'obscuration', percent: visible.obscurationPercent, moment };
   }
+  const { type, durationS } = centralPhase;
   const isCutBySunrise = visible.belowHorizonContacts.includes('c2');
   const isCutBySunset = visible.belowHorizonContacts.includes('c3');
   const extent = isCutBySunrise ? 'afterSunrise' : isCutBySunset ? 'beforeSunset' : 'whole';
-  return { kind: 'duration', type: centralPhase.type, durationS: centralPhase.durationS, extent };
+  return extent !== 'whole' && durationS < MIN_CLIPPED_DURATION_S
+    ? { kind: 'clippedPhase', type, extent }
+    : { kind: 'duration', type, durationS, extent };
 }
 
 function computeLocationSummary(eclipse: Eclipse, location: ObserverLocation): LocationSummary {
   const circumstances = getCircumstances(eclipse, location);
-  const { verdict, mismatch } = circumstances;
+  const { verdict, mismatch, visible, centralPhase } = circumstances;
+  const isSunLow = visible !== null && visible.peak.altitudeDeg < LOW_SUN_ALTITUDE_DEG;
   return {
     location,
     circumstances,
     verdict,
     symbolVerdict: mismatch ? 'limit' : verdict,
     figure: selectFigure(circumstances),
+    view: isSunLow ? 'lowSun' : null,
+    seenDurationS: centralPhase?.durationS ?? 0,
   };
 }
 

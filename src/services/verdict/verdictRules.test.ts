@@ -1,4 +1,4 @@
-import { decideVerdict, getSymbolVerdict } from './verdictRules';
+import { decideVerdict } from './verdictRules';
 
 test.each([
   ['an invisible eclipse overrides the official row', 'none', null, 'total', 'none', 'computed'],
@@ -8,7 +8,7 @@ test.each([
   ['the official row overrides the computation', 'total', 3, 'partial', 'partial', 'official'],
   ['the computation applies without an official row', 'annular', 2.01, null, 'annular', 'computed'],
 ])('%s', (_title, visibleType, limitDistanceKm, officialVerdict, verdict, source) => {
-  expect(decideVerdict({ visibleType, limitDistanceKm, officialVerdict })).toMatchObject({
+  expect(decideVerdict({ visibleType, limitDistanceKm, accuracyKm: 0, officialVerdict })).toMatchObject({
     verdict,
     source,
   });
@@ -21,11 +21,16 @@ test.each([
   ['total', 'total', null],
   ['partial', 'partial', null],
 ])('official %s with computed %s has mismatch %s', (officialVerdict, visibleType, mismatch) => {
-  expect(decideVerdict({ visibleType, limitDistanceKm: null, officialVerdict }).mismatch).toBe(
+  expect(decideVerdict({ visibleType, limitDistanceKm: null, accuracyKm: 0, officialVerdict }).mismatch).toBe(
     mismatch,
   );
 });
 
-test('an officially total location outside the path does not get the symbol of totality', () => {
-  expect(getSymbolVerdict({ verdict: 'total', mismatch: 'locationOutsidePath' })).toBe('limit');
+test.each([
+  [4.9, 'limit'],
+  [-4.9, 'limit'],
+  [5.1, 'total'],
+])('a position accurate to 5 km and %d km inside a limit is %s', (limitDistanceKm, verdict) => {
+  const inputs = { visibleType: 'total', officialVerdict: 'total', accuracyKm: 5, limitDistanceKm };
+  expect(decideVerdict(inputs).verdict).toBe(verdict);
 });

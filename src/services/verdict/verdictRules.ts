@@ -4,20 +4,20 @@ import type { LocalEclipseType } from '@/services/eclipse/types';
 
 import type { CentralPhase, Circumstances, Verdict, VerdictMismatch } from './types';
 
+/** Below this altitude the view depends on the terrain, and angles have one decimal. */
+export const LOW_SUN_ALTITUDE_DEG = 10;
+
 interface VerdictInputs {
   /** The computed type of the part above the horizon. */
   visibleType: LocalEclipseType;
   limitDistanceKm: number | null;
+  /** Radius of the position's horizontal uncertainty; 0 for an exact location. */
+  accuracyKm: number;
   officialVerdict: OfficialVerdict['verdict'] | null;
 }
 
 export function isCentralVerdict(verdict: Verdict): verdict is 'total' | 'annular' {
   return verdict === 'total' || verdict === 'annular';
-}
-
-/** Where there is room for one colour or glyph, a mismatch takes that of an uncertain verdict. */
-export function getSymbolVerdict({ verdict, mismatch }: Circumstances): Verdict {
-  return mismatch ? 'limit' : verdict;
 }
 
 function findMismatch(official: Verdict, computed: Verdict): VerdictMismatch | null {
@@ -29,11 +29,13 @@ function findMismatch(official: Verdict, computed: Verdict): VerdictMismatch | n
 export function decideVerdict({
   visibleType,
   limitDistanceKm,
+  accuracyKm,
   officialVerdict,
 }: VerdictInputs): Pick<Circumstances, 'verdict' | 'source' | 'mismatch'> {
   if (visibleType === 'none') return { verdict: 'none', source: 'computed', mismatch: null };
   if (officialVerdict === 'limit') return { verdict: 'limit', source: 'official', mismatch: null };
-  if (limitDistanceKm !== null && Math.abs(limitDistanceKm) <= LIMIT_ZONE_KM) {
+  const limitZoneKm = Math.max(LIMIT_ZONE_KM, accuracyKm);
+  if (limitDistanceKm !== null && Math.abs(limitDistanceKm) <= limitZoneKm) {
     return { verdict: 'limit', source: 'computed', mismatch: null };
   }
   if (officialVerdict !== null) {

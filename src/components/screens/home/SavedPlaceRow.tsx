@@ -13,8 +13,7 @@ import type { SavedPlace } from '@/db/savedPlaces';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import { formatLocationSubtitle } from '@/services/i18n/labels';
-import { getCircumstances } from '@/services/verdict/circumstances';
-import { getSymbolVerdict } from '@/services/verdict/verdictRules';
+import { getLocationSummary } from '@/services/verdict/locationSummary';
 
 interface SavedPlaceRowProps {
   savedPlace: SavedPlace;
@@ -39,7 +38,7 @@ export function SavedPlaceRow({
   const { colors } = useTheme();
   const format = useFormatter();
   const { label, location } = savedPlace;
-  const circumstances = getCircumstances(eclipse, location);
+  const summary = getLocationSummary(eclipse, location);
   return (
     <View
       style={[
@@ -55,8 +54,8 @@ export function SavedPlaceRow({
           titleAccessory={isPrimary && <PrimaryPlaceIcon />}
           subtitle={formatLocationSubtitle(format, location)}
           footer={<CloudCoverLabel eclipse={eclipse} location={location} />}
-          leading={<VerdictGlyph verdict={getSymbolVerdict(circumstances)} />}
-          trailing={<VerdictSummary circumstances={circumstances} />}
+          leading={<VerdictGlyph verdict={summary.symbolVerdict} />}
+          trailing={<VerdictSummary summary={summary} />}
           onPress={() => onOpen(savedPlace)}
           onLongPress={() => onEdit(savedPlace)}
         />

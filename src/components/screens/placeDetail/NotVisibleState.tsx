@@ -1,3 +1,4 @@
+import { formatLocalEclipseDate } from '@/services/i18n/labels';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -29,13 +30,13 @@ export function NotVisibleState({
       icon={isOutsideShadow ? 'sunny-outline' : 'moon-outline'}
       title={t('common.verdict.none')}
       message={t(
-        isOutsideShadow ? 'detail.notVisible.outsideShadow' : 'detail.notVisible.belowHorizon',
+        isOutsideShadow ? 'summary.notVisible.outsideShadow' : 'summary.notVisible.belowHorizon',
       )}
       action={
         nextEclipse
           ? {
-              label: t('detail.notVisible.next', {
-                date: format.formatEclipseDate(nextEclipse.id),
+              label: t('detail.nextEclipse', {
+                date: formatLocalEclipseDate(format, nextEclipse, location),
               }),
               onPress: () => onEclipseChange(nextEclipse),
             }

@@ -1,3 +1,5 @@
+import { getLocationSummary } from '@/services/verdict/locationSummary';
+import { formatVerdictNote } from '@/services/i18n/summaryText';
 import type { ReactElement } from 'react';
 
 import { LocationMap } from '@/components/map/LocationMap';
@@ -13,7 +15,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatter } from '@/hooks/useFormatter';
 import {
   formatLocationTitle,
-  formatVerdictSummary,
   preventLineBreaks,
 } from '@/services/i18n/labels';
 import { formatLimitDistance } from '@/services/i18n/verdictText';
@@ -26,8 +27,8 @@ function SafeTownRow({ eclipse, town }: { eclipse: Eclipse; town: SafeTown }): R
   const navigation = useAppNavigation();
   const circumstances = getCircumstances(eclipse, town.location);
   const route = `${format.formatDistance(town.distanceKm)} ${format.formatCompassPoint(town.bearingDeg)}`;
-  const summary = formatVerdictSummary(format, circumstances) ?? '';
-  const phase = t(`detail.phase.${circumstances.verdict === 'annular' ? 'annular' : 'total'}`);
+  const summary = formatVerdictNote(format, getLocationSummary(eclipse, town.location)) ?? '';
+  const phase = t(`summary.phase.${circumstances.verdict === 'annular' ? 'annular' : 'total'}`);
   return (
     <ListRow
       title={`${formatLocationTitle(format, town.location)} · ${preventLineBreaks(route)}`}

@@ -76,8 +76,7 @@ export function VerdictBanner({ summary }: { summary: LocationSummary }): ReactE
   const text = formatLocationSummary(useFormatter(), summary);
   if (text.mismatch) return <MismatchBanner verdict={verdict} {...text.mismatch} />;
 
-  const figure = verdict === 'limit' ? null : text.figure;
-  const { explanation } = text;
+  const { figure, explanation } = text;
   return (
     <View style={styles.banner}>
       <DenseText>

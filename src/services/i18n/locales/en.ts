@@ -13,6 +13,7 @@ import { position } from './en/position';
 import { safety } from './en/safety';
 import { search } from './en/search';
 import { settings } from './en/settings';
+import { summary } from './en/summary';
 import { widget } from './en/widget';
 
 export const en = {
@@ -31,5 +32,6 @@ export const en = {
   safety,
   search,
   settings,
+  summary,
   widget,
 };

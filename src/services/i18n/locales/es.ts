@@ -13,6 +13,7 @@ import { position } from './es/position';
 import { safety } from './es/safety';
 import { search } from './es/search';
 import { settings } from './es/settings';
+import { summary } from './es/summary';
 import { widget } from './es/widget';
 
 export const es = {
@@ -31,5 +32,6 @@ export const es = {
   safety,
   search,
   settings,
+  summary,
   widget,
 };

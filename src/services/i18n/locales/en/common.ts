@@ -8,10 +8,12 @@ export const common = {
   near: 'Near {{name}}',
   remoteLocation: 'Remote spot',
   percent: '{{value}}%',
-  covered: '{{percent}} covered',
   altitude: '{{degrees}}° high',
   /** The 16 compass points, clockwise from north. */
   compassPoints: 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW',
+  /** The 8 directions in words, clockwise from north. */
+  directions: 'north|north-east|east|south-east|south|south-west|west|north-west',
+  lessThan: '<{{value}}',
   decimalSeparator: '.',
   /** date-fns patterns. */
   datePattern: {
@@ -26,10 +28,6 @@ export const common = {
     partial: 'Partial',
     limit: 'On the limit',
     none: 'Not visible',
-  },
-  mismatch: {
-    locationOutsidePath: 'Spot outside the path',
-    locationInsidePath: 'Spot inside the path',
   },
   eclipseType: { total: 'Total', annular: 'Annular', hybrid: 'Hybrid', partial: 'Partial' },
   eclipseName: {

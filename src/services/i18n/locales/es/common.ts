@@ -10,9 +10,10 @@ export const common: typeof english = {
   near: 'Cerca de {{name}}',
   remoteLocation: 'Lugar remoto',
   percent: '{{value}}\u00A0%',
-  covered: '{{percent}} cubierto',
   altitude: '{{degrees}}° de altura',
   compassPoints: 'N NNE NE ENE E ESE SE SSE S SSO SO OSO O ONO NO NNO',
+  directions: 'norte|noreste|este|sureste|sur|suroeste|oeste|noroeste',
+  lessThan: '<{{value}}',
   decimalSeparator: ',',
   datePattern: {
     short: 'd MMM yyyy',
@@ -26,10 +27,6 @@ export const common: typeof english = {
     partial: 'Parcial',
     limit: 'En el límite',
     none: 'No visible',
-  },
-  mismatch: {
-    locationOutsidePath: 'Punto fuera de la franja',
-    locationInsidePath: 'Punto dentro de la franja',
   },
   eclipseType: { total: 'Total', annular: 'Anular', hybrid: 'Híbrido', partial: 'Parcial' },
   eclipseName: {
