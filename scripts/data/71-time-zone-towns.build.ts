@@ -12,7 +12,7 @@ const rowsByPopulation = readGeoNamesRows().toSorted((first, second) => (second.
 const towns: Record<string, TimeZoneTown> = {};
 for (const { timeZone, countryCode, latitude, longitude } of rowsByPopulation) {
   if (timeZone === null || moment.tz.zone(timeZone) === null) continue;
-  const town = { countryCode, latitude: roundDegrees(latitude), longitude: roundDegrees(longitude) };
+  const town = { countryCode, timeZone, latitude: roundDegrees(latitude), longitude: roundDegrees(longitude) };
   // Phones can report ICU's name for a zone, such as Asia/Calcutta for Asia/Kolkata.
   const icuTimeZone = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
   towns[timeZone] ??= town;

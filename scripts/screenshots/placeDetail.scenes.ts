@@ -55,6 +55,6 @@ export const scenes: Scene[] = [
   {
     ...createScene('switcher', 'Cádiz'),
     runSteps: (page, t) =>
-      page.getByRole('button', { name: t('common.switcher.open', { date: '' }) }).click(),
+      page.getByRole('button', { name: t('eclipses.switcher.open', { date: '' }) }).click(),
   },
 ];

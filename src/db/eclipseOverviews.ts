@@ -20,11 +20,17 @@ export interface EclipseOverview {
 /** The largest town of a time zone. */
 export interface TimeZoneTown extends GeoPoint {
   countryCode: string;
+  /** The name in the bundled UTC offsets, which can differ from the phone's name for the zone. */
+  timeZone: string;
 }
 
-const loadOverviews = memoize((): Record<string, EclipseOverview> => require('../../data/generated/eclipseOverviews.json'));
+const loadOverviews = memoize((): Record<string, EclipseOverview> =>
+  require('../../data/generated/eclipseOverviews.json'),
+);
 
-const loadTimeZoneTowns = memoize((): Record<string, TimeZoneTown | undefined> => require('../../data/generated/timeZoneTowns.json'));
+const loadTimeZoneTowns = memoize((): Record<string, TimeZoneTown | undefined> =>
+  require('../../data/generated/timeZoneTowns.json'),
+);
 
 export function getEclipseOverview(eclipseId: string): EclipseOverview {
   return loadOverviews()[eclipseId];

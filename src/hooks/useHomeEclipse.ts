@@ -10,7 +10,7 @@ import { useCurrentTimeMs } from './useCurrentTimeMs';
 export interface HomeEclipse {
   nowMs: number;
   upcomingEclipses: Eclipse[];
-  /** The user's choice from the strip, until that eclipse passes. */
+  /** The user's choice from the strip, until that eclipse passes. The default is no choice. */
   chosenEclipseId: string | undefined;
   /** The primary place's next eclipse, whatever the user chose. */
   nextEclipse: Eclipse;
@@ -21,7 +21,7 @@ export interface HomeEclipse {
 /** The eclipse that Home shows. It moves on by itself as the clock advances. */
 export function useHomeEclipse(primaryLocation: ObserverLocation | null): HomeEclipse {
   const nowMs = useCurrentTimeMs(MS_PER_MINUTE);
-  const [lastChoice, chooseEclipse] = useState<Eclipse | null>(null);
+  const [lastChoice, setLastChoice] = useState<Eclipse | null>(null);
   const upcomingEclipses = getUpcomingEclipses(nowMs);
   const chosenEclipse = upcomingEclipses.find((eclipse) => eclipse === lastChoice);
   const nextEclipse = selectEclipse(undefined, primaryLocation, nowMs);
@@ -31,6 +31,6 @@ export function useHomeEclipse(primaryLocation: ObserverLocation | null): HomeEc
     chosenEclipseId: chosenEclipse?.id,
     nextEclipse,
     eclipse: chosenEclipse ?? nextEclipse,
-    chooseEclipse,
+    chooseEclipse: (eclipse) => setLastChoice(eclipse === nextEclipse ? null : eclipse),
   };
 }

@@ -1,5 +1,5 @@
-import type { Eclipse } from '@/db/eclipses';
 import type { EclipseOverview } from '@/db/eclipseOverviews';
+import type { Eclipse } from '@/db/eclipses';
 import { computeLocalGeometry } from '@/services/eclipse/localGeometry';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import type { GeoPoint } from '@/utils/geodesy';

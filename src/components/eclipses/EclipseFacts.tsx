@@ -5,7 +5,11 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocationTitle } from '@/hooks/useLocationTitle';
-import { formatEclipseCountries, formatLongestDuration, formatPlaceVerdict } from '@/services/i18n/eclipseText';
+import {
+  formatEclipseCountries,
+  formatLongestDuration,
+  formatPlaceVerdict,
+} from '@/services/i18n/eclipseText';
 import { VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
 import { getLocationSummary } from '@/services/verdict/locationSummary';
 
@@ -15,12 +19,21 @@ export interface EclipseFactsProps {
   location: ObserverLocation | null;
 }
 
-function PlaceVerdict({ eclipse, location }: { eclipse: Eclipse; location: ObserverLocation }): ReactElement {
+function PlaceVerdict({
+  eclipse,
+  location,
+}: {
+  eclipse: Eclipse;
+  location: ObserverLocation;
+}): ReactElement {
   const format = useFormatter();
   const title = useLocationTitle(location);
   const { symbolVerdict } = getLocationSummary(eclipse, location);
   return (
-    <AppText variant={symbolVerdict === 'none' ? 'caption' : 'captionStrong'} color={VERDICT_COLOR_TOKENS[symbolVerdict]}>
+    <AppText
+      variant={symbolVerdict === 'none' ? 'caption' : 'captionStrong'}
+      color={VERDICT_COLOR_TOKENS[symbolVerdict]}
+    >
       {formatPlaceVerdict(format, eclipse, location, title)}
     </AppText>
   );

@@ -17,7 +17,12 @@ interface EclipseRowProps extends EclipseFactsProps {
   onPress(): void;
 }
 
-export function EclipseRow({ eclipse, location, isSelected, onPress }: EclipseRowProps): ReactElement {
+export function EclipseRow({
+  eclipse,
+  location,
+  isSelected,
+  onPress,
+}: EclipseRowProps): ReactElement {
   const format = useFormatter();
   const typeName = format.t(`common.eclipseType.${eclipse.type}`);
   return (
@@ -26,7 +31,11 @@ export function EclipseRow({ eclipse, location, isSelected, onPress }: EclipseRo
         title={formatTitleWithDate(format, typeName, eclipse, location)}
         footer={<EclipseFacts eclipse={eclipse} location={location} />}
         leading={<Globe eclipse={eclipse} size={GLOBE_ROW_SIZE} />}
-        trailing={isSelected === undefined && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+        trailing={
+          isSelected === undefined && (
+            <Icon name="chevron-forward" size={18} color="textSecondary" />
+          )
+        }
         isSelected={isSelected}
         onPress={onPress}
       />

@@ -20,10 +20,17 @@ interface EclipseSheetProps extends EclipseFactsProps {
 }
 
 /** The eclipses that `location` will see. The others and the past ones are collapsed. */
-export function EclipseSheet({ eclipse: selectedEclipse, location, onEclipseChange, onClose }: EclipseSheetProps): ReactElement {
+export function EclipseSheet({
+  eclipse: selectedEclipse,
+  location,
+  onEclipseChange,
+  onClose,
+}: EclipseSheetProps): ReactElement {
   const { t } = useFormatter();
   const groups = groupEclipses(location, useCurrentTimeMs(MS_PER_MINUTE));
-  const [expandedGroup, setExpandedGroup] = useState(COLLAPSIBLE_GROUPS.find((group) => groups[group].includes(selectedEclipse)));
+  const [expandedGroup, setExpandedGroup] = useState(
+    COLLAPSIBLE_GROUPS.find((group) => groups[group].includes(selectedEclipse)),
+  );
 
   function renderRow(eclipse: Eclipse): ReactElement {
     return (

@@ -32,7 +32,14 @@ export function Globe({ eclipse, size }: { eclipse: Eclipse; size: number }): Re
           <Stop offset={1} stopColor={GLOBE_COLORS.seaShaded} />
         </RadialGradient>
       </Defs>
-      <Circle cx={RADIUS} cy={RADIUS} r={RADIUS} fill={`url(#${gradientId})`} stroke={GLOBE_COLORS.outline} strokeWidth={unitsPerPoint} />
+      <Circle
+        cx={RADIUS}
+        cy={RADIUS}
+        r={RADIUS}
+        fill={`url(#${gradientId})`}
+        stroke={GLOBE_COLORS.outline}
+        strokeWidth={unitsPerPoint}
+      />
       <Path d={land} fill={GLOBE_COLORS.land} />
       <Path {...lineProps} strokeWidth={2.8 * lineWidth} opacity={0.25} />
       <Path {...lineProps} strokeWidth={lineWidth} />

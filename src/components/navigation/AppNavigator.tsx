@@ -7,6 +7,7 @@ import { FirstLaunchSheet } from '@/components/firstLaunch/FirstLaunchSheet';
 import { GuideVoice } from '@/components/guide/GuideVoice';
 import { CompareScreen } from '@/components/screens/compare/CompareScreen';
 import { CompassScreen } from '@/components/screens/compass/CompassScreen';
+import { EclipsesScreen } from '@/components/screens/eclipses/EclipsesScreen';
 import { ForecastScreen } from '@/components/screens/forecast/ForecastScreen';
 import { GuideScreen } from '@/components/screens/guide/GuideScreen';
 import { RehearsalScreen } from '@/components/screens/guide/RehearsalScreen';
@@ -35,6 +36,7 @@ export function AppNavigator({ initialRoutes }: { initialRoutes: Route[] }): Rea
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
         <Stack.Screen name="Map" component={MapScreen} />
+        <Stack.Screen name="Eclipses" component={EclipsesScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="Compass" component={CompassScreen} />
         <Stack.Screen name="Forecast" component={ForecastScreen} />

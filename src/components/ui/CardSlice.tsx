@@ -15,7 +15,14 @@ interface CardSliceProps {
 export function CardSlice({ index, rowCount, children }: CardSliceProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }, index === 0 && styles.first, index === rowCount - 1 && styles.last]}>
+    <View
+      style={[
+        styles.row,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+        index === 0 && styles.first,
+        index === rowCount - 1 && styles.last,
+      ]}
+    >
       {children}
     </View>
   );

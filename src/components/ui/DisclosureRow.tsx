@@ -14,7 +14,12 @@ interface DisclosureRowProps {
 export function DisclosureRow({ title, isExpanded, onPress }: DisclosureRowProps): ReactElement {
   return (
     <Touchable aria-expanded={isExpanded} onPress={onPress}>
-      <ListRow title={title} trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />} />
+      <ListRow
+        title={title}
+        trailing={
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
+        }
+      />
     </Touchable>
   );
 }

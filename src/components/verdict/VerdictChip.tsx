@@ -13,8 +13,12 @@ export function VerdictChip({ summary }: { summary: LocationSummary }): ReactEle
   const colorToken = VERDICT_COLOR_TOKENS[summary.symbolVerdict];
   const format = useFormatter();
   return (
-    <AppText variant="captionStrong" color={colorToken} maxFontSizeMultiplier={1.3}
-      style={[styles.chip, { backgroundColor: applyOpacity(colors[colorToken], 0.11) }]}>
+    <AppText
+      variant="captionStrong"
+      color={colorToken}
+      maxFontSizeMultiplier={1.3}
+      style={[styles.chip, { backgroundColor: applyOpacity(colors[colorToken], 0.11) }]}
+    >
       {formatVerdictLabel(format, summary)}
     </AppText>
   );

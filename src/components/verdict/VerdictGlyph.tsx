@@ -4,7 +4,7 @@ import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { buildCrescentPath } from '@/components/sky/crescentPath';
 import type { Eclipse } from '@/db/eclipses';
 import { useTheme } from '@/hooks/useTheme';
-import { VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
+import { getEclipseColorToken } from '@/services/theme/colors';
 import type { Verdict } from '@/services/verdict/types';
 
 const PARTIAL_PATH = buildCrescentPath(11, { x: 5, y: -4, radius: 11 });
@@ -18,7 +18,7 @@ interface VerdictGlyphProps {
 
 export function VerdictGlyph({ verdict, size = 32 }: VerdictGlyphProps): ReactElement {
   const { colors } = useTheme();
-  const color = colors[VERDICT_COLOR_TOKENS[verdict === 'hybrid' ? 'total' : verdict]];
+  const color = colors[getEclipseColorToken(verdict)];
   return (
     <Svg width={size} height={size} viewBox="-16 -16 32 32" aria-hidden>
       {(verdict === 'total' || verdict === 'hybrid') && (

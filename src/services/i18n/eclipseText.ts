@@ -25,11 +25,18 @@ export function formatEclipseCountries(format: Formatter, eclipse: Eclipse): str
 export function formatLongestDuration(format: Formatter, eclipse: Eclipse): string | null {
   const { longestDurationS } = getEclipseOverview(eclipse.id);
   if (longestDurationS === null) return null;
-  return format.t('eclipses.longestDuration', { duration: preventLineBreaks(format.formatDuration(longestDurationS)) });
+  return format.t('eclipses.longestDuration', {
+    duration: preventLineBreaks(format.formatDuration(longestDurationS)),
+  });
 }
 
 /** "Cádiz: Total · 2 min 54 s". */
-export function formatPlaceVerdict(format: Formatter, eclipse: Eclipse, location: ObserverLocation, title: string): string {
+export function formatPlaceVerdict(
+  format: Formatter,
+  eclipse: Eclipse,
+  location: ObserverLocation,
+  title: string,
+): string {
   const { headline } = formatLocationSummary(format, getLocationSummary(eclipse, location));
   return format.t('eclipses.placeVerdict', { title, headline });
 }

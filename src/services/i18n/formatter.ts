@@ -4,16 +4,16 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import type { TFunction } from 'i18next';
 
+import { LOW_SUN_ALTITUDE_DEG } from '@/services/verdict/verdictRules';
 import { type GeoPoint, normalizeDegrees } from '@/utils/geodesy';
 import type { Language } from '@/utils/language';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
-import { LOW_SUN_ALTITUDE_DEG } from '@/services/verdict/verdictRules';
 import { i18nByLanguage } from './i18n';
 
 const DATE_LOCALES = { en: enGB, es };
 
-export type DateStyle = 'short' | 'long' | 'day' | 'dayLong';
+export type DateStyle = 'short' | 'medium' | 'long' | 'day' | 'dayLong';
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -59,7 +59,9 @@ export class Formatter {
 
   /** "86.3%". An obscuration is rounded down, so 0 stands for a trace: "<0.1%". */
   formatObscuration(percent: number): string {
-    return percent > 0 ? this.formatPercent(percent) : this.t('common.lessThan', { value: this.formatPercent(0.1) });
+    return percent > 0
+      ? this.formatPercent(percent)
+      : this.t('common.lessThan', { value: this.formatPercent(0.1) });
   }
 
   /** "10:45:26", rounded to the nearest second. */
@@ -122,7 +124,13 @@ export class Formatter {
   }
 
   /** "E 95°", or "WSW 245.3°" for a low Sun. */
-  formatSunAzimuth({ altitudeDeg, azimuthDeg }: { altitudeDeg: number; azimuthDeg: number }): string {
+  formatSunAzimuth({
+    altitudeDeg,
+    azimuthDeg,
+  }: {
+    altitudeDeg: number;
+    azimuthDeg: number;
+  }): string {
     if (getAngleDigitCount(altitudeDeg) === 0) return this.formatAzimuth(azimuthDeg);
     return `${this.formatCompassPoint(azimuthDeg)} ${this.formatNumber(azimuthDeg, 1)}°`;
   }

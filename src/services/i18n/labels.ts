@@ -1,8 +1,8 @@
+import { getCountryName } from '@/db/countries';
 import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
 import type { VerdictLocation } from '@/services/verdict/circumstances';
 import { getLocalEclipseDateMs } from '@/services/verdict/countdown';
-import { getCountryName } from '@/db/countries';
-import type { ObserverLocation } from '@/db/observerLocation';
 import type { Circumstances, VisibleEvent } from '@/services/verdict/types';
 import { getCentralContactName } from '@/services/verdict/verdictRules';
 
@@ -16,12 +16,22 @@ export function preventLineBreaks(text: string): string {
 }
 
 /** The date on which `location` sees `eclipse`; without a location, the catalogue date. */
-export function formatLocalEclipseDate(format: Formatter, eclipse: Eclipse, location: VerdictLocation | null, style: DateStyle = 'short'): string {
+export function formatLocalEclipseDate(
+  format: Formatter,
+  eclipse: Eclipse,
+  location: VerdictLocation | null,
+  style: DateStyle = 'short',
+): string {
   return format.formatDate(getLocalEclipseDateMs(eclipse, location), 0, style);
 }
 
 /** "Tarifa · 2 Aug 2027". */
-export function formatTitleWithDate(format: Formatter, title: string, eclipse: Eclipse, location: VerdictLocation | null): string {
+export function formatTitleWithDate(
+  format: Formatter,
+  title: string,
+  eclipse: Eclipse,
+  location: VerdictLocation | null,
+): string {
   return `${title} · ${preventLineBreaks(formatLocalEclipseDate(format, eclipse, location))}`;
 }
 

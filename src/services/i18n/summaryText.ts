@@ -117,7 +117,7 @@ export function formatLocationSummary(format: Formatter, summary: LocationSummar
   const view = formatViewWarning(format, summary);
   return {
     verdict,
- note: formatVerdictNote(format, summary),
+    note: formatVerdictNote(format, summary),
     headline: formatHeadline(format, summary, verdict),
     figure: summary.verdict === 'limit' ? null : formatFigure(format, summary.figure),
     start: formatStart(format, summary),

@@ -1,10 +1,10 @@
-import { LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
-import type { LocationSummary } from '@/services/verdict/locationSummary';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
+import { LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
 import { isApproximateLocation } from '@/services/places/locationAccuracy';
 import { computeUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { getCircumstances } from '@/services/verdict/circumstances';
+import type { LocationSummary } from '@/services/verdict/locationSummary';
 import type { Circumstances } from '@/services/verdict/types';
 import { isCentralVerdict } from '@/services/verdict/verdictRules';
 
@@ -50,7 +50,8 @@ export function formatVerdictExplanation(
   { circumstances, figure, location }: LocationSummary,
 ): string | null {
   const { verdict, source, limit, geometricType } = circumstances;
-  if (figure?.kind === 'clippedPhase') return format.t(`summary.clippedPhase.${figure.type}.${figure.extent}`);
+  if (figure?.kind === 'clippedPhase')
+    return format.t(`summary.clippedPhase.${figure.type}.${figure.extent}`);
   if (verdict === 'none') {
     return format.t(
       `summary.notVisible.${geometricType === 'none' ? 'outsideShadow' : 'belowHorizon'}`,

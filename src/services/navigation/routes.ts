@@ -12,6 +12,7 @@ export type RouteParams = {
   Search: { eclipseId?: string; returnsToMap?: boolean };
   PlaceDetail: { location: ObserverLocation; eclipseId?: string };
   Map: { location?: ObserverLocation; eclipseId?: string };
+  Eclipses: { eclipseId: string };
   Compare: { eclipseId: string };
   Compass: EclipseAtLocation;
   Forecast: EclipseAtLocation;

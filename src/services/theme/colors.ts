@@ -1,3 +1,4 @@
+import type { EclipseType } from '@/db/eclipses';
 import type { Verdict } from '@/services/verdict/types';
 
 const darkColors = {
@@ -69,6 +70,11 @@ export const VERDICT_COLOR_TOKENS: Record<Verdict, ColorToken> = {
   limit: 'verdictLimit',
   none: 'textSecondary',
 };
+
+/** A hybrid eclipse takes the colour of a total one. */
+export function getEclipseColorToken(type: Verdict | EclipseType): ColorToken {
+  return VERDICT_COLOR_TOKENS[type === 'hybrid' ? 'total' : type];
+}
 
 /** Adds an alpha channel to a `#RRGGBB` colour. */
 export function applyOpacity(color: string, opacity: number): string {

@@ -12,7 +12,9 @@ import type { CentralPhase, Circumstances } from './types';
 import { decideVerdict, isCentralVerdict } from './verdictRules';
 import { computeVisibleEclipse } from './visibleEclipse';
 
-export type VerdictLocation = Observer & Pick<ObserverLocation, 'timeZone' | 'municipalityCode'> & Partial<Pick<ObserverLocation, 'accuracyM'>>;
+export type VerdictLocation = Observer &
+  Pick<ObserverLocation, 'timeZone' | 'municipalityCode'> &
+  Partial<Pick<ObserverLocation, 'accuracyM'>>;
 
 function getCentralPhase({
   visibleType,

@@ -7,7 +7,8 @@ test.each([
   ['2027-01-10T12:00:00Z', 204],
   ['2027-08-01T21:59:00Z', 1],
   ['2027-08-01T22:00:00Z', 0],
-  ['2027-08-02T23:00:00Z', 0],
+  ['2027-08-02T21:59:00Z', 0],
+  ['2027-08-02T22:30:00Z', -1],
 ])('at %s Cádiz counts %i calendar days', (time, dayCount) => {
   expect(
     getDaysUntilEclipse(getEclipse('2027-08-02'), findLocation('Cádiz'), Date.parse(time)),

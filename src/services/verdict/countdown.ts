@@ -27,12 +27,15 @@ export function getLocalEclipseDateMs(eclipse: Eclipse, location: VerdictLocatio
     : Date.parse(eclipse.id);
 }
 
-/** Calendar days at `location`: 1 is tomorrow, and 0 is today or any later day. */
+/** Calendar days at `location`: 1 is tomorrow, 0 is today or in progress, and -1 is yesterday. */
 export function getDaysUntilEclipse(
   eclipse: Eclipse,
   location: VerdictLocation | null,
   nowMs: number,
 ): number {
   const eclipseDayIndex = getLocalEclipseDateMs(eclipse, location) / MS_PER_DAY;
-  return Math.max(0, eclipseDayIndex - getCalendarDayIndex(location, nowMs));
+  const dayCount = eclipseDayIndex - getCalendarDayIndex(location, nowMs);
+  const visible = location && getCircumstances(eclipse, location).visible;
+  const hasEnded = nowMs >= (visible?.interval.endMs ?? eclipse.lastContactMs);
+  return hasEnded ? dayCount : Math.max(0, dayCount);
 }

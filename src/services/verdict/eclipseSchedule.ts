@@ -55,3 +55,31 @@ export function selectEclipse(
   if (chosenEclipseId !== undefined) return getEclipse(chosenEclipseId);
   return findNextEclipse(location, nowMs) ?? getPastEclipses(nowMs)[0];
 }
+
+/** The catalogue as a choice for `location`. Without one, every coming eclipse counts as visible. */
+export function groupEclipses(
+  location: VerdictLocation | null,
+  nowMs: number,
+): Record<'visible' | 'notVisible' | 'past', Eclipse[]> {
+  const upcomingEclipses = getUpcomingEclipses(nowMs);
+  const isVisible = (eclipse: Eclipse): boolean =>
+    !location || getCircumstances(eclipse, location).visible !== null;
+  return {
+    visible: upcomingEclipses.filter(isVisible),
+    notVisible: upcomingEclipses.filter((eclipse) => !isVisible(eclipse)),
+    past: getPastEclipses(nowMs),
+  };
+}
+
+/** The first eclipse after `eclipse`, and not past, whose central phase `location` sees. */
+export function findLaterCentralEclipse(
+  eclipse: Eclipse,
+  location: VerdictLocation,
+  nowMs: number,
+): Eclipse | null {
+  const isLaterCentral = (candidate: Eclipse): boolean =>
+    candidate.id > eclipse.id &&
+    candidate.type !== 'partial' &&
+    getCircumstances(candidate, location).centralPhase !== null;
+  return getUpcomingEclipses(nowMs).find(isLaterCentral) ?? null;
+}

@@ -1,10 +1,10 @@
-import { LOW_SUN_ALTITUDE_DEG } from './verdictRules';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { memoizePair } from '@/utils/memoizePair';
 
 import { getCircumstances } from './circumstances';
 import type { CentralPhase, Circumstances, Verdict } from './types';
+import { LOW_SUN_ALTITUDE_DEG } from './verdictRules';
 
 /** A central phase that the horizon clips to less than this is described without a duration. */
 const MIN_CLIPPED_DURATION_S = 30;
@@ -13,7 +13,12 @@ export type HorizonClip = 'afterSunrise' | 'beforeSunset';
 
 /** The number that accompanies a verdict. */
 export type HeadlineFigure =
-  | { kind: 'duration'; type: CentralPhase['type']; durationS: number; extent: 'whole' | HorizonClip }
+  | {
+      kind: 'duration';
+      type: CentralPhase['type'];
+      durationS: number;
+      extent: 'whole' | HorizonClip;
+    }
   | { kind: 'clippedPhase'; type: CentralPhase['type']; extent: HorizonClip }
   | { kind: 'obscuration'; percent: number; moment: 'max' | 'sunrise' | 'sunset' };
 

@@ -20,7 +20,10 @@ const getTimeZoneLocation = memoize((timeZone: string): RegionalEclipse['locatio
 });
 
 /** The next eclipse seen from the phone's `timeZone`, which needs no location permission. */
-export function findRegionalEclipse(timeZone: string | null, nowMs: number): RegionalEclipse | null {
+export function findRegionalEclipse(
+  timeZone: string | null,
+  nowMs: number,
+): RegionalEclipse | null {
   const location = timeZone === null ? null : getTimeZoneLocation(timeZone);
   const eclipse = location && findNotableEclipse(location, nowMs);
   if (!location || !eclipse) return null;

@@ -8,7 +8,9 @@ test.each([
   ['the official row overrides the computation', 'total', 3, 'partial', 'partial', 'official'],
   ['the computation applies without an official row', 'annular', 2.01, null, 'annular', 'computed'],
 ])('%s', (_title, visibleType, limitDistanceKm, officialVerdict, verdict, source) => {
-  expect(decideVerdict({ visibleType, limitDistanceKm, accuracyKm: 0, officialVerdict })).toMatchObject({
+  expect(
+    decideVerdict({ visibleType, limitDistanceKm, accuracyKm: 0, officialVerdict }),
+  ).toMatchObject({
     verdict,
     source,
   });
@@ -21,9 +23,9 @@ test.each([
   ['total', 'total', null],
   ['partial', 'partial', null],
 ])('official %s with computed %s has mismatch %s', (officialVerdict, visibleType, mismatch) => {
-  expect(decideVerdict({ visibleType, limitDistanceKm: null, accuracyKm: 0, officialVerdict }).mismatch).toBe(
-    mismatch,
-  );
+  expect(
+    decideVerdict({ visibleType, limitDistanceKm: null, accuracyKm: 0, officialVerdict }).mismatch,
+  ).toBe(mismatch);
 });
 
 test.each([

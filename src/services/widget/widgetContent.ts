@@ -87,7 +87,7 @@ export class WidgetEclipse {
     const { t } = this.format;
     if (!this.circumstances) return t(`common.eclipseType.${this.eclipse.type}`);
     const { mismatch, verdict } = this.circumstances;
-    return mismatch ? t(`common.mismatch.${mismatch}`) : t(`common.verdict.${verdict}`);
+    return mismatch ? t(`summary.mismatchNote.${mismatch}`) : t(`common.verdict.${verdict}`);
   }
 
   /** Sunlight can return before C3, so a countdown in the central phase carries the filter rule. */

@@ -97,7 +97,7 @@ interface ComparisonCardProps {
 export function ComparisonCard({ row, eclipse, isPrimary }: ComparisonCardProps): ReactElement {
   const navigation = useAppNavigation();
   const { label, location } = row.savedPlace;
-  const { verdict, visible } = row.circumstances;
+  const { visible } = row.circumstances;
   return (
     <Touchable
       testID="comparison-card"
@@ -116,7 +116,7 @@ export function ComparisonCard({ row, eclipse, isPrimary }: ComparisonCardProps)
               </View>
               {visible && <CloudCoverLabel eclipse={eclipse} location={location} />}
             </View>
-            <VerdictChip verdict={verdict} />
+            <VerdictChip summary={row.summary} />
           </View>
           {visible && <DurationBar row={row} />}
           <Figures circumstances={row.circumstances} />

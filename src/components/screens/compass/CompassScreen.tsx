@@ -17,7 +17,12 @@ export function CompassScreen({ route, navigation }: ScreenProps<'Compass'>): Re
   const { location, eclipseId } = route.params;
   const format = useFormatter();
   const { t } = format;
-  const subtitle = formatTitleWithDate(format, useLocationTitle(location), eclipseId);
+  const subtitle = formatTitleWithDate(
+    format,
+    useLocationTitle(location),
+    getEclipse(eclipseId),
+    location,
+  );
   const circumstances = getCircumstances(getEclipse(eclipseId), location);
   const { visible } = circumstances;
 

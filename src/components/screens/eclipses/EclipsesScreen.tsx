@@ -28,17 +28,35 @@ export function EclipsesScreen({ navigation, route }: ScreenProps<'Eclipses'>): 
   const eclipses = upcomingEclipses.length > 0 ? upcomingEclipses : getEclipses();
   const featuredEclipse = getEclipse(route.params.eclipseId);
   const otherEclipses = eclipses.filter((eclipse) => eclipse !== featuredEclipse);
-  const [firstYear, lastYear] = [eclipses[0], eclipses[eclipses.length - 1]].map(({ id }) => id.slice(0, 4));
+  const [firstYear, lastYear] = [eclipses[0], eclipses[eclipses.length - 1]].map(({ id }) =>
+    id.slice(0, 4),
+  );
   const openMap = ({ id }: Eclipse): void => navigation.push('Map', { eclipseId: id });
 
   return (
-    <Screen isScrollable={false} header={<ScreenHeader title={t('eclipses.title')} subtitle={firstYear === lastYear ? firstYear : t('eclipses.years', { firstYear, lastYear })} />}>
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title={t('eclipses.title')}
+          subtitle={
+            firstYear === lastYear ? firstYear : t('eclipses.years', { firstYear, lastYear })
+          }
+        />
+      }
+    >
       <FlatList
         data={otherEclipses}
         initialNumToRender={FIRST_VIEW_ROW_COUNT}
         windowSize={3}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
-        ListHeaderComponent={<FeaturedEclipseCard eclipse={featuredEclipse} location={location} onPress={() => openMap(featuredEclipse)} />}
+        ListHeaderComponent={
+          <FeaturedEclipseCard
+            eclipse={featuredEclipse}
+            location={location}
+            onPress={() => openMap(featuredEclipse)}
+          />
+        }
         renderItem={({ item, index }) => (
           <CardSlice index={index} rowCount={otherEclipses.length}>
             <EclipseRow eclipse={item} location={location} onPress={() => openMap(item)} />

@@ -14,7 +14,11 @@ import { getEclipseColorToken } from '@/services/theme/colors';
 
 const GLOBE_HEIGHT_RATIO = 0.28;
 
-export function FeaturedEclipseCard({ eclipse, location, onPress }: EclipseFactsProps & { onPress(): void }): ReactElement {
+export function FeaturedEclipseCard({
+  eclipse,
+  location,
+  onPress,
+}: EclipseFactsProps & { onPress(): void }): ReactElement {
   const format = useFormatter();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
@@ -26,7 +30,12 @@ export function FeaturedEclipseCard({ eclipse, location, onPress }: EclipseFacts
           <Globe eclipse={eclipse} size={height * GLOBE_HEIGHT_RATIO} />
         </View>
         <AppText variant="title" color={colorToken}>
-          {formatTitleWithDate(format, format.t(`common.eclipseType.${eclipse.type}`), eclipse, location)}
+          {formatTitleWithDate(
+            format,
+            format.t(`common.eclipseType.${eclipse.type}`),
+            eclipse,
+            location,
+          )}
         </AppText>
         <EclipseFacts eclipse={eclipse} location={location} />
       </Card>

@@ -86,7 +86,12 @@ function ForecastContent({ route, navigation }: ScreenProps<'Forecast'>): ReactE
 export function ForecastScreen(props: ScreenProps<'Forecast'>): ReactElement {
   const { location, eclipseId } = props.route.params;
   const format = useFormatter();
-  const subtitle = formatTitleWithDate(format, useLocationTitle(location), eclipseId);
+  const subtitle = formatTitleWithDate(
+    format,
+    useLocationTitle(location),
+    getEclipse(eclipseId),
+    location,
+  );
   return (
     <Screen header={<ScreenHeader title={format.t('forecast.title')} subtitle={subtitle} />}>
       <ForecastContent {...props} />

@@ -7,10 +7,10 @@ import { useFormatter } from '@/hooks/useFormatter';
 export function DayCountdown({ dayCount }: { dayCount: number }): ReactElement {
   const { t } = useFormatter();
   if (dayCount === 0) return <AppText variant="display">{t('home.today')}</AppText>;
-  if (dayCount === 1) {
+  if (dayCount <= 1) {
     return (
       <AppText variant="display" style={{ fontSize: 32 }}>
-        {t('home.tomorrow')}
+        {t(dayCount === 1 ? 'home.tomorrow' : 'home.yesterday')}
       </AppText>
     );
   }

@@ -6,10 +6,14 @@ import { SCREEN_MARGIN } from '@/components/ui/metrics';
 import { Pill } from '@/components/ui/Pill';
 import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
 import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
+import { formatLocalEclipseDate } from '@/services/i18n/labels';
 
 interface EclipseStripProps {
   eclipses: Eclipse[];
+  /** The pills show its local dates. */
+  location: ObserverLocation | null;
   selectedEclipse: Eclipse;
   onSelect(eclipse: Eclipse): void;
 }
@@ -22,6 +26,7 @@ function computeScrollX({ x, width }: LayoutRectangle, windowWidth: number): num
 /** The current eclipse and all later ones. It scrolls to keep the selected one in view. */
 export function EclipseStrip({
   eclipses,
+  location,
   selectedEclipse,
   onSelect,
 }: EclipseStripProps): ReactElement {
@@ -47,7 +52,7 @@ export function EclipseStrip({
       contentContainerStyle={styles.content}
     >
       {eclipses.map((eclipse) => {
-        const date = format.formatEclipseDate(eclipse.id);
+        const date = formatLocalEclipseDate(format, eclipse, location);
         return (
           <Pill
             key={eclipse.id}

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { HomeEclipse } from '@/hooks/useHomeEclipse';
+import { formatEclipseCountries } from '@/services/i18n/eclipseText';
 import { formatDateLine, preventLineBreaks } from '@/services/i18n/labels';
 import { getDaysUntilEclipse, getLocalEclipseDateMs } from '@/services/verdict/countdown';
 
@@ -31,7 +32,7 @@ export function EclipseSummary({
 
   if (upcomingEclipses.length === 0) {
     return (
-      <HomeHero eclipseType={eclipse.type}>
+      <HomeHero eclipse={eclipse}>
         <AppText variant="headline" role="heading">
           {t('home.finished.title')}
         </AppText>
@@ -45,27 +46,28 @@ export function EclipseSummary({
   }
   return (
     <HomeHero
-      eclipseType={eclipse.type}
+      eclipse={eclipse}
       banner={primaryLocation && <LiveBanner eclipse={nextEclipse} location={primaryLocation} />}
       countdown={<DayCountdown dayCount={getDaysUntilEclipse(eclipse, primaryLocation, nowMs)} />}
     >
       <AppText variant="headline" role="heading">
         {t(`common.eclipseName.${eclipse.type}`)}
       </AppText>
-      <AppText color="textSecondary">
-        {formatDateLine(format, getLocalEclipseDateMs(eclipse, primaryLocation))}
+      <AppText>{formatDateLine(format, getLocalEclipseDateMs(eclipse, primaryLocation))}</AppText>
+      <AppText variant="caption" color="textSecondary" style={styles.countries}>
+        {formatEclipseCountries(format, eclipse)}
       </AppText>
       <EclipseStrip
+        location={primaryLocation}
         eclipses={upcomingEclipses}
         selectedEclipse={eclipse}
         onSelect={chooseEclipse}
       />
-      {!primaryLocation && <AppText style={styles.noPlaceHint}>{t('home.noPlaceHint')}</AppText>}
     </HomeHero>
   );
 }
 
 const styles = StyleSheet.create({
   finishedMessage: { marginTop: 6 },
-  noPlaceHint: { marginTop: 16 },
+  countries: { marginTop: 2 },
 });

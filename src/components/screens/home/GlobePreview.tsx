@@ -12,7 +12,13 @@ import { formatLongestDuration } from '@/services/i18n/eclipseText';
 const GLOBE_PREVIEW_SIZE = 124;
 
 /** The whole path, for a user who has no place to centre a map on. */
-export function GlobePreview({ eclipse, onPress }: { eclipse: Eclipse; onPress(): void }): ReactElement {
+export function GlobePreview({
+  eclipse,
+  onPress,
+}: {
+  eclipse: Eclipse;
+  onPress(): void;
+}): ReactElement {
   const format = useFormatter();
   const { t } = format;
   const duration = formatLongestDuration(format, eclipse);
@@ -23,8 +29,14 @@ export function GlobePreview({ eclipse, onPress }: { eclipse: Eclipse; onPress()
         <View style={styles.text}>
           <DenseText>
             <AppText variant="label">{t(`home.globe.${eclipse.type}`)}</AppText>
-            {duration !== null && <AppText variant="caption" color="textSecondary">{duration}</AppText>}
-            <AppText variant="button" color="accent" style={styles.action}>{t('home.globe.open')}</AppText>
+            {duration !== null && (
+              <AppText variant="caption" color="textSecondary">
+                {duration}
+              </AppText>
+            )}
+            <AppText variant="button" color="accent" style={styles.action}>
+              {t('home.globe.open')}
+            </AppText>
           </DenseText>
         </View>
       </Card>

@@ -8,7 +8,7 @@ import { Stars } from '@/components/sky/Stars';
 import { AppText, DenseText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { SCREEN_MARGIN } from '@/components/ui/metrics';
-import type { EclipseType } from '@/db/eclipses';
+import type { Eclipse } from '@/db/eclipses';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { ThemeContext, useTheme } from '@/hooks/useTheme';
@@ -17,7 +17,7 @@ import { darkTheme } from '@/services/theme/colors';
 const STAR_FIELD_HEIGHT = 280;
 
 interface HomeHeroProps {
-  eclipseType: EclipseType;
+  eclipse: Eclipse;
   /** Leads the screen on the day of an eclipse. */
   banner?: ReactNode;
   /** Shown beside the drawing. */
@@ -26,12 +26,7 @@ interface HomeHeroProps {
 }
 
 /** The night sky at the top of Home, which reaches under the status bar. It is dark in both themes. */
-export function HomeHero({
-  eclipseType,
-  banner,
-  countdown,
-  children,
-}: HomeHeroProps): ReactElement {
+export function HomeHero({ eclipse, banner, countdown, children }: HomeHeroProps): ReactElement {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
   const { isDark } = useTheme();
@@ -47,7 +42,14 @@ export function HomeHero({
         </Svg>
         <View style={styles.foreground}>
           <View style={styles.titleBar}>
-            <AppText variant="title">{t('home.appName')}</AppText>
+            <AppText variant="title" style={styles.appName}>
+              {t('home.appName')}
+            </AppText>
+            <IconButton
+              icon="earth-outline"
+              label={t('home.eclipses')}
+              onPress={() => navigation.navigate('Eclipses', { eclipseId: eclipse.id })}
+            />
             <IconButton
               icon="settings-outline"
               label={t('home.settings')}
@@ -60,10 +62,10 @@ export function HomeHero({
           <View
             style={[
               styles.artwork,
-              { top: (artworkRowHeight - artworkSize) / 2 - 8, right: -artworkSize * 0.285 },
+              { top: (artworkRowHeight - artworkSize) / 2 - 8, end: -artworkSize * 0.285 },
             ]}
           >
-            <EclipseArtwork type={eclipseType} size={artworkSize} />
+            <EclipseArtwork type={eclipse.type} size={artworkSize} />
           </View>
           <DenseText>{countdown}</DenseText>
         </View>
@@ -79,15 +81,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     backgroundColor: darkTheme.colors.background,
   },
-  heroOnLight: { paddingBottom: 20, borderBottomLeftRadius: 28, borderBottomRightRadius: 28 },
+  heroOnLight: { paddingBottom: 20, borderBottomStartRadius: 28, borderBottomEndRadius: 28 },
   foreground: { zIndex: 1 },
   titleBar: {
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    marginRight: -10,
+    marginEnd: -10,
   },
+  appName: { flex: 1 },
   artworkRow: { justifyContent: 'center' },
   artwork: { position: 'absolute', pointerEvents: 'none' },
 });

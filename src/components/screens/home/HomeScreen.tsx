@@ -12,6 +12,7 @@ import { SavedPlaceSheet } from '@/components/places/SavedPlaceSheet';
 import { StorageNotice } from '@/components/places/StorageNotice';
 import { AppText, DenseText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { CardSlice } from '@/components/ui/CardSlice';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '@/components/ui/metrics';
 import type { SavedPlace } from '@/db/savedPlaces';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -21,8 +22,10 @@ import { useUserData, usePrimaryPlace } from '@/hooks/useUserData';
 import { darkTheme } from '@/services/theme/colors';
 
 import { EclipseSummary } from './EclipseSummary';
+import { GlobePreview } from './GlobePreview';
 import { LocationActions } from './LocationActions';
 import { NoPlacesCard } from './NoPlacesCard';
+import { RegionalEclipseRow } from './RegionalEclipseRow';
 import { SavedPlaceRow } from './SavedPlaceRow';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
@@ -40,7 +43,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const editedPlace = savedPlaces.find(({ id }) => id === editedPlaceId);
 
   const openPlace = ({ location }: SavedPlace): void =>
-    navigation.navigate('PlaceDetail', { location, eclipseId: chosenEclipseId });
+    navigation.navigate('PlaceDetail', { location, eclipseId: eclipse.id });
+  const openMap = (): void => navigation.navigate('Map', { eclipseId: eclipse.id });
   const editPlace = ({ id }: SavedPlace): void => setEditedPlaceId(id);
 
   const header = (
@@ -49,12 +53,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <View style={styles.controls}>
         <StorageNotice />
         <AlertProblemNotice />
+        {!primaryLocation && <RegionalEclipseRow nowMs={homeEclipse.nowMs} />}
         <LocationActions chosenEclipseId={chosenEclipseId} />
-        <PathPreview
-          eclipse={eclipse}
-          location={primaryLocation}
-          onPress={() => navigation.navigate('Map', { eclipseId: chosenEclipseId })}
-        />
+        {primaryLocation ? (
+          <PathPreview eclipse={eclipse} location={primaryLocation} onPress={openMap} />
+        ) : (
+          <GlobePreview eclipse={eclipse} onPress={openMap} />
+        )}
       </View>
       <DenseText>
         <View style={styles.listTitle}>
@@ -80,6 +85,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <FlatList
         data={savedPlaces}
         bounces={false}
+        initialNumToRender={4}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         ListHeaderComponent={header}
         ListEmptyComponent={NoPlacesCard}
@@ -87,15 +93,15 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         ListFooterComponentStyle={styles.footer}
         contentContainerStyle={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
         renderItem={({ item, index }) => (
-          <SavedPlaceRow
-            savedPlace={item}
-            eclipse={eclipse}
-            isPrimary={item === primaryPlace}
-            isFirst={index === 0}
-            isLast={index === savedPlaces.length - 1}
-            onOpen={openPlace}
-            onEdit={editPlace}
-          />
+          <CardSlice index={index} rowCount={savedPlaces.length}>
+            <SavedPlaceRow
+              savedPlace={item}
+              eclipse={eclipse}
+              isPrimary={item === primaryPlace}
+              onOpen={openPlace}
+              onEdit={editPlace}
+            />
+          </CardSlice>
         )}
       />
       {isScrolled && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
@@ -111,8 +117,8 @@ const styles = StyleSheet.create({
   statusBarBackdrop: {
     position: 'absolute',
     top: 0,
-    left: 0,
-    right: 0,
+    start: 0,
+    end: 0,
     backgroundColor: darkTheme.colors.background,
   },
   controls: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 16 },

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MIN_TOUCH_SIZE } from '@/components/ui/metrics';
 import { VerdictChip } from '@/components/verdict/VerdictChip';
 import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
+import { getEclipse } from '@/db/eclipses';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -17,6 +18,7 @@ import { formatLocationSubtitle } from '@/services/i18n/labels';
 import { computePinSummary } from '@/services/map/pinSummary';
 import { formatPinSummary, type PinSummaryText } from '@/services/map/pinSummaryText';
 import { type ColorToken, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
+import { getLocationSummary } from '@/services/verdict/locationSummary';
 
 import { MapPanel } from './MapPanel';
 
@@ -92,7 +94,11 @@ export function PinCard({ eclipse, location, onOpen, onDismiss }: PinCardProps):
               {formatLocationSubtitle(format, location)}
             </AppText>
           </View>
-          {!mismatch && <VerdictChip verdict={verdict} />}
+          {!mismatch && (
+            <VerdictChip
+              summary={getLocationSummary(getEclipse(summary.circumstances.eclipseId), location)}
+            />
+          )}
         </View>
         {mismatch && (
           <View style={styles.mismatch}>

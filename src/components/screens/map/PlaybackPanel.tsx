@@ -40,7 +40,7 @@ function PinCoverage({ eclipse, pin, timeMs }: PinCoverageProps): ReactElement {
       <AppText variant="captionStrong" style={styles.tabular}>
         {percent === null
           ? t('map.playback.belowHorizon')
-          : t('common.covered', { percent: format.formatPercent(percent) })}
+          : t('summary.covered', { percent: format.formatPercent(percent) })}
       </AppText>
     </View>
   );

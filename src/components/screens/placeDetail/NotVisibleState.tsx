@@ -1,10 +1,10 @@
-import { formatLocalEclipseDate } from '@/services/i18n/labels';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
+import { formatLocalEclipseDate } from '@/services/i18n/labels';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import { findNotableEclipse } from '@/services/verdict/eclipseSchedule';
 

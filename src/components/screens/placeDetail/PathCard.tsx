@@ -1,5 +1,3 @@
-import { getLocationSummary } from '@/services/verdict/locationSummary';
-import { formatVerdictNote } from '@/services/i18n/summaryText';
 import type { ReactElement } from 'react';
 
 import { LocationMap } from '@/components/map/LocationMap';
@@ -13,12 +11,11 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatter } from '@/hooks/useFormatter';
-import {
-  formatLocationTitle,
-  preventLineBreaks,
-} from '@/services/i18n/labels';
+import { formatLocationTitle, preventLineBreaks } from '@/services/i18n/labels';
+import { formatVerdictNote } from '@/services/i18n/summaryText';
 import { formatLimitDistance } from '@/services/i18n/verdictText';
 import { getCircumstances } from '@/services/verdict/circumstances';
+import { getLocationSummary } from '@/services/verdict/locationSummary';
 import { findNearestSafeTown, type SafeTown } from '@/services/verdict/safeTown';
 
 function SafeTownRow({ eclipse, town }: { eclipse: Eclipse; town: SafeTown }): ReactElement {

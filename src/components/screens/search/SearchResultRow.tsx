@@ -8,7 +8,7 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatLocationSubtitle, formatLocationTitle } from '@/services/i18n/labels';
-import { getCircumstances } from '@/services/verdict/circumstances';
+import { getLocationSummary } from '@/services/verdict/locationSummary';
 
 interface SearchResultRowProps {
   location: ObserverLocation;
@@ -37,7 +37,7 @@ export function SearchResultRow({
           />
         }
         trailing={
-          chipEclipse && <VerdictSummary circumstances={getCircumstances(chipEclipse, location)} />
+          chipEclipse && <VerdictSummary summary={getLocationSummary(chipEclipse, location)} />
         }
         onPress={() => onSelect(location)}
       />

@@ -4,6 +4,7 @@ import { common } from './en/common';
 import { compare } from './en/compare';
 import { compass } from './en/compass';
 import { detail } from './en/detail';
+import { eclipses } from './en/eclipses';
 import { forecast } from './en/forecast';
 import { guide } from './en/guide';
 import { home } from './en/home';
@@ -23,6 +24,7 @@ export const en = {
   compare,
   compass,
   detail,
+  eclipses,
   forecast,
   guide,
   home,

@@ -4,6 +4,7 @@ import { common } from './es/common';
 import { compare } from './es/compare';
 import { compass } from './es/compass';
 import { detail } from './es/detail';
+import { eclipses } from './es/eclipses';
 import { forecast } from './es/forecast';
 import { guide } from './es/guide';
 import { home } from './es/home';
@@ -23,6 +24,7 @@ export const es = {
   compare,
   compass,
   detail,
+  eclipses,
   forecast,
   guide,
   home,

@@ -18,6 +18,7 @@ export const common = {
   /** date-fns patterns. */
   datePattern: {
     short: 'd MMM yyyy',
+    medium: 'd MMMM yyyy',
     long: 'EEEE d MMMM yyyy',
     day: 'EEE d MMM',
     dayLong: 'd MMMM',
@@ -51,10 +52,4 @@ export const common = {
   },
   contact: { c1: 'C1', c2: 'C2', max: 'Max', c3: 'C3', c4: 'C4' },
   belowHorizon: '{{contacts}} below horizon',
-  switcher: {
-    title: 'Choose an eclipse',
-    open: 'Change eclipse, now {{date}}',
-    upcoming: 'Coming up',
-    past: 'Past eclipses',
-  },
 };

@@ -1,26 +1,48 @@
 export const summary = {
   official: '{{verdict}} (official)',
   covered: '{{percent}} covered',
-  mismatchNote: { locationOutsidePath: 'Spot outside the path', locationInsidePath: 'Spot inside the path' },
+  mismatchNote: {
+    locationOutsidePath: 'Spot outside the path',
+    locationInsidePath: 'Spot inside the path',
+  },
   mismatchHeadline: {
     locationOutsidePath: '{{verdict}}, but this spot is outside the path',
     locationInsidePath: '{{verdict}}, though this spot is inside the path',
   },
   clippedPhaseNote: { afterSunrise: 'Only at sunrise', beforeSunset: 'Only at sunset' },
   clippedPhase: {
-    total: { afterSunrise: 'The Sun rises as totality ends.', beforeSunset: 'The Sun sets as totality begins.' },
-    annular: { afterSunrise: 'The Sun rises as the ring breaks.', beforeSunset: 'The Sun sets as the ring forms.' },
+    total: {
+      afterSunrise: 'The Sun rises as totality ends.',
+      beforeSunset: 'The Sun sets as totality begins.',
+    },
+    annular: {
+      afterSunrise: 'The Sun rises as the ring breaks.',
+      beforeSunset: 'The Sun sets as the ring forms.',
+    },
   },
   view: {
-    label: { clear: 'Open view', partlyHidden: 'Partly behind hills', hidden: 'Behind hills', lowSun: 'Low Sun' },
-    headline: { partlyHidden: '{{verdict}}, partly behind hills', hidden: '{{verdict}}, but behind hills' },
-    title: { partlyHidden: 'Hills hide part of the ring', hidden: 'Hills hide the ring here', lowSun: 'You need a clear horizon' },
+    label: {
+      clear: 'Open view',
+      partlyHidden: 'Partly behind hills',
+      hidden: 'Behind hills',
+      lowSun: 'Low Sun',
+    },
+    headline: {
+      partlyHidden: '{{verdict}}, partly behind hills',
+      hidden: '{{verdict}}, but behind hills',
+    },
+    title: {
+      partlyHidden: 'Hills hide part of the ring',
+      hidden: 'Hills hide the ring here',
+      lowSun: 'You need a clear horizon',
+    },
     lowSunNote: '{{note}} · low\u00A0Sun',
     lowSun: 'The Sun is only {{altitude}}, to the {{direction}}.',
     sunOnHorizon: 'The Sun is on the horizon, to the {{direction}}.',
     hidden: 'The Sun goes behind them at about {{time}}, before the ring forms.',
     hiddenThroughout: 'The Sun is behind them for the whole eclipse.',
-    partlyHidden: 'You see about {{minutes}}\u00A0min of it. The Sun goes behind them at about {{time}}.',
+    partlyHidden:
+      'You see about {{minutes}}\u00A0min of it. The Sun goes behind them at about {{time}}.',
     brieflySeen: 'You see under a minute of it. The Sun goes behind them at about {{time}}.',
   },
   coverage: {
@@ -57,7 +79,8 @@ export const summary = {
       'By calculation this spot is {{distance}} inside the path, with about {{duration}} of {{phase}}',
   },
   explanation: {
-    accuracy: 'Your position is known only to {{accuracy}}, and the edge of the path is {{distance}} away.',
+    accuracy:
+      'Your position is known only to {{accuracy}}, and the edge of the path is {{distance}} away.',
     limit: {
       total: 'This spot is {{position}}. That is too close to say whether you will see totality.',
       annular: 'This spot is {{position}}. That is too close to say whether the ring will close.',

@@ -17,6 +17,7 @@ export const common: typeof english = {
   decimalSeparator: ',',
   datePattern: {
     short: 'd MMM yyyy',
+    medium: "d 'de' MMMM 'de' yyyy",
     long: "EEEE, d 'de' MMMM 'de' yyyy",
     day: 'EEE d MMM',
     dayLong: "d 'de' MMMM",
@@ -50,10 +51,4 @@ export const common: typeof english = {
   },
   contact: { c1: 'C1', c2: 'C2', max: 'Máx.', c3: 'C3', c4: 'C4' },
   belowHorizon: '{{contacts}} bajo el horizonte',
-  switcher: {
-    title: 'Elige un eclipse',
-    open: 'Cambiar de eclipse, ahora {{date}}',
-    upcoming: 'Próximos',
-    past: 'Eclipses pasados',
-  },
 };

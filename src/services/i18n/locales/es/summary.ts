@@ -3,26 +3,48 @@ import type { summary as english } from '@/services/i18n/locales/en/summary';
 export const summary: typeof english = {
   official: '{{verdict}} (oficial)',
   covered: '{{percent}} cubierto',
-  mismatchNote: { locationOutsidePath: 'Punto fuera de la franja', locationInsidePath: 'Punto dentro de la franja' },
+  mismatchNote: {
+    locationOutsidePath: 'Punto fuera de la franja',
+    locationInsidePath: 'Punto dentro de la franja',
+  },
   mismatchHeadline: {
     locationOutsidePath: '{{verdict}}, pero este punto queda fuera de la franja',
     locationInsidePath: '{{verdict}}, aunque este punto queda dentro de la franja',
   },
   clippedPhaseNote: { afterSunrise: 'Solo al amanecer', beforeSunset: 'Solo en el ocaso' },
   clippedPhase: {
-    total: { afterSunrise: 'El Sol sale cuando acaba la totalidad.', beforeSunset: 'El Sol se pone cuando empieza la totalidad.' },
-    annular: { afterSunrise: 'El Sol sale cuando se rompe el anillo.', beforeSunset: 'El Sol se pone cuando se forma el anillo.' },
+    total: {
+      afterSunrise: 'El Sol sale cuando acaba la totalidad.',
+      beforeSunset: 'El Sol se pone cuando empieza la totalidad.',
+    },
+    annular: {
+      afterSunrise: 'El Sol sale cuando se rompe el anillo.',
+      beforeSunset: 'El Sol se pone cuando se forma el anillo.',
+    },
   },
   view: {
-    label: { clear: 'Vista libre', partlyHidden: 'Tapado en parte', hidden: 'Tras los montes', lowSun: 'Sol bajo' },
-    headline: { partlyHidden: '{{verdict}}, en parte tras los montes', hidden: '{{verdict}}, pero tras los montes' },
-    title: { partlyHidden: 'Los montes tapan parte del anillo', hidden: 'Los montes tapan el anillo', lowSun: 'Necesitas un horizonte despejado' },
+    label: {
+      clear: 'Vista libre',
+      partlyHidden: 'Tapado en parte',
+      hidden: 'Tras los montes',
+      lowSun: 'Sol bajo',
+    },
+    headline: {
+      partlyHidden: '{{verdict}}, en parte tras los montes',
+      hidden: '{{verdict}}, pero tras los montes',
+    },
+    title: {
+      partlyHidden: 'Los montes tapan parte del anillo',
+      hidden: 'Los montes tapan el anillo',
+      lowSun: 'Necesitas un horizonte despejado',
+    },
     lowSunNote: '{{note}} · Sol\u00A0bajo',
     lowSun: 'El Sol está a solo {{altitude}}, hacia el {{direction}}.',
     sunOnHorizon: 'El Sol está en el horizonte, hacia el {{direction}}.',
     hidden: 'El Sol se oculta tras ellos hacia las {{time}}, antes de formarse el anillo.',
     hiddenThroughout: 'El Sol queda tras ellos durante todo el eclipse.',
-    partlyHidden: 'Lo verás aprox. {{minutes}}\u00A0min. El Sol se oculta tras ellos hacia las {{time}}.',
+    partlyHidden:
+      'Lo verás aprox. {{minutes}}\u00A0min. El Sol se oculta tras ellos hacia las {{time}}.',
     brieflySeen: 'Lo verás menos de un minuto. El Sol se oculta tras ellos hacia las {{time}}.',
   },
   coverage: {
@@ -60,7 +82,8 @@ export const summary: typeof english = {
       'Según el cálculo, este punto queda {{distance}} dentro de la franja, con aprox. {{duration}} de {{phase}}',
   },
   explanation: {
-    accuracy: 'Tu posición tiene un margen de {{accuracy}} y el borde de la franja está a {{distance}}.',
+    accuracy:
+      'Tu posición tiene un margen de {{accuracy}} y el borde de la franja está a {{distance}}.',
     limit: {
       total:
         'Este punto queda {{position}}. Está demasiado cerca para saber si verás la totalidad.',
