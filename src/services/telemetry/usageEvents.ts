@@ -8,6 +8,7 @@ type ScreenName =
   | 'PlaceDetail'
   | 'Map'
   | 'Compare'
+  | 'Eclipses'
   | 'Compass'
   | 'Forecast'
   | 'Guide'
