@@ -87,3 +87,17 @@ export const anywhereArbitrary: fc.Arbitrary<EclipseObserver> = fc.record({
     elevationM: createUniformArbitrary(-400, 8800),
   }),
 });
+
+/** Observers at sea level within 150 km of the centre line of one of `eclipses`. */
+export function createCentralObserverArbitrary(
+  eclipses = CENTRAL_ECLIPSES,
+): fc.Arbitrary<EclipseObserver> {
+  return fc.oneof(
+    ...eclipses.map((eclipse) =>
+      createNearbyArbitrary(getLinePoints(eclipse, 'centreLine'), 150).map((observer) => ({
+        eclipse,
+        observer,
+      })),
+    ),
+  );
+}

@@ -1,21 +1,27 @@
 import { getEclipsePath } from '@/db/eclipsePaths';
 import { getEclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
+import { computeLimbCorrectedInterval } from '@/services/eclipse/limbCorrectedInterval';
 import { computeLocalGeometry } from '@/services/eclipse/localGeometry';
 import { computeLimitDistance } from '@/services/eclipse/pathDistance';
 import type { SunPosition } from '@/services/eclipse/sunPosition';
 import { CONTACT_NAMES } from '@/services/eclipse/types';
 import { resolveCoordinates } from '@/services/location/resolveLocation';
-import { computeUnfilteredInterval } from '@/services/safety/unfilteredInterval';
+import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { getResultLocations } from '@/services/search/resultLocations';
 import { searchLocations } from '@/services/search/searchLocations';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import { findNearestSafeTown } from '@/services/verdict/safeTown';
+import type { TimeInterval } from '@/utils/time';
 
 import { parseQuery, type PointQuery, type Query } from './querySchema';
 
 function formatUtc(timeMs: number | undefined): string | null {
   return timeMs === undefined ? null : new Date(Math.round(timeMs)).toISOString();
+}
+
+function describeInterval(interval: TimeInterval | null): object | null {
+  return interval && { startUtc: formatUtc(interval.startMs), endUtc: formatUtc(interval.endMs) };
 }
 
 function describeContact(contact: SunPosition | null | undefined): object | null {
@@ -42,6 +48,7 @@ function answerGeometry({ eclipseId, latitude, longitude, elevationM }: PointQue
     contacts: Object.fromEntries(
       CONTACT_NAMES.map((name) => [name, describeContact(geometry?.contacts[name])]),
     ),
+    limbCorrectedInterval: describeInterval(computeLimbCorrectedInterval(eclipse, observer)),
   };
 }
 
@@ -55,7 +62,6 @@ function answerVerdict(query: PointQuery): object {
     eclipse,
     location,
   );
-  const interval = computeUnfilteredInterval(eclipse, location, 'positionFix');
   const safeTown = findNearestSafeTown(eclipse, location);
   return {
     verdict,
@@ -69,10 +75,7 @@ function answerVerdict(query: PointQuery): object {
       visible?.events.some((event) => event.name === name),
     ),
     endsAtSunset: visible?.endsAtSunset ?? false,
-    unfilteredInterval: interval && {
-      startUtc: formatUtc(interval.startMs),
-      endUtc: formatUtc(interval.endMs),
-    },
+    unfilteredInterval: describeInterval(getUnfilteredInterval(eclipse, location)),
     nearestSafeTown: safeTown && {
       ...describeLocation(safeTown.location),
       distanceKm: safeTown.distanceKm,

@@ -4,7 +4,7 @@ import { findLocation } from '../../../dev/sampleLocations';
 import { BARCELONA, MADRID, TARIFA } from '../../../test/alertFixtures';
 import { createNearLimitArbitrary } from '../../../test/eclipseArbitraries';
 import { type Eclipse, getEclipse } from '@/db/eclipses';
-import { computeUnfilteredInterval } from '@/services/safety/unfilteredInterval';
+import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { getCircumstances, type VerdictLocation } from '@/services/verdict/circumstances';
 
 import { getAlertTimes } from './alertTimes';
@@ -42,14 +42,14 @@ test('the start alert fires at C2', () => {
 });
 
 test('the end alert fires 15 s before the unfiltered interval ends', () => {
-  const { endMs } = computeUnfilteredInterval(ECLIPSE_2027, TARIFA, 'positionFix')!;
+  const { endMs } = getUnfilteredInterval(ECLIPSE_2027, TARIFA)!;
   expect(getFireTimes(ECLIPSE_2027, TARIFA).totalityEnd).toBe(Math.round(endMs) - 15_000);
 });
 
 test('without an unfiltered interval, the end alert fires 15 s before C3', () => {
-  const location = { ...findLocation('36.757, -4.99905'), municipalityCode: null };
+  const location = { ...findLocation('36.765, -4.99905'), municipalityCode: null };
   const { endMs } = getCircumstances(ECLIPSE_2027, location).centralPhase!;
-  expect(computeUnfilteredInterval(ECLIPSE_2027, location, 'positionFix')).toBeNull();
+  expect(getUnfilteredInterval(ECLIPSE_2027, location)).toBeNull();
   expect(getFireTimes(ECLIPSE_2027, location).totalityEnd).toBe(Math.round(endMs) - 15_000);
 });
 

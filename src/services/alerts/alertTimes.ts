@@ -1,6 +1,6 @@
 import type { Eclipse } from '@/db/eclipses';
 import { ALERT_KINDS, type AlertKind } from '@/db/settings';
-import { computeUnfilteredInterval } from '@/services/safety/unfilteredInterval';
+import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { getCircumstances, type VerdictLocation } from '@/services/verdict/circumstances';
 import { memoizePair } from '@/utils/memoizePair';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
@@ -30,7 +30,7 @@ function computeAdvanceFireTimes(eclipse: Eclipse, location: VerdictLocation): F
 function computeTotalityFireTimes(eclipse: Eclipse, location: VerdictLocation): FireTimes {
   const { centralPhase } = getCircumstances(eclipse, location);
   if (centralPhase?.type !== 'total') return {};
-  const { endMs } = computeUnfilteredInterval(eclipse, location, 'positionFix') ?? centralPhase;
+  const { endMs } = getUnfilteredInterval(eclipse, location) ?? centralPhase;
   return {
     totalityStart: centralPhase.startMs,
     totalityEnd: Math.max(endMs - FILTER_WARNING_LEAD_MS, centralPhase.startMs),

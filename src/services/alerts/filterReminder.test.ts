@@ -8,13 +8,16 @@ import {
 } from '../../../test/alertFixtures';
 import { getEclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
-import { computeUnfilteredInterval } from '@/services/safety/unfilteredInterval';
+import {
+  computeUnfilteredInterval,
+  getUnfilteredInterval,
+} from '@/services/safety/unfilteredInterval';
 
 import { ensureFilterReminder, type FilterReminderRequest } from './filterReminder';
 import { reconcileAlerts } from './reconcileAlerts';
 
 const ECLIPSE = getEclipse('2027-08-02');
-const INTERVAL = computeUnfilteredInterval(ECLIPSE, TARIFA, 'positionFix')!;
+const INTERVAL = getUnfilteredInterval(ECLIPSE, TARIFA)!;
 
 function createFixture(overrides?: Partial<Scenario>) {
   const { clock, scheduler } = createSchedulerFixture({ time: '2027-08-02T08:44Z', ...overrides });
@@ -69,7 +72,7 @@ test("the place's own end alert serves as the reminder", async () => {
 test('an end alert is too late for the shorter interval of a confirmed position', async () => {
   const { ensureReminder, schedulePlaceAlerts, getReminders } = createFixture();
   await schedulePlaceAlerts(TARIFA);
-  const unfilteredInterval = computeUnfilteredInterval(ECLIPSE, TARIFA, 'userConfirmation')!;
+  const unfilteredInterval = computeUnfilteredInterval(ECLIPSE, TARIFA, 'userConfirmation', null)!;
   await ensureReminder({ unfilteredInterval });
   expect(getReminders()).toHaveLength(1);
 });

@@ -2,7 +2,7 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
 import { isApproximateLocation } from '@/services/places/locationAccuracy';
-import { computeUnfilteredInterval } from '@/services/safety/unfilteredInterval';
+import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import type { LocationSummary } from '@/services/verdict/locationSummary';
 import type { Circumstances } from '@/services/verdict/types';
@@ -90,7 +90,7 @@ export function formatFilterRule(
       hasUnfilteredInterval: false,
     };
   }
-  const interval = computeUnfilteredInterval(eclipse, location, 'positionFix');
+  const interval = getUnfilteredInterval(eclipse, location);
   if (!interval) {
     return {
       title: t('detail.filter.nearLimitTitle'),

@@ -47,8 +47,8 @@ export function computeViewingConditions(
   return {
     circumstances: getCircumstances(eclipse, location),
     unfilteredIntervals: {
-      positionFix: computeUnfilteredInterval(eclipse, location, 'positionFix'),
-      userConfirmation: computeUnfilteredInterval(eclipse, location, 'userConfirmation'),
+      positionFix: computeUnfilteredInterval(eclipse, location, 'positionFix', location.elevationM),
+      userConfirmation: computeUnfilteredInterval(eclipse, location, 'userConfirmation', null),
     },
   };
 }
