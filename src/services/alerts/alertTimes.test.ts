@@ -47,10 +47,12 @@ test('the end alert fires 15 s before the unfiltered interval ends', () => {
 });
 
 test('without an unfiltered interval, the end alert fires 15 s before C3', () => {
-  const location = { ...findLocation('36.765, -4.99905'), municipalityCode: null };
-  const { endMs } = getCircumstances(ECLIPSE_2027, location).centralPhase!;
-  expect(getUnfilteredInterval(ECLIPSE_2027, location)).toBeNull();
-  expect(getFireTimes(ECLIPSE_2027, location).totalityEnd).toBe(Math.round(endMs) - 15_000);
+  const location = { ...findLocation('43.69, -3.7'), municipalityCode: null };
+  const { endMs } = getCircumstances(getEclipse('2026-08-12'), location).centralPhase!;
+  expect(getUnfilteredInterval(getEclipse('2026-08-12'), location)).toBeNull();
+  expect(getFireTimes(getEclipse('2026-08-12'), location).totalityEnd).toBe(
+    Math.round(endMs) - 15_000,
+  );
 });
 
 test.each([
