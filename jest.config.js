@@ -11,6 +11,7 @@ const TRANSPILED_PACKAGES = [
   'flatqueue',
   'memoize',
   'mimic-function',
+  'p-timeout',
 ];
 
 const SOURCE_PATTERN = '\\.[jt]sx?$';

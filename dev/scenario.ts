@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { SoundStatus } from '@/services/adapters/alertScheduler';
 import type { PositionFix } from '@/services/adapters/locationProvider';
 import type { PermissionStatus } from '@/services/adapters/permissionStatus';
 
@@ -21,6 +22,7 @@ export interface Scenario {
   /** The user's answer to a permission prompt. */
   promptAnswer: 'granted' | 'denied';
   hasExactAlarmPermission: boolean;
+  notificationSound: SoundStatus;
   /** `timeout` never answers a request; `error` refuses it. */
   connectivity: 'online' | 'offline' | 'timeout' | 'error';
   magnetometer: 'calibrated' | 'disturbed' | 'missing';
@@ -58,6 +60,7 @@ const DEFAULT_SCENARIO: Scenario = {
   motionPermission: 'granted',
   promptAnswer: 'granted',
   hasExactAlarmPermission: true,
+  notificationSound: 'audible',
   connectivity: 'online',
   magnetometer: 'calibrated',
   headingDeg: 62,

@@ -24,7 +24,7 @@ test('no alert or widget entry says "glasses off", for any location, eclipse or 
     fc.property(createNearLimitArbitrary(100), formatArbitrary, ({ eclipse, observer }, format) => {
       const userData = createUserData([{ ...TARIFA, ...observer, municipalityCode: null }]);
       const nowMs = eclipse.firstContactMs - 2 * MS_PER_DAY;
-      const [{ alerts, savedPlace }] = computeExpectedAlerts(userData, format, nowMs);
+      const [{ alerts, savedPlace }] = computeExpectedAlerts(userData, format, nowMs).places;
       const entries = buildWidgetTimeline({
         primaryPlace: savedPlace,
         format,

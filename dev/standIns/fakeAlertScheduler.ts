@@ -61,6 +61,8 @@ export function createFakeAlertScheduler(
     getPermissionStatus: async () => scenario.getState().notificationPermission,
     requestPermission: async () => answerPermissionPrompt(scenario, 'notificationPermission'),
     canScheduleExactAlerts: async () => scenario.getState().hasExactAlarmPermission,
+    getSoundStatus: async () => scenario.getState().notificationSound,
+    hasSilentSwitch: true,
     openSystemSettings: async (page) => void openedSettingsPages.push(page),
     async getPendingAlerts() {
       throwIfFailing('getPendingAlerts');

@@ -14,7 +14,7 @@ function isKnownTimeZone(timeZone: string): boolean {
   }
 }
 
-const savedPlaceSchema = z.object({
+export const savedPlaceSchema = z.object({
   id: z.string().min(1),
   label: z.string().min(1),
   location: observerLocationSchema.refine(({ timeZone }) => isKnownTimeZone(timeZone)),

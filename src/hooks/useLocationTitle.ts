@@ -1,11 +1,10 @@
 import type { ObserverLocation } from '@/db/observerLocation';
-import { formatLocationTitle } from '@/services/i18n/labels';
+import { formatTitleAt } from '@/services/places/placeTitle';
 
 import { useFormatter } from './useFormatter';
-import { useSavedPlace } from './useUserData';
+import { useUserData } from './useUserData';
 
-/** The user's own label for a saved location, else its gazetteer title. */
 export function useLocationTitle(location: ObserverLocation): string {
   const format = useFormatter();
-  return useSavedPlace(location)?.label ?? formatLocationTitle(format, location);
+  return useUserData(({ savedPlaces }) => formatTitleAt(format, savedPlaces, location));
 }

@@ -2,51 +2,48 @@ import type { ReactElement } from 'react';
 
 import type { IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import type { SavedPlace } from '@/db/savedPlaces';
 import { useAlertStatus } from '@/hooks/useAlertStatus';
+import { useDeliveryProblemAction } from '@/hooks/useDeliveryProblemAction';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useStores } from '@/hooks/useStores';
-import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
-import { type AlertProblem, listAlertProblems } from '@/services/alerts/alertStatus';
-import type { Action } from '@/services/stores/toastStore';
+import { listAlertProblems } from '@/services/alerts/alertStatus';
+import type { DeliveryProblem } from '@/services/alerts/deliveryProblem';
+import { formatSavedPlaceTitle } from '@/services/places/placeTitle';
 
 const MAX_NAMED_PLACE_COUNT = 5;
 
-type ActionableProblemType = Exclude<AlertProblem['type'], 'overLimit'>;
-
-const PROBLEM_ICONS: Record<ActionableProblemType, IconName> = {
+const PROBLEM_ICONS: Record<DeliveryProblem, IconName> = {
   denied: 'notifications-off-outline',
   undetermined: 'notifications-outline',
   inexact: 'alarm-outline',
+  soundOff: 'volume-mute-outline',
+  silentChannel: 'volume-mute-outline',
+  doNotDisturb: 'moon-outline',
   failed: 'alert-circle-outline',
 };
 
-function ActionableNotice({ type }: { type: ActionableProblemType }): ReactElement {
+function DeliveryNotice({ type }: { type: DeliveryProblem }): ReactElement {
   const { t } = useFormatter();
-  const { alerts } = useStores();
-  const actions: Record<ActionableProblemType, Action> = {
-    denied: useSystemSettingsAction('notifications'),
-    undetermined: {
-      label: t('alerts.problem.undetermined.action'),
-      onPress: alerts.requestPermission,
-    },
-    inexact: useSystemSettingsAction('exactAlarms'),
-    failed: { label: t('common.retry'), onPress: alerts.reconcile },
-  };
+  const action = useDeliveryProblemAction(type);
   return (
     <Notice
       icon={PROBLEM_ICONS[type]}
       color={type === 'failed' ? 'danger' : 'accent'}
       title={t(`alerts.problem.${type}.title`)}
       message={t(`alerts.problem.${type}.message`)}
-      action={actions[type]}
+      action={action}
     />
   );
 }
 
-function OverLimitNotice({ placeLabels }: { placeLabels: string[] }): ReactElement {
-  const { t } = useFormatter();
-  const namedPlaces = placeLabels.slice(0, MAX_NAMED_PLACE_COUNT).join(', ');
-  const unnamedCount = placeLabels.length - MAX_NAMED_PLACE_COUNT;
+function OverLimitNotice({ savedPlaces }: { savedPlaces: SavedPlace[] }): ReactElement {
+  const format = useFormatter();
+  const { t } = format;
+  const namedPlaces = savedPlaces
+    .slice(0, MAX_NAMED_PLACE_COUNT)
+    .map((savedPlace) => formatSavedPlaceTitle(format, savedPlace))
+    .join(', ');
+  const unnamedCount = savedPlaces.length - MAX_NAMED_PLACE_COUNT;
   const places =
     unnamedCount > 0
       ? t('alerts.problem.overLimit.more', { places: namedPlaces, count: unnamedCount })
@@ -54,7 +51,7 @@ function OverLimitNotice({ placeLabels }: { placeLabels: string[] }): ReactEleme
   return (
     <Notice
       icon="notifications-off-outline"
-      title={t('alerts.problem.overLimit.title', { count: placeLabels.length })}
+      title={t('alerts.problem.overLimit.title', { count: savedPlaces.length })}
       message={t('alerts.problem.overLimit.message', { places })}
     />
   );
@@ -65,9 +62,9 @@ export function AlertProblemNotice(): ReactElement[] {
   const status = useAlertStatus();
   return (status ? listAlertProblems(status) : []).map((problem) =>
     problem.type === 'overLimit' ? (
-      <OverLimitNotice key={problem.type} placeLabels={problem.placeLabels} />
+      <OverLimitNotice key={problem.type} savedPlaces={problem.savedPlaces} />
     ) : (
-      <ActionableNotice key={problem.type} type={problem.type} />
+      <DeliveryNotice key={problem.type} type={problem.type} />
     ),
   );
 }

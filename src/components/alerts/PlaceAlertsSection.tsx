@@ -113,7 +113,7 @@ export function PlaceAlertsSection({ eclipse, location }: PlaceAlertsSectionProp
           <AlertRow key={alert.id} alert={alert} timeZone={location.timeZone} />
         ))}
         {alerts.length > 0 && <TestAlertRow />}
-        {state?.emptyReason === 'permission' && status?.permission === 'denied' && (
+        {state?.emptyReason === 'permission' && status?.deliveryProblem === 'denied' && (
           <SystemSettingsRow />
         )}
       </ListCard>

@@ -53,7 +53,13 @@ export class RecordStorage {
   /** True when a read of this record returned null although the record may exist. */
   isRecordUnusable<Value>(collection: Collection<Value>, id: string): boolean {
     const key = getRecordKey(collection, id);
-    return this.corruptTexts.has(key) || this.isKeyProtected(key);
+    const isListUnreadable = this.unreadableKeys.has(getRecordKey(collection, ''));
+    return isListUnreadable || this.corruptTexts.has(key) || this.isKeyProtected(key);
+  }
+
+  /** True while the latest change of this record is not stored. */
+  hasFailedWrite<Value>(collection: Collection<Value>, id: string): boolean {
+    return this.failedWrites.has(getRecordKey(collection, id));
   }
 
   readRecord<Value>(collection: Collection<Value>, id: string): Promise<Value | null> {

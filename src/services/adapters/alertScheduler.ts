@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { observerLocationSchema } from '@/db/observerLocation';
+import { savedPlaceSchema } from '@/db/savedPlaces';
 import { ALERT_KINDS } from '@/db/settings';
 
 import type { PermissionStatus } from './permissionStatus';
@@ -17,6 +18,8 @@ export const alertSchema = z.object({
   body: z.string(),
   /** What a tap opens. */
   target: alertTargetSchema.nullable(),
+  /** The alert's place while its latest write has failed, so that a restart can recover it. */
+  unstoredPlace: savedPlaceSchema.optional(),
 });
 
 export type Alert = z.infer<typeof alertSchema>;
@@ -31,7 +34,10 @@ export interface PendingAlert {
   needsRescheduling: boolean;
 }
 
-export type SystemSettingsPage = 'notifications' | 'exactAlarms';
+/** Whether the "glasses on" notification makes a sound, as far as the system reveals it. */
+export type SoundStatus = 'audible' | 'soundOff' | 'doNotDisturb' | 'silentChannel';
+
+export type SystemSettingsPage = 'notifications' | 'exactAlarms' | 'doNotDisturb';
 
 /** Local notifications. Any method may reject. */
 export interface AlertScheduler {
@@ -39,6 +45,9 @@ export interface AlertScheduler {
   requestPermission(): Promise<PermissionStatus>;
   /** False while Android withholds the exact-alarm permission and may deliver alerts late. */
   canScheduleExactAlerts(): Promise<boolean>;
+  getSoundStatus(): Promise<SoundStatus>;
+  /** True on an iPhone, whose silent switch mutes notifications and cannot be read. */
+  readonly hasSilentSwitch: boolean;
   openSystemSettings(page: SystemSettingsPage): Promise<void>;
   getPendingAlerts(): Promise<PendingAlert[]>;
   /** Replaces a pending alert with the same `id`. */

@@ -1,32 +1,26 @@
-import { getLocales } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { canScheduleExactAlarms, openSettings } from 'react-native-permissions';
 
-import { i18nByLanguage, resolveLanguage } from '@/services/i18n/i18n';
-
-import { type Alert, type AlertScheduler, alertSchema, type AlertTarget } from './alertScheduler';
+import {
+  type Alert,
+  type AlertScheduler,
+  alertSchema,
+  type AlertTarget,
+  type SoundStatus,
+  type SystemSettingsPage,
+} from './alertScheduler';
+import { ensureChannels, getChannelId } from './expoAlertChannels';
 import type { PermissionStatus } from './permissionStatus';
 
-const CHANNEL_ID = 'eclipseAlerts';
-
-/** Android has channels and iOS has none. Setting an existing channel keeps the user's choices. */
-async function ensureChannel(): Promise<Notifications.NotificationChannel | null> {
-  if (Platform.OS !== 'android') return null;
-  // The name appears in the system's settings, so it is in the system's language.
-  const languageCodes = getLocales().map(({ languageCode }) => languageCode);
-  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: i18nByLanguage[resolveLanguage('system', languageCodes)].t('alerts.channelName'),
-    importance: Notifications.AndroidImportance.HIGH,
-    enableVibrate: true,
-  });
-}
+/** Android's `INTERRUPTION_FILTER_ALL`. Each greater value is a mode of Do Not Disturb. */
+const INTERRUPTION_FILTER_ALL = 1;
 
 async function readPermission(
   getResponse: () => Promise<Notifications.NotificationPermissionsStatus>,
 ): Promise<PermissionStatus> {
-  const channel = await ensureChannel();
-  if (channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
+  const { general } = await ensureChannels();
+  if (general?.importance === Notifications.AndroidImportance.NONE) return 'denied';
   const { status, granted, canAskAgain } = await getResponse();
   if (status === 'granted') return 'granted';
   // Before the first prompt, Android 13 and later report `denied` with `canAskAgain`.
@@ -36,6 +30,25 @@ async function readPermission(
 async function canScheduleExactAlerts(): Promise<boolean> {
   return Platform.OS === 'android' ? canScheduleExactAlarms() : true;
 }
+
+async function getSoundStatus(): Promise<SoundStatus> {
+  const { alarm } = await ensureChannels();
+  const { android, ios } = await Notifications.getPermissionsAsync();
+  if (ios?.allowsSound === false) return 'soundOff';
+  if (
+    alarm &&
+    (alarm.sound === null || alarm.importance < Notifications.AndroidImportance.DEFAULT)
+  ) {
+    return 'silentChannel';
+  }
+  return (android?.interruptionFilter ?? 0) > INTERRUPTION_FILTER_ALL ? 'doNotDisturb' : 'audible';
+}
+
+const SETTINGS_OPENERS: Record<SystemSettingsPage, () => Promise<void>> = {
+  notifications: () => openSettings('notifications'),
+  exactAlarms: () => openSettings('alarms'),
+  doNotDisturb: () => Linking.sendIntent('android.settings.ZEN_MODE_SETTINGS'),
+};
 
 function decodeAlert({ content }: Notifications.NotificationRequest): Alert | null {
   try {
@@ -84,7 +97,9 @@ export function createExpoAlertScheduler(): AlertScheduler {
     getPermissionStatus: () => readPermission(Notifications.getPermissionsAsync),
     requestPermission: () => readPermission(Notifications.requestPermissionsAsync),
     canScheduleExactAlerts,
-    openSystemSettings: (page) => openSettings(page === 'exactAlarms' ? 'alarms' : 'notifications'),
+    getSoundStatus,
+    hasSilentSwitch: Platform.OS === 'ios',
+    openSystemSettings: (page) => SETTINGS_OPENERS[page](),
     async getPendingAlerts() {
       const isExact = await canScheduleExactAlerts();
       return (await Notifications.getAllScheduledNotificationsAsync()).map((request) => ({
@@ -109,7 +124,7 @@ export function createExpoAlertScheduler(): AlertScheduler {
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: alert.fireAtMs,
-          channelId: CHANNEL_ID,
+          channelId: getChannelId(alert.kind),
         },
       });
       isExactByAlertId.set(alert.id, isExact);

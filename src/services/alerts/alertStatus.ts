@@ -1,23 +1,27 @@
 import type { SavedPlace } from '@/db/savedPlaces';
-import type { PermissionStatus } from '@/services/adapters/permissionStatus';
 
-import type { ExpectedPlaceAlerts, OmissionReason } from './expectedAlerts';
+import type { OmissionReason } from './alertSelection';
+import {
+  type DeliveryProblem,
+  type DeliverySettings,
+  listDeliveryProblems,
+} from './deliveryProblem';
+import type { ExpectedAlerts } from './expectedAlerts';
 import type { PlaceAlert } from './placeAlert';
 
 /** The outcome of one reconciliation. */
-export interface AlertStatus {
+export interface AlertStatus extends ExpectedAlerts {
   /** Null when the scheduler could not be queried. */
-  permission: PermissionStatus | null;
-  canScheduleExactAlerts: boolean;
-  places: ExpectedPlaceAlerts[];
+  deliverySettings: DeliverySettings | null;
+  /** The first result of `listDeliveryProblems`. */
+  deliveryProblem: DeliveryProblem | null;
   /** The expected alerts that the system now holds. */
   scheduledAlertIds: Set<string>;
   hasFailure: boolean;
 }
 
 export type AlertProblem =
-  | { type: 'denied' | 'undetermined' | 'inexact' | 'failed' }
-  | { type: 'overLimit'; placeLabels: string[] };
+  { type: DeliveryProblem } | { type: 'overLimit'; savedPlaces: SavedPlace[] };
 
 export interface PlaceAlertState {
   /** Scheduled and not yet fired, in time order. */
@@ -26,22 +30,27 @@ export interface PlaceAlertState {
   emptyReason: OmissionReason | 'scheduling' | 'permission' | 'failed' | null;
 }
 
-/** The most serious first. A missing permission is a problem only while it blocks expected alerts. */
-export function listAlertProblems(status: AlertStatus): AlertProblem[] {
-  const { permission, places } = status;
-  const hasExpectedAlerts = places.some(({ alerts }) => alerts.length > 0);
-  if (permission === 'denied' || permission === 'undetermined') {
-    return hasExpectedAlerts ? [{ type: permission }] : [];
-  }
-  if (permission === null) return hasExpectedAlerts ? [{ type: 'failed' }] : [];
+export function isPermissionMissing({ deliveryProblem }: AlertStatus): boolean {
+  return deliveryProblem === 'denied' || deliveryProblem === 'undetermined';
+}
 
-  const problems: AlertProblem[] = [];
-  const placeLabels = places
+/**
+ * The most serious first. A setting is a problem only while an alert is expected. Do Not Disturb is
+ * temporary, so only the checklist and the live guide report it.
+ */
+export function listAlertProblems(status: AlertStatus): AlertProblem[] {
+  const { deliverySettings, places } = status;
+  const hasExpectedAlerts = places.some(({ alerts }) => alerts.length > 0);
+  const problems: AlertProblem[] = (hasExpectedAlerts ? listDeliveryProblems(deliverySettings) : [])
+    .filter((type) => type !== 'doNotDisturb')
+    .map((type) => ({ type }));
+  if (deliverySettings?.permission !== 'granted') return problems;
+
+  const savedPlaces = places
     .filter(({ omissionReason }) => omissionReason === 'overLimit')
-    .map(({ savedPlace }) => savedPlace.label);
-  if (status.hasFailure) problems.push({ type: 'failed' });
-  if (hasExpectedAlerts && !status.canScheduleExactAlerts) problems.push({ type: 'inexact' });
-  if (placeLabels.length > 0) problems.push({ type: 'overLimit', placeLabels });
+    .map(({ savedPlace }) => savedPlace);
+  if (status.hasFailure) problems.unshift({ type: 'failed' });
+  if (savedPlaces.length > 0) problems.push({ type: 'overLimit', savedPlaces });
   return problems;
 }
 
@@ -54,9 +63,7 @@ export function getPlaceAlertState(
   const expected = status?.places.find((place) => place.savedPlace.id === savedPlace.id);
   if (!status || !expected) return { alerts: [], emptyReason: 'scheduling' };
   if (expected.omissionReason) return { alerts: [], emptyReason: expected.omissionReason };
-  if (status.permission === 'denied' || status.permission === 'undetermined') {
-    return { alerts: [], emptyReason: 'permission' };
-  }
+  if (isPermissionMissing(status)) return { alerts: [], emptyReason: 'permission' };
 
   const futureAlerts = expected.alerts.filter(({ fireAtMs }) => fireAtMs > nowMs);
   if (futureAlerts.length === 0) return { alerts: [], emptyReason: 'allElapsed' };

@@ -50,3 +50,23 @@ function computeAlertTimes(eclipse: Eclipse, location: VerdictLocation): AlertTi
 
 /** Every alert that `eclipse` has at `location`, in time order, whatever the clock and settings. */
 export const getAlertTimes = memoizePair(computeAlertTimes);
+
+/**
+ * The kinds that fire after `nowMs`, without the cost of the lunar limb. The result can hold
+ * `totalityEnd` until the end of totality, although that alert fires earlier.
+ */
+export function listUpcomingKinds(
+  eclipse: Eclipse,
+  location: VerdictLocation,
+  nowMs: number,
+): AlertKind[] {
+  const { centralPhase } = getCircumstances(eclipse, location);
+  const latestTimes: FireTimes = {
+    ...computeAdvanceFireTimes(eclipse, location),
+    ...(centralPhase?.type === 'total' && {
+      totalityStart: centralPhase.startMs,
+      totalityEnd: centralPhase.endMs,
+    }),
+  };
+  return ALERT_KINDS.filter((kind) => (latestTimes[kind] ?? -Infinity) > nowMs);
+}

@@ -13,7 +13,7 @@ import type { UserData } from '@/db/userData';
 import { computeExpectedAlerts } from './expectedAlerts';
 
 function computeResults(userData: UserData, time = JANUARY_2027, format = ENGLISH) {
-  return computeExpectedAlerts(userData, format, Date.parse(time));
+  return computeExpectedAlerts(userData, format, Date.parse(time)).places;
 }
 
 function listOverLimitIds(userData: UserData) {

@@ -1,23 +1,32 @@
 import memoize from 'memoize';
 
 import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
 import type { SavedPlace } from '@/db/savedPlaces';
 import type { AlertKind } from '@/db/settings';
 import type { Alert } from '@/services/adapters/alertScheduler';
 import type { Formatter } from '@/services/i18n/formatter';
+import { formatSavedPlaceTitle } from '@/services/places/placeTitle';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import type { Circumstances } from '@/services/verdict/types';
 import { memoizePair } from '@/utils/memoizePair';
 
-import { type AlertTime, getAlertTimes } from './alertTimes';
+import { getAlertTimes } from './alertTimes';
 
-/** An alert of a saved place, as opposed to the filter reminder and the test alert. */
+/** An alert of a saved place or of the guide's location, as opposed to the filter reminder and the test alert. */
 export interface PlaceAlert extends Alert {
   kind: AlertKind;
 }
 
-export function isAlertOfPlace(alertId: string, savedPlace: SavedPlace): boolean {
-  return alertId.startsWith(`${savedPlace.id}/`);
+interface AlertOwner {
+  id: string;
+  title: string;
+  location: ObserverLocation;
+}
+
+/** The id of the place that an alert belongs to, in the format of every release. */
+export function getAlertOwnerId(alertId: string): string {
+  return alertId.split('/')[0];
 }
 
 function formatBody(format: Formatter, kind: AlertKind, circumstances: Circumstances): string {
@@ -37,34 +46,35 @@ function formatBody(format: Formatter, kind: AlertKind, circumstances: Circumsta
     : body;
 }
 
-function createPlaceAlert(
+/** One alert for each result of `getAlertTimes`. */
+export function createLocationAlerts(
   format: Formatter,
-  { id, label, location }: SavedPlace,
+  { id, title, location }: AlertOwner,
   eclipse: Eclipse,
-  { kind, fireAtMs }: AlertTime,
-): PlaceAlert {
-  return {
+): PlaceAlert[] {
+  return getAlertTimes(eclipse, location).map(({ kind, fireAtMs }) => ({
     id: `${id}/${eclipse.id}/${kind}`,
     kind,
     fireAtMs,
-    title: format.t(`alerts.notification.${kind}.title`, { place: label }),
+    title: format.t(`alerts.notification.${kind}.title`, { place: title }),
     body: formatBody(format, kind, getCircumstances(eclipse, location)),
     target: { location, eclipseId: eclipse.id },
-  };
+  }));
 }
 
 /** Formatting the text of 62 alerts takes a whole frame, and most changes affect only one place. */
 const bindAlertBuilder = memoize(
   (format: Formatter) =>
     memoizePair((savedPlace: SavedPlace, eclipse: Eclipse) =>
-      getAlertTimes(eclipse, savedPlace.location).map((time) =>
-        createPlaceAlert(format, savedPlace, eclipse, time),
+      createLocationAlerts(
+        format,
+        { ...savedPlace, title: formatSavedPlaceTitle(format, savedPlace) },
+        eclipse,
       ),
     ),
   { cache: new WeakMap() },
 );
 
-/** One alert for each result of `getAlertTimes`. */
 export function getPlaceAlerts(
   format: Formatter,
   savedPlace: SavedPlace,

@@ -30,7 +30,9 @@ function createFixture(overrides?: Partial<Scenario>) {
       clock,
       format: ENGLISH,
       userData,
-      isUserDataComplete: true,
+      guideTarget: null,
+      isPlaceUnusable: () => false,
+      isPlaceUnstored: () => false,
       ...request,
     });
   return { scenario, clock, scheduler, runReconciliation };
@@ -62,7 +64,7 @@ test('a change of language rewrites the alerts', async () => {
 
 test('it never prompts for the permission', async () => {
   const { runReconciliation } = createFixture({ notificationPermission: 'undetermined' });
-  expect((await runReconciliation(TARIFA_DATA)).permission).toBe('undetermined');
+  expect((await runReconciliation(TARIFA_DATA)).deliveryProblem).toBe('undetermined');
 });
 
 test('alerts are scheduled again once exact alarms are allowed', async () => {
@@ -112,7 +114,7 @@ describe('after a failed storage read', () => {
   test('the alerts of a place that was not loaded are kept', async () => {
     const { scheduler, runReconciliation } = createFixture();
     await runReconciliation(TARIFA_DATA);
-    await runReconciliation(NO_PLACES, { isUserDataComplete: false });
+    await runReconciliation(NO_PLACES, { isPlaceUnusable: () => true });
     expect(scheduler.getScheduledAlerts()).toHaveLength(5);
   });
 
@@ -120,7 +122,7 @@ describe('after a failed storage read', () => {
     const { scheduler, runReconciliation } = createFixture();
     await runReconciliation(TARIFA_DATA);
     await runReconciliation(createUserData([TARIFA], { alertKinds: [] }), {
-      isUserDataComplete: false,
+      isPlaceUnusable: () => true,
     });
     expect(scheduler.getScheduledAlerts()).toEqual([]);
   });
@@ -192,7 +194,7 @@ describe('after any sequence of changes and scheduler failures', () => {
         const { format, phone } = steps[steps.length - 1];
         await runReconciliation(userData, { format });
         const expectedAlerts = computeExpectedAlerts(userData, format, clock.getTimeMs())
-          .flatMap(({ alerts }) => alerts)
+          .places.flatMap(({ alerts }) => alerts)
           .filter(() => phone.notificationPermission === 'granted');
         const indexById = (alerts: Alert[]) => new Map(alerts.map((alert) => [alert.id, alert]));
         expect(indexById(scheduler.getScheduledAlerts())).toEqual(indexById(expectedAlerts));

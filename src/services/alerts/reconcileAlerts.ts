@@ -3,13 +3,14 @@ import pLimit from 'p-limit';
 import type { UserData } from '@/db/userData';
 import type { Alert, AlertScheduler, PendingAlert } from '@/services/adapters/alertScheduler';
 import type { Clock } from '@/services/adapters/clock';
-import type { PermissionStatus } from '@/services/adapters/permissionStatus';
 import type { Formatter } from '@/services/i18n/formatter';
 import { MS_PER_MINUTE } from '@/utils/time';
 
+import { type GuideTarget, MAX_PLACE_ALERT_COUNT } from './alertSelection';
 import type { AlertStatus } from './alertStatus';
-import { computeExpectedAlerts, MAX_PLACE_ALERT_COUNT } from './expectedAlerts';
-import { isAlertOfPlace } from './placeAlert';
+import { listDeliveryProblems, readDeliverySettings } from './deliveryProblem';
+import { computeExpectedAlerts, type ExpectedAlerts, GUIDE_OWNER_ID } from './expectedAlerts';
+import { getAlertOwnerId } from './placeAlert';
 
 /** The system can deliver an alert slightly late. Cancelling it in that time would lose it. */
 const DELIVERY_GRACE_MS = MS_PER_MINUTE;
@@ -19,39 +20,31 @@ export interface ReconcileRequest {
   clock: Clock;
   format: Formatter;
   userData: UserData;
-  /** False after a failed storage read. Alerts of places that were not loaded are then kept. */
-  isUserDataComplete: boolean;
+  guideTarget: GuideTarget | null;
+  /** True for a record that is unreadable, corrupt or newer. The alerts of that place are kept. */
+  isPlaceUnusable(placeId: string): boolean;
+  /** True while the latest write of a place has failed. Its alerts then carry a copy of it. */
+  isPlaceUnstored(placeId: string): boolean;
 }
 
-interface SystemState {
-  permission: PermissionStatus;
-  canScheduleExactAlerts: boolean;
-  /** Without the filter reminder and the test alert, which reconciliation never changes. */
-  pendingAlerts: PendingAlert[];
-}
-
-/** The app and the background task share one JavaScript runtime, and so this queue. */
 const enqueueTask = pLimit(1);
 
-async function readSystemState(scheduler: AlertScheduler): Promise<SystemState> {
-  const [permission, canScheduleExactAlerts, allAlerts] = await Promise.all([
-    scheduler.getPermissionStatus(),
-    scheduler.canScheduleExactAlerts(),
-    scheduler.getPendingAlerts(),
-  ]);
-  const pendingAlerts = allAlerts.filter(
-    ({ alert }) => alert?.kind !== 'filterReminder' && alert?.kind !== 'test',
-  );
-  return { permission, canScheduleExactAlerts, pendingAlerts };
+/** The live guide owns its reminder, and the test alert fires within seconds. */
+function isPlaceAlert({ alert }: PendingAlert): boolean {
+  return alert?.kind !== 'filterReminder' && alert?.kind !== 'test';
 }
 
 function isProtected(
   { id, alert }: PendingAlert,
-  { userData, isUserDataComplete }: ReconcileRequest,
+  request: ReconcileRequest,
   nowMs: number,
 ): boolean {
   if (alert && alert.fireAtMs <= nowMs) return nowMs - alert.fireAtMs < DELIVERY_GRACE_MS;
-  return !isUserDataComplete && !userData.savedPlaces.some((place) => isAlertOfPlace(id, place));
+  const ownerId = getAlertOwnerId(id);
+  const isLoaded =
+    ownerId === GUIDE_OWNER_ID ||
+    request.userData.savedPlaces.some((place) => place.id === ownerId);
+  return !isLoaded && request.isPlaceUnusable(ownerId);
 }
 
 function isUpToDate({ alert, needsRescheduling }: PendingAlert, expectedAlert: Alert): boolean {
@@ -60,8 +53,18 @@ function isUpToDate({ alert, needsRescheduling }: PendingAlert, expectedAlert: A
     alert?.id === expectedAlert.id &&
     alert.fireAtMs === expectedAlert.fireAtMs &&
     alert.title === expectedAlert.title &&
-    alert.body === expectedAlert.body
+    alert.body === expectedAlert.body &&
+    Boolean(alert.unstoredPlace) === Boolean(expectedAlert.unstoredPlace)
   );
+}
+
+function listAlerts({ places, guideAlerts }: ExpectedAlerts, request: ReconcileRequest): Alert[] {
+  const placeAlerts = places.flatMap(({ savedPlace, alerts }) =>
+    request.isPlaceUnstored(savedPlace.id)
+      ? alerts.map((alert) => ({ ...alert, unstoredPlace: savedPlace }))
+      : alerts,
+  );
+  return [...guideAlerts, ...placeAlerts];
 }
 
 /** Runs `operation` on each item in turn, continues after a rejection, and returns those items. */
@@ -75,24 +78,32 @@ async function collectFailures<Item>(
 }
 
 async function runReconciliation(request: ReconcileRequest): Promise<AlertStatus> {
-  const { scheduler, clock, format, userData } = request;
-  const system = await readSystemState(scheduler).catch(() => null);
+  const { scheduler, clock, format, userData, guideTarget } = request;
+  const [deliverySettings, pendingAlerts] = await Promise.all([
+    readDeliverySettings(scheduler),
+    scheduler.getPendingAlerts().catch(() => null),
+  ]);
   const nowMs = clock.getTimeMs();
-  if (!system) {
+  if (!deliverySettings || !pendingAlerts) {
     return {
-      permission: null,
-      canScheduleExactAlerts: false,
-      places: computeExpectedAlerts(userData, format, nowMs),
+      ...computeExpectedAlerts(userData, format, nowMs, { guideTarget }),
+      deliverySettings: null,
+      deliveryProblem: 'failed',
       scheduledAlertIds: new Set(),
       hasFailure: true,
     };
   }
 
-  const { permission, canScheduleExactAlerts, pendingAlerts } = system;
-  const managedAlerts = pendingAlerts.filter((pending) => !isProtected(pending, request, nowMs));
-  const freeSlotCount = MAX_PLACE_ALERT_COUNT - (pendingAlerts.length - managedAlerts.length);
-  const places = computeExpectedAlerts(userData, format, nowMs, freeSlotCount);
-  const expectedAlerts = permission === 'granted' ? places.flatMap(({ alerts }) => alerts) : [];
+  const placeAlerts = pendingAlerts.filter(isPlaceAlert);
+  const managedAlerts = placeAlerts.filter((pending) => !isProtected(pending, request, nowMs));
+  const reminder = pendingAlerts.find(({ alert }) => alert?.kind === 'filterReminder');
+  const expected = computeExpectedAlerts(userData, format, nowMs, {
+    maxAlertCount: MAX_PLACE_ALERT_COUNT - (placeAlerts.length - managedAlerts.length),
+    guideTarget,
+    reminderEclipseId: reminder?.alert?.target?.eclipseId,
+  });
+  const expectedAlerts =
+    deliverySettings.permission === 'granted' ? listAlerts(expected, request) : [];
 
   // Cancellations come first, because they free the slots that new alerts need.
   const failedCancellations = await collectFailures(
@@ -104,9 +115,9 @@ async function runReconciliation(request: ReconcileRequest): Promise<AlertStatus
     (alert) => scheduler.scheduleAlert(alert),
   );
   return {
-    permission,
-    canScheduleExactAlerts,
-    places,
+    ...expected,
+    deliverySettings,
+    deliveryProblem: listDeliveryProblems(deliverySettings).at(0) ?? null,
     scheduledAlertIds: new Set(
       expectedAlerts.filter((alert) => !failedAlerts.includes(alert)).map(({ id }) => id),
     ),

@@ -1,14 +1,21 @@
 import { createStore } from 'zustand';
 
+import { savedPlaceCollection } from '@/db/savedPlaces';
+import { SETTINGS_RECORD_ID, settingsCollection } from '@/db/settings';
 import type { UserData } from '@/db/userData';
-import type { AlertStatus } from '@/services/alerts/alertStatus';
-import { precomputeAlertTimes } from '@/services/alerts/precomputeAlertTimes';
+import { inferAlertKinds, listUnstoredPlaces } from '@/services/alerts/alertRecovery';
+import type { GuideTarget } from '@/services/alerts/alertSelection';
+import { type AlertStatus, isPermissionMissing } from '@/services/alerts/alertStatus';
+import { precomputeAlerts } from '@/services/alerts/precomputeAlerts';
 import { reconcileAlerts } from '@/services/alerts/reconcileAlerts';
 import { createTestAlert } from '@/services/alerts/testAlert';
+import { computeDistanceKm } from '@/utils/geodesy';
 
-import type { StorageStore } from './storageStore';
 import type { ReadableStore, StoreContext } from './storeContext';
 import { startSynchronization, type SynchronizationSources } from './synchronization';
+
+/** Position fixes at one location scatter by less than this. */
+const MIN_GUIDE_MOVE_KM = 0.1;
 
 /** The state is the outcome of the latest reconciliation, and null before the first. */
 export interface AlertsStore extends ReadableStore<AlertStatus | null> {
@@ -17,32 +24,59 @@ export interface AlertsStore extends ReadableStore<AlertStatus | null> {
   /** Shows the system prompt unless the user has given a final answer, and then reconciles. */
   requestPermission(): Promise<AlertStatus>;
   sendTestAlert(): Promise<'sent' | 'denied' | 'failed'>;
-}
-
-function selectAlertInputs({ savedPlaces, settings }: UserData): unknown[] {
-  return [savedPlaces, settings.alertKinds, settings.primaryPlaceId];
+  /** Reconciles unless `target` is equivalent to the previous one, so any tick may call it. */
+  setGuideTarget(target: GuideTarget | null): void;
 }
 
 function countPlacesWithAlerts({ savedPlaces }: UserData): number {
   return savedPlaces.filter(({ alertsEnabled }) => alertsEnabled).length;
 }
 
-/** Keeps the system's scheduled notifications in sync with the user's data. */
+function areTargetsEquivalent(first: GuideTarget | null, second: GuideTarget | null): boolean {
+  if (!first || !second) return first === second;
+  return (
+    first.eclipse === second.eclipse &&
+    first.hasFilterReminder === second.hasFilterReminder &&
+    computeDistanceKm(first.location, second.location) < MIN_GUIDE_MOVE_KM
+  );
+}
+
+/** Keeps the system's scheduled notifications in sync with the user's data and the live guide. */
 export function createAlertsStore(
   context: StoreContext,
-  sources: SynchronizationSources & { storage: StorageStore },
+  sources: SynchronizationSources,
 ): AlertsStore {
   const { alertScheduler: scheduler, clock } = context.services;
   const { formatter, storage, userData } = sources;
+  const { records } = storage;
   const { getState, setState, subscribe } = createStore<AlertStatus | null>(() => null);
+  let guideTarget: GuideTarget | null = null;
+
+  /** After a storage fault, the pending notifications are the only record of the user's choices. */
+  async function recoverUserData(): Promise<void> {
+    const areSettingsUnusable = records.isRecordUnusable(settingsCollection, SETTINGS_RECORD_ID);
+    const pendingAlerts = await scheduler.getPendingAlerts();
+    listUnstoredPlaces(pendingAlerts).forEach(userData.getState().putPlace);
+    if (areSettingsUnusable && (await scheduler.getPermissionStatus()) === 'granted') {
+      const alertKinds = inferAlertKinds(userData.getState(), pendingAlerts, clock.getTimeMs());
+      // Not written: the first-launch sheet's write replaces a corrupt record, after its backup.
+      userData.setState(({ settings }) => ({ settings: { ...settings, alertKinds } }));
+    }
+  }
+
+  // A rejected query recurs in the reconciliation, which reports it.
+  const recovery = recoverUserData().catch(() => undefined);
 
   async function reconcile(): Promise<AlertStatus> {
+    await recovery;
     const status = await reconcileAlerts({
       scheduler,
       clock,
       format: formatter.getState(),
       userData: userData.getState(),
-      isUserDataComplete: storage.getState().failedReadCount === 0,
+      guideTarget,
+      isPlaceUnusable: (id) => records.isRecordUnusable(savedPlaceCollection, id),
+      isPlaceUnstored: (id) => records.hasFailedWrite(savedPlaceCollection, id),
     });
     setState(status, true);
     return status;
@@ -59,16 +93,27 @@ export function createAlertsStore(
   }
 
   async function sendTestAlert(): ReturnType<AlertsStore['sendTestAlert']> {
-    const { permission } = await requestPermission();
-    if (permission === 'denied' || permission === 'undetermined') return 'denied';
+    if (isPermissionMissing(await requestPermission())) return 'denied';
     return scheduler.scheduleAlert(createTestAlert(formatter.getState(), clock.getTimeMs())).then(
       () => 'sent',
       () => 'failed',
     );
   }
 
-  startSynchronization(context, sources, selectAlertInputs, () =>
-    precomputeAlertTimes(userData.getState().savedPlaces, clock.getTimeMs()).then(reconcile),
+  function setGuideTarget(target: GuideTarget | null): void {
+    if (areTargetsEquivalent(target, guideTarget)) return;
+    guideTarget = target;
+    void reconcile();
+  }
+
+  startSynchronization(
+    context,
+    sources,
+    ({ savedPlaces, settings }) => [savedPlaces, settings.alertKinds, settings.primaryPlaceId],
+    () =>
+      precomputeAlerts(userData.getState(), formatter.getState(), clock.getTimeMs()).then(
+        reconcile,
+      ),
   );
   // The prompt follows the user's own action, and never appears at start-up.
   context.addDisposer(
@@ -77,5 +122,5 @@ export function createAlertsStore(
         void requestPermission();
     }),
   );
-  return { getState, subscribe, reconcile, requestPermission, sendTestAlert };
+  return { getState, subscribe, reconcile, requestPermission, sendTestAlert, setGuideTarget };
 }

@@ -42,7 +42,7 @@ export async function createStores(services: Services): Promise<Stores> {
   const position = createPositionStore(context);
   const toast = createToastStore(context);
   const alerts = createAlertsStore(context, { clock, formatter, storage, userData });
-  const widget = createWidgetStore(context, { clock, formatter, userData });
+  const widget = createWidgetStore(context, { clock, formatter, storage, userData });
   monitorFailedWrites(context, { formatter, storage, toast });
   monitorUsage(context, userData);
 

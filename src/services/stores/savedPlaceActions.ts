@@ -14,6 +14,8 @@ export interface SavedPlaceActions {
   savePlace(location: ObserverLocation, label: string): SavedPlace | null;
   /** Reverses `deletePlace`. Returns what `savePlace` would. */
   restorePlace(savedPlace: SavedPlace): SavedPlace | null;
+  /** Adds `savedPlace`, or replaces the place with its id. */
+  putPlace(savedPlace: SavedPlace): void;
   updatePlace(id: string, changes: Partial<Pick<SavedPlace, 'label' | 'alertsEnabled'>>): void;
   deletePlace(id: string): void;
   /** Also deletes corrupt records and their backups, since they hold positions. */
@@ -58,6 +60,7 @@ export function createSavedPlaceActions(
       });
     },
     restorePlace: addPlace,
+    putPlace,
     updatePlace(id, changes) {
       const savedPlace = getState().savedPlaces.find((candidate) => candidate.id === id);
       if (savedPlace) putPlace({ ...savedPlace, ...changes });

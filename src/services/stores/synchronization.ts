@@ -6,22 +6,25 @@ import { MS_PER_MINUTE } from '@/utils/time';
 
 import type { ClockStore } from './clockStore';
 import type { FormatterStore } from './formatterStore';
+import type { StorageStore } from './storageStore';
 import type { StoreContext } from './storeContext';
 import type { UserDataStore } from './userDataStore';
 
 export interface SynchronizationSources {
   clock: ClockStore;
   formatter: FormatterStore;
+  storage: StorageStore;
   userData: UserDataStore;
 }
 
 /**
- * Calls `synchronize` at start-up, on each foreground event, and when the formatter, the current
- * eclipse or an element of `selectInputs` changes. A change calls it from a timer, after the render.
+ * Calls `synchronize` at start-up, on each foreground event, and when the formatter, the storage
+ * status, the current eclipse or an element of `selectInputs` changes. A change calls it from a
+ * timer, so that the screen renders first.
  */
 export function startSynchronization(
   { services, addDisposer }: StoreContext,
-  { clock, formatter, userData }: SynchronizationSources,
+  { clock, formatter, storage, userData }: SynchronizationSources,
   selectInputs: (userData: UserData) => unknown[],
   synchronize: () => void,
 ): void {
@@ -32,13 +35,19 @@ export function startSynchronization(
   function handleChange(): void {
     const previousInputs = inputs;
     const currentEclipse = findNextEclipse(null, ticker.getState());
-    inputs = [formatter.getState(), currentEclipse, ...selectInputs(userData.getState())];
+    inputs = [
+      formatter.getState(),
+      storage.getState(),
+      currentEclipse,
+      ...selectInputs(userData.getState()),
+    ];
     if (shallow(inputs, previousInputs)) return;
     clearTimeout(timer);
     timer = setTimeout(synchronize, 0);
   }
 
-  for (const store of [formatter, ticker, userData]) addDisposer(store.subscribe(handleChange));
+  for (const store of [formatter, storage, ticker, userData])
+    addDisposer(store.subscribe(handleChange));
   addDisposer(services.appLifecycle.subscribeToForeground(synchronize));
   addDisposer(() => clearTimeout(timer));
   handleChange();

@@ -16,7 +16,9 @@ export function createWidgetStore(
 ): WidgetStore {
   const { clock, widgetPublisher } = context.services;
 
-  function publishTimeline(): Promise<boolean> {
+  async function publishTimeline(): Promise<boolean> {
+    // After a failed read, the primary place or the language may be a default and not the user's.
+    if (sources.storage.getState().failedReadCount > 0) return false;
     const entries = buildWidgetTimeline({
       primaryPlace: getPrimaryPlace(sources.userData.getState()),
       format: sources.formatter.getState(),

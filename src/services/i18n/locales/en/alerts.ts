@@ -1,6 +1,7 @@
 export const alerts = {
   title: 'Alerts',
-  channelName: 'Eclipse alerts',
+  channel: { general: 'Eclipse alerts', alarm: 'Glasses-on alarm' },
+  silentSwitch: 'Take your iPhone out of silent mode and any Focus, or alerts make no sound.',
   kind: {
     dayBefore: 'The day before',
     hourBefore: 'One hour before',
@@ -27,6 +28,7 @@ export const alerts = {
       overLimit: 'No room: too many places have alerts',
       failed: 'They could not be scheduled',
       kindsDisabled: 'The alerts still to come are off in Settings',
+      replacedByGuide: 'Totality alerts follow the live guide now',
       allElapsed: 'No alerts left for this eclipse',
       noEclipse: 'No eclipse ahead is visible from here',
     },
@@ -51,6 +53,18 @@ export const alerts = {
     inexact: {
       title: 'Alerts may arrive late',
       message: 'Allow “Alarms & reminders” so that your phone does not delay them.',
+    },
+    soundOff: {
+      title: 'Alerts make no sound',
+      message: 'Turn on Sounds in Umbrario’s notification settings.',
+    },
+    silentChannel: {
+      title: 'The glasses-on alarm is silent',
+      message: 'Give “Glasses-on alarm” a sound in Umbrario’s notification settings.',
+    },
+    doNotDisturb: {
+      title: 'Do Not Disturb is on',
+      message: 'It can silence your alerts. Turn it off until the eclipse is over.',
     },
     failed: {
       title: 'Alerts could not be updated',

@@ -2,7 +2,9 @@ import type { alerts as english } from '@/services/i18n/locales/en/alerts';
 
 export const alerts: typeof english = {
   title: 'Avisos',
-  channelName: 'Avisos del eclipse',
+  channel: { general: 'Avisos del eclipse', alarm: 'Alarma para ponerse las gafas' },
+  silentSwitch:
+    'Quita el modo Silencio y los modos de concentración del iPhone, o los avisos no sonarán.',
   kind: {
     dayBefore: 'El día anterior',
     hourBefore: 'Una hora antes',
@@ -29,6 +31,7 @@ export const alerts: typeof english = {
       overLimit: 'No caben: hay demasiados lugares con avisos',
       failed: 'No se han podido programar',
       kindsDisabled: 'Los avisos que quedan están desactivados en Ajustes',
+      replacedByGuide: 'Los avisos de la totalidad siguen ahora a la guía',
       allElapsed: 'No quedan avisos de este eclipse',
       noEclipse: 'Ningún eclipse futuro se verá desde aquí',
     },
@@ -53,6 +56,18 @@ export const alerts: typeof english = {
     inexact: {
       title: 'Los avisos pueden llegar tarde',
       message: 'Permite «Alarmas y recordatorios» para que el móvil no los retrase.',
+    },
+    soundOff: {
+      title: 'Los avisos no suenan',
+      message: 'Activa «Sonidos» en los ajustes de notificaciones de Umbrario.',
+    },
+    silentChannel: {
+      title: 'La alarma de las gafas no suena',
+      message: 'Ponle sonido a «Alarma para ponerse las gafas» en los ajustes de notificaciones.',
+    },
+    doNotDisturb: {
+      title: '«No molestar» está activado',
+      message: 'Puede silenciar los avisos. Desactívalo hasta que acabe el eclipse.',
     },
     failed: {
       title: 'No se han actualizado los avisos',

@@ -1,6 +1,11 @@
-import { createTotalLocations, createUserData, JANUARY_2027 } from '../../../test/alertFixtures';
+import {
+  createTotalLocations,
+  createUserData,
+  ENGLISH,
+  JANUARY_2027,
+} from '../../../test/alertFixtures';
 
-import { precomputeAlertTimes } from './precomputeAlertTimes';
+import { precomputeAlerts } from './precomputeAlerts';
 
 /** Resolves to whether a timer ran before the work on three places had finished. */
 async function detectYield(elapsedPerReadingMs: number) {
@@ -8,8 +13,8 @@ async function detectYield(elapsedPerReadingMs: number) {
   jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += elapsedPerReadingMs));
   let hasYielded = false;
   setTimeout(() => (hasYielded = true), 0);
-  const { savedPlaces } = createUserData(createTotalLocations(3));
-  await precomputeAlertTimes(savedPlaces, Date.parse(JANUARY_2027));
+  const userData = createUserData(createTotalLocations(3));
+  await precomputeAlerts(userData, ENGLISH, Date.parse(JANUARY_2027));
   return hasYielded;
 }
 
