@@ -8,6 +8,7 @@ import { eclipses } from './en/eclipses';
 import { forecast } from './en/forecast';
 import { guide } from './en/guide';
 import { home } from './en/home';
+import { locationText } from './en/locationText';
 import { map } from './en/map';
 import { places } from './en/places';
 import { position } from './en/position';
@@ -28,6 +29,7 @@ export const en = {
   forecast,
   guide,
   home,
+  locationText,
   map,
   places,
   position,

@@ -8,6 +8,7 @@ import { eclipses } from './es/eclipses';
 import { forecast } from './es/forecast';
 import { guide } from './es/guide';
 import { home } from './es/home';
+import { locationText } from './es/locationText';
 import { map } from './es/map';
 import { places } from './es/places';
 import { position } from './es/position';
@@ -28,6 +29,7 @@ export const es = {
   forecast,
   guide,
   home,
+  locationText,
   map,
   places,
   position,
