@@ -10,6 +10,7 @@ import { resolveCoordinates } from '@/services/location/resolveLocation';
 import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { getResultLocations } from '@/services/search/resultLocations';
 import { searchLocations } from '@/services/search/searchLocations';
+import { computeSkyline } from '@/services/skyline/computeSkyline';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import { findNearestSafeTown } from '@/services/verdict/safeTown';
 import type { TimeInterval } from '@/utils/time';
@@ -58,10 +59,9 @@ function answerVerdict(query: PointQuery): object {
     elevationM: query.elevationM ?? null,
     accuracyM: null,
   });
-  const { verdict, source, utcOffsetMinutes, visible, centralPhase } = getCircumstances(
-    eclipse,
-    location,
-  );
+  const circumstances = getCircumstances(eclipse, location);
+  const { verdict, source, utcOffsetMinutes, visible, centralPhase } = circumstances;
+  const skyline = computeSkyline(eclipse, location, circumstances);
   const safeTown = findNearestSafeTown(eclipse, location);
   return {
     verdict,
@@ -76,6 +76,7 @@ function answerVerdict(query: PointQuery): object {
     ),
     endsAtSunset: visible?.endsAtSunset ?? false,
     unfilteredInterval: describeInterval(getUnfilteredInterval(eclipse, location)),
+    skyline: skyline && { altitudeDeg: skyline.altitudeDeg, view: skyline.view },
     nearestSafeTown: safeTown && {
       ...describeLocation(safeTown.location),
       distanceKm: safeTown.distanceKm,
