@@ -17,14 +17,17 @@ export function sortSavedPlaces(savedPlaces: SavedPlace[]): SavedPlace[] {
   return [...savedPlaces].sort((first, second) => first.createdAtMs - second.createdAtMs);
 }
 
+/** True while the settings in use are defaults that replace an unreadable, corrupt or newer record. */
+export function areSettingsUnusable(records: RecordStorage): boolean {
+  return records.isRecordUnusable(settingsCollection, SETTINGS_RECORD_ID);
+}
+
 async function loadSettings(records: RecordStorage, createId: () => string): Promise<Settings> {
   const settings = await records.readRecord(settingsCollection, SETTINGS_RECORD_ID);
   if (settings) return settings;
   const defaults = createDefaultSettings(createId());
   // An unusable record may hold an opt-out, which the default must not override.
-  return records.isRecordUnusable(settingsCollection, SETTINGS_RECORD_ID)
-    ? { ...defaults, analyticsEnabled: false }
-    : defaults;
+  return areSettingsUnusable(records) ? { ...defaults, analyticsEnabled: false } : defaults;
 }
 
 export async function loadUserData(

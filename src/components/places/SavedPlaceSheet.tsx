@@ -5,6 +5,7 @@ import { ListCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { SavedPlace } from '@/db/savedPlaces';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRemovePlace } from '@/hooks/useRemovePlace';
@@ -21,7 +22,7 @@ interface SavedPlaceSheetProps {
 }
 
 /**
- * Renames a saved place, makes it primary or removes it. Every way of closing the sheet saves a
+ * Renames a saved place, makes it primary, sets its alerts or removes it. Every way of closing the sheet saves a
  * valid name; an invalid one keeps the sheet open until it is corrected or explicitly discarded.
  */
 export function SavedPlaceSheet({ savedPlace, onClose }: SavedPlaceSheetProps): ReactElement {
@@ -70,6 +71,12 @@ export function SavedPlaceSheet({ savedPlace, onClose }: SavedPlaceSheetProps): 
           subtitle={t('places.sheet.primaryHint')}
           leading={<Icon name={isPrimary ? 'star' : 'star-outline'} color="accent" />}
           onPress={isPrimary ? undefined : makePrimary}
+        />
+        <SwitchRow
+          title={t('alerts.place.switch')}
+          leading={<Icon name="notifications-outline" color="textSecondary" />}
+          value={savedPlace.alertsEnabled}
+          onValueChange={(alertsEnabled) => updatePlace(savedPlace.id, { alertsEnabled })}
         />
         <ListRow
           title={t('places.sheet.remove')}

@@ -4,6 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStorageStatus } from '@/hooks/useStorageStatus';
 import { useStores } from '@/hooks/useStores';
+import { useUserData } from '@/hooks/useUserData';
 
 export function FailedWriteNotice(): ReactElement | null {
   const { t } = useFormatter();
@@ -25,6 +26,7 @@ export function FailedWriteNotice(): ReactElement | null {
 export function StorageNotice(): ReactElement {
   const { t } = useFormatter();
   const { records } = useStores().storage;
+  const retryFailedReads = useUserData((state) => state.retryFailedReads);
   const status = useStorageStatus();
 
   return (
@@ -36,6 +38,7 @@ export function StorageNotice(): ReactElement {
           color="danger"
           title={t('places.storage.failedRead.title')}
           message={t('places.storage.failedRead.message')}
+          action={{ label: t('common.retry'), onPress: retryFailedReads }}
         />
       )}
       {status.corruptRecordCount > 0 && (

@@ -6,10 +6,14 @@ export interface Collection<Value> {
   /** The format version that this release writes. */
   version: number;
   schema: z.ZodType<Value>;
+  /** For each earlier format version, a schema that converts it to `Value`. */
+  migrations?: Record<number, z.ZodType<Value>>;
 }
 
 export type DecodedRecord<Value> =
-  { status: 'valid'; value: Value } | { status: 'corrupt' } | { status: 'newer' };
+  | { status: 'valid'; value: Value; isMigrated: boolean }
+  | { status: 'corrupt' }
+  | { status: 'newer' };
 
 const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown().optional() });
 
@@ -31,8 +35,12 @@ export function decodeRecord<Value>(
 ): DecodedRecord<Value> {
   const envelope = envelopeSchema.safeParse(parseJson(text));
   if (!envelope.success) return { status: 'corrupt' };
-  if (envelope.data.version > collection.version) return { status: 'newer' };
+  const { version, data } = envelope.data;
+  if (version > collection.version) return { status: 'newer' };
 
-  const record = collection.schema.safeParse(envelope.data.data);
-  return record.success ? { status: 'valid', value: record.data } : { status: 'corrupt' };
+  const migration = collection.migrations?.[version];
+  const record = (migration ?? collection.schema).safeParse(data);
+  return record.success
+    ? { status: 'valid', value: record.data, isMigrated: migration !== undefined }
+    : { status: 'corrupt' };
 }

@@ -85,7 +85,7 @@ describe('a corrupt record', () => {
       'damaged/preferences/a': CORRUPT_TEXT,
     });
 
-    await records.purgeCorruptRecords(preferences);
+    await records.purgeCorruptRecords();
 
     expect(await storage.getAllKeys()).toEqual(['notes/b', 'damaged/preferences/a']);
   });
@@ -103,7 +103,7 @@ describe('a record from a newer version', () => {
 
     await records.writeRecord(notes, 'a', 'replacement');
     await records.deleteRecord(notes, 'a');
-    await records.purgeCorruptRecords(preferences);
+    await records.purgeCorruptRecords();
 
     expect(await storage.getItem('notes/a')).toBe(NEWER_TEXT);
   });

@@ -13,9 +13,11 @@ function getRecordKey({ name }: { name: string }, id: string): string {
 export interface StorageStatus {
   /** Records that failed validation and that the user has not acknowledged. */
   corruptRecordCount: number;
+  /** Corrupt records and their backups, acknowledged or not. */
+  corruptCopyCount: number;
   /** Records that a later release wrote. They are never changed. */
   newerRecordCount: number;
-  /** Reads that the storage rejected. Those records are never changed. */
+  /** Reads that the storage rejected. Those records are not changed until a read succeeds. */
   failedReadCount: number;
   /** Records whose latest change is not stored yet. */
   failedWriteCount: number;
@@ -29,6 +31,7 @@ export class RecordStorage {
   /** Corrupt text that is still at its own key, with no backup yet. */
   private readonly corruptTexts = new Map<string, string>();
   private readonly unacknowledgedKeys = new Set<string>();
+  private readonly backupKeys = new Set<string>();
   private readonly newerKeys = new Set<string>();
   private readonly unreadableKeys = new Set<string>();
   /** The text that each key should hold; null for a deletion. */
@@ -43,6 +46,7 @@ export class RecordStorage {
   getStatus(): StorageStatus {
     return {
       corruptRecordCount: this.unacknowledgedKeys.size,
+      corruptCopyCount: this.corruptTexts.size + this.backupKeys.size,
       newerRecordCount: this.newerKeys.size,
       failedReadCount: this.unreadableKeys.size,
       failedWriteCount: this.failedWrites.size,
@@ -99,19 +103,15 @@ export class RecordStorage {
     });
   }
 
-  /** Deletes the corrupt records and backups of every collection except `keptCollection`. */
-  purgeCorruptRecords<Value>(keptCollection: Collection<Value>): Promise<void> {
-    const keptPrefix = getRecordKey(keptCollection, '');
+  /** Deletes every corrupt record and every backup. */
+  purgeCorruptRecords(): Promise<void> {
     return this.runInOrder(async () => {
       for (const key of [...this.corruptTexts.keys()]) {
-        if (key.startsWith(keptPrefix)) continue;
         this.corruptTexts.delete(key);
-        this.unacknowledgedKeys.delete(key);
-        await this.writeKey(key, null);
+        await this.writeKey(key, this.failedWrites.get(key) ?? null);
       }
-      for (const key of await this.listKeys(BACKUP_PREFIX)) {
-        if (!key.startsWith(BACKUP_PREFIX + keptPrefix)) await this.writeKey(key, null);
-      }
+      this.unacknowledgedKeys.clear();
+      for (const key of [...this.backupKeys]) await this.writeKey(key, null);
     });
   }
 
@@ -129,7 +129,10 @@ export class RecordStorage {
 
   private async listKeys(prefix: string): Promise<string[]> {
     try {
-      return (await this.storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+      const keys = await this.storage.getAllKeys();
+      this.unreadableKeys.delete(prefix);
+      for (const key of keys) if (key.startsWith(BACKUP_PREFIX)) this.backupKeys.add(key);
+      return keys.filter((key) => key.startsWith(prefix));
     } catch {
       this.unreadableKeys.add(prefix);
       return [];
@@ -137,14 +140,22 @@ export class RecordStorage {
   }
 
   private async readKey<Value>(collection: Collection<Value>, key: string): Promise<Value | null> {
-    const text = await this.storage.getItem(key).catch(() => {
-      this.unreadableKeys.add(key);
-      return null;
-    });
-    if (text === null) return null;
+    const text = await this.storage.getItem(key).catch(() => undefined);
+    if (text === undefined) this.unreadableKeys.add(key);
+    else this.unreadableKeys.delete(key);
+    if (typeof text !== 'string') return null;
 
     const record = decodeRecord(collection, text);
-    if (record.status === 'valid') return record.value;
+    if (record.status === 'valid') {
+      // A migration can load large data sets, so its result is stored. If this write fails, the
+      // next start repeats the migration.
+      if (record.isMigrated) {
+        await this.storage
+          .setItem(key, encodeRecord(collection, record.value))
+          .catch(() => undefined);
+      }
+      return record.value;
+    }
     if (record.status === 'newer') {
       this.newerKeys.add(key);
     } else {
@@ -158,9 +169,13 @@ export class RecordStorage {
     if (this.isKeyProtected(key)) return;
     try {
       const corruptText = this.corruptTexts.get(key);
-      if (corruptText !== undefined) await this.storage.setItem(BACKUP_PREFIX + key, corruptText);
+      if (corruptText !== undefined) {
+        await this.storage.setItem(BACKUP_PREFIX + key, corruptText);
+        this.backupKeys.add(BACKUP_PREFIX + key);
+      }
       await (text === null ? this.storage.removeItem(key) : this.storage.setItem(key, text));
       this.corruptTexts.delete(key);
+      this.backupKeys.delete(key);
       this.failedWrites.delete(key);
     } catch {
       this.failedWrites.set(key, text);

@@ -3,7 +3,7 @@ import type { ObserverLocation } from '@/db/observerLocation';
 import type { SavedPlace } from '@/db/savedPlaces';
 import type { AlertKind } from '@/db/settings';
 import type { UserData } from '@/db/userData';
-import { getPrimaryPlace } from '@/services/places/savedPlaceRules';
+import { countPlacesWithAlerts, getPrimaryPlace } from '@/services/places/savedPlaceRules';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import { findNextEclipse } from '@/services/verdict/eclipseSchedule';
 
@@ -72,16 +72,16 @@ function findCandidate(
 
 /** A user who has alerts for no place gets none from the guide either, except its reminder. */
 function selectGuideKinds(
-  { savedPlaces, settings }: UserData,
+  userData: UserData,
   nowMs: number,
   { guideTarget, reminderEclipseId }: SelectionOptions,
 ): AlertKind[] {
-  if (!guideTarget || !savedPlaces.some(({ alertsEnabled }) => alertsEnabled)) return [];
+  if (!guideTarget || countPlacesWithAlerts(userData) === 0) return [];
   const { eclipse, location, hasFilterReminder } = guideTarget;
   const needsEndAlert = !hasFilterReminder && reminderEclipseId !== eclipse.id;
   return listUpcomingKinds(eclipse, location, nowMs).filter(
     (kind) =>
-      settings.alertKinds.includes(kind) &&
+      userData.settings.alertKinds.includes(kind) &&
       (kind === 'totalityStart' || (kind === 'totalityEnd' && needsEndAlert)),
   );
 }

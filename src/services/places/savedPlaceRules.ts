@@ -19,3 +19,12 @@ export function findSavedPlace(savedPlaces: SavedPlace[], point: GeoPoint): Save
 export function getPrimaryPlace({ savedPlaces, settings }: UserData): SavedPlace | null {
   return savedPlaces.find(({ id }) => id === settings.primaryPlaceId) ?? savedPlaces[0] ?? null;
 }
+
+export function countPlacesWithAlerts({ savedPlaces }: Pick<UserData, 'savedPlaces'>): number {
+  return savedPlaces.filter(({ alertsEnabled }) => alertsEnabled).length;
+}
+
+/** The place to offer alerts for: the primary place while no place has alerts. */
+export function findAlertOfferPlace(userData: UserData): SavedPlace | null {
+  return countPlacesWithAlerts(userData) === 0 ? getPrimaryPlace(userData) : null;
+}

@@ -1,14 +1,14 @@
 import { createStore } from 'zustand';
 
 import { savedPlaceCollection } from '@/db/savedPlaces';
-import { SETTINGS_RECORD_ID, settingsCollection } from '@/db/settings';
-import type { UserData } from '@/db/userData';
+import { areSettingsUnusable } from '@/db/userData';
 import { inferAlertKinds, listUnstoredPlaces } from '@/services/alerts/alertRecovery';
 import type { GuideTarget } from '@/services/alerts/alertSelection';
 import { type AlertStatus, isPermissionMissing } from '@/services/alerts/alertStatus';
 import { precomputeAlerts } from '@/services/alerts/precomputeAlerts';
 import { reconcileAlerts } from '@/services/alerts/reconcileAlerts';
 import { createTestAlert } from '@/services/alerts/testAlert';
+import { countPlacesWithAlerts } from '@/services/places/savedPlaceRules';
 import { computeDistanceKm } from '@/utils/geodesy';
 
 import type { ReadableStore, StoreContext } from './storeContext';
@@ -26,10 +26,6 @@ export interface AlertsStore extends ReadableStore<AlertStatus | null> {
   sendTestAlert(): Promise<'sent' | 'denied' | 'failed'>;
   /** Reconciles unless `target` is equivalent to the previous one, so any tick may call it. */
   setGuideTarget(target: GuideTarget | null): void;
-}
-
-function countPlacesWithAlerts({ savedPlaces }: UserData): number {
-  return savedPlaces.filter(({ alertsEnabled }) => alertsEnabled).length;
 }
 
 function areTargetsEquivalent(first: GuideTarget | null, second: GuideTarget | null): boolean {
@@ -54,10 +50,10 @@ export function createAlertsStore(
 
   /** After a storage fault, the pending notifications are the only record of the user's choices. */
   async function recoverUserData(): Promise<void> {
-    const areSettingsUnusable = records.isRecordUnusable(settingsCollection, SETTINGS_RECORD_ID);
+    const hasDefaultSettings = areSettingsUnusable(records);
     const pendingAlerts = await scheduler.getPendingAlerts();
     listUnstoredPlaces(pendingAlerts).forEach(userData.getState().putPlace);
-    if (areSettingsUnusable && (await scheduler.getPermissionStatus()) === 'granted') {
+    if (hasDefaultSettings && (await scheduler.getPermissionStatus()) === 'granted') {
       const alertKinds = inferAlertKinds(userData.getState(), pendingAlerts, clock.getTimeMs());
       // Not written: the first-launch sheet's write replaces a corrupt record, after its backup.
       userData.setState(({ settings }) => ({ settings: { ...settings, alertKinds } }));

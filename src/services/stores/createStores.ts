@@ -2,10 +2,10 @@ import type { Services } from '@/services/services';
 
 import { type AlertsStore, createAlertsStore } from './alertsStore';
 import { type ClockStore, createClockStore } from './clockStore';
-import { monitorFailedWrites } from './failedWriteMonitor';
 import { createForecastStore, type ForecastStore } from './forecastStore';
 import { createFormatterStore, type FormatterStore } from './formatterStore';
 import { createPositionStore, type PositionStore } from './positionStore';
+import { monitorStorage } from './storageMonitor';
 import { createStorageStore, type StorageStore } from './storageStore';
 import type { StoreContext } from './storeContext';
 import { createToastStore, type ToastStore } from './toastStore';
@@ -43,7 +43,7 @@ export async function createStores(services: Services): Promise<Stores> {
   const toast = createToastStore(context);
   const alerts = createAlertsStore(context, { clock, formatter, storage, userData });
   const widget = createWidgetStore(context, { clock, formatter, storage, userData });
-  monitorFailedWrites(context, { formatter, storage, toast });
+  monitorStorage(context, { formatter, storage, toast, userData });
   monitorUsage(context, userData);
 
   return {

@@ -2,7 +2,6 @@ import type { StoreApi } from 'zustand';
 
 import type { ObserverLocation } from '@/db/observerLocation';
 import { type SavedPlace, savedPlaceCollection } from '@/db/savedPlaces';
-import { settingsCollection } from '@/db/settings';
 import type { RecordStorage } from '@/db/storage/recordStorage';
 import { sortSavedPlaces, type UserData } from '@/db/userData';
 import { truncateLabel } from '@/services/places/placeLabel';
@@ -75,7 +74,7 @@ export function createSavedPlaceActions(
       const { savedPlaces } = getState();
       setState({ savedPlaces: [] });
       for (const { id } of savedPlaces) void records.deleteRecord(savedPlaceCollection, id);
-      void records.purgeCorruptRecords(settingsCollection);
+      void records.purgeCorruptRecords();
     },
   };
 }

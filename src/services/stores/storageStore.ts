@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
+import { addTimeouts } from '@/db/storage/keyValueStorage';
 import { RecordStorage, type StorageStatus } from '@/db/storage/recordStorage';
 
 import type { ReadableStore, StoreContext } from './storeContext';
@@ -10,9 +11,9 @@ export interface StorageStore extends ReadableStore<StorageStatus> {
   records: RecordStorage;
 }
 
-/** Publishes the faults of the phone's storage, and retries failed writes on each foreground event. */
-export function createStorageStore({ services, addDisposer }: StoreContext): StorageStore {
-  const records = new RecordStorage(services.storage, publishStatus);
+/** Publishes the faults of the phone's storage. */
+export function createStorageStore({ services }: StoreContext): StorageStore {
+  const records = new RecordStorage(addTimeouts(services.storage), publishStatus);
   const { getState, setState, subscribe } = createStore(() => records.getStatus());
 
   function publishStatus(): void {
@@ -20,6 +21,5 @@ export function createStorageStore({ services, addDisposer }: StoreContext): Sto
     if (!shallow(status, getState())) setState(status);
   }
 
-  addDisposer(services.appLifecycle.subscribeToForeground(() => void records.retryFailedWrites()));
   return { getState, subscribe, records };
 }

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { type Settings, SETTINGS_RECORD_ID, settingsCollection } from '@/db/settings';
 import type { RecordStorage } from '@/db/storage/recordStorage';
-import { loadUserData, type UserData } from '@/db/userData';
+import { areSettingsUnusable, loadUserData, sortSavedPlaces, type UserData } from '@/db/userData';
 import type { Services } from '@/services/services';
 
 import { createSavedPlaceActions, type SavedPlaceActions } from './savedPlaceActions';
@@ -10,6 +10,8 @@ import { createSavedPlaceActions, type SavedPlaceActions } from './savedPlaceAct
 /** The user's data. Each action changes the state at once and queues its write. */
 export interface UserDataState extends UserData, SavedPlaceActions {
   updateSettings(changes: Partial<Settings>): void;
+  /** Loads the settings and places whose read failed. Changes to those settings are discarded. */
+  retryFailedReads(): Promise<void>;
 }
 
 export type UserDataStore = StoreApi<UserDataState>;
@@ -19,7 +21,9 @@ export async function loadUserDataStore(
   records: RecordStorage,
 ): Promise<UserDataStore> {
   const userData = await loadUserData(records, services.createId);
-  return createStore<UserDataState>((setState, getState) => ({
+  /** Every place that was ever in the state, so that a retry cannot restore a deleted one. */
+  const knownPlaceIds = new Set<string>();
+  const store = createStore<UserDataState>((setState, getState) => ({
     ...userData,
     ...createSavedPlaceActions(services, records, { getState, setState }),
     updateSettings(changes) {
@@ -27,5 +31,23 @@ export async function loadUserDataStore(
       setState({ settings });
       void records.writeRecord(settingsCollection, SETTINGS_RECORD_ID, settings);
     },
+    async retryFailedReads() {
+      if (records.getStatus().failedReadCount === 0) return;
+      const wereSettingsUnusable = areSettingsUnusable(records);
+      const stored = await loadUserData(records, services.createId);
+      const newPlaces = stored.savedPlaces.filter(({ id }) => !knownPlaceIds.has(id));
+      setState(({ settings, savedPlaces }) => ({
+        settings:
+          wereSettingsUnusable && !areSettingsUnusable(records) ? stored.settings : settings,
+        savedPlaces: sortSavedPlaces([...savedPlaces, ...newPlaces]),
+      }));
+    },
   }));
+
+  function recordPlaceIds({ savedPlaces }: UserData): void {
+    for (const { id } of savedPlaces) knownPlaceIds.add(id);
+  }
+  recordPlaceIds(userData);
+  store.subscribe(recordPlaceIds);
+  return store;
 }

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useStorageStatus } from '@/hooks/useStorageStatus';
 import { useUserData } from '@/hooks/useUserData';
 
 import { DeleteAllPlacesSheet } from './DeleteAllPlacesSheet';
@@ -20,6 +21,8 @@ import { DisplaySection } from './DisplaySection';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useFormatter();
   const savedPlaceCount = useUserData((state) => state.savedPlaces.length);
+  const { corruptCopyCount } = useStorageStatus();
+  const hasDeletableData = savedPlaceCount > 0 || corruptCopyCount > 0;
   const [openSheet, setOpenSheet] = useState<'safety' | 'deleteAll' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const chevron = <Icon name="chevron-forward" size={18} color="textSecondary" />;
@@ -50,9 +53,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           <UsageReportSwitch />
           <ListRow
             title={t('settings.deleteAll.title')}
-            titleColor="danger"
+            titleColor={hasDeletableData ? 'danger' : 'textSecondary'}
             subtitle={t('settings.deleteAll.savedCount', { count: savedPlaceCount })}
-            onPress={() => setOpenSheet('deleteAll')}
+            onPress={hasDeletableData ? () => setOpenSheet('deleteAll') : undefined}
           />
         </ListCard>
       </Section>

@@ -16,6 +16,7 @@ export const alerts = {
   settingsNote: 'Turn alerts on or off for each place on its own screen. They need no signal.',
   place: {
     switch: 'Alerts for this place',
+    isOn: 'Alerts on',
     unsaved: 'Saves this place too',
     off: 'They need no signal',
     scheduled_one: '{{count}} alert scheduled',
@@ -32,6 +33,10 @@ export const alerts = {
       allElapsed: 'No alerts left for this eclipse',
       noEclipse: 'No eclipse ahead is visible from here',
     },
+  },
+  none: {
+    title: 'No place has alerts',
+    offer: 'Turn them on for {{place}}',
   },
   test: {
     send: 'Send a test alert',

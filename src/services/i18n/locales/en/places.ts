@@ -3,6 +3,8 @@ export const places = {
   edit: 'Edit saved place',
   saved: 'Saved to your places. Go back to add\u00A0another.',
   removed: 'Removed {{label}}',
+  removedLastAlerts: 'Removed {{label}}. No place has alerts now.',
+  editNamed: 'Rename or remove {{label}}',
   undo: 'Undo',
   limitReached: 'You can save up to {{limit}} places. Remove one to make room.',
   sheet: {
@@ -27,8 +29,7 @@ export const places = {
     },
     failedRead: {
       title: 'Some saved data could not be loaded',
-      message:
-        'It has been left as it was. Close Umbrario and open it again. Until then, some changes may not be kept.',
+      message: 'It has been left as it was. Until it loads, some changes may not be kept.',
     },
     newerVersion: {
       title: 'Some data needs a newer Umbrario',

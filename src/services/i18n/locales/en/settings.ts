@@ -23,7 +23,7 @@ export const settings = {
     savedCount_other: '{{count}} places saved',
     question: 'Delete all places?',
     message_zero:
-      'You have no saved places. This deletes any copies of damaged places left on this phone.',
+      'You have no saved places. This deletes the copies of damaged data left on this phone.',
     message_one:
       'Your saved place will be deleted from this phone, with its alerts and forecast. This cannot be undone.',
     message_other:

@@ -19,6 +19,7 @@ export const alerts: typeof english = {
   settingsNote: 'Los avisos de cada lugar se activan en su pantalla. No necesitan conexión.',
   place: {
     switch: 'Avisos de este lugar',
+    isOn: 'Avisos activados',
     unsaved: 'Se guardará el lugar',
     off: 'No necesitan conexión',
     scheduled_one: '{{count}} aviso programado',
@@ -35,6 +36,10 @@ export const alerts: typeof english = {
       allElapsed: 'No quedan avisos de este eclipse',
       noEclipse: 'Ningún eclipse futuro se verá desde aquí',
     },
+  },
+  none: {
+    title: 'Ningún lugar tiene avisos',
+    offer: 'Activarlos para {{place}}',
   },
   test: {
     send: 'Enviar un aviso de prueba',

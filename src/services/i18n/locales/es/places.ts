@@ -5,6 +5,8 @@ export const places: typeof english = {
   edit: 'Editar lugar guardado',
   saved: 'Guardado en tus lugares. Vuelve atrás para\u00A0añadir\u00A0otro.',
   removed: 'Has quitado {{label}}',
+  removedLastAlerts: 'Has quitado {{label}}. Ya no hay ningún lugar con avisos.',
+  editNamed: 'Renombrar o quitar {{label}}',
   undo: 'Deshacer',
   limitReached: 'Puedes guardar hasta {{limit}} lugares. Quita alguno para hacer sitio.',
   sheet: {
@@ -30,7 +32,7 @@ export const places: typeof english = {
     failedRead: {
       title: 'No se han podido cargar algunos datos',
       message:
-        'Siguen como estaban. Cierra Umbrario y vuelve a abrirlo. Hasta entonces, puede que algunos cambios no se conserven.',
+        'Siguen como estaban. Hasta que se carguen, puede que algunos cambios no se conserven.',
     },
     newerVersion: {
       title: 'Hay datos de una versión más reciente',

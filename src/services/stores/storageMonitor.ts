@@ -2,13 +2,19 @@ import type { FormatterStore } from './formatterStore';
 import type { StorageStore } from './storageStore';
 import type { StoreContext } from './storeContext';
 import type { ToastStore } from './toastStore';
+import type { UserDataStore } from './userDataStore';
 
-/** Shows a toast with a retry action for each failed write. */
-export function monitorFailedWrites(
-  { addDisposer }: StoreContext,
-  stores: { formatter: FormatterStore; storage: StorageStore; toast: ToastStore },
+/** Shows a toast for each failed write, and retries failed reads and writes on each foreground event. */
+export function monitorStorage(
+  { services, addDisposer }: StoreContext,
+  stores: {
+    formatter: FormatterStore;
+    storage: StorageStore;
+    toast: ToastStore;
+    userData: UserDataStore;
+  },
 ): void {
-  const { formatter, storage, toast } = stores;
+  const { formatter, storage, toast, userData } = stores;
   let reportedErrorCount = 0;
 
   function reportWriteError(): void {
@@ -22,5 +28,11 @@ export function monitorFailedWrites(
     });
   }
 
+  function retryFailedOperations(): void {
+    void storage.records.retryFailedWrites();
+    void userData.getState().retryFailedReads();
+  }
+
   addDisposer(storage.subscribe(reportWriteError));
+  addDisposer(services.appLifecycle.subscribeToForeground(retryFailedOperations));
 }
