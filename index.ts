@@ -35,6 +35,7 @@ const services: Services = {
   deviceLocale: expoDeviceLocale,
   forecastClient: createOpenMeteoClient({
     baseUrl: process.env.EXPO_PUBLIC_OPEN_METEO_BASE_URL,
+    archiveBaseUrl: process.env.EXPO_PUBLIC_OPEN_METEO_ARCHIVE_BASE_URL,
     apiKey: process.env.EXPO_PUBLIC_OPEN_METEO_API_KEY,
   }),
   haptics: expoHaptics,

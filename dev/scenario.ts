@@ -23,8 +23,8 @@ export interface Scenario {
   promptAnswer: 'granted' | 'denied';
   hasExactAlarmPermission: boolean;
   notificationSound: SoundStatus;
-  /** `timeout` never answers a request; `error` refuses it. */
-  connectivity: 'online' | 'offline' | 'timeout' | 'error';
+  /** `timeout` never answers a request; `error` refuses it; `rateLimited` answers status 429. */
+  connectivity: 'online' | 'offline' | 'timeout' | 'error' | 'rateLimited';
   magnetometer: 'calibrated' | 'disturbed' | 'missing';
   /** Where the phone points, clockwise from magnetic north. */
   headingDeg: number;

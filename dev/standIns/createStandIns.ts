@@ -45,7 +45,7 @@ export function createStandIns(
       getLanguageCodes: () => [scenario.getState().languageCode],
       getTimeZone: () => scenario.getState().timeZone,
     },
-    forecastClient: createFakeForecastClient(scenario),
+    forecastClient: createFakeForecastClient(scenario, clock),
     haptics: createFakeHaptics(),
     headingProvider: createFakeHeadingProvider(scenario),
     linking: createFakeLinking(),

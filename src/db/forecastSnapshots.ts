@@ -5,6 +5,11 @@ import type { Collection } from './storage/recordCodec';
 /** Null where the weather model has no value. */
 export const cloudPercentSchema = z.number().min(0).max(100).nullable();
 
+export const lastRequestSchema = z.object({
+  timeMs: z.number(),
+  outcome: z.enum(['success', 'offline', 'timeout', 'rateLimited', 'refused', 'malformed']),
+});
+
 const forecastHourSchema = z.object({
   timeMs: z.number(),
   totalPercent: cloudPercentSchema,
@@ -17,10 +22,7 @@ const forecastRecordSchema = z.object({
   /** `RoundedPoint.key`, which is also the record's id. */
   pointKey: z.string(),
   eclipseId: z.string(),
-  lastRequest: z.object({
-    timeMs: z.number(),
-    outcome: z.enum(['success', 'offline', 'timeout', 'refused', 'malformed']),
-  }),
+  lastRequest: lastRequestSchema,
   /** The last valid response, which a failed request never replaces. */
   snapshot: z.object({ fetchedAtMs: z.number(), hours: z.array(forecastHourSchema) }).nullable(),
 });
@@ -32,7 +34,9 @@ export type ForecastRecord = z.infer<typeof forecastRecordSchema>;
 
 export type ForecastSnapshot = NonNullable<ForecastRecord['snapshot']>;
 
-export type RequestOutcome = ForecastRecord['lastRequest']['outcome'];
+export type LastRequest = z.infer<typeof lastRequestSchema>;
+
+export type RequestOutcome = LastRequest['outcome'];
 
 export const forecastCollection: Collection<ForecastRecord> = {
   name: 'forecasts',

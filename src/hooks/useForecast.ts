@@ -28,17 +28,21 @@ export function useForecast(eclipse: Eclipse, location: ObserverLocation): Forec
   const { forecast } = useStores();
   const nowMs = useCurrentTimeMs(MS_PER_MINUTE);
   const pointKey = new RoundedPoint(location).key;
-  const record = useFocusedStore(forecast, (state) =>
+  const record = useFocusedStore(forecast.forecasts, (state) =>
     selectForecastRecord(state, eclipse, location),
   );
-  const isFetching = useFocusedStore(forecast, (state) => state.fetchingPointKey === pointKey);
+  const isFetching = useFocusedStore(forecast.forecasts, (state) =>
+    state.fetchingIds.includes(pointKey),
+  );
 
-  useFocusEffect(() => forecast.watchForecast(eclipse, location));
+  useFocusEffect(() => forecast.watchForecasts(eclipse, [location]));
 
   return {
     state: getForecastState(getCircumstances(eclipse, location), record, nowMs),
     isFetching,
-    retryRequest: () => forecast.retryForecast(eclipse, location),
+    retryRequest() {
+      if (!isFetching) forecast.retryForecasts(eclipse, [location]);
+    },
   };
 }
 
@@ -46,7 +50,7 @@ export function useForecast(eclipse: Eclipse, location: ObserverLocation): Forec
 export function useHasSavedCloudCover(eclipse: Eclipse): boolean {
   const savedPlaces = useUserData((state) => state.savedPlaces);
   const nowMs = useCurrentTimeMs(MS_PER_MINUTE);
-  return useFocusedStore(useStores().forecast, (storeState) =>
+  return useFocusedStore(useStores().forecast.forecasts, (storeState) =>
     savedPlaces.some(({ location }) => {
       const record = selectForecastRecord(storeState, eclipse, location);
       if (!record) return false;

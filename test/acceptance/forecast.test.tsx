@@ -14,7 +14,7 @@ test('acceptance check 8: five days before, hourly cloud loads for coordinates w
   await pressButton('Forecast');
 
   expect(screen.getAllByLabelText(/^Total cloud at \d\d:00: \d+%$/)).toHaveLength(7);
-  expect(forecastClient.requests.map(({ point }) => point.queryParameters)).toEqual([
+  expect(forecastClient.requests[0].points.map((point) => point.queryParameters)).toEqual([
     { latitude: '36.5', longitude: '-6.3' },
   ]);
 });

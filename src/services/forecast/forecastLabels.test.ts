@@ -7,8 +7,9 @@ test.each([
   [MS_PER_MINUTE - 1, 'Updated just now'],
   [MS_PER_HOUR - 1, 'Updated 59 min ago'],
   [MS_PER_HOUR, 'Updated 1 h ago'],
-  [MS_PER_DAY, 'Updated 1 day ago'],
-  [3 * MS_PER_DAY, 'Updated 3 days ago'],
+  [47 * MS_PER_HOUR, 'Updated 47 h ago'],
+  [2 * MS_PER_DAY, 'Updated 2 days ago'],
+  [71 * MS_PER_HOUR, 'Updated 3 days ago'],
   [null, 'Updated before the clock was changed'],
 ])('an age of %s ms reads "%s"', (ageMs, expectedText) => {
   expect(formatSnapshotAge(new Formatter('en', true), ageMs)).toBe(expectedText);

@@ -2,7 +2,7 @@ import type { Formatter } from '@/services/i18n/formatter';
 import type { CentralPhase, VisibleEclipse } from '@/services/verdict/types';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
 
-import type { RequestFailure } from './forecastState';
+import type { RequestFailure } from './requestLimit';
 
 /** Stands for a missing value, which is never shown as 0. */
 export const MISSING_VALUE_MARK = '–';
@@ -28,8 +28,8 @@ export function formatSnapshotAge({ t }: Formatter, ageMs: number | null): strin
   const countUnits = (unitMs: number): { count: number } => ({ count: Math.floor(ageMs / unitMs) });
   if (ageMs < MS_PER_MINUTE) return t('forecast.age.now');
   if (ageMs < MS_PER_HOUR) return t('forecast.age.minutes', countUnits(MS_PER_MINUTE));
-  if (ageMs < MS_PER_DAY) return t('forecast.age.hours', countUnits(MS_PER_HOUR));
-  return t('forecast.age.days', countUnits(MS_PER_DAY));
+  if (ageMs < 2 * MS_PER_DAY) return t('forecast.age.hours', countUnits(MS_PER_HOUR));
+  return t('forecast.age.days', { count: Math.round(ageMs / MS_PER_DAY) });
 }
 
 /** "The weather service is not available. Next try in 30 min." */

@@ -1,16 +1,9 @@
 import type { ForecastRecord } from '@/db/forecastSnapshots';
-import type { ForecastFailure } from '@/services/adapters/forecastClient';
 import type { Circumstances, VisibleEclipse } from '@/services/verdict/types';
 
 import { type ForecastSummary, summarizeForecast } from './forecastSummary';
 import { type ForecastWindow, getForecastWindow } from './forecastWindow';
-import { getRequestDelayMs } from './requestLimit';
-
-export interface RequestFailure {
-  reason: ForecastFailure;
-  /** 0 when the user may try again now. */
-  retryDelayMs: number;
-}
+import { getRequestFailure, type RequestFailure } from './requestLimit';
 
 export interface ReadyForecast {
   status: 'ready';
@@ -26,12 +19,6 @@ export type ForecastState =
   | { status: 'failed'; failure: RequestFailure }
   | ReadyForecast;
 
-function getFailure(record: ForecastRecord, nowMs: number): RequestFailure | null {
-  const { outcome } = record.lastRequest;
-  if (outcome === 'success') return null;
-  return { reason: outcome, retryDelayMs: getRequestDelayMs(record, 'manual', nowMs) };
-}
-
 /** What to show for one location, given the record of its rounded point. */
 export function getForecastState(
   circumstances: Circumstances,
@@ -41,7 +28,7 @@ export function getForecastState(
   const forecastWindow = getForecastWindow(circumstances, nowMs);
   if (forecastWindow.status !== 'open') return forecastWindow;
 
-  const failure = record && getFailure(record, nowMs);
+  const failure = getRequestFailure(record, nowMs);
   if (!record?.snapshot) return failure ? { status: 'failed', failure } : { status: 'loading' };
 
   const { visible } = forecastWindow;

@@ -46,7 +46,7 @@ test('the requested hours contain the chart of every location that sees the ecli
     fc.property(fc.constantFrom(...getEclipses()), coordinatesArbitrary, (eclipse, coordinates) => {
       const { visible } = getCircumstances(eclipse, { ...CADIZ, ...coordinates });
       if (!visible) return fc.pre(false);
-      const { firstHourMs, lastHourMs } = buildForecastRequest(eclipse, coordinates);
+      const { firstHourMs, lastHourMs } = buildForecastRequest(eclipse, [coordinates]);
       const { hours } = summarizeForecast({ fetchedAtMs: 0, hours: [] }, visible, 0);
       expect(hours.filter(({ timeMs }) => timeMs < firstHourMs || timeMs > lastHourMs)).toEqual([]);
     }),

@@ -38,10 +38,10 @@ export function roundToHourMs(timeMs: number): number {
  * The hours span the eclipse anywhere on Earth. They therefore disclose nothing about the exact
  * position, and one response serves every location that rounds to the same point.
  */
-export function buildForecastRequest(eclipse: Eclipse, location: GeoPoint): ForecastRequest {
+export function buildForecastRequest(eclipse: Eclipse, locations: GeoPoint[]): ForecastRequest {
   const marginMs = CHART_MARGIN_HOURS * MS_PER_HOUR;
   return {
-    point: new RoundedPoint(location),
+    points: locations.map((location) => new RoundedPoint(location)),
     firstHourMs: roundToHourMs(eclipse.firstContactMs) - marginMs,
     lastHourMs: roundToHourMs(eclipse.lastContactMs) + marginMs,
   };

@@ -16,19 +16,19 @@ const CADIZ_STORAGE_KEY = 'forecasts/36.5,-6.3';
 
 /** Runs one automatic refresh to its end. */
 async function refreshForecast({ store }: Fixture, location = CADIZ) {
-  const stopWatching = store.watchForecast(ECLIPSE, location);
+  const stopWatching = store.watchForecasts(ECLIPSE, [location]);
   await jest.advanceTimersByTimeAsync(0);
   stopWatching();
   await jest.runAllTimersAsync();
 }
 
 async function retryForecast({ store }: Fixture) {
-  store.retryForecast(ECLIPSE, CADIZ);
+  store.retryForecasts(ECLIPSE, [CADIZ]);
   await jest.runAllTimersAsync();
 }
 
 function getRecord({ store }: Fixture, eclipse = ECLIPSE) {
-  return selectForecastRecord(store.getState(), eclipse, CADIZ);
+  return selectForecastRecord(store.forecasts.getState(), eclipse, CADIZ);
 }
 
 function shiftClock(durationMs: number) {
@@ -44,8 +44,10 @@ describe('the request limit', () => {
     ['online', 'automatic', 30 * MS_PER_MINUTE - 1, 1],
     ['online', 'automatic', 30 * MS_PER_MINUTE, 2],
     ['online', 'manual', 29 * MS_PER_MINUTE, 1],
-    ['error', 'manual', 29 * MS_PER_MINUTE, 1],
-    ['error', 'automatic', 30 * MS_PER_MINUTE, 2],
+    ['rateLimited', 'manual', 29 * MS_PER_MINUTE, 1],
+    ['rateLimited', 'automatic', 30 * MS_PER_MINUTE, 2],
+    ['error', 'manual', 0, 2],
+    ['error', 'automatic', 4 * MS_PER_MINUTE, 1],
     ['offline', 'automatic', 0, 2],
     ['timeout', 'manual', 0, 2],
     ['timeout', 'automatic', 4 * MS_PER_MINUTE, 1],
@@ -68,7 +70,7 @@ describe('the request limit', () => {
     expect(fixture.client.requests).toHaveLength(1);
   });
 
-  test.each(['online', 'error'] as const)(
+  test.each(['online', 'rateLimited'] as const)(
     'holds across a restart for a saved place with connectivity %s',
     async (connectivity) => {
       const fixture = await createForecastFixture([CADIZ]);
@@ -118,7 +120,7 @@ describe('a watch', () => {
 
   test('refetches once in 59 minutes', async () => {
     const { store, client } = await createForecastFixture();
-    store.watchForecast(ECLIPSE, CADIZ);
+    store.watchForecasts(ECLIPSE, [CADIZ]);
     await jest.advanceTimersByTimeAsync(59 * MS_PER_MINUTE);
     expect(client.requests).toHaveLength(2);
   });
@@ -126,9 +128,9 @@ describe('a watch', () => {
   test('starts its request only when the previous one has ended', async () => {
     const { store, client, scenario } = await createForecastFixture();
     scenario.setState({ connectivity: 'timeout' });
-    store.watchForecast(ECLIPSE, CADIZ);
+    store.watchForecasts(ECLIPSE, [CADIZ]);
     await jest.advanceTimersByTimeAsync(0);
-    store.watchForecast(ECLIPSE, TARIFA);
+    store.watchForecasts(ECLIPSE, [TARIFA]);
 
     await jest.advanceTimersByTimeAsync(9999);
     expect(client.requests).toHaveLength(1);
@@ -138,7 +140,7 @@ describe('a watch', () => {
 
   test('cancels its queued request when it ends', async () => {
     const { store, client } = await createForecastFixture();
-    store.watchForecast(ECLIPSE, CADIZ)();
+    store.watchForecasts(ECLIPSE, [CADIZ])();
     await jest.runAllTimersAsync();
     expect(client.requests).toEqual([]);
   });
@@ -209,7 +211,7 @@ describe('snapshots', () => {
   test('a response that arrives after its place was deleted is not stored', async () => {
     const fixture = await createForecastFixture([CADIZ]);
     fixture.scenario.setState({ connectivity: 'timeout' });
-    fixture.store.retryForecast(ECLIPSE, CADIZ);
+    fixture.store.retryForecasts(ECLIPSE, [CADIZ]);
     await jest.advanceTimersByTimeAsync(1);
     fixture.userData.getState().deletePlace('place-0');
     await jest.runAllTimersAsync();
@@ -222,5 +224,53 @@ describe('snapshots', () => {
     });
     await refreshForecast(fixture);
     expect(getRecord(fixture)?.lastRequest.outcome).toBe('success');
+  });
+});
+
+describe('several locations', () => {
+  test('share one request, with each rounded point once', async () => {
+    const { store, client } = await createForecastFixture();
+    store.retryForecasts(ECLIPSE, [CADIZ, NEAR_CADIZ, TARIFA]);
+    await jest.runAllTimersAsync();
+    expect(client.requests.map(({ points }) => points.map(({ key }) => key))).toEqual([
+      ['36.5,-6.3', '36.0,-5.6'],
+    ]);
+  });
+
+  test('omit a point whose forecast is fresh', async () => {
+    const fixture = await createForecastFixture();
+    await refreshForecast(fixture);
+    fixture.store.retryForecasts(ECLIPSE, [CADIZ, TARIFA]);
+    await jest.runAllTimersAsync();
+    expect(fixture.client.requests[1].points.map(({ key }) => key)).toEqual(['36.0,-5.6']);
+  });
+
+  test('each get the hours of their own point', async () => {
+    const fixture = await createForecastFixture();
+    fixture.store.retryForecasts(ECLIPSE, [TARIFA, CADIZ]);
+    await jest.runAllTimersAsync();
+    expect(getRecord(fixture)?.snapshot?.hours).toContainEqual(
+      expect.objectContaining({ timeMs: Date.parse('2027-08-02T09:00Z'), totalPercent: 14 }),
+    );
+  });
+});
+
+describe('the clock sample', () => {
+  test('holds the error of a clock that is 10 s fast', async () => {
+    const fixture = await createForecastFixture();
+    fixture.scenario.setState({ clockErrorS: 10 });
+    await refreshForecast(fixture);
+    expect(fixture.store.getState().clockSample).toEqual({
+      errorMs: 10_000,
+      uncertaintyMs: 1000,
+      measuredAtMs: Date.parse('2027-07-28T10:00:00Z'),
+    });
+  });
+
+  test('is absent without a response', async () => {
+    const fixture = await createForecastFixture();
+    fixture.scenario.setState({ connectivity: 'offline' });
+    await refreshForecast(fixture);
+    expect(fixture.store.getState().clockSample).toBeNull();
   });
 });

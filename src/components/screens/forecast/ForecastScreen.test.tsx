@@ -100,9 +100,9 @@ test('after a timeout the user can try again at once', async () => {
   expect(screen.getByText('Mostly clear')).toBeOnTheScreen();
 });
 
-test('a refusal says when the next try is instead of offering one', async () => {
-  await renderForecast({ connectivity: 'error' });
-  expect(screen.getByText(/not available\. Next try in 30 min\./)).toBeOnTheScreen();
+test('status 429 says when the next try is instead of offering one', async () => {
+  await renderForecast({ connectivity: 'rateLimited' });
+  expect(screen.getByText(/is busy\. Next try in 30 min\./)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
 });
 

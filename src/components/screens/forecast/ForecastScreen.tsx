@@ -9,7 +9,7 @@ import { useForecast } from '@/hooks/useForecast';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocationTitle } from '@/hooks/useLocationTitle';
 import { formatFailure } from '@/services/forecast/forecastLabels';
-import type { RequestFailure } from '@/services/forecast/forecastState';
+import type { RequestFailure } from '@/services/forecast/requestLimit';
 import { formatTitleWithDate } from '@/services/i18n/labels';
 import type { Action } from '@/services/stores/toastStore';
 import { getCircumstances } from '@/services/verdict/circumstances';
