@@ -20,7 +20,7 @@ export function listPolygons(geometry: Polygon | MultiPolygon): Position[][][] {
   return geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
 }
 
-export function intersectsBounds(first: GeoBounds, second: GeoBounds): boolean {
+function intersectsBounds(first: GeoBounds, second: GeoBounds): boolean {
   return (
     first.west <= second.east &&
     first.east >= second.west &&

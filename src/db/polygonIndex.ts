@@ -38,7 +38,7 @@ interface QueryPoint {
 }
 
 /** Returns the id of the grid cell that holds `point`, or null outside the grid. */
-export function findCellId(grid: PolygonIndex['grid'], point: GeoPoint): number | null {
+function findCellId(grid: PolygonIndex['grid'], point: GeoPoint): number | null {
   const column = Math.floor((point.longitude - grid.west) / grid.cellSizeDeg);
   const row = Math.floor((point.latitude - grid.south) / grid.cellSizeDeg);
   const isInside = column >= 0 && column < grid.columnCount && row >= 0 && row < grid.rowCount;
@@ -117,15 +117,6 @@ function findCandidateIds(index: PolygonIndex, point: GeoPoint, marginKm: number
       y >= readColumn(south, polygonId) - yMargin &&
       y <= readColumn(north, polygonId) + yMargin,
   );
-}
-
-/** Returns the label of a polygon that contains `point`, or null. */
-export function findContainingLabel(index: PolygonIndex, point: GeoPoint): number | null {
-  const queryPoint = createQueryPoint(point);
-  const polygonId = findCandidateIds(index, point, 0).find((id) =>
-    containsQueryPoint(index, id, queryPoint),
-  );
-  return polygonId === undefined ? null : readColumn(index.labels, polygonId);
 }
 
 /** Returns the polygons within `maxDistanceKm` of `point`, nearest first. */

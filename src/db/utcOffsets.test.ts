@@ -1,5 +1,6 @@
+import timeZoneGrid from '../../data/generated/timeZones.json';
+
 import { loadGazetteer } from './gazetteer';
-import { findTerritorialTimeZone, getNauticalTimeZone } from './timeZones';
 import { getUtcOffsetMinutes } from './utcOffsets';
 
 const AUGUST_2027_MS = Date.UTC(2027, 7, 2);
@@ -27,15 +28,16 @@ test('an unknown zone is named in the error', () => {
   expect(() => getUtcOffsetMinutes('Europe/Atlantis', AUGUST_2027_MS)).toThrow('Europe/Atlantis');
 });
 
-test('every zone of the gazetteer and of a world grid has an offset', () => {
-  const timeZones = new Set(loadGazetteer().regions.map(([, timeZone]) => timeZone));
-  for (let latitude = -90; latitude <= 90; latitude++) {
-    for (let longitude = -180; longitude <= 180; longitude++) {
-      timeZones.add(
-        findTerritorialTimeZone({ latitude, longitude }) ?? getNauticalTimeZone(longitude),
-      );
-    }
-  }
+test('every zone of the gazetteer, of the zone grid and of the sea has an offset', () => {
+  const nauticalZones = Array.from({ length: 12 }, (_, index) => [
+    `Etc/GMT+${index + 1}`,
+    `Etc/GMT-${index + 1}`,
+  ]);
+  const timeZones = new Set([
+    ...loadGazetteer().regions.map(([, timeZone]) => timeZone),
+    ...timeZoneGrid.timeZones,
+    ...nauticalZones.flat(),
+  ]);
   for (const timeZone of timeZones) {
     expect(Math.abs(getUtcOffsetMinutes(timeZone, AUGUST_2027_MS))).toBeLessThanOrEqual(14 * 60);
   }

@@ -1,7 +1,7 @@
 import { findNearestPlace, getPlace, type NearestPlace, type Place } from '@/db/gazetteer';
 import { findNearbyMunicipalities, getMunicipalityName } from '@/db/municipalities';
 import type { ObserverLocation } from '@/db/observerLocation';
-import { findTerritorialTimeZone, getNauticalTimeZone } from '@/db/timeZones';
+import { findTimeZone } from '@/db/timeZones';
 import type { GeoPoint } from '@/utils/geodesy';
 
 export interface FixDetails {
@@ -11,7 +11,6 @@ export interface FixDetails {
 
 const TITLE_RADIUS_KM = 50;
 const ELEVATION_RADIUS_KM = 10;
-const OFFSHORE_TIME_ZONE_RADIUS_KM = 300;
 
 /** The municipality polygons omit some seafronts, and their borders are off by up to 800 m. */
 const MUNICIPALITY_MARGIN_KM = 1;
@@ -41,14 +40,6 @@ function resolveElevation(
   elevationSource: 'fix' | 'gazetteer',
 ): Elevation {
   return elevationM === null ? estimateElevation(point) : { elevationM, elevationSource };
-}
-
-function resolveTimeZone(point: GeoPoint): string {
-  return (
-    findTerritorialTimeZone(point) ??
-    findNearestPlace(point, OFFSHORE_TIME_ZONE_RADIUS_KM)?.place.timeZone ??
-    getNauticalTimeZone(point.longitude)
-  );
 }
 
 function findMunicipalityCode(point: GeoPoint, nearestTown: NearestPlace | null): string | null {
@@ -92,7 +83,7 @@ export function resolveCoordinates(point: GeoPoint, fix?: FixDetails): ObserverL
     throw new RangeError(`point is out of range: latitude ${latitude}, longitude ${longitude}`);
   }
   const nearestTown = findNearestPlace(point, TITLE_RADIUS_KM, (row) => !row.isDistrict);
-  const timeZone = resolveTimeZone(point);
+  const timeZone = findTimeZone(point);
   // Zone borders are far more precise than municipal ones, so the zone decides what is Spain.
   const isInSpain = SPANISH_TIME_ZONES.includes(timeZone);
   return {
