@@ -66,3 +66,19 @@ test('no report is sent after reports are disabled on the sheet, also after a re
 
   expect(app.telemetry.deliveredReports).toEqual([]);
 });
+
+test('a tap outside the sheet does not accept it', async () => {
+  await renderFirstLaunch();
+
+  fireEvent.press(screen.getByTestId('sheetBackdrop'));
+
+  expect(screen.getByText('Welcome to Umbrario')).toBeOnTheScreen();
+});
+
+test('the Android back button does not accept the sheet', async () => {
+  await renderFirstLaunch();
+
+  fireEvent(screen.getByText('Welcome to Umbrario'), 'requestClose');
+
+  expect(screen.getByText('Welcome to Umbrario')).toBeOnTheScreen();
+});

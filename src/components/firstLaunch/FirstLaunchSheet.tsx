@@ -5,7 +5,7 @@ import { useUserData } from '@/hooks/useUserData';
 
 import { SafetyRulesSheet } from './SafetyRulesSheet';
 
-/** Opens at every start until the user has closed it once. */
+/** Opens at every start until the user has acknowledged it, which also starts usage reports. */
 export function FirstLaunchSheet(): ReactElement | null {
   const { t } = useFormatter();
   const isCompleted = useUserData((state) => state.settings.hasCompletedFirstLaunch);
@@ -14,6 +14,7 @@ export function FirstLaunchSheet(): ReactElement | null {
   return (
     <SafetyRulesSheet
       title={t('safety.welcomeTitle')}
+      isDismissible={false}
       onClose={() => updateSettings({ hasCompletedFirstLaunch: true })}
     />
   );

@@ -22,23 +22,31 @@ const RULES = [
   { key: 'children', icon: 'people-outline' },
 ] as const satisfies { key: string; icon: IconName }[];
 
-/** Relative to the window height, so that the drawing shrinks on a small screen. */
+/** A shorter window omits the drawing, so that more of the rules are in the first view. */
+const MIN_DRAWING_WINDOW_HEIGHT = 700;
 const DRAWING_HEIGHT_FRACTION = 0.135;
 
 interface SafetyRulesSheetProps {
   title: string;
+  /** False leaves the acknowledge button as the only way to close the sheet. */
+  isDismissible?: boolean;
   onClose(): void;
 }
 
 /** The usage-report switch is in the fixed footer, so that it is seen without scrolling. */
-export function SafetyRulesSheet({ title, onClose }: SafetyRulesSheetProps): ReactElement {
+export function SafetyRulesSheet({
+  title,
+  isDismissible = true,
+  onClose,
+}: SafetyRulesSheetProps): ReactElement {
   const { t } = useFormatter();
   const { colors } = useTheme();
   const { height: windowHeight } = useWindowDimensions();
   return (
     <Sheet
       title={title}
-      onClose={onClose}
+      onClose={isDismissible ? onClose : undefined}
+      overflowLabel={t('safety.moreRules')}
       footer={
         <>
           <Card>
@@ -50,9 +58,11 @@ export function SafetyRulesSheet({ title, onClose }: SafetyRulesSheetProps): Rea
         </>
       }
     >
-      <Card style={styles.sky}>
-        <EclipseGlassesDrawing height={windowHeight * DRAWING_HEIGHT_FRACTION} />
-      </Card>
+      {windowHeight >= MIN_DRAWING_WINDOW_HEIGHT && (
+        <Card style={styles.sky}>
+          <EclipseGlassesDrawing height={windowHeight * DRAWING_HEIGHT_FRACTION} />
+        </Card>
+      )}
       <AppText color="textSecondary">{t('safety.intro')}</AppText>
       {RULES.map(({ key, icon }) => (
         <View key={key} accessible style={styles.rule}>

@@ -60,8 +60,8 @@ export function GuideSky({ sunAreaTop, sunAreaSize, ...moment }: GuideSkyProps):
 
   // A low Sun moves down to the horizon, which stays at the foot of the area.
   const horizonLimitY = sunAreaBottom - HORIZON_MARGIN;
-  const { horizonY } = computeSkyScene(moment.eclipse, moment.location, moment.timeMs);
-  const sunCentreY = Math.max(sunAreaCentreY, horizonLimitY - horizonY * sunRadius);
+  const scene = computeSkyScene(moment.eclipse, moment.location, moment.timeMs);
+  const sunCentreY = Math.max(sunAreaCentreY, horizonLimitY - scene.horizonY * sunRadius);
 
   const fadeStartY = Math.max(sunAreaCentreY, Math.min(sunCentreY + sunRadius / 2, horizonLimitY));
   const shadeStops = [
@@ -71,7 +71,7 @@ export function GuideSky({ sunAreaTop, sunAreaSize, ...moment }: GuideSkyProps):
 
   return (
     <View aria-hidden style={[styles.sky, { height }]}>
-      <SkyView {...moment} sunRadius={sunRadius} sunCentreY={sunCentreY} />
+      <SkyView scene={scene} height={height} sunRadius={sunRadius} sunCentreY={sunCentreY} />
       <Svg width={width} height={height + 1} style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={gradientId} x2={0} y2={1}>

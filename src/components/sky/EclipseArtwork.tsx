@@ -4,23 +4,25 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { EclipseType } from '@/db/eclipses';
 import { darkTheme } from '@/services/theme/colors';
+import { ARTWORK_COLORS } from '@/services/theme/skyColors';
 
 import { Corona } from './Corona';
 import { CORONA_EXTENT } from './coronaExtent';
 import { buildCrescentPath } from './crescentPath';
 import { Glow } from './Glow';
 
-/** The Moon in solar radii, and the colour of the light around it. */
+/** The Moon in solar radii, and the strength of the glow around it. */
 const STYLE_BY_TYPE = {
-  total: { x: 0, y: 0, radius: 1.02, glowColor: '#AEB6E8', glowOpacity: 0.2 },
-  hybrid: { x: 0.012, y: -0.012, radius: 0.99, glowColor: '#FFB067', glowOpacity: 0.45 },
-  annular: { x: 0, y: 0, radius: 0.9, glowColor: '#FF8440', glowOpacity: 1 },
-  partial: { x: 0.42, y: -0.3, radius: 1, glowColor: '#F6B957', glowOpacity: 0.75 },
+  total: { x: 0, y: 0, radius: 1.02, glowOpacity: 0.2 },
+  hybrid: { x: 0.012, y: -0.012, radius: 0.99, glowOpacity: 0.45 },
+  annular: { x: 0, y: 0, radius: 0.9, glowOpacity: 1 },
+  partial: { x: 0.42, y: -0.3, radius: 1, glowOpacity: 0.75 },
 };
 
 /** An eclipse of one type, for a dark background. The Sun spans about a quarter of `size`. */
 export function EclipseArtwork({ type, size }: { type: EclipseType; size: number }): ReactElement {
-  const { x, y, radius, glowColor, glowOpacity } = STYLE_BY_TYPE[type];
+  const { x, y, radius, glowOpacity } = STYLE_BY_TYPE[type];
+  const glowColor = ARTWORK_COLORS.glow[type];
   const centre = size / 2;
   const sunRadius = centre / CORONA_EXTENT;
   const moon = { x: x * sunRadius, y: y * sunRadius, radius: radius * sunRadius };
@@ -52,7 +54,7 @@ export function EclipseArtwork({ type, size }: { type: EclipseType; size: number
           strokeWidth={sunRadius * 0.05}
           strokeLinejoin="round"
         />
-        <Path d={crescentPath} fill="#FFEBBE" fillRule="evenodd" />
+        <Path d={crescentPath} fill={ARTWORK_COLORS.sunlight} fillRule="evenodd" />
       </Svg>
     </View>
   );

@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
-import { Circle } from 'react-native-svg';
+import { Path } from 'react-native-svg';
+
+import { SKY_COLORS } from '@/services/theme/skyColors';
+
+import { buildCirclePath } from './crescentPath';
 
 const STAR_COUNT = 34;
 
@@ -7,19 +11,11 @@ const STAR_COUNT = 34;
 const STARS = Array.from({ length: STAR_COUNT }, (_, index) => ({
   x: (index * index * 0.7548777 + 0.31) % 1,
   y: (index * 0.5698403 + 0.07) % 1,
-  brightness: (index * 0.618034) % 1,
+  radius: 0.4 + 0.7 * ((index * 0.618034) % 1) ** 3,
 }));
 
 /** Decorative stars for an `Svg` of the given size. */
-export function Stars({ width, height }: { width: number; height: number }): ReactElement[] {
-  return STARS.map(({ x, y, brightness }, index) => (
-    <Circle
-      key={index}
-      cx={x * width}
-      cy={y * height}
-      r={0.45 + 0.6 * brightness ** 3}
-      fill="#E8ECFF"
-      opacity={0.2 + 0.5 * brightness}
-    />
-  ));
+export function Stars({ width, height }: { width: number; height: number }): ReactElement {
+  const path = STARS.map(({ x, y, radius }) => buildCirclePath(x * width, y * height, radius));
+  return <Path d={path.join('')} fill={SKY_COLORS.star} opacity={0.55} />;
 }

@@ -1,11 +1,11 @@
 /** The Moon in drawing coordinates, relative to a Sun at the origin. */
-interface MoonDisc {
+export interface MoonDisc {
   x: number;
   y: number;
   radius: number;
 }
 
-function buildCirclePath(x: number, y: number, radius: number): string {
+export function buildCirclePath(x: number, y: number, radius: number): string {
   const arc = `A${radius} ${radius} 0 1 0`;
   return `M${x - radius} ${y}${arc} ${x + radius} ${y}${arc} ${x - radius} ${y}Z`;
 }

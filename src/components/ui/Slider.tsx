@@ -1,6 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorToken } from '@/services/theme/colors';
@@ -12,108 +18,173 @@ const THUMB_SIZE = 24;
 const TRACK_HEIGHT = 4;
 const MARK_SIZE = 8;
 const DRAG_THRESHOLD = 4;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-interface SliderProps {
-  /** The thumb's position, from 0 to 1, as are all positions here. */
-  fraction: number;
+interface TrackProps {
+  /** The thumb's position, from 0 to 1, as are all positions here. A touch sets it on the UI thread. */
+  fraction: SharedValue<number>;
+  /** Follows each change by touch, on the JavaScript thread. */
   onFractionChange(fraction: number): void;
-  /** A screen reader's swipe up (1) or down (-1). */
-  onStep(direction: 1 | -1): void;
-  label: string;
-  valueText: string;
+  /** Colours the track from its start to the thumb. */
+  fillColor?: ColorToken;
   highlight?: { start: number; end: number; color: ColorToken };
   marks?: number[];
 }
 
-export function Slider({
+interface SliderProps extends TrackProps {
+  /** A screen reader's swipe up (1) or down (-1). */
+  onStep(direction: 1 | -1): void;
+  label: string;
+  valueText: string;
+}
+
+function formatPercentage(fraction: number): `${number}%` {
+  'worklet';
+  return `${fraction * 100}%`;
+}
+
+function Fill({ fraction, color }: { fraction: SharedValue<number>; color: string }): ReactElement {
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: fraction.get() }] }));
+  return <Animated.View style={[styles.fill, { backgroundColor: color }, scaleStyle]} />;
+}
+
+function Track({
   fraction,
   onFractionChange,
-  onStep,
-  label,
-  valueText,
+  fillColor,
   highlight,
-  marks = [],
-}: SliderProps): ReactElement {
+  marks,
+}: TrackProps): ReactElement {
   const { colors } = useTheme();
-  const [trackWidth, setTrackWidth] = useState(0);
+  const trackWidth = useSharedValue(0);
+  // A percentage is relative to the element's own width, which is that of the track.
+  const thumbOffsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: formatPercentage(fraction.get()) }],
+  }));
 
-  function moveThumb({ x }: { x: number }): void {
-    if (trackWidth > 0) onFractionChange(clamp((x - THUMB_SIZE / 2) / trackWidth, 0, 1));
-  }
+  const moveThumb = ({ x }: { x: number }): void => {
+    'worklet';
+    if (trackWidth.get() <= 0) return;
+    const nextFraction = clamp((x - THUMB_SIZE / 2) / trackWidth.get(), 0, 1);
+    fraction.set(nextFraction);
+    scheduleOnRN(onFractionChange, nextFraction);
+  };
 
-  // The drag starts only sideways, so a surrounding list still scrolls.
+  // The drag starts only horizontally, so a surrounding list still scrolls.
   const gesture = Gesture.Race(
     Gesture.Pan()
-      .runOnJS(true)
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .onUpdate(moveThumb)
       .withTestId('sliderPan'),
-    Gesture.Tap().runOnJS(true).onStart(moveThumb),
+    Gesture.Tap().onStart(moveThumb),
   );
-  const getCentre = (position: number): number => THUMB_SIZE / 2 + position * trackWidth;
 
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuetext={valueText}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
-        onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width - THUMB_SIZE)}
-        style={styles.slider}
+        testID="sliderTrack"
+        onLayout={({ nativeEvent }) => trackWidth.set(nativeEvent.layout.width - THUMB_SIZE)}
+        style={styles.touchArea}
       >
-        <View
-          style={[
-            styles.track,
-            { left: getCentre(0), width: trackWidth, backgroundColor: colors.track },
-          ]}
-        />
-        {marks.map((mark) => (
-          <View
-            key={mark}
-            style={[
-              styles.mark,
-              { left: getCentre(mark) - MARK_SIZE / 2, backgroundColor: colors.textSecondary },
-            ]}
-          />
-        ))}
-        {highlight && (
-          <View
-            style={[
-              styles.mark,
-              {
-                left: getCentre(highlight.start) - MARK_SIZE / 2,
-                width: (highlight.end - highlight.start) * trackWidth + MARK_SIZE,
-                backgroundColor: colors[highlight.color],
-              },
-            ]}
-          />
-        )}
-        <View
-          style={[
-            styles.thumb,
-            {
-              left: fraction * trackWidth,
-              backgroundColor: colors.textPrimary,
-              borderColor: colors.surface,
-            },
-          ]}
-        />
+        <View style={[styles.track, { backgroundColor: colors.track }]}>
+          {fillColor && <Fill fraction={fraction} color={colors[fillColor]} />}
+          {highlight && (
+            <View
+              style={[
+                styles.highlight,
+                {
+                  left: formatPercentage(highlight.start),
+                  right: formatPercentage(1 - highlight.end),
+                  backgroundColor: colors[highlight.color],
+                },
+              ]}
+            />
+          )}
+          {marks?.map((mark) => (
+            <View
+              key={mark}
+              style={[
+                styles.mark,
+                { left: formatPercentage(mark), backgroundColor: colors.textSecondary },
+              ]}
+            />
+          ))}
+          <Animated.View style={[StyleSheet.absoluteFill, thumbOffsetStyle]}>
+            <View
+              style={[
+                styles.thumb,
+                { backgroundColor: colors.textPrimary, borderColor: colors.surface },
+              ]}
+            />
+          </Animated.View>
+        </View>
       </View>
     </GestureDetector>
   );
 }
 
+/** A change of `valueText` alone does not render the track again. */
+export function Slider({
+  fraction,
+  onFractionChange,
+  fillColor,
+  highlight,
+  marks,
+  onStep,
+  label,
+  valueText,
+}: SliderProps): ReactElement {
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+    >
+      <Track
+        fraction={fraction}
+        onFractionChange={onFractionChange}
+        fillColor={fillColor}
+        highlight={highlight}
+        marks={marks}
+      />
+    </View>
+  );
+}
+
+// Time runs from left to right in every language, so these styles name physical sides.
 const styles = StyleSheet.create({
-  slider: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  track: { position: 'absolute', height: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
-  mark: { position: 'absolute', width: MARK_SIZE, height: MARK_SIZE, borderRadius: MARK_SIZE / 2 },
+  touchArea: {
+    height: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: THUMB_SIZE / 2,
+    overflow: 'hidden',
+  },
+  track: { height: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
+  fill: { height: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2, transformOrigin: 'left' },
+  highlight: {
+    position: 'absolute',
+    top: (TRACK_HEIGHT - MARK_SIZE) / 2,
+    height: MARK_SIZE,
+    marginHorizontal: -MARK_SIZE / 2,
+    borderRadius: MARK_SIZE / 2,
+  },
+  mark: {
+    position: 'absolute',
+    top: (TRACK_HEIGHT - MARK_SIZE) / 2,
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    marginLeft: -MARK_SIZE / 2,
+    borderRadius: MARK_SIZE / 2,
+  },
   thumb: {
     position: 'absolute',
+    top: (TRACK_HEIGHT - THUMB_SIZE) / 2,
+    left: -THUMB_SIZE / 2,
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: THUMB_SIZE / 2,

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStores } from '@/hooks/useStores';
 import { ThemeContext } from '@/hooks/useTheme';
 import { darkTheme } from '@/services/theme/colors';
+import { FLOATING_SHADOW } from '@/services/theme/shadows';
 
 import { AppText, DenseText } from './AppText';
 import { Button } from './Button';
@@ -58,7 +59,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: darkTheme.colors.track,
     backgroundColor: darkTheme.colors.surfacePressed,
-    boxShadow: '0 6px 24px rgba(0, 0, 0, 0.35)',
+    boxShadow: FLOATING_SHADOW,
   },
   message: { flex: 1, paddingVertical: 14 },
 });

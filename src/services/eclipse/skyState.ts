@@ -7,7 +7,6 @@ import { computeLocalShadow, type LocalShadow } from './localShadow';
 import { computeSunPosition } from './sunPosition';
 import type { Observer, SkyState } from './types';
 
-/** The position angle of the zenith as seen from the Sun, from celestial north through east. */
 function computeParallacticAngleRad({ position, axis, sinH, cosH }: LocalShadow): number {
   return Math.atan2(
     position.cosLatitude * sinH,
@@ -26,14 +25,15 @@ export function computeSkyState(eclipse: Eclipse, observer: Observer, timeMs: nu
   const sunRadius = computeSunRadius(shadow);
   const offsetEast = shadow.u / sunRadius;
   const offsetNorth = shadow.v / sunRadius;
-  const parallacticAngle = computeParallacticAngleRad(shadow);
-  const sinAngle = Math.sin(parallacticAngle);
-  const cosAngle = Math.cos(parallacticAngle);
+  const parallacticAngleRad = computeParallacticAngleRad(shadow);
+  const sinAngle = Math.sin(parallacticAngleRad);
+  const cosAngle = Math.cos(parallacticAngleRad);
 
   return {
     altitudeDeg,
     apparentAltitudeDeg: computeApparentAltitudeDeg(altitudeDeg),
     azimuthDeg,
+    parallacticAngleRad,
     moonRadius,
     // With celestial north up, east is to the left.
     moonOffsetRight: offsetNorth * sinAngle - offsetEast * cosAngle,

@@ -22,6 +22,8 @@ export interface SkyState {
   /** Altitude of the Sun's centre with refraction; negative once the centre has set. */
   apparentAltitudeDeg: number;
   azimuthDeg: number;
+  /** The position angle of the zenith at the Sun, from celestial north through east. */
+  parallacticAngleRad: number;
   /** The Moon's radius in solar radii. */
   moonRadius: number;
   /** The Moon's centre from the Sun's, in solar radii, positive to the observer's right. */

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -64,13 +65,17 @@ export function PlaybackPanel({
   const { t } = format;
   const timeMs = usePlaybackTimeMs(playback);
   const { interval, isPlaying, seekToTime } = playback;
+  const fraction = useSharedValue(0);
+  useEffect(() => {
+    if (interval === null || timeMs === null) return;
+    fraction.set((timeMs - interval.startMs) / (interval.endMs - interval.startMs));
+  }, [fraction, interval, timeMs]);
   if (interval === null || timeMs === null) return null;
 
   const { startMs, endMs } = interval;
   const time = format.formatTime(timeMs, utcOffsetMinutes);
   const offset = format.formatUtcOffset(utcOffsetMinutes);
   const speed = t('map.playback.speed', { factor: selectSpeedFactor(interval) });
-  const fraction = (timeMs - startMs) / (endMs - startMs);
 
   return (
     <MapPanel>
@@ -98,7 +103,7 @@ export function PlaybackPanel({
       <View style={styles.slider}>
         <Slider
           fraction={fraction}
-          highlight={{ start: 0, end: fraction, color: 'accent' }}
+          fillColor="accent"
           label={t('map.playback.slider')}
           valueText={`${time} ${offset}`}
           onFractionChange={(position) => seekToTime(interpolateLinear(startMs, endMs, position))}

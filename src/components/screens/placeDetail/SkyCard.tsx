@@ -1,35 +1,28 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
-import { SkyView } from '@/components/sky/SkyView';
-import { AppText } from '@/components/ui/AppText';
+import { SkyPanel } from '@/components/sky/SkyPanel';
 import { Card } from '@/components/ui/Card';
 import { Slider } from '@/components/ui/Slider';
+import { TEXT_STYLES } from '@/components/ui/typography';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useServices } from '@/hooks/useServices';
+import { useSkyTimeline } from '@/hooks/useSkyTimeline';
 import { ThemeContext } from '@/hooks/useTheme';
-import { computeSkyState } from '@/services/eclipse/skyState';
-import { formatEventTitle } from '@/services/i18n/labels';
+import { formatSkyCaption } from '@/services/i18n/skyText';
 import { darkTheme, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
-import { getCircumstances } from '@/services/verdict/circumstances';
-import {
-  buildTimelineStops,
-  findAdjacentFraction,
-  getInitialFraction,
-  getStopFraction,
-  resolveTimelinePosition,
-} from '@/services/verdict/eventTimeline';
-import { SUN_ANGULAR_RADIUS_DEG } from '@/services/verdict/skyScene';
+import { getStopFraction } from '@/services/verdict/eventTimeline';
+import { getLocationSummary } from '@/services/verdict/locationSummary';
+import { computeSkyScene } from '@/services/verdict/skyScene';
 import type { VisibleEclipse } from '@/services/verdict/types';
+import { isWithinInterval } from '@/utils/time';
 
 const SKY_HEIGHT = 160;
-const SUN_RADIUS = 36;
-const HIGH_SUN_CENTRE_Y = 76;
-/** A low Sun sinks towards this line, so that the ground never fills the drawing. */
-const HORIZON_Y = SKY_HEIGHT - 2;
-/** The caption keeps to one line, so that the slider never moves under a finger. */
+/** On a short screen the sky shrinks, so that the verdict and its notice fit in the first view. */
+const COMPACT_SKY_HEIGHT = 96;
+const MAX_COMPACT_WINDOW_HEIGHT = 700;
+/** The caption keeps to one line, so that the slider never moves during a drag. */
 const MAX_READOUT_FONT_SCALE = 1.15;
 
 interface SkyCardProps {
@@ -43,84 +36,76 @@ interface SkyCardProps {
 /** The sky drawing with its time slider. It starts at the deepest visible moment. */
 export function SkyCard({ eclipse, location, visible, children }: SkyCardProps): ReactElement {
   const format = useFormatter();
-  const { t } = format;
-  const { haptics } = useServices();
-  const circumstances = getCircumstances(eclipse, location);
+  const { height: windowHeight } = useWindowDimensions();
+  const skyHeight = windowHeight > MAX_COMPACT_WINDOW_HEIGHT ? SKY_HEIGHT : COMPACT_SKY_HEIGHT;
+  const { circumstances, view } = getLocationSummary(eclipse, location);
   const { centralPhase, utcOffsetMinutes } = circumstances;
-  const stops = buildTimelineStops(visible.events, centralPhase);
-  const [position, setPosition] = useState(() =>
-    resolveTimelinePosition(stops, getInitialFraction(stops, visible.peak)),
-  );
+  const { events, peak } = visible;
+  const initialEvent =
+    (view === 'partlyHidden' && events.find(({ name }) => name === 'c2')) || peak;
+  const { stops, fraction, position, isInBeadInterval, selectFraction, selectAdjacentEvent } =
+    useSkyTimeline(eclipse, location, events, initialEvent);
 
-  function moveSlider(fraction: number): void {
-    const nextPosition = resolveTimelinePosition(stops, fraction);
-    if (nextPosition.event && nextPosition.event !== position.event) haptics.playTick();
-    setPosition(nextPosition);
-  }
-
-  const sky = computeSkyState(eclipse, location, position.timeMs);
-  const lowSunCentreY = HORIZON_Y - (sky.apparentAltitudeDeg / SUN_ANGULAR_RADIUS_DEG) * SUN_RADIUS;
+  // Drawing beads loads the limb profiles, which must not delay the screen's first render.
+  const isSkyDrawn = useDeferredValue(true, !isInBeadInterval);
+  const scene = isSkyDrawn ? computeSkyScene(eclipse, location, position.timeMs) : null;
   const time = format.formatTime(position.timeMs, utcOffsetMinutes);
-  const altitude = format.formatAltitude(Math.max(0, sky.apparentAltitudeDeg));
-  const sunPosition = `${altitude} · ${format.formatAzimuth(sky.azimuthDeg)}`;
-  const caption = position.event
-    ? formatEventTitle(format, position.event, circumstances)
-    : sunPosition;
+  const caption = formatSkyCaption(format, circumstances, position.event, scene);
+  const highlight = centralPhase && {
+    start: getStopFraction(stops, centralPhase.startMs),
+    end: getStopFraction(stops, centralPhase.endMs),
+    color: VERDICT_COLOR_TOKENS[centralPhase.type],
+  };
+  const marks = stops
+    .filter(
+      (stop) =>
+        stop.event &&
+        !(highlight && stop.fraction >= highlight.start && stop.fraction <= highlight.end),
+    )
+    .map((stop) => stop.fraction);
 
   return (
     <Card style={styles.card}>
-      <View style={styles.sky}>
-        <SkyView
-          eclipse={eclipse}
-          location={location}
-          timeMs={position.timeMs}
-          sunRadius={SUN_RADIUS}
-          sunCentreY={Math.max(HIGH_SUN_CENTRE_Y, lowSunCentreY)}
-        />
-      </View>
+      <ThemeContext value={darkTheme}>
+        <View style={{ height: skyHeight }}>
+          {scene && (
+            <SkyPanel
+              scene={scene}
+              height={skyHeight}
+              isObstructed={view === 'hidden' || view === 'partlyHidden'}
+              isAnnularity={
+                centralPhase !== null && isWithinInterval(position.timeMs, centralPhase)
+              }
+            />
+          )}
+        </View>
+      </ThemeContext>
       <View style={styles.toolbar}>
-        <ThemeContext value={darkTheme}>
-          <View style={styles.readout} aria-hidden>
-            <AppText
-              variant="button"
-              maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
-              style={styles.time}
-            >
-              {time}
-            </AppText>
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
-            >
-              {caption}
-            </AppText>
-          </View>
-        </ThemeContext>
+        <View style={styles.readout} aria-hidden>
+          <Text maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE} style={styles.time}>
+            {time}
+          </Text>
+          <Text
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
+            style={styles.caption}
+          >
+            {caption}
+          </Text>
+        </View>
         {children}
       </View>
       <ThemeContext value={darkTheme}>
         <View style={styles.slider}>
           <Slider
-            fraction={position.fraction}
-            onFractionChange={moveSlider}
-            onStep={(direction) =>
-              moveSlider(findAdjacentFraction(stops, position.fraction, direction))
-            }
-            label={t('detail.timeSlider')}
+            fraction={fraction}
+            onFractionChange={selectFraction}
+            onStep={selectAdjacentEvent}
+            label={format.t('sky.timeSlider')}
             valueText={`${time}, ${caption}`}
-            marks={stops.map(({ fraction }) => fraction)}
-            highlight={
-              centralPhase
-                ? {
-                    start: getStopFraction(stops, centralPhase.startMs),
-                    end: getStopFraction(stops, centralPhase.endMs),
-                    color: VERDICT_COLOR_TOKENS[centralPhase.type],
-                  }
-                : undefined
-            }
+            marks={marks}
+            highlight={highlight ?? undefined}
           />
         </View>
       </ThemeContext>
@@ -130,16 +115,20 @@ export function SkyCard({ eclipse, location, visible, children }: SkyCardProps):
 
 const styles = StyleSheet.create({
   card: { backgroundColor: darkTheme.colors.background },
-  sky: { height: SKY_HEIGHT },
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
-    paddingLeft: 16,
-    paddingRight: 10,
-    paddingTop: 10,
+    paddingStart: 16,
+    paddingEnd: 10,
+    paddingTop: 6,
   },
   readout: { flex: 1 },
-  time: { fontVariant: ['tabular-nums'] },
-  slider: { paddingHorizontal: 8 },
+  time: {
+    ...TEXT_STYLES.button,
+    fontVariant: ['tabular-nums'],
+    color: darkTheme.colors.textPrimary,
+  },
+  caption: { ...TEXT_STYLES.caption, color: darkTheme.colors.textSecondary },
+  slider: { paddingHorizontal: 8, marginTop: -2, marginBottom: -2 },
 });

@@ -28,5 +28,6 @@ export const safety = {
       message: 'Stay with them and check that their glasses fit.',
     },
   },
+  moreRules: 'More rules below',
   acknowledge: 'I understand',
 };

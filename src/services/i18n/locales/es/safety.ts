@@ -30,5 +30,6 @@ export const safety: typeof english = {
       message: 'Quédate con ellos y comprueba que las gafas les ajustan bien.',
     },
   },
+  moreRules: 'Hay más normas',
   acknowledge: 'Entendido',
 };

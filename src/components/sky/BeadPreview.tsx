@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { darkTheme } from '@/services/theme/colors';
+import type { SkyScene } from '@/services/verdict/skyScene';
+
+import { EclipsedSun } from './EclipsedSun';
+
+const SUN_RADIUS = 34;
+const SUN_CENTRE_Y = 58;
+const HEIGHT = 136;
+
+/** One captioned view of Baily's beads, for a dark row of equal columns. */
+export function BeadPreview({
+  scene,
+  caption,
+}: {
+  scene: SkyScene;
+  caption: string;
+}): ReactElement {
+  return (
+    <View style={styles.preview}>
+      <EclipsedSun
+        scene={{ ...scene, brightness: 0 }}
+        sunRadius={SUN_RADIUS}
+        centreY={SUN_CENTRE_Y}
+      />
+      <AppText
+        variant="captionStrong"
+        isCentered
+        maxFontSizeMultiplier={1.15}
+        style={styles.caption}
+      >
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flex: 1, height: HEIGHT, justifyContent: 'flex-end' },
+  caption: { color: darkTheme.colors.textPrimary, paddingBottom: 10 },
+});

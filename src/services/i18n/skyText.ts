@@ -1,0 +1,58 @@
+import { FILTER_WARNING_LEAD_MS } from '@/services/alerts/alertTimes';
+import type { CentralPhaseStep, LimbContact } from '@/services/verdict/centralPhaseSteps';
+import type { LimbCorrectedPhase } from '@/services/verdict/limbCorrectedPhase';
+import type { SkyScene } from '@/services/verdict/skyScene';
+import type { Circumstances, VisibleEvent } from '@/services/verdict/types';
+import { MS_PER_SECOND } from '@/utils/time';
+
+import type { Formatter } from './formatter';
+import { formatEventTitle } from './labels';
+
+/** More arcs than this show beads. One arc across north counts twice. */
+const MAX_UNBROKEN_ARC_COUNT = 2;
+
+/** The line under the sky drawing: the event, else the beads, else the Sun's position. */
+export function formatSkyCaption(
+  format: Formatter,
+  circumstances: Circumstances,
+  event: VisibleEvent | null,
+  scene: SkyScene | null,
+): string {
+  if (event) return formatEventTitle(format, event, circumstances);
+  if (!scene) return '';
+  if ((scene.sunlightArcs?.length ?? 0) > MAX_UNBROKEN_ARC_COUNT) return format.t('sky.beads');
+  const altitudeDeg = Math.max(0, scene.sky.apparentAltitudeDeg);
+  const azimuth = format.formatSunAzimuth({ altitudeDeg, azimuthDeg: scene.sky.azimuthDeg });
+  return `${format.formatAltitude(altitudeDeg)} · ${azimuth}`;
+}
+
+function formatOffset(format: Formatter, { name, offsetS }: LimbContact): string {
+  const duration = format.formatDuration(Math.abs(offsetS));
+  if (offsetS === 0) return format.t(`sky.steps.${name}.onTime`);
+  return format.t(`sky.steps.${name}.${offsetS < 0 ? 'early' : 'late'}`, { duration });
+}
+
+/** The line under a step's title. */
+export function formatStepDetails(format: Formatter, step: CentralPhaseStep): string {
+  switch (step.name) {
+    case 'unfilteredStart':
+      return format.t('sky.steps.unfilteredStart.details', {
+        duration: format.formatDuration(step.durationS),
+      });
+    case 'unfilteredEnd':
+      return format.t('sky.steps.unfilteredEnd.details', {
+        duration: format.formatDuration(FILTER_WARNING_LEAD_MS / MS_PER_SECOND),
+      });
+    default:
+      return formatOffset(format, step);
+  }
+}
+
+/** Says that the real phase is absent or short; null where it is neither. */
+export function formatLimbShortfall(format: Formatter, phase: LimbCorrectedPhase): string | null {
+  const { type, interval, shortfall } = phase;
+  if (!interval) return format.t(`sky.shortfall.absent.${type}`);
+  if (!shortfall) return null;
+  const duration = format.formatDuration((interval.endMs - interval.startMs) / MS_PER_SECOND);
+  return format.t(`sky.shortfall.short.${type}`, { duration });
+}
