@@ -12,9 +12,19 @@ import { createStores, type Stores } from '@/services/stores/createStores';
 
 const DEFAULT_TIME = '2027-01-10T12:00:00Z';
 
+/** Jest computes no layout, so this reports every section of a screen as in view. */
+function mountAllSections() {
+  for (;;) {
+    const placeholder = screen.queryAllByTestId('unmounted-sections').at(0);
+    if (!placeholder) return;
+    fireEvent(placeholder, 'layout', { nativeEvent: { layout: { y: 0 } } });
+  }
+}
+
 /** Advances the fake timers, and with them the app's clock, and settles pending promises. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  if (!screen.isDetached) mountAllSections();
 }
 
 export async function pressButton(name: string | RegExp) {

@@ -1,12 +1,13 @@
 import { execFileSync } from 'node:child_process';
 
-import { type Browser, chromium, type Page } from 'playwright-core';
+import { type Browser, chromium, type Locator, type Page } from 'playwright-core';
 
 import type { LaunchOptions } from '../../dev/launchOptions';
 
 /** Metro builds the bundle during the first page load. */
 const LOAD_TIMEOUT_MS = 600_000;
 const ACTION_TIMEOUT_MS = 60_000;
+const SCROLL_SETTLE_MS = 150;
 
 export interface AppPage {
   page: Page;
@@ -75,4 +76,14 @@ export async function openApp(
       throw new Error(`The app did not render: ${[...problems, error.message].join('\n')}`);
     });
   return { page, problems };
+}
+
+/** Scrolls down a screen that mounts its sections on demand, until `locator` is at the top. */
+export async function scrollToElement(page: Page, locator: Locator): Promise<void> {
+  const placeholder = page.getByTestId('unmounted-sections').filter({ visible: true });
+  while ((await placeholder.count()) > 0) {
+    await placeholder.evaluateAll((elements) => elements.at(0)?.scrollIntoView());
+    await page.waitForTimeout(SCROLL_SETTLE_MS);
+  }
+  await locator.evaluate((element) => element.scrollIntoView());
 }

@@ -1,4 +1,5 @@
 import { findLocation } from '../../dev/sampleLocations';
+import { scrollToElement } from '../browser/appPage';
 
 import type { Scene } from './scene';
 
@@ -11,7 +12,7 @@ const MANY_TOWNS =
   'Tarifa Cádiz Ceuta Melilla Algeciras Marbella Estepona Barbate Tangier Tétouan Oran Luxor Sfax Benghazi';
 
 const scrollToAlerts: Scene['runSteps'] = (page, t) =>
-  page.getByRole('button', { name: t('detail.action.alerts'), exact: true }).click();
+  scrollToElement(page, page.getByRole('heading', { name: t('alerts.title'), exact: true }));
 
 export const scenes: Scene[] = [
   { name: 'alerts-unsaved', routes: tarifaDetail, runSteps: scrollToAlerts },

@@ -17,6 +17,24 @@ function requestPosition(page: Page, t: TFunction): Promise<void> {
 export const scenes: Scene[] = [
   { name: 'home-empty' },
   { name: 'home-places', savedPlaces },
+  {
+    name: 'home-2028',
+    savedPlaces: ['Barcelona', 'Castellón', 'Sevilla', 'Maó'].map((text, index) => ({
+      location: findLocation(text),
+      alertsEnabled: index === 0,
+    })),
+    scenario: { time: '2027-12-01T10:00:00Z' },
+  },
+  { name: 'home-yesterday', savedPlaces, scenario: { time: '2027-08-02T22:30:00Z' } },
+  {
+    name: 'eclipses-no-place',
+    routes: [{ name: 'Eclipses', params: { eclipseId: '2027-02-06' } }],
+  },
+  {
+    name: 'eclipses-place',
+    savedPlaces,
+    routes: [{ name: 'Eclipses', params: { eclipseId: '2027-08-02' } }],
+  },
   { name: 'home-final-week', savedPlaces, scenario: { time: '2027-07-28T10:00:00Z' } },
   { name: 'home-tomorrow', savedPlaces, scenario: { time: '2027-08-01T10:00:00Z' } },
   { name: 'home-today', savedPlaces, scenario: { time: '2027-08-02T08:20:00Z' } },

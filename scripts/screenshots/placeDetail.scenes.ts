@@ -1,4 +1,5 @@
 import { findLocation } from '../../dev/sampleLocations';
+import { scrollToElement } from '../browser/appPage';
 
 import type { Scene } from './scene';
 
@@ -15,21 +16,19 @@ function createScene(
   };
 }
 
-function createSliderScene(name: string, sliderFraction: number): Scene {
-  return {
-    ...createScene(name, 'Cádiz'),
-    async runSteps(page) {
-      const slider = page.getByRole('slider');
-      const width = await slider.evaluate((element) => element.clientWidth);
-      await slider.tap({ position: { x: width * sliderFraction, y: 22 } });
-    },
-  };
-}
-
 export const scenes: Scene[] = [
   createScene('total', 'Cádiz'),
-  createScene('total-near-limit', '36.755, -4.99905'),
+  createScene('total-near-limit', '43.69, -3.7', '2026-08-12'),
   createScene('partial', 'Madrid'),
+  createScene('near-total', 'Sevilla'),
+  createScene('partly-hidden', 'Castellón', '2028-01-26'),
+  createScene('clipped-phase', 'Vilamalla', '2028-01-26'),
+  createScene('limb-absent', '40.424, -3', '2028-01-26'),
+  createScene('accuracy-limit', '36.765, -4.42', '2027-08-02', 5000),
+  {
+    ...createScene('details', 'Cádiz'),
+    runSteps: (page, t) => page.getByRole('button', { name: t('detail.source.official') }).click(),
+  },
   createScene('limit', '36.77703, -4.99905'),
   createScene('mismatch-outside', '36.83, -4.42'),
   createScene('mismatch-inside', '36.783, -2.243'),
@@ -47,10 +46,8 @@ export const scenes: Scene[] = [
     ...createScene('alerts', 'Cádiz'),
     savedPlaces: [{ location: findLocation('Cádiz'), alertsEnabled: true }],
     runSteps: (page, t) =>
-      page.getByRole('button', { name: t('detail.action.alerts'), exact: true }).click(),
+      scrollToElement(page, page.getByRole('heading', { name: t('alerts.title'), exact: true })),
   },
-  createSliderScene('slider-partial', 0.24),
-  createSliderScene('slider-contact', 0.38),
   { ...createScene('12-hour', 'Sydney', '2028-07-22'), settings: { use24h: false } },
   {
     ...createScene('switcher', 'Cádiz'),

@@ -11,7 +11,7 @@ const routes: Route[] = [{ name: 'PlaceDetail', params: { location } }];
 test('acceptance check 8: five days before, hourly cloud loads for coordinates with one decimal place', async () => {
   const { forecastClient } = await renderApp({ scenario: { time: FIVE_DAYS_BEFORE }, routes });
 
-  await pressButton('Forecast');
+  await pressButton('Cloud');
 
   expect(screen.getAllByLabelText(/^Total cloud at \d\d:00: \d+%$/)).toHaveLength(7);
   expect(forecastClient.requests[0].points.map((point) => point.queryParameters)).toEqual([
@@ -25,11 +25,11 @@ test('acceptance check 9: offline after one fetch, the cached forecast appears w
     savedPlaces: [{ location }],
     routes,
   });
-  await pressButton('Forecast');
+  await pressButton('Cloud');
 
   await app.changeScenario({ connectivity: 'offline', time: '2027-07-28T12:00:30Z' });
   await app.restartApp(routes);
-  await pressButton('Forecast');
+  await pressButton('Cloud');
 
   expect(screen.getAllByLabelText(/^Total cloud at \d\d:00: \d+%$/)).toHaveLength(7);
   expect(screen.getByText('Updated 2 h ago. There is no connection.')).toBeOnTheScreen();

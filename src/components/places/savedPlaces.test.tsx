@@ -17,9 +17,9 @@ function isPrimaryRow(name: RegExp) {
   return within(screen.getByRole('button', { name })).queryByLabelText('Primary place') !== null;
 }
 
-async function openSheetFromHome(name: RegExp) {
+async function openSheetFromHome(title: string) {
   const app = await renderApp({ savedPlaces });
-  fireEvent(screen.getByRole('button', { name }), 'longPress');
+  await pressButton(`Edit ${title}`);
   return app;
 }
 
@@ -86,7 +86,7 @@ describe('saving', () => {
 
 describe('renaming', () => {
   test('stores the trimmed name across a restart', async () => {
-    const app = await openSheetFromHome(/Luxor/);
+    const app = await openSheetFromHome('Luxor');
     typeName('  الأقصر 🇪🇬 ');
     await pressButton('Done');
 
@@ -96,7 +96,7 @@ describe('renaming', () => {
   });
 
   test('shows a name with translation syntax as plain text', async () => {
-    await openSheetFromHome(/Luxor/);
+    await openSheetFromHome('Luxor');
     typeName('<b>{{label}} $t(common.back)');
 
     await pressButton(/Remove from my places/);
@@ -105,7 +105,7 @@ describe('renaming', () => {
   });
 
   test('keeps the typed name when the sheet is closed without Done', async () => {
-    await openSheetFromHome(/Luxor/);
+    await openSheetFromHome('Luxor');
     typeName('Karnak');
 
     await pressButton('Close');
@@ -117,7 +117,7 @@ describe('renaming', () => {
     ['blank', '   ', 'Give this place a name.'],
     ['too long', 'a'.repeat(41), 'Use 40 characters or fewer.'],
   ])('keeps a %s name in the field with its error', async (_, text, expectedError) => {
-    await openSheetFromHome(/Luxor/);
+    await openSheetFromHome('Luxor');
     typeName(text);
 
     await pressButton('Close');
@@ -127,7 +127,7 @@ describe('renaming', () => {
   });
 
   test('can discard an invalid name', async () => {
-    await openSheetFromHome(/Luxor/);
+    await openSheetFromHome('Luxor');
     typeName('');
 
     await pressButton('Keep the previous name');
@@ -139,7 +139,7 @@ describe('renaming', () => {
 
 describe('the primary place', () => {
   test('is the chosen place after a restart', async () => {
-    const app = await openSheetFromHome(/Tarifa/);
+    const app = await openSheetFromHome('Tarifa');
     await pressButton(/Make this my primary place/);
 
     await app.restartApp();
@@ -148,7 +148,7 @@ describe('the primary place', () => {
   });
 
   test('passes to another place when it is removed', async () => {
-    await openSheetFromHome(/Luxor/);
+    await openSheetFromHome('Luxor');
 
     await pressButton(/Remove from my places/);
 
@@ -158,7 +158,7 @@ describe('the primary place', () => {
 
 describe('removing', () => {
   test('lasts across a restart and keeps the other places', async () => {
-    const app = await openSheetFromHome(/Luxor/);
+    const app = await openSheetFromHome('Luxor');
     await pressButton(/Remove from my places/);
 
     await app.restartApp();
@@ -168,7 +168,7 @@ describe('removing', () => {
   });
 
   test('can be undone, with the name typed before it', async () => {
-    const app = await openSheetFromHome(/Luxor/);
+    const app = await openSheetFromHome('Luxor');
     typeName('Karnak');
     await pressButton(/Remove from my places/);
 

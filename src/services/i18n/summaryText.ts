@@ -1,4 +1,8 @@
-import type { HeadlineFigure, LocationSummary } from '@/services/verdict/locationSummary';
+import {
+  type HeadlineFigure,
+  isViewObstructed,
+  type LocationSummary,
+} from '@/services/verdict/locationSummary';
 import { getCentralContactName } from '@/services/verdict/verdictRules';
 
 import type { Formatter } from './formatter';
@@ -32,11 +36,17 @@ export interface SummaryText {
   qualifiers: string[];
 }
 
-function formatFigure(format: Formatter, figure: HeadlineFigure | null): Figure | null {
+function formatFigure(
+  format: Formatter,
+  { figure, view, verdict }: LocationSummary,
+): Figure | null {
+  if (verdict === 'limit') return null;
   if (figure?.kind === 'duration') {
     return {
       value: format.formatDuration(figure.durationS),
-      caption: format.t(`summary.duration.${figure.type}.${figure.extent}`),
+      caption: isViewObstructed(view)
+        ? format.t('summary.view.withOpenHorizon')
+        : format.t(`summary.duration.${figure.type}.${figure.extent}`),
     };
   }
   if (figure?.kind !== 'obscuration') return null;
@@ -61,7 +71,7 @@ function formatFigureNote(format: Formatter, figure: HeadlineFigure): string {
 export function formatVerdictNote(format: Formatter, summary: LocationSummary): string | null {
   const { circumstances, figure, view } = summary;
   if (circumstances.mismatch) return format.t(`summary.mismatchNote.${circumstances.mismatch}`);
-  if (view === 'hidden' || view === 'partlyHidden') return format.t(`summary.view.label.${view}`);
+  if (isViewObstructed(view)) return format.t(`summary.view.label.${view}`);
   if (!figure) return null;
   const note = formatFigureNote(format, figure);
   return view === 'lowSun' && figure.kind !== 'clippedPhase'
@@ -75,7 +85,7 @@ function formatHeadline(format: Formatter, summary: LocationSummary, verdict: st
     return format.t(`summary.mismatchHeadline.${circumstances.mismatch}`, { verdict });
   }
   if (summary.verdict === 'limit' || !figure) return verdict;
-  if (view === 'hidden' || view === 'partlyHidden') {
+  if (isViewObstructed(view)) {
     return format.t(`summary.view.headline.${view}`, { verdict });
   }
   return `${verdict} · ${formatFigureNote(format, figure)}`;
@@ -119,7 +129,7 @@ export function formatLocationSummary(format: Formatter, summary: LocationSummar
     verdict,
     note: formatVerdictNote(format, summary),
     headline: formatHeadline(format, summary, verdict),
-    figure: summary.verdict === 'limit' ? null : formatFigure(format, summary.figure),
+    figure: formatFigure(format, summary),
     start: formatStart(format, summary),
     mismatch,
     explanation,

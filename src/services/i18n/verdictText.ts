@@ -1,21 +1,10 @@
-import type { Eclipse } from '@/db/eclipses';
-import type { ObserverLocation } from '@/db/observerLocation';
 import { LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
-import { isApproximateLocation } from '@/services/places/locationAccuracy';
-import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
-import { getCircumstances } from '@/services/verdict/circumstances';
 import type { LocationSummary } from '@/services/verdict/locationSummary';
 import type { Circumstances } from '@/services/verdict/types';
 import { isCentralVerdict } from '@/services/verdict/verdictRules';
 
 import type { Formatter } from './formatter';
 import { preventLineBreaks } from './labels';
-
-interface FilterRule {
-  title: string;
-  message: string;
-  hasUnfilteredInterval: boolean;
-}
 
 /** "1.0 km inside the northern limit". */
 export function formatLimitDistance(
@@ -73,36 +62,4 @@ export function formatVerdictExplanation(
     return format.t(`summary.explanation.belowHorizon.${geometricType}`);
   }
   return null;
-}
-
-/** The filter rule for planning. Only the live guide tells a user to remove filters. */
-export function formatFilterRule(
-  format: Formatter,
-  eclipse: Eclipse,
-  location: ObserverLocation,
-): FilterRule {
-  const { t } = format;
-  const { centralPhase, utcOffsetMinutes } = getCircumstances(eclipse, location);
-  if (centralPhase?.type !== 'total') {
-    return {
-      title: t('detail.filter.neverTitle'),
-      message: t('detail.filter.never'),
-      hasUnfilteredInterval: false,
-    };
-  }
-  const interval = getUnfilteredInterval(eclipse, location);
-  if (!interval) {
-    return {
-      title: t('detail.filter.nearLimitTitle'),
-      message: t('detail.filter.nearLimit'),
-      hasUnfilteredInterval: false,
-    };
-  }
-  const message = isApproximateLocation(location)
-    ? t('detail.filter.approximate')
-    : t('detail.filter.totality', {
-        start: preventLineBreaks(format.formatTime(interval.startMs, utcOffsetMinutes)),
-        end: preventLineBreaks(format.formatTime(interval.endMs, utcOffsetMinutes)),
-      });
-  return { title: t('detail.filter.totalityTitle'), message, hasUnfilteredInterval: true };
 }

@@ -1,7 +1,13 @@
+import type { Skyline } from '@/services/skyline/computeSkyline';
 import type { LocationSummary } from '@/services/verdict/locationSummary';
+import type { VisibleEclipse } from '@/services/verdict/types';
+import { MS_PER_MINUTE } from '@/utils/time';
 
 import type { Formatter } from './formatter';
 import { preventLineBreaks } from './labels';
+
+/** A lower altitude would read "0.0° high". */
+const MIN_STATED_ALTITUDE_DEG = 0.05;
 
 /** What the terrain does, or may do, to the view. */
 export interface ViewWarning {
@@ -11,18 +17,41 @@ export interface ViewWarning {
   label: string;
 }
 
+function formatLowSun(format: Formatter, { peak }: VisibleEclipse): string {
+  const key = peak.altitudeDeg < MIN_STATED_ALTITUDE_DEG ? 'sunOnHorizon' : 'lowSun';
+  return format.t(`summary.view.${key}`, {
+    altitude: preventLineBreaks(format.formatAltitude(peak.altitudeDeg)),
+    direction: format.formatDirection(peak.azimuthDeg),
+  });
+}
+
+function formatObstruction(
+  format: Formatter,
+  skyline: Skyline,
+  visible: VisibleEclipse,
+  utcOffsetMinutes: number,
+): string {
+  const { t } = format;
+  const hiddenFromMs = skyline.hiddenFromMs ?? visible.interval.endMs;
+  if (hiddenFromMs < visible.interval.startMs + MS_PER_MINUTE)
+    return t('summary.view.hiddenThroughout');
+  const time = preventLineBreaks(format.formatShortTime(hiddenFromMs, utcOffsetMinutes));
+  if (skyline.view === 'hidden') return t('summary.view.hidden', { time });
+  return skyline.visibleDurationS < 60
+    ? t('summary.view.brieflySeen', { time })
+    : t('summary.view.partlyHidden', { time, minutes: Math.round(skyline.visibleDurationS / 60) });
+}
+
 /** Null for a high Sun and for a clear view. */
 export function formatViewWarning(format: Formatter, summary: LocationSummary): ViewWarning | null {
-  const { t } = format;
-  const { view, circumstances } = summary;
-  if (view === null || view === 'clear' || !circumstances.visible) return null;
-  const { peak } = circumstances.visible;
+  const { view, skyline } = summary;
+  const { visible, utcOffsetMinutes } = summary.circumstances;
+  if (view === null || view === 'clear' || !visible) return null;
   return {
-    title: t(`summary.view.title.${view}`),
-    label: t(`summary.view.label.${view}`),
-    message: t(peak.altitudeDeg < 0.05 ? 'summary.view.sunOnHorizon' : 'summary.view.lowSun', {
-      altitude: preventLineBreaks(format.formatAltitude(peak.altitudeDeg)),
-      direction: format.formatDirection(peak.azimuthDeg),
-    }),
+    title: format.t(`summary.view.title.${view}`),
+    label: format.t(`summary.view.label.${view}`),
+    message: skyline
+      ? formatObstruction(format, skyline, visible, utcOffsetMinutes)
+      : formatLowSun(format, visible),
   };
 }

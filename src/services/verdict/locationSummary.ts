@@ -1,5 +1,7 @@
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
+import { computeSkyline, type Skyline } from '@/services/skyline/computeSkyline';
+import type { SkylineView } from '@/services/skyline/skylineView';
 import { memoizePair } from '@/utils/memoizePair';
 
 import { getCircumstances } from './circumstances';
@@ -23,7 +25,7 @@ export type HeadlineFigure =
   | { kind: 'obscuration'; percent: number; moment: 'max' | 'sunrise' | 'sunset' };
 
 /** `lowSun` means that the skyline is unknown and may hide the Sun. */
-export type View = 'clear' | 'partlyHidden' | 'hidden' | 'lowSun';
+export type View = SkylineView | 'lowSun';
 
 /** What every screen, alert and message says of one location and one eclipse. */
 export interface LocationSummary {
@@ -34,7 +36,9 @@ export interface LocationSummary {
   symbolVerdict: Verdict;
   /** Null when the verdict is `none`. */
   figure: HeadlineFigure | null;
-  /** Null for a high Sun, and when the verdict is `none`. */
+  /** Null where it is unknown, and where the computation gives no central phase. */
+  skyline: Skyline | null;
+  /** Null for a high Sun without a known skyline, and when the verdict is `none`. */
   view: View | null;
   /** The part of the listed central phase that is above the skyline. Places are ranked by it. */
   seenDurationS: number;
@@ -59,6 +63,7 @@ function selectFigure({ centralPhase, visible }: Circumstances): HeadlineFigure 
 function computeLocationSummary(eclipse: Eclipse, location: ObserverLocation): LocationSummary {
   const circumstances = getCircumstances(eclipse, location);
   const { verdict, mismatch, visible, centralPhase } = circumstances;
+  const skyline = computeSkyline(eclipse, location, circumstances);
   const isSunLow = visible !== null && visible.peak.altitudeDeg < LOW_SUN_ALTITUDE_DEG;
   return {
     location,
@@ -66,10 +71,15 @@ function computeLocationSummary(eclipse: Eclipse, location: ObserverLocation): L
     verdict,
     symbolVerdict: mismatch ? 'limit' : verdict,
     figure: selectFigure(circumstances),
-    view: isSunLow ? 'lowSun' : null,
-    seenDurationS: centralPhase?.durationS ?? 0,
+    skyline,
+    view: skyline?.view ?? (isSunLow ? 'lowSun' : null),
+    seenDurationS: centralPhase ? (skyline?.visibleDurationS ?? centralPhase.durationS) : 0,
   };
 }
 
 /** The same two objects always give the same result object. */
 export const getLocationSummary = memoizePair(computeLocationSummary);
+
+export function isViewObstructed(view: View | null): view is 'hidden' | 'partlyHidden' {
+  return view === 'hidden' || view === 'partlyHidden';
+}

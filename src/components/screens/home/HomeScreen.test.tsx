@@ -12,15 +12,57 @@ test('without places Home shows the empty state', async () => {
   expect(screen.getByText('No places yet — add your location or search a town.')).toBeOnTheScreen();
 });
 
-test('without places Home says that its eclipse may not be visible to the user', async () => {
+test('Home names the countries that its eclipse crosses', async () => {
   await renderApp();
-  expect(screen.getByText(/^Each eclipse is visible from only part/)).toBeOnTheScreen();
+  expect(screen.getByText(/Argentina, Uruguay/)).toBeOnTheScreen();
+});
+
+test('without places Home offers the next eclipse of the time zone', async () => {
+  await renderApp({ scenario: { timeZone: 'Europe/Madrid', locationPermission: 'denied' } });
+  expect(screen.getByText('In Spain: 2 August 2027')).toBeOnTheScreen();
+});
+
+test('a tap on the default eclipse is no choice', async () => {
+  await renderApp({ scenario: { position: SAMPLE_POSITIONS.tarifa } });
+  await pressButton(/^6 Feb 2027/);
+  await pressButton('Use my location');
+  expect(screen.getByRole('button', { name: 'Change eclipse, now 2 Aug 2027' })).toBeOnTheScreen();
+});
+
+test('a row opens the eclipse that it shows', async () => {
+  await renderApp({ savedPlaces: [...savedPlaces, { location: findLocation('Las Palmas') }] });
+  await pressButton(/^Las Palmas/);
+  expect(screen.getByRole('button', { name: 'Change eclipse, now 2 Aug 2027' })).toBeOnTheScreen();
+});
+
+test('a row says when hills hide annularity', async () => {
+  await renderApp({ savedPlaces: [{ location: findLocation('Barcelona') }] });
+  await pressButton(/^26 Jan 2028/);
+  expect(screen.getByText('Behind hills')).toBeOnTheScreen();
+});
+
+describe('the Eclipses screen', () => {
+  test('gives the verdict of the primary place', async () => {
+    await renderApp({ savedPlaces });
+    await pressButton('All eclipses');
+    expect(screen.getByText('Tarifa: Total · 4 min 39 s')).toBeOnTheScreen();
+  });
+
+  test('opens the map of a row', async () => {
+    await renderApp({ savedPlaces });
+    await pressButton('All eclipses');
+    await pressButton(/^Annular · 26 Jan 2028/);
+    expect(
+      screen.getByRole('button', { name: 'Change eclipse, now 26 Jan 2028' }),
+    ).toBeOnTheScreen();
+  });
 });
 
 test.each([
   ['2027-01-10T12:00:00Z', '204'],
   ['2027-08-01T12:00:00Z', 'Tomorrow'],
   ['2027-08-01T22:30:00Z', 'Today'],
+  ['2027-08-02T22:30:00Z', 'Yesterday'],
 ])('at %s the countdown for Tarifa reads %s', async (time, expected) => {
   await renderApp({ savedPlaces, scenario: { time } });
   expect(screen.getByText(expected)).toBeOnTheScreen();
@@ -34,12 +76,12 @@ test('the strip changes the chips of the saved places', async () => {
 
 test('a chip shows when the location differs from the official verdict', async () => {
   await renderApp({ savedPlaces: [{ location: findLocation('36.83, -4.42') }] });
+  expect(screen.getByText('Total (official)')).toBeOnTheScreen();
   expect(screen.getByText('Spot outside the path')).toBeOnTheScreen();
 });
 
-test('Home moves on while it is open, also from a chosen eclipse', async () => {
+test('Home moves on while it is open', async () => {
   await renderApp({ savedPlaces, scenario: { time: '2027-08-02T23:59:30Z' } });
-  await pressButton(/^2 Aug 2027/);
   await advanceTime(31_000);
   expect(screen.getByText('Wednesday 26 January 2028')).toBeOnTheScreen();
 });

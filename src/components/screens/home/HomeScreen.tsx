@@ -4,17 +4,16 @@ import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AlertOffer } from '@/components/alerts/AlertOffer';
 import { AlertProblemNotice } from '@/components/alerts/AlertProblemNotice';
 import { CloudCoverCredit } from '@/components/forecast/CloudCoverCredit';
 import { PathPreview } from '@/components/map/PathPreview';
 import type { ScreenProps } from '@/components/navigation/screenProps';
-import { SavedPlaceSheet } from '@/components/places/SavedPlaceSheet';
 import { StorageNotice } from '@/components/places/StorageNotice';
 import { AppText, DenseText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { CardSlice } from '@/components/ui/CardSlice';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '@/components/ui/metrics';
-import type { SavedPlace } from '@/db/savedPlaces';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useHomeEclipse } from '@/hooks/useHomeEclipse';
 import { useTheme } from '@/hooks/useTheme';
@@ -39,13 +38,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const homeEclipse = useHomeEclipse(primaryLocation);
   const { eclipse, chosenEclipseId } = homeEclipse;
   const [isScrolled, setIsScrolled] = useState(false);
-  const [editedPlaceId, setEditedPlaceId] = useState<string | null>(null);
-  const editedPlace = savedPlaces.find(({ id }) => id === editedPlaceId);
 
-  const openPlace = ({ location }: SavedPlace): void =>
-    navigation.navigate('PlaceDetail', { location, eclipseId: eclipse.id });
   const openMap = (): void => navigation.navigate('Map', { eclipseId: eclipse.id });
-  const editPlace = ({ id }: SavedPlace): void => setEditedPlaceId(id);
 
   const header = (
     <>
@@ -89,25 +83,21 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         ListHeaderComponent={header}
         ListEmptyComponent={NoPlacesCard}
-        ListFooterComponent={<CloudCoverCredit eclipse={eclipse} />}
+        ListFooterComponent={
+          <>
+            <AlertOffer />
+            <CloudCoverCredit eclipse={eclipse} />
+          </>
+        }
         ListFooterComponentStyle={styles.footer}
         contentContainerStyle={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
         renderItem={({ item, index }) => (
           <CardSlice index={index} rowCount={savedPlaces.length}>
-            <SavedPlaceRow
-              savedPlace={item}
-              eclipse={eclipse}
-              isPrimary={item === primaryPlace}
-              onOpen={openPlace}
-              onEdit={editPlace}
-            />
+            <SavedPlaceRow savedPlace={item} eclipse={eclipse} isPrimary={item === primaryPlace} />
           </CardSlice>
         )}
       />
       {isScrolled && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
-      {editedPlace && (
-        <SavedPlaceSheet savedPlace={editedPlace} onClose={() => setEditedPlaceId(null)} />
-      )}
     </View>
   );
 }
@@ -130,5 +120,5 @@ const styles = StyleSheet.create({
     marginHorizontal: SCREEN_MARGIN,
     marginTop: 8,
   },
-  footer: { marginHorizontal: SCREEN_MARGIN, marginTop: 4 },
+  footer: { marginHorizontal: SCREEN_MARGIN, marginTop: 12, gap: 4 },
 });

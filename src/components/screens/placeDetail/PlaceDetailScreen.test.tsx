@@ -46,9 +46,39 @@ test.each([
   expect(screen.getByText('There is no safe moment')).toBeOnTheScreen();
 });
 
-test('a total location 3 km from the limit keeps filters on', async () => {
-  await openPlace('36.755, -4.99905');
-  expect(screen.getByText('Keep your glasses on here')).toBeOnTheScreen();
+test('a deep partial eclipse is told apart from totality', async () => {
+  await openPlace('Sevilla');
+  expect(screen.getByText('98.3% is not totality')).toBeOnTheScreen();
+});
+
+test('a partial eclipse links to a later central one', async () => {
+  await openPlace('Sevilla');
+  await pressButton(/^Later here: 26 Jan 2028/);
+  expect(screen.getByRole('heading', { name: 'Annular' })).toBeOnTheScreen();
+});
+
+test('hills that hide annularity are the notice', async () => {
+  await openPlace('Barcelona', '2028-01-26');
+  expect(screen.getByText('Hills hide the ring here')).toBeOnTheScreen();
+});
+
+test('the date is the local one', async () => {
+  await openPlace('Anchorage', '2029-06-12');
+  expect(screen.getByRole('button', { name: 'Change eclipse, now 11 Jun 2029' })).toBeOnTheScreen();
+});
+
+test('the source label explains the official verdict', async () => {
+  await openPlace('Cádiz');
+  await pressButton(/^Official municipal verdict/);
+  expect(screen.getByText(/^Spain’s National Geographic Institute/)).toBeOnTheScreen();
+});
+
+test('the switcher collapses the eclipses that the place cannot see', async () => {
+  await openPlace('Madrid');
+  await pressButton(/^Change eclipse/);
+  expect(screen.queryByText(/22 Jul 2028/)).not.toBeOnTheScreen();
+  await pressButton(/^Not visible from here/);
+  expect(screen.getByText(/22 Jul 2028/)).toBeOnTheScreen();
 });
 
 test('an eclipse in progress at dawn begins at sunrise', async () => {
@@ -81,7 +111,8 @@ test('the safe town opens its own details', async () => {
 test('the switcher opens a past eclipse', async () => {
   await openPlace('Madrid');
   await pressButton(/^Change eclipse/);
-  await pressButton(/^12 Aug 2026/);
+  await pressButton(/^Past eclipses/);
+  await pressButton(/12 Aug 2026/);
   expect(screen.getAllByText('99.9%')[0]).toBeOnTheScreen();
 });
 

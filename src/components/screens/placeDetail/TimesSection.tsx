@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
@@ -21,11 +20,6 @@ export function TimesSection({ eclipse, location, visible }: TimesSectionProps):
   const format = useFormatter();
   const { t } = format;
   const { utcOffsetMinutes } = getCircumstances(eclipse, location);
-  const figures = [
-    { label: t('detail.obscuration'), value: format.formatPercent(visible.obscurationPercent) },
-    { label: t('detail.magnitude'), value: format.formatNumber(visible.magnitude, 3) },
-    { label: t('detail.elevation'), value: `${Math.round(location.elevationM)} m` },
-  ];
   return (
     <Section
       title={t('detail.times')}
@@ -42,28 +36,7 @@ export function TimesSection({ eclipse, location, visible }: TimesSectionProps):
         {visible.events.map((event) => (
           <EventRow key={event.name} eclipse={eclipse} location={location} event={event} />
         ))}
-        <View style={styles.figures}>
-          {figures.map(({ label, value }) => (
-            <View key={label} accessible style={styles.figure}>
-              <AppText variant="label">{value}</AppText>
-              <AppText variant="caption" color="textSecondary">
-                {label}
-              </AppText>
-            </View>
-          ))}
-        </View>
       </ListCard>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 12,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-  },
-  figure: { flexGrow: 1, alignItems: 'center' },
-});

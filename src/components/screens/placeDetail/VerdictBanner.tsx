@@ -4,23 +4,29 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, DenseText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
 import { useFormatter } from '@/hooks/useFormatter';
-import { formatLocationSummary } from '@/services/i18n/summaryText';
+import { formatLocationSummary, type SummaryText } from '@/services/i18n/summaryText';
 import { VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
-import type { LocationSummary } from '@/services/verdict/locationSummary';
+import { isViewObstructed, type LocationSummary } from '@/services/verdict/locationSummary';
 import type { Verdict, VerdictSource } from '@/services/verdict/types';
 
-function SourceLabel({ source }: { source: VerdictSource }): ReactElement {
+/** Extends the label's touch target to 44 points. */
+const SOURCE_HIT_SLOP = 13;
+
+function SourceLabel({
+  source,
+  onPress,
+}: {
+  source: VerdictSource;
+  onPress(): void;
+}): ReactElement {
   const { t } = useFormatter();
   return (
-    <View style={styles.source}>
-      <Icon
-        name={source === 'official' ? 'shield-checkmark' : 'calculator-outline'}
-        size={16}
-        color="textSecondary"
-      />
-      <View style={styles.sourceText}>
+    <Touchable hitSlop={SOURCE_HIT_SLOP} onPress={onPress} style={styles.source}>
+      <Icon name="information-circle-outline" size={17} color="textSecondary" />
+      <View style={styles.fill}>
         <AppText variant="captionStrong" color="textSecondary">
           {t(`detail.source.${source}`)}
         </AppText>
@@ -30,14 +36,14 @@ function SourceLabel({ source }: { source: VerdictSource }): ReactElement {
           </AppText>
         )}
       </View>
-    </View>
+    </Touchable>
   );
 }
 
 function MismatchPart({ verdict, text }: { verdict: Verdict; text: string }): ReactElement {
   return (
     <View style={styles.mismatchPart}>
-      <VerdictGlyph verdict={verdict} />
+      <VerdictGlyph verdict={verdict} size={28} />
       <AppText
         variant="title"
         role="heading"
@@ -50,58 +56,65 @@ function MismatchPart({ verdict, text }: { verdict: Verdict; text: string }): Re
   );
 }
 
-/** Two parts of equal weight: the municipality's verdict and the computation for the location. */
-function MismatchBanner({
-  verdict,
-  official,
-  computed,
+function Headline({
+  summary,
+  text,
 }: {
-  verdict: Verdict;
-  official: string;
-  computed: string;
+  summary: LocationSummary;
+  text: SummaryText;
 }): ReactElement {
+  const isObstructed = isViewObstructed(summary.view);
   return (
-    <View style={styles.banner}>
-      <ListCard>
-        <MismatchPart verdict={verdict} text={official} />
-        <MismatchPart verdict="limit" text={computed} />
-      </ListCard>
-      <SourceLabel source="official" />
+    <View style={styles.headline}>
+      <DenseText>
+        <AppText variant="display" role="heading" color={VERDICT_COLOR_TOKENS[summary.verdict]}>
+          {text.verdict}
+        </AppText>
+        {text.figure && (
+          <View accessible style={styles.figure}>
+            <AppText
+              variant={isObstructed ? 'label' : 'headline'}
+              color={isObstructed ? 'textSecondary' : 'textPrimary'}
+            >
+              {text.figure.value}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {text.figure.caption}
+            </AppText>
+          </View>
+        )}
+      </DenseText>
     </View>
   );
 }
 
-export function VerdictBanner({ summary }: { summary: LocationSummary }): ReactElement {
-  const { verdict, source } = summary.circumstances;
-  const text = formatLocationSummary(useFormatter(), summary);
-  if (text.mismatch) return <MismatchBanner verdict={verdict} {...text.mismatch} />;
+interface VerdictBannerProps {
+  summary: LocationSummary;
+  onOpenDetails(): void;
+}
 
-  const { figure, explanation } = text;
+/** A mismatch has two parts of equal weight: the official verdict and the computation. */
+export function VerdictBanner({ summary, onOpenDetails }: VerdictBannerProps): ReactElement {
+  const text = formatLocationSummary(useFormatter(), summary);
+  const explanation = text.mismatch?.advice ?? text.explanation;
   return (
     <View style={styles.banner}>
-      <DenseText>
-        <View style={styles.headline}>
-          <AppText variant="display" role="heading" color={VERDICT_COLOR_TOKENS[verdict]}>
-            {text.verdict}
-          </AppText>
-          {figure && (
-            <View accessible style={styles.figure}>
-              <AppText variant="headline">{figure.value}</AppText>
-              <AppText variant="caption" color="textSecondary" style={styles.figureCaption}>
-                {figure.caption}
-              </AppText>
-            </View>
-          )}
-        </View>
-      </DenseText>
-      <SourceLabel source={source} />
+      {text.mismatch ? (
+        <ListCard>
+          <MismatchPart verdict={summary.verdict} text={text.mismatch.official} />
+          <MismatchPart verdict="limit" text={text.mismatch.computed} />
+        </ListCard>
+      ) : (
+        <Headline summary={summary} text={text} />
+      )}
       {explanation !== null && <AppText>{explanation}</AppText>}
+      <SourceLabel source={summary.circumstances.source} onPress={onOpenDetails} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { gap: 8 },
+  banner: { gap: 6 },
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -110,9 +123,8 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   figure: { flexShrink: 1, alignItems: 'flex-end' },
-  figureCaption: { textAlign: 'right' },
   source: { flexDirection: 'row', gap: 6 },
-  sourceText: { flex: 1 },
-  mismatchPart: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14 },
-  mismatchText: { flex: 1, fontSize: 20, lineHeight: 26 },
+  fill: { flex: 1 },
+  mismatchPart: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
+  mismatchText: { flex: 1, fontSize: 19, lineHeight: 24 },
 });

@@ -1,33 +1,58 @@
 export const detail = {
-  timeSlider: 'Time shown in the sky drawing',
   times: 'Times',
   localTime: '{{date}} · local time, {{offset}}',
-  obscuration: 'Obscuration',
-  magnitude: 'Magnitude',
-  elevation: 'Elevation',
   path: 'On the map',
   safeTown: 'Nearest town safely inside, with {{duration}} of {{phase}}',
   source: {
     official: 'Official municipal verdict',
-    officialMethod: 'Read from IGN’s maps at the town centre',
+    officialMethod: 'From Spain’s IGN maps, at the town centre',
     computed: 'Computed',
   },
-  filter: {
-    neverTitle: 'There is no safe moment',
-    never: 'Keep certified ISO\u00A012312-2 filters on throughout.',
-    nearLimitTitle: 'Keep your glasses on here',
-    nearLimit:
-      'This close to the limit, sunlight can slip through the Moon’s valleys. Use certified ISO\u00A012312-2 filters throughout, or move further into the path.',
-    totalityTitle: 'Glasses on, except in full totality',
-    totality:
-      'At this exact spot no sunlight gets past the Moon from {{start}} to {{end}}. At any other time, and whenever you see sunlight, use certified ISO\u00A012312-2 filters.',
-    approximate:
-      'Use certified ISO\u00A012312-2 filters whenever you see sunlight. The time without them depends on your exact position.',
+  nearTotal: {
+    title: '{{percent}} is not totality',
+    message:
+      'The rest of the Sun still dazzles: no darkness, no corona, and no safe moment. Keep certified ISO\u00A012312-2 filters on.',
   },
+  alwaysFiltered: {
+    title: 'There is no safe moment',
+    message: 'Keep certified ISO\u00A012312-2 filters on throughout.',
+  },
+  limbAbsent: {
+    total: 'Sunlight may never quite vanish here',
+    annular: 'The ring may never close here',
+  },
+  limbShort: {
+    total: 'Real totality is much shorter here',
+    annular: 'The unbroken ring is much shorter here',
+  },
+  limbMessage:
+    'This close to the edge, the Moon’s mountains and valleys decide. Move further into the path.',
   approximate: {
     title: 'Approximate position, within {{accuracy}}',
-    message: 'Turn on precise location, or pick your spot on the map.',
+    openMap: 'Pick your spot on the map',
+  },
+  laterEclipse: 'Later here: {{date}}',
+  details: {
+    title: 'Details',
+    subtitle: 'Magnitude, elevation and method',
+    method: {
+      official:
+        'Spain’s National Geographic Institute (IGN) publishes the official eclipse maps. This verdict is read from them at the centre of the municipality. The times are calculated for your exact spot.',
+      computed:
+        'Calculated on this phone for your exact spot, from NASA’s eclipse data. The table of times is for a smooth Moon and a level horizon.',
+    },
+    obscuration: 'Obscuration',
+    obscurationMeaning: 'Share of the Sun’s disc covered',
+    magnitude: 'Magnitude',
+    magnitudeMeaning: 'Share of its diameter covered',
+    elevation: 'Elevation',
+    elevationSource: {
+      fix: 'Measured by this phone',
+      gazetteer: 'From the map of places',
+      estimate: 'Estimated from a nearby place',
+    },
+    about: 'about {{value}}',
   },
   nextEclipse: 'Next one here: {{date}}',
-  action: { compass: 'Compass', forecast: 'Forecast', map: 'Map', alerts: 'Alerts' },
+  action: { compass: 'Compass', forecast: 'Cloud', map: 'Map' },
 };

@@ -36,6 +36,7 @@ export const summary = {
       hidden: 'Hills hide the ring here',
       lowSun: 'You need a clear horizon',
     },
+    withOpenHorizon: 'with an open horizon',
     lowSunNote: '{{note}} · low\u00A0Sun',
     lowSun: 'The Sun is only {{altitude}}, to the {{direction}}.',
     sunOnHorizon: 'The Sun is on the horizon, to the {{direction}}.',

@@ -1,12 +1,8 @@
 import type { detail as english } from '@/services/i18n/locales/en/detail';
 
 export const detail: typeof english = {
-  timeSlider: 'Hora que muestra el dibujo del cielo',
   times: 'Horario',
   localTime: '{{date}} · hora local, {{offset}}',
-  obscuration: 'Oscurecimiento',
-  magnitude: 'Magnitud',
-  elevation: 'Altitud',
   path: 'En el mapa',
   safeTown: 'Localidad más cercana bien dentro de la franja, con {{duration}} de {{phase}}',
   source: {
@@ -14,22 +10,51 @@ export const detail: typeof english = {
     officialMethod: 'Según los mapas del IGN, en el centro urbano',
     computed: 'Calculado',
   },
-  filter: {
-    neverTitle: 'No hay ningún momento seguro',
-    never: 'Usa todo el tiempo filtros con certificado ISO\u00A012312-2.',
-    nearLimitTitle: 'Aquí no te quites las gafas',
-    nearLimit:
-      'Tan cerca del límite, la luz del Sol puede colarse por los valles de la Luna. Usa todo el tiempo filtros con certificado ISO\u00A012312-2 o adéntrate más en la franja.',
-    totalityTitle: 'Gafas puestas, salvo en plena totalidad',
-    totality:
-      'En este punto exacto, la Luna tapa toda la luz del Sol de {{start}} a {{end}}. El resto del tiempo, y siempre que veas luz solar, usa filtros con certificado ISO\u00A012312-2.',
-    approximate:
-      'Usa filtros con certificado ISO\u00A012312-2 siempre que veas luz solar. El tiempo sin ellos depende de tu posición exacta.',
+  nearTotal: {
+    title: 'Un {{percent}} no es totalidad',
+    message:
+      'Lo que queda de Sol aún deslumbra: ni oscuridad, ni corona, ni momento seguro. Usa filtros con certificado ISO\u00A012312-2.',
   },
+  alwaysFiltered: {
+    title: 'No hay ningún momento seguro',
+    message: 'Usa todo el tiempo filtros con certificado ISO\u00A012312-2.',
+  },
+  limbAbsent: {
+    total: 'Aquí puede que el Sol no se tape del todo',
+    annular: 'Aquí puede que el anillo no se cierre',
+  },
+  limbShort: {
+    total: 'Aquí la totalidad real es mucho más corta',
+    annular: 'Aquí el anillo completo dura mucho menos',
+  },
+  limbMessage:
+    'Tan cerca del borde deciden los montes y valles de la Luna. Adéntrate más en la franja.',
   approximate: {
     title: 'Posición aproximada (±{{accuracy}})',
-    message: 'Activa la ubicación precisa o elige tu punto en\u00A0el\u00A0mapa.',
+    openMap: 'Elige tu punto en el mapa',
+  },
+  laterEclipse: 'Más adelante: {{date}}',
+  details: {
+    title: 'Detalles',
+    subtitle: 'Magnitud, altitud y método',
+    method: {
+      official:
+        'El Instituto Geográfico Nacional (IGN) publica los mapas oficiales del eclipse. Este dato se ha leído en ellos, en el centro del municipio. Las horas se calculan para tu punto exacto.',
+      computed:
+        'Calculado en este móvil para tu punto exacto, con los datos de eclipses de la NASA. El horario supone una Luna lisa y un horizonte llano.',
+    },
+    obscuration: 'Oscurecimiento',
+    obscurationMeaning: 'Parte cubierta del disco solar',
+    magnitude: 'Magnitud',
+    magnitudeMeaning: 'Parte cubierta de su diámetro',
+    elevation: 'Altitud',
+    elevationSource: {
+      fix: 'Medida por este móvil',
+      gazetteer: 'Según el mapa de lugares',
+      estimate: 'Estimada por un lugar cercano',
+    },
+    about: 'unos {{value}}',
   },
   nextEclipse: 'Próximo eclipse aquí: {{date}}',
-  action: { compass: 'Brújula', forecast: 'Previsión', map: 'Mapa', alerts: 'Avisos' },
+  action: { compass: 'Brújula', forecast: 'Nubes', map: 'Mapa' },
 };

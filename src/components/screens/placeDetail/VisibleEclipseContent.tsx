@@ -1,0 +1,94 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AlertProblemNotice } from '@/components/alerts/AlertProblemNotice';
+import { PlaceAlertsSection } from '@/components/alerts/PlaceAlertsSection';
+import { LiveBanner } from '@/components/guide/LiveBanner';
+import { CentralPhaseTimeline } from '@/components/sky/CentralPhaseTimeline';
+import { IncrementalScrollView } from '@/components/ui/IncrementalScrollView';
+import { EclipseSwitcher } from '@/components/verdict/EclipseSwitcher';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { getLocationSummary } from '@/services/verdict/locationSummary';
+import type { VisibleEclipse } from '@/services/verdict/types';
+import { selectFilterNotice, selectVerdictNotice } from '@/services/verdict/verdictNotice';
+
+import { DetailsSheet } from './DetailsSheet';
+import { LaterEclipseRow } from './LaterEclipseRow';
+import { PathCard } from './PathCard';
+import { PlaceActions } from './PlaceActions';
+import { SkyCard } from './SkyCard';
+import { TimesSection } from './TimesSection';
+import { VerdictBanner } from './VerdictBanner';
+import { VerdictNotice } from './VerdictNotice';
+
+interface VisibleEclipseContentProps {
+  eclipse: Eclipse;
+  location: ObserverLocation;
+  visible: VisibleEclipse;
+  onEclipseChange(eclipse: Eclipse): void;
+  onOpenMap(): void;
+}
+
+/** Place Detail's sections, in order of urgency. */
+export function VisibleEclipseContent({
+  eclipse,
+  location,
+  visible,
+  onEclipseChange,
+  onOpenMap,
+}: VisibleEclipseContentProps): ReactElement {
+  const [areDetailsOpen, setAreDetailsOpen] = useState(false);
+  const openDetails = (): void => setAreDetailsOpen(true);
+  const summary = getLocationSummary(eclipse, location);
+  const noticeKind = selectVerdictNotice(eclipse, summary);
+  const filterKind = selectFilterNotice(summary);
+  const isUncertain = summary.symbolVerdict === 'limit';
+  const notice = noticeKind && (
+    <VerdictNotice kind={noticeKind} summary={summary} onOpenMap={onOpenMap} />
+  );
+
+  return (
+    <>
+      <IncrementalScrollView initialCount={2}>
+        <View style={styles.overview}>
+          <LiveBanner eclipse={eclipse} location={location} />
+          <SkyCard key={eclipse.id} eclipse={eclipse} location={location} visible={visible}>
+            <EclipseSwitcher
+              isOnSky
+              eclipse={eclipse}
+              location={location}
+              onEclipseChange={onEclipseChange}
+            />
+          </SkyCard>
+          <VerdictBanner summary={summary} onOpenDetails={openDetails} />
+          {!isUncertain && notice}
+          <AlertProblemNotice />
+        </View>
+        {isUncertain && notice}
+        <TimesSection eclipse={eclipse} location={location} visible={visible} />
+        {summary.circumstances.centralPhase && (
+          <CentralPhaseTimeline eclipse={eclipse} location={location} />
+        )}
+        {filterKind && filterKind !== noticeKind && !summary.circumstances.centralPhase && (
+          <VerdictNotice kind={filterKind} summary={summary} onOpenMap={onOpenMap} />
+        )}
+        {summary.verdict === 'partial' && (
+          <LaterEclipseRow
+            eclipse={eclipse}
+            location={location}
+            onEclipseChange={onEclipseChange}
+          />
+        )}
+        <PathCard eclipse={eclipse} location={location} />
+        <PlaceAlertsSection eclipse={eclipse} location={location} />
+        <PlaceActions eclipse={eclipse} location={location} onOpenDetails={openDetails} />
+      </IncrementalScrollView>
+      {areDetailsOpen && (
+        <DetailsSheet summary={summary} onClose={() => setAreDetailsOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ overview: { gap: 12 } });
