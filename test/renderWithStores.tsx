@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { render } from '@testing-library/react-native';
+import { loadAsync } from 'expo-font';
 import type { ReactElement, ReactNode } from 'react';
 
 import { createSeededStorage, type LaunchOptions } from '../dev/launchOptions';
 import { createScenarioStore } from '../dev/scenario';
 import { createStandIns } from '../dev/standIns/createStandIns';
+import { FONT_ASSETS } from '@/components/ui/fonts';
 import { StoresContext } from '@/hooks/useStores';
 import type { Services } from '@/services/services';
 import { createStores } from '@/services/stores/createStores';
@@ -22,6 +24,8 @@ export async function createTestStores(
 
 /** Renders one component under the stores, without the navigator. */
 export async function renderWithStores(element: ReactElement, options: LaunchOptions = {}) {
+  // An icon whose font is not loaded updates its state after the test has ended.
+  await loadAsync(FONT_ASSETS);
   const { stores } = await createTestStores(options);
   function StoresProvider({ children }: { children: ReactNode }) {
     return <StoresContext value={stores}>{children}</StoresContext>;

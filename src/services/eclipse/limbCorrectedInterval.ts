@@ -15,10 +15,7 @@ import {
 } from './lunarLimb';
 import type { Observer } from './types';
 
-/**
- * The shadow's motion is fitted through the maximum and this long on either side. The fit is good
- * to 15 m over the longest annularity.
- */
+/** The shadow's motion is fitted through the maximum and the instants this far from it. */
 const FIT_STEP_MS = 3 * MS_PER_MINUTE;
 
 /** The coefficients of t⁰ to t², where t is in units of `FIT_STEP_MS` from the maximum. */

@@ -12,6 +12,7 @@ const CREDITS = [
   { key: 'verdicts', url: 'https://eclipses.ign.es/' },
   { key: 'municipalities', url: 'https://www.ign.es/' },
   { key: 'rotation', url: 'https://www.iers.org/' },
+  { key: 'lunarLimb', url: 'https://lola.gsfc.nasa.gov/' },
   { key: 'ephemeris', url: 'https://ssd.jpl.nasa.gov/' },
   { key: 'places', url: 'https://www.geonames.org/' },
   { key: 'countries', url: 'https://cldr.unicode.org/' },

@@ -10,7 +10,7 @@ export const about = {
     },
     lunarLimb: {
       title: 'The Moon has valleys',
-      text: 'Real totality can start later or end earlier than listed, usually by a few seconds and by much more near a limit. The live guide allows for this. What you see always overrides the clock.',
+      text: 'The table of times is for a smooth Moon, like the official ones. “Second by second” and the live guide use the Moon’s real outline, and are good to about a second. What you see always overrides the clock.',
     },
     horizon: {
       title: 'A level horizon',
@@ -66,6 +66,10 @@ export const about = {
     rotation: {
       title: 'The Earth’s rotation',
       text: 'Delta T from the IERS and the US Naval Observatory',
+    },
+    lunarLimb: {
+      title: 'The Moon’s mountains and valleys',
+      text: 'Lunar Orbiter Laser Altimeter (LOLA), NASA',
     },
     ephemeris: { title: 'Reference ephemeris', text: 'DE421, NASA Jet Propulsion Laboratory' },
     places: { title: 'Place names', text: 'GeoNames, CC\u00A0BY\u00A04.0' },

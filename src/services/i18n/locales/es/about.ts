@@ -12,7 +12,7 @@ export const about: typeof english = {
     },
     lunarLimb: {
       title: 'La Luna tiene valles',
-      text: 'La totalidad real puede empezar después o acabar antes de lo indicado: normalmente unos segundos, y bastante más si estás cerca de un límite. La guía en directo lo tiene en cuenta. Lo que ves manda siempre sobre el reloj.',
+      text: 'La tabla de horas es para una Luna lisa, como las oficiales. «Segundo a segundo» y la guía en directo usan el perfil real de la Luna, con un error de un segundo aproximadamente. Lo que ves manda siempre sobre el reloj.',
     },
     horizon: {
       title: 'Un horizonte llano',
@@ -68,6 +68,10 @@ export const about: typeof english = {
     rotation: {
       title: 'Rotación terrestre',
       text: 'Delta T del IERS y del Observatorio Naval de EE. UU.',
+    },
+    lunarLimb: {
+      title: 'Montañas y valles de la Luna',
+      text: 'Lunar Orbiter Laser Altimeter (LOLA), NASA',
     },
     ephemeris: {
       title: 'Efemérides de referencia',
