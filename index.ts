@@ -12,6 +12,8 @@ import { createAndroidWidgetPublisher } from '@/services/adapters/androidWidgetP
 import { registerBackgroundTask } from '@/services/adapters/backgroundTask';
 import { systemClock } from '@/services/adapters/clock';
 import { createExpoAlertScheduler } from '@/services/adapters/expoAlertScheduler';
+import { expoCalendar } from '@/services/adapters/expoCalendar';
+import { expoClipboard } from '@/services/adapters/expoClipboard';
 import { expoDeviceLocale } from '@/services/adapters/expoDeviceLocale';
 import { expoHaptics } from '@/services/adapters/expoHaptics';
 import { expoHeadingProvider } from '@/services/adapters/expoHeadingProvider';
@@ -21,6 +23,7 @@ import { expoSpeechSynthesizer } from '@/services/adapters/expoSpeechSynthesizer
 import { createIosWidgetPublisher } from '@/services/adapters/iosWidgetPublisher';
 import { nativeAppLifecycle } from '@/services/adapters/nativeAppLifecycle';
 import { nativeLinking } from '@/services/adapters/nativeLinking';
+import { nativeShareSheet } from '@/services/adapters/nativeShareSheet';
 import { createOpenMeteoClient } from '@/services/adapters/openMeteoClient';
 import { createPostHogTelemetry } from '@/services/adapters/postHogTelemetry';
 import type { Services } from '@/services/services';
@@ -30,6 +33,8 @@ import { refreshAlertsAndWidget } from '@/services/stores/refreshAlertsAndWidget
 const services: Services = {
   alertScheduler: createExpoAlertScheduler(),
   appLifecycle: nativeAppLifecycle,
+  calendar: expoCalendar,
+  clipboard: expoClipboard,
   clock: systemClock,
   createId: randomUUID,
   deviceLocale: expoDeviceLocale,
@@ -44,6 +49,7 @@ const services: Services = {
   locationProvider: createExpoLocationProvider(),
   OnlineMapView: createMapboxMapView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
   screenWakeLock: expoScreenWakeLock,
+  shareSheet: nativeShareSheet,
   speechSynthesizer: expoSpeechSynthesizer,
   storage: AsyncStorage,
   telemetry: createPostHogTelemetry({

@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 
 import { App } from '@/components/App';
 import { StoresContext } from '@/hooks/useStores';
+import { expoClipboard } from '@/services/adapters/expoClipboard';
 import { expoDeviceLocale } from '@/services/adapters/expoDeviceLocale';
 import { expoHaptics } from '@/services/adapters/expoHaptics';
 import { expoScreenWakeLock } from '@/services/adapters/expoScreenWakeLock';
@@ -14,6 +15,7 @@ import { createStores } from '@/services/stores/createStores';
 
 import { createSeededStorage, type LaunchOptions } from './launchOptions';
 import { ScenarioPanel } from './panel/ScenarioPanel';
+import { SystemDialogPreview } from './panel/SystemDialogPreview';
 import { createScenarioStore } from './scenario';
 import { createStandIns } from './standIns/createStandIns';
 
@@ -30,6 +32,7 @@ async function createInteractiveApp(): Promise<ReactElement> {
   const standIns = createStandIns(scenario, AsyncStorage, randomUUID);
   const services: Services = {
     ...standIns,
+    clipboard: expoClipboard,
     deviceLocale: expoDeviceLocale,
     haptics: expoHaptics,
     screenWakeLock: expoScreenWakeLock,
@@ -41,6 +44,7 @@ async function createInteractiveApp(): Promise<ReactElement> {
       <App pendingStores={pendingStores} />
       <StoresContext value={await pendingStores}>
         <ScenarioPanel scenario={scenario} standIns={standIns} />
+        <SystemDialogPreview store={standIns.systemDialog} />
       </StoresContext>
     </>
   );

@@ -25,12 +25,18 @@ export interface Scenario {
   notificationSound: SoundStatus;
   /** `timeout` never answers a request; `error` refuses it; `rateLimited` answers status 429. */
   connectivity: 'online' | 'offline' | 'timeout' | 'error' | 'rateLimited';
-  magnetometer: 'calibrated' | 'disturbed' | 'missing';
+  magnetometer: 'calibrated' | 'disturbed' | 'silent' | 'missing';
   /** Where the phone points, clockwise from magnetic north. */
   headingDeg: number;
+  /** 90 when the phone is on its side. */
+  rollDeg: number;
   /** 0 when the phone lies flat and 90 when it is upright. */
   tiltDeg: number;
   isStorageWritable: boolean;
+  /** False for a phone with no share sheet, calendar, browser or maps app. */
+  hasOtherApps: boolean;
+  /** The link that launches the app or, when it changes, arrives while the app runs. */
+  incomingUrl: string | null;
   /** ISO 639-1 code of the phone's language. */
   languageCode: string;
   /** IANA name of the phone's time zone. */
@@ -64,8 +70,11 @@ const DEFAULT_SCENARIO: Scenario = {
   connectivity: 'online',
   magnetometer: 'calibrated',
   headingDeg: 62,
+  rollDeg: 0,
   tiltDeg: 0,
   isStorageWritable: true,
+  hasOtherApps: true,
+  incomingUrl: null,
   languageCode: 'en',
   timeZone: 'Europe/Madrid',
 };

@@ -27,6 +27,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-background-task', () => ({ registerTaskAsync: async () => undefined }));
+jest.mock('expo-calendar/legacy', () => ({}));
+jest.mock('expo-clipboard', () => ({}));
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   getForegroundPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),

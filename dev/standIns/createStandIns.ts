@@ -15,17 +15,31 @@ import { createFakeSpeechSynthesizer, type FakeSpeechSynthesizer } from './fakeS
 import { createFallibleStorage } from './fakeStorage';
 import { createFakeTelemetry, type FakeTelemetry } from './fakeTelemetry';
 import { createFakeWidgetPublisher, type FakeWidgetPublisher } from './fakeWidgetPublisher';
+import {
+  createFakeCalendar,
+  createFakeClipboard,
+  createFakeShareSheet,
+  createSystemDialogStore,
+  type FakeCalendar,
+  type FakeClipboard,
+  type FakeShareSheet,
+  type SystemDialogStore,
+} from './systemDialogs';
 import { UnavailableMapView } from './UnavailableMapView';
 
 export interface StandIns extends Services {
   alertScheduler: FakeAlertScheduler;
+  calendar: FakeCalendar;
+  clipboard: FakeClipboard;
   forecastClient: FakeForecastClient;
   haptics: FakeHaptics;
   headingProvider: FakeHeadingProvider;
   linking: FakeLinking;
   locationProvider: FakeLocationProvider;
   screenWakeLock: FakeScreenWakeLock;
+  shareSheet: FakeShareSheet;
   speechSynthesizer: FakeSpeechSynthesizer;
+  systemDialog: SystemDialogStore;
   telemetry: FakeTelemetry;
   widgetPublisher: FakeWidgetPublisher;
 }
@@ -36,9 +50,12 @@ export function createStandIns(
   createId: () => string,
 ): StandIns {
   const clock = createFakeClock(scenario);
+  const systemDialog = createSystemDialogStore();
   return {
     alertScheduler: createFakeAlertScheduler(scenario, clock),
     appLifecycle: createFakeAppLifecycle(scenario),
+    calendar: createFakeCalendar(scenario, systemDialog),
+    clipboard: createFakeClipboard(),
     clock,
     createId,
     deviceLocale: {
@@ -48,12 +65,14 @@ export function createStandIns(
     forecastClient: createFakeForecastClient(scenario, clock),
     haptics: createFakeHaptics(),
     headingProvider: createFakeHeadingProvider(scenario),
-    linking: createFakeLinking(),
+    linking: createFakeLinking(scenario, systemDialog),
     locationProvider: createFakeLocationProvider(scenario, clock),
     OnlineMapView: UnavailableMapView,
     screenWakeLock: createFakeScreenWakeLock(),
+    shareSheet: createFakeShareSheet(scenario, systemDialog),
     speechSynthesizer: createFakeSpeechSynthesizer(),
     storage: createFallibleStorage(scenario, storage),
+    systemDialog,
     telemetry: createFakeTelemetry(scenario),
     widgetPublisher: createFakeWidgetPublisher(),
   };

@@ -2,6 +2,8 @@ import type { KeyValueStorage } from '@/db/storage/keyValueStorage';
 
 import type { AlertScheduler } from './adapters/alertScheduler';
 import type { AppLifecycle } from './adapters/appLifecycle';
+import type { Calendar } from './adapters/calendar';
+import type { Clipboard } from './adapters/clipboard';
 import type { Clock } from './adapters/clock';
 import type { DeviceLocale } from './adapters/deviceLocale';
 import type { ForecastClient } from './adapters/forecastClient';
@@ -10,6 +12,7 @@ import type { HeadingProvider } from './adapters/headingProvider';
 import type { Linking } from './adapters/linking';
 import type { LocationProvider } from './adapters/locationProvider';
 import type { ScreenWakeLock } from './adapters/screenWakeLock';
+import type { ShareSheet } from './adapters/shareSheet';
 import type { SpeechSynthesizer } from './adapters/speechSynthesizer';
 import type { WidgetPublisher } from './adapters/widgetPublisher';
 import type { MapView } from './map/mapView';
@@ -19,6 +22,8 @@ import type { Telemetry } from './telemetry/telemetry';
 export interface Services {
   alertScheduler: AlertScheduler;
   appLifecycle: AppLifecycle;
+  calendar: Calendar;
+  clipboard: Clipboard;
   clock: Clock;
   /** Returns a random UUID. */
   createId(): string;
@@ -31,6 +36,7 @@ export interface Services {
   /** The renderer with online tiles. The offline renderer is part of the app. */
   OnlineMapView: MapView;
   screenWakeLock: ScreenWakeLock;
+  shareSheet: ShareSheet;
   speechSynthesizer: SpeechSynthesizer;
   storage: KeyValueStorage;
   telemetry: Telemetry;

@@ -42,6 +42,23 @@ test('Android asks only for the permissions in use', () => {
   );
 });
 
+for (const permission of ['READ_CALENDAR', 'WRITE_CALENDAR']) {
+  test(`the Android manifest removes ${permission}`, () => {
+    assert.match(readManifest(), new RegExp(`permission\\.${permission}" tools:node="remove"`));
+  });
+}
+
+test('Android opens umbrario:// links', () => {
+  assert.match(readManifest(), /<data android:scheme="umbrario"\/>/);
+});
+
+test('iOS opens umbrario:// links', () => {
+  assert.match(
+    readProjectFile('ios/Umbrario/Info.plist'),
+    /CFBundleURLSchemes<\/key>\s*<array>\s*<string>umbrario</,
+  );
+});
+
 test('Android does not back up saved positions', () => {
   assert.match(readManifest(), /android:allowBackup="false"/);
 });
@@ -59,17 +76,18 @@ test('Android autolinking includes the widget module', () => {
   assert.match(modules, /EclipseWidgetModule/);
 });
 
-test('iOS asks only for location while in use and for motion', () => {
+test('iOS asks only for the calendar (iOS 16), location while in use and motion', () => {
   assert.deepEqual(
     listMatches(readProjectFile('ios/Umbrario/Info.plist'), /<key>(\w+)UsageDescription</g),
-    ['NSLocationWhenInUse', 'NSMotion'],
+    ['NSCalendars', 'NSLocationWhenInUse', 'NSMotion'],
   );
 });
 
 for (const language of ['en', 'es']) {
-  test(`iOS has both permission texts for language ${language}`, () => {
+  test(`iOS has every permission text for language ${language}`, () => {
     const strings = readProjectFile(`ios/Umbrario/Supporting/${language}.lproj/InfoPlist.strings`);
     assert.deepEqual(listMatches(strings, /(\w+)UsageDescription/g), [
+      'NSCalendars',
       'NSLocationWhenInUse',
       'NSMotion',
     ]);

@@ -21,6 +21,8 @@ import { UsageReporter } from '@/components/telemetry/UsageReporter';
 import { useTheme } from '@/hooks/useTheme';
 import type { Route, RouteParams } from '@/services/navigation/routes';
 
+import { AppLinkHandler } from './AppLinkHandler';
+
 const Stack = createNativeStackNavigator<RouteParams>();
 
 export function AppNavigator({ initialRoutes }: { initialRoutes: Route[] }): ReactElement {
@@ -47,6 +49,7 @@ export function AppNavigator({ initialRoutes }: { initialRoutes: Route[] }): Rea
       </Stack.Navigator>
       <FirstLaunchSheet />
       <AlertTapHandler />
+      <AppLinkHandler />
       <GuideVoice />
       <UsageReporter />
     </NavigationContainer>

@@ -15,6 +15,7 @@ import { position } from './en/position';
 import { safety } from './en/safety';
 import { search } from './en/search';
 import { settings } from './en/settings';
+import { sharing } from './en/sharing';
 import { sky } from './en/sky';
 import { summary } from './en/summary';
 import { widget } from './en/widget';
@@ -37,6 +38,7 @@ export const en = {
   safety,
   search,
   settings,
+  sharing,
   sky,
   summary,
   widget,

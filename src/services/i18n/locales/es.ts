@@ -15,6 +15,7 @@ import { position } from './es/position';
 import { safety } from './es/safety';
 import { search } from './es/search';
 import { settings } from './es/settings';
+import { sharing } from './es/sharing';
 import { sky } from './es/sky';
 import { summary } from './es/summary';
 import { widget } from './es/widget';
@@ -37,6 +38,7 @@ export const es = {
   safety,
   search,
   settings,
+  sharing,
   sky,
   summary,
   widget,

@@ -1,0 +1,6 @@
+import { useOpenAppLinks } from '@/hooks/useOpenAppLinks';
+
+export function AppLinkHandler(): null {
+  useOpenAppLinks();
+  return null;
+}
