@@ -19,7 +19,7 @@ function isPrimaryRow(name: RegExp) {
 
 async function openSheetFromHome(title: string) {
   const app = await renderApp({ savedPlaces });
-  await pressButton(`Edit ${title}`);
+  await pressButton(`Rename or remove ${title}`);
   return app;
 }
 
@@ -144,7 +144,7 @@ describe('the primary place', () => {
 
     await app.restartApp();
 
-    expect([isPrimaryRow(/Luxor/), isPrimaryRow(/Tarifa/)]).toEqual([false, true]);
+    expect([isPrimaryRow(/^Luxor/), isPrimaryRow(/Tarifa/)]).toEqual([false, true]);
   });
 
   test('passes to another place when it is removed', async () => {
@@ -152,7 +152,7 @@ describe('the primary place', () => {
 
     await pressButton(/Remove from my places/);
 
-    expect(isPrimaryRow(/Tarifa/)).toBe(true);
+    expect(isPrimaryRow(/^Tarifa/)).toBe(true);
   });
 });
 
@@ -175,7 +175,7 @@ describe('removing', () => {
     await pressButton('Undo');
     await app.restartApp();
 
-    expect(isPrimaryRow(/Karnak/)).toBe(true);
+    expect(isPrimaryRow(/^Karnak/)).toBe(true);
   });
 
   test('can be undone after leaving Place Detail', async () => {
