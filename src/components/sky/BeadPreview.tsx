@@ -7,9 +7,9 @@ import type { SkyScene } from '@/services/verdict/skyScene';
 
 import { EclipsedSun } from './EclipsedSun';
 
-const SUN_RADIUS = 34;
-const SUN_CENTRE_Y = 58;
-const HEIGHT = 136;
+const SUN_RADIUS = 38;
+const SUN_CENTRE_Y = 62;
+const HEIGHT = 144;
 
 /** One captioned view of Baily's beads, for a dark row of equal columns. */
 export function BeadPreview({
@@ -21,11 +21,7 @@ export function BeadPreview({
 }): ReactElement {
   return (
     <View style={styles.preview}>
-      <EclipsedSun
-        scene={{ ...scene, brightness: 0 }}
-        sunRadius={SUN_RADIUS}
-        centreY={SUN_CENTRE_Y}
-      />
+      <EclipsedSun scene={scene} sunRadius={SUN_RADIUS} centreY={SUN_CENTRE_Y} />
       <AppText
         variant="captionStrong"
         isCentered

@@ -2,10 +2,12 @@ import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { FLOATING_SHADOW } from '@/services/theme/shadows';
+import { useTheme } from '@/hooks/useTheme';
 
-import { SCREEN_MARGIN } from './metrics';
-import { Pill } from './Pill';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from './metrics';
+import { Touchable } from './Touchable';
 
 /** Less content than this below the visible part is only padding. */
 const END_TOLERANCE = 20;
@@ -13,7 +15,7 @@ const PAGE_FRACTION = 0.8;
 
 interface SheetContentProps {
   paddingBottom: number;
-  /** Labels a button that floats over the content while more of it lies below. */
+  /** Labels a button that covers the bottom edge of the content while more of it lies below. */
   overflowLabel?: string;
   children: ReactNode;
 }
@@ -23,6 +25,7 @@ export function SheetContent({
   overflowLabel,
   children,
 }: SheetContentProps): ReactElement {
+  const { colors } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
   const metricsRef = useRef({ offsetY: 0, viewportHeight: 0, contentHeight: 0 });
   const [hasContentBelow, setHasContentBelow] = useState(false);
@@ -56,24 +59,38 @@ export function SheetContent({
         {children}
       </ScrollView>
       {overflowLabel !== undefined && hasContentBelow && (
-        <Pill
-          label={overflowLabel}
-          trailingIcon="chevron-down"
+        <Touchable
+          aria-label={overflowLabel}
           onPress={scrollOnePage}
-          style={styles.overflowButton}
-        />
+          style={[
+            styles.overflowButton,
+            {
+              backgroundColor: colors.background,
+              boxShadow: `0 -8px 12px 6px ${colors.background}`,
+            },
+          ]}
+        >
+          <AppText variant="button" color="accent">
+            {overflowLabel}
+          </AppText>
+          <Icon name="chevron-down" size={18} color="accent" />
+        </Touchable>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexShrink: 1 },
+  container: { flexShrink: 1, overflow: 'hidden' },
   content: { gap: 16, paddingHorizontal: SCREEN_MARGIN },
   overflowButton: {
     position: 'absolute',
-    bottom: 8,
-    alignSelf: 'center',
-    boxShadow: FLOATING_SHADOW,
+    bottom: 0,
+    width: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
   },
 });

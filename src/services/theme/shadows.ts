@@ -1,2 +1,2 @@
-/** The `boxShadow` of an element that floats over content, in both themes. */
+/** The `boxShadow` of a toast, in both themes. */
 export const FLOATING_SHADOW = '0 6px 24px rgba(0, 0, 0, 0.35)';

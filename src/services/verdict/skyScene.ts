@@ -4,7 +4,7 @@ import { computeSunlightArcs, type SunlightArc } from '@/services/eclipse/bailys
 import { computeSkyState } from '@/services/eclipse/skyState';
 import type { SkyState } from '@/services/eclipse/types';
 import { isLevelHorizon } from '@/services/skyline/skylineView';
-import { clamp } from '@/utils/math';
+import { clamp, interpolateLinear } from '@/utils/math';
 
 import { getCircumstances, type VerdictLocation } from './circumstances';
 
@@ -16,9 +16,10 @@ const SUNSET_COLOR_ALTITUDE_DEG = 11;
 /** The corona fades in, and the last sunlight glares, above this obscuration. */
 const DIAMOND_RING_OBSCURATION = 0.997;
 /** The corona's greatest opacity while any sunlight remains. */
-const MAX_SUNLIT_CORONA_OPACITY = 0.5;
+const MAX_SUNLIT_CORONA_OPACITY = 0.6;
 /** Sunlight of this height above the limb has the full glare. */
 const FULL_GLARE_HEIGHT_KM = 7;
+const MIN_GLARE_SCALE = 0.25;
 /** The width of sunlight, in solar radii, that is drawn where totality is not listed. */
 const MIN_CRESCENT_WIDTH = 0.014;
 
@@ -77,7 +78,11 @@ function computeGlare(sky: SkyState, arcs: SunlightArc[] | null, opacity: number
   const { peakRad, peakHeightKm } = arcs.reduce((highest, arc) =>
     arc.peakHeightKm > highest.peakHeightKm ? arc : highest,
   );
-  const scale = Math.sqrt(Math.min(1, peakHeightKm / FULL_GLARE_HEIGHT_KM));
+  const scale = interpolateLinear(
+    MIN_GLARE_SCALE,
+    1,
+    Math.min(1, peakHeightKm / FULL_GLARE_HEIGHT_KM) ** 2,
+  );
   return { angleRad: peakRad, opacity, scale };
 }
 

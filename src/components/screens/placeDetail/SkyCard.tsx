@@ -20,7 +20,7 @@ import { isWithinInterval } from '@/utils/time';
 
 const SKY_HEIGHT = 160;
 /** On a short screen the sky shrinks, so that the verdict and its notice fit in the first view. */
-const COMPACT_SKY_HEIGHT = 96;
+const COMPACT_SKY_HEIGHT = 112;
 const MAX_COMPACT_WINDOW_HEIGHT = 700;
 /** The caption keeps to one line, so that the slider never moves during a drag. */
 const MAX_READOUT_FONT_SCALE = 1.15;
