@@ -1,4 +1,5 @@
 import { findLocation } from '../../dev/sampleLocations';
+import { scrollToElement } from '../browser/appPage';
 
 import type { Scene } from './scene';
 
@@ -28,9 +29,7 @@ function createTimelineScene(name: string, text: string, eclipseId: string): Sce
     async runSteps(page, t) {
       const titles = [t('sky.timelineTitle.total'), t('sky.timelineTitle.annular')];
       const heading = page.getByRole('heading', { name: new RegExp(titles.join('|')) });
-      // The card is rendered only when it comes into view.
-      await page.mouse.move(180, 400);
-      while (!(await heading.isVisible())) await page.mouse.wheel(0, 100);
+      await scrollToElement(page, heading);
       await heading.evaluate((element) => element.scrollIntoView());
     },
   };

@@ -11,7 +11,7 @@ const SUN_RADIUS = 38;
 const SUN_CENTRE_Y = 62;
 const HEIGHT = 144;
 
-/** One captioned view of Baily's beads, for a dark row of equal columns. */
+/** One captioned view of Baily's beads, without the daylight halo, for a dark row of equal columns. */
 export function BeadPreview({
   scene,
   caption,
@@ -21,7 +21,11 @@ export function BeadPreview({
 }): ReactElement {
   return (
     <View style={styles.preview}>
-      <EclipsedSun scene={scene} sunRadius={SUN_RADIUS} centreY={SUN_CENTRE_Y} />
+      <EclipsedSun
+        scene={{ ...scene, brightness: 0 }}
+        sunRadius={SUN_RADIUS}
+        centreY={SUN_CENTRE_Y}
+      />
       <AppText
         variant="captionStrong"
         isCentered

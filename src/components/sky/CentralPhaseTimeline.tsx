@@ -28,7 +28,7 @@ const STEP_STYLES: Record<CentralPhaseStep['name'], { icon: IconName; color: Col
 };
 
 /** A preview shows the beads this long outside the real central phase. */
-const PREVIEW_OFFSET_MS = 2500;
+const PREVIEW_OFFSET_MS = 4500;
 
 interface CentralPhaseTimelineProps {
   eclipse: Eclipse;

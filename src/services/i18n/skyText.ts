@@ -21,9 +21,8 @@ export function formatSkyCaption(
   if (event) return formatEventTitle(format, event, circumstances);
   if (!scene) return '';
   if ((scene.sunlightArcs?.length ?? 0) > MAX_UNBROKEN_ARC_COUNT) return format.t('sky.beads');
-  const altitudeDeg = Math.max(0, scene.sky.apparentAltitudeDeg);
-  const azimuth = format.formatSunAzimuth({ altitudeDeg, azimuthDeg: scene.sky.azimuthDeg });
-  return `${format.formatAltitude(altitudeDeg)} · ${azimuth}`;
+  const altitude = format.formatAltitude(Math.max(0, scene.sky.apparentAltitudeDeg));
+  return `${altitude} · ${format.formatCompassPoint(scene.sky.azimuthDeg)}`;
 }
 
 function formatOffset(format: Formatter, { name, offsetS }: LimbContact): string {

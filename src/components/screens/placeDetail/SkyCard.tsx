@@ -13,14 +13,16 @@ import { ThemeContext } from '@/hooks/useTheme';
 import { formatSkyCaption } from '@/services/i18n/skyText';
 import { darkTheme, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
 import { getStopFraction } from '@/services/verdict/eventTimeline';
-import { getLocationSummary } from '@/services/verdict/locationSummary';
+import { getLocationSummary, isViewObstructed } from '@/services/verdict/locationSummary';
 import { computeSkyScene } from '@/services/verdict/skyScene';
 import type { VisibleEclipse } from '@/services/verdict/types';
 import { isWithinInterval } from '@/utils/time';
 
-const SKY_HEIGHT = 160;
-/** On a short screen the sky shrinks, so that the verdict and its notice fit in the first view. */
-const COMPACT_SKY_HEIGHT = 112;
+/**
+ * On a short screen the sky shrinks, so that the verdict and its notice fit in the first view. It
+ * shrinks further near a limit, where the verdict needs an explanation and a safer town.
+ */
+const SKY_HEIGHTS = { regular: 160, compact: 112, nearLimit: 72 };
 const MAX_COMPACT_WINDOW_HEIGHT = 700;
 /** The caption keeps to one line, so that the slider never moves during a drag. */
 const MAX_READOUT_FONT_SCALE = 1.15;
@@ -37,8 +39,12 @@ interface SkyCardProps {
 export function SkyCard({ eclipse, location, visible, children }: SkyCardProps): ReactElement {
   const format = useFormatter();
   const { height: windowHeight } = useWindowDimensions();
-  const skyHeight = windowHeight > MAX_COMPACT_WINDOW_HEIGHT ? SKY_HEIGHT : COMPACT_SKY_HEIGHT;
-  const { circumstances, view } = getLocationSummary(eclipse, location);
+  const { circumstances, symbolVerdict, view } = getLocationSummary(eclipse, location);
+  const compactHeight =
+    symbolVerdict === 'limit' && !isViewObstructed(view)
+      ? SKY_HEIGHTS.nearLimit
+      : SKY_HEIGHTS.compact;
+  const skyHeight = windowHeight > MAX_COMPACT_WINDOW_HEIGHT ? SKY_HEIGHTS.regular : compactHeight;
   const { centralPhase, utcOffsetMinutes } = circumstances;
   const { events, peak } = visible;
   const initialEvent =
@@ -56,11 +62,11 @@ export function SkyCard({ eclipse, location, visible, children }: SkyCardProps):
     end: getStopFraction(stops, centralPhase.endMs),
     color: VERDICT_COLOR_TOKENS[centralPhase.type],
   };
+  // The highlight replaces the marks of the central phase.
   const marks = stops
     .filter(
-      (stop) =>
-        stop.event &&
-        !(highlight && stop.fraction >= highlight.start && stop.fraction <= highlight.end),
+      ({ event, timeMs }) =>
+        event && !(centralPhase && timeMs >= centralPhase.startMs && timeMs <= centralPhase.endMs),
     )
     .map((stop) => stop.fraction);
 
@@ -72,7 +78,7 @@ export function SkyCard({ eclipse, location, visible, children }: SkyCardProps):
             <SkyPanel
               scene={scene}
               height={skyHeight}
-              isObstructed={view === 'hidden' || view === 'partlyHidden'}
+              isObstructed={isViewObstructed(view)}
               isAnnularity={
                 centralPhase !== null && isWithinInterval(position.timeMs, centralPhase)
               }
