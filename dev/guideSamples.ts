@@ -1,7 +1,7 @@
 import { getEclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import type { Route } from '@/services/navigation/routes';
-import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
+import { computeUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import type { TimeInterval } from '@/utils/time';
 
@@ -33,7 +33,12 @@ export function createGuideSample(searchText: string, eclipseId = '2027-08-02'):
 
 /** The interval for a user with a position fix, in whole milliseconds. */
 export function getSampleInterval({ eclipseId, location }: GuideSample): TimeInterval {
-  const interval = getUnfilteredInterval(getEclipse(eclipseId), location);
+  const interval = computeUnfilteredInterval(
+    getEclipse(eclipseId),
+    location,
+    'positionFix',
+    location.elevationM,
+  );
   if (!interval) throw new Error(`No unfiltered interval at latitude ${location.latitude}`);
   return { startMs: Math.ceil(interval.startMs), endMs: Math.ceil(interval.endMs) };
 }

@@ -1,12 +1,10 @@
 import fc from 'fast-check';
 
 import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
 import type { Observer } from '@/services/eclipse/types';
-import {
-  computeViewingConditions,
-  type ViewingConditions,
-} from '@/services/safety/filterInstruction';
-import type { VerdictLocation } from '@/services/verdict/circumstances';
+import { getCircumstances } from '@/services/verdict/circumstances';
+import type { Circumstances } from '@/services/verdict/types';
 
 import {
   anywhereArbitrary,
@@ -18,8 +16,8 @@ import {
 
 export interface GuideLocation {
   eclipse: Eclipse;
-  location: VerdictLocation;
-  conditions: ViewingConditions;
+  location: ObserverLocation;
+  circumstances: Circumstances;
 }
 
 /** Málaga, Almería, Madrid, Tarifa and Seville; pairing them with any location yields mismatches. */
@@ -30,8 +28,17 @@ function createGuideLocation(
   observer: Observer,
   municipalityCode: string | null,
 ): GuideLocation {
-  const location = { ...observer, timeZone: 'Europe/Madrid', municipalityCode };
-  return { eclipse, location, conditions: computeViewingConditions(eclipse, location) };
+  const location: ObserverLocation = {
+    ...observer,
+    elevationSource: 'fix',
+    timeZone: 'Europe/Madrid',
+    municipalityCode,
+    municipalityName: null,
+    kind: 'coordinates',
+    place: null,
+    accuracyM: 8,
+  };
+  return { eclipse, location, circumstances: getCircumstances(eclipse, location) };
 }
 
 const nearCentreLineArbitrary = fc.oneof(

@@ -1,20 +1,34 @@
 import type { GuideSample } from '../dev/guideSamples';
 import { getEclipse } from '@/db/eclipses';
-import { computeGuideState, type GuideState } from '@/services/guide/guideState';
-import {
-  computeViewingConditions,
-  type InstructionInputs,
-} from '@/services/safety/filterInstruction';
+import type { GuideSite } from '@/services/guide/guideSite';
+import { computeGuideState, type GuideInputs, type GuideState } from '@/services/guide/guideState';
+import { computeViewingConditions } from '@/services/safety/filterInstruction';
+import type { Presence } from '@/services/safety/presence';
 
-/** Returns the guide's state at any instant, by default for a user with a position fix. */
-export function createStateGetter({ eclipseId, location }: GuideSample) {
-  const conditions = computeViewingConditions(getEclipse(eclipseId), location);
-  return (nowMs: number, overrides: Partial<InstructionInputs> = {}): GuideState =>
-    computeGuideState({
+export function createSampleSite(
+  { eclipseId, location }: Pick<GuideSample, 'eclipseId' | 'location'>,
+  source: Presence['source'] = 'positionFix',
+): GuideSite {
+  const eclipse = getEclipse(eclipseId);
+  const altitudeM = source === 'positionFix' ? location.elevationM : null;
+  const conditions = computeViewingConditions(eclipse, location, source, altitudeM);
+  return { eclipse, location, altitudeM, conditions };
+}
+
+/** Returns a function that computes the state after `previous`, for a guide with nothing amiss. */
+export function createStateGetter({ conditions }: GuideSite) {
+  return (
+    nowMs: number,
+    previous: GuideState | null = null,
+    overrides: Partial<GuideInputs> = {},
+  ): GuideState =>
+    computeGuideState(previous, {
       conditions,
-      presence: { status: 'positionFix' },
       nowMs,
-      isGuideReady: true,
+      grant: previous?.grant ?? null,
+      isClockWrong: false,
+      canRevoke: true,
+      isVerifying: false,
       ...overrides,
     });
 }

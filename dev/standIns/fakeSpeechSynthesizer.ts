@@ -11,13 +11,18 @@ export interface Utterance {
 export interface FakeSpeechSynthesizer extends SpeechSynthesizer {
   /** Oldest first. */
   utterances: Utterance[];
+  /** The texts for the screen reader, oldest first. */
+  announcements: string[];
 }
 
 export function createFakeSpeechSynthesizer(): FakeSpeechSynthesizer {
   const utterances: Utterance[] = [];
+  const announcements: string[] = [];
   let isInterrupting = false;
   return {
     utterances,
+    announcements,
+    announceText: (text) => void announcements.push(text),
     async speakText(text, language) {
       utterances.push({ text, language, isInterrupting });
       isInterrupting = false;

@@ -7,7 +7,3 @@ import { useStores } from './useStores';
 export function useAlertStatus(): AlertStatus | null {
   return useFocusedStore(useStores().alerts, (status) => status);
 }
-
-export function useReconcileAlerts(): () => Promise<AlertStatus> {
-  return useStores().alerts.reconcile;
-}

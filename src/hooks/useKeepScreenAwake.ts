@@ -1,15 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 
 import { useServices } from './useServices';
 
 /** Keeps the display on while `isEnabled` is true and the calling screen has focus. */
 export function useKeepScreenAwake(isEnabled: boolean): void {
   const { screenWakeLock } = useServices();
-  useFocusEffect(
-    useCallback(
-      () => (isEnabled ? screenWakeLock.acquireLock() : undefined),
-      [screenWakeLock, isEnabled],
-    ),
-  );
+  useFocusEffect(() => (isEnabled ? screenWakeLock.acquireLock() : undefined));
 }

@@ -1,82 +1,82 @@
-import { useEffect, useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 
-import type { Eclipse } from '@/db/eclipses';
-import type { ObserverLocation } from '@/db/observerLocation';
 import {
-  computeGuideState,
-  getGuidePhase,
-  getNextTickMs,
-  type GuideState,
-  isLivePhase,
-  TICK_INTERVAL_MS,
-} from '@/services/guide/guideState';
-import {
-  computeViewingConditions,
-  selectUnfilteredInterval,
-} from '@/services/safety/filterInstruction';
-import { addConfirmation, decidePresence } from '@/services/safety/presence';
-import { clamp } from '@/utils/math';
+  type CountdownText,
+  formatCountdown,
+  formatInstruction,
+  type InstructionTopic,
+  type TitledText,
+} from '@/services/guide/guideLabels';
+import type { GuideSite } from '@/services/guide/guideSite';
+import { type FilterSignal, isLivePhase } from '@/services/guide/guideState';
+import type { LiveGuideSnapshot } from '@/services/stores/liveGuideSnapshot';
 
-import { useFilterReminder } from './useFilterReminder';
-import { useGuideReading } from './useGuideReading';
-import { useFixRecorder, usePositionStore } from './usePositionStore';
-import { useServices } from './useServices';
+import { useFocusedStore } from './useFocusedStore';
+import { useFormatter } from './useFormatter';
+import { useLocationTitle } from './useLocationTitle';
+import { useStores } from './useStores';
 
-export interface LiveGuide {
-  state: GuideState;
-  resumeCount: number;
-  /** An unfiltered interval lies ahead and no notification will announce its end on time. */
-  isReminderMissing: boolean;
-  requestReminderAccess(): Promise<void>;
-  /** "I am here". It has no effect while a recent fix excludes the location. */
-  confirmPresence(): void;
+/** `selector` must return a value that is stable from tick to tick while nothing has changed. */
+export function useLiveGuide<Selection>(
+  selector: (snapshot: LiveGuideSnapshot) => Selection,
+): Selection {
+  return useFocusedStore(useStores().liveGuide, selector);
 }
 
-/** The React key for a caller of `useLiveGuide`, so that no state carries over to another location. */
-export function getLiveGuideKey(eclipse: Eclipse, location: ObserverLocation): string {
-  return `${eclipse.id} ${location.latitude} ${location.longitude}`;
+/**
+ * False for a covered screen and in the background. Both are shown again before any code runs (in a
+ * swipe back, or as the system's snapshot), so they must hold nothing that time can make untrue.
+ */
+function useIsScreenCurrent(): boolean {
+  const isForeground = useLiveGuide((snapshot) => snapshot.isForeground);
+  return useIsFocused() && isForeground;
 }
 
-/** The live state of `eclipse` at `location`. */
-export function useLiveGuide(eclipse: Eclipse, location: ObserverLocation): LiveGuide {
-  const { clock } = useServices();
-  const positionStore = usePositionStore();
-  const conditions = useMemo(
-    () => computeViewingConditions(eclipse, location),
-    [eclipse, location],
+function selectTopic({ guide, isRunning }: LiveGuideSnapshot): InstructionTopic {
+  if (!guide || !isLivePhase(guide.state.phase)) return 'notLive';
+  const { instruction } = guide.state;
+  return instruction === 'cannotRevoke' && !isRunning ? 'stopped' : instruction;
+}
+
+/** The instruction as a screen shows it. A screen that is not current never says "glasses off". */
+export function useInstruction(): TitledText & { signal: FilterSignal } {
+  const format = useFormatter();
+  const isCurrent = useIsScreenCurrent();
+  const liveSignal = useLiveGuide(({ guide }) => guide?.state.signal ?? 'filtered');
+  const liveTopic = useLiveGuide(selectTopic);
+  const isMasked = !isCurrent && liveTopic === 'totality';
+  const signal = isMasked ? 'filtered' : liveSignal;
+  return { signal, ...formatInstruction(format, signal, isMasked ? 'notLive' : liveTopic) };
+}
+
+/** Null once no milestone is left. A screen that is not current shows no figure. */
+export function useGuideCountdown(): CountdownText | null {
+  const format = useFormatter();
+  const isCurrent = useIsScreenCurrent();
+  const milestone = useLiveGuide(({ guide }) => guide?.state.countdownMilestone);
+  const nowMs = useLiveGuide(({ guide }) => (isCurrent ? guide?.state.nowMs : undefined));
+  if (!milestone) return null;
+  if (nowMs !== undefined) return formatCountdown(format, milestone, nowMs);
+  const label = format.t('guide.title');
+  return { label, value: '–:––', sentence: label };
+}
+
+/** Whether the guide withholds "glasses off" until it knows where the user is. */
+export function useNeedsPosition(): boolean {
+  return useLiveGuide((snapshot) => ['unconfirmed', 'fixRequired'].includes(selectTopic(snapshot)));
+}
+
+/** Whether an unfiltered interval lies ahead whose end only the screen in front could announce. */
+export function useNeedsForeground(): boolean {
+  return useLiveGuide(
+    ({ guide, isRunning, backgroundProblem }) =>
+      isRunning &&
+      backgroundProblem !== null &&
+      ['beforeTotality', 'verifying', 'totality'].includes(guide?.state.instruction ?? ''),
   );
-  const [reading, refreshReading] = useGuideReading();
-  const { nowMs, resumeCount } = reading;
+}
 
-  const isLive = isLivePhase(getGuidePhase(conditions.circumstances, nowMs));
-  useFixRecorder(isLive);
-  const presence = useMemo(
-    () => decidePresence(reading.positionRecord, location, reading.nowMs),
-    [reading, location],
-  );
-
-  const interval = selectUnfilteredInterval(conditions, presence);
-  const remainingInterval = isLive && interval && nowMs < interval.endMs ? interval : null;
-  const reminder = useFilterReminder(eclipse.id, location, remainingInterval, resumeCount);
-
-  const isGuideReady = reading.isForeground && reminder.status !== 'pending';
-  const state = useMemo(
-    () => computeGuideState({ conditions, presence, nowMs, isGuideReady }),
-    [conditions, presence, nowMs, isGuideReady],
-  );
-
-  useEffect(() => {
-    const delayMs = clamp(getNextTickMs(state) - clock.getTimeMs(), 0, TICK_INTERVAL_MS);
-    const timer = setTimeout(refreshReading, delayMs);
-    return () => clearTimeout(timer);
-  }, [state, clock, refreshReading]);
-
-  return {
-    state,
-    resumeCount,
-    isReminderMissing: remainingInterval !== null && reminder.status === 'missing',
-    requestReminderAccess: reminder.requestAccess,
-    confirmPresence: () =>
-      positionStore.setState((record) => addConfirmation(record, location, clock.getTimeMs())),
-  };
+/** The name of a saved place near `site`, else the title of its own location. */
+export function useGuideTitle(site: GuideSite): string {
+  return useLocationTitle(useLiveGuide(({ guide }) => guide?.namingLocation) ?? site.location);
 }

@@ -33,6 +33,8 @@ test('Android asks only for the permissions in use', () => {
     [
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_LOCATION',
       'HIGH_SAMPLING_RATE_SENSORS',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
@@ -47,6 +49,27 @@ for (const permission of ['READ_CALENDAR', 'WRITE_CALENDAR']) {
     assert.match(readManifest(), new RegExp(`permission\\.${permission}" tools:node="remove"`));
   });
 }
+
+test('Android does not ask for location in the background', () => {
+  assert.doesNotMatch(readManifest(), /ACCESS_BACKGROUND_LOCATION/);
+});
+
+for (const change of ['density', 'fontScale', 'fontWeightAdjustment']) {
+  test(`a change of ${change} does not recreate the Android activity`, () => {
+    assert.match(readManifest(), new RegExp(`android:configChanges="[^"]*\\b${change}\\b`));
+  });
+}
+
+test('iOS declares only the background modes in use', () => {
+  const plist = readProjectFile('ios/Umbrario/Info.plist');
+  const [modes] = listMatches(plist, /UIBackgroundModes<\/key>\s*<array>([^]*?)<\/array>/g);
+  assert.deepEqual(listMatches(modes, /<string>(\w+)</g), [
+    'audio',
+    'fetch',
+    'location',
+    'processing',
+  ]);
+});
 
 test('Android opens umbrario:// links', () => {
   assert.match(readManifest(), /<data android:scheme="umbrario"\/>/);

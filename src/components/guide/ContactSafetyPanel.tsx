@@ -14,12 +14,12 @@ import type { Milestone } from '@/services/guide/milestones';
 import { FIXED_TEXT_SCALE } from './GuideLayout';
 import { InstructionIcon } from './InstructionIcon';
 
-/** In a shorter window, both rules fit the sheet only without their icons. */
+/** In a shorter window, both rules fit the panel only without their icons. */
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
 const RULE_ICON_SIZE = 30;
 
 interface ContactSafetyPanelProps {
-  milestone: Milestone;
+  milestoneKind: Milestone['kind'];
   isAnnular: boolean;
 }
 
@@ -61,7 +61,7 @@ function IllustratedRules({ filterRule, opticsRule }: RuleTexts): ReactElement {
 
 /** Fills its parent and is not modal, so the countdown and the instruction stay in view. */
 export function ContactSafetyPanel({
-  milestone,
+  milestoneKind,
   isAnnular,
 }: ContactSafetyPanelProps): ReactElement | null {
   const { t } = useFormatter();
@@ -72,7 +72,8 @@ export function ContactSafetyPanel({
   if (isDismissed) return null;
 
   const generalRule = isAnnular ? 'annular' : 'filterRule';
-  const rule = 'event' in milestone ? generalRule : milestone.kind;
+  const isFilterChange = milestoneKind === 'unfilteredStart' || milestoneKind === 'unfilteredEnd';
+  const rule = isFilterChange ? milestoneKind : generalRule;
   const Rules = windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT ? IllustratedRules : CompactRules;
   return (
     <Animated.View
@@ -83,7 +84,7 @@ export function ContactSafetyPanel({
     >
       <View
         style={[
-          styles.sheet,
+          styles.panel,
           { backgroundColor: colors.surfacePressed, borderColor: colors.track },
         ]}
       >
@@ -95,7 +96,7 @@ export function ContactSafetyPanel({
             maxFontSizeMultiplier={FIXED_TEXT_SCALE}
             style={styles.fill}
           >
-            {t('guide.safetySheet.title')}
+            {t('guide.safetyPanel.title')}
           </AppText>
           <IconButton
             icon="close"
@@ -107,8 +108,8 @@ export function ContactSafetyPanel({
         <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 8 }]}>
           <DenseText>
             <Rules
-              filterRule={t(`guide.safetySheet.${rule}`)}
-              opticsRule={t('guide.safetySheet.optics')}
+              filterRule={t(`guide.safetyPanel.${rule}`)}
+              opticsRule={t('guide.safetyPanel.optics')}
             />
           </DenseText>
         </ScrollView>
@@ -118,8 +119,8 @@ export function ContactSafetyPanel({
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
-  sheet: {
+  backdrop: { position: 'absolute', inset: 0 },
+  panel: {
     flex: 1,
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
@@ -130,8 +131,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    paddingLeft: SCREEN_MARGIN,
-    paddingRight: 8,
+    paddingStart: SCREEN_MARGIN,
+    paddingEnd: 8,
     paddingTop: 6,
   },
   fill: { flex: 1 },

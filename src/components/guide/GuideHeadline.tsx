@@ -9,14 +9,17 @@ import type { CountdownText } from '@/services/guide/guideLabels';
 import { FIXED_TEXT_SCALE } from './GuideLayout';
 
 const FONT_SIZE_PER_WINDOW_HEIGHT = 0.1;
-/** Fits the widest value, "23:59:59". */
-const FONT_SIZE_PER_WINDOW_WIDTH = 0.19;
+const FONT_SIZE_PER_WINDOW_WIDTH = 0.22;
+/** "59:59" is the longest value under an hour. A longer one, such as "1 h 05 min", is set smaller. */
+const MAX_SHORT_VALUE_LENGTH = 5;
+const LONG_VALUE_SCALE = 0.66;
 
 export function Countdown({ label, value, sentence }: CountdownText): ReactElement {
   const { width, height } = useWindowDimensions();
   const fontSize = Math.round(
     Math.min(height * FONT_SIZE_PER_WINDOW_HEIGHT, width * FONT_SIZE_PER_WINDOW_WIDTH),
   );
+  const scale = value.length > MAX_SHORT_VALUE_LENGTH ? LONG_VALUE_SCALE : 1;
   return (
     <View accessible role="timer" aria-label={sentence} style={styles.headline}>
       <AppText variant="label" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
@@ -25,7 +28,10 @@ export function Countdown({ label, value, sentence }: CountdownText): ReactEleme
       <AppText
         numberOfLines={1}
         allowFontScaling={false}
-        style={[styles.value, { fontSize, lineHeight: Math.round(fontSize * 1.2) }]}
+        style={[
+          styles.value,
+          { fontSize: fontSize * scale, lineHeight: Math.round(fontSize * 1.2) },
+        ]}
       >
         {value}
       </AppText>

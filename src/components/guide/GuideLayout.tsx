@@ -8,19 +8,13 @@ import { SCREEN_MARGIN } from '@/components/ui/metrics';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useElementSize } from '@/hooks/useElementSize';
 import { ThemeContext, useTheme } from '@/hooks/useTheme';
-import { darkTheme, type Theme } from '@/services/theme/colors';
+import { darkTheme } from '@/services/theme/colors';
+import { guideSkyTheme } from '@/services/theme/guideColors';
 
 import { GuideSky, type SkyMoment } from './GuideSky';
-import { MuteButton } from './MuteButton';
 
 /** The largest text scale of the parts that do not scroll and must stay on screen. */
 export const FIXED_TEXT_SCALE = 1.25;
-
-/** Secondary text needs more contrast on a daylight sky than on the dark background. */
-const SKY_THEME: Theme = {
-  ...darkTheme,
-  colors: { ...darkTheme.colors, textSecondary: '#D3D8E8' },
-};
 
 const DETAILS_HEIGHT_FRACTION = 0.235;
 /** A pinned prompt takes this much from the details and the rest from the sky. */
@@ -29,6 +23,7 @@ const PROMPT_ALLOWANCE = 16;
 interface GuideLayoutProps {
   title: string;
   subtitle: string;
+  muteButton: ReactNode;
   sky: SkyMoment;
   /** Drawn on the sky, below the Sun. */
   headline: ReactNode;
@@ -37,7 +32,7 @@ interface GuideLayoutProps {
   /** Always visible, below the instruction. */
   prompt?: ReactNode;
   /** Covers `children` and nothing else. */
-  sheet?: ReactNode;
+  overlay?: ReactNode;
   /** Sizes the details to `children` instead of to a fraction of the window. */
   areDetailsCompact?: boolean;
   /** The details, which scroll. */
@@ -46,7 +41,7 @@ interface GuideLayoutProps {
 
 /** The frame of the live guide and the rehearsal. When space is short, the sky shrinks first. */
 export function GuideLayout(props: GuideLayoutProps): ReactElement {
-  const { title, subtitle, sky, headline, instruction, prompt, sheet, children } = props;
+  const { title, subtitle, sky, headline, instruction, prompt, overlay, children } = props;
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -59,8 +54,8 @@ export function GuideLayout(props: GuideLayoutProps): ReactElement {
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       {isFocused && <StatusBar style="light" />}
-      <ThemeContext value={SKY_THEME}>
-        <View style={[styles.stage, !isDark && styles.roundedStage]}>
+      <ThemeContext value={guideSkyTheme}>
+        <View style={[styles.skyArea, !isDark && styles.roundedSkyArea]}>
           {headerSize && sunAreaSize && (
             <GuideSky
               {...sky}
@@ -70,7 +65,7 @@ export function GuideLayout(props: GuideLayoutProps): ReactElement {
           )}
           <View onLayout={handleHeaderLayout} style={{ marginTop: insets.top }}>
             <ScreenHeader title={title} subtitle={subtitle}>
-              <MuteButton />
+              {props.muteButton}
             </ScreenHeader>
           </View>
           <View onLayout={handleSunAreaLayout} style={styles.sunArea} />
@@ -87,7 +82,7 @@ export function GuideLayout(props: GuideLayoutProps): ReactElement {
         >
           {children}
         </ScrollView>
-        {sheet}
+        {overlay}
       </View>
     </View>
   );
@@ -95,13 +90,13 @@ export function GuideLayout(props: GuideLayoutProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  stage: {
+  skyArea: {
     flexGrow: 1,
     paddingBottom: 6,
     overflow: 'hidden',
     backgroundColor: darkTheme.colors.background,
   },
-  roundedStage: { borderBottomLeftRadius: 28, borderBottomRightRadius: 28 },
+  roundedSkyArea: { borderBottomLeftRadius: 28, borderBottomRightRadius: 28 },
   sunArea: { flexGrow: 1, minHeight: 1 },
   pinned: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 10 },
   details: { flexShrink: 1, overflow: 'hidden' },

@@ -4,19 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { CARD_RADIUS } from '@/components/ui/metrics';
 import { FONTS } from '@/components/ui/typography';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useInstruction } from '@/hooks/useLiveGuide';
 import { useTheme } from '@/hooks/useTheme';
-import { formatInstruction } from '@/services/guide/guideLabels';
-import type { GuideState } from '@/services/guide/guideState';
 
 import { FIXED_TEXT_SCALE } from './GuideLayout';
 import { InstructionIcon } from './InstructionIcon';
 import { getInstructionStyle } from './instructionStyle';
 
-export function InstructionCard({ state }: { state: GuideState }): ReactElement {
-  const { title, message } = formatInstruction(useFormatter(), state);
+export function InstructionCard(): ReactElement {
+  const { signal, title, message } = useInstruction();
   const { icon, backgroundColor, borderColor, titleColor, messageColor } = getInstructionStyle(
-    state,
+    signal,
     useTheme(),
   );
   return (

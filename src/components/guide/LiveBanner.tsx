@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,68 +7,71 @@ import { Icon } from '@/components/ui/Icon';
 import { CARD_RADIUS } from '@/components/ui/metrics';
 import { Touchable } from '@/components/ui/Touchable';
 import { FONTS } from '@/components/ui/typography';
-import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
-import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useFormatter';
-import { getLiveGuideKey, useLiveGuide } from '@/hooks/useLiveGuide';
-import { useLocationTitle } from '@/hooks/useLocationTitle';
+import {
+  useGuideCountdown,
+  useGuideTitle,
+  useInstruction,
+  useLiveGuide,
+  useNeedsForeground,
+  useNeedsPosition,
+} from '@/hooks/useLiveGuide';
 import { useOpenGuide } from '@/hooks/useOpenGuide';
+import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
-import { useUnfilteredTarget } from '@/hooks/useVoiceStore';
-import { formatCountdown, formatInstruction } from '@/services/guide/guideLabels';
 import { isEclipseDay } from '@/services/guide/guideSchedule';
-import { isLivePhase, needsPresencePrompt } from '@/services/guide/guideState';
-import { getCircumstances } from '@/services/verdict/circumstances';
-import { MS_PER_MINUTE } from '@/utils/time';
+import type { GuideSite } from '@/services/guide/guideSite';
+import { isLivePhase } from '@/services/guide/guideState';
 
 import { FIXED_TEXT_SCALE } from './GuideLayout';
 import { InstructionIcon } from './InstructionIcon';
 import { getInstructionStyle } from './instructionStyle';
 
 interface LiveBannerProps {
-  eclipse: Eclipse;
-  location: ObserverLocation;
+  /** The location that the screen shows. The guide assumes it while the position is unknown. */
+  location?: ObserverLocation;
 }
 
-function BannerCard({ eclipse, location }: LiveBannerProps): ReactElement | null {
-  const format = useFormatter();
-  const { t } = format;
+function BannerCard({
+  site,
+  location,
+}: LiveBannerProps & { site: GuideSite }): ReactElement | null {
+  const { t } = useFormatter();
   const theme = useTheme();
-  const placeTitle = useLocationTitle(location);
-  const openGuide = useOpenGuide(eclipse.id, location);
-  const { state, isReminderMissing } = useLiveGuide(eclipse, location);
-  const isFocused = useIsFocused();
-  useUnfilteredTarget(
-    { eclipse, location },
-    isFocused && state.instruction.viewing === 'unfiltered',
-  );
-  const countdown = formatCountdown(format, state);
+  const placeTitle = useGuideTitle(site);
+  const openGuide = useOpenGuide(site.eclipse.id, location ?? site.location);
+  const phase = useLiveGuide(({ guide }) => guide?.state.phase ?? 'early');
+  const countdown = useGuideCountdown();
+  const { signal, title, message: reason } = useInstruction();
+  const needsForeground = useNeedsForeground();
+  const needsPosition = useNeedsPosition();
   if (!countdown) return null;
 
-  const { title, message: reason } = formatInstruction(format, state);
+  const hasBegun = phase !== 'early' && phase !== 'before';
   const message = [
     reason,
-    isReminderMissing && t('guide.reminder.advice'),
-    needsPresencePrompt(state) && t('guide.banner.setPosition'),
+    needsForeground && t('guide.background.advice'),
+    needsPosition && t('guide.banner.setPosition'),
   ]
     .filter(Boolean)
     .join(' ');
   const { icon, backgroundColor, borderColor, titleColor, messageColor } = getInstructionStyle(
-    state,
+    signal,
     theme,
   );
-  const status = `${t(`guide.phase.${state.phase}`)} · ${placeTitle}`;
+  const status = `${t(`guide.phase.${phase}`)} · ${placeTitle}`;
+  const sentences = [t('guide.banner.open'), status, countdown.sentence];
   return (
     <Touchable
       testID="live-banner"
-      aria-label={[t('guide.banner.open'), status, countdown.sentence, title, message].join('. ')}
+      aria-label={(hasBegun ? [...sentences, title, message] : sentences).join('. ')}
       onPress={openGuide}
       style={[styles.banner, { backgroundColor: theme.colors.surface, borderColor }]}
     >
       <View style={styles.summary}>
         <View style={styles.line}>
-          {isLivePhase(state.phase) && (
+          {isLivePhase(phase) && (
             <View style={[styles.liveDot, { backgroundColor: theme.colors.danger }]} />
           )}
           <AppText
@@ -97,41 +100,49 @@ function BannerCard({ eclipse, location }: LiveBannerProps): ReactElement | null
           </AppText>
         </View>
       </View>
-      <View style={[styles.instruction, { backgroundColor, borderColor: theme.colors.border }]}>
-        <InstructionIcon name={icon} size={26} color={titleColor} />
-        <View style={styles.fill}>
-          <AppText variant="heading" color={titleColor}>
-            {title}
-          </AppText>
-          <AppText variant="caption" color={messageColor}>
-            {message}
-          </AppText>
+      {hasBegun && (
+        <View style={[styles.instruction, { backgroundColor, borderColor: theme.colors.border }]}>
+          <InstructionIcon name={icon} size={26} color={titleColor} />
+          <View style={styles.fill}>
+            <AppText variant="heading" color={titleColor}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color={messageColor}>
+              {message}
+            </AppText>
+          </View>
         </View>
-      </View>
+      )}
     </Touchable>
   );
 }
 
-/** The live state on the day of the eclipse, and nothing on any other day. It opens the guide. */
-export function LiveBanner({ eclipse, location }: LiveBannerProps): ReactElement | null {
-  const nowMs = useCurrentTimeMs(MS_PER_MINUTE);
-  if (!isEclipseDay(getCircumstances(eclipse, location), nowMs)) return null;
-  return (
-    <BannerCard key={getLiveGuideKey(eclipse, location)} eclipse={eclipse} location={location} />
+/** The live guide on the day of its eclipse, and nothing on any other day. It opens the guide. */
+export function LiveBanner({ location }: LiveBannerProps): ReactElement | null {
+  const { liveGuide } = useStores();
+  const site = useLiveGuide(({ guide }) =>
+    guide && isEclipseDay(guide.site.conditions.circumstances, guide.state.nowMs)
+      ? guide.site
+      : null,
   );
+  // Browsing other places must not redirect a voice that is already speaking.
+  useFocusEffect(() => {
+    if (!liveGuide.getState().isRunning) liveGuide.openLocation(location ?? null);
+  });
+  return site && <BannerCard site={site} location={location} />;
 }
 
 const styles = StyleSheet.create({
   banner: { borderRadius: CARD_RADIUS, borderWidth: 1.5, overflow: 'hidden' },
-  summary: { gap: 2, paddingHorizontal: 16, paddingTop: 14, paddingBottom: 8 },
+  summary: { gap: 2, paddingHorizontal: 16, paddingTop: 14, paddingBottom: 10 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  liveDot: { width: 8, height: 8, borderRadius: 4, marginRight: 3 },
+  liveDot: { width: 8, height: 8, borderRadius: 4, marginEnd: 3 },
   fill: { flex: 1 },
   countdownLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   countdown: {
     fontFamily: FONTS.semiBold,
-    fontSize: 32,
-    lineHeight: 42,
+    fontSize: 28,
+    lineHeight: 38,
     fontVariant: ['tabular-nums'],
     letterSpacing: -0.5,
   },

@@ -5,21 +5,14 @@ import { ListCard } from '@/components/ui/Card';
 import { EventRow } from '@/components/verdict/EventRow';
 import { TimeRow } from '@/components/verdict/TimeRow';
 import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
-import type { Eclipse } from '@/db/eclipses';
-import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { FilterChange, Milestone } from '@/services/guide/milestones';
-import { getCircumstances } from '@/services/verdict/circumstances';
+import { useLiveGuide } from '@/hooks/useLiveGuide';
+import type { GuideSite } from '@/services/guide/guideSite';
+import type { FilterChange } from '@/services/guide/milestones';
 
 import { InstructionIcon } from './InstructionIcon';
 
 const GLYPH_SIZE = 28;
-
-interface MilestoneListProps {
-  eclipse: Eclipse;
-  location: ObserverLocation;
-  milestones: Milestone[];
-}
 
 function FilterChangeRow({
   kind,
@@ -44,13 +37,12 @@ function FilterChangeRow({
   );
 }
 
-export function MilestoneList({
-  eclipse,
-  location,
-  milestones,
-}: MilestoneListProps): ReactElement | null {
+/** The milestones that lie ahead. */
+export function MilestoneList({ site }: { site: GuideSite }): ReactElement | null {
   const format = useFormatter();
-  const { utcOffsetMinutes } = getCircumstances(eclipse, location);
+  const { eclipse, location } = site;
+  const { utcOffsetMinutes } = site.conditions.circumstances;
+  const milestones = useLiveGuide(({ guide }) => guide?.state.upcomingMilestones) ?? [];
   if (milestones.length === 0) return null;
   return (
     <>

@@ -1,31 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useServices } from '@/hooks/useServices';
-import { useUserData } from '@/hooks/useUserData';
-import { useVoiceStore } from '@/hooks/useVoiceStore';
+import { useVoiceTest } from '@/hooks/useVoiceTest';
 
-/** Speaks even while the guide is muted, and never interrupts a cue. */
-export function VoiceTestRow(): ReactElement {
-  const { t, language } = useFormatter();
-  const { speechSynthesizer, haptics } = useServices();
-  const voiceStore = useVoiceStore();
-  const isVoiceEnabled = useUserData((state) => state.settings.isVoiceEnabled);
-  const [status, setStatus] = useState<'idle' | 'speaking' | 'failed'>('idle');
-
-  async function testVoice(): Promise<void> {
-    if (status === 'speaking') return;
-    setStatus('speaking');
-    haptics.playConfirmation();
-    const outcome = await speechSynthesizer.speakText(t('guide.speech.test'), language);
-    if (outcome === 'finished') voiceStore.setState({ hasSpeechFailed: false });
-    setStatus(outcome === 'failed' ? 'failed' : 'idle');
-  }
-
-  const hint = t(isVoiceEnabled ? 'guide.voice.testHint' : 'guide.voice.mutedHint');
+export function VoiceTestRow({ isMuted = false }: { isMuted?: boolean }): ReactElement {
+  const { t } = useFormatter();
+  const { status, testVoice } = useVoiceTest();
+  const hint = t(isMuted ? 'guide.voice.mutedHint' : 'guide.voice.testHint');
   return (
     <Card>
       <ListRow

@@ -1,4 +1,4 @@
-import type { GuideState } from '@/services/guide/guideState';
+import type { FilterSignal } from '@/services/guide/guideState';
 import { type ColorToken, darkTheme, type Theme } from '@/services/theme/colors';
 
 import type { InstructionIconName } from './InstructionIcon';
@@ -22,19 +22,11 @@ function createFilledStyle(icon: InstructionIconName, color: string): Instructio
 }
 
 /** "Glasses off" is filled and "glasses on" is outlined, so that they differ in more than hue. */
-export function getInstructionStyle(
-  { instruction, intervalStage }: GuideState,
-  { colors }: Theme,
-): InstructionStyle {
+export function getInstructionStyle(signal: FilterSignal, { colors }: Theme): InstructionStyle {
   // The light theme's `accent` and `danger` are text colours, too dark behind `textOnFill`.
-  if (instruction.viewing === 'unfiltered') {
-    return intervalStage === 'ending'
-      ? createFilledStyle('eclipseGlasses', darkTheme.colors.accent)
-      : createFilledStyle('eye-outline', colors.unfilteredViewing);
-  }
-  if (intervalStage === 'justEnded') {
-    return createFilledStyle('eclipseGlasses', darkTheme.colors.danger);
-  }
+  if (signal === 'unfiltered') return createFilledStyle('eye-outline', colors.unfilteredViewing);
+  if (signal === 'ending') return createFilledStyle('eclipseGlasses', darkTheme.colors.accent);
+  if (signal === 'urgent') return createFilledStyle('eclipseGlasses', darkTheme.colors.danger);
   return {
     icon: 'eclipseGlasses',
     backgroundColor: colors.surface,

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { AlertTapHandler } from '@/components/alerts/AlertTapHandler';
 import { FirstLaunchSheet } from '@/components/firstLaunch/FirstLaunchSheet';
-import { GuideVoice } from '@/components/guide/GuideVoice';
+import { RunningGuideFrame } from '@/components/guide/RunningGuideFrame';
 import { CompareScreen } from '@/components/screens/compare/CompareScreen';
 import { CompassScreen } from '@/components/screens/compass/CompassScreen';
 import { EclipsesScreen } from '@/components/screens/eclipses/EclipsesScreen';
@@ -33,7 +33,12 @@ export function AppNavigator({ initialRoutes }: { initialRoutes: Route[] }): Rea
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       initialState={{ routes: [{ name: 'Home' }, ...initialRoutes] }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+        screenLayout={({ route, children }) =>
+          route.name === 'Guide' ? children : <RunningGuideFrame>{children}</RunningGuideFrame>
+        }
+      >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
@@ -50,7 +55,6 @@ export function AppNavigator({ initialRoutes }: { initialRoutes: Route[] }): Rea
       <FirstLaunchSheet />
       <AlertTapHandler />
       <AppLinkHandler />
-      <GuideVoice />
       <UsageReporter />
     </NavigationContainer>
   );

@@ -1,6 +1,6 @@
 import { setAudioModeAsync } from 'expo-audio';
 import { speak, stop } from 'expo-speech';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import type { Language } from '@/utils/language';
 import { MS_PER_SECOND } from '@/utils/time';
@@ -21,14 +21,17 @@ function getVoiceLanguage(language: Language): string {
 }
 
 /**
- * iOS speaks through the app's audio session, and the silent switch mutes that session unless its
- * category is `playback`. Expo runs this call and `speak` in order on one native queue, so it is
- * not awaited. If it fails, the text is spoken in the current mode.
+ * iOS speaks through the app's audio session, which the silent switch and the background mute unless
+ * its category is `playback`. Expo runs this call and `speak` in order on one native queue, so it is
+ * not awaited. On Android it is not needed, and would force the speakerphone on.
  */
-function enableSilentModePlayback(): void {
-  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }).catch(
-    () => undefined,
-  );
+function configureAudioSession(): void {
+  if (Platform.OS !== 'ios') return;
+  setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'duckOthers',
+  }).catch(() => undefined);
 }
 
 export const expoSpeechSynthesizer: SpeechSynthesizer = {
@@ -41,7 +44,7 @@ export const expoSpeechSynthesizer: SpeechSynthesizer = {
         resolve(outcome);
       }
       pendingSettlers.add(settleUtterance);
-      enableSilentModePlayback();
+      configureAudioSession();
       speak(text, {
         language: getVoiceLanguage(language),
         useApplicationAudioSession: true,
@@ -54,4 +57,5 @@ export const expoSpeechSynthesizer: SpeechSynthesizer = {
     pendingSettlers.forEach((settleUtterance) => settleUtterance('stopped'));
     stop().catch(() => undefined);
   },
+  announceText: (text) => AccessibilityInfo.announceForAccessibility(text),
 };

@@ -7,4 +7,6 @@ export interface SpeechSynthesizer {
   speakText(text: string, language: Language): Promise<SpeechOutcome>;
   /** Cancels the current utterance and all queued ones. */
   stopSpeech(): void;
+  /** Passes `text` to the screen reader, if one is on. */
+  announceText(text: string): void;
 }

@@ -1,26 +1,28 @@
 import type { VibrationPattern } from '@/services/adapters/haptics';
+import type { FilterInstruction } from '@/services/safety/filterInstruction';
+import { END_WARNING_LEAD_MS } from '@/services/safety/viewingGrant';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
 import { type GuideState, isLivePhase } from './guideState';
 import type { Milestone } from './milestones';
+import type { Observation } from './observations';
 
-/** A longer gap between two states is a clock jump or a suspension. */
+/** A longer gap between two states is a clock jump, a suspension or a batch of late fixes. */
 const MAX_TICK_GAP_MS = 3 * MS_PER_SECOND;
 const APPROACH_LEADS_MS = [5 * MS_PER_MINUTE, MS_PER_MINUTE, 10 * MS_PER_SECOND];
 /** The end warning replaces the last approach cue. */
 const UNFILTERED_END_LEADS_MS = [MS_PER_MINUTE];
+/** An observation is spoken only if no timed cue is due within this time. */
+const OBSERVATION_CLEARANCE_MS = 15 * MS_PER_SECOND;
+
+/** The user can remove these obstacles to "glasses off", so the voice names them when they arise. */
+const ACTIONABLE_INSTRUCTIONS: FilterInstruction[] = ['clockWrong', 'unconfirmed', 'fixRequired'];
 
 export type Cue =
-  | { kind: 'unfilteredStart' | 'endWarning' | 'unfilteredEnd' | 'status' | 'suspension' }
+  | { kind: 'unfilteredStart' | 'endWarning' | 'unfilteredEnd' | 'status' }
   | { kind: 'approach'; milestone: Milestone; leadMs: number }
-  | { kind: 'arrival'; milestone: Milestone };
-
-export interface CueContext {
-  /** Whether the app returned to the foreground between the two states. */
-  hasResumed: boolean;
-  /** Whether no notification will announce the end of the interval. */
-  isReminderMissing: boolean;
-}
+  | { kind: 'arrival'; milestone: Milestone }
+  | { kind: 'observation'; observation: Observation };
 
 export interface CueDelivery {
   /** Whether the cue cancels all current and queued speech. */
@@ -33,22 +35,38 @@ export const CUE_DELIVERIES: Record<Cue['kind'], CueDelivery> = {
   endWarning: { isInterrupting: true, vibration: 'endWarning' },
   unfilteredEnd: { isInterrupting: true, vibration: 'unfilteredEnd' },
   status: { isInterrupting: true, vibration: null },
-  suspension: { isInterrupting: true, vibration: null },
   approach: { isInterrupting: false, vibration: 'approach' },
   arrival: { isInterrupting: false, vibration: 'approach' },
+  observation: { isInterrupting: false, vibration: null },
 };
 
-function isInsideInterval({ intervalStage }: GuideState): boolean {
-  return intervalStage === 'inside' || intervalStage === 'ending';
+export function isTickGap(previousMs: number, nowMs: number): boolean {
+  return nowMs < previousMs || nowMs - previousMs > MAX_TICK_GAP_MS;
+}
+
+function getApproachLeadsMs({ kind }: Milestone): number[] {
+  return kind === 'unfilteredEnd' ? UNFILTERED_END_LEADS_MS : APPROACH_LEADS_MS;
 }
 
 /** Describes `state` without reference to anything that was missed. */
-function planStatusCue({ phase, intervalStage, instruction }: GuideState): Cue | null {
-  if (intervalStage === 'justEnded') return { kind: 'unfilteredEnd' };
-  if (intervalStage === 'ending') return { kind: 'endWarning' };
-  // "Glasses off" follows as soon as the guide is ready.
-  if (instruction.reason === 'guideNotReady') return null;
+function planStatusCue({ phase, signal, instruction }: GuideState): Cue | null {
+  if (signal === 'urgent') return { kind: 'unfilteredEnd' };
+  if (signal === 'ending') return { kind: 'endWarning' };
+  // "Glasses off" follows as soon as the checks have finished.
+  if (instruction === 'verifying') return null;
   return phase === 'early' || phase === 'notVisible' ? null : { kind: 'status' };
+}
+
+function planSignalCue(previous: GuideState, current: GuideState): Cue | null {
+  if (current.signal === 'urgent') {
+    // A user who was told "glasses on" early hears it again when the interval really ends.
+    const endMs = current.interval?.endMs ?? Infinity;
+    const hasEnded = previous.nowMs < endMs && endMs <= current.nowMs;
+    return previous.signal !== 'urgent' || hasEnded ? { kind: 'unfilteredEnd' } : null;
+  }
+  if (current.signal === previous.signal) return null;
+  if (current.signal === 'ending') return { kind: 'endWarning' };
+  return current.signal === 'unfiltered' ? { kind: 'unfilteredStart' } : null;
 }
 
 function planMilestoneCue(previous: GuideState, current: GuideState): Cue | null {
@@ -59,8 +77,7 @@ function planMilestoneCue(previous: GuideState, current: GuideState): Cue | null
 
   const milestone = current.countdownMilestone;
   if (!milestone) return null;
-  const leadsMs = milestone.kind === 'unfilteredEnd' ? UNFILTERED_END_LEADS_MS : APPROACH_LEADS_MS;
-  const leadMs = leadsMs.find(
+  const leadMs = getApproachLeadsMs(milestone).find(
     (candidateMs) =>
       milestone.timeMs - previous.nowMs > candidateMs &&
       milestone.timeMs - current.nowMs <= candidateMs,
@@ -68,35 +85,36 @@ function planMilestoneCue(previous: GuideState, current: GuideState): Cue | null
   return leadMs === undefined ? null : { kind: 'approach', milestone, leadMs };
 }
 
+function planObservationCue(previous: GuideState, current: GuideState): Cue | null {
+  const { observation, countdownMilestone: milestone, nowMs } = current;
+  if (!observation || observation === previous.observation || !milestone) return null;
+  const isTimedCueNear = [...getApproachLeadsMs(milestone), END_WARNING_LEAD_MS].some((leadMs) => {
+    const delayMs = milestone.timeMs - leadMs - nowMs;
+    return delayMs > 0 && delayMs < OBSERVATION_CLEARANCE_MS;
+  });
+  return isTimedCueNear ? null : { kind: 'observation', observation };
+}
+
 /** The cue for the step from `previous` to `current`. `previous` is null when the voice starts. */
-export function planCue(
-  previous: GuideState | null,
-  current: GuideState,
-  { hasResumed, isReminderMissing }: CueContext,
-): Cue | null {
-  if (!previous) return planStatusCue(current);
-  if (isInsideInterval(previous) && !isInsideInterval(current)) return { kind: 'unfilteredEnd' };
-  // The app left the foreground, so this can be the last cue that it speaks.
-  if (previous.instruction.viewing === 'unfiltered' && current.instruction.viewing === 'filtered') {
-    const isReminderAhead = !isReminderMissing && current.intervalStage === 'inside';
-    return { kind: isReminderAhead ? 'suspension' : 'unfilteredEnd' };
+export function planCue(previous: GuideState | null, current: GuideState): Cue | null {
+  if (!previous) {
+    return current.signal === 'unfiltered' ? { kind: 'unfilteredStart' } : planStatusCue(current);
   }
+  if (previous.instruction === 'totality' && current.instruction !== 'totality') {
+    return { kind: 'unfilteredEnd' };
+  }
+  if (!isLivePhase(previous.phase))
+    return isLivePhase(current.phase) ? planStatusCue(current) : null;
 
-  const gapMs = current.nowMs - previous.nowMs;
-  if (hasResumed || gapMs < 0 || gapMs > MAX_TICK_GAP_MS) return planStatusCue(current);
-
-  // With only seconds left, the warning is given and "glasses off" is not.
-  if (current.intervalStage === 'ending') {
-    const isAlreadyWarned =
-      previous.intervalStage === 'ending' || previous.intervalStage === 'justEnded';
-    return isAlreadyWarned ? null : { kind: 'endWarning' };
+  const timedCue = planSignalCue(previous, current) ?? planMilestoneCue(previous, current);
+  const hasInstructionChanged = current.instruction !== previous.instruction;
+  // After a gap, the present state replaces whatever was missed.
+  if (isTickGap(previous.nowMs, current.nowMs)) {
+    return timedCue || hasInstructionChanged ? planStatusCue(current) : null;
   }
-  if (current.instruction.viewing === 'unfiltered' && previous.instruction.viewing === 'filtered') {
-    return { kind: 'unfilteredStart' };
-  }
-  if (!isLivePhase(previous.phase)) return isLivePhase(current.phase) ? { kind: 'status' } : null;
-  if (current.presence.status === 'elsewhere' && previous.presence.status !== 'elsewhere') {
-    return { kind: 'status' };
-  }
-  return planMilestoneCue(previous, current);
+  const isNewObstacle =
+    hasInstructionChanged &&
+    current.signal === 'filtered' &&
+    ACTIONABLE_INSTRUCTIONS.includes(current.instruction);
+  return timedCue ?? (isNewObstacle ? { kind: 'status' } : planObservationCue(previous, current));
 }

@@ -1,19 +1,28 @@
 import type { Formatter } from '@/services/i18n/formatter';
 
 import type { Cue } from './cuePlanner';
-import { formatCountdown, formatSpokenDuration } from './guideLabels';
+import { formatCountdown, formatObservation, formatSpokenDuration } from './guideLabels';
+import type { GuideSite } from './guideSite';
 import type { GuideState } from './guideState';
 import type { Milestone } from './milestones';
 
+export interface CueContext {
+  site: GuideSite;
+  state: GuideState;
+  /** Whether "glasses off" depends on the app staying in the foreground. */
+  isForegroundRequired: boolean;
+}
+
 function formatAdvice(
   { t }: Formatter,
-  { instruction, presence, phase, countdownMilestone }: GuideState,
+  { instruction, phase, countdownMilestone }: GuideState,
 ): string {
-  if (presence.status === 'elsewhere') return t('guide.speech.advice.elsewhere');
-  switch (instruction.reason) {
+  switch (instruction) {
     case 'totality':
-      return t('guide.speech.advice.totality');
+    case 'clockWrong':
+      return t(`guide.speech.advice.${instruction}`);
     case 'beforeTotality':
+    case 'verifying':
       return t('guide.speech.advice.waitForCue');
     case 'unconfirmed':
     case 'fixRequired':
@@ -31,21 +40,26 @@ function formatAdvice(
 }
 
 function formatStatus(format: Formatter, state: GuideState): string {
-  const countdown = formatCountdown(format, state);
-  if (!countdown) {
+  if (!state.countdownMilestone) {
     return format.t(`guide.speech.arrival.${state.phase === 'sunset' ? 'sunset' : 'c4'}`);
   }
-  return `${formatAdvice(format, state)} ${countdown.sentence}.`;
+  const { sentence } = formatCountdown(format, state.countdownMilestone, state.nowMs);
+  return `${formatAdvice(format, state)} ${sentence}.`;
 }
 
 function formatApproach(
   format: Formatter,
-  state: GuideState,
+  { state, isForegroundRequired }: CueContext,
   { kind }: Milestone,
   leadMs: number,
 ): string {
-  const sentence = `${format.t(`guide.countdown.${kind}`)} ${formatSpokenDuration(format, leadMs)}.`;
-  return kind === 'unfilteredEnd' ? sentence : `${sentence} ${formatAdvice(format, state)}`;
+  const duration = formatSpokenDuration(format, leadMs);
+  const sentences = [`${format.t(`guide.countdown.${kind}`)} ${duration}.`];
+  if (kind !== 'unfilteredEnd') sentences.push(formatAdvice(format, state));
+  if (kind === 'unfilteredStart' && isForegroundRequired) {
+    sentences.push(format.t('guide.background.advice'));
+  }
+  return sentences.join(' ');
 }
 
 function formatArrival(format: Formatter, state: GuideState, milestone: Milestone): string {
@@ -54,31 +68,24 @@ function formatArrival(format: Formatter, state: GuideState, milestone: Mileston
   return state.countdownMilestone ? `${sentence} ${formatAdvice(format, state)}` : sentence;
 }
 
-/** What the voice says for `cue`, which was planned for `state`. */
-export function formatCueSpeech(
-  format: Formatter,
-  cue: Cue,
-  state: GuideState,
-  isReminderMissing: boolean,
-): string {
+/** What the voice says for `cue`. Null for an observation with nothing to see. */
+export function formatCueSpeech(format: Formatter, cue: Cue, context: CueContext): string | null {
+  const { state, site } = context;
   switch (cue.kind) {
     case 'unfilteredStart':
     case 'unfilteredEnd':
       return format.t(`guide.speech.${cue.kind}`);
     case 'endWarning':
-    case 'suspension':
-      return format.t(`guide.speech.${cue.kind}`, {
-        countdown: formatCountdown(format, state)?.sentence,
+      return format.t('guide.speech.endWarning', {
+        duration: formatSpokenDuration(format, (state.interval?.endMs ?? 0) - state.nowMs),
       });
     case 'status':
       return formatStatus(format, state);
-    case 'approach': {
-      const text = formatApproach(format, state, cue.milestone, cue.leadMs);
-      return isReminderMissing && cue.milestone.kind === 'unfilteredStart'
-        ? `${text} ${format.t('guide.reminder.advice')}`
-        : text;
-    }
+    case 'approach':
+      return formatApproach(format, context, cue.milestone, cue.leadMs);
     case 'arrival':
       return formatArrival(format, state, cue.milestone);
+    case 'observation':
+      return formatObservation(format, cue.observation, site)?.message ?? null;
   }
 }

@@ -1,10 +1,17 @@
 import type { Formatter } from '@/services/i18n/formatter';
-import { MS_PER_DAY, MS_PER_SECOND } from '@/utils/time';
+import type { FilterInstruction } from '@/services/safety/filterInstruction';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '@/utils/time';
 
-import { type GuideState, isLivePhase } from './guideState';
+import type { GuideSite } from './guideSite';
+import type { FilterSignal } from './guideState';
+import type { Milestone } from './milestones';
+import type { Observation } from './observations';
+import { findVisiblePlanets, type VisiblePlanet } from './visiblePlanets';
 
 const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;
+/** Within a fist's width, the Sun is a better pointer than a compass direction. */
+const NEAR_SUN_ELONGATION_DEG = 10;
 
 export interface CountdownText {
   /** "Eclipse begins in". */
@@ -15,6 +22,14 @@ export interface CountdownText {
   sentence: string;
 }
 
+export interface TitledText {
+  title: string;
+  message: string;
+}
+
+/** The sentence under the signal: the instruction, or why the guide gives none. */
+export type InstructionTopic = FilterInstruction | 'notLive' | 'stopped';
+
 function splitDuration(durationMs: number): Record<'hours' | 'minutes' | 'seconds', number> {
   const totalSeconds = Math.max(0, Math.ceil(durationMs / MS_PER_SECOND));
   return {
@@ -24,57 +39,88 @@ function splitDuration(durationMs: number): Record<'hours' | 'minutes' | 'second
   };
 }
 
-function formatDayCount({ t }: Formatter, durationMs: number): string {
-  return t('guide.duration.days', { count: Math.round(durationMs / MS_PER_DAY) });
-}
-
-/** "0:07", "1:02:03", "12 days". It reads 0:00 only once `remainingMs` has elapsed. */
-export function formatRemainingTime(format: Formatter, remainingMs: number): string {
-  if (remainingMs > MS_PER_DAY) return formatDayCount(format, remainingMs);
+/** "0:07", or from an hour "1 h 02 min", which cannot be read as a time of day. */
+export function formatRemainingTime({ t }: Formatter, remainingMs: number): string {
   const { hours, minutes, seconds } = splitDuration(remainingMs);
-  const [leadingPart, ...otherParts] = hours > 0 ? [hours, minutes, seconds] : [minutes, seconds];
-  return [leadingPart, ...otherParts.map((part) => String(part).padStart(2, '0'))].join(':');
+  return hours > 0
+    ? t('guide.duration.short', { hours, minutes: String(minutes).padStart(2, '0') })
+    : `${minutes}:${String(seconds).padStart(2, '0')}`;
 }
 
 /** "2 minutes 19 seconds". Seconds are omitted from ten minutes upwards. */
-export function formatSpokenDuration(format: Formatter, durationMs: number): string {
-  if (durationMs > MS_PER_DAY) return formatDayCount(format, durationMs);
+export function formatSpokenDuration({ t }: Formatter, durationMs: number): string {
+  if (durationMs > MS_PER_DAY + MS_PER_HOUR) {
+    return t('guide.duration.days', { count: Math.round(durationMs / MS_PER_DAY) });
+  }
   const counts = splitDuration(durationMs);
   const isShort = counts.hours === 0 && counts.minutes < 10;
   const units = isShort ? (['minutes', 'seconds'] as const) : (['hours', 'minutes'] as const);
   return units
     .filter((unit) => counts[unit] > 0)
-    .map((unit) => format.t(`guide.duration.${unit}`, { count: counts[unit] }))
-    .join(format.t('guide.duration.separator'));
+    .map((unit) => t(`guide.duration.${unit}`, { count: counts[unit] }))
+    .join(t('guide.duration.separator'));
 }
 
-/** Null once no milestone is left. */
 export function formatCountdown(
   format: Formatter,
-  { countdownMilestone, nowMs }: GuideState,
-): CountdownText | null {
-  if (!countdownMilestone) return null;
-  const remainingMs = countdownMilestone.timeMs - nowMs;
-  const label = format.t(`guide.countdown.${countdownMilestone.kind}`);
+  { kind, timeMs }: Pick<Milestone, 'kind' | 'timeMs'>,
+  nowMs: number,
+): CountdownText {
+  const label = format.t(`guide.countdown.${kind}`);
   return {
     label,
-    value: formatRemainingTime(format, remainingMs),
-    sentence: `${label} ${formatSpokenDuration(format, remainingMs)}`,
+    value: formatRemainingTime(format, timeMs - nowMs),
+    sentence: `${label} ${formatSpokenDuration(format, timeMs - nowMs)}`,
   };
 }
 
 /** The words of the real instruction, for every screen that shows it. */
 export function formatInstruction(
   { t }: Formatter,
-  { instruction, intervalStage, phase }: GuideState,
-): { title: string; message: string } {
-  if (instruction.viewing === 'unfiltered') {
-    return intervalStage === 'ending'
-      ? { title: t('guide.instruction.ending'), message: t('guide.reason.ending') }
-      : { title: t('guide.instruction.unfiltered'), message: t('guide.reason.totality') };
-  }
+  signal: FilterSignal,
+  topic: InstructionTopic,
+): TitledText {
   return {
-    title: t(`guide.instruction.${intervalStage === 'justEnded' ? 'urgent' : 'filtered'}`),
-    message: t(`guide.reason.${isLivePhase(phase) ? instruction.reason : 'notLive'}`),
+    title: t(`guide.instruction.${signal}`),
+    message: t(`guide.reason.${signal === 'ending' ? signal : topic}`),
   };
+}
+
+/** @param errorMs Positive for a fast clock. */
+export function formatClockProblem(format: Formatter, errorMs: number): TitledText {
+  const wholeErrorMs = Math.round(Math.abs(errorMs) / MS_PER_SECOND) * MS_PER_SECOND;
+  return {
+    title: format.t(`guide.clock.${errorMs > 0 ? 'fast' : 'slow'}`, {
+      duration: formatSpokenDuration(format, wholeErrorMs),
+    }),
+    message: format.t('guide.clock.message'),
+  };
+}
+
+function formatPlanet(format: Formatter, planet: VisiblePlanet): string {
+  const name = format.t(`guide.planet.${planet.name}`);
+  if (planet.elongationDeg <= NEAR_SUN_ELONGATION_DEG) {
+    return format.t('guide.observation.planets.nearSun', { planet: name });
+  }
+  return format.t('guide.observation.planets.direction', {
+    planet: name,
+    direction: format.formatDirection(planet.azimuthDeg),
+    altitude: Math.round(planet.altitudeDeg),
+  });
+}
+
+/** Null for `planets` when none is above the horizon. */
+export function formatObservation(
+  format: Formatter,
+  observation: Observation,
+  { eclipse, location, conditions }: GuideSite,
+): TitledText | null {
+  const title = format.t(`guide.observation.${observation}.title`);
+  if (observation !== 'planets') {
+    return { title, message: format.t(`guide.observation.${observation}.message`) };
+  }
+  const { timeMs } = conditions.circumstances.visible?.peak ?? eclipse.greatest;
+  const planets = findVisiblePlanets(eclipse, location, timeMs);
+  if (planets.length === 0) return null;
+  return { title, message: planets.map((planet) => formatPlanet(format, planet)).join(' ') };
 }

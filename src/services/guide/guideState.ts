@@ -1,42 +1,59 @@
-import { FILTER_WARNING_LEAD_MS } from '@/services/alerts/alertTimes';
+import { shallow } from 'zustand/shallow';
+
+import type { ViewingGrant } from '@/db/guideRecords';
 import {
   decideFilterInstruction,
   type FilterInstruction,
   type InstructionInputs,
-  selectUnfilteredInterval,
 } from '@/services/safety/filterInstruction';
-import type { Presence } from '@/services/safety/presence';
+import {
+  closeGrant,
+  END_WARNING_LEAD_MS,
+  isEndWarningDue,
+  limitInterval,
+  renewGrant,
+} from '@/services/safety/viewingGrant';
 import type { Circumstances } from '@/services/verdict/types';
-import { isWithinInterval, MS_PER_SECOND, type TimeInterval } from '@/utils/time';
+import { isWithinInterval, MS_PER_MINUTE, MS_PER_SECOND, type TimeInterval } from '@/utils/time';
 
 import { getGuideInterval } from './guideSchedule';
 import { listMilestones, type Milestone } from './milestones';
+import { findObservation, type Observation } from './observations';
 
-export const TICK_INTERVAL_MS = MS_PER_SECOND;
+/** How long "Glasses on now" stays after the end of the interval. */
+export const URGENT_DURATION_MS = 30 * MS_PER_SECOND;
 
-const URGENT_DURATION_MS = 30 * MS_PER_SECOND;
-const SAFETY_SHEET_OPEN_LEAD_MS = 60 * MS_PER_SECOND;
-const SAFETY_SHEET_CLOSE_LEAD_MS = 15 * MS_PER_SECOND;
+const SAFETY_PANEL_OPEN_LEAD_MS = 60 * MS_PER_SECOND;
+const SAFETY_PANEL_CLOSE_LEAD_MS = 15 * MS_PER_SECOND;
 
 /** `early` precedes the guide's interval; `after` and `sunset` follow it. */
 export type GuidePhase =
-  'notVisible' | 'early' | 'before' | 'partial' | 'totality' | 'ring' | 'after' | 'sunset';
+  'notVisible' | 'early' | 'before' | 'partial' | 'totality' | 'annularity' | 'after' | 'sunset';
 
-/** The clock's position relative to the user's unfiltered interval. */
-export type IntervalStage = 'outside' | 'inside' | 'ending' | 'justEnded';
+/** "Glasses on", "Glasses off", "Glasses ready" and "Glasses on now". */
+export type FilterSignal = 'filtered' | 'unfiltered' | 'ending' | 'urgent';
+
+export interface GuideInputs extends Omit<InstructionInputs, 'wasUnfiltered'> {
+  /** From the previous state, or from storage after a restart. */
+  grant: ViewingGrant | null;
+}
 
 /** Everything that the guide shows and says at one instant. */
 export interface GuideState {
   nowMs: number;
   phase: GuidePhase;
-  presence: Presence;
   instruction: FilterInstruction;
-  intervalStage: IntervalStage;
+  signal: FilterSignal;
+  /** The unfiltered interval, as limited by an end warning that was already given. */
+  interval: TimeInterval | null;
+  /** The `grant` input of the next state. */
+  grant: ViewingGrant | null;
   /** The milestones after `nowMs`, in time order. */
   upcomingMilestones: Milestone[];
   countdownMilestone: Milestone | null;
-  /** The milestone that the safety sheet precedes, while the sheet is due. */
-  safetySheetMilestone: Milestone | null;
+  /** The milestone that the safety panel precedes, while the panel is due. */
+  safetyMilestone: Milestone | null;
+  observation: Observation | null;
 }
 
 export function getGuidePhase({ visible, centralPhase }: Circumstances, nowMs: number): GuidePhase {
@@ -45,59 +62,107 @@ export function getGuidePhase({ visible, centralPhase }: Circumstances, nowMs: n
   if (nowMs < visible.interval.startMs) return 'before';
   if (nowMs >= visible.interval.endMs) return visible.endsAtSunset ? 'sunset' : 'after';
   if (!centralPhase || !isWithinInterval(nowMs, centralPhase)) return 'partial';
-  return centralPhase.type === 'total' ? 'totality' : 'ring';
+  return centralPhase.type === 'total' ? 'totality' : 'annularity';
 }
 
 export function isLivePhase(phase: GuidePhase): boolean {
-  return phase === 'before' || phase === 'partial' || phase === 'totality' || phase === 'ring';
+  return (
+    phase === 'before' || phase === 'partial' || phase === 'totality' || phase === 'annularity'
+  );
 }
 
-function getIntervalStage(interval: TimeInterval | null, nowMs: number): IntervalStage {
-  if (!interval || nowMs < interval.startMs) return 'outside';
-  if (nowMs < interval.endMs - FILTER_WARNING_LEAD_MS) return 'inside';
-  if (nowMs < interval.endMs) return 'ending';
-  return nowMs < interval.endMs + URGENT_DURATION_MS ? 'justEnded' : 'outside';
+export function isFinalPhase(phase: GuidePhase): phase is 'after' | 'sunset' {
+  return phase === 'after' || phase === 'sunset';
 }
 
-function isSafetySheetDue({ timeMs }: Milestone, nowMs: number): boolean {
+/** "Glasses on" is urgent wherever the user may have taken them off, told to or not. */
+function decideSignal(
+  instruction: FilterInstruction,
+  interval: TimeInterval | null,
+  grant: ViewingGrant | null,
+  nowMs: number,
+): FilterSignal {
+  if (instruction === 'totality' && interval) {
+    return isEndWarningDue(interval, nowMs) ? 'ending' : 'unfiltered';
+  }
+  if (instruction === 'verifying') return 'filtered';
+  const intervalEnd = interval && { ...interval, startMs: interval.endMs - END_WARNING_LEAD_MS };
+  const isUrgent = [grant, intervalEnd].some(
+    (span) => span && isWithinInterval(nowMs, { ...span, endMs: span.endMs + URGENT_DURATION_MS }),
+  );
+  return isUrgent ? 'urgent' : 'filtered';
+}
+
+function isSafetyPanelDue({ timeMs }: Milestone, nowMs: number): boolean {
   return isWithinInterval(nowMs, {
-    startMs: timeMs - SAFETY_SHEET_OPEN_LEAD_MS,
-    endMs: timeMs - SAFETY_SHEET_CLOSE_LEAD_MS,
+    startMs: timeMs - SAFETY_PANEL_OPEN_LEAD_MS,
+    endMs: timeMs - SAFETY_PANEL_CLOSE_LEAD_MS,
   });
 }
 
-export function computeGuideState(inputs: InstructionInputs): GuideState {
-  const { conditions, presence, nowMs } = inputs;
-  const interval = selectUnfilteredInterval(conditions, presence);
-  const upcomingMilestones = listMilestones(conditions.circumstances, interval).filter(
-    ({ timeMs }) => timeMs > nowMs,
-  );
-  return {
-    nowMs,
-    phase: getGuidePhase(conditions.circumstances, nowMs),
-    presence,
-    instruction: decideFilterInstruction(inputs),
-    intervalStage: getIntervalStage(interval, nowMs),
-    upcomingMilestones,
-    // Sunlight can return before C3, so a countdown to it must never serve as a filter timer.
-    countdownMilestone: upcomingMilestones.find(({ kind }) => kind !== 'totalityEnd') ?? null,
-    safetySheetMilestone:
-      upcomingMilestones.find((milestone) => isSafetySheetDue(milestone, nowMs)) ?? null,
-  };
+function advanceGrant(
+  { grant, nowMs }: GuideInputs,
+  instruction: FilterInstruction,
+  interval: TimeInterval | null,
+): ViewingGrant | null {
+  if (instruction === 'totality' && interval) return renewGrant(grant, interval, nowMs);
+  // After a restart the user has heard no "glasses on" while the checks run.
+  return instruction === 'verifying' ? grant : closeGrant(grant, nowMs);
 }
 
-/** Whether the user must act before the guide can follow the eclipse where they stand. */
-export function needsPresencePrompt({ phase, presence, instruction }: GuideState): boolean {
-  const { reason } = instruction;
-  const isUnconfirmed = reason === 'unconfirmed' || reason === 'fixRequired';
-  return isLivePhase(phase) && (presence.status === 'elsewhere' || isUnconfirmed);
+/** Returns `previous` where it is equal, so that a tick does not render the table of times again. */
+function reuseMilestones(previous: Milestone[] | undefined, milestones: Milestone[]): Milestone[] {
+  const isEqual =
+    previous?.length === milestones.length &&
+    previous.every((milestone, index) => shallow(milestone, milestones[index]));
+  return isEqual ? previous : milestones;
+}
+
+/** @param previous The state of the previous tick of this process, or null. */
+export function computeGuideState(previous: GuideState | null, inputs: GuideInputs): GuideState {
+  const { conditions, nowMs } = inputs;
+  const { circumstances } = conditions;
+  const interval = limitInterval(conditions.unfilteredInterval, inputs.grant, nowMs);
+  const isIntervalClosed = conditions.unfilteredInterval !== null && interval === null;
+  const instruction = isIntervalClosed
+    ? 'afterTotality'
+    : decideFilterInstruction({
+        ...inputs,
+        conditions: { ...conditions, unfilteredInterval: interval },
+        wasUnfiltered: previous?.instruction === 'totality',
+      });
+  const grant = advanceGrant(inputs, instruction, interval);
+  const signal = decideSignal(instruction, interval, grant, nowMs);
+
+  // A countdown to "glasses back on" beside "glasses on" would contradict it.
+  const isIntervalInUse = ['beforeTotality', 'verifying', 'totality'].includes(instruction);
+  const milestones = listMilestones(circumstances, isIntervalInUse ? interval : null).filter(
+    // Sunlight can return before C3, so its time must never serve as a filter timer.
+    ({ kind, timeMs }) => timeMs > nowMs && !(interval && kind === 'totalityEnd'),
+  );
+  const upcomingMilestones = reuseMilestones(previous?.upcomingMilestones, milestones);
+  const countdownMilestone = upcomingMilestones.find(({ kind }) => kind !== 'totalityEnd') ?? null;
+  return {
+    nowMs,
+    phase: getGuidePhase(circumstances, nowMs),
+    instruction,
+    signal,
+    interval,
+    grant,
+    upcomingMilestones,
+    countdownMilestone,
+    safetyMilestone:
+      upcomingMilestones.find((milestone) => isSafetyPanelDue(milestone, nowMs)) ?? null,
+    observation: findObservation(circumstances, signal === 'unfiltered' ? interval : null, nowMs),
+  };
 }
 
 /**
  * When the state must be computed again. Ticks fall a whole number of seconds before the countdown
  * ends, so that one of them falls exactly on each change of filter.
  */
-export function getNextTickMs({ nowMs, countdownMilestone }: GuideState): number {
+export function getNextTickMs({ nowMs, phase, countdownMilestone }: GuideState): number {
+  const periodMs = isLivePhase(phase) ? MS_PER_SECOND : MS_PER_MINUTE;
   const remainingMs = Math.ceil((countdownMilestone?.timeMs ?? nowMs) - nowMs);
-  return nowMs + (remainingMs % TICK_INTERVAL_MS || TICK_INTERVAL_MS);
+  return nowMs + (remainingMs % periodMs || periodMs);
 }

@@ -1,7 +1,6 @@
 import type { VibrationPattern } from '@/services/adapters/haptics';
-import { FILTER_WARNING_LEAD_MS } from '@/services/alerts/alertTimes';
-import type { ViewingConditions } from '@/services/safety/filterInstruction';
-import type { VisibleEclipse } from '@/services/verdict/types';
+import { END_WARNING_LEAD_MS } from '@/services/safety/viewingGrant';
+import type { CentralPhase, VisibleEclipse } from '@/services/verdict/types';
 import { clamp, interpolateLinear } from '@/utils/math';
 import { MS_PER_MINUTE, MS_PER_SECOND, type TimeInterval } from '@/utils/time';
 
@@ -17,7 +16,7 @@ export type RehearsalStepName =
   | 'unfiltered'
   | 'endWarning'
   | 'filtered'
-  | 'ring'
+  | 'annularity'
   | 'peak'
   | 'closing';
 
@@ -37,7 +36,7 @@ export const REHEARSAL_VIBRATIONS: Record<RehearsalStepName, VibrationPattern | 
   unfiltered: 'unfilteredStart',
   endWarning: 'endWarning',
   filtered: 'unfilteredEnd',
-  ring: 'approach',
+  annularity: 'approach',
   peak: 'approach',
   closing: null,
 };
@@ -57,14 +56,16 @@ export interface RehearsalFrame {
 
 type StepStart = [name: RehearsalStepName, eclipseTimeMs: number];
 
-function listCentralSteps(conditions: ViewingConditions, visible: VisibleEclipse): StepStart[] {
-  const interval = conditions.unfilteredIntervals.positionFix;
-  const { centralPhase } = conditions.circumstances;
+function listCentralSteps(
+  visible: VisibleEclipse,
+  centralPhase: CentralPhase | null,
+  interval: TimeInterval | null,
+): StepStart[] {
   if (interval) {
     return [
       ['approach', interval.startMs - REAL_TIME_STEP_MS],
       ['unfiltered', interval.startMs],
-      ['endWarning', interval.endMs - FILTER_WARNING_LEAD_MS],
+      ['endWarning', interval.endMs - END_WARNING_LEAD_MS],
       ['filtered', interval.endMs],
       ['closing', interval.endMs + REAL_TIME_STEP_MS],
     ];
@@ -72,7 +73,7 @@ function listCentralSteps(conditions: ViewingConditions, visible: VisibleEclipse
   if (centralPhase?.type === 'annular') {
     return [
       ['approach', centralPhase.startMs - REAL_TIME_STEP_MS],
-      ['ring', centralPhase.startMs],
+      ['annularity', centralPhase.startMs],
       ['closing', centralPhase.endMs],
     ];
   }
@@ -84,13 +85,14 @@ function listCentralSteps(conditions: ViewingConditions, visible: VisibleEclipse
 
 /** The steps that play `visible` in REHEARSAL_DURATION_MS. Steps below the horizon are omitted. */
 export function planRehearsal(
-  conditions: ViewingConditions,
   visible: VisibleEclipse,
+  centralPhase: CentralPhase | null,
+  unfilteredInterval: TimeInterval | null,
 ): RehearsalStep[] {
   const stepStarts: StepStart[] = [
     ['intro', visible.interval.startMs - REAL_TIME_STEP_MS],
     ['partial', visible.interval.startMs],
-    ...listCentralSteps(conditions, visible),
+    ...listCentralSteps(visible, centralPhase, unfilteredInterval),
   ];
 
   const spans: Omit<RehearsalStep, 'durationMs'>[] = [];

@@ -1,99 +1,93 @@
 import type { Eclipse } from '@/db/eclipses';
-import { getCircumstances, type VerdictLocation } from '@/services/verdict/circumstances';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { getCircumstances } from '@/services/verdict/circumstances';
 import type { Circumstances } from '@/services/verdict/types';
 import { isWithinInterval, type TimeInterval } from '@/utils/time';
 
 import type { Presence } from './presence';
-import { computeUnfilteredInterval, type PresenceEvidence } from './unfilteredInterval';
+import { computeUnfilteredInterval } from './unfilteredInterval';
+import { isEndWarningDue } from './viewingGrant';
 
-/** The inputs of the instruction that depend only on the eclipse and the location. */
+/** The inputs of the instruction that do not change with time. */
 export interface ViewingConditions {
   circumstances: Circumstances;
-  unfilteredIntervals: Record<PresenceEvidence, TimeInterval | null>;
+  source: Presence['source'];
+  /** Always null for an assumed location. */
+  unfilteredInterval: TimeInterval | null;
+  /** Whether "I am here" would give an assumed location an interval. */
+  isConfirmationSufficient: boolean;
 }
 
 /** Reasons that hold at a location for the whole eclipse. `nearLimit` is totality with no interval. */
-export type LocationRestriction =
+type LocationRestriction =
   'notVisible' | 'mismatch' | 'limit' | 'annular' | 'partial' | 'nearLimit';
 
 export type FilteredReason =
   | LocationRestriction
-  | 'elsewhere'
+  | 'clockWrong'
+  | 'afterTotality'
   | 'unconfirmed'
-  /** A position fix would give an interval, but a confirmation does not. */
+  /** A confirmation gives no interval here, but a position fix may. */
   | 'fixRequired'
   | 'beforeTotality'
-  | 'afterTotality'
-  | 'guideNotReady';
+  | 'cannotRevoke'
+  | 'verifying';
 
-export type FilterInstruction =
-  { viewing: 'filtered'; reason: FilteredReason } | { viewing: 'unfiltered'; reason: 'totality' };
+/** `totality` is "glasses off". Every other value is "glasses on", with its reason. */
+export type FilterInstruction = 'totality' | FilteredReason;
 
 export interface InstructionInputs {
   conditions: ViewingConditions;
-  presence: Presence;
   nowMs: number;
-  /**
-   * False while the app could not revoke the instruction: it is not in the foreground, or has not
-   * yet tried to schedule the filter reminder.
-   */
-  isGuideReady: boolean;
+  isClockWrong: boolean;
+  /** Whether the guide could say "glasses on": on screen, or by voice with an audible reminder. */
+  canRevoke: boolean;
+  /** Whether the reminder or the clock is still being checked. It delays the start only. */
+  isVerifying: boolean;
+  /** Whether the previous instruction was "glasses off". */
+  wasUnfiltered: boolean;
 }
 
+/** @param altitudeM The altitude that a position fix measured, or null. */
 export function computeViewingConditions(
   eclipse: Eclipse,
-  location: VerdictLocation,
+  location: ObserverLocation,
+  source: Presence['source'],
+  altitudeM: number | null,
 ): ViewingConditions {
+  const evidence = source === 'positionFix' ? source : 'userConfirmation';
+  const interval = computeUnfilteredInterval(eclipse, location, evidence, altitudeM);
   return {
     circumstances: getCircumstances(eclipse, location),
-    unfilteredIntervals: {
-      positionFix: computeUnfilteredInterval(eclipse, location, 'positionFix', location.elevationM),
-      userConfirmation: computeUnfilteredInterval(eclipse, location, 'userConfirmation', null),
-    },
+    source,
+    unfilteredInterval: source === 'assumed' ? null : interval,
+    isConfirmationSufficient: source === 'assumed' && interval !== null,
   };
 }
 
-/** Null only for a total verdict that has an unfiltered interval. */
 function findLocationRestriction(conditions: ViewingConditions): LocationRestriction | null {
   const { verdict, mismatch } = conditions.circumstances;
   if (verdict === 'none') return 'notVisible';
   if (mismatch !== null) return 'mismatch';
   if (verdict !== 'total') return verdict;
-  return conditions.unfilteredIntervals.positionFix ? null : 'nearLimit';
+  return conditions.source === 'positionFix' && !conditions.unfilteredInterval ? 'nearLimit' : null;
 }
 
-/** The interval that applies to this user; null unless the user is at the location. */
-export function selectUnfilteredInterval(
-  { unfilteredIntervals }: ViewingConditions,
-  { status }: Presence,
-): TimeInterval | null {
-  return status === 'positionFix' || status === 'userConfirmation'
-    ? unfilteredIntervals[status]
-    : null;
-}
+/** The only source of "glasses off". Each unmet condition returns before the last line. */
+export function decideFilterInstruction(inputs: InstructionInputs): FilterInstruction {
+  const { conditions, nowMs, wasUnfiltered } = inputs;
+  const { circumstances, unfilteredInterval: interval } = conditions;
 
-function findFilteredReason({ conditions, presence, nowMs }: InstructionInputs): FilteredReason {
   const restriction = findLocationRestriction(conditions);
   if (restriction) return restriction;
-  if (presence.status === 'elsewhere') return 'elsewhere';
-
-  const { positionFix, userConfirmation } = conditions.unfilteredIntervals;
-  const interval = selectUnfilteredInterval(conditions, presence);
-  if (nowMs >= ((interval ?? positionFix)?.endMs ?? Infinity)) return 'afterTotality';
-  if (!interval) return userConfirmation ? 'unconfirmed' : 'fixRequired';
-  return isWithinInterval(nowMs, interval) ? 'guideNotReady' : 'beforeTotality';
-}
-
-/** The only source of "glasses off". Anything short of all its conditions gives "glasses on". */
-export function decideFilterInstruction(inputs: InstructionInputs): FilterInstruction {
-  const { conditions, presence, nowMs, isGuideReady } = inputs;
-  const interval = selectUnfilteredInterval(conditions, presence);
-  const isUnfilteredViewingSafe =
-    findLocationRestriction(conditions) === null &&
-    interval !== null &&
-    isWithinInterval(nowMs, interval) &&
-    isGuideReady;
-  return isUnfilteredViewingSafe
-    ? { viewing: 'unfiltered', reason: 'totality' }
-    : { viewing: 'filtered', reason: findFilteredReason(inputs) };
+  if (inputs.isClockWrong) return 'clockWrong';
+  if (nowMs >= ((interval ?? circumstances.centralPhase)?.endMs ?? Infinity))
+    return 'afterTotality';
+  if (!interval) return conditions.isConfirmationSufficient ? 'unconfirmed' : 'fixRequired';
+  if (!isWithinInterval(nowMs, interval)) return 'beforeTotality';
+  // "Glasses off" never starts with only seconds left.
+  if (!wasUnfiltered && isEndWarningDue(interval, nowMs)) return 'afterTotality';
+  if (!inputs.canRevoke) return 'cannotRevoke';
+  if (!wasUnfiltered && inputs.isVerifying) return 'verifying';
+  return 'totality';
 }

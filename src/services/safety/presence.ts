@@ -1,97 +1,110 @@
+import type { PositionRecord } from '@/db/guideRecords';
+import type { ObserverLocation } from '@/db/observerLocation';
 import type { PositionFix } from '@/services/adapters/locationProvider';
 import { MAX_PRECISE_ACCURACY_M } from '@/services/places/locationAccuracy';
 import { computeDistanceKm, type GeoPoint } from '@/utils/geodesy';
-import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
 
-const LOCATION_RADIUS_M = 250;
-export const MAX_FIX_AGE_MS = 10 * MS_PER_MINUTE;
-export const CONFIRMATION_LIFETIME_MS = 3 * MS_PER_HOUR;
+import { MAX_CLOCK_ERROR_MS } from './clockEvidence';
 
-/** A timestamp further ahead than this means that it or the clock is wrong. */
-const MAX_CLOCK_SKEW_MS = 3 * MS_PER_SECOND;
+const MAX_FIX_AGE_MS = 10 * MS_PER_MINUTE;
+const CONFIRMATION_LIFETIME_MS = 3 * MS_PER_HOUR;
+/** The unfiltered interval after "I am here" allows for a user who is this far from the location. */
+const MAX_CONFIRMABLE_ACCURACY_M = 3000;
+const MAX_TRAVEL_SPEED_KM_PER_HOUR = 200;
 const METRES_PER_KM = 1000;
 
-/** The user's statement "I am here". */
-export interface Confirmation extends GeoPoint {
-  timeMs: number;
-}
+export const EMPTY_POSITION_RECORD: PositionRecord = {
+  preciseFix: null,
+  coarseFix: null,
+  confirmation: null,
+};
 
-/** Everything that is known about the user's position. */
-export interface PositionRecord {
-  /** Oldest first. */
-  fixes: PositionFix[];
-  confirmation: Confirmation | null;
-}
-
-export const EMPTY_POSITION_RECORD: PositionRecord = { fixes: [], confirmation: null };
-
+/** How the app knows where the user is. With `assumed` it does not. */
 export type Presence =
-  | { status: 'positionFix' | 'userConfirmation' | 'unknown' }
-  | { status: 'elsewhere'; fix: PositionFix; distanceKm: number };
+  | { source: 'positionFix'; fix: PositionFix }
+  | { source: 'userConfirmation'; location: ObserverLocation }
+  | { source: 'assumed' };
 
+export type ConfirmationStatus = 'allowed' | 'imprecise' | 'ruledOut';
+
+/** False for a future timestamp, which remains after the clock is set back. */
 function isCurrent({ timeMs }: { timeMs: number }, maxAgeMs: number, nowMs: number): boolean {
-  return nowMs - timeMs <= maxAgeMs && timeMs - nowMs <= MAX_CLOCK_SKEW_MS;
+  return nowMs - timeMs <= maxAgeMs && timeMs - nowMs <= MAX_CLOCK_ERROR_MS;
 }
 
-function isAccurate({ accuracyM }: PositionFix): boolean {
+function isPrecise({ accuracyM }: PositionFix): boolean {
   return accuracyM !== null && accuracyM <= MAX_PRECISE_ACCURACY_M;
 }
 
-/** A coarse fix excludes `location` only if its whole circle of uncertainty does. */
-function isLocationExcluded(fix: PositionFix, spot: GeoPoint): boolean {
-  const uncertaintyM = isAccurate(fix) ? 0 : (fix.accuracyM ?? 0);
-  const distanceM = computeDistanceKm(fix, spot) * METRES_PER_KM;
-  return Number.isNaN(distanceM) || distanceM > LOCATION_RADIUS_M + uncertaintyM;
+/** How far from `fix` the user can be at `timeMs`. */
+function computeRangeKm(fix: PositionFix, timeMs: number): number {
+  const travelHours = Math.max(0, timeMs - fix.timeMs) / MS_PER_HOUR;
+  return (fix.accuracyM ?? 0) / METRES_PER_KM + travelHours * MAX_TRAVEL_SPEED_KM_PER_HOUR;
 }
 
-/**
- * Whether the user is at `location`. The newest fix that confirms or excludes the location decides; without
- * one, the user's confirmation does. A future-dated fix can exclude the location but never confirm it.
- */
-export function decidePresence(record: PositionRecord, spot: GeoPoint, nowMs: number): Presence {
-  for (const fix of [...record.fixes].reverse()) {
-    if (nowMs - fix.timeMs > MAX_FIX_AGE_MS) continue;
-    if (isLocationExcluded(fix, spot)) {
-      return { status: 'elsewhere', fix, distanceKm: computeDistanceKm(fix, spot) };
-    }
-    if (isAccurate(fix) && isCurrent(fix, MAX_FIX_AGE_MS, nowMs)) return { status: 'positionFix' };
+function isRuledOut(point: GeoPoint, fix: PositionFix | null, timeMs: number): boolean {
+  if (!fix) return false;
+  const marginKm = MAX_PRECISE_ACCURACY_M / METRES_PER_KM;
+  return computeDistanceKm(fix, point) > computeRangeKm(fix, timeMs) + marginKm;
+}
+
+/** A current precise fix comes first, then a current confirmation. */
+export function decidePresence(record: PositionRecord, nowMs: number): Presence {
+  const { preciseFix, confirmation } = record;
+  if (preciseFix && isCurrent(preciseFix, MAX_FIX_AGE_MS, nowMs)) {
+    return { source: 'positionFix', fix: preciseFix };
   }
-
-  const { confirmation } = record;
-  const isConfirmed =
-    confirmation !== null &&
-    confirmation.latitude === spot.latitude &&
-    confirmation.longitude === spot.longitude &&
-    isCurrent(confirmation, CONFIRMATION_LIFETIME_MS, nowMs);
-  return { status: isConfirmed ? 'userConfirmation' : 'unknown' };
+  if (confirmation && isCurrent(confirmation, CONFIRMATION_LIFETIME_MS, nowMs)) {
+    return { source: 'userConfirmation', location: confirmation.location };
+  }
+  return { source: 'assumed' };
 }
 
 /**
- * Adds `fix` and drops the fixes that it supersedes. A fix that excludes the confirmed location deletes
- * the confirmation, which would otherwise apply again once that fix has expired.
+ * Adds a fix that arrived at `nowMs`. A fix that rules out the confirmed location, or a coarse one
+ * that rules out the precise fix, deletes it: the user has moved.
  */
-export function addFix(record: PositionRecord, fix: PositionFix, nowMs: number): PositionRecord {
-  if (nowMs - fix.timeMs > MAX_FIX_AGE_MS) return record;
-
-  const retainedFixes = record.fixes.filter(
-    (storedFix) =>
-      isCurrent(storedFix, MAX_FIX_AGE_MS, nowMs) &&
-      (!isAccurate(fix) || storedFix.timeMs > fix.timeMs),
+export function addFix(record: PositionRecord, newFix: PositionFix, nowMs: number): PositionRecord {
+  if (!(Math.abs(newFix.latitude) <= 90 && Math.abs(newFix.longitude) <= 180)) return record;
+  const fix = { ...newFix, timeMs: Math.min(newFix.timeMs, nowMs) };
+  const { preciseFix, coarseFix, confirmation } = record;
+  const isOutOfOrder = [preciseFix, coarseFix].some(
+    (stored) => stored && stored.timeMs > fix.timeMs && stored.timeMs <= nowMs,
   );
-  const { confirmation } = record;
+  if (isOutOfOrder) return record;
+
+  const isConfirmationValid =
+    confirmation && !isRuledOut(confirmation.location, fix, confirmation.timeMs);
+  const nextRecord = { ...record, confirmation: isConfirmationValid ? confirmation : null };
+  if (isPrecise(fix)) return { ...nextRecord, preciseFix: fix, coarseFix: null };
+
+  const isStoredFixTighter =
+    coarseFix && computeRangeKm(coarseFix, nowMs) < computeRangeKm(fix, nowMs);
   return {
-    fixes: [...retainedFixes, fix].sort((first, second) => first.timeMs - second.timeMs),
-    confirmation: confirmation && !isLocationExcluded(fix, confirmation) ? confirmation : null,
+    ...nextRecord,
+    preciseFix: preciseFix && !isRuledOut(preciseFix, fix, fix.timeMs) ? preciseFix : null,
+    coarseFix: isStoredFixTighter ? coarseFix : fix,
   };
 }
 
-/** Records "I am here" for `location`. Returns `record` unchanged if a recent fix excludes the location. */
+/** Whether the user may say "I am here" of `location`. */
+export function getConfirmationStatus(
+  { preciseFix, coarseFix }: PositionRecord,
+  location: ObserverLocation,
+  nowMs: number,
+): ConfirmationStatus {
+  if ([preciseFix, coarseFix].some((fix) => isRuledOut(location, fix, nowMs))) return 'ruledOut';
+  return (location.accuracyM ?? 0) <= MAX_CONFIRMABLE_ACCURACY_M ? 'allowed' : 'imprecise';
+}
+
+/** Records "I am here". Returns `record` unchanged unless the confirmation is allowed. */
 export function addConfirmation(
   record: PositionRecord,
-  spot: GeoPoint,
+  location: ObserverLocation,
   nowMs: number,
 ): PositionRecord {
-  if (decidePresence(record, spot, nowMs).status === 'elsewhere') return record;
-  const { latitude, longitude } = spot;
-  return { ...record, confirmation: { latitude, longitude, timeMs: nowMs } };
+  return getConfirmationStatus(record, location, nowMs) === 'allowed'
+    ? { ...record, confirmation: { location, timeMs: nowMs } }
+    : record;
 }

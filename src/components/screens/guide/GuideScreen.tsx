@@ -1,27 +1,45 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 
 import { NotVisibleView } from '@/components/guide/NotVisibleView';
 import type { ScreenProps } from '@/components/navigation/screenProps';
-import { getEclipse } from '@/db/eclipses';
-import { getLiveGuideKey } from '@/hooks/useLiveGuide';
-import { resolveCoordinates } from '@/services/location/resolveLocation';
-import { getCircumstances } from '@/services/verdict/circumstances';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLiveGuide } from '@/hooks/useLiveGuide';
+import { usePositionWatch } from '@/hooks/usePosition';
+import { useStores } from '@/hooks/useStores';
+import { isLivePhase } from '@/services/guide/guideState';
 
 import { LiveGuideView } from './LiveGuideView';
 
+/** The route's location is only what the guide assumes until it knows where the user is. */
 export function GuideScreen({ route, navigation }: ScreenProps<'Guide'>): ReactElement {
-  const { location, eclipseId } = route.params;
-  const eclipse = getEclipse(eclipseId);
-  const { visible } = getCircumstances(eclipse, location);
-  if (!visible) return <NotVisibleView location={location} />;
-  return (
-    <LiveGuideView
-      key={getLiveGuideKey(eclipse, location)}
-      eclipse={eclipse}
-      location={location}
-      visible={visible}
-      onUseFix={(fix) => navigation.setParams({ location: resolveCoordinates(fix, fix) })}
-      onClose={() => navigation.goBack()}
-    />
-  );
+  const { location } = route.params;
+  const { t } = useFormatter();
+  const { liveGuide } = useStores();
+  const site = useLiveGuide(({ guide }) => guide?.site);
+  const isLive = useLiveGuide(({ guide }) => guide !== null && isLivePhase(guide.state.phase));
+  usePositionWatch(site !== undefined);
+
+  useLayoutEffect(() => liveGuide.openLocation(location), [liveGuide, location]);
+  useEffect(() => {
+    if (isLive) liveGuide.startGuide();
+  }, [liveGuide, isLive]);
+
+  if (!site) {
+    return (
+      <Screen header={<ScreenHeader title={t('guide.title')} />}>
+        <EmptyState
+          icon="time-outline"
+          title={t('guide.unavailable.title')}
+          message={t('guide.unavailable.message')}
+          action={{ label: t('common.done'), onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+  const { visible } = site.conditions.circumstances;
+  if (!visible) return <NotVisibleView location={site.location} />;
+  return <LiveGuideView site={site} visible={visible} />;
 }

@@ -3,91 +3,101 @@ import type { ReactElement } from 'react';
 import { ContactSafetyPanel } from '@/components/guide/ContactSafetyPanel';
 import { Countdown, StatusHeadline } from '@/components/guide/GuideHeadline';
 import { GuideLayout } from '@/components/guide/GuideLayout';
-import { GuideNotice } from '@/components/guide/GuideNotice';
 import { InstructionCard } from '@/components/guide/InstructionCard';
-import { MilestoneList } from '@/components/guide/MilestoneList';
+import { MuteButton } from '@/components/guide/MuteButton';
 import { PresencePrompt } from '@/components/guide/PresencePrompt';
-import { RehearsalRow } from '@/components/guide/RehearsalRow';
-import { VoiceTestRow } from '@/components/guide/VoiceTestRow';
 import { Button } from '@/components/ui/Button';
-import type { Eclipse } from '@/db/eclipses';
-import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useKeepScreenAwake } from '@/hooks/useKeepScreenAwake';
-import { useLiveGuide } from '@/hooks/useLiveGuide';
-import { useLocationTitle } from '@/hooks/useLocationTitle';
-import { useGuideTarget, useUnfilteredTarget } from '@/hooks/useVoiceStore';
-import type { PositionFix } from '@/services/adapters/locationProvider';
-import { formatCountdown } from '@/services/guide/guideLabels';
-import { getSkyTimeMs, isEclipseDay } from '@/services/guide/guideSchedule';
-import { isLivePhase, needsPresencePrompt } from '@/services/guide/guideState';
-import { getCircumstances } from '@/services/verdict/circumstances';
+import {
+  useGuideCountdown,
+  useGuideTitle,
+  useLiveGuide,
+  useNeedsPosition,
+} from '@/hooks/useLiveGuide';
+import { useStores } from '@/hooks/useStores';
+import { useUserData } from '@/hooks/useUserData';
+import { getSkyTimeMs } from '@/services/guide/guideSchedule';
+import type { GuideSite } from '@/services/guide/guideSite';
+import { isFinalPhase, isLivePhase } from '@/services/guide/guideState';
+import { formatTitleWithDate } from '@/services/i18n/labels';
 import type { VisibleEclipse } from '@/services/verdict/types';
 
-interface LiveGuideViewProps {
-  eclipse: Eclipse;
-  location: ObserverLocation;
-  visible: VisibleEclipse;
-  onUseFix(fix: PositionFix): void;
-  onClose(): void;
+import { GuideDetails } from './GuideDetails';
+
+/** The only part of the screen that renders on every tick. */
+function LiveCountdown(): ReactElement | null {
+  const countdown = useGuideCountdown();
+  return countdown && <Countdown {...countdown} />;
 }
 
-export function LiveGuideView(props: LiveGuideViewProps): ReactElement {
-  const { eclipse, location, visible, onUseFix, onClose } = props;
+function LiveMuteButton({ isMuted }: { isMuted: boolean }): ReactElement {
+  const { services, userData } = useStores();
+  function toggleMute(): void {
+    services.speechSynthesizer.stopSpeech();
+    userData.getState().updateSettings({ isVoiceEnabled: isMuted });
+  }
+  return <MuteButton isMuted={isMuted} onPress={toggleMute} />;
+}
+
+interface LiveGuideViewProps {
+  site: GuideSite;
+  visible: VisibleEclipse;
+}
+
+export function LiveGuideView({ site, visible }: LiveGuideViewProps): ReactElement {
   const format = useFormatter();
   const { t } = format;
-  const circumstances = getCircumstances(eclipse, location);
-  const guide = useLiveGuide(eclipse, location);
-  const { state } = guide;
-  const { phase, safetySheetMilestone } = state;
-  useGuideTarget({ eclipse, location });
-  useUnfilteredTarget({ eclipse, location }, state.instruction.viewing === 'unfiltered');
-  useKeepScreenAwake(isEclipseDay(circumstances, state.nowMs));
+  const { liveGuide } = useStores();
+  const { eclipse, location } = site;
+  const { circumstances, source } = site.conditions;
+  const phase = useLiveGuide(({ guide }) => guide?.state.phase ?? 'early');
+  const skyTimeMs = useLiveGuide(({ guide }) =>
+    getSkyTimeMs(circumstances, guide?.state.nowMs ?? 0),
+  );
+  const safetyMilestoneKind = useLiveGuide(({ guide }) => guide?.state.safetyMilestone?.kind);
+  const isRunning = useLiveGuide((snapshot) => snapshot.isRunning);
+  const isMuted = useUserData(({ settings }) => !settings.isVoiceEnabled);
+  const needsPosition = useNeedsPosition();
+  const isLive = isLivePhase(phase);
 
-  const countdown = formatCountdown(format, state);
   const endTime = format.formatTime(visible.interval.endMs, circumstances.utcOffsetMinutes);
+  const startButton = (
+    <Button label={t('guide.session.start')} icon="play" onPress={liveGuide.startGuide} />
+  );
   return (
     <GuideLayout
-      title={useLocationTitle(location)}
+      title={useGuideTitle(site)}
       subtitle={
-        isLivePhase(phase)
-          ? t(`guide.subtitle.${state.presence.status}`)
-          : `${t('guide.title')} · ${format.formatEclipseDate(eclipse.id)}`
+        isLive
+          ? t(`guide.subtitle.${source}`)
+          : formatTitleWithDate(format, t('guide.title'), eclipse, location)
       }
-      sky={{ eclipse, location, timeMs: getSkyTimeMs(visible, state.nowMs) }}
+      muteButton={isRunning && <LiveMuteButton isMuted={isMuted} />}
+      sky={{ eclipse, location, timeMs: skyTimeMs }}
       headline={
-        countdown ? (
-          <Countdown {...countdown} />
-        ) : (
+        isFinalPhase(phase) ? (
           <StatusHeadline
             title={t(`guide.phase.${phase}`)}
             label={t(phase === 'sunset' ? 'guide.setAt' : 'guide.endedAt', { time: endTime })}
           />
+        ) : (
+          <LiveCountdown />
         )
       }
-      instruction={<InstructionCard state={state} />}
-      prompt={
-        needsPresencePrompt(state) && (
-          <PresencePrompt guide={guide} location={location} onUseFix={onUseFix} />
-        )
-      }
-      areDetailsCompact={!countdown}
-      sheet={
-        safetySheetMilestone && (
+      instruction={<InstructionCard />}
+      prompt={isLive && (isRunning ? needsPosition && <PresencePrompt /> : startButton)}
+      areDetailsCompact={isFinalPhase(phase)}
+      overlay={
+        safetyMilestoneKind && (
           <ContactSafetyPanel
-            key={safetySheetMilestone.kind}
-            milestone={safetySheetMilestone}
+            key={safetyMilestoneKind}
+            milestoneKind={safetyMilestoneKind}
             isAnnular={circumstances.verdict === 'annular'}
           />
         )
       }
     >
-      <GuideNotice guide={guide} circumstances={circumstances} />
-      {phase === 'early' && <RehearsalRow eclipse={eclipse} location={location} />}
-      {phase === 'before' && <VoiceTestRow />}
-      <MilestoneList eclipse={eclipse} location={location} milestones={state.upcomingMilestones} />
-      {countdown && phase !== 'before' && <VoiceTestRow />}
-      {!countdown && <Button label={t('common.done')} variant="secondary" onPress={onClose} />}
+      <GuideDetails site={site} visible={visible} phase={phase} isMuted={isMuted} />
     </GuideLayout>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Countdown, StatusHeadline } from '@/components/guide/GuideHeadline';
 import { GuideLayout } from '@/components/guide/GuideLayout';
+import { MuteButton } from '@/components/guide/MuteButton';
 import { RehearsalCard } from '@/components/guide/RehearsalCard';
 import { VoiceTestRow } from '@/components/guide/VoiceTestRow';
 import { Button } from '@/components/ui/Button';
@@ -24,16 +25,18 @@ export function RehearsalView({ eclipse, location, visible }: RehearsalViewProps
   const format = useFormatter();
   const { t } = format;
   const rehearsal = useRehearsal(eclipse, location, visible);
-  const { state, isPlaying } = rehearsal;
+  const { countdownMilestone, eclipseTimeMs, isPlaying } = rehearsal;
   useKeepScreenAwake(isPlaying);
 
-  const countdown = isPlaying ? formatCountdown(format, state) : null;
+  const countdown =
+    countdownMilestone && formatCountdown(format, countdownMilestone, eclipseTimeMs);
   const idleStatus = rehearsal.stepName === 'ready' ? 'ready' : 'finished';
   return (
     <GuideLayout
       title={t('guide.rehearsal.title')}
       subtitle={t('guide.rehearsal.subtitle', { place: useLocationTitle(location) })}
-      sky={{ eclipse, location, timeMs: state.nowMs }}
+      muteButton={<MuteButton isMuted={rehearsal.isMuted} onPress={rehearsal.toggleMute} />}
+      sky={{ eclipse, location, timeMs: eclipseTimeMs }}
       headline={
         countdown ? (
           <Countdown {...countdown} />
@@ -61,7 +64,7 @@ export function RehearsalView({ eclipse, location, visible }: RehearsalViewProps
           onPress={rehearsal.startRehearsal}
         />
       )}
-      <VoiceTestRow />
+      <VoiceTestRow isMuted={rehearsal.isMuted} />
     </GuideLayout>
   );
 }

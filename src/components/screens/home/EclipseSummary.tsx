@@ -23,7 +23,6 @@ export function EclipseSummary({
   primaryLocation,
   nowMs,
   upcomingEclipses,
-  nextEclipse,
   eclipse,
   chooseEclipse,
 }: EclipseSummaryProps): ReactElement {
@@ -47,7 +46,7 @@ export function EclipseSummary({
   return (
     <HomeHero
       eclipse={eclipse}
-      banner={primaryLocation && <LiveBanner eclipse={nextEclipse} location={primaryLocation} />}
+      banner={<LiveBanner />}
       countdown={<DayCountdown dayCount={getDaysUntilEclipse(eclipse, primaryLocation, nowMs)} />}
     >
       <AppText variant="headline" role="heading">

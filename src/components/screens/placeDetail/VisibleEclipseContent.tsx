@@ -52,7 +52,7 @@ export function VisibleEclipseContent({
     <>
       <IncrementalScrollView initialCount={2}>
         <View style={styles.overview}>
-          <LiveBanner eclipse={eclipse} location={location} />
+          <LiveBanner location={location} />
           <SkyCard key={eclipse.id} eclipse={eclipse} location={location} visible={visible}>
             <EclipseSwitcher
               isOnSky

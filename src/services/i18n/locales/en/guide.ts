@@ -4,8 +4,7 @@ export const guide = {
   subtitle: {
     positionFix: 'Live · GPS confirms this spot',
     userConfirmation: 'Live · Spot confirmed by you',
-    unknown: 'Live · Position not confirmed',
-    elsewhere: 'Live · You are somewhere else',
+    assumed: 'Live · Position not confirmed',
   },
   phase: {
     notVisible: 'Not visible from here',
@@ -13,7 +12,7 @@ export const guide = {
     before: 'Starting soon',
     partial: 'Partial phase',
     totality: 'Totality',
-    ring: 'Ring of fire',
+    annularity: 'Ring of fire',
     after: 'The eclipse is over',
     sunset: 'The Sun has set',
   },
@@ -31,7 +30,7 @@ export const guide = {
     c4: 'Eclipse ends in',
     sunrise: 'Sunrise in',
     sunset: 'Sunset in',
-    unfilteredStart: 'Safe totality in',
+    unfilteredStart: 'Totality begins in',
     unfilteredEnd: 'Glasses back on in',
   },
   duration: {
@@ -44,6 +43,7 @@ export const guide = {
     seconds_one: '{{count}} second',
     seconds_other: '{{count}} seconds',
     separator: ' ',
+    short: '{{hours}} h {{minutes}} min',
   },
   instruction: {
     filtered: 'Glasses on',
@@ -56,7 +56,10 @@ export const guide = {
     ending: 'Sunlight is about to return. Have them on before zero.',
     beforeTotality: 'Keep them on until this guide says otherwise, however dark it gets.',
     afterTotality: 'Sunlight is returning. Keep them on for the rest of the eclipse.',
-    guideNotReady: 'Keep this screen open to follow totality.',
+    cannotRevoke: 'Keep this screen open to follow totality.',
+    verifying: 'One moment. The guide is checking the clock and your reminder.',
+    clockWrong: 'This phone’s clock is wrong, so the guide cannot time totality.',
+    stopped: 'The guide is stopped. Start it to be told when they can come off.',
     annular: 'An annular eclipse has no safe moment without them, not even the ring.',
     partial: 'The Sun is never fully covered here, so there is no safe moment without them.',
     limit: 'There is no safe moment without them on the limit of the path.',
@@ -64,7 +67,6 @@ export const guide = {
     nearLimit: 'This spot is too close to the edge of the path for a safe moment.',
     fixRequired: 'This close to the path’s edge, only GPS can confirm a safe moment.',
     unconfirmed: 'They stay on, even in totality, until your position is confirmed.',
-    elsewhere: 'These times do not apply where you are standing.',
     notVisible: 'Never look at the Sun without certified filters.',
     notLive: 'Eclipse or not, never look at the Sun without certified filters.',
   },
@@ -72,7 +74,7 @@ export const guide = {
     nearLimit: {
       title: 'Why no safe moment?',
       message:
-        'Within about 5 km of the limit, sunlight can shine through the Moon’s valleys at any point in totality. Move further into the path.',
+        'This close to the limit, sunlight can shine through the Moon’s valleys at any point in totality. Move further into the path.',
     },
     limit: {
       title: 'Too close to call',
@@ -92,31 +94,87 @@ export const guide = {
   },
   early: {
     title: 'The live guide starts at {{time}}',
-    message: 'On {{date}}, from an hour before the eclipse, it speaks each step aloud.',
+    message: 'Open it then, and it speaks each step aloud, even from your pocket.',
   },
+  unavailable: {
+    title: 'No eclipse today',
+    message: 'The live guide starts an hour before an eclipse, and speaks each step aloud.',
+  },
+  session: {
+    start: 'Start the guide',
+    stop: 'Stop the guide',
+    running: 'The live guide is running',
+  },
+  /** Android shows this notification while the guide runs. */
+  service: {
+    title: 'The live guide is running',
+    body: 'It follows your position and speaks until the eclipse ends.',
+  },
+  nextEclipse: 'Next here: {{date}}',
   presence: {
     question: 'Are you at this exact spot?',
-    approximateQuestion: 'This spot may be {{distance}} out. Are you at it?',
     waitingForFix: 'Waiting for GPS. Stand under open sky.',
-    needsLocation: 'Allow location so that GPS can confirm this spot.',
+    ruledOut: 'GPS last found you too far from here. Waiting for a new position.',
     confirm: 'I am here',
-    useLocation: 'Use GPS',
-    elsewhere: 'You are not at this spot: it is {{distance}} away',
-    useActualPosition: 'Get times for my position',
+    confirmedTitle: 'You said that you are at this spot',
+    confirmedMessage: 'That holds for three hours, or until GPS finds you.',
+    undo: 'I am not here',
   },
-  reminder: {
+  clock: {
+    fast: 'This phone’s clock is {{duration}} fast',
+    slow: 'This phone’s clock is {{duration}} slow',
+    message: 'Turn on automatic date and time in your phone’s settings, then come back.',
+    clear: 'I have corrected the clock',
+  },
+  background: {
     title: 'Keep this screen open',
-    message: 'Without notifications, a locked phone cannot tell you to put your glasses back on.',
+    message: '{{cause}}. A locked phone cannot tell you to put your glasses back on.',
     advice: 'Keep this screen open.',
-    allow: 'Allow notifications',
+    cause: {
+      muted: 'The voice is muted',
+      noBackgroundWatch: 'The voice needs location to run in the background',
+    },
+    readyTitle: 'You can lock the phone',
+    readyMessage: 'The voice continues in your pocket or behind the camera.',
+    videoMessage: 'Recording video silences it.',
+  },
+  observation: {
+    crescents: {
+      title: 'Crescents on the ground',
+      message: 'Look under a tree. Each spot of light has become a little crescent Sun.',
+    },
+    light: {
+      title: 'Strange light, cooler air',
+      message: 'Notice the colours fading, the shadows sharpening and the air turning cool.',
+    },
+    shadowBands: {
+      title: 'Shadow bands',
+      message: 'Watch a pale wall or the ground for faint, rippling stripes.',
+    },
+    horizon: {
+      title: 'Sunset all around',
+      message: 'Turn around once. The whole horizon glows like a sunset.',
+    },
+    planets: {
+      title: 'Planets by day',
+      nearSun: '{{planet}} is right beside the Sun.',
+      direction: '{{planet}} is to the {{direction}}, {{altitude}} degrees high.',
+    },
+  },
+  planet: {
+    mercury: 'Mercury',
+    venus: 'Venus',
+    mars: 'Mars',
+    jupiter: 'Jupiter',
+    saturn: 'Saturn',
   },
   milestone: {
-    unfilteredStart: 'Safe totality',
+    unfilteredStart: 'Glasses off',
     unfilteredStartDetail: 'Just after the last sunlight',
     unfilteredEnd: 'Glasses back on',
-    unfilteredEndDetail: 'Warning 15 s before',
+    unfilteredEndDetail: 'Spoken warning 15 s before',
   },
-  safetySheet: {
+  safetyPanel: {
     title: 'Protect your eyes',
     optics: 'Cameras and binoculars need their own solar filter.',
     filterRule:
@@ -134,22 +192,20 @@ export const guide = {
     testHint: 'Turn the volume up first',
     mutedHint: 'The guide is muted and will only vibrate.',
     failed: 'This phone could not speak. Check its text-to-speech settings.',
-    failedTitle: 'The voice is not working',
-    failedMessage: 'Follow this screen. Eight fast vibrations mean glasses on.',
+    failedMessage: 'The voice is not working. Eight fast vibrations mean glasses on.',
   },
-  banner: { open: 'Open the live guide', setPosition: 'Tap to set your position.' },
+  banner: { open: 'Open the live guide', setPosition: 'Tap to confirm your position.' },
   speech: {
     test: 'This is the voice of the eclipse guide. If you can hear it clearly, you are ready.',
     unfilteredStart: 'Glasses off, if the Sun is fully covered.',
-    endWarning: '{{countdown}}. Get ready.',
-    suspension: '{{countdown}}. A notification will remind you.',
+    endWarning: 'Glasses back on in {{duration}}. Get ready.',
     unfilteredEnd: 'Glasses on! Glasses on now.',
     advice: {
       filtered: 'Keep your glasses on.',
       waitForCue: 'Keep your glasses on until I tell you.',
       noSafeMoment: 'Keep your glasses on. There is no safe moment here.',
       unconfirmed: 'Keep your glasses on. Your position is not confirmed. Check the screen.',
-      elsewhere: 'Keep your glasses on. You are not at this spot. Check the screen.',
+      clockWrong: 'Keep your glasses on. This phone’s clock is wrong. Check the screen.',
       totality: 'Totality is under way. You may look while the Sun is fully covered.',
     },
     arrival: {
@@ -190,7 +246,7 @@ export const guide = {
       unfiltered: 'The Sun is fully covered. This is when you would remove them.',
       endWarning: 'This is the warning. You would get your glasses ready.',
       filtered: 'This is when you would put them back on, straight away.',
-      ring: 'The ring. There is no safe moment, so you would keep them on.',
+      annularity: 'The ring. There is no safe moment, so you would keep them on.',
       peak: 'The maximum. There is no safe moment, so you would keep them on.',
       closing: 'The Moon moves away. You would keep them on to the end.',
       finished: 'On the day, open the live guide an hour before the eclipse.',

@@ -6,8 +6,7 @@ export const guide: typeof english = {
   subtitle: {
     positionFix: 'En directo · Confirmado por GPS',
     userConfirmation: 'En directo · Confirmado por ti',
-    unknown: 'En directo · Posición sin confirmar',
-    elsewhere: 'En directo · Estás en otro lugar',
+    assumed: 'En directo · Posición sin confirmar',
   },
   phase: {
     notVisible: 'No se ve desde aquí',
@@ -15,7 +14,7 @@ export const guide: typeof english = {
     before: 'Empieza pronto',
     partial: 'Fase parcial',
     totality: 'Totalidad',
-    ring: 'Anillo de fuego',
+    annularity: 'Anillo de fuego',
     after: 'Fin del eclipse',
     sunset: 'El Sol se ha puesto',
   },
@@ -32,7 +31,7 @@ export const guide: typeof english = {
     c4: 'El eclipse acaba en',
     sunrise: 'El Sol sale en',
     sunset: 'El Sol se pone en',
-    unfilteredStart: 'Totalidad segura en',
+    unfilteredStart: 'La totalidad empieza en',
     unfilteredEnd: 'Ponte las gafas en',
   },
   duration: {
@@ -45,6 +44,7 @@ export const guide: typeof english = {
     seconds_one: 'un segundo',
     seconds_other: '{{count}} segundos',
     separator: ' y ',
+    short: '{{hours}} h {{minutes}} min',
   },
   instruction: {
     filtered: 'Gafas puestas',
@@ -57,7 +57,10 @@ export const guide: typeof english = {
     ending: 'La luz del Sol va a volver. Póntelas antes de llegar a cero.',
     beforeTotality: 'Llévalas hasta que esta guía te avise, por mucho que oscurezca.',
     afterTotality: 'Vuelve la luz del Sol. Lleva las gafas el resto del eclipse.',
-    guideNotReady: 'Mantén esta pantalla abierta para seguir la totalidad.',
+    cannotRevoke: 'Mantén esta pantalla abierta para seguir la totalidad.',
+    verifying: 'Un momento. La guía comprueba el reloj y tu aviso.',
+    clockWrong: 'El reloj del móvil va mal: la guía no puede medir la totalidad.',
+    stopped: 'La guía está detenida. Iníciala para saber cuándo quitártelas.',
     annular: 'En un eclipse anular no hay ningún momento seguro, ni en el anillo.',
     partial: 'Aquí el Sol no se cubre del todo: no hay ningún momento seguro.',
     limit: 'En el límite de la franja no hay ningún momento seguro.',
@@ -65,7 +68,6 @@ export const guide: typeof english = {
     nearLimit: 'Tan cerca del borde de la franja no hay ningún momento seguro.',
     fixRequired: 'Tan cerca del borde, hace falta que el GPS confirme tu posición.',
     unconfirmed: 'Llévalas, incluso en la totalidad, hasta confirmar tu posición.',
-    elsewhere: 'Estas horas corresponden a otro lugar.',
     notVisible: 'Nunca mires al Sol sin filtros certificados.',
     notLive: 'Con o sin eclipse, nunca mires al Sol sin filtros certificados.',
   },
@@ -73,7 +75,7 @@ export const guide: typeof english = {
     nearLimit: {
       title: '¿Por qué no es seguro?',
       message:
-        'A menos de unos 5 km del límite, la luz del Sol puede colarse por los valles de la Luna en plena totalidad. Adéntrate más en la franja.',
+        'Tan cerca del límite, la luz del Sol puede colarse por los valles de la Luna en plena totalidad. Adéntrate más en la franja.',
     },
     limit: {
       title: 'Demasiado justo',
@@ -93,31 +95,86 @@ export const guide: typeof english = {
   },
   early: {
     title: 'Inicio de la guía en directo: {{time}}',
-    message: 'El {{date}}, desde una hora antes, te dirá cada paso en voz alta.',
+    message: 'Ábrela entonces y te dirá cada paso en voz alta, incluso desde el bolsillo.',
   },
+  unavailable: {
+    title: 'Hoy no hay eclipse',
+    message: 'La guía en directo empieza una hora antes del eclipse y dice cada paso en voz alta.',
+  },
+  session: {
+    start: 'Iniciar la guía',
+    stop: 'Detener la guía',
+    running: 'La guía en directo está en marcha',
+  },
+  service: {
+    title: 'La guía en directo está en marcha',
+    body: 'Sigue tu posición y te habla hasta que acabe el eclipse.',
+  },
+  nextEclipse: 'El próximo: {{date}}',
   presence: {
     question: '¿Estás justo en este punto?',
-    approximateQuestion: 'Margen de error: {{distance}}. ¿Estás en este punto?',
     waitingForFix: 'Buscando señal GPS. Sal a cielo abierto.',
-    needsLocation: 'Permite la ubicación para confirmar este punto.',
+    ruledOut: 'El GPS te situó demasiado lejos de aquí. Buscando una nueva posición.',
     confirm: 'Estoy aquí',
-    useLocation: 'Usar el GPS',
-    elsewhere: 'No estás en este punto: queda a {{distance}}',
-    useActualPosition: 'Ver las horas de mi posición',
+    confirmedTitle: 'Has dicho que estás en este punto',
+    confirmedMessage: 'Vale durante tres horas, o hasta que el GPS te encuentre.',
+    undo: 'No estoy aquí',
   },
-  reminder: {
+  clock: {
+    fast: 'El reloj del móvil adelanta {{duration}}',
+    slow: 'El reloj del móvil atrasa {{duration}}',
+    message: 'Activa la fecha y hora automáticas en los ajustes del móvil y vuelve aquí.',
+    clear: 'Ya he corregido el reloj',
+  },
+  background: {
     title: 'Mantén esta pantalla abierta',
-    message: 'Sin notificaciones, el móvil bloqueado no puede avisarte de que te pongas las gafas.',
+    message: '{{cause}}. El móvil bloqueado no puede avisarte de que te pongas las gafas.',
     advice: 'Mantén esta pantalla abierta.',
-    allow: 'Permitir notificaciones',
+    cause: {
+      muted: 'La voz está silenciada',
+      noBackgroundWatch: 'La voz necesita la ubicación para seguir en segundo plano',
+    },
+    readyTitle: 'Puedes bloquear el móvil',
+    readyMessage: 'La voz sigue en el bolsillo o con la cámara abierta.',
+    videoMessage: 'Grabar vídeo la silencia.',
+  },
+  observation: {
+    crescents: {
+      title: 'Medias lunas en el suelo',
+      message: 'Mira bajo un árbol. Cada mancha de luz es ahora un pequeño Sol mordido.',
+    },
+    light: {
+      title: 'Luz extraña, aire fresco',
+      message: 'Fíjate: los colores se apagan, las sombras se afilan y el aire refresca.',
+    },
+    shadowBands: {
+      title: 'Bandas de sombra',
+      message: 'Busca franjas tenues y ondulantes en una pared clara o en el suelo.',
+    },
+    horizon: {
+      title: 'Un atardecer alrededor',
+      message: 'Da una vuelta. Todo el horizonte brilla como al atardecer.',
+    },
+    planets: {
+      title: 'Planetas de día',
+      nearSun: '{{planet}} está justo al lado del Sol.',
+      direction: '{{planet}} está al {{direction}}, a {{altitude}} grados de altura.',
+    },
+  },
+  planet: {
+    mercury: 'Mercurio',
+    venus: 'Venus',
+    mars: 'Marte',
+    jupiter: 'Júpiter',
+    saturn: 'Saturno',
   },
   milestone: {
-    unfilteredStart: 'Totalidad segura',
+    unfilteredStart: 'Gafas fuera',
     unfilteredStartDetail: 'Tras el último destello',
     unfilteredEnd: 'Ponte las gafas',
-    unfilteredEndDetail: 'Aviso 15 s antes',
+    unfilteredEndDetail: 'Aviso de voz 15 s antes',
   },
-  safetySheet: {
+  safetyPanel: {
     title: 'Protege tus ojos',
     optics: 'Cámaras y prismáticos exigen su propio filtro solar.',
     filterRule:
@@ -135,15 +192,13 @@ export const guide: typeof english = {
     testHint: 'Sube antes el volumen',
     mutedHint: 'La guía está silenciada y solo vibrará.',
     failed: 'No se ha podido reproducir. Revisa la síntesis de voz en los ajustes del móvil.',
-    failedTitle: 'La voz no funciona',
-    failedMessage: 'Sigue la pantalla. Si notas ocho vibraciones seguidas, ponte las gafas.',
+    failedMessage: 'La voz no funciona. Si notas ocho vibraciones seguidas, ponte las gafas.',
   },
-  banner: { open: 'Abrir la guía en directo', setPosition: 'Toca para indicar tu posición.' },
+  banner: { open: 'Abrir la guía en directo', setPosition: 'Toca para confirmar tu posición.' },
   speech: {
     test: 'Esta es la voz de la guía del eclipse. Si la oyes con claridad, todo está listo.',
     unfilteredStart: 'Si el Sol está cubierto del todo, quítate las gafas.',
-    endWarning: '{{countdown}}. Prepárate.',
-    suspension: '{{countdown}}. Te avisará una notificación.',
+    endWarning: 'Ponte las gafas en {{duration}}. Prepárate.',
     unfilteredEnd: '¡Ponte las gafas! Ponte las gafas ya.',
     advice: {
       filtered: 'Sigue con las gafas puestas.',
@@ -151,7 +206,7 @@ export const guide: typeof english = {
       noSafeMoment: 'Sigue con las gafas puestas. Aquí no hay ningún momento seguro.',
       unconfirmed:
         'Sigue con las gafas puestas. Tu posición no está confirmada. Revisa la pantalla.',
-      elsewhere: 'Sigue con las gafas puestas. No estás en este punto. Revisa la pantalla.',
+      clockWrong: 'Sigue con las gafas puestas. El reloj del móvil va mal. Revisa la pantalla.',
       totality: 'Estás en plena totalidad. Puedes mirar mientras el Sol esté cubierto del todo.',
     },
     arrival: {
@@ -192,7 +247,7 @@ export const guide: typeof english = {
       unfiltered: 'El Sol está cubierto del todo. Ahora te quitarías las gafas.',
       endWarning: 'Este es el aviso. Irías preparando las gafas.',
       filtered: 'Ahora es cuando volverías a ponértelas, sin esperar.',
-      ring: 'El anillo. No hay ningún momento seguro: seguirías con ellas.',
+      annularity: 'El anillo. No hay ningún momento seguro: seguirías con ellas.',
       peak: 'El máximo. No hay ningún momento seguro: seguirías con ellas.',
       closing: 'La Luna se retira. Las llevarías puestas hasta el final.',
       finished: 'El día del eclipse, abre la guía en directo una hora antes.',

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+
+import {
+  BackgroundProblemNotice,
+  BackgroundReadyNotice,
+} from '@/components/guide/BackgroundNotice';
+import {
+  ClockNotice,
+  ObservationNotice,
+  PositionNotice,
+  SiteNotices,
+} from '@/components/guide/GuideNotices';
+import { MilestoneList } from '@/components/guide/MilestoneList';
+import { NextEclipseRow } from '@/components/guide/NextEclipseRow';
+import { RehearsalRow } from '@/components/guide/RehearsalRow';
+import { VoiceTestRow } from '@/components/guide/VoiceTestRow';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useLiveGuide } from '@/hooks/useLiveGuide';
+import { useStores } from '@/hooks/useStores';
+import { getGuideInterval } from '@/services/guide/guideSchedule';
+import type { GuideSite } from '@/services/guide/guideSite';
+import { type GuidePhase, isFinalPhase } from '@/services/guide/guideState';
+import type { VisibleEclipse } from '@/services/verdict/types';
+
+interface GuideDetailsProps {
+  site: GuideSite;
+  visible: VisibleEclipse;
+  phase: GuidePhase;
+  isMuted: boolean;
+}
+
+/** What scrolls below the instruction, the most urgent first. */
+export function GuideDetails({ site, visible, phase, isMuted }: GuideDetailsProps): ReactElement {
+  const format = useFormatter();
+  const { t } = format;
+  const { liveGuide } = useStores();
+  const navigation = useAppNavigation();
+  const isRunning = useLiveGuide((snapshot) => snapshot.isRunning);
+
+  if (isFinalPhase(phase)) {
+    return (
+      <>
+        <NextEclipseRow site={site} />
+        <Button label={t('common.done')} variant="secondary" onPress={() => navigation.goBack()} />
+      </>
+    );
+  }
+  const startTime = format.formatShortTime(
+    getGuideInterval(visible).startMs,
+    site.conditions.circumstances.utcOffsetMinutes,
+  );
+  return (
+    <>
+      <ClockNotice />
+      {phase === 'early' ? (
+        <Notice
+          icon="time-outline"
+          title={t('guide.early.title', { time: startTime })}
+          message={t('guide.early.message')}
+        />
+      ) : (
+        <BackgroundProblemNotice />
+      )}
+      <PositionNotice site={site} />
+      <SiteNotices site={site} />
+      <ObservationNotice site={site} />
+      {phase === 'before' && <BackgroundReadyNotice />}
+      <MilestoneList site={site} />
+      {phase !== 'before' && <BackgroundReadyNotice />}
+      {phase === 'early' && <RehearsalRow eclipse={site.eclipse} location={site.location} />}
+      <VoiceTestRow isMuted={isMuted} />
+      {isRunning && (
+        <Button
+          label={t('guide.session.stop')}
+          icon="stop"
+          variant="secondary"
+          onPress={liveGuide.stopGuide}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ClockRecord } from '@/db/guideRecords';
+import { MS_PER_SECOND } from '@/utils/time';
+
+/** The unfiltered interval is trimmed by this much at each end. */
+export const MAX_CLOCK_ERROR_MS = 3 * MS_PER_SECOND;
+
+/** A clock error delays every fix equally; a cache or a batch does not. */
+const MAX_DELAY_VARIATION_MS = MS_PER_SECOND;
+/** Some fixes are dated by the phone's own clock, so one that agrees with it refutes nothing. */
+const REFUTING_FIX_COUNT = 10;
+/** How long "glasses off" waits for the fix that would expose a wrong clock. */
+const VERIFICATION_TIMEOUT_MS = 5 * MS_PER_SECOND;
+
+export interface ClockEvidence extends ClockRecord {
+  /** The delay of the previous fix, if it exceeded MAX_CLOCK_ERROR_MS. */
+  previousDelayMs: number | null;
+  /** Consecutive fixes that agreed with the clock. */
+  agreeingFixCount: number;
+  /** When a late fix or a discontinuity last put the clock in doubt. */
+  unverifiedSinceMs: number | null;
+}
+
+export const EMPTY_CLOCK_EVIDENCE: ClockEvidence = {
+  fixErrorMs: null,
+  serverErrorMs: null,
+  previousDelayMs: null,
+  agreeingFixCount: 0,
+  unverifiedSinceMs: null,
+};
+
+/**
+ * Adds a fix that is dated `fixTimeMs` and arrived at `nowMs`. One from the future proves a slow
+ * clock. A late one may come from a cache, so a fast clock takes two that are equally late.
+ */
+export function addFixTime(
+  evidence: ClockEvidence,
+  fixTimeMs: number,
+  nowMs: number,
+): ClockEvidence {
+  const delayMs = nowMs - fixTimeMs;
+  if (Math.abs(delayMs) <= MAX_CLOCK_ERROR_MS) {
+    const agreeingFixCount = evidence.agreeingFixCount + 1;
+    return {
+      ...evidence,
+      fixErrorMs: agreeingFixCount >= REFUTING_FIX_COUNT ? null : evidence.fixErrorMs,
+      previousDelayMs: null,
+      agreeingFixCount,
+      unverifiedSinceMs: null,
+    };
+  }
+  const variationMs = Math.abs(delayMs - (evidence.previousDelayMs ?? Infinity));
+  const isProof = delayMs < 0 || variationMs <= MAX_DELAY_VARIATION_MS;
+  return {
+    ...evidence,
+    fixErrorMs: isProof ? delayMs : evidence.fixErrorMs,
+    previousDelayMs: delayMs,
+    agreeingFixCount: 0,
+    unverifiedSinceMs: nowMs,
+  };
+}
+
+/** Adds a comparison with a server's `Date` header. It replaces the previous one. */
+export function addServerTime(
+  evidence: ClockEvidence,
+  { errorMs, uncertaintyMs }: { errorMs: number; uncertaintyMs: number },
+): ClockEvidence {
+  const isProof = Math.abs(errorMs) - uncertaintyMs > MAX_CLOCK_ERROR_MS;
+  return { ...evidence, serverErrorMs: isProof ? errorMs : null };
+}
+
+/** Positive for a fast clock. Null means no evidence of an error, which is no proof of accuracy. */
+export function getClockErrorMs({ fixErrorMs, serverErrorMs }: ClockEvidence): number | null {
+  return fixErrorMs ?? serverErrorMs;
+}
+
+export function isVerificationPending(
+  { unverifiedSinceMs }: ClockEvidence,
+  nowMs: number,
+): boolean {
+  return (
+    unverifiedSinceMs !== null && Math.abs(nowMs - unverifiedSinceMs) < VERIFICATION_TIMEOUT_MS
+  );
+}
