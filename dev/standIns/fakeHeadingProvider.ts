@@ -34,10 +34,10 @@ export function createFakeHeadingProvider(scenario: ScenarioStore): FakeHeadingP
     requestPermission: async () => answerPermissionPrompt(scenario, 'motionPermission'),
     watchSamples(listener) {
       watcherCount += 1;
-      const timer = setInterval(
-        () => listener(createSample(scenario.getState())),
-        SAMPLE_INTERVAL_MS,
-      );
+      const timer = setInterval(() => {
+        if (scenario.getState().magnetometer !== 'silent')
+          listener(createSample(scenario.getState()));
+      }, SAMPLE_INTERVAL_MS);
       return () => {
         watcherCount -= 1;
         clearInterval(timer);

@@ -20,15 +20,21 @@ export const scenes: Scene[] = [
   createScene('turn', { headingDeg: 62, tiltDeg: 12 }),
   createScene('aligned', { headingDeg: 96, tiltDeg: 38 }),
   createScene('disturbed', { magnetometer: 'disturbed' }),
+  createScene('sideways', { tiltDeg: 90, rollDeg: 90 }),
+  {
+    ...createScene('timed-out', { magnetometer: 'silent' }, 'Sevilla', '2028-01-26'),
+    runSteps: (page, t) => page.getByText(t('compass.access.timedOut.title')).waitFor(),
+  },
   createScene('permission', { motionPermission: 'undetermined' }),
   createScene('denied', { motionPermission: 'denied' }),
   createScene('no-sensor', { magnetometer: 'missing' }, 'Barcelona', '2028-01-26'),
   createScene('overhead', { headingDeg: 320, tiltDeg: 70 }, 'Luxor'),
   createScene(
-    'low',
+    'hidden',
     { headingDeg: 200, position: SAMPLE_POSITIONS.barcelona },
     'Barcelona',
     '2028-01-26',
   ),
+  createScene('low-sun', { headingDeg: 250, tiltDeg: 3 }, 'Madrid', '2026-08-12'),
   createScene('not-visible', {}, 'Madrid', '2027-02-06'),
 ];

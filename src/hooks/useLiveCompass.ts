@@ -18,6 +18,9 @@ import { useServices } from './useServices';
 /** Longer than the sample interval, so that the animation is still running at a late sample. */
 const SAMPLE_ANIMATION = { duration: 2 * SAMPLE_INTERVAL_MS, easing: Easing.linear };
 
+/** A whole interval of this length without a sample is a timeout. */
+const SAMPLE_TIMEOUT_MS = 2000;
+
 export interface LiveCompass {
   /** For animations on the UI thread. The heading is continuous across north. */
   headingDeg: SharedValue<number>;
@@ -40,8 +43,15 @@ export function useLiveCompass(
   const [guidanceStore] = useState(() => createStore(() => INITIAL_GUIDANCE));
   const latestReading = useRef<CompassReading | null>(null);
 
-  useFocusEffect(() =>
-    headingProvider.watchSamples((sample) => {
+  useFocusEffect(() => {
+    let hasNewSample = false;
+    const timer = setInterval(() => {
+      if (!hasNewSample) guidanceStore.setState({ status: 'timedOut', isAligned: false });
+      hasNewSample = false;
+    }, SAMPLE_TIMEOUT_MS);
+
+    const stopWatching = headingProvider.watchSamples((sample) => {
+      hasNewSample = true;
       const reading = computeNextReading(latestReading.current, sample, reference);
       latestReading.current = reading;
       headingDeg.set(withTiming(reading.headingDeg, SAMPLE_ANIMATION));
@@ -51,8 +61,13 @@ export function useLiveCompass(
       const guidance = computeNextGuidance(previous, reading, targetAzimuthDeg);
       if (guidance.isAligned && !previous.isAligned) haptics.playTick();
       if (!shallow(guidance, previous)) guidanceStore.setState(guidance);
-    }),
-  );
+    });
+
+    return () => {
+      clearInterval(timer);
+      stopWatching();
+    };
+  });
 
   return { headingDeg, tiltDeg, guidanceStore };
 }

@@ -11,8 +11,8 @@ const DISPLAY_DEADBAND_DEG = 0.75;
 
 /** The values that the screen writes as text, in whole degrees. */
 export interface CompassGuidance {
-  /** `waiting` lasts until the first sample. */
-  status: CompassStatus | 'waiting';
+  /** `waiting` lasts until the first sample, and `timedOut` from a gap until the next one. */
+  status: CompassStatus | 'waiting' | 'timedOut';
   /** From 0 to 359. */
   headingDeg: number;
   tiltDeg: number;

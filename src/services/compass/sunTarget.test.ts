@@ -1,4 +1,9 @@
-import { classifyAltitude, computeAzimuthRange, computeRemoteDistanceKm } from './sunTarget';
+import {
+  classifyAltitude,
+  computeAzimuthRange,
+  computeRemoteDistanceKm,
+  selectGaugeRangeDeg,
+} from './sunTarget';
 
 const LOCATION = { latitude: 36, longitude: -5.6 };
 
@@ -19,6 +24,19 @@ test.each([
   const events = azimuthsDeg.map((azimuthDeg) => ({ azimuthDeg }));
   expect(computeAzimuthRange(events)).toEqual(expectedRange);
 });
+
+test.each([
+  [37, null, 90],
+  [0.2, 1.2, 4],
+  [7.1, null, 10],
+  [0.2, 14, 30],
+  [0.2, 35, 90],
+])(
+  'a Sun at %d° with a skyline of %s has a gauge to %d°',
+  (altitudeDeg, skylineDeg, expectedDeg) => {
+    expect(selectGaugeRangeDeg(altitudeDeg, skylineDeg)).toBe(expectedDeg);
+  },
+);
 
 test('a phone 11 km away is remote', () => {
   const position = { ...LOCATION, latitude: 36.1, accuracyM: 10 };

@@ -42,6 +42,7 @@ function formatAdvice(
   const filterRule = getUnfilteredInterval(eclipse, location) ? 'exceptInTotality' : 'throughout';
   return [
     format.t('sharing.message.direction', {
+      direction: format.formatDirection(peak.azimuthDeg),
       azimuth: format.formatSunAzimuth(peak),
       altitude: format.formatAltitude(peak.altitudeDeg),
     }),

@@ -139,6 +139,47 @@ describe('states', () => {
     expect(screen.queryByText(/^Turn/)).toBeNull();
   });
 
+  test.each([
+    ['a disturbed field', { magnetometer: 'disturbed' }],
+    ['a phone on its side', { tiltDeg: 90, rollDeg: 90 }],
+    ['no sample yet', { magnetometer: 'silent' }],
+  ] as const)('the Sun’s bearing is shown with %s', async (_, scenario) => {
+    await renderCompass(scenario);
+    expect(screen.getByText('Sun at E 95°')).toBeOnTheScreen();
+  });
+
+  test('a sensor that sends nothing for 2 s is replaced by the numbers', async () => {
+    await renderCompass({ magnetometer: 'silent' });
+    await advanceTime(2000);
+    expect(screen.getByText('The compass is not responding')).toBeOnTheScreen();
+  });
+
+  test('a sensor that stops is replaced by the numbers within 4 s', async () => {
+    const { changeScenario } = await renderCompass();
+    await changeScenario({ magnetometer: 'silent' });
+    await advanceTime(4000);
+    expect(screen.getByText('E 95°')).toBeOnTheScreen();
+  });
+
+  test('the dial returns with the first sample after a timeout', async () => {
+    const { changeScenario } = await renderCompass({ magnetometer: 'silent' });
+    await advanceTime(2000);
+    await changeScenario({ magnetometer: 'calibrated' });
+    await advanceTime(100);
+    expect(screen.getByText('Turn 33° right')).toBeOnTheScreen();
+  });
+
+  test('the bearing of a Sun below 10° has one decimal', async () => {
+    await renderCompass({}, 'Madrid', '2026-08-12');
+    expect(screen.getByText(/Sun at WNW 283\.\d°$/)).toBeOnTheScreen();
+  });
+
+  test('the skyline is not marked for a contact in another direction', async () => {
+    await renderCompass({}, 'Barcelona', '2028-01-26');
+    await pressButton('Eclipse begins');
+    expect(screen.queryByText(/^Skyline/)).toBeNull();
+  });
+
   test('without a magnetometer only the numbers appear', async () => {
     await renderCompass({ magnetometer: 'missing' });
     expect(screen.getByText('E 95°')).toBeOnTheScreen();
@@ -148,7 +189,10 @@ describe('states', () => {
 
   test.each([
     ['Luxor', '2027-08-02', 'Almost overhead'],
-    ['Barcelona', '2028-01-26', 'You need a clear horizon'],
+    ['Madrid', '2026-08-12', 'You need a clear horizon'],
+    ['Barcelona', '2028-01-26', 'Hills hide the ring here'],
+    ['Barcelona', '2028-01-26', 'Skyline 1.2° high'],
+    ['Sevilla', '2028-01-26', 'Open view'],
     ['Madrid', '2027-02-06', 'Not visible from here'],
     ['Tarifa', '2027-08-02', 'Never look at the Sun without certified filters.'],
   ])('%s on %s shows "%s"', async (placeName, eclipseId, expectedText) => {

@@ -8,7 +8,7 @@ import { getEclipse } from '@/db/eclipses';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocationTitle } from '@/hooks/useLocationTitle';
 import { formatTitleWithDate } from '@/services/i18n/labels';
-import { getCircumstances } from '@/services/verdict/circumstances';
+import { getLocationSummary } from '@/services/verdict/locationSummary';
 
 import { SafetyFooter } from './SafetyFooter';
 import { SunFinder } from './SunFinder';
@@ -23,8 +23,8 @@ export function CompassScreen({ route, navigation }: ScreenProps<'Compass'>): Re
     getEclipse(eclipseId),
     location,
   );
-  const circumstances = getCircumstances(getEclipse(eclipseId), location);
-  const { visible } = circumstances;
+  const summary = getLocationSummary(getEclipse(eclipseId), location);
+  const { visible } = summary.circumstances;
 
   return (
     <Screen
@@ -32,7 +32,7 @@ export function CompassScreen({ route, navigation }: ScreenProps<'Compass'>): Re
       footer={visible && <SafetyFooter />}
     >
       {visible ? (
-        <SunFinder location={location} circumstances={circumstances} visible={visible} />
+        <SunFinder summary={summary} visible={visible} />
       ) : (
         <EmptyState
           icon="eye-off-outline"

@@ -6,67 +6,91 @@ import { useShallow } from 'zustand/shallow';
 import { AppText } from '@/components/ui/AppText';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { LiveCompass } from '@/hooks/useLiveCompass';
+import type { VisibleEvent } from '@/services/verdict/types';
 
-/** The bearings keep to one line, so that the dial does not jump as they change. */
-const MAX_BEARINGS_FONT_SCALE = 1.15;
+/** The second line does not wrap, so that the dial does not jump as it changes. */
+const MAX_SUBTITLE_FONT_SCALE = 1.15;
+
+interface HeadlineProps {
+  title: string;
+  subtitle: string;
+  isHighlighted?: boolean;
+}
+
+function Headline({ title, subtitle, isHighlighted }: HeadlineProps): ReactElement {
+  return (
+    <View style={styles.headline}>
+      <AppText
+        variant="headline"
+        color={isHighlighted ? 'accent' : 'textPrimary'}
+        role="heading"
+        isCentered
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {title}
+      </AppText>
+      <AppText
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={MAX_SUBTITLE_FONT_SCALE}
+        style={styles.subtitle}
+      >
+        {subtitle}
+      </AppText>
+    </View>
+  );
+}
+
+interface BearingHeadlineProps {
+  target: VisibleEvent;
+  /** Why there is no heading. */
+  status: 'waiting' | 'disturbed' | 'sideways';
+}
+
+/** The Sun's bearing, for the time in which the phone's heading is unknown. */
+export function BearingHeadline({ target, status }: BearingHeadlineProps): ReactElement {
+  const format = useFormatter();
+  return (
+    <View aria-live="polite">
+      <Headline
+        title={format.t('compass.sunBearing', { azimuth: format.formatSunAzimuth(target) })}
+        subtitle={format.t(`compass.status.${status}.title`)}
+      />
+    </View>
+  );
+}
 
 interface GuidanceHeadlineProps {
   compass: LiveCompass;
-  azimuthDeg: number;
+  target: VisibleEvent;
 }
 
-export function GuidanceHeadline({ compass, azimuthDeg }: GuidanceHeadlineProps): ReactElement {
+export function GuidanceHeadline({ compass, target }: GuidanceHeadlineProps): ReactElement {
   const format = useFormatter();
   const { t } = format;
   const { status, headingDeg, turnDeg, isAligned } = useStore(
     compass.guidanceStore,
     useShallow(({ tiltDeg, ...horizontalGuidance }) => horizontalGuidance),
   );
-
   if (status !== 'reliable') {
-    return (
-      <View style={styles.headline} aria-live="polite">
-        <AppText variant="title" role="heading" isCentered>
-          {t(`compass.status.${status}.title`)}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {t(`compass.status.${status}.message`)}
-        </AppText>
-      </View>
-    );
+    return <BearingHeadline target={target} status={status === 'timedOut' ? 'waiting' : status} />;
   }
 
   const turnKey = turnDeg < 0 ? 'compass.turnLeft' : 'compass.turnRight';
   return (
-    <View style={styles.headline}>
-      <AppText
-        variant="headline"
-        color={isAligned ? 'accent' : 'textPrimary'}
-        role="heading"
-        isCentered
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {isAligned ? t('compass.aligned') : t(turnKey, { degrees: Math.abs(turnDeg) })}
-      </AppText>
-
-      <AppText
-        color="textSecondary"
-        isCentered
-        maxFontSizeMultiplier={MAX_BEARINGS_FONT_SCALE}
-        style={styles.bearings}
-      >
-        {t('compass.bearings', {
-          heading: format.formatAzimuth(headingDeg),
-          azimuth: format.formatAzimuth(azimuthDeg),
-        })}
-      </AppText>
-    </View>
+    <Headline
+      title={isAligned ? t('compass.aligned') : t(turnKey, { degrees: Math.abs(turnDeg) })}
+      subtitle={t('compass.bearings', {
+        heading: format.formatAzimuth(headingDeg),
+        azimuth: format.formatSunAzimuth(target),
+      })}
+      isHighlighted={isAligned}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  // One height for every status keeps the dial from jumping.
   headline: { minHeight: 58, justifyContent: 'center' },
-  bearings: { fontVariant: ['tabular-nums'] },
+  subtitle: { fontVariant: ['tabular-nums'] },
 });

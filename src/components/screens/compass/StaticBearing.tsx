@@ -6,13 +6,15 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
+import type { LocationSummary } from '@/services/verdict/locationSummary';
 import type { VisibleEvent } from '@/services/verdict/types';
 
 import { AltitudeCard } from './AltitudeCard';
 
 interface StaticBearingProps {
   /** Why the live compass cannot run. */
-  status: 'undetermined' | 'denied' | 'noSensor';
+  status: 'undetermined' | 'denied' | 'noSensor' | 'timedOut';
+  summary: LocationSummary;
   target: VisibleEvent;
   magneticBearingDeg: number;
   onRequestPermission(): void;
@@ -21,6 +23,7 @@ interface StaticBearingProps {
 /** The Sun's position as numbers alone. */
 export function StaticBearing({
   status,
+  summary,
   target,
   magneticBearingDeg,
   onRequestPermission,
@@ -31,8 +34,16 @@ export function StaticBearing({
   return (
     <>
       <View style={styles.bearing}>
-        <AppText variant="hero" color="accent" role="heading" isCentered style={styles.azimuth}>
-          {format.formatAzimuth(target.azimuthDeg)}
+        <AppText
+          variant="hero"
+          color="accent"
+          role="heading"
+          isCentered
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.azimuth}
+        >
+          {format.formatSunAzimuth(target)}
         </AppText>
         <AppText color="textSecondary" isCentered>
           {t('compass.trueBearing')}
@@ -41,7 +52,7 @@ export function StaticBearing({
           {t('compass.magneticBearing', { degrees: magneticBearingDeg })}
         </AppText>
       </View>
-      <AltitudeCard target={target} />
+      <AltitudeCard summary={summary} target={target} />
       <Notice
         icon="compass-outline"
         title={t(`compass.access.${status}.title`)}
@@ -59,5 +70,5 @@ export function StaticBearing({
 
 const styles = StyleSheet.create({
   bearing: { flexGrow: 1, maxHeight: 260, justifyContent: 'center' },
-  azimuth: { fontSize: 52, lineHeight: 64 },
+  azimuth: { fontSize: 48, lineHeight: 60 },
 });

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import type { ObserverLocation } from '@/db/observerLocation';
 import { useCompassAccess } from '@/hooks/useCompassAccess';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -12,21 +11,23 @@ import {
   computeMagneticReference,
 } from '@/services/compass/magneticReference';
 import { computeRemoteDistanceKm } from '@/services/compass/sunTarget';
-import type { Circumstances, EventName, VisibleEclipse } from '@/services/verdict/types';
+import type { LocationSummary } from '@/services/verdict/locationSummary';
+import type { EventName, VisibleEclipse } from '@/services/verdict/types';
 import { MS_PER_DAY } from '@/utils/time';
 
 import { EventPicker } from './EventPicker';
+import { BearingHeadline } from './GuidanceHeadline';
 import { LiveInstruments } from './LiveInstruments';
 import { StaticBearing } from './StaticBearing';
 
 interface SunFinderProps {
-  location: ObserverLocation;
-  circumstances: Circumstances;
+  summary: LocationSummary;
   visible: VisibleEclipse;
 }
 
 /** The Compass screen's content for a location that sees the eclipse. */
-export function SunFinder({ location, circumstances, visible }: SunFinderProps): ReactElement {
+export function SunFinder({ summary, visible }: SunFinderProps): ReactElement {
+  const { location, circumstances } = summary;
   const format = useFormatter();
   const { t } = format;
   const { status, requestPermission } = useCompassAccess();
@@ -38,6 +39,12 @@ export function SunFinder({ location, circumstances, visible }: SunFinderProps):
   const reference = computeMagneticReference(location, phonePosition, nowMs);
   const target = visible.events.find(({ name }) => name === targetName) ?? visible.peak;
   const remoteDistanceKm = computeRemoteDistanceKm(location, phonePosition);
+  const staticProps = {
+    summary,
+    target,
+    magneticBearingDeg: computeMagneticBearingDeg(target.azimuthDeg, location, nowMs),
+    onRequestPermission: requestPermission,
+  };
 
   return (
     <>
@@ -47,16 +54,18 @@ export function SunFinder({ location, circumstances, visible }: SunFinderProps):
         selectedEvent={target}
         onSelect={({ name }) => setTargetName(name)}
       />
+      {status === 'checking' && <BearingHeadline target={target} status="waiting" />}
       {status === 'granted' && (
-        <LiveInstruments events={visible.events} target={target} reference={reference} />
+        <LiveInstruments
+          summary={summary}
+          events={visible.events}
+          target={target}
+          reference={reference}
+          timeoutFallback={<StaticBearing status="timedOut" {...staticProps} />}
+        />
       )}
       {status !== 'granted' && status !== 'checking' && (
-        <StaticBearing
-          status={status}
-          target={target}
-          magneticBearingDeg={computeMagneticBearingDeg(target.azimuthDeg, location, nowMs)}
-          onRequestPermission={requestPermission}
-        />
+        <StaticBearing status={status} {...staticProps} />
       )}
       {remoteDistanceKm !== null && (
         <AppText variant="caption" color="textSecondary" isCentered>

@@ -15,8 +15,9 @@ export const compass = {
   turnRight: 'Turn {{degrees}}° right',
   aligned: 'Straight ahead',
   bearings: 'Facing {{heading}} · Sun at {{azimuth}}',
+  sunBearing: 'Sun at {{azimuth}}',
   status: {
-    waiting: { title: 'Finding north…', message: 'Hold the phone in front of you' },
+    waiting: { title: 'Finding north…' },
     disturbed: {
       title: 'Move phone in a figure eight',
       message: 'Keep it away from magnets, cars and railings',
@@ -27,19 +28,21 @@ export const compass = {
     },
   },
   dial: 'Compass dial. The arrow points to {{azimuth}}.',
-  fists_one: 'about {{count}} fist\nat arm’s length',
-  fists_other: 'about {{count}} fists\nat arm’s length',
+  fists_one: 'about {{count}} fist at\u00A0arm’s\u00A0length',
+  fists_other: 'about {{count}} fists at\u00A0arm’s\u00A0length',
   horizon: 'Horizon',
   overhead: 'Overhead',
+  skyline: 'Skyline {{altitude}}',
+  clearView: 'No hills hide the ring. Check this direction for trees and buildings.',
   tilt: 'Phone tilt {{degrees}}°',
   tiltHint: 'At {{degrees}}°, its top edge points to where the Sun will be.',
   altitude: {
     low: {
-      title: 'You need a\nclear horizon',
+      title: 'You need a clear horizon',
       message: 'The Sun will be very low. Even a distant hill to the {{direction}} can hide it.',
     },
     overhead: {
-      title: 'Almost\noverhead',
+      title: 'Almost overhead',
       message: 'Direction hardly matters. Only a roof or a tree above you can hide the Sun.',
     },
   },
@@ -54,6 +57,10 @@ export const compass = {
     denied: {
       title: 'Motion access is off',
       message: 'Allow it in your phone’s settings to see the live compass.',
+    },
+    timedOut: {
+      title: 'The compass is not responding',
+      message: 'Use these numbers with a map or a hand compass. The dial returns if it responds.',
     },
     noSensor: {
       title: 'This phone has no compass',

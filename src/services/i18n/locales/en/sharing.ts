@@ -9,7 +9,7 @@ export const sharing = {
   message: {
     date: 'Solar eclipse, {{date}}',
     times: 'Local times ({{offset}}):',
-    direction: 'Where to look: {{azimuth}}, {{altitude}}.',
+    direction: 'Where to look: {{direction}} ({{azimuth}}), {{altitude}}.',
     filter: {
       throughout:
         'Look only through ISO 12312-2 eclipse glasses. There is no safe moment without them here.',

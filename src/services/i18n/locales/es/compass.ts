@@ -17,8 +17,9 @@ export const compass: typeof english = {
   turnRight: 'Gira {{degrees}}° a la derecha',
   aligned: 'Justo enfrente',
   bearings: 'Rumbo {{heading}} · Sol al {{azimuth}}',
+  sunBearing: 'Sol al {{azimuth}}',
   status: {
-    waiting: { title: 'Buscando el norte…', message: 'Sujeta el móvil frente a ti' },
+    waiting: { title: 'Buscando el norte…' },
     disturbed: {
       title: 'Traza un ocho con el móvil',
       message: 'Aléjalo de imanes, coches y barandillas',
@@ -26,19 +27,21 @@ export const compass: typeof english = {
     sideways: { title: 'Endereza el móvil', message: 'Sujétalo plano o vertical, no de lado' },
   },
   dial: 'Brújula. La flecha señala al {{azimuth}}.',
-  fists_one: '{{count}} puño, con el\nbrazo estirado',
-  fists_other: '{{count}} puños, con el\nbrazo estirado',
+  fists_one: '{{count}} puño, con el brazo\u00A0estirado',
+  fists_other: '{{count}} puños, con el brazo\u00A0estirado',
   horizon: 'Horizonte',
   overhead: 'Cenit',
-  tilt: 'Inclinación del móvil: {{degrees}}°',
+  skyline: 'Relieve a {{altitude}}',
+  clearView: 'Ningún monte tapa el anillo. Comprueba que no haya árboles ni edificios.',
+  tilt: 'Móvil inclinado {{degrees}}°',
   tiltHint: 'A {{degrees}}°, su borde superior señala dónde estará el Sol.',
   altitude: {
     low: {
-      title: 'Necesitas el\nhorizonte libre',
+      title: 'Necesitas el horizonte libre',
       message: 'El Sol estará muy bajo. Hasta un monte lejano al {{direction}} puede taparlo.',
     },
     overhead: {
-      title: 'Casi en\nla vertical',
+      title: 'Casi en la vertical',
       message:
         'La dirección apenas importa. Solo un techo o un árbol sobre ti pueden tapar el Sol.',
     },
@@ -55,6 +58,10 @@ export const compass: typeof english = {
     denied: {
       title: 'Sin acceso a los sensores',
       message: 'La brújula los necesita. Puedes permitirlos en los ajustes del móvil.',
+    },
+    timedOut: {
+      title: 'La brújula no responde',
+      message: 'Usa estos datos con un mapa o una brújula de mano. Si responde, la verás aquí.',
     },
     noSensor: {
       title: 'Este móvil no tiene brújula',

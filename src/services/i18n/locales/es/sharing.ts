@@ -11,7 +11,7 @@ export const sharing: typeof english = {
   message: {
     date: 'Eclipse de Sol, {{date}}',
     times: 'Hora local ({{offset}}):',
-    direction: 'Dónde mirar: {{azimuth}}, {{altitude}}.',
+    direction: 'Dónde mirar: {{direction}} ({{azimuth}}), {{altitude}}.',
     filter: {
       throughout:
         'Mira solo con gafas de eclipse ISO 12312-2. Aquí no hay ningún momento seguro sin ellas.',
