@@ -18,6 +18,7 @@ import { ScenarioPanel } from './panel/ScenarioPanel';
 import { SystemDialogPreview } from './panel/SystemDialogPreview';
 import { createScenarioStore } from './scenario';
 import { createStandIns } from './standIns/createStandIns';
+import { loadScenario, persistScenario } from './storedScenario';
 
 /** A prepared launch runs on stand-ins and memory alone, and hides the panel. */
 async function createPreparedApp(options: LaunchOptions): Promise<ReactElement> {
@@ -26,10 +27,11 @@ async function createPreparedApp(options: LaunchOptions): Promise<ReactElement> 
   return <App pendingStores={createStores(standIns)} initialRoutes={options.routes} />;
 }
 
-/** An ordinary launch keeps its data, and uses the adapters that need no key or permission. */
+/** An ordinary launch keeps its data and scenario, and uses the adapters that need no permission. */
 async function createInteractiveApp(): Promise<ReactElement> {
-  const scenario = createScenarioStore();
+  const scenario = createScenarioStore(await loadScenario(AsyncStorage));
   const standIns = createStandIns(scenario, AsyncStorage, randomUUID);
+  persistScenario(scenario, standIns.clock, AsyncStorage);
   const services: Services = {
     ...standIns,
     clipboard: expoClipboard,

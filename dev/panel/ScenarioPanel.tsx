@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import type { ScenarioStore } from '../scenario';
 import type { StandIns } from '../standIns/createStandIns';
@@ -19,6 +20,7 @@ import { searchLocations } from '@/services/search/searchLocations';
 import { darkTheme } from '@/services/theme/colors';
 
 import { SCENARIO_CHOICES } from './scenarioChoices';
+import { ScheduledAlertList } from './ScheduledAlertList';
 import { WidgetPreview } from './WidgetPreview';
 
 interface ScenarioPanelProps {
@@ -86,12 +88,15 @@ function ScenarioControls({ scenario, standIns }: ScenarioPanelProps): ReactElem
           <Section key={field} title={title}>
             <PillGroup
               options={labels.map((label) => ({ value: label, label }))}
-              value={labels.find((label) => valuesByLabel[label] === state[field]) ?? ''}
+              value={labels.find((label) => shallow(valuesByLabel[label], state[field])) ?? ''}
               onValueChange={(label) => scenario.setState({ [field]: valuesByLabel[label] })}
             />
           </Section>
         );
       })}
+      <Section title="Scheduled alerts">
+        <ScheduledAlertList scheduler={standIns.alertScheduler} />
+      </Section>
       <Section title="Widget">
         <WidgetPreview publisher={standIns.widgetPublisher} nowMs={nowMs} />
       </Section>

@@ -1,7 +1,8 @@
 import type { Page } from 'playwright-core';
 
 import { createGuideLaunch, createGuideSample, getSampleInterval } from '../../dev/guideSamples';
-import { SAMPLE_POSITIONS } from '../../dev/scenario';
+import { clockCollection } from '@/db/guideRecords';
+import { encodeRecord } from '@/db/storage/recordCodec';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
 import type { Scene } from './scene';
@@ -11,8 +12,8 @@ const madrid = createGuideSample('Madrid');
 const seville = createGuideSample('Sevilla', '2028-01-26');
 const barcelona = createGuideSample('Barcelona', '2028-01-26');
 const onLimit = createGuideSample('36.77703, -4.99905');
-const nearLimit = createGuideSample('34.665, -5.5');
-const fixRequired = createGuideSample('34.70, -5.5');
+const nearLimit = createGuideSample('43.69, -3.7', '2026-08-12');
+const fixRequired = createGuideSample('34.67, -5.5');
 const outsidePath = createGuideSample('36.83, -4.42');
 const insidePath = createGuideSample('36.783, -2.243');
 const { startMs, endMs } = getSampleInterval(tarifa);
@@ -38,20 +39,23 @@ export const scenes: Scene[] = [
   { name: 'guide-early', ...createGuideLaunch(tarifa, tarifa.startMs - 5 * MS_PER_HOUR) },
   { name: 'guide-before', ...createGuideLaunch(tarifa, tarifa.startMs - 24 * MS_PER_MINUTE) },
   { name: 'guide-partial', ...createGuideLaunch(tarifa, startMs - 25 * MS_PER_MINUTE) },
-  { name: 'guide-safety-sheet', ...createGuideLaunch(tarifa, startMs - 42 * MS_PER_SECOND) },
+  { name: 'guide-safety-panel', ...createGuideLaunch(tarifa, startMs - 42 * MS_PER_SECOND) },
   { name: 'guide-totality', ...createGuideLaunch(tarifa, endMs - 139 * MS_PER_SECOND) },
   { name: 'guide-ending', ...createGuideLaunch(tarifa, endMs - 9 * MS_PER_SECOND) },
   { name: 'guide-just-ended', ...createGuideLaunch(tarifa, endMs + 11 * MS_PER_SECOND) },
   { name: 'guide-after', ...createGuideLaunch(tarifa, tarifa.endMs + MS_PER_MINUTE) },
-  { name: 'guide-ring', ...createGuideLaunch(seville, seville.peakMs) },
+  { name: 'guide-annularity', ...createGuideLaunch(seville, seville.peakMs) },
   {
-    name: 'guide-ring-setting',
+    name: 'guide-behind-hills',
     ...createGuideLaunch(barcelona, barcelona.endMs - 3 * MS_PER_MINUTE),
   },
   { name: 'guide-sunset', ...createGuideLaunch(seville, seville.endMs + MS_PER_MINUTE) },
   { name: 'guide-madrid', ...createGuideLaunch(madrid, madrid.peakMs - 3 * MS_PER_MINUTE) },
   { name: 'guide-limit', ...createGuideLaunch(onLimit, onLimit.peakMs - 2 * MS_PER_MINUTE) },
-  { name: 'guide-near-limit', ...createGuideLaunch(nearLimit, approachMs) },
+  {
+    name: 'guide-near-limit',
+    ...createGuideLaunch(nearLimit, nearLimit.peakMs - 4 * MS_PER_MINUTE),
+  },
   { name: 'guide-mismatch-outside', ...createGuideLaunch(outsidePath, approachMs) },
   { name: 'guide-mismatch-inside', ...createGuideLaunch(insidePath, approachMs) },
   {
@@ -60,16 +64,44 @@ export const scenes: Scene[] = [
   },
   { name: 'guide-fix-required', ...createGuideLaunch(fixRequired, approachMs, { position: null }) },
   {
-    name: 'guide-elsewhere',
-    ...createGuideLaunch(tarifa, approachMs, { position: SAMPLE_POSITIONS.limit }),
+    name: 'guide-location-off',
+    ...createGuideLaunch(fixRequired, approachMs, { isLocationServiceEnabled: false }),
   },
+  {
+    name: 'guide-confirmed',
+    ...createGuideLaunch(tarifa, approachMs, { position: null }),
+    runSteps: (page, t) => page.getByRole('button', { name: t('guide.presence.confirm') }).click(),
+  },
+  {
+    name: 'guide-stopped',
+    ...createGuideLaunch(tarifa, tarifa.peakMs),
+    runSteps: (page, t) => page.getByRole('button', { name: t('guide.session.stop') }).click(),
+  },
+  {
+    name: 'guide-clock-wrong',
+    ...createGuideLaunch(tarifa, tarifa.peakMs),
+    storageItems: {
+      'clockEvidence/current': encodeRecord(clockCollection, {
+        fixErrorMs: null,
+        serverErrorMs: 60_000,
+      }),
+    },
+  },
+  {
+    name: 'guide-no-exact-alarms',
+    ...createGuideLaunch(tarifa, approachMs, { hasExactAlarmPermission: false }),
+  },
+  { name: 'guide-unavailable', ...createGuideLaunch(tarifa, rehearsalDayMs) },
   {
     name: 'guide-no-notifications',
     ...createGuideLaunch(tarifa, approachMs, { notificationPermission: 'denied' }),
   },
   {
     name: 'guide-not-visible',
-    ...createGuideLaunch({ ...madrid, eclipseId: '2027-02-06' }, approachMs),
+    ...createGuideLaunch(
+      { ...madrid, eclipseId: '2027-02-06' },
+      Date.parse('2027-02-06T15:00:00Z'),
+    ),
   },
   { name: 'guide-banner-partial', ...createGuideLaunch(tarifa, approachMs, {}, 'PlaceDetail') },
   {
@@ -79,8 +111,23 @@ export const scenes: Scene[] = [
     savedPlaces: [{ location: tarifa.location }],
   },
   {
-    name: 'guide-banner-elsewhere',
-    ...createGuideLaunch(tarifa, approachMs, { position: SAMPLE_POSITIONS.limit }, 'PlaceDetail'),
+    name: 'guide-banner-early',
+    ...createGuideLaunch(tarifa, tarifa.startMs - 315 * MS_PER_MINUTE),
+    routes: [],
+    savedPlaces: [{ location: tarifa.location }],
+  },
+  {
+    name: 'guide-banner-unconfirmed',
+    ...createGuideLaunch(tarifa, approachMs, { position: null }, 'PlaceDetail'),
+  },
+  {
+    name: 'guide-bar-place',
+    ...createGuideLaunch(tarifa, startMs - 30 * MS_PER_SECOND, {}, 'PlaceDetail'),
+  },
+  {
+    name: 'guide-bar-map',
+    ...createGuideLaunch(tarifa, tarifa.peakMs),
+    routes: [{ name: 'Map', params: { location: tarifa.location } }],
   },
   { name: 'rehearsal-ready', ...createGuideLaunch(tarifa, rehearsalDayMs, {}, 'Rehearsal') },
   createRehearsalScene('rehearsal-totality', 55),
