@@ -1,18 +1,39 @@
-import { getEclipses } from '@/db/eclipses';
+// The safe towns of each central eclipse, and the landmass of every town in their countries.
+import { type Eclipse, getEclipses } from '@/db/eclipses';
 import { findLargestPlaces } from '@/db/gazetteer';
 import { WORLD_BOUNDS } from '@/db/gazetteerFormat';
-import type { SafeTownRow } from '@/db/safeTowns';
-import { isSafeTown } from '@/services/verdict/safeTown';
+import { getLandmassRecordKey, MAINLAND_ID, type SafeTownRow } from '@/db/safeTowns';
 
-import { writeGeneratedJson } from './generatedFiles';
+import { findLandmassId } from './destinations/landmasses';
+import { findSafeTownDurationS } from './destinations/safeTownRule';
+import { writeGeneratedDirectory, writeGeneratedJson } from './generatedFiles';
 
-const places = findLargestPlaces(WORLD_BOUNDS, Infinity);
+const towns = findLargestPlaces(WORLD_BOUNDS, Infinity).sort((first, second) => first.id - second.id);
 
-const entries = getEclipses().map((eclipse) => [
-  eclipse.id,
-  places
-    .filter((place) => isSafeTown(eclipse, place))
-    .map(({ id, latitude, longitude }): SafeTownRow => [id, latitude, longitude]),
-]);
+function listSafeTownRows(eclipse: Eclipse): SafeTownRow[] {
+  return towns.flatMap((town): SafeTownRow[] => {
+    const durationS = findSafeTownDurationS(eclipse, town);
+    if (durationS === null) return [];
+    const { id, latitude, longitude, countryCode } = town;
+    const landmassId = findLandmassId(countryCode, town);
+    return [[id, latitude, longitude, Number(durationS.toFixed(2)), countryCode, landmassId]];
+  });
+}
 
-writeGeneratedJson('safeTowns.json', Object.fromEntries(entries));
+const rowsByEclipseId = Object.fromEntries(
+  getEclipses()
+    .filter(({ type }) => type !== 'partial')
+    .map((eclipse) => [eclipse.id, listSafeTownRows(eclipse)]),
+);
+const countryCodes = new Set(
+  Object.values(rowsByEclipseId).flatMap((rows) => rows.map(([, , , , countryCode]) => countryCode)),
+);
+const landmassRecords = towns
+  .filter(({ countryCode }) => countryCodes.has(countryCode))
+  .flatMap((town) => {
+    const landmassId = findLandmassId(town.countryCode, town);
+    return landmassId === MAINLAND_ID ? [] : `${getLandmassRecordKey(town.id)}${landmassId}`;
+  });
+
+writeGeneratedDirectory('safeTowns', rowsByEclipseId);
+writeGeneratedJson('townLandmasses.json', { records: `;${landmassRecords.join(';')};` });

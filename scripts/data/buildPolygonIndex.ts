@@ -20,7 +20,7 @@ export function listPolygons(geometry: Polygon | MultiPolygon): Position[][][] {
   return geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
 }
 
-function intersectsBounds(first: GeoBounds, second: GeoBounds): boolean {
+export function intersectsBounds(first: GeoBounds, second: GeoBounds): boolean {
   return (
     first.west <= second.east &&
     first.east >= second.west &&
@@ -29,7 +29,7 @@ function intersectsBounds(first: GeoBounds, second: GeoBounds): boolean {
   );
 }
 
-function computeBounds(ring: Position[]): GeoBounds {
+export function computeBounds(ring: Position[]): GeoBounds {
   const longitudes = ring.map(([longitude]) => longitude);
   const latitudes = ring.map(([, latitude]) => latitude);
   return {

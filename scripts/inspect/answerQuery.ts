@@ -1,6 +1,8 @@
 import { getEclipsePath } from '@/db/eclipsePaths';
 import { getEclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
+import { findDestinations } from '@/services/destinations/findDestinations';
+import { findNearestSafeTown, getSafeTownLocation } from '@/services/destinations/safeTowns';
 import { computeLimbCorrectedInterval } from '@/services/eclipse/limbCorrectedInterval';
 import { computeLocalGeometry } from '@/services/eclipse/localGeometry';
 import { computeLimitDistance } from '@/services/eclipse/pathDistance';
@@ -12,7 +14,6 @@ import { getResultLocations } from '@/services/search/resultLocations';
 import { searchLocations } from '@/services/search/searchLocations';
 import { computeSkyline } from '@/services/skyline/computeSkyline';
 import { getCircumstances } from '@/services/verdict/circumstances';
-import { findNearestSafeTown } from '@/services/verdict/safeTown';
 import type { TimeInterval } from '@/utils/time';
 
 import { parseQuery, type PointQuery, type Query } from './querySchema';
@@ -32,7 +33,12 @@ function describeContact(contact: SunPosition | null | undefined): object | null
 }
 
 function describeLocation({ place, latitude, longitude }: ObserverLocation): object {
-  return { name: place?.name.en ?? null, latitude, longitude };
+  return {
+    name: place?.name.en ?? null,
+    countryCode: place?.countryCode ?? null,
+    latitude,
+    longitude,
+  };
 }
 
 function answerGeometry({ eclipseId, latitude, longitude, elevationM }: PointQuery): object {
@@ -78,9 +84,14 @@ function answerVerdict(query: PointQuery): object {
     unfilteredInterval: describeInterval(getUnfilteredInterval(eclipse, location)),
     skyline: skyline && { altitudeDeg: skyline.altitudeDeg, view: skyline.view },
     nearestSafeTown: safeTown && {
-      ...describeLocation(safeTown.location),
+      ...describeLocation(getSafeTownLocation(safeTown)),
       distanceKm: safeTown.distanceKm,
     },
+    destinations: findDestinations(eclipse, location).map((destination) => ({
+      ...describeLocation(destination.location),
+      distanceKm: destination.distanceKm,
+      centralDurationS: destination.centralDurationS,
+    })),
   };
 }
 
@@ -92,7 +103,6 @@ function answerSearch(text: string): object {
   }
   return getResultLocations(result).map((location) => ({
     ...describeLocation(location),
-    countryCode: location.place?.countryCode ?? null,
     municipalityCode: location.municipalityCode,
   }));
 }

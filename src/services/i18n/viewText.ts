@@ -7,7 +7,7 @@ import type { Formatter } from './formatter';
 import { preventLineBreaks } from './labels';
 
 /** A lower altitude would read "0.0° high". */
-const MIN_STATED_ALTITUDE_DEG = 0.05;
+export const MIN_STATED_ALTITUDE_DEG = 0.05;
 
 /** What the terrain does, or may do, to the view. */
 export interface ViewWarning {

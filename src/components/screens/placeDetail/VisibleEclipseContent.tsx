@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AlertProblemNotice } from '@/components/alerts/AlertProblemNotice';
 import { PlaceAlertsSection } from '@/components/alerts/PlaceAlertsSection';
+import { DestinationList } from '@/components/destinations/DestinationList';
 import { LiveBanner } from '@/components/guide/LiveBanner';
 import { CentralPhaseTimeline } from '@/components/sky/CentralPhaseTimeline';
 import { IncrementalScrollView } from '@/components/ui/IncrementalScrollView';
 import { EclipseSwitcher } from '@/components/verdict/EclipseSwitcher';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
+import { getRelocationReason } from '@/services/destinations/relocationReason';
 import { getLocationSummary } from '@/services/verdict/locationSummary';
 import type { VisibleEclipse } from '@/services/verdict/types';
 import { selectFilterNotice, selectVerdictNotice } from '@/services/verdict/verdictNotice';
@@ -47,6 +49,8 @@ export function VisibleEclipseContent({
   const notice = noticeKind && (
     <VerdictNotice kind={noticeKind} summary={summary} onOpenMap={onOpenMap} />
   );
+  const isGoodLocation = getRelocationReason(eclipse, location) === null;
+  const destinations = <DestinationList eclipse={eclipse} location={location} />;
 
   return (
     <>
@@ -65,6 +69,7 @@ export function VisibleEclipseContent({
           {!isUncertain && notice}
           <AlertProblemNotice />
         </View>
+        {!isGoodLocation && destinations}
         {isUncertain && notice}
         <TimesSection eclipse={eclipse} location={location} visible={visible} />
         {summary.circumstances.centralPhase && (
@@ -73,6 +78,7 @@ export function VisibleEclipseContent({
         {filterKind && filterKind !== noticeKind && !summary.circumstances.centralPhase && (
           <VerdictNotice kind={filterKind} summary={summary} onOpenMap={onOpenMap} />
         )}
+        {isGoodLocation && destinations}
         {summary.verdict === 'partial' && (
           <LaterEclipseRow
             eclipse={eclipse}

@@ -3,6 +3,7 @@ import { alerts } from './en/alerts';
 import { common } from './en/common';
 import { compare } from './en/compare';
 import { compass } from './en/compass';
+import { destinations } from './en/destinations';
 import { detail } from './en/detail';
 import { eclipses } from './en/eclipses';
 import { forecast } from './en/forecast';
@@ -26,6 +27,7 @@ export const en = {
   common,
   compare,
   compass,
+  destinations,
   detail,
   eclipses,
   forecast,

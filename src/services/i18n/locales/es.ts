@@ -3,6 +3,7 @@ import { alerts } from './es/alerts';
 import { common } from './es/common';
 import { compare } from './es/compare';
 import { compass } from './es/compass';
+import { destinations } from './es/destinations';
 import { detail } from './es/detail';
 import { eclipses } from './es/eclipses';
 import { forecast } from './es/forecast';
@@ -26,6 +27,7 @@ export const es = {
   common,
   compare,
   compass,
+  destinations,
   detail,
   eclipses,
   forecast,

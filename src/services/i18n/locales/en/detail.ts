@@ -2,7 +2,6 @@ export const detail = {
   times: 'Times',
   localTime: '{{date}} · local time, {{offset}}',
   path: 'On the map',
-  safeTown: 'Nearest town safely inside, with {{duration}} of {{phase}}',
   source: {
     official: 'Official municipal verdict',
     officialMethod: 'From Spain’s IGN maps, at the town centre',

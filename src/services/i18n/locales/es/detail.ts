@@ -4,7 +4,6 @@ export const detail: typeof english = {
   times: 'Horario',
   localTime: '{{date}} · hora local, {{offset}}',
   path: 'En el mapa',
-  safeTown: 'Localidad más cercana bien dentro de la franja, con {{duration}} de {{phase}}',
   source: {
     official: 'Dato oficial del municipio',
     officialMethod: 'Según los mapas del IGN, en el centro urbano',

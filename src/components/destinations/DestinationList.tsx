@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, DenseText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { getSkylineAltitudeDeg } from '@/db/skyline';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormatter } from '@/hooks/useFormatter';
+import { type Destination, findDestinations } from '@/services/destinations/findDestinations';
+import { formatDestination, formatDestinationListTitle } from '@/services/i18n/destinationText';
+
+import { TerrainCaveat } from './TerrainCaveat';
+
+interface DestinationListProps {
+  eclipse: Eclipse;
+  location: ObserverLocation;
+}
+
+function DestinationRow({
+  eclipse,
+  location,
+  destination,
+}: DestinationListProps & { destination: Destination }): ReactElement {
+  const format = useFormatter();
+  const navigation = useAppNavigation();
+  const { title, details, figure } = formatDestination(format, eclipse, location, destination);
+  return (
+    <ListRow
+      title={title}
+      subtitle={details}
+      trailing={
+        <View style={styles.trailing}>
+          <DenseText>
+            <AppText
+              variant="button"
+              color={destination.centralType === 'total' ? 'verdictTotal' : 'verdictAnnular'}
+            >
+              {figure}
+            </AppText>
+          </DenseText>
+          <Icon name="chevron-forward" size={18} color="textSecondary" />
+        </View>
+      }
+      onPress={() =>
+        navigation.push('PlaceDetail', { location: destination.location, eclipseId: eclipse.id })
+      }
+    />
+  );
+}
+
+/** Where to go for a visible or longer central phase, and the caveat on any skyline shown. */
+export function DestinationList({ eclipse, location }: DestinationListProps): ReactElement | null {
+  const format = useFormatter();
+  const destinations = findDestinations(eclipse, location);
+  const usesSkyline = [location, ...destinations.map((destination) => destination.location)].some(
+    (point) => getSkylineAltitudeDeg(eclipse.id, point) !== null,
+  );
+  const caveat = usesSkyline ? <TerrainCaveat eclipse={eclipse} location={location} /> : null;
+  if (destinations.length === 0) return caveat;
+
+  const [{ centralType }] = destinations;
+  return (
+    <Section title={formatDestinationListTitle(format, eclipse, location, centralType)}>
+      <ListCard>
+        {destinations.map((destination) => (
+          <DestinationRow
+            key={destination.distanceKm}
+            eclipse={eclipse}
+            location={location}
+            destination={destination}
+          />
+        ))}
+      </ListCard>
+      {caveat}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: 4, marginEnd: -4 },
+});

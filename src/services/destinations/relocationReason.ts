@@ -1,0 +1,32 @@
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { computeSkyline } from '@/services/skyline/computeSkyline';
+import { computeSunAltitudeRange } from '@/services/skyline/skylineView';
+import { getCircumstances } from '@/services/verdict/circumstances';
+
+/** Why a location is not a good one for the central phase. */
+export type RelocationReason = 'limit' | 'mismatch' | 'partial' | 'shortPhase' | 'obstructedView';
+
+const MIN_CENTRAL_DURATION_S = 30;
+
+/** Where the skyline is unknown, a lower Sun is assumed to be behind it. */
+const MIN_SUN_ALTITUDE_DEG = 2;
+
+/** Null for a good location, and where the eclipse is not visible. */
+export function getRelocationReason(
+  eclipse: Eclipse,
+  location: ObserverLocation,
+): RelocationReason | null {
+  const circumstances = getCircumstances(eclipse, location);
+  const { verdict, mismatch, centralPhase } = circumstances;
+  if (verdict === 'none') return null;
+  if (verdict === 'limit') return 'limit';
+  if (mismatch) return 'mismatch';
+  if (!centralPhase) return 'partial';
+  if (centralPhase.durationS < MIN_CENTRAL_DURATION_S) return 'shortPhase';
+
+  const skyline = computeSkyline(eclipse, location, circumstances);
+  if (skyline) return skyline.view === 'clear' ? null : 'obstructedView';
+  const { startDeg, endDeg } = computeSunAltitudeRange(eclipse, location, centralPhase);
+  return Math.min(startDeg, endDeg) < MIN_SUN_ALTITUDE_DEG ? 'obstructedView' : null;
+}

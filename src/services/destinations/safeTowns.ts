@@ -1,0 +1,100 @@
+import type { Eclipse } from '@/db/eclipses';
+import { getPlace } from '@/db/gazetteer';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { getSafeTownRows } from '@/db/safeTowns';
+import { createPlaceLocation } from '@/services/location/resolveLocation';
+import { computeDistanceKm, type GeoPoint, KM_PER_DEGREE } from '@/utils/geodesy';
+import { memoizePair } from '@/utils/memoizePair';
+
+import { getRelocationReason } from './relocationReason';
+import { findTerritory, isBorderClosed } from './territory';
+
+/** A safe town relative to a location. */
+export interface NearbySafeTown extends GeoPoint {
+  placeId: number;
+  distanceKm: number;
+  centralDurationS: number;
+  isAbroad: boolean;
+  isReachableByLand: boolean;
+}
+
+const MAX_DISTANCE_KM = 500;
+const MAX_DISTANCE_FROM_LIMIT_KM = 300;
+
+/** The safe towns within `MAX_DISTANCE_KM` and behind no closed border, in no particular order. */
+const listNearbySafeTowns = memoizePair(
+  (eclipse: Eclipse, location: ObserverLocation): NearbySafeTown[] => {
+    const territory = findTerritory(location);
+    if (!territory) return [];
+    const towns: NearbySafeTown[] = [];
+    for (const row of getSafeTownRows(eclipse.id)) {
+      if (Math.abs(row[1] - location.latitude) * KM_PER_DEGREE > MAX_DISTANCE_KM) continue;
+      const [placeId, latitude, longitude, centralDurationS, countryCode, landmassId] = row;
+      const distanceKm = computeDistanceKm(location, { latitude, longitude });
+      if (distanceKm > MAX_DISTANCE_KM) continue;
+      const isAbroad = countryCode !== territory.countryCode;
+      if (isAbroad && isBorderClosed(countryCode, territory.countryCode)) continue;
+      towns.push({
+        placeId,
+        latitude,
+        longitude,
+        distanceKm,
+        centralDurationS,
+        isAbroad,
+        isReachableByLand: landmassId === territory.landmassId,
+      });
+    }
+    return towns;
+  },
+);
+
+/** Keeps only the towns that are reachable by land, if there are any. */
+function preferReachableByLand(towns: NearbySafeTown[]): NearbySafeTown[] {
+  const reachableTowns = towns.filter((town) => town.isReachableByLand);
+  return reachableTowns.length > 0 ? reachableTowns : towns;
+}
+
+function listDomesticTowns(eclipse: Eclipse, location: ObserverLocation): NearbySafeTown[] {
+  return preferReachableByLand(
+    listNearbySafeTowns(eclipse, location).filter((town) => !town.isAbroad),
+  );
+}
+
+/**
+ * The safe towns of the location's country within `radiusKm` (at most 500), nearest first. Towns
+ * across the sea are included only if none within 500 km is reachable by land.
+ */
+export function findSafeTownsWithin(
+  eclipse: Eclipse,
+  location: ObserverLocation,
+  radiusKm: number,
+): NearbySafeTown[] {
+  return listDomesticTowns(eclipse, location)
+    .filter((town) => town.distanceKm <= radiusKm)
+    .sort((first, second) => first.distanceKm - second.distanceKm);
+}
+
+/** Null for a good location. Only on the limit can the result be in another country. */
+export function findNearestSafeTown(
+  eclipse: Eclipse,
+  location: ObserverLocation,
+): NearbySafeTown | null {
+  const reason = getRelocationReason(eclipse, location);
+  if (reason === null) return null;
+  const towns =
+    reason === 'limit'
+      ? preferReachableByLand(
+          listNearbySafeTowns(eclipse, location).filter(
+            (town) => town.distanceKm <= MAX_DISTANCE_FROM_LIMIT_KM,
+          ),
+        )
+      : listDomesticTowns(eclipse, location);
+  return towns.reduce<NearbySafeTown | null>(
+    (nearest, town) => (nearest && nearest.distanceKm <= town.distanceKm ? nearest : town),
+    null,
+  );
+}
+
+export function getSafeTownLocation({ placeId }: NearbySafeTown): ObserverLocation {
+  return createPlaceLocation(getPlace(placeId));
+}
