@@ -14,6 +14,7 @@ import { systemClock } from '@/services/adapters/clock';
 import { createExpoAlertScheduler } from '@/services/adapters/expoAlertScheduler';
 import { expoCalendar } from '@/services/adapters/expoCalendar';
 import { expoClipboard } from '@/services/adapters/expoClipboard';
+import { expoConnectivity } from '@/services/adapters/expoConnectivity';
 import { expoDeviceLocale } from '@/services/adapters/expoDeviceLocale';
 import { expoHaptics } from '@/services/adapters/expoHaptics';
 import { expoHeadingProvider } from '@/services/adapters/expoHeadingProvider';
@@ -36,6 +37,7 @@ const services: Services = {
   calendar: expoCalendar,
   clipboard: expoClipboard,
   clock: systemClock,
+  connectivity: expoConnectivity,
   createId: randomUUID,
   deviceLocale: expoDeviceLocale,
   forecastClient: createOpenMeteoClient({

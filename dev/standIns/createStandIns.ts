@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 import { createFakeAlertScheduler, type FakeAlertScheduler } from './fakeAlertScheduler';
 import { createFakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeClock } from './fakeClock';
+import { createFakeConnectivity } from './fakeConnectivity';
 import { createFakeForecastClient, type FakeForecastClient } from './fakeForecastClient';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
 import { createFakeHeadingProvider, type FakeHeadingProvider } from './fakeHeadingProvider';
@@ -57,6 +58,7 @@ export function createStandIns(
     calendar: createFakeCalendar(scenario, systemDialog),
     clipboard: createFakeClipboard(),
     clock,
+    connectivity: createFakeConnectivity(scenario),
     createId,
     deviceLocale: {
       getLanguageCodes: () => [scenario.getState().languageCode],

@@ -14,6 +14,16 @@ export const ALERT_KINDS = [
 
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
+const MAP_LAYERS = [
+  'skyline',
+  'durationContours',
+  'obscurationContours',
+  'timeMarks',
+  'savedPlaces',
+] as const;
+
+export type MapLayer = (typeof MAP_LAYERS)[number];
+
 export const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
 export const THEME_SETTINGS = ['system', 'dark', 'light'] as const;
 
@@ -28,6 +38,8 @@ const settingsSchema = z.object({
   installId: z.string(),
   /** Stored here and not on each place, so that one write changes the primary place. */
   primaryPlaceId: z.string().nullable(),
+  /** Release 1.0 did not store it. */
+  hiddenMapLayers: z.array(z.enum(MAP_LAYERS)).default([]),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -51,5 +63,6 @@ export function createDefaultSettings(installId: string): Settings {
     hasCompletedFirstLaunch: false,
     installId,
     primaryPlaceId: null,
+    hiddenMapLayers: [],
   };
 }

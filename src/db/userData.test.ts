@@ -23,6 +23,7 @@ describe('format version 1', () => {
       hasCompletedFirstLaunch: true,
       installId: '5f0c6a1e-8d0b-4c55-9a43-2f6f1b7e9c10',
       primaryPlaceId: 'b7d3f0a2-41c9-4e6b-8a15-0c9e7d52f3a4',
+      hiddenMapLayers: [],
     });
   });
 

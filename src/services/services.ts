@@ -5,6 +5,7 @@ import type { AppLifecycle } from './adapters/appLifecycle';
 import type { Calendar } from './adapters/calendar';
 import type { Clipboard } from './adapters/clipboard';
 import type { Clock } from './adapters/clock';
+import type { Connectivity } from './adapters/connectivity';
 import type { DeviceLocale } from './adapters/deviceLocale';
 import type { ForecastClient } from './adapters/forecastClient';
 import type { Haptics } from './adapters/haptics';
@@ -25,6 +26,7 @@ export interface Services {
   calendar: Calendar;
   clipboard: Clipboard;
   clock: Clock;
+  connectivity: Connectivity;
   /** Returns a random UUID. */
   createId(): string;
   deviceLocale: DeviceLocale;
