@@ -1,4 +1,4 @@
-import { createStoredForecast } from '../../dev/sampleForecasts';
+import { createStoredForecast, createStoredHistory } from '../../dev/sampleForecasts';
 import { findLocation } from '../../dev/sampleLocations';
 import type { Scenario } from '../../dev/scenario';
 import type { ForecastHour } from '@/db/forecastSnapshots';
@@ -7,6 +7,7 @@ import type { Scene } from './scene';
 
 const ECLIPSE_ID = '2027-08-02';
 const FINAL_WEEK_TIME = '2027-07-28T10:00:00Z';
+const PLANNING_TIME = '2027-01-10T12:00:00Z';
 const cadiz = findLocation('Cádiz');
 const madrid = findLocation('Madrid');
 const savedPlaces = ['Cádiz', 'Tarifa', 'Madrid'].map((name) => ({ location: findLocation(name) }));
@@ -58,14 +59,16 @@ export const scenes: Scene[] = [
   createScene('loading', { connectivity: 'timeout' }),
   createScene('offline', { connectivity: 'offline' }),
   createScene('refused', { connectivity: 'error' }),
-  createScene('not-open', { time: '2027-01-10T12:00:00Z' }),
+  createScene('rate-limited', { connectivity: 'rateLimited' }),
+  {
+    ...createScene('offline-with-history', { connectivity: 'offline' }),
+    savedPlaces: [{ location: cadiz }],
+    storageItems: createStoredHistory(ECLIPSE_ID, cadiz),
+  },
+  createScene('history', { time: PLANNING_TIME }),
+  createScene('history-loading', { time: PLANNING_TIME, connectivity: 'timeout' }),
+  createScene('history-offline', { time: PLANNING_TIME, connectivity: 'offline' }),
   createScene('past', { time: '2027-08-03T12:00:00Z' }),
   createScene('not-visible', { time: '2027-02-02T12:00:00Z' }, madrid, '2027-02-06'),
   { name: 'forecast-on-home', scenario: { time: FINAL_WEEK_TIME }, savedPlaces },
-  {
-    name: 'forecast-on-compare',
-    scenario: { time: FINAL_WEEK_TIME },
-    savedPlaces,
-    routes: [{ name: 'Compare', params: { eclipseId: ECLIPSE_ID } }],
-  },
 ];

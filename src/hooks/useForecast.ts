@@ -2,10 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
+import type { Retry } from '@/services/forecast/forecastLabels';
 import {
   type ForecastState,
   getForecastState,
-  getPeakCloudPercent,
+  getPeakCloud,
 } from '@/services/forecast/forecastState';
 import { RoundedPoint } from '@/services/forecast/roundedPoint';
 import { selectForecastRecord } from '@/services/stores/forecastStore';
@@ -19,8 +20,7 @@ import { useUserData } from './useUserData';
 
 interface Forecast {
   state: ForecastState;
-  isFetching: boolean;
-  retryRequest(): void;
+  retry: Retry;
 }
 
 /** The forecast for one location. The store refreshes it while the screen has focus. */
@@ -39,10 +39,7 @@ export function useForecast(eclipse: Eclipse, location: ObserverLocation): Forec
 
   return {
     state: getForecastState(getCircumstances(eclipse, location), record, nowMs),
-    isFetching,
-    retryRequest() {
-      if (!isFetching) forecast.retryForecasts(eclipse, [location]);
-    },
+    retry: { isFetching, sendRequest: () => forecast.retryForecasts(eclipse, [location]) },
   };
 }
 
@@ -55,7 +52,7 @@ export function useHasSavedCloudCover(eclipse: Eclipse): boolean {
       const record = selectForecastRecord(storeState, eclipse, location);
       if (!record) return false;
       const state = getForecastState(getCircumstances(eclipse, location), record, nowMs);
-      return getPeakCloudPercent(state) !== null;
+      return getPeakCloud(state) !== null;
     }),
   );
 }

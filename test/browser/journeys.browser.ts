@@ -87,7 +87,7 @@ describe('a family choosing a town for 2027', () => {
 
     await expectTexts('204', 'Monday 2 August 2027');
     await tapButtons('Compare');
-    await page.getByTestId('best-place').getByText('Tangier').waitFor();
+    await page.getByTestId('recommendation').getByText('Tangier').waitFor();
   });
 
   it('switches on the alerts of a town and rehearses its eclipse', async () => {

@@ -7,7 +7,7 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useForecast } from '@/hooks/useForecast';
 import { useFormatter } from '@/hooks/useFormatter';
-import { getPeakCloudPercent } from '@/services/forecast/forecastState';
+import { getPeakCloud } from '@/services/forecast/forecastState';
 
 import { SKY_CONDITION_ICONS } from './skyConditionIcons';
 
@@ -20,12 +20,12 @@ interface CloudCoverLabelProps {
 export function CloudCoverLabel({ eclipse, location }: CloudCoverLabelProps): ReactElement | null {
   const format = useFormatter();
   const { state } = useForecast(eclipse, location);
-  const cloudPercent = getPeakCloudPercent(state);
-  if (state.status !== 'ready' || cloudPercent === null) return null;
+  const cloud = getPeakCloud(state);
+  if (!cloud) return null;
 
-  const { condition, isStale } = state.summary;
+  const { condition, isStale, totalPercent } = cloud;
   const icon = SKY_CONDITION_ICONS[condition];
-  const percent = format.formatPercent(cloudPercent, 0);
+  const percent = format.formatPercent(totalPercent, 0);
   return (
     <View
       accessible
@@ -34,7 +34,7 @@ export function CloudCoverLabel({ eclipse, location }: CloudCoverLabelProps): Re
     >
       <Icon name={icon.name} size={15} color={isStale ? 'textSecondary' : icon.color} />
       <AppText variant="caption" color={isStale ? 'textSecondary' : 'textPrimary'}>
-        {isStale ? `${percent} · ${format.t('forecast.staleMark')}` : percent}
+        {format.t(isStale ? 'forecast.staleCloud' : 'forecast.cloud', { percent })}
       </AppText>
     </View>
   );

@@ -1,7 +1,8 @@
 import { Formatter } from '@/services/i18n/formatter';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
 
-import { formatSnapshotAge } from './forecastLabels';
+import { formatHistoryHeadline, formatSnapshotAge } from './forecastLabels';
+import type { HistorySummary } from './historySummary';
 
 test.each([
   [MS_PER_MINUTE - 1, 'Updated just now'],
@@ -13,4 +14,14 @@ test.each([
   [null, 'Updated before the clock was changed'],
 ])('an age of %s ms reads "%s"', (ageMs, expectedText) => {
   expect(formatSnapshotAge(new Formatter('en', true), ageMs)).toBe(expectedText);
+});
+
+test.each([
+  [4, 'Hardly ever clear'],
+  [12, 'Clear 1 day in 10'],
+  [71, 'Clear 7 days in 10'],
+  [96, 'Clear almost every day'],
+])('%d%% of clear days reads "%s"', (clearPercent, expectedText) => {
+  const history = { clearPercent } as HistorySummary;
+  expect(formatHistoryHeadline(new Formatter('en', true), history)).toBe(expectedText);
 });

@@ -1,7 +1,11 @@
 import type { Formatter } from '@/services/i18n/formatter';
+import { preventLineBreaks } from '@/services/i18n/labels';
+import type { Action } from '@/services/stores/toastStore';
 import type { CentralPhase, VisibleEclipse } from '@/services/verdict/types';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
 
+import type { PeakCloud } from './forecastState';
+import type { HistorySummary } from './historySummary';
 import type { RequestFailure } from './requestLimit';
 
 /** Stands for a missing value, which is never shown as 0. */
@@ -32,11 +36,75 @@ export function formatSnapshotAge({ t }: Formatter, ageMs: number | null): strin
   return t('forecast.age.days', { count: Math.round(ageMs / MS_PER_DAY) });
 }
 
-/** "The weather service is not available. Next try in 30 min." */
+/** The age of the oldest of `forecasts`, of which there is at least one. */
+export function formatOldestAge(format: Formatter, forecasts: PeakCloud[]): string {
+  const agesMs = forecasts.map(({ ageMs }) => ageMs);
+  return formatSnapshotAge(
+    format,
+    agesMs.every((ageMs) => ageMs !== null) ? Math.max(...agesMs) : null,
+  );
+}
+
+/** "The weather service is busy. Next try in 30 min." */
 export function formatFailure({ t }: Formatter, { reason, retryDelayMs }: RequestFailure): string {
   const cause = t(`forecast.failure.${reason}`);
   if (retryDelayMs === 0) return cause;
   return `${cause} ${t('forecast.nextTry', { count: Math.ceil(retryDelayMs / MS_PER_MINUTE) })}`;
+}
+
+/** For a state whose title already says that a connection is needed. */
+export function formatFailureDetail(format: Formatter, failure: RequestFailure): string {
+  return failure.reason === 'offline'
+    ? format.t('forecast.worksOffline')
+    : formatFailure(format, failure);
+}
+
+export interface Retry {
+  isFetching: boolean;
+  sendRequest(): void;
+}
+
+/** Absent without a failure, and while the request limit forbids a retry. */
+export function getRetryAction(
+  { t }: Formatter,
+  failure: RequestFailure | null,
+  { isFetching, sendRequest }: Retry,
+): Action | undefined {
+  if (failure?.retryDelayMs !== 0) return undefined;
+  return {
+    label: t(isFetching ? 'forecast.retrying' : 'common.retry'),
+    onPress() {
+      if (!isFetching) sendRequest();
+    },
+  };
+}
+
+/** "Clear 7 days in 10". */
+export function formatHistoryHeadline({ t }: Formatter, { clearPercent }: HistorySummary): string {
+  const count = Math.round(clearPercent / 10);
+  if (count === 0) return t('forecast.history.rarelyClear');
+  return count === 10
+    ? t('forecast.history.alwaysClear')
+    : t('forecast.history.clearDays', { count });
+}
+
+/** "117 of 165 days at 11:00, from 28 July to 7 August, 2012 to 2026". */
+export function formatHistoryPeriod(
+  format: Formatter,
+  history: HistorySummary,
+  utcOffsetMinutes: number,
+): string {
+  const formatDay = (timeMs: number): string =>
+    preventLineBreaks(format.formatDate(timeMs, utcOffsetMinutes, 'dayLong'));
+  return format.t('forecast.history.period', {
+    clearDayCount: history.clearDayCount,
+    knownDayCount: history.knownDayCount,
+    time: format.formatShortTime(history.eclipseHourMs, utcOffsetMinutes),
+    firstDay: formatDay(history.firstDayMs),
+    lastDay: formatDay(history.lastDayMs),
+    firstYear: history.firstYear,
+    lastYear: history.lastYear,
+  });
 }
 
 /** For screen readers: "Total cloud at 11:00: 14%". */

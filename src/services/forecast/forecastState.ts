@@ -36,7 +36,20 @@ export function getForecastState(
   return { status: 'ready', visible, summary, failure };
 }
 
-/** The total cloud at the maximum, or null where a list row has nothing to show. */
-export function getPeakCloudPercent(state: ForecastState): number | null {
-  return state.status === 'ready' ? state.summary.peakHour.totalPercent : null;
+/** The cloud at the hour nearest to the maximum. */
+export interface PeakCloud extends Pick<ForecastSummary, 'condition' | 'ageMs' | 'isStale'> {
+  totalPercent: number;
+  /** Low and middle cloud, which hide the Sun. It is the total where either layer is missing. */
+  blockingPercent: number;
+}
+
+/** Null where a list row has nothing to show. */
+export function getPeakCloud(state: ForecastState): PeakCloud | null {
+  if (state.status !== 'ready') return null;
+  const { peakHour, condition, ageMs, isStale } = state.summary;
+  const { totalPercent, lowPercent, midPercent } = peakHour;
+  if (totalPercent === null) return null;
+  const layerSumPercent = (lowPercent ?? totalPercent) + (midPercent ?? totalPercent);
+  const blockingPercent = Math.min(totalPercent, layerSumPercent);
+  return { totalPercent, blockingPercent, condition, ageMs, isStale };
 }

@@ -30,6 +30,11 @@ export interface ForecastSummary {
   isStale: boolean;
 }
 
+/** More than 7 eighths of the sky. */
+export function isOvercast(cloudPercent: number): boolean {
+  return cloudPercent > MAX_PERCENT.mostlyCloudy;
+}
+
 export function classifySky({ totalPercent, lowPercent, midPercent }: ForecastHour): SkyCondition {
   if (totalPercent === null) return 'unknown';
   if (totalPercent <= MAX_PERCENT.clear) return 'clear';
@@ -38,7 +43,7 @@ export function classifySky({ totalPercent, lowPercent, midPercent }: ForecastHo
   if (lowPercent !== null && midPercent !== null && lowPercent + midPercent <= MAX_PERCENT.clear)
     return 'highCloud';
   if (totalPercent <= MAX_PERCENT.partlyCloudy) return 'partlyCloudy';
-  return totalPercent <= MAX_PERCENT.mostlyCloudy ? 'mostlyCloudy' : 'overcast';
+  return isOvercast(totalPercent) ? 'overcast' : 'mostlyCloudy';
 }
 
 function getHour(snapshot: ForecastSnapshot, timeMs: number): ForecastHour {

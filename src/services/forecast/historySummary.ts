@@ -6,7 +6,7 @@ import { MS_PER_DAY } from '@/utils/time';
 
 import { HISTORY_MARGIN_DAYS } from './historyUpdate';
 
-export const MAX_CLEAR_PERCENT = 25;
+const MAX_CLEAR_PERCENT = 25;
 const MAX_PARTLY_CLOUDY_PERCENT = 75;
 
 export type DayCondition = 'clear' | 'partlyCloudy' | 'cloudy' | 'missing';

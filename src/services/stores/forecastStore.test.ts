@@ -1,5 +1,6 @@
 import { createStoredForecast } from '../../../dev/sampleForecasts';
 import { findLocation } from '../../../dev/sampleLocations';
+import version1Items from '../../../test/fixtures/forecastVersion1.json';
 import { createForecastFixture } from '../../../test/forecastFixture';
 import { getEclipse } from '@/db/eclipses';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@/utils/time';
@@ -216,6 +217,11 @@ describe('snapshots', () => {
     fixture.userData.getState().deletePlace('place-0');
     await jest.runAllTimersAsync();
     expect(await fixture.getStorageKeys('forecasts/')).toEqual([]);
+  });
+
+  test('a record in format version 1 opens whole', async () => {
+    const fixture = await createForecastFixture([CADIZ], version1Items);
+    expect(getRecord(fixture)).toEqual(JSON.parse(version1Items[CADIZ_STORAGE_KEY]).data);
   });
 
   test('a corrupt record is fetched again', async () => {

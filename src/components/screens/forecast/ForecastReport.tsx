@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OpenMeteoLink } from '@/components/forecast/OpenMeteoLink';
 import { SKY_CONDITION_ICONS } from '@/components/forecast/skyConditionIcons';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -9,12 +8,12 @@ import { Notice } from '@/components/ui/Notice';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatFailure, formatSnapshotAge, getNamedPeak } from '@/services/forecast/forecastLabels';
 import type { ReadyForecast } from '@/services/forecast/forecastState';
-import { RoundedPoint } from '@/services/forecast/roundedPoint';
 import type { Action } from '@/services/stores/toastStore';
 import type { Circumstances } from '@/services/verdict/types';
 import type { GeoPoint } from '@/utils/geodesy';
 
 import { CloudLayerTable } from './CloudLayerTable';
+import { SourceNote } from './SourceNote';
 import { TotalCloudChart } from './TotalCloudChart';
 
 interface HeadlineProps {
@@ -64,7 +63,6 @@ export function ForecastReport({
   const format = useFormatter();
   const { summary, failure } = forecast;
   const age = formatSnapshotAge(format, summary.ageMs);
-  const coordinates = format.formatCoordinates(new RoundedPoint(location), 1);
   const hasNotice = failure !== null || summary.isStale;
   return (
     <>
@@ -80,13 +78,7 @@ export function ForecastReport({
       )}
       <TotalCloudChart forecast={forecast} circumstances={circumstances} />
       <CloudLayerTable summary={summary} utcOffsetMinutes={circumstances.utcOffsetMinutes} />
-      <View>
-        <AppText variant="caption" color="textSecondary">
-          {!hasNotice && `${age}. `}
-          {format.t('forecast.privacy', { coordinates })}
-        </AppText>
-        <OpenMeteoLink />
-      </View>
+      <SourceNote location={location} age={hasNotice ? undefined : age} />
     </>
   );
 }

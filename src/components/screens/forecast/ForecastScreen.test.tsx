@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { LaunchOptions } from '../../../../dev/launchOptions';
-import { createStoredForecast } from '../../../../dev/sampleForecasts';
+import { createStoredForecast, createStoredHistory } from '../../../../dev/sampleForecasts';
 import { findLocation } from '../../../../dev/sampleLocations';
 import type { Scenario } from '../../../../dev/scenario';
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
@@ -62,7 +62,7 @@ test.each([
   ['Forecast opens on 26 Jul 2027', '2027-07-25T12:00:00Z', ECLIPSE_ID],
   ['This eclipse is over', '2027-08-03T12:00:00Z', ECLIPSE_ID],
   ['Not visible from here', '2028-07-20T12:00:00Z', '2028-07-22'],
-])('"%s" makes no request', async (title, time, eclipseId) => {
+])('"%s" requests no forecast', async (title, time, eclipseId) => {
   const { forecastClient } = await renderForecast({ time }, {}, eclipseId);
   expect(screen.getByText(title)).toBeOnTheScreen();
   expect(forecastClient.requests).toEqual([]);
@@ -104,6 +104,45 @@ test('status 429 says when the next try is instead of offering one', async () =>
   await renderForecast({ connectivity: 'rateLimited' });
   expect(screen.getByText(/is busy\. Next try in 30 min\./)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});
+
+test('after a cut response the user can try again at once', async () => {
+  const { forecastClient, changeScenario } = await renderForecast({ connectivity: 'offline' });
+  jest.spyOn(forecastClient, 'fetchForecasts').mockResolvedValueOnce({ outcome: 'malformed' });
+  await changeScenario({ connectivity: 'online' });
+  await pressButton('Try again');
+  expect(screen.getByText('Mostly clear')).toBeOnTheScreen();
+});
+
+describe('the cloud history', () => {
+  const time = '2027-01-10T12:00:00Z';
+  const storedHistory = {
+    savedPlaces: [{ location }],
+    storageItems: createStoredHistory(ECLIPSE_ID, location),
+  };
+
+  test('names its local hour, its days and its years before the forecast opens', async () => {
+    await renderForecast({ time });
+    const period = /of 165 days at 11:00, from 28 July to 7 August, 2012 to 2026$/;
+    expect(screen.getByText(period)).toBeOnTheScreen();
+  });
+
+  test('shows as loading until its request ends', async () => {
+    await renderForecast({ time, connectivity: 'timeout' });
+    expect(screen.getByText('Looking up the last 15 years…')).toBeOnTheScreen();
+  });
+
+  test('loads on "Try again" after a failure', async () => {
+    const { changeScenario } = await renderForecast({ time, connectivity: 'error' });
+    await changeScenario({ connectivity: 'online' });
+    await pressButton('Try again');
+    expect(screen.getByText(/^Clear \d days in 10$/)).toBeOnTheScreen();
+  });
+
+  test.each([time, '2027-07-28T10:00:00Z'])('of a saved place shows offline at %s', async (now) => {
+    await renderForecast({ time: now, connectivity: 'offline' }, storedHistory);
+    expect(screen.getByText(/^Clear \d days in 10$/)).toBeOnTheScreen();
+  });
 });
 
 test('a snapshot older than 6 h is marked as out of date', async () => {

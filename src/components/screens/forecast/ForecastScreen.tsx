@@ -8,14 +8,14 @@ import { getEclipse } from '@/db/eclipses';
 import { useForecast } from '@/hooks/useForecast';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocationTitle } from '@/hooks/useLocationTitle';
-import { formatFailure } from '@/services/forecast/forecastLabels';
-import type { RequestFailure } from '@/services/forecast/requestLimit';
+import { getRetryAction } from '@/services/forecast/forecastLabels';
 import { formatTitleWithDate } from '@/services/i18n/labels';
-import type { Action } from '@/services/stores/toastStore';
 import { getCircumstances } from '@/services/verdict/circumstances';
 
+import { ForecastFailure } from './ForecastFailure';
 import { ForecastReport } from './ForecastReport';
 import { ForecastSkeleton } from './ForecastSkeleton';
+import { HistoryReport } from './HistoryReport';
 
 function ForecastContent({ route, navigation }: ScreenProps<'Forecast'>): ReactElement {
   const { location, eclipseId } = route.params;
@@ -23,13 +23,8 @@ function ForecastContent({ route, navigation }: ScreenProps<'Forecast'>): ReactE
   const { t } = format;
   const eclipse = getEclipse(eclipseId);
   const circumstances = getCircumstances(eclipse, location);
-  const { state, isFetching, retryRequest } = useForecast(eclipse, location);
+  const { state, retry } = useForecast(eclipse, location);
   const backAction = { label: t('forecast.backToPlace'), onPress: () => navigation.goBack() };
-
-  function getRetryAction(failure: RequestFailure | null): Action | undefined {
-    if (failure?.retryDelayMs !== 0) return undefined;
-    return { label: t(isFetching ? 'forecast.loading' : 'common.retry'), onPress: retryRequest };
-  }
 
   switch (state.status) {
     case 'ready':
@@ -38,38 +33,23 @@ function ForecastContent({ route, navigation }: ScreenProps<'Forecast'>): ReactE
           forecast={state}
           circumstances={circumstances}
           location={location}
-          retryAction={getRetryAction(state.failure)}
+          retryAction={getRetryAction(format, state.failure, retry)}
         />
       );
     case 'loading':
       return <ForecastSkeleton />;
     case 'failed':
       return (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title={t('forecast.needsConnection')}
-          message={
-            state.failure.reason === 'offline'
-              ? t('forecast.worksOffline')
-              : formatFailure(format, state.failure)
-          }
-          action={getRetryAction(state.failure) ?? backAction}
+        <ForecastFailure
+          eclipse={eclipse}
+          location={location}
+          failure={state.failure}
+          retry={retry}
+          backAction={backAction}
         />
       );
-    case 'notOpen': {
-      const date = format.formatDate(state.opensAtMs, circumstances.utcOffsetMinutes, 'short');
-      return (
-        <EmptyState
-          icon="calendar-outline"
-          title={t('forecast.notOpen.title', { date: date.replaceAll(' ', '\u00A0') })}
-          message={t('forecast.notOpen.message')}
-          action={{
-            label: t('forecast.notOpen.action'),
-            onPress: () => navigation.navigate('Compass', route.params),
-          }}
-        />
-      );
-    }
+    case 'notOpen':
+      return <HistoryReport eclipse={eclipse} location={location} opensAtMs={state.opensAtMs} />;
     case 'past':
     case 'notVisible':
       return (

@@ -89,7 +89,7 @@ export function TotalCloudChart({ forecast, circumstances }: TotalCloudChartProp
         note={format.t('forecast.localTime', { offset: format.formatUtcOffset(utcOffsetMinutes) })}
       />
       <View style={styles.chart}>
-        <View style={[styles.marker, { left: formatFraction(peak) }]}>
+        <View style={[styles.marker, { start: formatFraction(peak) }]}>
           <AppText variant="captionStrong" color="accent" maxFontSizeMultiplier={1.3}>
             {format.t(`forecast.peakMarker.${namedPeak.kind}`, {
               time: formatTime(namedPeak.timeMs),
@@ -103,7 +103,7 @@ export function TotalCloudChart({ forecast, circumstances }: TotalCloudChartProp
           <EclipseBand
             style={[
               styles.band,
-              { left: formatFraction(start), width: formatFraction(end - start) },
+              { start: formatFraction(start), width: formatFraction(end - start) },
             ]}
           />
           {summary.hours.map((hour) => (
@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
   // The glyph overlaps the top edge of the band.
   marker: {
     width: MARKER_WIDTH,
-    marginLeft: -MARKER_WIDTH / 2,
+    marginStart: -MARKER_WIDTH / 2,
     marginBottom: -GLYPH_SIZE / 2 - 1,
     alignItems: 'center',
     gap: 2,
@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
   band: { position: 'absolute', top: 0, bottom: 0 },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 3 },
   value: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
-  bar: { width: '66%', borderTopLeftRadius: 6, borderTopRightRadius: 6 },
+  bar: { width: '66%', borderTopStartRadius: 6, borderTopEndRadius: 6 },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   legendText: { flex: 1 },
   swatch: { width: 16, height: 14 },

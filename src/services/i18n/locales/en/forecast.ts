@@ -57,13 +57,39 @@ export const forecast = {
   },
   nextTry: 'Next try in {{count}} min.',
   loading: 'Fetching the forecast…',
+  retrying: 'Trying again…',
+  notUpdated: 'Forecast not updated',
   needsConnection: 'Forecast needs a connection',
   worksOffline: 'Eclipse times and the compass still work.',
   notOpen: {
     title: 'Forecast opens on {{date}}',
-    message:
-      'Cloud forecasts are only useful in the final week. Until then, check that nothing will block your view.',
+    message: 'It is only useful in the final week.',
     action: 'Check the view',
+  },
+  history: {
+    title: 'Cloud in past years',
+    clearDays_one: 'Clear {{count}} day in 10',
+    clearDays_other: 'Clear {{count}} days in 10',
+    alwaysClear: 'Clear almost every day',
+    rarelyClear: 'Hardly ever clear',
+    period:
+      '{{clearDayCount}} of {{knownDayCount}} days at {{time}}, from {{firstDay}} to {{lastDay}}, {{firstYear}} to {{lastYear}}',
+    condition: { clear: 'Clear', partlyCloudy: 'Some cloud', cloudy: 'Cloudy', missing: 'No data' },
+    limitation:
+      'From a model with 25\u00A0km cells, which cannot see sea mist, valley fog or cloud on one hill.',
+    loading: 'Looking up the last 15 years…',
+    failed: 'Cloud history needs a connection',
+  },
+  towns: {
+    title: 'Where is it clearer?',
+    clearer: '{{name}} looks clearer: {{percent}} cloud, against {{ownPercent}} here.',
+    noneClearer: 'None of these towns looks much clearer than here.',
+    noTowns: 'No other town within 100\u00A0km is safely inside the path.',
+    details: '{{duration}} · {{distance}} {{direction}}',
+    total: '{{percent}} total',
+    note: 'Low and middle cloud during the eclipse, in towns safely inside the path. The total adds high cloud, which the Sun usually shines through.',
+    loading: 'Checking towns within 100\u00A0km…',
+    failed: 'Nearby towns not updated',
   },
   past: { title: 'This eclipse is over', message: 'Choose a later eclipse to get its forecast.' },
   notVisible: {
@@ -73,5 +99,6 @@ export const forecast = {
   backToPlace: 'Back to the place',
   rowLabel: '{{percent}} cloud at maximum',
   staleRowLabel: '{{percent}} cloud at maximum, out of date',
-  staleMark: 'old',
+  cloud: '{{percent}} cloud',
+  staleCloud: '{{percent}} cloud · old',
 };

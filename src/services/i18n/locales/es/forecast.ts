@@ -11,7 +11,7 @@ export const forecast: typeof english = {
     highCloud: 'Nubes altas',
     unknown: 'Aún sin dato',
   },
-  peakCloud: '{{percent}} a las {{time}}, cerca {{peak}}',
+  peakCloud: '{{percent}} de nubes a las {{time}}, cerca {{peak}}',
   peakCloudMissing: 'Sin dato a las {{time}}, cerca {{peak}}',
   peakName: {
     total: 'de la totalidad',
@@ -59,13 +59,44 @@ export const forecast: typeof english = {
   },
   nextTry: 'Nuevo intento en {{count}} min.',
   loading: 'Consultando la previsión…',
+  retrying: 'Reintentando…',
+  notUpdated: 'Previsión sin actualizar',
   needsConnection: 'La previsión necesita conexión',
   worksOffline: 'El horario y la brújula siguen funcionando.',
   notOpen: {
     title: 'Habrá previsión a partir del {{date}}',
-    message:
-      'La previsión de nubes solo es útil la última semana. Mientras tanto, comprueba que nada te tapará el Sol.',
+    message: 'Solo es útil la última semana.',
     action: 'Comprobar el horizonte',
+  },
+  history: {
+    title: 'Las nubes de otros años',
+    clearDays_one: 'Despejado {{count}} día de cada 10',
+    clearDays_other: 'Despejado {{count}} días de cada 10',
+    alwaysClear: 'Despejado casi siempre',
+    rarelyClear: 'Casi nunca despejado',
+    period:
+      '{{clearDayCount}} de {{knownDayCount}} días a las {{time}}, del {{firstDay}} al {{lastDay}}, de {{firstYear}} a {{lastYear}}',
+    condition: {
+      clear: 'Despejado',
+      partlyCloudy: 'Con nubes',
+      cloudy: 'Nublado',
+      missing: 'Sin dato',
+    },
+    limitation:
+      'Según un modelo con celdas de 25\u00A0km, que no ve la bruma costera, la niebla de un valle ni la nube de un monte.',
+    loading: 'Consultando los últimos 15 años…',
+    failed: 'El historial de nubes necesita conexión',
+  },
+  towns: {
+    title: '¿Dónde estará más despejado?',
+    clearer: '{{name}} pinta mejor: {{percent}} de nubes, frente al {{ownPercent}} de aquí.',
+    noneClearer: 'Ninguna de estas localidades pinta mucho mejor que este lugar.',
+    noTowns: 'No hay otra localidad bien dentro de la franja a menos de 100\u00A0km.',
+    details: '{{duration}} · {{distance}} {{direction}}',
+    total: '{{percent}} total',
+    note: 'Nubes bajas y medias durante el eclipse, en localidades bien dentro de la franja. El total suma las altas, que suelen dejar ver el Sol.',
+    loading: 'Consultando localidades a menos de 100\u00A0km…',
+    failed: 'Localidades cercanas sin actualizar',
   },
   past: {
     title: 'Este eclipse ya ha pasado',
@@ -78,5 +109,6 @@ export const forecast: typeof english = {
   backToPlace: 'Volver al lugar',
   rowLabel: '{{percent}} de nubes en el máximo',
   staleRowLabel: '{{percent}} de nubes en el máximo, dato desactualizado',
-  staleMark: 'antiguo',
+  cloud: '{{percent}} de nubes',
+  staleCloud: '{{percent}} de nubes · antiguo',
 };
