@@ -1,65 +1,33 @@
-import { useRef, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import type { Eclipse } from '@/db/eclipses';
-import { solveBeadIntervals } from '@/services/eclipse/bailysBeads';
-import { getCircumstances, type VerdictLocation } from '@/services/verdict/circumstances';
-import {
-  buildTimelineStops,
-  findAdjacentFraction,
-  getInitialFraction,
-  resolveTimelinePosition,
-  type TimelinePosition,
-} from '@/services/verdict/eventTimeline';
-import type { VisibleEvent } from '@/services/verdict/types';
-import { isWithinInterval } from '@/utils/time';
+import type { ObserverLocation } from '@/db/observerLocation';
+import { createSkyTimelineStore, type SkyTimelineStore } from '@/services/stores/skyTimelineStore';
+import type { VisibleEclipse } from '@/services/verdict/types';
 
 import { useServices } from './useServices';
 
-export interface SkyTimeline {
-  stops: TimelinePosition[];
-  /** The slider's thumb, which a drag moves on the UI thread. */
-  fraction: SharedValue<number>;
-  position: TimelinePosition;
-  /** True while the relief of the lunar limb decides what is seen. */
-  isInBeadInterval: boolean;
-  selectFraction(fraction: number): void;
-  selectAdjacentEvent(direction: 1 | -1): void;
-}
-
-/** The time that the sky drawing shows, among `events`. It starts at `initialEvent`. */
+/** The store of a sky drawing, and the position of its slider's thumb. The caller does not subscribe. */
 export function useSkyTimeline(
   eclipse: Eclipse,
-  location: VerdictLocation,
-  events: VisibleEvent[],
-  initialEvent: VisibleEvent,
-): SkyTimeline {
+  location: ObserverLocation,
+  visible: VisibleEclipse,
+): { timeline: SkyTimelineStore; fraction: SharedValue<number> } {
   const { haptics } = useServices();
-  const { centralPhase } = getCircumstances(eclipse, location);
-  const beadIntervals = centralPhase ? solveBeadIntervals(eclipse, location) : [];
-  const stops = buildTimelineStops(events, centralPhase, beadIntervals);
-  const [position, setPosition] = useState(() =>
-    resolveTimelinePosition(stops, getInitialFraction(stops, initialEvent)),
+  // The store holds the selected time, so its identity is required and not an optimisation.
+  const timeline = useMemo(
+    () => createSkyTimelineStore(eclipse, location, visible, haptics),
+    [eclipse, location, visible, haptics],
   );
-  const fraction = useSharedValue(position.fraction);
-  // A ref keeps `selectFraction` stable, so that a step does not rebuild the slider's gesture.
-  const eventRef = useRef(position.event);
+  const fraction = useSharedValue(timeline.getInitialState().position.fraction);
 
-  function selectFraction(nextFraction: number): void {
-    const nextPosition = resolveTimelinePosition(stops, nextFraction);
-    if (nextPosition.event && nextPosition.event !== eventRef.current) haptics.playTick();
-    eventRef.current = nextPosition.event;
-    setPosition(nextPosition);
-  }
+  useEffect(() => {
+    const { position } = timeline.getState();
+    fraction.set(position.fraction);
+    // Computes the scene if the store started without one.
+    timeline.selectFraction(position.fraction);
+  }, [timeline, fraction]);
 
-  function selectAdjacentEvent(direction: 1 | -1): void {
-    const nextFraction = findAdjacentFraction(stops, fraction.get(), direction);
-    fraction.set(nextFraction);
-    selectFraction(nextFraction);
-  }
-
-  const isInBeadInterval = beadIntervals.some((interval) =>
-    isWithinInterval(position.timeMs, interval),
-  );
-  return { stops, fraction, position, isInBeadInterval, selectFraction, selectAdjacentEvent };
+  return { timeline, fraction };
 }

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
-import type { SkyScene } from '@/services/verdict/skyScene';
+import type { SkyTimelineStore } from '@/services/stores/skyTimelineStore';
+import { isViewObstructed, type LocationSummary } from '@/services/verdict/locationSummary';
+import { isWithinInterval } from '@/utils/time';
 
 import { HiddenSunOverlay } from './HiddenSunOverlay';
 import { SkyView } from './SkyView';
@@ -12,20 +15,17 @@ const LAYOUTS = {
 };
 
 interface SkyPanelProps {
-  scene: SkyScene;
+  timeline: SkyTimelineStore;
+  summary: LocationSummary;
   height: number;
-  /** True where the skyline hides some of the central phase. */
-  isObstructed: boolean;
-  isAnnularity: boolean;
 }
 
-/** Frames the Sun and the horizon of `scene` in a strip of the given `height`. */
-export function SkyPanel({
-  scene,
-  height,
-  isObstructed,
-  isAnnularity,
-}: SkyPanelProps): ReactElement {
+/** Frames the Sun and the horizon at the time of `timeline` in a strip of the given `height`. */
+export function SkyPanel({ timeline, summary, height }: SkyPanelProps): ReactElement | null {
+  const { scene, position } = useStore(timeline);
+  if (!scene) return null;
+  const { centralPhase } = summary.circumstances;
+  const isObstructed = isViewObstructed(summary.view);
   const layout = isObstructed ? LAYOUTS.obstructed : LAYOUTS.open;
   const sunRadius = layout.sunRadius * height;
   const sunCentreY = Math.max(
@@ -36,7 +36,12 @@ export function SkyPanel({
   return (
     <>
       <SkyView {...drawingProps} />
-      {isObstructed && <HiddenSunOverlay {...drawingProps} isAnnularity={isAnnularity} />}
+      {isObstructed && (
+        <HiddenSunOverlay
+          {...drawingProps}
+          isAnnularity={centralPhase !== null && isWithinInterval(position.timeMs, centralPhase)}
+        />
+      )}
     </>
   );
 }

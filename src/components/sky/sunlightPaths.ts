@@ -1,9 +1,6 @@
-import type { SunlightArc } from '@/services/eclipse/bailysBeads';
+import { isBead, type SunlightArc } from '@/services/eclipse/bailysBeads';
 
 import { buildCirclePath, type MoonDisc } from './crescentPath';
-
-/** Higher sunlight is part of the crescent or the ring, not a bead. */
-const MAX_BEAD_HEIGHT_KM = 5;
 
 /** A real bead is a hundredth of a pixel high, so it is drawn as large as its glare, in Moon radii. */
 const MIN_BEAD_RADIUS = 0.014;
@@ -29,7 +26,7 @@ export function buildSunlightArcPath(moon: MoonDisc, arcs: SunlightArc[]): strin
 /** The SVG path, to be filled, of one disc at the peak of each arc that is a bead. */
 export function buildBeadPath(moon: MoonDisc, arcs: SunlightArc[]): string {
   return arcs
-    .filter(({ peakHeightKm }) => peakHeightKm <= MAX_BEAD_HEIGHT_KM)
+    .filter(isBead)
     .map(({ peakRad, peakHeightKm }) => {
       const radius = MIN_BEAD_RADIUS + BEAD_RADIUS_PER_ROOT_KM * Math.sqrt(peakHeightKm);
       return buildCirclePath(...getLimbPoint(moon, peakRad), radius * moon.radius);

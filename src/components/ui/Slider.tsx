@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   type SharedValue,
@@ -31,11 +31,12 @@ interface TrackProps {
   marks?: number[];
 }
 
-interface SliderProps extends TrackProps {
+export interface SliderProps extends TrackProps {
   /** A screen reader's swipe up (1) or down (-1). */
   onStep(direction: 1 | -1): void;
   label: string;
   valueText: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 function formatPercentage(fraction: number): `${number}%` {
@@ -133,6 +134,7 @@ export function Slider({
   onStep,
   label,
   valueText,
+  style,
 }: SliderProps): ReactElement {
   return (
     <View
@@ -144,6 +146,7 @@ export function Slider({
       onAccessibilityAction={({ nativeEvent }) =>
         onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
       }
+      style={style}
     >
       <Track
         fraction={fraction}

@@ -5,8 +5,9 @@ import { buildCrescentPath } from '@/components/sky/crescentPath';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useTheme } from '@/hooks/useTheme';
+import { computeSkyState } from '@/services/eclipse/skyState';
 import { getCircumstances } from '@/services/verdict/circumstances';
-import { computeSkyScene } from '@/services/verdict/skyScene';
+import { computeMoonDisc } from '@/services/verdict/skyScene';
 import type { VisibleEvent } from '@/services/verdict/types';
 
 import { VerdictGlyph } from './VerdictGlyph';
@@ -30,7 +31,8 @@ export function EventGlyph({ eclipse, location, event }: EventProps): ReactEleme
   if (event.name === 'max' && centralPhase)
     return <VerdictGlyph verdict={centralPhase.type} size={SIZE} />;
 
-  const { moon } = computeSkyScene(eclipse, location, event.timeMs);
+  const sky = computeSkyState(eclipse, location, event.timeMs);
+  const moon = computeMoonDisc(sky, centralPhase?.type === 'total');
   const moonAngle = Math.atan2(moon.y, moon.x);
   const getOffset = (distance: number): { x: number; y: number } => ({
     x: distance * SUN_RADIUS * Math.cos(moonAngle),

@@ -1,10 +1,11 @@
 import type { Eclipse } from '@/db/eclipses';
 import { LIMB_SAMPLE_COUNT } from '@/db/limbProfiles';
+import { clamp } from '@/utils/math';
 import type { TimeInterval } from '@/utils/time';
 
 import { getUmbraRadius, solveContactPair, solveMaximum } from './contacts';
 import { computeGeocentricPosition, EARTH_EQUATORIAL_RADIUS_KM } from './geocentricPosition';
-import { computeLocalShadow, type LocalShadow } from './localShadow';
+import { computeLocalShadow, computeSeparation, type LocalShadow } from './localShadow';
 import {
   computePhotosphereRadius,
   computeUmbralDepthKm,
@@ -17,7 +18,10 @@ import type { Observer } from './types';
 
 const SAMPLE_STEP_RAD = (2 * Math.PI) / LIMB_SAMPLE_COUNT;
 
-/** An unbroken stretch of the Moon's limb with sunlight behind it. A short one is a bead. */
+/** Higher sunlight is part of the crescent or the ring. */
+const MAX_BEAD_HEIGHT_KM = 5;
+
+/** An unbroken stretch of the Moon's limb with sunlight behind it. */
 export interface SunlightArc {
   /** Position angles, from celestial north through east. `startRad` is less than `endRad`. */
   startRad: number;
@@ -25,6 +29,26 @@ export interface SunlightArc {
   /** Where the Sun's edge stands highest above the limb. */
   peakRad: number;
   peakHeightKm: number;
+}
+
+export function isBead({ peakHeightKm }: SunlightArc): boolean {
+  return peakHeightKm <= MAX_BEAD_HEIGHT_KM;
+}
+
+/**
+ * The samples that the Sun could reach through the deepest valley, centred opposite the Moon's
+ * offset. The first index is not negative, and the range continues past `LIMB_SAMPLE_COUNT`.
+ */
+function findSunlitSampleRange(shadow: LocalShadow, limb: LunarLimb): [number, number] {
+  const separation = computeSeparation(shadow);
+  const lowestRadius = limb.datumRadius - MAX_LIMB_RELIEF_KM / EARTH_EQUATORIAL_RADIUS_KM;
+  const cosHalfWidth =
+    (lowestRadius ** 2 + separation ** 2 - computePhotosphereRadius(shadow) ** 2) /
+    (2 * lowestRadius * separation);
+  const halfCount = Math.ceil(Math.acos(clamp(cosHalfWidth, -1, 1)) / SAMPLE_STEP_RAD);
+  const centreIndex =
+    Math.round(Math.atan2(-shadow.u, -shadow.v) / SAMPLE_STEP_RAD) + LIMB_SAMPLE_COUNT;
+  return [centreIndex - halfCount, centreIndex + halfCount];
 }
 
 function findSunlightArcs(shadow: LocalShadow, limb: LunarLimb): SunlightArc[] {
@@ -35,7 +59,9 @@ function findSunlightArcs(shadow: LocalShadow, limb: LunarLimb): SunlightArc[] {
   const clearance = sunRadius * sunRadius - u * u - v * v;
   const arcs: SunlightArc[] = [];
   let arc: SunlightArc | null = null;
-  for (let index = 0; index < LIMB_SAMPLE_COUNT; index++) {
+  const [firstStep, endStep] = findSunlitSampleRange(shadow, limb);
+  for (let step = firstStep; step < endStep; step++) {
+    const index = step % LIMB_SAMPLE_COUNT;
     const radius =
       datumRadius + earlierWeight * earlierHeights[index] + laterWeight * laterHeights[index];
     // The Sun's squared radius minus the sample's squared distance from the Sun's centre.
@@ -44,7 +70,7 @@ function findSunlightArcs(shadow: LocalShadow, limb: LunarLimb): SunlightArc[] {
       arc = null;
       continue;
     }
-    const angleRad = index * SAMPLE_STEP_RAD;
+    const angleRad = step * SAMPLE_STEP_RAD;
     if (!arc) {
       arc = { startRad: angleRad, endRad: angleRad, peakRad: angleRad, peakHeightKm: 0 };
       arcs.push(arc);
@@ -60,8 +86,8 @@ function findSunlightArcs(shadow: LocalShadow, limb: LunarLimb): SunlightArc[] {
 }
 
 /**
- * The sunlight around the real Moon at `timeMs`; empty in totality. An arc across north is returned
- * as two. Null, without loading the profiles, outside the intervals of `solveBeadIntervals`.
+ * The sunlight around the real Moon at `timeMs`; empty in totality. Null, without loading the
+ * profiles, outside the intervals of `solveBeadIntervals`.
  */
 export function computeSunlightArcs(
   eclipse: Eclipse,

@@ -1,4 +1,5 @@
 import { FILTER_WARNING_LEAD_MS } from '@/services/alerts/alertTimes';
+import { isBead } from '@/services/eclipse/bailysBeads';
 import type { CentralPhaseStep, LimbContact } from '@/services/verdict/centralPhaseSteps';
 import type { LimbCorrectedPhase } from '@/services/verdict/limbCorrectedPhase';
 import type { SkyScene } from '@/services/verdict/skyScene';
@@ -7,9 +8,6 @@ import { MS_PER_SECOND } from '@/utils/time';
 
 import type { Formatter } from './formatter';
 import { formatEventTitle } from './labels';
-
-/** More arcs than this show beads. One arc across north counts twice. */
-const MAX_UNBROKEN_ARC_COUNT = 2;
 
 /** The line under the sky drawing: the event, else the beads, else the Sun's position. */
 export function formatSkyCaption(
@@ -20,7 +18,7 @@ export function formatSkyCaption(
 ): string {
   if (event) return formatEventTitle(format, event, circumstances);
   if (!scene) return '';
-  if ((scene.sunlightArcs?.length ?? 0) > MAX_UNBROKEN_ARC_COUNT) return format.t('sky.beads');
+  if (scene.sunlightArcs?.some(isBead)) return format.t('sky.beads');
   const altitude = format.formatAltitude(Math.max(0, scene.sky.apparentAltitudeDeg));
   return `${altitude} · ${format.formatCompassPoint(scene.sky.azimuthDeg)}`;
 }

@@ -58,7 +58,8 @@ function rotateArc(arc: SunlightArc, { parallacticAngleRad }: SkyState): Sunligh
   };
 }
 
-function computeMoonDisc(sky: SkyState, isTotalityListed: boolean): SkyScene['moon'] {
+/** The Moon as it is drawn. Unless `isTotalityListed`, it leaves a thin crescent. */
+export function computeMoonDisc(sky: SkyState, isTotalityListed: boolean): SkyScene['moon'] {
   const trueSeparation = Math.hypot(sky.moonOffsetRight, sky.moonOffsetUp);
   const separation = isTotalityListed
     ? trueSeparation
