@@ -58,7 +58,9 @@ test('Cádiz is officially total for 2 min 54 s from 10:45:26', async () => {
   await renderApp();
   await openFromSearch('cadiz', /^Cádiz/);
 
-  for (const text of ['Total', 'Official municipal verdict', '2 min 54 s', '10:45:26']) {
+  for (const text of ['Total', 'Official municipal verdict', '2 min 54 s']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+  // C2 in the table of times, and the last sunlight in the second-by-second card.
+  expect(screen.getAllByText('10:45:26')).toHaveLength(2);
 });

@@ -6,8 +6,8 @@ import { getEclipse } from '@/db/eclipses';
 
 import { CentralPhaseTimeline } from './CentralPhaseTimeline';
 
-function renderTimeline(text, eclipseId) {
-  const location = { ...findLocation(text), municipalityCode: null };
+function renderTimeline(text, eclipseId, accuracyM = null) {
+  const location = { ...findLocation(text), municipalityCode: null, accuracyM };
   return renderWithStores(
     <CentralPhaseTimeline eclipse={getEclipse(eclipseId)} location={location} />,
   );
@@ -31,6 +31,13 @@ test('a totality without an unfiltered interval says to keep filters on', async 
   await renderTimeline('43.69, -3.7', '2026-08-12');
 
   expect(screen.getByText(/filters on throughout/)).toBeOnTheScreen();
+  expect(screen.queryByText('Glasses off')).toBeNull();
+});
+
+test('an approximate position gets no time without filters', async () => {
+  await renderTimeline('36.52, -6.28', '2027-08-02', 3000);
+
+  expect(screen.getByText(/depends on your exact position/)).toBeOnTheScreen();
   expect(screen.queryByText('Glasses off')).toBeNull();
 });
 

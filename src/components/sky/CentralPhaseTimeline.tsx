@@ -10,6 +10,7 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatLimbShortfall, formatStepDetails } from '@/services/i18n/skyText';
+import { isApproximateLocation } from '@/services/places/locationAccuracy';
 import { type ColorToken, darkTheme } from '@/services/theme/colors';
 import { type CentralPhaseStep, listCentralPhaseSteps } from '@/services/verdict/centralPhaseSteps';
 import { getCircumstances } from '@/services/verdict/circumstances';
@@ -61,6 +62,7 @@ export function CentralPhaseTimeline(props: CentralPhaseTimelineProps): ReactEle
   const steps = listCentralPhaseSteps(eclipse, location);
   const shortfallText = formatLimbShortfall(format, phase);
   const hasUnfilteredInterval = steps.some(({ name }) => name === 'unfilteredStart');
+  const isPositionLimiting = phase.type === 'total' && isApproximateLocation(location);
   const previews = steps.flatMap((step) => {
     if (!('offsetS' in step)) return [];
     const offsetMs =
@@ -94,7 +96,10 @@ export function CentralPhaseTimeline(props: CentralPhaseTimelineProps): ReactEle
           />
         ))}
         {!hasUnfilteredInterval && (
-          <RuleRow icon="glasses-outline" text={t(`sky.filtersThroughout.${phase.type}`)} />
+          <RuleRow
+            icon="glasses-outline"
+            text={t(`sky.noUnfilteredInterval.${isPositionLimiting ? 'approximate' : phase.type}`)}
+          />
         )}
       </ListCard>
       {hasUnfilteredInterval && (

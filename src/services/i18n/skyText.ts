@@ -1,5 +1,5 @@
-import { FILTER_WARNING_LEAD_MS } from '@/services/alerts/alertTimes';
 import { isBead } from '@/services/eclipse/bailysBeads';
+import { END_WARNING_LEAD_MS } from '@/services/safety/viewingGrant';
 import type { CentralPhaseStep, LimbContact } from '@/services/verdict/centralPhaseSteps';
 import type { LimbCorrectedPhase } from '@/services/verdict/limbCorrectedPhase';
 import type { SkyScene } from '@/services/verdict/skyScene';
@@ -38,7 +38,7 @@ export function formatStepDetails(format: Formatter, step: CentralPhaseStep): st
       });
     case 'unfilteredEnd':
       return format.t('sky.steps.unfilteredEnd.details', {
-        duration: format.formatDuration(FILTER_WARNING_LEAD_MS / MS_PER_SECOND),
+        duration: format.formatDuration(END_WARNING_LEAD_MS / MS_PER_SECOND),
       });
     default:
       return formatOffset(format, step);

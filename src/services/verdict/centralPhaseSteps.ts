@@ -1,5 +1,6 @@
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
+import { isApproximateLocation } from '@/services/places/locationAccuracy';
 import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { isWithinInterval, MS_PER_SECOND } from '@/utils/time';
 
@@ -23,7 +24,10 @@ function computeOffsetS(timeMs: number, contactMs: number): number {
   return Math.round(timeMs / MS_PER_SECOND) - Math.round(contactMs / MS_PER_SECOND);
 }
 
-/** In time order, without the steps below the horizon. Empty where the real phase is absent. */
+/**
+ * In time order, without the steps below the horizon. Empty where the real phase is absent. An
+ * approximate position gets no unfiltered steps.
+ */
 export function listCentralPhaseSteps(
   eclipse: Eclipse,
   location: ObserverLocation,
@@ -32,7 +36,9 @@ export function listCentralPhaseSteps(
   if (!phase?.interval) return [];
   const { type, interval, smoothInterval } = phase;
   const sunUpInterval = getSunUpInterval(getCircumstances(eclipse, location));
-  const unfilteredInterval = getUnfilteredInterval(eclipse, location);
+  const unfilteredInterval = isApproximateLocation(location)
+    ? null
+    : getUnfilteredInterval(eclipse, location);
   const steps: CentralPhaseStep[] = [];
 
   if (isWithinInterval(interval.startMs, sunUpInterval)) {

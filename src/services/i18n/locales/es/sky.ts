@@ -55,7 +55,9 @@ export const sky: typeof english = {
   },
   filterRule:
     'Para este punto exacto. En cualquier otro momento, y siempre que veas luz del Sol, usa filtros certificados ISO\u00A012312-2.',
-  filtersThroughout: {
+  noUnfilteredInterval: {
+    approximate:
+      'Usa filtros certificados ISO\u00A012312-2 siempre que veas luz del Sol. El tiempo sin ellos depende de tu posición exacta.',
     total:
       'Aquí la totalidad es demasiado corta o incierta para quitarse las gafas. Usa filtros certificados ISO\u00A012312-2 todo el tiempo.',
     annular:
