@@ -6,7 +6,11 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useAddToCalendar, useCopyCoordinates } from '@/hooks/useSharing';
+import { getEclipseStatus } from '@/services/verdict/eclipseSchedule';
+import { MS_PER_MINUTE } from '@/utils/time';
 
 interface PlaceActionsProps {
   eclipse: Eclipse;
@@ -19,11 +23,28 @@ export function PlaceActions({
   location,
   onOpenDetails,
 }: PlaceActionsProps): ReactElement {
-  const { t } = useFormatter();
+  const format = useFormatter();
+  const { t } = format;
+  const addToCalendar = useAddToCalendar(eclipse, location);
+  const copyCoordinates = useCopyCoordinates(location);
+  const isPast = getEclipseStatus(eclipse, useCurrentTimeMs(MS_PER_MINUTE)) === 'past';
   return (
     <>
       <RehearsalRow eclipse={eclipse} location={location} />
       <ListCard>
+        {!isPast && (
+          <ListRow
+            title={t('sharing.addToCalendar')}
+            leading={<Icon name="calendar-outline" color="textSecondary" />}
+            onPress={addToCalendar}
+          />
+        )}
+        <ListRow
+          title={t('sharing.copyCoordinates')}
+          subtitle={format.formatCoordinates(location)}
+          leading={<Icon name="copy-outline" color="textSecondary" />}
+          onPress={copyCoordinates}
+        />
         <ListRow
           title={t('detail.details.title')}
           subtitle={t('detail.details.subtitle')}

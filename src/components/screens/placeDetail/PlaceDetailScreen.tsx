@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/components/navigation/screenProps';
 import { SavePlaceButton } from '@/components/places/SavePlaceButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { Eclipse } from '@/db/eclipses';
@@ -9,6 +10,7 @@ import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useKeepScreenAwake } from '@/hooks/useKeepScreenAwake';
 import { useLocationTitle } from '@/hooks/useLocationTitle';
+import { useOpenDirections, useShareLocation } from '@/hooks/useSharing';
 import { formatLocationSubtitle } from '@/services/i18n/labels';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import { getEclipseStatus, selectEclipse } from '@/services/verdict/eclipseSchedule';
@@ -28,6 +30,8 @@ export function PlaceDetailScreen({ navigation, route }: ScreenProps<'PlaceDetai
   const { visible } = getCircumstances(eclipse, location);
   useKeepScreenAwake(getEclipseStatus(eclipse, nowMs) === 'active');
 
+  const shareLocation = useShareLocation(eclipse, location);
+  const openDirections = useOpenDirections(location);
   const params = { location, eclipseId: eclipse.id };
   const changeEclipse = ({ id }: Eclipse): void => navigation.setParams({ eclipseId: id });
   const openMap = (): void => navigation.push('Map', params);
@@ -37,6 +41,7 @@ export function PlaceDetailScreen({ navigation, route }: ScreenProps<'PlaceDetai
       isScrollable={false}
       header={
         <ScreenHeader title={title} subtitle={formatLocationSubtitle(format, location)}>
+          <IconButton icon="share-outline" label={t('sharing.share')} onPress={shareLocation} />
           <SavePlaceButton location={location} />
         </ScreenHeader>
       }
@@ -54,6 +59,7 @@ export function PlaceDetailScreen({ navigation, route }: ScreenProps<'PlaceDetai
               onPress: () => navigation.push('Forecast', params),
             },
             { icon: 'map-outline', label: t('detail.action.map'), onPress: openMap },
+            { icon: 'navigate-outline', label: t('sharing.directions'), onPress: openDirections },
           ]}
         />
       }
