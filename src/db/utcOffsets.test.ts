@@ -1,7 +1,7 @@
 import timeZoneGrid from '../../data/generated/timeZones.json';
 
 import { loadGazetteer } from './gazetteer';
-import { getUtcOffsetMinutes } from './utcOffsets';
+import { getUtcOffsetMinutes, hasUtcOffsets } from './utcOffsets';
 
 const AUGUST_2027_MS = Date.UTC(2027, 7, 2);
 
@@ -41,4 +41,12 @@ test('every zone of the gazetteer, of the zone grid and of the sea has an offset
   for (const timeZone of timeZones) {
     expect(Math.abs(getUtcOffsetMinutes(timeZone, AUGUST_2027_MS))).toBeLessThanOrEqual(14 * 60);
   }
+});
+
+test.each([
+  ['Europe/Madrid', true],
+  ['Europe/Atlantis', false],
+  ['constructor', false],
+])('hasUtcOffsets(%s) is %s', (timeZone, expectedResult) => {
+  expect(hasUtcOffsets(timeZone)).toBe(expectedResult);
 });

@@ -26,3 +26,7 @@ export function getUtcOffsetMinutes(timeZone: string, timeMs: number): number {
   const elapsedTransitions = schedule.transitionsMs.filter((startMs) => startMs <= timeMs);
   return schedule.offsetsMinutes[elapsedTransitions.length];
 }
+
+export function hasUtcOffsets(timeZone: string): boolean {
+  return Object.hasOwn(loadData().scheduleIndexByTimeZone, timeZone);
+}

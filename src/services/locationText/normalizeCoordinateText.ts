@@ -1,12 +1,17 @@
 const LATITUDE_LABEL = String.raw`\b(?:LAT(?:ITUDE?)?|Y(?= ?[:=]))[."':= ]*(?=[\dNS+-])`;
 const LONGITUDE_LABEL = String.raw`\b(?:LNG|LON(?:G|GITUDE?)?|X(?= ?[:=]))[."':= ]*(?=[\dEWO+-])`;
 const ANGLE = String.raw`([NSEWO+ -]*\d(?:[\d.,:°'" ]*\d)?[°'"]*(?: ?[NSEWO]\b)?)`;
+const AXIS_SEPARATOR = '(?:[,;&/|" -]*| (?:AND|Y|ET) )';
 const LATITUDE_FIRST_PATTERN = new RegExp(
-  `${LATITUDE_LABEL}${ANGLE}[,;&/|" -]*${LONGITUDE_LABEL}${ANGLE}`,
+  `${LATITUDE_LABEL}${ANGLE}${AXIS_SEPARATOR}${LONGITUDE_LABEL}${ANGLE}`,
 );
 const LONGITUDE_FIRST_PATTERN = new RegExp(
-  `${LONGITUDE_LABEL}${ANGLE}[,;&/|" -]*${LATITUDE_LABEL}${ANGLE}`,
+  `${LONGITUDE_LABEL}${ANGLE}${AXIS_SEPARATOR}${LATITUDE_LABEL}${ANGLE}`,
 );
+
+/** One heading for both numbers: "Lon/Lat: -5.6, 36.01". */
+const REVERSED_HEADING_PATTERN =
+  /\b(?:LNG|LON(?:G|GITUDE?)?)[ ,./]+LAT(?:ITUDE?)?[ :=]+(-?[\d.,]*\d)(?:[,;]? |,(?=-)|(?<=\.\d+),)(-?[\d.,]*\d)/;
 
 /** Well-known text and GeoJSON put the longitude first. */
 const GEOMETRY_PATTERN = /(?:\bPOINT(?: ?Z)? ?\(|"COORDINATES" ?: ?\[) ?(-?[\d.]+)[, ]+(-?[\d.]+)/;
@@ -23,6 +28,12 @@ const HEMISPHERE_WORD_PATTERN = new RegExp(
 /** "36'0143". After whole degrees, as in "36°00'51", the apostrophe is the minute sign. */
 const DECIMAL_APOSTROPHE_PATTERN =
   /(?<![\d.']|(?:^|[^\d'])\d{1,3}(?: ?° ?|[ :]))(\d{1,3})'(\d+)(?![\d.]* ?["'])/g;
+
+/** The same mark in minutes or seconds: 0'858' and 51'5". */
+const INNER_APOSTROPHE_PATTERN = /(?<=\d)'(?=\d{3,}')|(?<=' ?\d\d?)'(?=\d+ ?")/g;
+
+/** After two precise angles and nothing else, a third number is an altitude. */
+const TRIPLE_PATTERN = /^(-?\d+\.\d{3,}[, ]+-?\d+\.\d{3,})[, ]+-?\d+\.\d+$/;
 
 /** An altitude, an accuracy or a zoom level. */
 const MEASUREMENT_PATTERN =
@@ -59,7 +70,11 @@ function normalizeNotation(text: string): string {
     .replace(/(^|[^\d.,'])(\d{2,3})(\d\d)(\d\d[NSEWO])/g, '$1$2 $3 $4') // 363000N
     .replace(/(^|[ +-])\.(?=\d)/g, (_, prefix) => `${prefix}0.`) // -.3
     .replace(DECIMAL_APOSTROPHE_PATTERN, '$1.$2')
+    .replace(INNER_APOSTROPHE_PATTERN, '.')
     .replace(MEASUREMENT_PATTERN, '')
+    .replace(TRIPLE_PATTERN, '$1')
+    .replace(/(?<=\d[.,]\d+)(?: ?[|~] ?| (?:AND|Y|ET) )(?=-?\d+[.,]\d)/, '; ')
+    .replace(REVERSED_HEADING_PATTERN, '$2; $1')
     .replace(LATITUDE_FIRST_PATTERN, '$1; $2')
     .replace(LONGITUDE_FIRST_PATTERN, '$2; $1');
 }

@@ -66,6 +66,14 @@ test.each([
   'Latitud: 36,5 Longitud: -6,25',
   'Latitude 36.5° N\nLongitude 6.25° W',
   'X: -6.25 Y: 36.5',
+  'Lon/Lat: -6.25, 36.5',
+  'Longitud, latitud: -6,25 36,5',
+  'Longitude -6.25 and Latitude 36.5',
+  'Latitud 36,5 y longitud -6,25',
+  '36.5 y -6.25',
+  '36.5|-6.25',
+  `36º30'00'0"N 6º15'00'0"O`,
+  "36º 30'000' N 6º 15'000' O",
   'POINT(-6.25 36.5)',
   '{"type":"Point","coordinates":[-6.25,36.5]}',
 ])('the notation %s is 36.5° north and 6.25° west', (text) => {
@@ -77,6 +85,7 @@ test.each([
   '36.5,-6.25,12m',
   '36.5,-6.25,12',
   '36.5 -6.25 12.5',
+  '36.5000,-6.2500,-12.345',
   '36,5 -6,25 1.200 msnm',
   '36.5, -6.25 (±8 m)',
   '36.5, -6.25, -3 m',
@@ -96,6 +105,8 @@ test.each([
   '36.5, -6.25 (Tarifa)',
   '36.5, -6.25 Playa Sur',
   'Playa Sur 36.5, -6.25',
+  '36.5, -6.25 este domingo',
+  '02.08.2027 Tarifa 36.5, -6.25',
   'Camping 2 36.5, -6.25',
   'Mirador N-340 km 78: 36.5, -6.25',
   "Ana's 36.5, -6.25",
@@ -125,6 +136,7 @@ test('coordinates beside a label are checked for range', () => {
 
 test.each([
   'Tarifa 36.0143, 5.6044 oeste',
+  '36.0143, 5.6044 oeste de Tarifa',
   'Tarifa S 36.0143, 5.6044',
   '3 6.0143, -5.6044',
   'at 10.30, 36.0143, -5.6044',
@@ -134,6 +146,7 @@ test.each([
 
 test.each([
   ['36.5297, -6.29z9', '-6.29z9'],
+  ['36.5297, -6x', '-6x'],
   ['36.5297,6.29z9', '6.29z9'],
   ['36.5297, -6.29O9', '-6.29o9'],
   ['3x6.5297, -6.2929', '3x6.5297'],

@@ -24,10 +24,13 @@ const PAIR_MARK = '\uE000';
 
 /** What a label cannot contain, because it may be part of the position. */
 const CONFLICTING_REMAINDER_PATTERNS = [
-  /\d[.,]\d{3}|-\d+[.,]\d|\d ?° ?\d/, // A third angle.
-  new RegExp(`(?:^| )[NSEWO] ?${PAIR_MARK}|${PAIR_MARK} ?[NSEWO](?:$|[ ,.;])`), // A hemisphere.
+  /(?<![\d.])\d{1,3}[.,]\d{3}|-\d+[.,]\d|\d ?° ?\d/, // A third angle.
+  new RegExp(`(?:^| )[NSEWO] ?${PAIR_MARK}|${PAIR_MARK} ?[NSEWO]$`), // A hemisphere.
   new RegExp(String.raw`^[\d .,-]+${PAIR_MARK}`), // Detached leading digits or sign.
 ];
+
+/** It may be the sign of an unsigned longitude. After a minus sign it starts a label: "o cerca". */
+const FOLLOWING_HEMISPHERE_PATTERN = new RegExp(`${PAIR_MARK} ?[NSEWO][ ,.;]`);
 
 const COORDINATE_CHARACTERS_PATTERN = /^(?=.*\d)[\d .,;:/°'"+NSEWO-]+$/;
 const TOKEN_SEPARATOR_PATTERN = /[ ;/]+|,(?!\d)|(?<=\.[^ ,]*),/;
@@ -45,9 +48,11 @@ function parseEmbeddedPairs(text: string): PointResult | null {
   const pairTexts = text.match(EMBEDDED_PAIR_PATTERN);
   if (!pairTexts) return null;
   const remainder = text.replace(EMBEDDED_PAIR_PATTERN, PAIR_MARK);
-  if (CONFLICTING_REMAINDER_PATTERNS.some((pattern) => pattern.test(remainder))) {
-    return createError('ambiguousCoordinates', text);
-  }
+  const isSigned = pairTexts.every((pairText) => pairText.includes('-'));
+  const hasConflict =
+    CONFLICTING_REMAINDER_PATTERNS.some((pattern) => pattern.test(remainder)) ||
+    (!isSigned && FOLLOWING_HEMISPHERE_PATTERN.test(remainder));
+  if (hasConflict) return createError('ambiguousCoordinates', text);
 
   const candidates: ParsedPoint[] = [];
   for (const pairText of pairTexts.sort(
@@ -64,7 +69,7 @@ function parseEmbeddedPairs(text: string): PointResult | null {
 function findMalformedNumber(text: string): string | undefined {
   const tokens = text.split(TOKEN_SEPARATOR_PATTERN).filter((token) => /\d/.test(token));
   const isMarkedAngle = (token: string): boolean => /\d°|\d\D?[.,]\D?\d/.test(token);
-  if (tokens.length !== 2 || !tokens.every((token) => countDigits(token) > 1)) return undefined;
+  if (tokens.length !== 2 || !tokens.every((token) => /^-|\d.*\d/.test(token))) return undefined;
   if (!tokens.some((token) => isMarkedAngle(token) && WELL_FORMED_TOKEN_PATTERN.test(token))) {
     return undefined;
   }

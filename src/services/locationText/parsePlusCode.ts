@@ -7,7 +7,7 @@ const DIGIT = '[23456789CFGHJMPQRVWX]';
 
 /** A full code has eight digits before the plus sign, and a short code four or six. */
 const PLUS_CODE_PATTERN = new RegExp(
-  String.raw`(?<![\w.+])((?:${DIGIT}{2}){2,4})\+(${DIGIT}{2,7})(?![\w+]|\.\d)`,
+  String.raw`(?<![\w.+])((?:${DIGIT}{2}){2,4})\+(${DIGIT}{2,7}|(?<=\w{8}\+))(?![\w+]|\.\d)`,
   'i',
 );
 const FULL_PREFIX_LENGTH = 8;

@@ -50,6 +50,10 @@ describe('plus codes', () => {
     expect(parsePosition(text, findLocality)).toEqual({ kind: 'invalid', reason, value });
   });
 
+  test('a code of eight digits is the centre of its 275 m cell', () => {
+    expect(computeErrorM('8C8P297W+', { latitude: 36.01375, longitude: -5.60375 })).toBeLessThan(1);
+  });
+
   test('a short code round-trips from a locality up to 0.4° away', () => {
     const offsetDeg = fc.integer({ min: -40, max: 40 }).map((units) => units / 100);
     fc.assert(
@@ -85,6 +89,7 @@ describe('UTM', () => {
   test.each([
     ['265289 3988672', 'utmWithoutZone'],
     ['Huso 30 X: 265289 Y: 3988672', 'utmWithoutZone'],
+    ['ED50 30S 265289 3988672', 'unsupportedFormat'],
     ['61S 265289 3988672', 'invalidUtm'],
     ['30U 265289 3988672', 'invalidUtm'],
     ['30S 065289 3988672', 'invalidUtm'],

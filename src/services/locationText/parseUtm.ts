@@ -11,7 +11,10 @@ const EASTING = String.raw`(?:[XE] ?[:=]? ?)?0?(\d{3}[.,]?\d{3})${SUFFIX}`;
 const NORTHING = String.raw`(?:[YN] ?[:=]? ?)?(\d[.,]\d{3}[.,]\d{3}|\d{6,7})${SUFFIX}`;
 const GRID_PATTERN = new RegExp(String.raw`(?<![\d.-])${EASTING}[ ,;/]+${NORTHING}(?![\d.]*\d)`);
 const ZONE_PATTERN =
-  /(?<![\d.]|ED|WGS ?|ETRS ?)(\d{1,2}) ?([C-HJ-NP-X])(?:ORTH|ORTE|OUTH|UR)?\b(?! ?[:=] *$)/;
+  /(?<![\d.]|WGS ?|ETRS ?)(\d{1,2}) ?([C-HJ-NP-X])(?:ORTH|ORTE|OUTH|UR)?\b(?! ?[:=] *$)/;
+
+/** Spain's former datum, 200 m from WGS 84. */
+const OTHER_DATUM_PATTERN = /\bED[ -]?50\b/;
 
 /** Latitude bands of 8° from 80° S. X extends to 84° N. */
 const BAND_LETTERS = 'CDEFGHJKLMNPQRSTUVWX';
@@ -42,6 +45,7 @@ export function parseUtm(text: string): PointResult | null {
   const upperCaseText = text.toUpperCase().replace(/\s+/g, ' ');
   const grid = GRID_PATTERN.exec(upperCaseText);
   if (!grid) return null;
+  if (OTHER_DATUM_PATTERN.test(upperCaseText)) return createError('unsupportedFormat', text);
   const zone = ZONE_PATTERN.exec(upperCaseText.replace(grid[0], ' '));
   if (!zone) return createError('utmWithoutZone', text);
 

@@ -62,7 +62,6 @@ export function AltitudeCard({ summary, target, compass }: AltitudeCardProps): R
           <AppText
             variant={message === null ? 'caption' : 'captionStrong'}
             color={isWarning ? 'verdictAnnular' : message === null ? 'textSecondary' : 'accent'}
-            style={styles.remark}
           >
             {title}
           </AppText>
@@ -91,8 +90,13 @@ export function AltitudeCard({ summary, target, compass }: AltitudeCardProps): R
 
 const styles = StyleSheet.create({
   card: { gap: 6, paddingTop: 12 },
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-  remark: { flexGrow: 1, flexBasis: 110, textAlign: 'right' },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, rowGap: 4, marginTop: 4 },
   legendItem: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 8 },
   legendText: { flexShrink: 1, fontVariant: ['tabular-nums'] },

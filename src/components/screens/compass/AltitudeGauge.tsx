@@ -57,11 +57,7 @@ export function AltitudeGauge({
   return (
     <View aria-hidden>
       <View style={styles.bar} onLayout={handleTrackLayout}>
-        <View style={[styles.track, { backgroundColor: colors.border }]}>
-          <View
-            style={[styles.fill, { width: getWidth(altitudeDeg), backgroundColor: colors.sun }]}
-          />
-        </View>
+        <View style={[styles.track, { backgroundColor: colors.border }]} />
         {skylineAltitudeDeg !== null && (
           <View
             style={[
@@ -70,6 +66,9 @@ export function AltitudeGauge({
             ]}
           />
         )}
+        <View
+          style={[styles.fill, { width: getWidth(altitudeDeg), backgroundColor: colors.sun }]}
+        />
         {tiltDeg && (
           <TiltMarker tiltDeg={tiltDeg} rangeDeg={rangeDeg} trackWidth={trackSize?.width ?? 0} />
         )}
@@ -96,8 +95,12 @@ export function AltitudeGauge({
 const styles = StyleSheet.create({
   bar: { height: MARKER_HEIGHT, justifyContent: 'center' },
   track: { height: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
-  fill: { height: TRACK_HEIGHT, minWidth: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
-  // Translucent, so that a Sun below the skyline shows through.
+  fill: {
+    position: 'absolute',
+    height: TRACK_HEIGHT,
+    minWidth: TRACK_HEIGHT,
+    borderRadius: TRACK_HEIGHT / 2,
+  },
   terrain: {
     position: 'absolute',
     height: TERRAIN_HEIGHT,

@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/shallow';
 import { AppText } from '@/components/ui/AppText';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { LiveCompass } from '@/hooks/useLiveCompass';
+import type { ColorToken } from '@/services/theme/colors';
 import type { VisibleEvent } from '@/services/verdict/types';
 
 /** The second line does not wrap, so that the dial does not jump as it changes. */
@@ -14,15 +15,21 @@ const MAX_SUBTITLE_FONT_SCALE = 1.15;
 interface HeadlineProps {
   title: string;
   subtitle: string;
-  isHighlighted?: boolean;
+  titleColor?: ColorToken;
+  subtitleColor?: ColorToken;
 }
 
-function Headline({ title, subtitle, isHighlighted }: HeadlineProps): ReactElement {
+function Headline({
+  title,
+  subtitle,
+  titleColor = 'textPrimary',
+  subtitleColor = 'textSecondary',
+}: HeadlineProps): ReactElement {
   return (
     <View style={styles.headline}>
       <AppText
         variant="headline"
-        color={isHighlighted ? 'accent' : 'textPrimary'}
+        color={titleColor}
         role="heading"
         isCentered
         numberOfLines={1}
@@ -31,7 +38,7 @@ function Headline({ title, subtitle, isHighlighted }: HeadlineProps): ReactEleme
         {title}
       </AppText>
       <AppText
-        color="textSecondary"
+        color={subtitleColor}
         isCentered
         maxFontSizeMultiplier={MAX_SUBTITLE_FONT_SCALE}
         style={styles.subtitle}
@@ -56,6 +63,7 @@ export function BearingHeadline({ target, status }: BearingHeadlineProps): React
       <Headline
         title={format.t('compass.sunBearing', { azimuth: format.formatSunAzimuth(target) })}
         subtitle={format.t(`compass.status.${status}.title`)}
+        subtitleColor={status === 'waiting' ? 'textSecondary' : 'accent'}
       />
     </View>
   );
@@ -85,7 +93,7 @@ export function GuidanceHeadline({ compass, target }: GuidanceHeadlineProps): Re
         heading: format.formatAzimuth(headingDeg),
         azimuth: format.formatSunAzimuth(target),
       })}
-      isHighlighted={isAligned}
+      titleColor={isAligned ? 'accent' : 'textPrimary'}
     />
   );
 }

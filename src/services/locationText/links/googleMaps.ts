@@ -35,12 +35,12 @@ function getNameSegments(segments: string[], action: string): string[] {
   if (!segments.includes(action)) return [];
   const rest = segments.slice(segments.indexOf(action) + 1);
   const optionIndex = rest.findIndex((segment) => OPTION_SEGMENT_PATTERN.test(segment));
-  if (optionIndex >= 0) return rest.slice(0, optionIndex);
-  return rest.at(-1) === '' ? rest.slice(0, -1) : rest;
+  return optionIndex < 0 ? rest : rest.slice(0, optionIndex);
 }
 
 function findDestination(url: URL, segments: string[], data: string): string | undefined {
-  const lastStop = getNameSegments(segments, 'dir').at(-1);
+  // The first stop is the origin, and a stop is empty while the user has yet to choose it.
+  const lastStop = getNameSegments(segments, 'dir').slice(1).filter(Boolean).at(-1);
   if (!lastStop) return getParameter(url, 'destination', 'daddr')?.split(' to:').at(-1);
   const isPosition = /^'?-?[\d.]+, ?-?[\d.]+'?$/.test(lastStop);
   return isPosition ? lastStop.replaceAll("'", '') : (findLastWaypoint(data) ?? lastStop);

@@ -29,7 +29,7 @@ const BING_POINT_PATTERN = new RegExp(String.raw`^(?:pos\.|point\.)?${DEGREES}[_
 
 /** RFC 5870. Android adds `q`, and writes "0,0" where only `q` is known. */
 function readGeoUri(url: URL): LinkContent {
-  const position = decodeComponent(url.pathname).split(';')[0];
+  const position = decodeComponent(url.host || url.pathname).split(';')[0];
   const query = getParameter(url, 'q');
   if (query === undefined) return { pin: position };
   return { query, viewport: /^0(?:\.0+)?,0(?:\.0+)?$/.test(position) ? undefined : position };
@@ -116,9 +116,13 @@ function readJubierLink(url: URL): LinkContent {
 function readTimeAndDateLink(url: URL): LinkContent {
   const town = /^\/(?:eclipse\/in|sun|moon|worldclock)\/([a-z-]+)\/([a-z-]+)/.exec(url.pathname);
   return {
-    pin: getAtSignPosition(url),
+    pin: getAtSignPosition(url) ?? getParameter(url, 'n')?.match(/^@(.+,.+)/)?.[1],
     query: town ? `${town[2]}, ${town[1]}`.replaceAll('-', ' ') : undefined,
   };
+}
+
+function readSunCalcLink(url: URL): LinkContent {
+  return { pin: matchAxes(url.hash.slice('#/'.length), COMMA_PAIR_PATTERN) };
 }
 
 /** Yandex puts the longitude first, except in a route. */
@@ -157,7 +161,7 @@ function readGeoHackLink(url: URL): LinkContent {
   };
 }
 
-/** Only conventions that fix the order of the axes. With a zoom level, they describe a viewport. */
+/** The conventions that most sites copy. With a zoom level, named axes describe a viewport. */
 function readUnknownLink(url: URL): LinkContent {
   const position = getAxisParameters(url);
   const query = getParameter(url, 'q', 'query', 'coordinate', 'destination', 'daddr');
@@ -167,7 +171,11 @@ function readUnknownLink(url: URL): LinkContent {
       joinAxes(getParameter(url, 'mlat'), getParameter(url, 'mlon')) ??
       matchAxes(query, COMMA_PAIR_PATTERN) ??
       (hasZoom ? undefined : position),
-    viewport: position ?? getAtSignPosition(url) ?? getFragmentViewport(url),
+    viewport:
+      position ??
+      matchAxes(getParameter(url, 'll'), COMMA_PAIR_PATTERN) ??
+      getAtSignPosition(url) ??
+      getFragmentViewport(url),
   };
 }
 
@@ -184,6 +192,7 @@ const READERS: [RegExp, LinkReader][] = [
   [/^xjubier\.free\.fr$/, readJubierLink],
   [/(?:^|\.)timeanddate\.[a-z]+$/, readTimeAndDateLink],
   [/(?:^|\.)yandex(?:\.[a-z]{2,3}){1,2}$/, readYandexMapsLink],
+  [/(?:^|\.)suncalc\.(?:org|net)$/, readSunCalcLink],
   [/(?:^|\.)here\.com$/, readHereLink],
   [/^plus\.codes$/, readPlusCodeLink],
   [/^geohack\.toolforge\.org$/, readGeoHackLink],

@@ -28,8 +28,8 @@ export const compass = {
     },
   },
   dial: 'Compass dial. The arrow points to {{azimuth}}.',
-  fists_one: 'about {{count}} fist at\u00A0arm’s\u00A0length',
-  fists_other: 'about {{count}} fists at\u00A0arm’s\u00A0length',
+  fists_one: 'about {{count}} fist\nat arm’s length',
+  fists_other: 'about {{count}} fists\nat arm’s length',
   horizon: 'Horizon',
   overhead: 'Overhead',
   skyline: 'Skyline {{altitude}}',
@@ -60,7 +60,7 @@ export const compass = {
     },
     timedOut: {
       title: 'The compass is not responding',
-      message: 'Use these numbers with a map or a hand compass. The dial returns if it responds.',
+      message: 'Use these numbers with a map or a hand compass.',
     },
     noSensor: {
       title: 'This phone has no compass',

@@ -39,7 +39,7 @@ export const locationText = {
   },
   unsupportedFormat: {
     title: 'Format not supported',
-    message: 'MGRS and what3words cannot be read. Paste the spot’s latitude and longitude.',
+    message: 'MGRS, ED50 and what3words cannot be read. Paste the spot’s latitude and longitude.',
   },
   invalidPlusCode: {
     title: 'Check the plus code',

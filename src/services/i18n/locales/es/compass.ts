@@ -61,7 +61,7 @@ export const compass: typeof english = {
     },
     timedOut: {
       title: 'La brújula no responde',
-      message: 'Usa estos datos con un mapa o una brújula de mano. Si responde, la verás aquí.',
+      message: 'Usa estos datos con un mapa o una brújula de mano.',
     },
     noSensor: {
       title: 'Este móvil no tiene brújula',

@@ -41,7 +41,7 @@ export const locationText: typeof english = {
   },
   unsupportedFormat: {
     title: 'Formato no admitido',
-    message: 'No se pueden leer MGRS ni what3words. Pega la latitud y la longitud del punto.',
+    message: 'No se pueden leer MGRS, ED50 ni what3words. Pega la latitud y la longitud del punto.',
   },
   invalidPlusCode: {
     title: 'Revisa el plus code',
