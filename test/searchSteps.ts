@@ -2,11 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton } from './renderApp';
 
+export async function typeQuery(text: string) {
+  fireEvent.changeText(screen.getByPlaceholderText('Place, link or coordinates'), text);
+  await advanceTime();
+}
+
 /** Opens Search from Home and types `text`. */
 export async function searchFromHome(text: string) {
   await pressButton('Search a town');
-  fireEvent.changeText(screen.getByPlaceholderText('Town or coordinates'), text);
-  await advanceTime();
+  await typeQuery(text);
 }
 
 /** Searches from Home and opens the first row whose text matches `rowName`. */

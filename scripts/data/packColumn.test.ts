@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { getColumnLength, readColumn, readList } from '@/utils/packedColumn';
+import { getColumnLength, readColumn, readDictionaryColumn, readList } from '@/utils/packedColumn';
 
-import { packColumn, packLists } from './packColumn';
+import { packColumn, packDictionaryColumn, packLists } from './packColumn';
 
 test('a column returns the integers that were packed', () => {
   fc.assert(
@@ -31,4 +31,10 @@ test('packed lists keep their boundaries, also around empty lists', () => {
       expect(lists.map((_, index) => readList(packedLists, index))).toEqual(lists);
     }),
   );
+});
+
+test('a dictionary column returns the integers that were packed', () => {
+  const column = packDictionaryColumn([29067, 0, 29067, 11035]);
+  const values = [0, 1, 2, 3].map((index) => readDictionaryColumn(column, index));
+  expect(values).toEqual([29067, 0, 29067, 11035]);
 });

@@ -1,4 +1,4 @@
-import { type PackedColumn, type PackedLists, RADIX, ZERO_CHAR_CODE } from '@/utils/packedColumn';
+import { type DictionaryColumn, type PackedColumn, type PackedLists, RADIX, ZERO_CHAR_CODE } from '@/utils/packedColumn';
 
 export function packColumn(values: number[]): PackedColumn {
   const invalidValue = values.find((value) => !Number.isSafeInteger(value));
@@ -27,3 +27,12 @@ export function packLists(lists: number[][]): PackedLists {
   return { starts: packColumn(starts), values: packColumn(lists.flat()) };
 }
 
+
+export function packDictionaryColumn(values: number[]): DictionaryColumn {
+  const distinctValues = [...new Set(values)];
+  const indexByValue = new Map(distinctValues.map((value, index) => [value, index]));
+  return {
+    values: packColumn(distinctValues),
+    indices: packColumn(values.map((value) => indexByValue.get(value) ?? 0)),
+  };
+}

@@ -1,10 +1,8 @@
 import { getCountryName } from './countries';
 
 test('a country has a name in each language', () => {
-  expect([getCountryName('MA', 'en'), getCountryName('MA', 'es')]).toEqual([
-    'Morocco',
-    'Marruecos',
-  ]);
+  const names = (['en', 'es', 'fr'] as const).map((language) => getCountryName('MA', language));
+  expect(names).toEqual(['Morocco', 'Marruecos', 'Maroc']);
 });
 
 test('an unknown code is returned unchanged', () => {

@@ -1,12 +1,15 @@
 import memoize from 'memoize';
 
-import type { Language, LocalizedText } from '@/utils/language';
+import { getLocalizedName, type NameLanguage, type PlaceName } from '@/utils/placeName';
 
-export type CountryData = Record<string, LocalizedText>;
+export type CountryData = Record<string, PlaceName>;
 
-const loadData = memoize((): CountryData => require('../../data/generated/countries.json'));
+export const loadCountries = memoize((): CountryData =>
+  require('../../data/generated/countries.json'),
+);
 
 /** Returns the name for an ISO 3166-1 alpha-2 code, or the code itself if it is unknown. */
-export function getCountryName(countryCode: string, language: Language): string {
-  return loadData()[countryCode]?.[language] ?? countryCode;
+export function getCountryName(countryCode: string, language: NameLanguage): string {
+  const name = loadCountries()[countryCode];
+  return name ? getLocalizedName(name, language) : countryCode;
 }

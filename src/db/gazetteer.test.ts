@@ -7,9 +7,12 @@ import { findLargestPlaces, findNearestPlace, getPlace, loadGazetteer } from './
 
 const MADRID = { latitude: 40.4168, longitude: -3.7038 };
 
-const places = Array.from({ length: getColumnLength(loadGazetteer().latitudes) }, (_, id) =>
+const POPULATED_KINDS = ['city', 'town', 'village', 'district'];
+
+const allPlaces = Array.from({ length: getColumnLength(loadGazetteer().latitudes) }, (_, id) =>
   getPlace(id),
 );
+const places = allPlaces.filter(({ kind }) => POPULATED_KINDS.includes(kind));
 const anyPoint = fc.record({
   latitude: fc.noBias(fc.integer({ min: -900, max: 900 })).map((units) => units / 10),
   longitude: fc.noBias(fc.integer({ min: -1800, max: 1800 })).map((units) => units / 10),
@@ -21,7 +24,7 @@ test('every Spanish municipality of the source atlas has a place that is not a d
 });
 
 test('exactly the Spanish places have a municipality', () => {
-  const mismatches = places.filter(
+  const mismatches = allPlaces.filter(
     (place) => (place.countryCode === 'ES') !== (place.municipalityCode !== null),
   );
   expect(mismatches).toEqual([]);

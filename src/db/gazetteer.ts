@@ -1,34 +1,34 @@
 import FlatQueue from 'flatqueue';
 import memoize from 'memoize';
 
-import {
-  computeDistanceKm,
-  type GeoPoint,
-  KM_PER_DEGREE,
-  normalizeDegrees,
-  RADIANS_PER_DEGREE,
-} from '@/utils/geodesy';
-import { clamp } from '@/utils/math';
-import { readColumn, readList } from '@/utils/packedColumn';
+import { computeDistanceKm, type GeoPoint, KM_PER_DEGREE, normalizeDegrees } from '@/utils/geodesy';
+import { readColumn, readDictionaryColumn, readList } from '@/utils/packedColumn';
 import type { PlaceName } from '@/utils/placeName';
 
 import {
+  CENTRAL_PATH_KIND_OFFSET,
   type GazetteerData,
   type GeoBounds,
   NAMES_PER_BLOCK,
+  PLACE_KINDS,
   PLACE_UNITS_PER_DEGREE,
   type PlaceKind,
-  splitBounds,
+  type PlaceQuadtree,
   UNKNOWN_ELEVATION_M,
-  WORLD_BOUNDS,
 } from './gazetteerFormat';
 import { formatMunicipalityCode } from './municipalities';
+import {
+  computeBoundsDistanceKm,
+  getChildNodes,
+  type QuadtreeNode,
+  ROOT_NODE,
+} from './placeQuadtree';
 
 /** The fields of a place that are cheap to read. */
 export interface PlaceRow extends GeoPoint {
   /** Valid for one build of the data only, so it must not be stored. */
   id: number;
-  /** 0 where it is unknown. */
+  /** Three significant digits; 0 where it is unknown. */
   population: number;
   isDistrict: boolean;
 }
@@ -49,13 +49,6 @@ export interface NearestPlace {
   distanceKm: number;
 }
 
-interface QuadtreeNode {
-  nodeId: number;
-  bounds: GeoBounds;
-}
-
-const ROOT_NODE: QuadtreeNode = { nodeId: 0, bounds: WORLD_BOUNDS };
-
 export const loadGazetteer = memoize((): GazetteerData =>
   require('../../data/generated/gazetteer.json'),
 );
@@ -65,27 +58,44 @@ function readRow(data: GazetteerData, id: number): PlaceRow {
     id,
     latitude: readColumn(data.latitudes, id) / PLACE_UNITS_PER_DEGREE,
     longitude: readColumn(data.longitudes, id) / PLACE_UNITS_PER_DEGREE,
-    population: readColumn(data.populations, id),
+    population: readDictionaryColumn(data.populations, id),
     isDistrict: id >= data.firstDistrictId,
   };
+}
+
+export function getPlaceRow(id: number): PlaceRow {
+  return readRow(loadGazetteer(), id);
+}
+
+export function getRegionId(placeId: number): number {
+  return readColumn(loadGazetteer().regionIds, placeId);
+}
+
+export function getPlaceKind(id: number): PlaceKind {
+  return PLACE_KINDS[readColumn(loadGazetteer().kindCodes, id) % CENTRAL_PATH_KIND_OFFSET];
+}
+
+/** True where the central phase of any eclipse of the catalogue is visible. */
+export function isInCentralPath(id: number): boolean {
+  return readColumn(loadGazetteer().kindCodes, id) >= CENTRAL_PATH_KIND_OFFSET;
+}
+
+function decodeNameLine(nameLine: string): PlaceName {
+  const [en, es, fr] = decodeURIComponent(nameLine).split('\t');
+  return { en, es: es || en, ...(fr && { fr }) };
 }
 
 export function getPlace(id: number): Place {
   const data = loadGazetteer();
   const nameBlock = data.nameBlocks[Math.floor(id / NAMES_PER_BLOCK)];
-  const nameLine = decodeURIComponent(nameBlock.split('\n')[id % NAMES_PER_BLOCK]);
-  const [englishName, spanishName = englishName] = nameLine.split('\t');
-  const [countryCode, timeZone, englishRegionName, spanishRegionName] =
-    data.regions[readColumn(data.regionIds, id)];
+  const [countryCode, timeZone, regionNameLine] = data.regions[readColumn(data.regionIds, id)];
   const elevationM = readColumn(data.elevationsM, id);
-  const municipalityCode = readColumn(data.municipalityCodes, id);
+  const municipalityCode = readDictionaryColumn(data.municipalityCodes, id);
   return {
     ...readRow(data, id),
-    kind: id >= data.firstDistrictId ? 'district' : 'town',
-    name: { en: englishName, es: spanishName },
-    regionName: englishRegionName
-      ? { en: englishRegionName, es: spanishRegionName ?? englishRegionName }
-      : null,
+    kind: getPlaceKind(id),
+    name: decodeNameLine(nameBlock.split('\n')[id % NAMES_PER_BLOCK]),
+    regionName: regionNameLine === null ? null : decodeNameLine(regionNameLine),
     countryCode,
     elevationM: elevationM === UNKNOWN_ELEVATION_M ? null : elevationM,
     timeZone,
@@ -93,61 +103,25 @@ export function getPlace(id: number): Place {
   };
 }
 
-function getChildNodes(data: GazetteerData, { nodeId, bounds }: QuadtreeNode): QuadtreeNode[] {
-  const firstChildId = readColumn(data.quadtree.firstChildIds, nodeId);
-  if (firstChildId === 0) return [];
-  return splitBounds(bounds).map((childBounds, index) => ({
-    nodeId: firstChildId + index,
-    bounds: childBounds,
-  }));
-}
-
-/** The great-circle distance from `point` to the nearest point of the box. */
-function computeBoundsDistanceKm(point: GeoPoint, bounds: GeoBounds): number {
-  const { latitude, longitude } = point;
-  const { west, south, east, north } = bounds;
-  if (longitude >= west && longitude <= east) {
-    return Math.abs(latitude - clamp(latitude, south, north)) * KM_PER_DEGREE;
-  }
-  const gapDeg = Math.min(normalizeDegrees(west - longitude), normalizeDegrees(longitude - east));
-  // From 90° on, the nearest point of a meridian is a pole, and that of its segment is an end.
-  if (gapDeg >= 90) {
-    return Math.min(
-      computeDistanceKm(point, { latitude: south, longitude: longitude + gapDeg }),
-      computeDistanceKm(point, { latitude: north, longitude: longitude + gapDeg }),
-    );
-  }
-  const nearestLatitude =
-    Math.atan(Math.tan(latitude * RADIANS_PER_DEGREE) / Math.cos(gapDeg * RADIANS_PER_DEGREE)) /
-    RADIANS_PER_DEGREE;
-  return computeDistanceKm(point, {
-    latitude: clamp(nearestLatitude, south, north),
-    longitude: longitude + gapDeg,
-  });
-}
-
-/**
- * Returns the nearest place within `maxDistanceKm` that satisfies `isMatch`, by great-circle
- * distance. Places are tested nearest first, and none is tested after the match.
- */
-export function findNearestPlace(
+/** Yields the places of `quadtree` within `maxDistanceKm` (great circle), nearest first. */
+function* iterateNearbyRows(
+  quadtree: PlaceQuadtree,
   point: GeoPoint,
   maxDistanceKm: number,
-  isMatch: (row: PlaceRow, distanceKm: number) => boolean = () => true,
-): NearestPlace | null {
+): Generator<{ row: PlaceRow; distanceKm: number }> {
   const data = loadGazetteer();
   const maxLatitudeDeltaDeg = maxDistanceKm / KM_PER_DEGREE;
   const queue = new FlatQueue<PlaceRow | QuadtreeNode>();
   queue.push(ROOT_NODE, 0);
 
   const expandNode = (node: QuadtreeNode): void => {
-    for (const id of readList(data.quadtree.placeIds, node.nodeId)) {
+    for (const id of readList(quadtree.placeIds, node.nodeId)) {
       const latitude = readColumn(data.latitudes, id) / PLACE_UNITS_PER_DEGREE;
       if (Math.abs(latitude - point.latitude) > maxLatitudeDeltaDeg) continue;
       const row = readRow(data, id);
       queue.push(row, computeDistanceKm(point, row));
     }
-    for (const child of getChildNodes(data, node)) {
+    for (const child of getChildNodes(quadtree, node)) {
       queue.push(child, computeBoundsDistanceKm(point, child.bounds));
     }
   };
@@ -155,14 +129,57 @@ export function findNearestPlace(
   for (;;) {
     const distanceKm = queue.peekValue() ?? Infinity;
     const entry = queue.pop();
-    if (!entry || distanceKm > maxDistanceKm) return null;
+    if (!entry || distanceKm > maxDistanceKm) return;
     if ('nodeId' in entry) expandNode(entry);
-    else if (isMatch(entry, distanceKm)) return { place: getPlace(entry.id), distanceKm };
+    else yield { row: entry, distanceKm };
   }
 }
 
+type RowPredicate = (row: PlaceRow, distanceKm: number) => boolean;
+
+function findNearestMatch(
+  quadtree: PlaceQuadtree,
+  point: GeoPoint,
+  maxDistanceKm: number,
+  isMatch: RowPredicate,
+): NearestPlace | null {
+  for (const { row, distanceKm } of iterateNearbyRows(quadtree, point, maxDistanceKm)) {
+    if (isMatch(row, distanceKm)) return { place: getPlace(row.id), distanceKm };
+  }
+  return null;
+}
+
 /**
- * Returns up to `count` places in the viewport, most populous first, without city districts.
+ * Returns the nearest town or district within `maxDistanceKm` that satisfies `isMatch`. Places are
+ * tested nearest first, and none is tested after the match.
+ */
+export function findNearestPlace(
+  point: GeoPoint,
+  maxDistanceKm: number,
+  isMatch: RowPredicate = () => true,
+): NearestPlace | null {
+  return findNearestMatch(loadGazetteer().townQuadtree, point, maxDistanceKm, isMatch);
+}
+
+/** Returns the ids of the points of interest and airports within `maxDistanceKm`, nearest first. */
+export function findNearbyPointsOfInterest(point: GeoPoint, maxDistanceKm: number): number[] {
+  const rows = iterateNearbyRows(loadGazetteer().pointOfInterestQuadtree, point, maxDistanceKm);
+  return Array.from(rows, ({ row }) => row.id);
+}
+
+/** Returns the elevation of the nearest place of any kind that has one, within `maxDistanceKm`. */
+export function findNearestElevationM(point: GeoPoint, maxDistanceKm: number): number | null {
+  const { townQuadtree, pointOfInterestQuadtree, elevationsM } = loadGazetteer();
+  const hasElevation: RowPredicate = ({ id }) =>
+    readColumn(elevationsM, id) !== UNKNOWN_ELEVATION_M;
+  const town = findNearestMatch(townQuadtree, point, maxDistanceKm, hasElevation);
+  const radiusKm = town?.distanceKm ?? maxDistanceKm;
+  const nearest = findNearestMatch(pointOfInterestQuadtree, point, radiusKm, hasElevation) ?? town;
+  return nearest?.place.elevationM ?? null;
+}
+
+/**
+ * Returns up to `count` towns in the viewport, most populous first, without city districts.
  * A viewport across the antimeridian has `west` greater than `east`, or a longitude beyond ±180.
  */
 export function findLargestPlaces(viewport: GeoBounds, count: number): Place[] {
@@ -182,11 +199,11 @@ export function findLargestPlaces(viewport: GeoBounds, count: number): Place[] {
   queue.push(ROOT_NODE, -Infinity);
 
   const expandNode = (node: QuadtreeNode): void => {
-    const rows = readList(data.quadtree.placeIds, node.nodeId).map((id) => readRow(data, id));
+    const rows = readList(data.townQuadtree.placeIds, node.nodeId).map((id) => readRow(data, id));
     for (const row of rows) {
       if (!row.isDistrict && isInViewport(row)) queue.push(row, -row.population);
     }
-    for (const child of getChildNodes(data, node)) {
+    for (const child of getChildNodes(data.townQuadtree, node)) {
       if (intersectsViewport(child.bounds)) queue.push(child, -rows[rows.length - 1].population);
     }
   };

@@ -1,4 +1,4 @@
-import type { PackedColumn, PackedLists } from '@/utils/packedColumn';
+import type { DictionaryColumn, PackedColumn, PackedLists } from '@/utils/packedColumn';
 
 /** A longitude and latitude box in degrees. */
 export interface GeoBounds {
@@ -11,6 +11,7 @@ export interface GeoBounds {
 export const PLACE_KINDS = [
   'city',
   'town',
+  'village',
   'district',
   'locality',
   'beach',
@@ -24,33 +25,34 @@ export const PLACE_KINDS = [
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 
 /** What the places of one administrative region and time zone share. */
-export type RegionRecord = [
-  countryCode: string,
-  timeZone: string,
-  englishName: string | null,
-  spanishName: string | null,
-];
+export type RegionRecord = [countryCode: string, timeZone: string, nameLine: string | null];
 
 /**
- * The gazetteer, column by column. A place's id is its index, and ids follow the search order:
- * the towns by weighted population, then the city districts.
+ * The gazetteer, column by column. A place's id is its index, and ids follow the search order: the
+ * towns by weighted population, the points of interest (airports last), then the city districts.
  */
 export interface GazetteerData {
   firstDistrictId: number;
   /**
-   * Blocks of `NAMES_PER_BLOCK` lines, each an English name and, if it differs, a tab and the
-   * Spanish name. Non-ASCII characters are percent-encoded, which halves the size on Hermes.
+   * Blocks of `NAMES_PER_BLOCK` name lines. A line holds the English, Spanish and French names,
+   * separated by tabs; one that equals the English name is empty. Non-ASCII characters are
+   * percent-encoded, which halves the size on Hermes.
    */
   nameBlocks: string[];
+  /** The index in `PLACE_KINDS`, plus `CENTRAL_PATH_KIND_OFFSET` inside a central path. */
+  kindCodes: PackedColumn;
   latitudes: PackedColumn;
   longitudes: PackedColumn;
-  populations: PackedColumn;
+  /** Rounded down to three significant digits. */
+  populations: DictionaryColumn;
   elevationsM: PackedColumn;
   regionIds: PackedColumn;
   /** INE codes as numbers; 0 outside Spain. */
-  municipalityCodes: PackedColumn;
+  municipalityCodes: DictionaryColumn;
   regions: RegionRecord[];
-  quadtree: PlaceQuadtree;
+  /** The towns and the districts. */
+  townQuadtree: PlaceQuadtree;
+  pointOfInterestQuadtree: PlaceQuadtree;
 }
 
 /**
@@ -63,6 +65,7 @@ export interface PlaceQuadtree {
   firstChildIds: PackedColumn;
 }
 
+export const CENTRAL_PATH_KIND_OFFSET = PLACE_KINDS.length;
 export const NAMES_PER_BLOCK = 32;
 export const PLACE_UNITS_PER_DEGREE = 100_000;
 export const UNKNOWN_ELEVATION_M = -1000;

@@ -13,12 +13,12 @@ export interface MunicipalityMatch {
 }
 
 /** The label of each polygon is its INE code as a number. */
-const loadPolygons = memoize((): PolygonIndex =>
+export const loadMunicipalityPolygons = memoize((): PolygonIndex =>
   require('../../data/generated/municipalityPolygons.json'),
 );
 
 /** `records` ascend, with a line break on both sides of each: a code, a space and a name. */
-const loadNames = memoize((): { records: string } =>
+export const loadMunicipalityNames = memoize((): { records: string } =>
   require('../../data/generated/municipalityNames.json'),
 );
 
@@ -31,15 +31,17 @@ export function findNearbyMunicipalities(
   point: GeoPoint,
   maxDistanceKm: number,
 ): MunicipalityMatch[] {
-  return findNearbyPolygons(loadPolygons(), point, maxDistanceKm).map(({ label, distanceKm }) => ({
-    code: formatMunicipalityCode(label),
-    distanceKm,
-  }));
+  return findNearbyPolygons(loadMunicipalityPolygons(), point, maxDistanceKm).map(
+    ({ label, distanceKm }) => ({
+      code: formatMunicipalityCode(label),
+      distanceKm,
+    }),
+  );
 }
 
 /** Returns the official name, which has both forms where it is bilingual: "Alacant/Alicante". */
 export function getMunicipalityName(municipalityCode: string): string {
-  const name = findSortedRecord(loadNames().records, '\n', `${municipalityCode} `);
+  const name = findSortedRecord(loadMunicipalityNames().records, '\n', `${municipalityCode} `);
   if (name === null) throw new Error(`Unknown municipalityCode "${municipalityCode}"`);
   return name;
 }

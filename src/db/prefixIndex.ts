@@ -7,8 +7,15 @@ export interface PrefixIndex {
    * 0), and the rest of the key follows. "cadiz" and "cadrete" are stored as "AcadizDrete".
    */
   keyBlocks: string[];
-  ids: PackedColumn;
+  /** Per entry: twice its id, plus 1 if its key is an alternate name. */
+  values: PackedColumn;
   blockMinimumIds: PackedColumn;
+}
+
+export interface IndexEntry {
+  id: number;
+  isAlternate: boolean;
+  entryIndex: number;
 }
 
 /** The entries from `start` up to but excluding `end`. */
@@ -26,67 +33,97 @@ const FIRST_CODED_KEY_PATTERN = /^A([^A-Z]*)/;
 const LOWEST_CHARACTER = ' ';
 const HIGHEST_CHARACTER = '\uffff';
 
-function decodeKeys(keyBlock: string): string[] {
-  let key = '';
-  return (keyBlock.match(CODED_KEY_PATTERN) ?? []).map((codedKey) => {
-    key = key.slice(0, SHARED_LENGTH_MARKERS.indexOf(codedKey[0])) + codedKey.slice(1);
-    return key;
-  });
+function decodeKey(codedKey: string, previousKey: string): string {
+  return previousKey.slice(0, SHARED_LENGTH_MARKERS.indexOf(codedKey[0])) + codedKey.slice(1);
 }
 
-/** Counts the entries whose key sorts before `key`. */
-function countEntriesBefore({ keyBlocks, ids }: PrefixIndex, key: string): number {
-  if (getColumnLength(ids) === 0) return 0;
+function readFirstKey(keyBlock = ''): string {
+  return FIRST_CODED_KEY_PATTERN.exec(keyBlock)?.[1] ?? '';
+}
+
+export function readKey({ keyBlocks }: PrefixIndex, entryIndex: number): string {
+  const codedKeys = keyBlocks[Math.floor(entryIndex / ENTRIES_PER_BLOCK)].match(CODED_KEY_PATTERN);
+  return (codedKeys ?? [])
+    .slice(0, (entryIndex % ENTRIES_PER_BLOCK) + 1)
+    .reduce((previousKey, codedKey) => decodeKey(codedKey, previousKey), '');
+}
+
+/** Finds the first entry whose key does not sort before `target`. Past the end, `key` is empty. */
+function findLowerBound(
+  { keyBlocks, values }: PrefixIndex,
+  target: string,
+): { entryIndex: number; key: string } {
   let lowBlock = 0;
   let highBlock = keyBlocks.length - 1;
   while (lowBlock < highBlock) {
-    const middleBlock = Math.ceil((lowBlock + highBlock) / 2);
-    const firstKey = FIRST_CODED_KEY_PATTERN.exec(keyBlocks[middleBlock])?.[1] ?? '';
-    if (firstKey < key) lowBlock = middleBlock;
+    const middleBlock = (lowBlock + highBlock + 1) >> 1;
+    if (readFirstKey(keyBlocks[middleBlock]) < target) lowBlock = middleBlock;
     else highBlock = middleBlock - 1;
   }
-  const precedingKeys = decodeKeys(keyBlocks[lowBlock]).filter((blockKey) => blockKey < key);
-  return lowBlock * ENTRIES_PER_BLOCK + precedingKeys.length;
-}
-
-export function findExactRange(index: PrefixIndex, key: string): EntryRange {
+  const codedKeys = keyBlocks[lowBlock]?.match(CODED_KEY_PATTERN) ?? [];
+  let key = '';
+  for (let offset = 0; offset < codedKeys.length; offset++) {
+    key = decodeKey(codedKeys[offset], key);
+    if (key >= target) return { entryIndex: lowBlock * ENTRIES_PER_BLOCK + offset, key };
+  }
   return {
-    start: countEntriesBefore(index, key),
-    end: countEntriesBefore(index, key + LOWEST_CHARACTER),
+    entryIndex: Math.min((lowBlock + 1) * ENTRIES_PER_BLOCK, getColumnLength(values)),
+    key: readFirstKey(keyBlocks[lowBlock + 1]),
   };
 }
 
-export function findPrefixRange(index: PrefixIndex, prefix: string): EntryRange {
+/** Returns the entries whose key equals `text`, and those whose key begins with it. */
+export function findRanges(
+  index: PrefixIndex,
+  text: string,
+): { exact: EntryRange; prefix: EntryRange } {
+  const { entryIndex: start, key } = findLowerBound(index, text);
+  const findEnd = (suffix: string): number => findLowerBound(index, text + suffix).entryIndex;
   return {
-    start: countEntriesBefore(index, prefix),
-    end: countEntriesBefore(index, prefix + HIGHEST_CHARACTER),
+    exact: { start, end: key === text ? findEnd(LOWEST_CHARACTER) : start },
+    prefix: { start, end: key.startsWith(text) ? findEnd(HIGHEST_CHARACTER) : start },
   };
 }
 
-/** Returns the `count` lowest distinct ids in `range` that satisfy `isMatch`, ascending. */
-export function findLowestIds(
+export function listIds({ values }: PrefixIndex, { start, end }: EntryRange): number[] {
+  return Array.from(
+    { length: end - start },
+    (_, offset) => readColumn(values, start + offset) >> 1,
+  );
+}
+
+/**
+ * Returns one entry for each of the `count` lowest ids in `range` that satisfy `isMatch`, ascending.
+ * It is an alternate entry only if the id has no other in `range`.
+ */
+export function findLowestEntries(
   index: PrefixIndex,
   { start, end }: EntryRange,
   count: number,
   isMatch: (id: number) => boolean,
-): number[] {
-  const lowestIds: number[] = [];
-  let idLimit = count > 0 ? Infinity : -Infinity;
+): IndexEntry[] {
+  const entries: IndexEntry[] = [];
+  let maxId = count > 0 ? Infinity : -1;
   for (
     let block = Math.floor(start / ENTRIES_PER_BLOCK);
     block * ENTRIES_PER_BLOCK < end;
     block++
   ) {
-    if (readColumn(index.blockMinimumIds, block) >= idLimit) continue;
+    if (readColumn(index.blockMinimumIds, block) > maxId) continue;
+    const blockStart = Math.max(start, block * ENTRIES_PER_BLOCK);
     const blockEnd = Math.min(end, (block + 1) * ENTRIES_PER_BLOCK);
-    for (let entry = Math.max(start, block * ENTRIES_PER_BLOCK); entry < blockEnd; entry++) {
-      const id = readColumn(index.ids, entry);
-      if (id >= idLimit || !isMatch(id) || lowestIds.includes(id)) continue;
-      const position = lowestIds.findIndex((keptId) => keptId > id);
-      lowestIds.splice(position === -1 ? lowestIds.length : position, 0, id);
-      if (lowestIds.length > count) lowestIds.pop();
-      if (lowestIds.length === count) idLimit = lowestIds[count - 1];
+    for (let entryIndex = blockStart; entryIndex < blockEnd; entryIndex++) {
+      const value = readColumn(index.values, entryIndex);
+      const id = value >> 1;
+      if (id > maxId || !isMatch(id)) continue;
+      const entry = { id, isAlternate: value % 2 === 1, entryIndex };
+      let position = entries.length;
+      while (position > 0 && entries[position - 1].id >= id) position--;
+      if (entries[position]?.id !== id) entries.splice(position, 0, entry);
+      else if (!entry.isAlternate) entries[position] = entry;
+      if (entries.length > count) entries.pop();
+      if (entries.length === count) maxId = entries[count - 1].id;
     }
   }
-  return lowestIds;
+  return entries;
 }

@@ -1,35 +1,46 @@
 import memoize from 'memoize';
 
-import { readColumn } from '@/utils/packedColumn';
+import { findSortedRecord } from '@/utils/findSortedRecord';
 
-import { loadGazetteer } from './gazetteer';
 import type { PrefixIndex } from './prefixIndex';
 
-export interface SearchIndex {
+export interface NameIndex {
   /** Every normalised name, with the id of its place. */
   names: PrefixIndex;
-  /** The same names from their second word on, from their third word on, and so forth. */
+  /** The names from their second word on, from their third word on, and so forth. */
   laterWords: PrefixIndex;
+}
+
+export interface SearchIndex {
+  /** The towns and the districts. */
+  towns: NameIndex;
+  /** Indexed apart, so that those in a path are found however many towns match as well. */
+  pointsOfInterest: NameIndex;
+  /** IATA codes in lowercase. */
+  airportCodes: PrefixIndex;
   /** The names of countries, regions and islands, each with the ids of its largest towns. */
-  areas: PrefixIndex;
-  /** Per gazetteer region: the normalised names of the region and its country, each after a space. */
-  regionTerms: string[];
+  areaTowns: PrefixIndex;
+  /** The names and codes of countries, regions and islands, each with all its region ids. */
+  areaRegions: PrefixIndex;
+  /**
+   * The words and names that a misspelling can be corrected to, by first letter. Each string holds its
+   * terms likeliest first, with a line break on both sides of each.
+   */
+  vocabulary: Record<string, string>;
+  /** Sorted records of `formatRecordKey(placeId)` and that place's names, separated by tabs. */
+  alternateSpellings: string;
 }
 
 export const loadSearchIndex = memoize((): SearchIndex =>
   require('../../data/generated/searchIndex.json'),
 );
 
-/**
- * Returns a test of whether each of the normalised `qualifiers` begins a word in the names of a
- * place's region or country. Returns null if that holds for no region.
- */
-export function createRegionFilter(qualifiers: string[]): ((placeId: number) => boolean) | null {
-  const wordPrefixes = qualifiers.map((qualifier) => ` ${qualifier}`);
-  const matchByRegionId = loadSearchIndex().regionTerms.map((terms) =>
-    wordPrefixes.every((wordPrefix) => terms.includes(wordPrefix)),
-  );
-  if (!matchByRegionId.includes(true)) return null;
-  const { regionIds } = loadGazetteer();
-  return (placeId) => matchByRegionId[readColumn(regionIds, placeId)];
+export function formatRecordKey(placeId: number): string {
+  return placeId.toString(36).padStart(4, '0');
+}
+
+/** The alternate names of a place as they are written, where the index keys do not suffice. */
+export function getAlternateSpellings(placeId: number): string[] {
+  const records = loadSearchIndex().alternateSpellings;
+  return findSortedRecord(records, '\n', formatRecordKey(placeId))?.split('\t') ?? [];
 }

@@ -1,24 +1,12 @@
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
-import type { ObserverLocation } from '@/db/observerLocation';
-import { getResultLocations } from '@/services/search/resultLocations';
-import {
-  preloadSearchIndex,
-  searchLocations,
-  type SearchResult,
-} from '@/services/search/searchLocations';
+import { preloadSearchData } from '@/services/search/searchLocations';
+import { createSearchStore, type SearchState } from '@/services/stores/searchStore';
 
-interface Search {
-  /** The trimmed text that produced `result`. It is deferred, so a search never blocks input. */
-  query: string;
-  result: SearchResult;
-  locations: ObserverLocation[];
-}
-
-export function useSearch(text: string): Search {
+export function useSearch(filterEclipseId: string | undefined): SearchState {
+  const [store] = useState(() => createSearchStore(filterEclipseId));
   // The data loads while the keyboard opens, before the first keystroke.
-  useEffect(() => preloadSearchIndex(), []);
-  const query = useDeferredValue(text.trim());
-  const result = searchLocations(query);
-  return { query, result, locations: getResultLocations(result) };
+  useEffect(() => preloadSearchData(), []);
+  return useStore(store);
 }

@@ -40,3 +40,13 @@ export function readList({ starts, values }: PackedLists, index: number): number
   }
   return list;
 }
+
+/** A column with few distinct values: row `i` is `values[indices[i]]`. */
+export interface DictionaryColumn {
+  values: PackedColumn;
+  indices: PackedColumn;
+}
+
+export function readDictionaryColumn({ values, indices }: DictionaryColumn, index: number): number {
+  return readColumn(values, readColumn(indices, index));
+}

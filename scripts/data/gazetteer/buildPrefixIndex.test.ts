@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { findExactRange, findLowestIds, findPrefixRange } from '@/db/prefixIndex';
+import { findLowestEntries, findRanges, readKey } from '@/db/prefixIndex';
 
 import { buildPrefixIndex } from './buildPrefixIndex';
 
@@ -22,7 +22,7 @@ test('a prefix query agrees with a linear scan', () => {
     fc.property(anyEntries, anyKey, fc.nat(20), (entries, prefix, count) => {
       const index = buildPrefixIndex(entries);
       const matches = entries.filter(({ key }) => key.startsWith(prefix));
-      expect(findLowestIds(index, findPrefixRange(index, prefix), count, isEven)).toEqual(
+      expect(findLowestEntries(index, findRanges(index, prefix).prefix, count, isEven).map(({ id }) => id)).toEqual(
         listLowestEvenIds(matches, count),
       );
     }),
@@ -34,7 +34,7 @@ test('an exact query agrees with a linear scan', () => {
     fc.property(anyEntries, anyKey, (entries, query) => {
       const index = buildPrefixIndex(entries);
       const matches = entries.filter(({ key }) => key === query);
-      expect(findLowestIds(index, findExactRange(index, query), 20, isEven)).toEqual(
+      expect(findLowestEntries(index, findRanges(index, query).exact, 20, isEven).map(({ id }) => id)).toEqual(
         listLowestEvenIds(matches, 20),
       );
     }),
@@ -44,5 +44,25 @@ test('an exact query agrees with a linear scan', () => {
 test('keys that share more characters than a length marker can count stay distinct', () => {
   const stem = 'x'.repeat(40);
   const index = buildPrefixIndex(['a', 'b', 'c'].map((letter, id) => ({ key: stem + letter, id })));
-  expect(findExactRange(index, `${stem}b`)).toEqual({ start: 1, end: 2 });
+  expect(findRanges(index, `${stem}b`).exact).toEqual({ start: 1, end: 2 });
+});
+
+test('an id with a primary and an alternate key in range gives the primary entry', () => {
+  const index = buildPrefixIndex([
+    { key: 'cadis', id: 4, isAlternate: true },
+    { key: 'cadiz', id: 4 },
+  ]);
+  const entries = findLowestEntries(index, findRanges(index, 'cad').prefix, 1, isEven);
+  expect(entries).toEqual([{ id: 4, isAlternate: false, entryIndex: 1 }]);
+});
+
+test('every key is read back in sorted order', () => {
+  fc.assert(
+    fc.property(anyEntries, (entries) => {
+      const index = buildPrefixIndex(entries);
+      const keys = entries.map((_, entryIndex) => readKey(index, entryIndex));
+      expect(keys).toEqual(entries.map(({ key }) => key).sort());
+    }),
+    { numRuns: 10 },
+  );
 });

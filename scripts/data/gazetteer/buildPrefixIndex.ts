@@ -1,6 +1,12 @@
 import { packColumn } from '../packColumn';
 import { ENTRIES_PER_BLOCK, type PrefixIndex, SHARED_LENGTH_MARKERS } from '@/db/prefixIndex';
 
+export interface SourceEntry {
+  key: string;
+  id: number;
+  isAlternate?: boolean;
+}
+
 function encodeKeys(keys: string[]): string {
   return keys
     .map((key, index) => {
@@ -14,7 +20,7 @@ function encodeKeys(keys: string[]): string {
 }
 
 /** Builds the index from keys that `normalizeSearchText` returned. */
-export function buildPrefixIndex(entries: { key: string; id: number }[]): PrefixIndex {
+export function buildPrefixIndex(entries: SourceEntry[]): PrefixIndex {
   const sortedEntries = [...entries].sort((first, second) => {
     if (first.key === second.key) return first.id - second.id;
     return first.key < second.key ? -1 : 1;
@@ -24,7 +30,7 @@ export function buildPrefixIndex(entries: { key: string; id: number }[]): Prefix
   );
   return {
     keyBlocks: blocks.map((block) => encodeKeys(block.map(({ key }) => key))),
-    ids: packColumn(sortedEntries.map(({ id }) => id)),
+    values: packColumn(sortedEntries.map(({ id, isAlternate }) => 2 * id + (isAlternate ? 1 : 0))),
     blockMinimumIds: packColumn(blocks.map((block) => Math.min(...block.map(({ id }) => id)))),
   };
 }

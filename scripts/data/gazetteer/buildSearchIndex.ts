@@ -1,59 +1,95 @@
-import type { SearchIndex } from '@/db/searchIndex';
+import { formatRecordKey, type NameIndex, type SearchIndex } from '@/db/searchIndex';
+import { capitalizeKey } from '@/utils/nameVariants';
+import { normalizeSearchText } from '@/utils/normalizeSearchText';
 
-import { listAreaEntries, listCountryNames, listRegionNames } from './areaEntries';
-import { buildPrefixIndex } from './buildPrefixIndex';
-import { PATH_COUNTRY_CODES } from './mergeExtracts';
-import { listDisplayKeys, listNameKeys, listShortenedKeys } from './nameKeys';
+import { listAreaRegionEntries, listAreaTownEntries } from './areaEntries';
+import { buildPrefixIndex, type SourceEntry } from './buildPrefixIndex';
+import {
+  hasAllAlternateNames,
+  listDisplayKeys,
+  listNameKeys,
+  listPrimaryKeys,
+  listShortenedKeys,
+} from './nameKeys';
 import type { RegionTable } from './packGazetteer';
-import { LATIN_KEY_PATTERN, listKeys } from './searchKeys';
-import type { SourcePlace } from './sourcePlace';
+import { ARABIC_KEY_PATTERN, LATIN_KEY_PATTERN, listWordSuffixes } from './searchKeys';
+import { isPointOfInterest, type SourcePlace } from './sourcePlace';
+import { buildVocabulary } from './vocabulary';
 
-/** The later words of alternate names are indexed in the path countries and for these towns. */
-const MIN_POPULATION_FOR_ALL_LATER_WORDS = 50_000;
-
-/** Omits a word sequence that begins another key of the place, since that key matches as well. */
-function listLaterWordKeys(sourceKeys: string[], nameKeys: string[]): string[] {
-  const suffixes = sourceKeys.flatMap((key) =>
-    [...key.matchAll(/ /g)].map(({ index }) => key.slice(index + 1)),
-  );
-  return [...new Set(suffixes)].filter(
-    (suffix) =>
-      !nameKeys.some((key) => key.startsWith(suffix)) &&
-      !suffixes.some((other) => other !== suffix && other.startsWith(suffix)),
-  );
+interface IndexedPlace {
+  id: number;
+  place: SourcePlace;
+  nameKeys: string[];
 }
 
-function buildRegionTerms(place: SourcePlace): string {
-  const names = [...listRegionNames(place), ...listCountryNames(place), place.countryCode];
-  // ASCII only, which keeps the strings at one byte per character.
-  return listKeys(names)
-    .filter((key) => LATIN_KEY_PATTERN.test(key))
-    .map((key) => ` ${key}`)
-    .join(',');
+function isLatinOrArabic(key: string): boolean {
+  return LATIN_KEY_PATTERN.test(key) || ARABIC_KEY_PATTERN.test(key);
+}
+
+function listNameEntries({ id, place, nameKeys }: IndexedPlace): SourceEntry[] {
+  const primaryKeys = listPrimaryKeys(place);
+  const shortenedKeys = listShortenedKeys(place);
+  return [...new Set([...nameKeys, ...shortenedKeys])].map((key) => ({
+    key,
+    id,
+    isAlternate: !primaryKeys.includes(key) && !shortenedKeys.includes(key),
+  }));
+}
+
+/** Omits a word sequence that begins another key of the place, since that key matches as well. */
+function listLaterWordEntries({ id, place, nameKeys }: IndexedPlace): SourceEntry[] {
+  const sourceKeys = hasAllAlternateNames(place)
+    ? nameKeys.filter(isLatinOrArabic)
+    : listDisplayKeys(place);
+  const suffixes = sourceKeys.flatMap(listWordSuffixes);
+  const primarySuffixes = listPrimaryKeys(place).flatMap(listWordSuffixes);
+  return [...new Set(suffixes)]
+    .filter((suffix) => suffix !== place.iataCode?.toLowerCase())
+    .filter((suffix) => !nameKeys.some((key) => key.startsWith(suffix)))
+    .filter((suffix) => !suffixes.some((other) => other !== suffix && other.startsWith(suffix)))
+    .map((key) => ({ key, id, isAlternate: !primarySuffixes.includes(key) }));
+}
+
+function buildNameIndex(indexedPlaces: IndexedPlace[]): NameIndex {
+  return {
+    names: buildPrefixIndex(indexedPlaces.flatMap(listNameEntries)),
+    laterWords: buildPrefixIndex(indexedPlaces.flatMap(listLaterWordEntries)),
+  };
+}
+
+/** The names that a row could not show from their keys: those with accents or with later words. */
+function listAlternateSpellings({ place, nameKeys }: IndexedPlace): string[] {
+  if (!hasAllAlternateNames(place)) return [];
+  const displayKeys = listDisplayKeys(place);
+  // GeoNames sorts a name with diacritics after its ASCII form, and the last of each key is kept.
+  const nameByKey = new Map(place.alternateNames.map((name) => [normalizeSearchText(name), name]));
+  return [...nameByKey]
+    .filter(([key]) => nameKeys.includes(key) && !displayKeys.includes(key) && isLatinOrArabic(key))
+    .filter(([key, name]) => key.includes(' ') || name !== capitalizeKey(key))
+    .map(([, name]) => name);
+}
+
+function packAlternateSpellings(indexedPlaces: IndexedPlace[]): string {
+  const records = indexedPlaces.flatMap((indexedPlace) => {
+    const names = listAlternateSpellings(indexedPlace);
+    return names.length === 0 ? [] : formatRecordKey(indexedPlace.id) + names.join('\t');
+  });
+  return `\n${records.join('\n')}\n`;
 }
 
 /** Indexes `places`, which are in search order. */
 export function buildSearchIndex(places: SourcePlace[], regionTable: RegionTable): SearchIndex {
   const nameKeysById = listNameKeys(places);
-  const keysByPlace = places.map((place, id) => {
-    const nameKeys = nameKeysById[id];
-    const hasAllLaterWords =
-      place.population >= MIN_POPULATION_FOR_ALL_LATER_WORDS ||
-      PATH_COUNTRY_CODES.includes(place.countryCode);
-    const sourceKeys = hasAllLaterWords ? nameKeys : listDisplayKeys(place);
-    return {
-      nameKeys: [...new Set([...nameKeys, ...listShortenedKeys(place)])],
-      laterWordKeys: listLaterWordKeys(sourceKeys, nameKeys),
-    };
-  });
+  const indexedPlaces = places.map((place, id) => ({ id, place, nameKeys: nameKeysById[id] }));
   return {
-    names: buildPrefixIndex(
-      keysByPlace.flatMap(({ nameKeys }, id) => nameKeys.map((key) => ({ key, id }))),
+    towns: buildNameIndex(indexedPlaces.filter(({ place }) => !isPointOfInterest(place))),
+    pointsOfInterest: buildNameIndex(indexedPlaces.filter(({ place }) => isPointOfInterest(place))),
+    airportCodes: buildPrefixIndex(
+      places.flatMap(({ iataCode }, id) => (iataCode ? { key: iataCode.toLowerCase(), id } : [])),
     ),
-    laterWords: buildPrefixIndex(
-      keysByPlace.flatMap(({ laterWordKeys }, id) => laterWordKeys.map((key) => ({ key, id }))),
-    ),
-    areas: buildPrefixIndex(listAreaEntries(places, nameKeysById)),
-    regionTerms: regionTable.samplePlaces.map(buildRegionTerms),
+    areaTowns: buildPrefixIndex(listAreaTownEntries(places, nameKeysById)),
+    areaRegions: buildPrefixIndex(listAreaRegionEntries(regionTable)),
+    vocabulary: buildVocabulary(places, nameKeysById, regionTable),
+    alternateSpellings: packAlternateSpellings(indexedPlaces),
   };
 }

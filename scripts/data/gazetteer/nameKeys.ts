@@ -5,7 +5,7 @@ import { removeLinkingWords } from '@/utils/nameVariants';
 
 import { PATH_COUNTRY_CODES } from './mergeExtracts';
 import { LATIN_KEY_PATTERN, listKeys } from './searchKeys';
-import type { SourcePlace } from './sourcePlace';
+import { isPointOfInterest, type SourcePlace } from './sourcePlace';
 
 /** GeoNames mixes airport codes and lowercase machine transliterations into its alternate names. */
 const NON_NAME_PATTERN = /^(?:[A-Z]{3,4}|[a-z][^A-Z]*)$/;
@@ -23,8 +23,18 @@ const MIN_COMMON_SUBSTRING_LENGTH = 4;
 
 const aliasSchema = z.object({ country_code: z.string(), name_en: z.string(), aliases: z.string() });
 
+/** The keys of the place's own name, in both forms if it is bilingual. Any other is alternate. */
+export function listPrimaryKeys({ name }: SourcePlace): string[] {
+  return listKeys([name.en, ...name.en.split('/')]);
+}
+
 export function listDisplayKeys({ name }: SourcePlace): string[] {
-  return listKeys([name.en, name.es]);
+  return listKeys(Object.values(name));
+}
+
+/** These places keep every alternate name, and are also found by the later words of each. */
+export function hasAllAlternateNames(place: SourcePlace): boolean {
+  return PATH_COUNTRY_CODES.includes(place.countryCode) || isPointOfInterest(place);
 }
 
 /** Forms of one name share their initial (Ghent, Gent) or a substring (Nueva York, New York). */
@@ -56,7 +66,7 @@ function listAlternateKeys(place: SourcePlace, allDisplayKeys: Set<string>): str
       (name) => !NON_NAME_PATTERN.test(name) && !GENERIC_PREFIX_PATTERN.test(name),
     ),
   );
-  if (PATH_COUNTRY_CODES.includes(place.countryCode)) return keys;
+  if (hasAllAlternateNames(place)) return keys;
 
   return keys
     .filter((key) => !isMisleadingKey(key, place, allDisplayKeys))
@@ -65,7 +75,7 @@ function listAlternateKeys(place: SourcePlace, allDisplayKeys: Set<string>): str
     );
 }
 
-/** Gives each row of search_aliases.csv to the first of `places` that it names. */
+/** Assigns each row of search_aliases.csv to the first of `places` that it names. */
 function matchAliases(places: SourcePlace[]): Map<SourcePlace, string[]> {
   return new Map(
     readSourceCsv('search_aliases.csv', aliasSchema).map((row) => {
@@ -84,6 +94,7 @@ export function listNameKeys(places: SourcePlace[]): string[][] {
   const aliasesByPlace = matchAliases(places);
   return places.map((place) => [
     ...new Set([
+      ...listPrimaryKeys(place),
       ...listDisplayKeys(place),
       ...listAlternateKeys(place, allDisplayKeys),
       ...listKeys(aliasesByPlace.get(place) ?? []),
@@ -91,10 +102,13 @@ export function listNameKeys(places: SourcePlace[]): string[][] {
   ]);
 }
 
-/** Spanish names as people shorten them: "puerto santa maria", "velezmalaga". */
+/** Names as people shorten them: "puerto santa maria", "velezmalaga", "playa bolonia". */
 export function listShortenedKeys(place: SourcePlace): string[] {
-  if (place.countryCode !== 'ES') return [];
-  const forms = place.name.es.split('/');
-  const keys = listKeys([...forms, ...forms.map((form) => form.replaceAll('-', ''))]);
-  return keys.flatMap((key) => [key, key.replace(/^(?:el|la|los|las) /, '')]).map(removeLinkingWords);
+  if (place.countryCode !== 'ES' && !isPointOfInterest(place)) return [];
+  const forms = isPointOfInterest(place)
+    ? [...Object.values(place.name), ...place.alternateNames]
+    : [...place.name.es.split('/'), ...place.name.es.replaceAll('-', '').split('/')];
+  return listKeys(forms)
+    .flatMap((key) => [key, key.replace(/^(?:el|la|los|las) /, '')])
+    .map(removeLinkingWords);
 }

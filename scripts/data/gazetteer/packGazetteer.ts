@@ -1,8 +1,9 @@
-import { packColumn, packLists } from '../packColumn';
+import { packColumn, packDictionaryColumn, packLists } from '../packColumn';
 import {
+  CENTRAL_PATH_KIND_OFFSET,
   type GazetteerData,
-  type GeoBounds,
   NAMES_PER_BLOCK,
+  PLACE_KINDS,
   PLACE_UNITS_PER_DEGREE,
   type PlaceQuadtree,
   type RegionRecord,
@@ -11,15 +12,20 @@ import {
   WORLD_BOUNDS,
 } from '@/db/gazetteerFormat';
 import type { PackedColumn } from '@/utils/packedColumn';
+import type { PlaceName } from '@/utils/placeName';
 
-import type { SourcePlace } from './sourcePlace';
+import { containsPlace, listBoundedAreaNames } from './boundedAreas';
+import { hasCentralPhase } from './centralPaths';
+import { isPointOfInterest, type SourcePlace } from './sourcePlace';
 
 /** Few places in an inner node keep a descent cheap; more in a leaf keep the tree small. */
 const INNER_NODE_CAPACITY = 4;
 const LEAF_CAPACITY = 24;
 
+const POPULATION_DIGIT_COUNT = 3;
+
 export interface RegionTable {
-  /** Per region: its first place, whose country, time zone and region all its places share. */
+  /** Per region: its first place, whose country, time zone, division and island all its places share. */
   samplePlaces: SourcePlace[];
   /** Per place. */
   regionIds: number[];
@@ -29,7 +35,7 @@ export function buildRegionTable(places: SourcePlace[]): RegionTable {
   const samplePlaces: SourcePlace[] = [];
   const regionIdByKey = new Map<string, number>();
   const regionIds = places.map((place) => {
-    const key = JSON.stringify(createRegionRecord(place));
+    const key = JSON.stringify([createRegionRecord(place), listBoundedAreaNames(place)]);
     const regionId = regionIdByKey.get(key) ?? samplePlaces.push(place) - 1;
     regionIdByKey.set(key, regionId);
     return regionId;
@@ -37,30 +43,29 @@ export function buildRegionTable(places: SourcePlace[]): RegionTable {
   return { samplePlaces, regionIds };
 }
 
+function encodeNameLine({ en, es, fr = en }: PlaceName): string {
+  const translations = [es, fr].map((name) => (name === en ? '' : name));
+  return [en, ...translations]
+    .join('\t')
+    .trimEnd()
+    .replace(/[^\t -~]|%/gu, encodeURIComponent);
+}
+
 function createRegionRecord({ countryCode, timeZone, region }: SourcePlace): RegionRecord {
-  if (!region) return [countryCode, timeZone, null, null];
-  const { en, es } = region.name;
-  return [countryCode, timeZone, en, es === en ? null : es];
+  return [countryCode, timeZone, region && encodeNameLine(region.name)];
 }
 
 function packNames(places: SourcePlace[]): string[] {
-  const lines = places.map(({ name: { en, es } }) =>
-    (en === es ? en : `${en}\t${es}`).replace(/[^\t -~]|%/gu, encodeURIComponent),
-  );
+  const lines = places.map(({ name }) => encodeNameLine(name));
   return Array.from({ length: Math.ceil(lines.length / NAMES_PER_BLOCK) }, (_, index) =>
     lines.slice(index * NAMES_PER_BLOCK, (index + 1) * NAMES_PER_BLOCK).join('\n'),
   );
 }
 
-export function containsPlace({ west, south, east, north }: GeoBounds, place: SourcePlace): boolean {
-  const { latitude, longitude } = place;
-  return longitude >= west && longitude <= east && latitude >= south && latitude <= north;
-}
-
-function buildQuadtree(places: SourcePlace[]): PlaceQuadtree {
-  const idsByPriority = [...places.keys()].sort(
+function buildQuadtree(places: SourcePlace[], ids: number[]): PlaceQuadtree {
+  const idsByPriority = [...ids].sort(
     (first, second) =>
-      Number(places[first].isDistrict) - Number(places[second].isDistrict) ||
+      Number(places[first].kind === 'district') - Number(places[second].kind === 'district') ||
       places[second].population - places[first].population,
   );
   const nodes = [{ bounds: WORLD_BOUNDS, placeIds: idsByPriority, firstChildId: 0 }];
@@ -86,20 +91,33 @@ function buildQuadtree(places: SourcePlace[]): PlaceQuadtree {
   };
 }
 
+function encodeKind(place: SourcePlace): number {
+  return PLACE_KINDS.indexOf(place.kind) + (hasCentralPhase(place) ? CENTRAL_PATH_KIND_OFFSET : 0);
+}
+
+/** Rounds down, so that a comparison with a round threshold gives the same result. */
+function roundPopulation({ population }: SourcePlace): number {
+  const unit = 10 ** Math.max(0, String(population).length - POPULATION_DIGIT_COUNT);
+  return Math.floor(population / unit) * unit;
+}
+
 /** Packs `places`, which are in search order. */
 export function packGazetteer(places: SourcePlace[], regionTable: RegionTable): GazetteerData {
   const packField = (getValue: (place: SourcePlace) => number): PackedColumn =>
     packColumn(places.map((place) => Math.round(getValue(place))));
+  const ids = [...places.keys()];
   return {
-    firstDistrictId: places.findIndex(({ isDistrict }) => isDistrict),
+    firstDistrictId: places.findIndex(({ kind }) => kind === 'district'),
     nameBlocks: packNames(places),
+    kindCodes: packField(encodeKind),
     latitudes: packField(({ latitude }) => latitude * PLACE_UNITS_PER_DEGREE),
     longitudes: packField(({ longitude }) => longitude * PLACE_UNITS_PER_DEGREE),
-    populations: packField(({ population }) => population),
+    populations: packDictionaryColumn(places.map(roundPopulation)),
     elevationsM: packField(({ elevationM }) => elevationM ?? UNKNOWN_ELEVATION_M),
     regionIds: packColumn(regionTable.regionIds),
-    municipalityCodes: packField(({ municipalityCode }) => Number(municipalityCode ?? 0)),
+    municipalityCodes: packDictionaryColumn(places.map(({ municipalityCode }) => Number(municipalityCode ?? 0))),
     regions: regionTable.samplePlaces.map(createRegionRecord),
-    quadtree: buildQuadtree(places),
+    townQuadtree: buildQuadtree(places, ids.filter((id) => !isPointOfInterest(places[id]))),
+    pointOfInterestQuadtree: buildQuadtree(places, ids.filter((id) => isPointOfInterest(places[id]))),
   };
 }

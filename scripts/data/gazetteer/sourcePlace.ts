@@ -1,10 +1,10 @@
+import type { PlaceKind } from '@/db/gazetteerFormat';
 import type { GeoPoint } from '@/utils/geodesy';
-import type { LocalizedText } from '@/utils/language';
+import type { PlaceName } from '@/utils/placeName';
 
 /** A gazetteer row before it is packed. */
 export interface SourcePlace extends GeoPoint {
-  name: LocalizedText;
-  /** Searchable, and never shown. */
+  name: PlaceName;
   alternateNames: string[];
   region: SourceRegion | null;
   countryCode: string;
@@ -12,16 +12,42 @@ export interface SourcePlace extends GeoPoint {
   population: number;
   timeZone: string;
   municipalityCode: string | null;
-  isDistrict: boolean;
+  kind: PlaceKind;
+  iataCode?: string;
 }
 
 export interface SourceRegion {
-  name: LocalizedText;
+  name: PlaceName;
   alternateNames: string[];
 }
 
 export const MIN_POPULATION = 1000;
 export const DISTRICT_FEATURE_CODE = 'PPLX';
+
+const MIN_CITY_POPULATION = 50_000;
+const MIN_TOWN_POPULATION = 2000;
+const POPULATED_KINDS: PlaceKind[] = ['city', 'town', 'village', 'district'];
+
+/** Ranks Cádiz and València above their larger namesakes abroad. */
+const SPAIN_POPULATION_WEIGHT = 5;
+
+export function getWeightedPopulation({ population, countryCode }: SourcePlace): number {
+  return countryCode === 'ES' ? population * SPAIN_POPULATION_WEIGHT : population;
+}
+
+export function classifyByPopulation(population: number): PlaceKind {
+  if (population >= MIN_CITY_POPULATION) return 'city';
+  return population >= MIN_TOWN_POPULATION ? 'town' : 'village';
+}
+
+/** Airports count as points of interest. */
+export function isPointOfInterest({ kind }: SourcePlace): boolean {
+  return !POPULATED_KINDS.includes(kind);
+}
+
+export function isTown(place: SourcePlace): boolean {
+  return place.kind !== 'district' && !isPointOfInterest(place);
+}
 
 /** Lists each item under each of its keys. */
 export function groupByKeys<Item>(

@@ -10,7 +10,9 @@ import type { GeoPoint } from '@/utils/geodesy';
 import { removeLinkingWords } from '@/utils/nameVariants';
 import { normalizeSearchText } from '@/utils/normalizeSearchText';
 
+import { matchExonyms } from './exonyms';
 import {
+  classifyByPopulation,
   DISTRICT_FEATURE_CODE,
   groupByKeys,
   MIN_POPULATION,
@@ -42,13 +44,14 @@ const provinceSchema = z.object({
   code: z.string(),
   name_en: z.string(),
   name_es: z.string(),
+  name_fr: z.string(),
   other_names: z.string(),
 });
 
 const provinceByCode = new Map<string, SourceRegion>(
   readSourceCsv('spanish_provinces.csv', provinceSchema).map((row) => [
     row.code,
-    { name: { en: row.name_en, es: row.name_es }, alternateNames: row.other_names.split('|') },
+    { name: { en: row.name_en, es: row.name_es, fr: row.name_fr }, alternateNames: row.other_names.split('|') },
   ]),
 );
 
@@ -130,7 +133,7 @@ function findInteriorPoint({ polygons }: Municipality): GeoPoint {
   return { latitude, longitude };
 }
 
-function createPlace(name: string, code: string, point: GeoPoint): SourcePlace {
+export function createSpanishPlace(name: string, code: string, point: GeoPoint): SourcePlace {
   const provinceCode = code.slice(0, PROVINCE_CODE_LENGTH);
   const region = provinceByCode.get(provinceCode);
   if (!region) throw new Error(`No province for the municipality code "${code}"`);
@@ -145,16 +148,17 @@ function createPlace(name: string, code: string, point: GeoPoint): SourcePlace {
     population: 0,
     timeZone: TIME_ZONE_BY_PROVINCE_CODE[provinceCode] ?? 'Europe/Madrid',
     municipalityCode: code,
-    isDistrict: false,
+    kind: 'village',
   };
 }
 
 function convertRow(row: GeoNamesRow, name: string, code: string): SourcePlace {
   return {
-    ...createPlace(name, code, row),
+    ...createSpanishPlace(name, code, row),
     alternateNames: [row.name, ...splitBilingualName(row.name), ...row.alternateNames],
     elevationM: row.elevationM,
     population: row.population ?? 0,
+    kind: classifyByPopulation(row.population ?? 0),
   };
 }
 
@@ -170,13 +174,27 @@ function createMunicipalityPlace(
     towns.find((row) => (row.population ?? 0) >= MIN_POPULATION);
   const place = seat
     ? convertRow(seat, chooseDisplayName(name, seat.name), code)
-    : createPlace(name, code, mainTown ?? findInteriorPoint(municipality));
+    : createSpanishPlace(name, code, mainTown ?? findInteriorPoint(municipality));
   const forms = splitBilingualName(name);
   const formsWithoutArticle = forms.map((form) => form.replace(LEADING_ARTICLE_PATTERN, ''));
   return {
     ...place,
     alternateNames: [name, ...forms, ...formsWithoutArticle, ...place.alternateNames],
   };
+}
+
+function createMinorPlace(row: LocatedRow): SourcePlace {
+  const place = convertRow(row, row.name, row.nearbyCodes[0]);
+  const isDistrict =
+    row.featureCode === DISTRICT_FEATURE_CODE || place.population >= MIN_CITY_POPULATION;
+  return isDistrict ? { ...place, kind: 'district' } : place;
+}
+
+/** A Spanish exonym names its municipality by the name that the app shows. */
+function applyExonyms(places: SourcePlace[]): SourcePlace[] {
+  const items = places.map((place) => ({ countryCode: 'ES', name: place.name.en, place }));
+  const nameByItem = matchExonyms('place', items);
+  return items.map((item) => ({ ...item.place, name: nameByItem.get(item) ?? item.place.name }));
 }
 
 /** GeoNames gives a few hamlets the population of a municipality of the same name and province. */
@@ -204,20 +222,15 @@ export function buildSpanishPlaces(rows: GeoNamesRow[]): SourcePlace[] {
   const townsByCode = groupByKeys(towns, (row) => [row.nearbyCodes[0]]);
   console.log(`  ${seats.size} of ${municipalities.length} municipalities match a GeoNames row`);
 
-  return [
-    ...municipalities.map((municipality) =>
-      createMunicipalityPlace(
-        municipality,
-        seatByCode.get(municipality.code),
-        townsByCode.get(municipality.code) ?? [],
-      ),
+  const municipalityPlaces = municipalities.map((municipality) =>
+    createMunicipalityPlace(
+      municipality,
+      seatByCode.get(municipality.code),
+      townsByCode.get(municipality.code) ?? [],
     ),
-    ...towns
-      .filter((row) => row.population !== null)
-      .map((row) => ({
-        ...convertRow(row, row.name, row.nearbyCodes[0]),
-        isDistrict:
-          row.featureCode === DISTRICT_FEATURE_CODE || (row.population ?? 0) >= MIN_CITY_POPULATION,
-      })),
+  );
+  return [
+    ...applyExonyms(municipalityPlaces),
+    ...towns.filter((row) => row.population !== null).map(createMinorPlace),
   ];
 }

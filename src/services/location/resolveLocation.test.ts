@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 
 import { observerLocationSchema } from '@/db/observerLocation';
-import { searchPlaces } from '@/services/search/searchPlaces';
+import { findPlace } from '@/services/search/searchPlaces';
 
 import { createPlaceLocation, resolveCoordinates } from './resolveLocation';
 
 const MADRID = { latitude: 40.4168, longitude: -3.7038 };
+const BESIDE_VELETA = { latitude: 37.056, longitude: -3.365 };
+const PUIG_MAJOR = { latitude: 39.8075, longitude: 2.7933 };
 const MID_ATLANTIC = { latitude: 30, longitude: -40 };
 
 describe('municipality', () => {
@@ -55,17 +57,38 @@ describe('elevation', () => {
   test('comes from the position fix, even when that is 0', () => {
     expect(resolveCoordinates(MADRID, { elevationM: 0, accuracyM: 12 })).toMatchObject({
       elevationM: 0,
-      accuracyM: 12,
+      elevationSource: 'fix',
     });
   });
 
-  test('comes from a nearby place when the fix has none', () => {
+  test('is estimated from a nearby place when the fix has none', () => {
     const { elevationM } = resolveCoordinates(MADRID, { elevationM: null, accuracyM: 900 });
     expect(Math.abs(elevationM - 650)).toBeLessThan(40);
   });
 
-  test('is 0 with no place within 10 km', () => {
-    expect(resolveCoordinates({ latitude: 25.5, longitude: 31.5 }).elevationM).toBe(0);
+  test('of a searched point of interest is its own', () => {
+    expect(createPlaceLocation(findPlace('Veleta'))).toMatchObject({
+      elevationM: 3381,
+      elevationSource: 'gazetteer',
+    });
+  });
+
+  test('is estimated from a point of interest that is nearer than any town', () => {
+    expect(resolveCoordinates(BESIDE_VELETA)).toMatchObject({
+      elevationM: 3381,
+      elevationSource: 'estimate',
+    });
+  });
+
+  test('of a summit that the gazetteer lacks is marked as an estimate', () => {
+    expect(resolveCoordinates(PUIG_MAJOR).elevationSource).toBe('estimate');
+  });
+
+  test('is the default of 0 with no place within 10 km', () => {
+    expect(resolveCoordinates({ latitude: 25.5, longitude: 31.5 })).toMatchObject({
+      elevationM: 0,
+      elevationSource: 'default',
+    });
   });
 });
 
@@ -98,7 +121,7 @@ test('a point out of range is named in the error', () => {
 });
 
 test('a searched place keeps its name, municipality and time zone', () => {
-  expect(createPlaceLocation(searchPlaces('Cádiz')[0])).toMatchObject({
+  expect(createPlaceLocation(findPlace('Cádiz'))).toMatchObject({
     kind: 'place',
     place: { name: { en: 'Cádiz', es: 'Cádiz' }, countryCode: 'ES' },
     municipalityCode: '11012',

@@ -1,4 +1,9 @@
-import { findNearestPlace, getPlace, type NearestPlace, type Place } from '@/db/gazetteer';
+import {
+  findNearestElevationM,
+  findNearestPlace,
+  type NearestPlace,
+  type Place,
+} from '@/db/gazetteer';
 import { findNearbyMunicipalities, getMunicipalityName } from '@/db/municipalities';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { findTimeZone } from '@/db/timeZones';
@@ -23,12 +28,7 @@ const SPANISH_TIME_ZONES = ['Europe/Madrid', 'Africa/Ceuta', 'Atlantic/Canary'];
 type Elevation = Pick<ObserverLocation, 'elevationM' | 'elevationSource'>;
 
 function estimateElevation(point: GeoPoint): Elevation {
-  const nearest = findNearestPlace(
-    point,
-    ELEVATION_RADIUS_KM,
-    ({ id }) => getPlace(id).elevationM !== null,
-  );
-  const elevationM = nearest?.place.elevationM ?? null;
+  const elevationM = findNearestElevationM(point, ELEVATION_RADIUS_KM);
   return elevationM === null
     ? { elevationM: 0, elevationSource: 'default' }
     : { elevationM, elevationSource: 'estimate' };

@@ -1,15 +1,16 @@
+import { getPlace } from '@/db/gazetteer';
 import type { ObserverLocation } from '@/db/observerLocation';
-import { createPlaceLocation, resolveCoordinates } from '@/services/location/resolveLocation';
+import { createPlaceLocation } from '@/services/location/resolveLocation';
 
 import type { SearchResult } from './searchLocations';
 
-/** The rows that Search lists for a result. */
+/** The locations that the rows of a result open. */
 export function getResultLocations(result: SearchResult): ObserverLocation[] {
   switch (result.kind) {
     case 'places':
-      return result.places.map(createPlaceLocation);
+      return result.matches.map(({ placeId }) => createPlaceLocation(getPlace(placeId)));
     case 'coordinates':
-      return [resolveCoordinates(result.point)];
+      return [result.location];
     case 'invalid':
       return [];
   }

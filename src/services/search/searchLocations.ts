@@ -1,37 +1,68 @@
-import { loadGazetteer, type Place } from '@/db/gazetteer';
+import { loadCountries } from '@/db/countries';
+import { loadGazetteer } from '@/db/gazetteer';
+import { loadMunicipalityNames } from '@/db/municipalities';
+import type { ObserverLocation } from '@/db/observerLocation';
 import { loadSearchIndex } from '@/db/searchIndex';
-import type { GeoPoint } from '@/utils/geodesy';
-import { containsLink, extractLinkCoordinates } from '@/utils/mapLinks';
-import { type CoordinateErrorReason, parseCoordinates } from '@/utils/parseCoordinates';
+import { resolveCoordinates } from '@/services/location/resolveLocation';
+import { parseLocationText } from '@/services/locationText/parseLocationText';
+import type { LocationTextError } from '@/services/locationText/types';
 
-import { searchPlaces } from './searchPlaces';
+import { findPlace, type PlaceMatch, searchPlaces } from './searchPlaces';
 
+/** For a name or an address. Links and coordinates have their own limit. */
 export const MAX_QUERY_LENGTH = 100;
 
-export type InvalidQueryReason = CoordinateErrorReason | 'linkWithoutCoordinates' | 'tooLong';
-
-export type SearchResult =
-  | { kind: 'places'; places: Place[] }
-  | { kind: 'coordinates'; point: GeoPoint }
-  /** `value` is the number that is out of range, or else the whole query. */
-  | { kind: 'invalid'; reason: InvalidQueryReason; value: string };
-
-/** Loads the data that the first search would otherwise wait for. */
-export function preloadSearchIndex(): void {
-  loadGazetteer();
-  loadSearchIndex();
+export interface CoordinatesResult {
+  kind: 'coordinates';
+  location: ObserverLocation;
+  /** The text was a link with neither a pin nor a destination. */
+  isViewport: boolean;
+  /** The eclipse that a shared link names. */
+  eclipseId?: string;
 }
 
-/**
- * Interprets the text of the search field as a place name, coordinates or a maps link. A link is
- * exempt from `MAX_QUERY_LENGTH`, since only its coordinates are the query.
- */
-export function searchLocations(text: string): SearchResult {
-  const trimmedText = text.trim();
-  const query = containsLink(trimmedText) ? extractLinkCoordinates(trimmedText) : trimmedText;
-  if (query === null) {
-    return { kind: 'invalid', reason: 'linkWithoutCoordinates', value: trimmedText };
-  }
+export type SearchResult =
+  | { kind: 'places'; matches: PlaceMatch[] }
+  | CoordinatesResult
+  | LocationTextError
+  | { kind: 'invalid'; reason: 'tooLong'; value: string };
+
+/** Loads the data that the first search and its rows would otherwise wait for. */
+export function preloadSearchData(): void {
+  loadGazetteer();
+  loadSearchIndex();
+  loadCountries();
+  loadMunicipalityNames();
+}
+
+function searchName(query: string): SearchResult {
   if (query.length > MAX_QUERY_LENGTH) return { kind: 'invalid', reason: 'tooLong', value: query };
-  return parseCoordinates(query) ?? { kind: 'places', places: searchPlaces(query) };
+  return { kind: 'places', matches: searchPlaces(query) };
+}
+
+function searchLinkedName(query: string): SearchResult {
+  // The town is at the end of an address.
+  const matches = searchPlaces(query.slice(-MAX_QUERY_LENGTH));
+  return matches.length > 0
+    ? { kind: 'places', matches }
+    : { kind: 'invalid', reason: 'linkWithoutCoordinates', value: query };
+}
+
+/** Interprets the text of the search field as coordinates, a link, or else a name. */
+export function searchLocations(text: string): SearchResult {
+  const parsedText = parseLocationText(text, (name) => findPlace(name.slice(-MAX_QUERY_LENGTH)));
+  if (parsedText === null) return searchName(text.trim());
+  switch (parsedText.kind) {
+    case 'invalid':
+      return parsedText;
+    case 'placeQuery':
+      return searchLinkedName(parsedText.query);
+    case 'coordinates':
+      return {
+        kind: 'coordinates',
+        location: resolveCoordinates(parsedText.point),
+        isViewport: parsedText.source === 'viewport',
+        eclipseId: parsedText.eclipseId,
+      };
+  }
 }

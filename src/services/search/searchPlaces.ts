@@ -1,107 +1,132 @@
-import { getPlace, type Place } from '@/db/gazetteer';
-import { findExactRange, findLowestIds, findPrefixRange } from '@/db/prefixIndex';
-import { createRegionFilter, loadSearchIndex } from '@/db/searchIndex';
-import { expandAbbreviations, removeLinkingWords } from '@/utils/nameVariants';
-import { normalizeSearchText } from '@/utils/normalizeSearchText';
+import { getPlace, isInCentralPath, type Place } from '@/db/gazetteer';
+import { readKey } from '@/db/prefixIndex';
 
-export const MAX_RESULT_COUNT = 20;
+import { type Interpretation, iterateInterpretations } from './interpretations';
+import { findKindMatches } from './kindMatches';
+import { findAirportCodeMatches, findNameMatches, MAX_RESULT_COUNT } from './nameMatches';
+import { findPartialInterpretation } from './partialInterpretation';
+import { moveTrailingArticle, removeStreet, type Segment, splitSegments } from './queryWords';
+import { listCorrections } from './spellingCorrection';
 
-/** One interpretation of a query, normalised: a name, and regions or countries that the place is in. */
-interface Interpretation {
-  name: string;
-  qualifiers: string[];
+/** `corrected` matches a respelt query; `partial` matches it without a street or an unknown word. */
+export type MatchQuality = 'asTyped' | 'corrected' | 'partial';
+
+export interface PlaceMatch {
+  placeId: number;
+  quality: MatchQuality;
+  /** The normalised part of the query that names the place. */
+  nameQuery: string;
+  /** The index key that matched, if it is not that of the place's own name. */
+  alternateKey: string | null;
 }
 
-/** Spanish registers put these after the name: "Ejido, El", "Coruña (A)", "Escala, l'". */
-const TRAILING_ARTICLE_PATTERN = /^(?:el|la|los|las|l|els|les|es|sa|ses|s|o|a|os|as)$/;
+/** Bounds the work for a query in which every word is the name of a town. */
+const MAX_INTERPRETATION_COUNT = 16;
 
-/** The most words of a region or country that is typed without a comma: "Santa Cruz de Tenerife". */
-const MAX_QUALIFIER_WORD_COUNT = 4;
+/** Below this many matches, a misspelt name may have matched by chance: "Malga" finds Málgara. */
+const MIN_CONCLUSIVE_MATCH_COUNT = 5;
 
-const POSTCODE_PATTERN = /\b\d{4,5}\b/g;
+const MAX_MATCH_COUNT_PER_CORRECTION = 3;
 
-/** Place ids ascend in search order, so the lowest ids of a tier are its best matches. */
-function findPlaceIds({ name, qualifiers }: Interpretation): number[] {
-  const { names, areas, laterWords } = loadSearchIndex();
-  const spellings = expandAbbreviations(name);
-  const tiers = [
-    { index: names, findRange: findExactRange },
-    { index: areas, findRange: findExactRange },
-    { index: names, findRange: findPrefixRange },
-    { index: laterWords, findRange: findPrefixRange },
-  ].map(({ index, findRange }) => ({
-    index,
-    ranges: spellings.map((key) => findRange(index, key)).filter(({ start, end }) => start < end),
+const IATA_CODE_PATTERN = /^[a-z]{3}$/i;
+
+function removeDuplicates(matches: PlaceMatch[]): PlaceMatch[] {
+  return matches
+    .filter(
+      ({ placeId }, index) => matches.findIndex((other) => other.placeId === placeId) === index,
+    )
+    .slice(0, MAX_RESULT_COUNT);
+}
+
+/** True for a place that users of this app are likely to mean. */
+function isNotable({ placeId, alternateKey }: PlaceMatch): boolean {
+  if (isInCentralPath(placeId)) return true;
+  const { kind, countryCode } = getPlace(placeId);
+  return alternateKey === null && (kind === 'city' || countryCode === 'ES');
+}
+
+function findMatches(interpretation: Interpretation, quality: MatchQuality): PlaceMatch[] {
+  const { kind, name } = interpretation;
+  const matches = kind ? findKindMatches(interpretation, kind) : findNameMatches(interpretation);
+  return matches.map((match) => ({
+    placeId: match.id,
+    quality,
+    nameQuery: name,
+    alternateKey:
+      'index' in match && match.isAlternate ? readKey(match.index, match.entryIndex) : null,
   }));
-  if (tiers.every(({ ranges }) => ranges.length === 0)) return [];
-
-  const isInRegion = qualifiers.length > 0 ? createRegionFilter(qualifiers) : () => true;
-  if (!isInRegion) return [];
-
-  const placeIds: number[] = [];
-  const isNewMatch = (id: number): boolean => isInRegion(id) && !placeIds.includes(id);
-  for (const { index, ranges } of tiers) {
-    const count = MAX_RESULT_COUNT - placeIds.length;
-    const ids = new Set(ranges.flatMap((range) => findLowestIds(index, range, count, isNewMatch)));
-    placeIds.push(...[...ids].sort((first, second) => first - second).slice(0, count));
-  }
-  return placeIds;
 }
 
-/** "tarifa cadiz" is a name, or else the name "tarifa" in the region "cadiz". */
-function listUnpunctuatedInterpretations(text: string): Interpretation[] {
-  const words = text.split(' ');
-  const interpretations: Interpretation[] = [{ name: text, qualifiers: [] }];
-  for (let count = 1; count <= MAX_QUALIFIER_WORD_COUNT && count < words.length; count++) {
-    const qualifier = words.slice(-count).join(' ');
-    interpretations.push({ name: words.slice(0, -count).join(' '), qualifiers: [qualifier] });
-  }
-  return interpretations;
-}
-
-/** Lists the interpretations of `text`, likeliest first. */
-function listInterpretations(text: string): Interpretation[] {
-  const [name, ...qualifiers] = text
-    .split(/[,،()]/)
-    .map(normalizeSearchText)
-    .filter(Boolean);
-  if (!name) return [];
-  if (qualifiers.length === 0) return listUnpunctuatedInterpretations(name);
-
-  const articleInterpretations = TRAILING_ARTICLE_PATTERN.test(qualifiers[0])
-    ? [{ name: `${qualifiers[0]} ${name}`, qualifiers: qualifiers.slice(1) }]
-    : [];
-  return [
-    ...articleInterpretations,
-    { name, qualifiers },
-    // The comma is part of the name: "Saus, Camallera i Llampaies".
-    { name: [name, ...qualifiers].join(' '), qualifiers: [] },
-    // The rest is a postcode or a county that the index lacks. Each result shows its own region.
-    { name, qualifiers: [] },
-  ];
-}
-
-/** For a name that matches nothing as typed: "11380 Tarifa", "Jerez de Frontera", "Torre Molinos". */
-function listLenientInterpretations(text: string): Interpretation[] {
-  const name = normalizeSearchText(text.replace(POSTCODE_PATTERN, ''));
-  return [...new Set([name, removeLinkingWords(name), name.replaceAll(' ', '')])]
-    .filter(Boolean)
-    .map((lenientName) => ({ name: lenientName, qualifiers: [] }));
-}
-
-/**
- * Returns the best matches for a typed name: exact matches, then the largest towns of an island,
- * region or country of that name, then prefixes of a name, then prefixes of a later word. The name
- * may be followed by a region or country, and may be bilingual.
- */
-export function searchPlaces(text: string): Place[] {
-  const spellings = text.includes('/') ? [text, ...text.split('/', 2)] : [text];
-  for (const interpretation of [
-    ...spellings.flatMap(listInterpretations),
-    ...listLenientInterpretations(text),
-  ]) {
-    const placeIds = findPlaceIds(interpretation);
-    if (placeIds.length > 0) return placeIds.map(getPlace);
+/** Returns the matches of the first interpretation of `segments` that has any. */
+function searchSegments(segments: Segment[], quality: MatchQuality): PlaceMatch[] {
+  if (segments.length === 0) return [];
+  let interpretationCount = 0;
+  for (const interpretation of iterateInterpretations(segments.flat(), segments[0].length)) {
+    const matches = findMatches(interpretation, quality);
+    if (matches.length > 0) return matches;
+    if (++interpretationCount === MAX_INTERPRETATION_COUNT) break;
   }
   return [];
+}
+
+function searchCorrections(words: string[]): PlaceMatch[] {
+  return listCorrections(words).flatMap((correctedWords) =>
+    searchSegments([correctedWords], 'corrected').slice(0, MAX_MATCH_COUNT_PER_CORRECTION),
+  );
+}
+
+function searchPartially(words: string[]): PlaceMatch[] {
+  const interpretation = words.length > 1 ? findPartialInterpretation(words) : null;
+  return interpretation ? findMatches(interpretation, 'partial') : [];
+}
+
+function appendCorrections(matches: PlaceMatch[], words: string[]): PlaceMatch[] {
+  const isDoubtful =
+    matches.length > 0 && matches.length < MIN_CONCLUSIVE_MATCH_COUNT && !matches.some(isNotable);
+  return isDoubtful ? [...matches, ...searchCorrections(words).filter(isNotable)] : matches;
+}
+
+function searchNames(text: string): PlaceMatch[] {
+  const segments = splitSegments(text);
+  const reorderedSegments = moveTrailingArticle(segments);
+  const addressSegments = removeStreet(segments);
+  const words = (addressSegments ?? segments).flat();
+  const stages = [
+    () => searchSegments(reorderedSegments ?? [], 'asTyped'),
+    () => appendCorrections(searchSegments(segments, 'asTyped'), words),
+    () => searchSegments(addressSegments ?? [], 'partial'),
+    () => searchCorrections(words),
+    () => searchPartially(words),
+  ];
+  for (const searchStage of stages) {
+    const matches = searchStage();
+    if (matches.length > 0) return matches;
+  }
+  return [];
+}
+
+/** "MAD" is the airport's code, while "mad" is more often the start of "Madrid". */
+function insertAirport(matches: PlaceMatch[], code: string): PlaceMatch[] {
+  const nameQuery = code.toLowerCase();
+  const airports = findAirportCodeMatches(nameQuery).map(({ id }): PlaceMatch => ({
+    placeId: id,
+    quality: 'asTyped',
+    nameQuery,
+    alternateKey: null,
+  }));
+  const position = code === code.toUpperCase() ? 0 : matches.findIndex(isNotable) + 1;
+  return [...matches.slice(0, position), ...airports, ...matches.slice(position)];
+}
+
+/** Returns the best matches for a typed name, address or IATA code. docs/search.md has the rules. */
+export function searchPlaces(text: string): PlaceMatch[] {
+  const matches = searchNames(text);
+  const code = text.trim();
+  return removeDuplicates(IATA_CODE_PATTERN.test(code) ? insertAirport(matches, code) : matches);
+}
+
+/** Returns the best match for `text`, unless that needs a spelling correction. */
+export function findPlace(text: string): Place | null {
+  const match = searchPlaces(text).at(0);
+  return match && match.quality !== 'corrected' ? getPlace(match.placeId) : null;
 }

@@ -2,22 +2,8 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useFormatter } from '@/hooks/useFormatter';
-import {
-  type InvalidQueryReason,
-  MAX_QUERY_LENGTH,
-  type SearchResult,
-} from '@/services/search/searchLocations';
-
-const TITLE_KEYS = {
-  latitudeOutOfRange: 'coordinates',
-  longitudeOutOfRange: 'coordinates',
-  minutesOutOfRange: 'coordinates',
-  secondsOutOfRange: 'coordinates',
-  ambiguousCoordinates: 'coordinates',
-  incompleteCoordinates: 'incomplete',
-  linkWithoutCoordinates: 'link',
-  tooLong: 'length',
-} as const satisfies Record<InvalidQueryReason, string>;
+import { formatLocationTextError } from '@/services/locationText/errorText';
+import { MAX_QUERY_LENGTH, type SearchResult } from '@/services/search/searchLocations';
 
 interface SearchMessageProps {
   query: string;
@@ -33,20 +19,18 @@ export function SearchMessage({
   hasDrawing,
   onPickOnMap,
 }: SearchMessageProps): ReactElement {
-  const { t } = useFormatter();
+  const format = useFormatter();
+  const { t } = format;
   const action = { label: t('search.pickOnMap'), onPress: onPickOnMap };
   if (result.kind === 'invalid') {
-    return (
-      <EmptyState
-        icon={hasDrawing ? 'locate-outline' : null}
-        title={t(`search.invalidTitle.${TITLE_KEYS[result.reason]}`)}
-        message={t(`search.invalid.${result.reason}`, {
-          value: result.value,
-          limit: MAX_QUERY_LENGTH,
-        })}
-        action={action}
-      />
-    );
+    const text =
+      result.reason === 'tooLong'
+        ? {
+            title: t('search.tooLong.title'),
+            message: t('search.tooLong.message', { limit: MAX_QUERY_LENGTH }),
+          }
+        : formatLocationTextError(format, result);
+    return <EmptyState icon={hasDrawing ? 'locate-outline' : null} {...text} action={action} />;
   }
   const state = query === '' ? 'start' : 'noMatch';
   const icon = query === '' ? 'search' : 'map-outline';

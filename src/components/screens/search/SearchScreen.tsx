@@ -1,66 +1,72 @@
-import { type ReactElement, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '@/components/navigation/screenProps';
-import { ListCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import { getEclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
-import { useElementSize } from '@/hooks/useElementSize';
 import { useSearch } from '@/hooks/useSearch';
 
+import { EclipseFilter } from './EclipseFilter';
 import { SearchField } from './SearchField';
 import { SearchMessage } from './SearchMessage';
-import { SearchResultRow } from './SearchResultRow';
+import { SearchResultList } from './SearchResultList';
+import { SearchScrollView } from './SearchScrollView';
 
-/** With less height above the keyboard, a drawing would push the message behind it. */
-const MIN_HEIGHT_FOR_DRAWING = 500;
+/** With room for fewer rows above the keyboard, a drawing would push the message behind it. */
+const MIN_ROW_COUNT_FOR_DRAWING = 7;
 
 export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
-  const { eclipseId, returnsToMap } = route.params;
-  const [text, setText] = useState('');
-  const { query, result, locations } = useSearch(text);
-  const [freeSize, handleLayout] = useElementSize();
-  const hasDrawing = freeSize === null || freeSize.height >= MIN_HEIGHT_FOR_DRAWING;
-  const eclipse = eclipseId === undefined ? null : getEclipse(eclipseId);
+  const { eclipseId: initialEclipseId, returnsToMap = false } = route.params;
+  const search = useSearch(initialEclipseId);
+  const { text, result, rows, eclipse, filterEclipse } = search;
+  const eclipseId = eclipse?.id;
 
   function openLocation(location: ObserverLocation): void {
     Keyboard.dismiss();
-    if (returnsToMap) navigation.popTo('Map', { location, eclipseId });
+    if (returnsToMap)
+      navigation.popTo('Map', { location, eclipseId: eclipseId ?? initialEclipseId });
     else navigation.navigate('PlaceDetail', { location, eclipseId });
   }
 
   function openMap(): void {
     Keyboard.dismiss();
-    navigation.navigate('Map', { eclipseId });
+    if (returnsToMap) navigation.goBack();
+    else navigation.navigate('Map', { eclipseId });
   }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <View onLayout={handleLayout} style={styles.container}>
-        <Screen header={<SearchField text={text} onTextChange={setText} />}>
-          {locations.length > 0 ? (
-            <ListCard>
-              {/* Index keys let each keystroke update the rows in place instead of mounting new ones. */}
-              {locations.map((location, index) => (
-                <SearchResultRow
-                  key={index}
-                  location={location}
-                  eclipse={eclipse}
-                  onSelect={openLocation}
-                />
-              ))}
-            </ListCard>
+      <Screen
+        header={<SearchField text={text} onTextChange={search.setText} />}
+        isScrollable={false}
+      >
+        {eclipse && (
+          <EclipseFilter
+            eclipse={eclipse}
+            onClear={eclipse === filterEclipse ? search.clearFilter : null}
+          />
+        )}
+        <SearchScrollView
+          isScrolled={search.isScrolled}
+          onScroll={search.showAllRows}
+          onRowCountChange={search.setVisibleRowCount}
+        >
+          {rows.length > 0 ? (
+            <SearchResultList
+              rows={rows}
+              isViewport={result.kind === 'coordinates' && result.isViewport}
+              onSelect={openLocation}
+            />
           ) : (
             <SearchMessage
-              query={query}
+              query={text.trim()}
               result={result}
-              hasDrawing={hasDrawing}
+              hasDrawing={search.visibleRowCount >= MIN_ROW_COUNT_FOR_DRAWING}
               onPickOnMap={openMap}
             />
           )}
-        </Screen>
-      </View>
+        </SearchScrollView>
+      </Screen>
     </KeyboardAvoidingView>
   );
 }

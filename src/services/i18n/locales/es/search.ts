@@ -1,36 +1,44 @@
 import type { search as english } from '@/services/i18n/locales/en/search';
 
 export const search: typeof english = {
-  label: 'Busca una localidad o escribe unas coordenadas',
-  placeholder: 'Localidad o coordenadas',
+  label: 'Busca un lugar o escribe unas coordenadas',
+  placeholder: 'Lugar, enlace o coordenadas',
   clear: 'Borrar la búsqueda',
   pickOnMap: 'Elegir en el mapa',
+  filter: 'Eclipse del {{date}}',
+  clearFilter: 'Quitar el filtro del eclipse del {{date}}',
+  linkedEclipse: 'Este enlace es del eclipse del {{date}}',
+  linkViewport: 'Centro del mapa de este enlace',
+  alsoCalled: 'Otro nombre: {{name}}',
+  quality: {
+    corrected: 'Quizás quisiste decir…',
+    partial: 'Lo más parecido. No hay calles ni negocios.',
+  },
+  kind: {
+    city: 'Ciudad',
+    town: 'Población',
+    village: 'Pueblo',
+    district: 'Barrio',
+    locality: 'Localidad',
+    beach: 'Playa',
+    cape: 'Cabo',
+    summit: 'Cumbre',
+    viewpoint: 'Mirador',
+    landmark: 'Lugar de interés',
+    airport: 'Aeropuerto',
+  },
   start: {
     title: '¿Dónde vas a estar?',
     message:
-      'Escribe una localidad o pega unas coordenadas, como 36,01\u00A0-5,60. No\u00A0necesitas conexión.',
+      'Escribe un pueblo, una playa o un aeropuerto, o pega un enlace de mapa o unas coordenadas, como 36,01\u00A0-5,60. No\u00A0necesitas conexión.',
   },
   noMatch: {
     title: 'Sin resultados',
     message:
-      'Ninguna localidad coincide con «{{query}}». Revisa cómo se escribe o elige el punto en\u00A0el\u00A0mapa.',
+      'Ningún lugar coincide con «{{query}}». Prueba con un pueblo cercano o elige el punto en\u00A0el\u00A0mapa.',
   },
-  invalidTitle: {
-    coordinates: 'Revisa las coordenadas',
-    incomplete: 'Sigue escribiendo',
-    link: 'El enlace no tiene coordenadas',
-    length: 'Texto demasiado largo',
-  },
-  invalid: {
-    latitudeOutOfRange: 'La latitud {{value}} no es válida: va de −90 a 90.',
-    longitudeOutOfRange: 'La longitud {{value}} no es válida: va de −180 a 180.',
-    minutesOutOfRange: '{{value}} minutos no es un valor válido: deben ser menos de 60.',
-    secondsOutOfRange: '{{value}} segundos no es un valor válido: deben ser menos de 60.',
-    ambiguousCoordinates:
-      '«{{value}}» se puede leer de varias formas. Escríbelo así: 36,01\u00A0-5,60.',
-    incompleteCoordinates: 'Hacen falta la latitud y la longitud, como en 36,01\u00A0-5,60.',
-    linkWithoutCoordinates:
-      'Abre el enlace en tu aplicación de mapas, copia las coordenadas del punto y pégalas aquí.',
-    tooLong: 'La búsqueda admite hasta {{limit}} caracteres.',
+  tooLong: {
+    title: 'Texto demasiado largo',
+    message: 'La búsqueda admite hasta {{limit}} caracteres.',
   },
 };

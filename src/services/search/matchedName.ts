@@ -1,0 +1,28 @@
+import type { Place } from '@/db/gazetteer';
+import { getAlternateSpellings } from '@/db/searchIndex';
+import { capitalizeKey } from '@/utils/nameVariants';
+import { normalizeSearchText } from '@/utils/normalizeSearchText';
+import { getLocalizedName, type NameLanguage } from '@/utils/placeName';
+
+import type { PlaceMatch } from './searchPlaces';
+
+/** Returns the name by which `place` was found, or null if its name in `language` explains the match. */
+export function findMatchedName(
+  place: Place,
+  { nameQuery, alternateKey }: Pick<PlaceMatch, 'nameQuery' | 'alternateKey'>,
+  language: NameLanguage,
+): string | null {
+  const title = getLocalizedName(place.name, language);
+  if (alternateKey === null && title === place.name.en) return null;
+
+  const containsQuery = (name: string): boolean =>
+    ` ${normalizeSearchText(name)}`.includes(` ${nameQuery}`);
+  if (containsQuery(title)) return null;
+  const translation = Object.values(place.name).find(containsQuery);
+  if (translation || alternateKey === null) return translation ?? null;
+
+  const spelling = getAlternateSpellings(place.id).find((name) =>
+    ` ${normalizeSearchText(name)}`.endsWith(` ${alternateKey}`),
+  );
+  return spelling ?? capitalizeKey(alternateKey);
+}

@@ -1,0 +1,115 @@
+import { isInCentralPath } from '@/db/gazetteer';
+import { findLowestEntries, findRanges, type IndexEntry, type PrefixIndex } from '@/db/prefixIndex';
+import { loadSearchIndex, type NameIndex } from '@/db/searchIndex';
+import { expandAbbreviations, removeLinkingWords } from '@/utils/nameVariants';
+
+export const MAX_RESULT_COUNT = 20;
+
+const ARABIC_ARTICLE = 'ال';
+const ARABIC_LETTER_PATTERN = /^[\u0621-\u064A]/;
+
+export type PlaceFilter = (placeId: number) => boolean;
+
+export interface NameMatch extends IndexEntry {
+  index: PrefixIndex;
+}
+
+export interface NameQuery {
+  /** Normalised. */
+  name: string;
+  isAllowed: PlaceFilter;
+  /** Matches only the whole name of a place: no prefix, later word or area. */
+  isExactOnly: boolean;
+}
+
+type RangeType = 'exact' | 'prefix';
+
+/** Looks up `spellings` in `index` once, for both range types. */
+function createLookup(
+  index: PrefixIndex,
+  spellings: string[],
+): (rangeType: RangeType, count: number, isAllowed: PlaceFilter) => NameMatch[] {
+  const ranges = spellings.map((spelling) => findRanges(index, spelling));
+  return (rangeType, count, isAllowed) =>
+    ranges
+      .flatMap((range) => findLowestEntries(index, range[rangeType], count, isAllowed))
+      .map((entry) => ({ ...entry, index }));
+}
+
+function isAlternateNameElsewhere({ id, isAlternate }: NameMatch): boolean {
+  return isAlternate && !isInCentralPath(id);
+}
+
+/**
+ * Ids ascend in search order. The exception is that a town outside the paths that matches by an
+ * alternate name follows the points of interest inside them: Bologna follows Bolonia in Cádiz.
+ */
+function sortTier(towns: NameMatch[], points: NameMatch[]): NameMatch[] {
+  const matches = [...towns, ...points]
+    .sort((first, second) => first.id - second.id || +first.isAlternate - +second.isAlternate)
+    .filter(({ id }, position, sorted) => id !== sorted[position - 1]?.id);
+  const lastPathPointId = Math.max(...points.map(({ id }) => id).filter(isInCentralPath));
+  const leadingMatches = matches.filter(({ id }) => id <= lastPathPointId);
+  return [
+    ...leadingMatches.filter((match) => !isAlternateNameElsewhere(match)),
+    ...leadingMatches.filter(isAlternateNameElsewhere),
+    ...matches.slice(leadingMatches.length),
+  ];
+}
+
+function findSpellingMatches(spellings: string[], query: NameQuery): NameMatch[] {
+  const { towns, pointsOfInterest, areaTowns } = loadSearchIndex();
+  const matches: NameMatch[] = [];
+  const matchedIds = new Set<number>();
+  const isNewMatch: PlaceFilter = (id) => !matchedIds.has(id) && query.isAllowed(id);
+  const countMissing = (): number => MAX_RESULT_COUNT - matches.length;
+
+  function addMatches(tierMatches: NameMatch[]): void {
+    for (const match of tierMatches.slice(0, countMissing())) {
+      matches.push(match);
+      matchedIds.add(match.id);
+    }
+  }
+
+  function createTierAdder(field: keyof NameIndex): (rangeType: RangeType) => void {
+    const findTowns = createLookup(towns[field], spellings);
+    const findPoints = createLookup(pointsOfInterest[field], spellings);
+    return (rangeType) =>
+      addMatches(
+        sortTier(
+          findTowns(rangeType, countMissing(), isNewMatch),
+          findPoints(rangeType, countMissing(), isNewMatch),
+        ),
+      );
+  }
+
+  const addNameTier = createTierAdder('names');
+  addNameTier('exact');
+  if (query.isExactOnly) return matches;
+  addMatches(createLookup(areaTowns, [query.name])('exact', countMissing(), isNewMatch));
+  addNameTier('prefix');
+  if (countMissing() > 0) createTierAdder('laterWords')('prefix');
+  return matches;
+}
+
+/** "jerez de frontera", "torre molinos", and an Arabic name without its article. */
+function listLenientSpellings(name: string): string[] {
+  const spellings = [removeLinkingWords(name), name.replaceAll(' ', '')];
+  if (ARABIC_LETTER_PATTERN.test(name)) spellings.push(ARABIC_ARTICLE + name);
+  return [...new Set(spellings)].filter((spelling) => spelling !== name);
+}
+
+/**
+ * Returns the best matches for one name: exact matches, then the largest towns of an island,
+ * region or country of that name, then prefixes of a name, then prefixes of a later word.
+ */
+export function findNameMatches(query: NameQuery): NameMatch[] {
+  const matches = findSpellingMatches(expandAbbreviations(query.name), query);
+  const lenientSpellings = matches.length === 0 ? listLenientSpellings(query.name) : [];
+  return lenientSpellings.length > 0 ? findSpellingMatches(lenientSpellings, query) : matches;
+}
+
+/** Returns the airport whose IATA code is the normalised `name`, if there is one. */
+export function findAirportCodeMatches(name: string): NameMatch[] {
+  return createLookup(loadSearchIndex().airportCodes, [name])('exact', 1, () => true);
+}
