@@ -25,13 +25,15 @@ test('a keystroke after scrolling builds only the rows in view', () => {
 });
 
 test('a place that stays listed keeps its summary', () => {
-  const store = createStoreWithText('marbe', '2027-08-02');
+  const store = createStoreWithText('marbell', '2027-08-02');
   const { summary } = store.getState().rows[0];
-  store.getState().setText('marbel');
+  store.getState().setText('marbella');
   expect(store.getState().rows[0].summary).toBe(summary);
 });
 
 test('the eclipse of a shared link takes precedence over the filter', () => {
   const link = 'umbrario://place?lat=36.0143&lon=-5.6044&eclipse=2028-01-26';
-  expect(createStoreWithText(link, '2027-08-02').getState().rows[0].summary.verdict).toBe('partial');
+  expect(createStoreWithText(link, '2027-08-02').getState().rows[0].summary.verdict).toBe(
+    'annular',
+  );
 });
