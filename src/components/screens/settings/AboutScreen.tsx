@@ -22,6 +22,7 @@ const TOPIC_ICONS = {
   'verdicts.derivation': 'shield-checkmark-outline',
   'verdicts.precedence': 'locate-outline',
   'privacy.position': 'lock-closed-outline',
+  'privacy.sharing': 'share-outline',
   'privacy.forecast': 'cloud-outline',
   'privacy.map': 'map-outline',
   'privacy.reports': 'stats-chart-outline',
@@ -83,6 +84,7 @@ export function AboutScreen(): ReactElement {
       <Section title={t('about.privacy.title')}>
         <ListCard>
           <Topic name="privacy.position" />
+          <Topic name="privacy.sharing" />
           <Topic name="privacy.forecast" />
           <Topic name="privacy.map" />
           <Topic name="privacy.reports" />

@@ -31,12 +31,16 @@ export const about = {
   privacy: {
     title: 'What leaves your phone',
     position: {
-      title: 'Never your places or searches',
-      text: 'They stay on your phone with your exact position. There is no account, no advertising and no tracking across apps.',
+      title: 'Your places and searches stay here',
+      text: 'So does your exact position, unless you pass it on. There is no account, no advertising and no tracking across apps.',
+    },
+    sharing: {
+      title: 'An exact spot, when you send it',
+      text: 'Share and Add to calendar pass the place’s name, coordinates and times to the app you choose. Directions passes the coordinates to your maps app.',
     },
     forecast: {
-      title: 'A rounded point, for the forecast',
-      text: 'In the final week Open-Meteo receives the spot rounded to about 11 km.',
+      title: 'Rounded points, for the cloud',
+      text: 'For the forecast and the cloud history, Open-Meteo receives the spot, and towns near it, rounded to about 11 km.',
     },
     map: {
       title: 'The area you view on the map',
@@ -46,7 +50,7 @@ export const about = {
       title: 'Usage reports, if switched on',
       text: 'PostHog receives which screens and features are used, and where in the code an error occurred, under a random identifier.',
     },
-    note: 'Like any server, these three services also see your IP address.',
+    note: 'Like any server, Open-Meteo, Mapbox and PostHog also see your IP address.',
   },
   credits: {
     title: 'Credits',

@@ -33,12 +33,16 @@ export const about: typeof english = {
   privacy: {
     title: 'Qué sale de tu móvil',
     position: {
-      title: 'Nunca tus lugares ni tus búsquedas',
-      text: 'Se quedan en tu móvil, igual que tu posición exacta. No hay cuentas, anuncios ni seguimiento entre aplicaciones.',
+      title: 'Tus lugares y búsquedas no salen',
+      text: 'Tampoco tu posición exacta, salvo que la envíes tú. No hay cuentas, anuncios ni seguimiento entre aplicaciones.',
+    },
+    sharing: {
+      title: 'Un punto exacto, si lo envías',
+      text: '«Compartir» y «Añadir al calendario» pasan el nombre, las coordenadas y las horas del lugar a la aplicación que elijas. «Cómo llegar» pasa las coordenadas a tu aplicación de mapas.',
     },
     forecast: {
-      title: 'Un punto aproximado, para la previsión',
-      text: 'Durante la última semana, Open-Meteo recibe el punto redondeado a unos 11 km.',
+      title: 'Puntos aproximados, para las nubes',
+      text: 'Para la previsión y el historial de nubes, Open-Meteo recibe el punto y las localidades cercanas, redondeados a unos 11 km.',
     },
     map: {
       title: 'La zona que miras en el mapa',
@@ -48,7 +52,7 @@ export const about: typeof english = {
       title: 'Informes de uso, si están activados',
       text: 'PostHog recibe qué pantallas y funciones se usan y en qué parte del código ha habido un error, con un identificador aleatorio.',
     },
-    note: 'Como cualquier servidor, estos tres servicios ven también tu dirección IP.',
+    note: 'Como cualquier servidor, Open-Meteo, Mapbox y PostHog ven también tu dirección IP.',
   },
   credits: {
     title: 'Créditos',
