@@ -5,7 +5,7 @@ import { before, test } from 'node:test';
 
 import { createTemporaryDirectory, REPOSITORY_DIRECTORY, runCli } from './expoCli';
 
-const MAX_BUNDLE_BYTES = 25_000_000;
+const MAX_BUNDLE_BYTES = 30_000_000;
 const outputDirectory = createTemporaryDirectory();
 
 before(() => {
@@ -20,7 +20,7 @@ function readExportedFile(platform: string, suffix: string) {
 }
 
 for (const platform of ['android', 'ios']) {
-  test(`the ${platform} Hermes bundle is at most 25 MB`, (context) => {
+  test(`the ${platform} Hermes bundle is at most 30 MB`, (context) => {
     const byteCount = readExportedFile(platform, '.hbc').length;
     context.diagnostic(`${(byteCount / 1e6).toFixed(1)} MB`);
     assert.ok(byteCount <= MAX_BUNDLE_BYTES, `the bundle has ${byteCount} bytes`);

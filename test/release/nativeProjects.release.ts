@@ -9,7 +9,14 @@ import { createTemporaryDirectory, REPOSITORY_DIRECTORY, runCli } from './expoCl
 const projectDirectory = createTemporaryDirectory();
 
 before(() => {
-  for (const name of ['app.json', 'package.json', 'index.ts', 'assets', 'modules']) {
+  for (const name of [
+    'app.config.js',
+    'app.json',
+    'package.json',
+    'index.ts',
+    'assets',
+    'modules',
+  ]) {
     cpSync(path.join(REPOSITORY_DIRECTORY, name), path.join(projectDirectory, name), {
       recursive: true,
     });
@@ -18,6 +25,8 @@ before(() => {
     path.join(REPOSITORY_DIRECTORY, 'node_modules'),
     path.join(projectDirectory, 'node_modules'),
   );
+  // EAS Build sets this variable for a remotely incremented build number.
+  process.env.EAS_BUILD_IOS_BUILD_NUMBER = '42';
   runCli('expo', ['prebuild', '--no-install'], projectDirectory);
 });
 
@@ -123,4 +132,25 @@ test('iOS may send time-sensitive notifications', () => {
 
 test('the iOS widget extension holds the widget', () => {
   assert.match(readProjectFile('ios/ExpoWidgetsTarget/index.swift'), /EclipseWidget\(\)/);
+});
+
+for (const target of ['Umbrario', 'ExpoWidgetsTarget']) {
+  test(`the iOS target ${target} has the build number of EAS`, () => {
+    assert.match(
+      readProjectFile(`ios/${target}/Info.plist`),
+      /CFBundleVersion<\/key>\s*<string>42</,
+    );
+  });
+}
+
+test("the iOS widget's build settings have the build number of EAS", () => {
+  assert.match(
+    readProjectFile('ios/Umbrario.xcodeproj/project.pbxproj'),
+    /CURRENT_PROJECT_VERSION = "?42"?;/,
+  );
+});
+
+test('iOS uses the scene life cycle, which Xcode 27 requires', () => {
+  assert.match(readProjectFile('ios/Umbrario/Info.plist'), /EXExpoAppSceneDelegate/);
+  assert.match(readProjectFile('ios/Umbrario/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
 });
