@@ -48,7 +48,7 @@ function WidgetTile({ entry, timeMs, isSmall }: WidgetTileProps): ReactElement {
           {value}
         </AppText>
         <AppText variant="captionStrong">{caption}</AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.detail}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={3} style={styles.detail}>
           {detail}
         </AppText>
       </View>

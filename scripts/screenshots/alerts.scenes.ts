@@ -57,6 +57,27 @@ export const scenes: Scene[] = [
     routes: tarifaDetail,
   },
   {
+    name: 'alerts-silent',
+    savedPlaces: savedTarifa,
+    scenario: { notificationSound: 'silentChannel' },
+  },
+  {
+    name: 'alerts-offer',
+    savedPlaces: [...savedTarifa, { location: findLocation('Luxor') }],
+    async runSteps(page, t) {
+      await page.getByRole('button', { name: t('places.editNamed', { label: 'Tarifa' }) }).click();
+      await page.getByRole('button', { name: t('places.sheet.remove') }).click();
+      await page.getByText(t('alerts.none.title'), { exact: true }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'alerts-follow-guide',
+    savedPlaces: savedTarifa,
+    scenario: { time: '2027-08-02T07:00:00Z' },
+    routes: tarifaDetail,
+    runSteps: scrollToAlerts,
+  },
+  {
     name: 'alerts-test',
     routes: [{ name: 'Settings' }],
     runSteps: (page, t) => page.getByRole('button', { name: t('alerts.test.send') }).click(),

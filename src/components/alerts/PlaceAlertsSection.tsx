@@ -6,9 +6,8 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import type { Eclipse } from '@/db/eclipses';
+import { type Eclipse, getEclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
-import { getUtcOffsetMinutes } from '@/db/utcOffsets';
 import { useAlertStatus } from '@/hooks/useAlertStatus';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -16,33 +15,15 @@ import { useSavePlace } from '@/hooks/useSavePlace';
 import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
 import { useUserData, useSavedPlace } from '@/hooks/useUserData';
 import { getPlaceAlertState } from '@/services/alerts/alertStatus';
-import type { PlaceAlert } from '@/services/alerts/placeAlert';
+import { formatLocalEclipseDate } from '@/services/i18n/labels';
+import { findAlertOfferPlace } from '@/services/places/savedPlaceRules';
 import { MS_PER_SECOND } from '@/utils/time';
 
-import { ALERT_KIND_ICONS } from './alertKindIcons';
+import { AlertRow } from './AlertRow';
 import { TestAlertRow } from './TestAlertRow';
 
 /** A fired alert leaves the list within this time. */
 const REFRESH_INTERVAL_MS = 15 * MS_PER_SECOND;
-
-function AlertRow({ alert, timeZone }: { alert: PlaceAlert; timeZone: string }): ReactElement {
-  const format = useFormatter();
-  const { t } = format;
-  const { kind, fireAtMs } = alert;
-  const offsetMinutes = getUtcOffsetMinutes(timeZone, fireAtMs);
-  return (
-    <ListRow
-      title={t(`alerts.kind.${kind}`)}
-      subtitle={`${format.formatDate(fireAtMs, offsetMinutes, 'day')} · ${format.formatUtcOffset(offsetMinutes)}`}
-      leading={<Icon name={ALERT_KIND_ICONS[kind]} color="textSecondary" />}
-      trailing={
-        <AppText variant="button" style={{ fontVariant: ['tabular-nums'] }}>
-          {format.formatTime(fireAtMs, offsetMinutes)}
-        </AppText>
-      }
-    />
-  );
-}
 
 /** The notice that offers the same action is at the top of the screen, out of view. */
 function SystemSettingsRow(): ReactElement {
@@ -69,12 +50,13 @@ export function PlaceAlertsSection({ eclipse, location }: PlaceAlertsSectionProp
   const savedPlace = useSavedPlace(location);
   const savePlace = useSavePlace();
   const updatePlace = useUserData((state) => state.updatePlace);
+  const hasNoAlerts = useUserData((userData) => findAlertOfferPlace(userData) !== null);
   const status = useAlertStatus();
   const nowMs = useCurrentTimeMs(REFRESH_INTERVAL_MS);
 
   const state = savedPlace?.alertsEnabled ? getPlaceAlertState(status, savedPlace, nowMs) : null;
   const alerts = state?.alerts ?? [];
-  const alertEclipseId = alerts.at(0)?.target?.eclipseId ?? eclipse.id;
+  const alertEclipseId = alerts.at(0)?.target.eclipseId ?? eclipse.id;
 
   function setAlertsEnabled(alertsEnabled: boolean): void {
     const place = savedPlace ?? savePlace(location);
@@ -82,7 +64,8 @@ export function PlaceAlertsSection({ eclipse, location }: PlaceAlertsSectionProp
   }
 
   function formatSummary(): string {
-    if (!state) return t(savedPlace ? 'alerts.place.off' : 'alerts.place.unsaved');
+    if (!savedPlace) return t('alerts.place.unsaved');
+    if (!state) return t(hasNoAlerts ? 'alerts.none.title' : 'alerts.place.off');
     return state.emptyReason
       ? t(`alerts.place.reason.${state.emptyReason}`)
       : t('alerts.place.scheduled', { count: alerts.length });
@@ -92,7 +75,14 @@ export function PlaceAlertsSection({ eclipse, location }: PlaceAlertsSectionProp
     <Section title={t('alerts.title')}>
       {alertEclipseId !== eclipse.id && (
         <AppText variant="caption" color="textSecondary">
-          {t('alerts.place.otherEclipse', { date: format.formatEclipseDate(alertEclipseId) })}
+          {t('alerts.place.otherEclipse', {
+            date: formatLocalEclipseDate(format, getEclipse(alertEclipseId), location),
+          })}
+        </AppText>
+      )}
+      {alerts.length > 0 && status?.guideEclipseId === alertEclipseId && (
+        <AppText variant="caption" color="textSecondary">
+          {t('alerts.place.followsGuide')}
         </AppText>
       )}
       <ListCard>
@@ -110,7 +100,7 @@ export function PlaceAlertsSection({ eclipse, location }: PlaceAlertsSectionProp
           onValueChange={setAlertsEnabled}
         />
         {alerts.map((alert) => (
-          <AlertRow key={alert.id} alert={alert} timeZone={location.timeZone} />
+          <AlertRow key={alert.id} alert={alert} />
         ))}
         {alerts.length > 0 && <TestAlertRow />}
         {state?.emptyReason === 'permission' && status?.deliveryProblem === 'denied' && (

@@ -75,7 +75,7 @@ export function EclipseWidget(
     colors.textPrimary,
     1,
   );
-  const detailModifiers = createTextModifiers({ size: 12 }, colors.textSecondary, 2);
+  const detailModifiers = createTextModifiers({ size: 12 }, colors.textSecondary, 3);
 
   return (
     <HStack

@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { canScheduleExactAlarms, openSettings } from 'react-native-permissions';
 
 import { TARIFA } from '../../../test/alertFixtures';
+import version1Notification from '../../../test/fixtures/notificationVersion1.json';
 
 import type { Alert } from './alertScheduler';
 import { createExpoAlertScheduler } from './expoAlertScheduler';
@@ -53,12 +54,64 @@ beforeEach(() => {
   );
 });
 
-test('an alert is a time-sensitive notification on a date, in the alert channel', async () => {
+test('an alert is a time-sensitive notification on a date', async () => {
   expect(await scheduleRequest()).toMatchObject({
     identifier: ALERT.id,
     content: { title: 'Title', body: 'Body', sound: true, interruptionLevel: 'timeSensitive' },
-    trigger: { type: 'date', date: ALERT.fireAtMs, channelId: 'eclipseAlerts' },
+    trigger: { type: 'date', date: ALERT.fireAtMs },
   });
+});
+
+test.each([
+  ['totalityEnd', 'filterAlarm'],
+  ['filterReminder', 'filterAlarm'],
+  ['totalityStart', 'eclipseAlerts'],
+] as const)('a %s alert uses the channel %s', async (kind, channelId) => {
+  await createExpoAlertScheduler().scheduleAlert({ ...ALERT, kind });
+  expect(native.scheduleNotificationAsync.mock.calls[0][0].trigger).toMatchObject({ channelId });
+});
+
+describe('the sound status', () => {
+  const { HIGH, LOW } = Notifications.AndroidImportance;
+  const AUDIBLE_CHANNEL = { importance: HIGH, sound: 'default' };
+
+  test.each([
+    ['audible', AUDIBLE_CHANNEL, 1],
+    ['doNotDisturb', AUDIBLE_CHANNEL, 2],
+    ['silentChannel', { importance: LOW, sound: 'default' }, 1],
+    ['silentChannel', { importance: HIGH, sound: null }, 1],
+  ])(
+    'on Android is %s for channel %j and filter %d',
+    async (expectedStatus, channel, interruptionFilter) => {
+      native.setNotificationChannelAsync.mockResolvedValue(channel);
+      native.getPermissionsAsync.mockResolvedValue({ android: { interruptionFilter } });
+      expect(await createExpoAlertScheduler().getSoundStatus()).toBe(expectedStatus);
+    },
+  );
+
+  test.each([
+    ['audible', true],
+    ['soundOff', false],
+  ])('on iOS is %s for allowsSound %s', async (expectedStatus, allowsSound) => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    native.getPermissionsAsync.mockResolvedValue({ ios: { allowsSound } });
+    expect(await createExpoAlertScheduler().getSoundStatus()).toBe(expectedStatus);
+  });
+});
+
+test('the alarm channel uses the alarm volume', async () => {
+  native.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  await createExpoAlertScheduler().getPermissionStatus();
+  expect(native.setNotificationChannelAsync).toHaveBeenCalledWith(
+    'filterAlarm',
+    expect.objectContaining({ audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM } }),
+  );
+});
+
+test("the Do Not Disturb page is Android's own", async () => {
+  const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
+  await createExpoAlertScheduler().openSystemSettings('doNotDisturb');
+  expect(sendIntent).toHaveBeenCalledWith('android.settings.ZEN_MODE_SETTINGS');
 });
 
 test.each([
@@ -93,6 +146,15 @@ describe('pending alerts', () => {
     jest.mocked(canScheduleExactAlarms).mockResolvedValueOnce(false);
     await scheduleRequest(scheduler);
     expect((await scheduler.getPendingAlerts())[0].needsRescheduling).toBe(true);
+  });
+
+  test('include a notification that release 1.0 scheduled', async () => {
+    native.getAllScheduledNotificationsAsync.mockResolvedValue([version1Notification]);
+    expect(await createExpoAlertScheduler().getPendingAlerts()).toMatchObject([
+      {
+        alert: { kind: 'totalityEnd', target: { location: { place: { name: { en: 'Tarifa' } } } } },
+      },
+    ]);
   });
 
   test('include a notification in an unknown format', async () => {

@@ -4,11 +4,12 @@ import type { Verdict } from '@/services/verdict/types';
 export interface WidgetContent {
   glyph: Verdict;
   title: string;
-  /** The large text. Empty while `countdownEndMs` is present. */
+  /** The large text. With `countdownEndMs` it is that clock time. */
   value: string;
-  /** The time that a live countdown runs to, shown in place of `value`. */
+  /** The time that a live countdown runs to, shown instead of `value` where it can end on time. */
   countdownEndMs?: number;
   caption: string;
+  /** Up to three lines. */
   detail: string;
 }
 

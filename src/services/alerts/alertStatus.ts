@@ -1,4 +1,5 @@
 import type { SavedPlace } from '@/db/savedPlaces';
+import { findSavedPlace } from '@/services/places/savedPlaceRules';
 
 import type { OmissionReason } from './alertSelection';
 import {
@@ -54,7 +55,10 @@ export function listAlertProblems(status: AlertStatus): AlertProblem[] {
   return problems;
 }
 
-/** `savedPlace` has alerts turned on. `status` is null before the first reconciliation. */
+/**
+ * `savedPlace` has alerts turned on, and includes the live guide's while that is at its location.
+ * `status` is null before the first reconciliation.
+ */
 export function getPlaceAlertState(
   status: AlertStatus | null,
   savedPlace: SavedPlace,
@@ -62,10 +66,16 @@ export function getPlaceAlertState(
 ): PlaceAlertState {
   const expected = status?.places.find((place) => place.savedPlace.id === savedPlace.id);
   if (!status || !expected) return { alerts: [], emptyReason: 'scheduling' };
-  if (expected.omissionReason) return { alerts: [], emptyReason: expected.omissionReason };
+  const guideAlerts = status.guideAlerts.filter(({ target }) =>
+    findSavedPlace([savedPlace], target.location),
+  );
+  if (expected.omissionReason && guideAlerts.length === 0)
+    return { alerts: [], emptyReason: expected.omissionReason };
   if (isPermissionMissing(status)) return { alerts: [], emptyReason: 'permission' };
 
-  const futureAlerts = expected.alerts.filter(({ fireAtMs }) => fireAtMs > nowMs);
+  const futureAlerts = [...expected.alerts, ...guideAlerts].filter(
+    ({ fireAtMs }) => fireAtMs > nowMs,
+  );
   if (futureAlerts.length === 0) return { alerts: [], emptyReason: 'allElapsed' };
   const alerts = futureAlerts.filter(({ id }) => status.scheduledAlertIds.has(id));
   return { alerts, emptyReason: alerts.length === 0 ? 'failed' : null };

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { findLocation } from '../../../dev/sampleLocations';
-import { BARCELONA, MADRID, TARIFA } from '../../../test/alertFixtures';
+import { BARCELONA, BRIEF_TOTALITY_2026, MADRID, TARIFA } from '../../../test/alertFixtures';
 import { createNearLimitArbitrary } from '../../../test/eclipseArbitraries';
 import { type Eclipse, getEclipse } from '@/db/eclipses';
 import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
@@ -47,7 +47,7 @@ test('the end alert fires 15 s before the unfiltered interval ends', () => {
 });
 
 test('without an unfiltered interval, the end alert fires 15 s before C3', () => {
-  const location = { ...findLocation('43.69, -3.7'), municipalityCode: null };
+  const location = BRIEF_TOTALITY_2026;
   const { endMs } = getCircumstances(getEclipse('2026-08-12'), location).centralPhase!;
   expect(getUnfilteredInterval(getEclipse('2026-08-12'), location)).toBeNull();
   expect(getFireTimes(getEclipse('2026-08-12'), location).totalityEnd).toBe(

@@ -1,12 +1,10 @@
 import type { Eclipse } from '@/db/eclipses';
 import { ALERT_KINDS, type AlertKind } from '@/db/settings';
 import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
+import { END_WARNING_LEAD_MS } from '@/services/safety/viewingGrant';
 import { getCircumstances, type VerdictLocation } from '@/services/verdict/circumstances';
 import { memoizePair } from '@/utils/memoizePair';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
-
-/** How long before the end of unfiltered viewing a notification says "glasses on". */
-export const FILTER_WARNING_LEAD_MS = 15 * MS_PER_SECOND;
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
 
 export interface AlertTime {
   kind: AlertKind;
@@ -33,7 +31,7 @@ function computeTotalityFireTimes(eclipse: Eclipse, location: VerdictLocation): 
   const { endMs } = getUnfilteredInterval(eclipse, location) ?? centralPhase;
   return {
     totalityStart: centralPhase.startMs,
-    totalityEnd: Math.max(endMs - FILTER_WARNING_LEAD_MS, centralPhase.startMs),
+    totalityEnd: Math.max(endMs - END_WARNING_LEAD_MS, centralPhase.startMs),
   };
 }
 

@@ -1,5 +1,5 @@
+import { findLocation } from '../../../dev/sampleLocations';
 import {
-  BARCELONA,
   createTotalLocations,
   createUserData,
   ENGLISH,
@@ -8,8 +8,10 @@ import {
   SPANISH,
   TARIFA,
 } from '../../../test/alertFixtures';
+import { getEclipse } from '@/db/eclipses';
 import type { UserData } from '@/db/userData';
 
+import type { SelectionOptions } from './alertSelection';
 import { computeExpectedAlerts } from './expectedAlerts';
 
 function computeResults(userData: UserData, time = JANUARY_2027, format = ENGLISH) {
@@ -58,25 +60,63 @@ test.each([ENGLISH, SPANISH])('every alert names its place in $language', (forma
 
 test('a label that looks like a translation placeholder stays text', () => {
   const userData = createUserData([TARIFA]);
-  userData.savedPlaces[0].label = '{{time}} $t(common.back) $& <b>';
+  userData.savedPlaces[0].customLabel = '{{time}} $t(common.back) $& <b>';
   expect(computeResults(userData)[0].alerts[0].title).toBe(
     '{{time}} $t(common.back) $& <b>: eclipse tomorrow',
   );
 });
 
-test('an advance alert gives the local start time and its offset', () => {
-  const [{ alerts }] = computeResults(createUserData([TARIFA]));
-  expect(alerts[0].body).toContain('It begins at 09:40 (UTC+2).');
-});
+describe('while the live guide has a location', () => {
+  const MALAGA = findLocation('Málaga');
+  const guideTarget = {
+    eclipse: getEclipse('2027-08-02'),
+    location: TARIFA,
+    hasFilterReminder: false,
+  };
 
-test('the start alert says to keep the glasses on', () => {
-  const [{ alerts }] = computeResults(createUserData([TARIFA]));
-  expect(alerts[3].body).toBe('Keep your glasses on until the Sun is fully covered.');
-});
+  function listTitles(userData: UserData, options: SelectionOptions) {
+    const nowMs = Date.parse('2027-08-02T07:00:00Z');
+    const { places, guideAlerts } = computeExpectedAlerts(userData, ENGLISH, nowMs, options);
+    return [...places.flatMap(({ alerts }) => alerts), ...guideAlerts].map(({ title }) => title);
+  }
 
-test('the last alert of an annular eclipse says that there is no safe moment', () => {
-  const [{ alerts }] = computeResults(createUserData([BARCELONA]), '2027-09-01T00:00:00Z');
-  expect(alerts.at(-1)?.body).toContain('no safe moment');
+  test('only that location has totality alerts', () => {
+    expect(listTitles(createUserData([MALAGA]), { guideTarget })).toEqual([
+      'Place 0: eclipse in ten minutes',
+      'Tarifa: totality begins',
+      'Glasses on now · Tarifa',
+    ]);
+  });
+
+  test('a saved place at that location provides the title and no second alert', () => {
+    expect(listTitles(createUserData([TARIFA]), { guideTarget }).slice(1)).toEqual([
+      'Place 0: totality begins',
+      'Glasses on now · Place 0',
+    ]);
+  });
+
+  test('a location without totality leaves no totality alert', () => {
+    const options = { guideTarget: { ...guideTarget, location: MADRID } };
+    expect(listTitles(createUserData([MALAGA]), options)).toEqual([
+      'Place 0: eclipse in ten minutes',
+    ]);
+  });
+
+  test('the filter reminder replaces the end alert', () => {
+    const options = { guideTarget: { ...guideTarget, hasFilterReminder: true } };
+    expect(listTitles(createUserData([MALAGA]), options).slice(1)).toEqual([
+      'Tarifa: totality begins',
+    ]);
+  });
+
+  test('a disabled kind stays disabled', () => {
+    const userData = createUserData([MALAGA], { alertKinds: ['totalityEnd'] });
+    expect(listTitles(userData, { guideTarget })).toEqual(['Glasses on now · Tarifa']);
+  });
+
+  test('a user without alerts gets none', () => {
+    expect(listTitles(createUserData([]), { guideTarget })).toEqual([]);
+  });
 });
 
 describe('the limit of pending alerts', () => {

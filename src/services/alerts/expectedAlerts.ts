@@ -22,6 +22,7 @@ export interface ExpectedAlerts {
   places: ExpectedPlaceAlerts[];
   /** The totality alerts of the live guide's location. */
   guideAlerts: PlaceAlert[];
+  guideEclipseId: string | null;
 }
 
 export function computeExpectedAlerts(
@@ -41,7 +42,9 @@ export function computeExpectedAlerts(
     }),
     ...omitted.map((omission) => ({ ...omission, alerts: [] })),
   ];
-  if (!options.guideTarget || guideKinds.length === 0) return { places, guideAlerts: [] };
+  const guideEclipseId = options.guideTarget?.eclipse.id ?? null;
+  if (!options.guideTarget || guideKinds.length === 0)
+    return { places, guideAlerts: [], guideEclipseId };
 
   const { eclipse, location } = options.guideTarget;
   const title = formatTitleAt(format, userData.savedPlaces, location);
@@ -50,5 +53,5 @@ export function computeExpectedAlerts(
     { id: GUIDE_OWNER_ID, title, location },
     eclipse,
   );
-  return { places, guideAlerts: filterAlerts(guideAlerts, guideKinds) };
+  return { places, guideAlerts: filterAlerts(guideAlerts, guideKinds), guideEclipseId };
 }

@@ -2,15 +2,24 @@ import type { Eclipse } from '@/db/eclipses';
 import type { SavedPlace } from '@/db/savedPlaces';
 import type { WidgetContent } from '@/services/adapters/widgetPublisher';
 import type { Formatter } from '@/services/i18n/formatter';
-import { formatEventTitle } from '@/services/i18n/labels';
-import { getCircumstances } from '@/services/verdict/circumstances';
-import { getLocalEclipseDateMs } from '@/services/verdict/countdown';
-import type { Circumstances, Verdict, VisibleEvent } from '@/services/verdict/types';
+import { formatEventTitle, formatLocalEclipseDate } from '@/services/i18n/labels';
+import { formatLocationSummary } from '@/services/i18n/summaryText';
+import { formatSavedPlaceTitle } from '@/services/places/placeTitle';
+import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
+import { getLocationSummary, type LocationSummary } from '@/services/verdict/locationSummary';
+import type { VisibleEvent } from '@/services/verdict/types';
+
+function joinLines(...lines: (string | null)[]): string {
+  return lines.filter((line) => line !== null).join('\n');
+}
 
 /** One eclipse as the widget presents it. */
 export class WidgetEclipse {
-  readonly circumstances: Circumstances | null;
-  private readonly dateMs: number;
+  readonly summary: LocationSummary | null;
+  private readonly date: string;
+  private readonly verdict: string;
+  /** The mismatch, the skyline or the low Sun, in a few words. */
+  private readonly qualifier: string | null;
   private readonly common: Pick<WidgetContent, 'glyph' | 'title' | 'detail'>;
   /** Translated once, because a timeline can hold thousands of days. */
   private readonly dayCaptions: { one: string; other: string };
@@ -20,14 +29,18 @@ export class WidgetEclipse {
     readonly eclipse: Eclipse,
     place: SavedPlace | null,
   ) {
-    this.circumstances = place && getCircumstances(eclipse, place.location);
-    this.dateMs = getLocalEclipseDateMs(eclipse, place?.location ?? null);
+    const { t } = format;
+    this.summary = place && getLocationSummary(eclipse, place.location);
+    const text = this.summary && formatLocationSummary(format, this.summary);
+    this.date = formatLocalEclipseDate(format, eclipse, place?.location ?? null);
+    this.verdict = text?.verdict ?? t(`common.eclipseType.${eclipse.type}`);
+    this.qualifier = text?.mismatch ? text.note : (text?.view?.label ?? null);
     this.common = {
-      glyph: this.getGlyph(),
-      title: place?.label ?? format.t('widget.noPlace'),
-      detail: `${this.formatVerdict()} · ${this.formatDate()}`,
+      glyph: this.summary?.symbolVerdict ?? (eclipse.type === 'hybrid' ? 'total' : eclipse.type),
+      title: place ? formatSavedPlaceTitle(format, place) : t('widget.noPlace'),
+      detail: joinLines(`${this.verdict} · ${this.date}`, this.qualifier),
     };
-    this.dayCaptions = { one: format.t('widget.dayToGo'), other: format.t('widget.daysToGo') };
+    this.dayCaptions = { one: t('widget.dayToGo'), other: t('widget.daysToGo') };
   }
 
   createDayCountContent(dayCount: number): WidgetContent {
@@ -39,26 +52,27 @@ export class WidgetEclipse {
   createDateContent(): WidgetContent {
     return {
       ...this.common,
-      value: this.formatDate(),
+      value: this.date,
       caption: this.format.t('widget.nextEclipse'),
-      detail: this.formatVerdict(),
+      detail: joinLines(this.verdict, this.qualifier),
     };
   }
 
   /** For the day itself, where there is no contact to count down to. */
   createTodayContent(): WidgetContent {
     const { t } = this.format;
-    const caption = t(this.circumstances ? 'widget.notVisible' : 'widget.addPlace');
+    const caption = t(this.summary ? 'widget.notVisible' : 'widget.addPlace');
     return { ...this.common, value: t('widget.today'), caption };
   }
 
-  createCountdownContent(event: VisibleEvent, circumstances: Circumstances): WidgetContent {
+  createCountdownContent(event: VisibleEvent, summary: LocationSummary): WidgetContent {
+    const { circumstances } = summary;
     return {
       ...this.common,
-      value: '',
+      value: this.format.formatShortTime(event.timeMs, circumstances.utcOffsetMinutes),
       countdownEndMs: Math.round(event.timeMs),
       caption: formatEventTitle(this.format, event, circumstances),
-      detail: this.formatEventDetail(event, circumstances),
+      detail: this.formatEventDetail(event, summary),
     };
   }
 
@@ -72,32 +86,17 @@ export class WidgetEclipse {
     };
   }
 
-  private getGlyph(): Verdict {
-    if (this.circumstances) {
-      return this.circumstances.mismatch ? 'partial' : this.circumstances.verdict;
+  /** Sunlight can return before C3, so a countdown in totality carries the filter rule. */
+  private formatEventDetail({ timeMs }: VisibleEvent, summary: LocationSummary): string {
+    const { format } = this;
+    const { centralPhase, utcOffsetMinutes } = summary.circumstances;
+    const time = `${format.formatTime(timeMs, utcOffsetMinutes)} · ${format.formatUtcOffset(utcOffsetMinutes)}`;
+    if (!centralPhase || !getUnfilteredInterval(this.eclipse, summary.location)) {
+      return joinLines(time, format.t('widget.filterRule.throughout'), this.qualifier);
     }
-    return this.eclipse.type === 'hybrid' ? 'total' : this.eclipse.type;
-  }
-
-  private formatDate(): string {
-    return this.format.formatDate(this.dateMs, 0, 'short');
-  }
-
-  private formatVerdict(): string {
-    const { t } = this.format;
-    if (!this.circumstances) return t(`common.eclipseType.${this.eclipse.type}`);
-    const { mismatch, verdict } = this.circumstances;
-    return mismatch ? t(`summary.mismatchNote.${mismatch}`) : t(`common.verdict.${verdict}`);
-  }
-
-  /** Sunlight can return before C3, so a countdown in the central phase carries the filter rule. */
-  private formatEventDetail({ timeMs }: VisibleEvent, circumstances: Circumstances): string {
-    const { centralPhase, utcOffsetMinutes } = circumstances;
-    if (centralPhase && timeMs > centralPhase.startMs && timeMs <= centralPhase.endMs) {
-      return this.format.t(`widget.filterRule.${centralPhase.type}`);
-    }
-    const time = this.format.formatTime(timeMs, utcOffsetMinutes);
-    return `${time} · ${this.format.formatUtcOffset(utcOffsetMinutes)}`;
+    return timeMs > centralPhase.startMs && timeMs <= centralPhase.endMs
+      ? format.t('widget.filterRule.interval')
+      : joinLines(time, this.qualifier);
   }
 }
 

@@ -4,6 +4,7 @@ import { findLocation } from '../../../dev/sampleLocations';
 import { findWidgetEntry } from '../../../dev/standIns/fakeWidgetPublisher';
 import {
   BARCELONA,
+  BRIEF_TOTALITY_2026,
   createSavedPlace,
   ENGLISH,
   JANUARY_2027,
@@ -90,7 +91,36 @@ test('a countdown during totality carries the filter rule', () => {
 });
 
 test('a countdown during annularity says to keep the glasses on', () => {
-  expect(getEntry(BARCELONA, '2028-01-26T16:55:00Z')?.detail).toBe('Keep glasses on');
+  expect(getEntry(BARCELONA, '2028-01-26T16:55:00Z')?.detail).toContain('Glasses on throughout');
+});
+
+test('a totality without an unfiltered interval says to keep the glasses on throughout', () => {
+  const timeline = buildTimeline(BRIEF_TOTALITY_2026, '2026-08-12T12:00:00Z');
+  const entry = timeline.find(({ caption }) => caption === 'Totality ends');
+  expect(entry?.detail).toContain('Glasses on throughout');
+});
+
+test('a countdown entry holds the clock time, for a platform that cannot count down', () => {
+  expect(getEntry(TARIFA, '2027-08-02T08:00:00Z')).toMatchObject({
+    caption: 'Totality begins',
+    value: '10:45',
+  });
+});
+
+test.each([
+  ['the skyline', BARCELONA, 'Annular · 26 Jan 2028\nBehind hills'],
+  ['a low Sun', findLocation('Tangier'), 'Annular · 26 Jan 2028\nLow Sun'],
+])('the day count warns of %s', (_, location, expectedDetail) => {
+  expect(getEntry(location, '2028-01-20T12:00:00Z')?.detail).toBe(expectedDetail);
+});
+
+test('"Today" ends at local midnight where the eclipse is not visible', () => {
+  const timeline = buildTimeline(MADRID, '2035-09-01T12:00:00Z');
+  const getValue = (time: string) => findWidgetEntry(timeline, Date.parse(time))?.value;
+  expect([getValue('2035-09-02T21:59:59Z'), getValue('2035-09-02T22:00:00Z')]).toEqual([
+    'Today',
+    'Ended',
+  ]);
 });
 
 test('after the last contact it names the next eclipse', () => {
@@ -110,8 +140,8 @@ test('after the eclipse after next it asks for the app to be opened', () => {
 
 test('an officially total location outside the path is not shown as total', () => {
   expect(buildTimeline(findLocation('36.83, -4.42'))[0]).toMatchObject({
-    glyph: 'partial',
-    detail: 'Spot outside the path · 2 Aug 2027',
+    glyph: 'limit',
+    detail: 'Total (official) · 2 Aug 2027\nSpot outside the path',
   });
 });
 

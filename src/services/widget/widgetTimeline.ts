@@ -42,23 +42,39 @@ function findNextDayStartMs(location: ObserverLocation | null, timeMs: number): 
   return isMidnight ? shiftedStartMs : dayStartMs;
 }
 
+/** For an eclipse that `location` does not see: the end of its date there, or its last contact. */
+function findTodayEndMs(eclipse: Eclipse, location: ObserverLocation | null): number {
+  const nextDateMs = Date.parse(eclipse.id) + MS_PER_DAY;
+  const midnightMs = nextDateMs - getCalendarOffsetMinutes(location, nextDateMs) * MS_PER_MINUTE;
+  return Math.max(midnightMs, Math.ceil(eclipse.lastContactMs));
+}
+
 /** The entries from the start of the eclipse's day, or from `startMs` if that is later. */
 function buildEclipseDayEntries(
   current: WidgetEclipse,
   following: WidgetEclipse | undefined,
   startMs: number,
 ): WidgetEntry[] {
-  const { circumstances } = current;
-  if (!circumstances?.visible) return [{ startMs, ...current.createTodayContent() }];
+  const { eclipse, summary } = current;
+  if (!summary?.circumstances.visible) {
+    const endMs = findTodayEndMs(eclipse, summary?.location ?? null);
+    const endedEntry = {
+      ...current.createEndedContent(following),
+      startMs: Math.max(startMs, endMs),
+    };
+    return startMs < endMs
+      ? [{ startMs, ...current.createTodayContent() }, endedEntry]
+      : [endedEntry];
+  }
 
   const entries: WidgetEntry[] = [];
   let entryStartMs = startMs;
-  for (const event of circumstances.visible.events) {
+  for (const event of summary.circumstances.visible.events) {
     const eventTimeMs = Math.round(event.timeMs);
     if (eventTimeMs <= entryStartMs) continue;
     entries.push({
       startMs: entryStartMs,
-      ...current.createCountdownContent(event, circumstances),
+      ...current.createCountdownContent(event, summary),
     });
     entryStartMs = eventTimeMs;
   }

@@ -7,16 +7,18 @@ export const alerts = {
     hourBefore: 'One hour before',
     tenMinBefore: 'Ten minutes before',
     totalityStart: 'Totality begins',
-    totalityEnd: 'Glasses back on',
+    totalityEnd: 'Totality is ending',
   },
   kindHint: {
     totalityStart: 'Only where it is total',
-    totalityEnd: 'Shortly before totality ends',
+    totalityEnd: '15 seconds before glasses go back on',
   },
   settingsNote: 'Turn alerts on or off for each place on its own screen. They need no signal.',
   place: {
     switch: 'Alerts for this place',
     isOn: 'Alerts on',
+    filtersOnAt: 'Glasses on at {{time}}',
+    followsGuide: 'Totality alerts now follow the live guide, for where you are.',
     unsaved: 'Saves this place too',
     off: 'They need no signal',
     scheduled_one: '{{count}} alert scheduled',
@@ -84,22 +86,28 @@ export const alerts = {
     },
   },
   notification: {
+    start: 'The eclipse begins at {{time}} ({{offset}}).',
     dayBefore: {
       title: '{{place}}: eclipse tomorrow',
-      body: 'It begins at {{time}} ({{offset}}). Pack certified ISO 12312-2 eclipse glasses.',
+      glasses: 'Pack certified ISO 12312-2 eclipse glasses.',
     },
     hourBefore: {
       title: '{{place}}: eclipse in one hour',
-      body: 'It begins at {{time}} ({{offset}}). Find a clear view to the {{direction}}.',
+      view: 'Find a clear view to the {{direction}}.',
     },
     tenMinBefore: {
       title: '{{place}}: eclipse in ten minutes',
-      body: 'It begins at {{time}} ({{offset}}). Look at the Sun only through eclipse glasses.',
+      interval: 'Look at the Sun only through eclipse glasses.',
+      throughout: 'Keep your eclipse glasses on throughout: there is no safe moment without them.',
     },
-    noSafeMoment: 'There is no safe moment without them.',
     totalityStart: {
       title: '{{place}}: totality begins',
-      body: 'Keep your glasses on until the Sun is fully covered.',
+      interval: 'Keep your glasses on until the Sun is fully covered.',
+      throughout: 'Keep your glasses on throughout. Totality is too brief here to be safe.',
+    },
+    totalityEndFiltered: {
+      title: 'Keep your glasses on · {{place}}',
+      body: 'Totality is about to end.',
     },
     totalityEnd: {
       title: 'Glasses on now · {{place}}',
@@ -107,7 +115,7 @@ export const alerts = {
     },
     test: {
       title: 'Test alert',
-      body: 'Your eclipse alerts will look and sound like this.',
+      body: 'The “Glasses on now” alert will sound like this.',
     },
   },
 };

@@ -11,7 +11,7 @@ export const widget = {
   openApp: 'Open the app to see it',
   updateApp: 'Update the app',
   filterRule: {
-    total: 'Glasses on before totality ends',
-    annular: 'Keep glasses on',
+    interval: 'Glasses on before totality ends',
+    throughout: 'Glasses on throughout',
   },
 };

@@ -10,16 +10,18 @@ export const alerts: typeof english = {
     hourBefore: 'Una hora antes',
     tenMinBefore: 'Diez minutos antes',
     totalityStart: 'Inicio de la totalidad',
-    totalityEnd: 'Ponte las gafas',
+    totalityEnd: 'La totalidad se acaba',
   },
   kindHint: {
     totalityStart: 'Solo donde el eclipse es total',
-    totalityEnd: 'Poco antes de que acabe',
+    totalityEnd: '15 segundos antes de ponerse las gafas',
   },
   settingsNote: 'Los avisos de cada lugar se activan en su pantalla. No necesitan conexión.',
   place: {
     switch: 'Avisos de este lugar',
     isOn: 'Avisos activados',
+    filtersOnAt: 'Gafas a las {{time}}',
+    followsGuide: 'Los avisos de la totalidad siguen ahora a la guía, para donde estás.',
     unsaved: 'Se guardará el lugar',
     off: 'No necesitan conexión',
     scheduled_one: '{{count}} aviso programado',
@@ -87,22 +89,30 @@ export const alerts: typeof english = {
     },
   },
   notification: {
+    start: 'Inicio del eclipse: {{time}} ({{offset}}).',
     dayBefore: {
       title: '{{place}}: eclipse mañana',
-      body: 'Hora de inicio: {{time}} ({{offset}}). Prepara unas gafas de eclipse con certificado ISO 12312-2.',
+      glasses: 'Prepara unas gafas de eclipse con certificado ISO 12312-2.',
     },
     hourBefore: {
       title: '{{place}}: eclipse en una hora',
-      body: 'Hora de inicio: {{time}} ({{offset}}). Busca una vista despejada hacia el {{direction}}.',
+      view: 'Busca una vista despejada hacia el {{direction}}.',
     },
     tenMinBefore: {
       title: '{{place}}: eclipse en diez minutos',
-      body: 'Hora de inicio: {{time}} ({{offset}}). Mira al Sol solo con gafas de eclipse.',
+      interval: 'Mira al Sol solo con gafas de eclipse.',
+      throughout:
+        'Lleva las gafas de eclipse todo el tiempo: no hay ningún momento seguro sin ellas.',
     },
-    noSafeMoment: 'No hay ningún momento seguro sin ellas.',
     totalityStart: {
       title: '{{place}}: empieza la totalidad',
-      body: 'Sigue con las gafas puestas hasta que el Sol esté cubierto del todo.',
+      interval: 'Sigue con las gafas puestas hasta que el Sol esté cubierto del todo.',
+      throughout:
+        'Sigue con las gafas puestas todo el tiempo. Aquí la totalidad es demasiado breve.',
+    },
+    totalityEndFiltered: {
+      title: 'Sigue con las gafas puestas · {{place}}',
+      body: 'La totalidad está a punto de acabar.',
     },
     totalityEnd: {
       title: 'Ponte las gafas ya · {{place}}',
@@ -110,7 +120,7 @@ export const alerts: typeof english = {
     },
     test: {
       title: 'Aviso de prueba',
-      body: 'Así se verán y sonarán tus avisos del eclipse.',
+      body: 'Así sonará el aviso «Ponte las gafas ya».',
     },
   },
 };

@@ -13,7 +13,7 @@ export const widget: typeof english = {
   openApp: 'Abre la app para verlo',
   updateApp: 'Actualiza la app',
   filterRule: {
-    total: 'Ponte las gafas antes de que acabe',
-    annular: 'Gafas siempre puestas',
+    interval: 'Ponte las gafas antes de que acabe',
+    throughout: 'Gafas siempre puestas',
   },
 };
