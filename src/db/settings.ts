@@ -40,6 +40,8 @@ const settingsSchema = z.object({
   primaryPlaceId: z.string().nullable(),
   /** Release 1.0 did not store it. */
   hiddenMapLayers: z.array(z.enum(MAP_LAYERS)).default([]),
+  /** The eclipse for which the user confirmed checking their filters. Release 1.0 stored none. */
+  checkedFilterEclipseId: z.string().nullable().default(null),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -64,5 +66,6 @@ export function createDefaultSettings(installId: string): Settings {
     installId,
     primaryPlaceId: null,
     hiddenMapLayers: [],
+    checkedFilterEclipseId: null,
   };
 }

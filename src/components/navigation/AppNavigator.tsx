@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { AlertTapHandler } from '@/components/alerts/AlertTapHandler';
 import { FirstLaunchSheet } from '@/components/firstLaunch/FirstLaunchSheet';
 import { RunningGuideFrame } from '@/components/guide/RunningGuideFrame';
+import { ChecklistScreen } from '@/components/screens/checklist/ChecklistScreen';
 import { CompareScreen } from '@/components/screens/compare/CompareScreen';
 import { CompassScreen } from '@/components/screens/compass/CompassScreen';
 import { EclipsesScreen } from '@/components/screens/eclipses/EclipsesScreen';
@@ -49,6 +50,7 @@ export function AppNavigator({ initialRoutes }: { initialRoutes: Route[] }): Rea
         <Stack.Screen name="Forecast" component={ForecastScreen} />
         <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="Rehearsal" component={RehearsalScreen} />
+        <Stack.Screen name="Checklist" component={ChecklistScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>

@@ -18,6 +18,7 @@ export type RouteParams = {
   Forecast: EclipseAtLocation;
   Guide: EclipseAtLocation;
   Rehearsal: EclipseAtLocation;
+  Checklist: { eclipseId: string };
   Settings: undefined;
   About: undefined;
 };

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlertOffer } from '@/components/alerts/AlertOffer';
 import { AlertProblemNotice } from '@/components/alerts/AlertProblemNotice';
+import { ChecklistRow } from '@/components/checklist/ChecklistRow';
 import { CloudCoverCredit } from '@/components/forecast/CloudCoverCredit';
 import { PathPreview } from '@/components/map/PathPreview';
 import type { ScreenProps } from '@/components/navigation/screenProps';
@@ -47,6 +48,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <View style={styles.controls}>
         <StorageNotice />
         <AlertProblemNotice />
+        <ChecklistRow eclipse={eclipse} location={primaryLocation} />
         {!primaryLocation && <RegionalEclipseRow nowMs={homeEclipse.nowMs} />}
         <LocationActions chosenEclipseId={chosenEclipseId} />
         {primaryLocation ? (

@@ -1,5 +1,6 @@
 import { about } from './en/about';
 import { alerts } from './en/alerts';
+import { checklist } from './en/checklist';
 import { common } from './en/common';
 import { compare } from './en/compare';
 import { compass } from './en/compass';
@@ -24,6 +25,7 @@ import { widget } from './en/widget';
 export const en = {
   about,
   alerts,
+  checklist,
   common,
   compare,
   compass,

@@ -1,5 +1,6 @@
 import { about } from './es/about';
 import { alerts } from './es/alerts';
+import { checklist } from './es/checklist';
 import { common } from './es/common';
 import { compare } from './es/compare';
 import { compass } from './es/compass';
@@ -24,6 +25,7 @@ import { widget } from './es/widget';
 export const es = {
   about,
   alerts,
+  checklist,
   common,
   compare,
   compass,

@@ -25,7 +25,7 @@ export const settings: typeof english = {
     savedCount_other: '{{count}} lugares guardados',
     question: '¿Borrar todos los lugares?',
     message_zero:
-      'No tienes lugares guardados. Se borrarán las copias de lugares dañados que queden en el móvil.',
+      'No tienes lugares guardados. Se borrarán las copias de datos dañados que queden en el móvil.',
     message_one:
       'Tu lugar guardado se borrará del móvil, con sus avisos y su previsión. No se puede deshacer.',
     message_other:
