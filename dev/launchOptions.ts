@@ -8,8 +8,6 @@ import {
 } from '@/db/settings';
 import type { KeyValueStorage } from '@/db/storage/keyValueStorage';
 import { RecordStorage } from '@/db/storage/recordStorage';
-import { Formatter } from '@/services/i18n/formatter';
-import { formatLocationTitle } from '@/services/i18n/labels';
 import type { Route } from '@/services/navigation/routes';
 
 import type { Scenario } from './scenario';
@@ -36,14 +34,13 @@ export async function createSeededStorage(options: LaunchOptions): Promise<KeyVa
     hasCompletedFirstLaunch: true,
     ...options.settings,
   };
-  const format = new Formatter(settings.language === 'es' ? 'es' : 'en', settings.use24h);
 
   await records.writeRecord(settingsCollection, SETTINGS_RECORD_ID, settings);
   for (const [index, { location, label, alertsEnabled }] of (options.savedPlaces ?? []).entries()) {
     const id = `place-${index}`;
     await records.writeRecord(savedPlaceCollection, id, {
       id,
-      label: label ?? formatLocationTitle(format, location),
+      customLabel: label ?? null,
       location,
       alertsEnabled: alertsEnabled ?? false,
       createdAtMs: index,

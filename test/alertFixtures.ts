@@ -16,6 +16,9 @@ export const TARIFA = findLocation('Tarifa');
 export const MADRID = findLocation('Madrid');
 export const BARCELONA = findLocation('Barcelona');
 
+/** Total on 2026-08-12, but too close to the limit for an unfiltered interval. */
+export const BRIEF_TOTALITY_2026 = { ...findLocation('43.69, -3.7'), municipalityCode: null };
+
 /** Distinct locations near the centre line of 2027, each with five alerts. */
 export function createTotalLocations(count: number): ObserverLocation[] {
   return Array.from({ length: count }, (_, index) => ({
@@ -26,7 +29,7 @@ export function createTotalLocations(count: number): ObserverLocation[] {
 
 export function createSavedPlace(location: ObserverLocation, index = 0): SavedPlace {
   const id = `place-${index}`;
-  return { id, label: `Place ${index}`, location, alertsEnabled: true, createdAtMs: index };
+  return { id, customLabel: `Place ${index}`, location, alertsEnabled: true, createdAtMs: index };
 }
 
 /** One saved place with alerts for each location, named "Place 0", "Place 1" and so on. */

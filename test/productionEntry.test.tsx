@@ -6,7 +6,7 @@ import { registerRootComponent } from 'expo';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 
-import storageItems from './fixtures/storageVersion1.json';
+import storageItems from './fixtures/storageVersion2.json';
 import { advanceTime, pressButton } from './renderApp';
 
 const mockUpdateTimeline = jest.fn();

@@ -68,7 +68,7 @@ export const scenes: Scene[] = [
     name: 'storage-corrupt',
     scenario: { time: TIME },
     savedPlaces: savedPlaces.slice(0, 2),
-    storageItems: { 'places/corrupt': '{"version":1,"da', 'places/newer': '{"version":2}' },
+    storageItems: { 'places/corrupt': '{"version":1,"da', 'places/newer': '{"version":99}' },
   },
   { ...settings, name: 'settings' },
   {

@@ -1,5 +1,6 @@
 import { createMemoryStorage } from '../../dev/standIns/fakeStorage';
 import version1Items from '../../test/fixtures/storageVersion1.json';
+import version2Items from '../../test/fixtures/storageVersion2.json';
 
 import { RecordStorage } from './storage/recordStorage';
 import { loadUserData } from './userData';
@@ -10,10 +11,13 @@ async function loadItems(items: Record<string, string>) {
   return { ...userData, status: records.getStatus() };
 }
 
-// The fixture is what release 1.0 wrote. A later format needs a migration, not an edited fixture.
-describe('format version 1', () => {
+// A fixture is what a release wrote. A later format needs a migration, not an edited fixture.
+describe.each([
+  [1, version1Items],
+  [2, version2Items],
+])('format version %d', (_, items) => {
   test('opens with every setting', async () => {
-    expect((await loadItems(version1Items)).settings).toMatchObject({
+    expect((await loadItems(items)).settings).toMatchObject({
       alertKinds: ['hourBefore', 'totalityEnd'],
       use24h: false,
       language: 'es',
@@ -28,10 +32,10 @@ describe('format version 1', () => {
   });
 
   test('opens with every place, oldest first', async () => {
-    expect((await loadItems(version1Items)).savedPlaces).toMatchObject([
-      { label: 'Tarifa', alertsEnabled: true, location: { municipalityCode: '11035' } },
-      { label: 'الأقصر 🇪🇬', alertsEnabled: false, location: { timeZone: 'Africa/Cairo' } },
-      { label: 'Null Island', location: { latitude: 0, longitude: 0, place: null } },
+    expect((await loadItems(items)).savedPlaces).toMatchObject([
+      { customLabel: null, alertsEnabled: true, location: { municipalityCode: '11035' } },
+      { customLabel: 'الأقصر 🇪🇬', alertsEnabled: false, location: { timeZone: 'Africa/Cairo' } },
+      { customLabel: 'Null Island', location: { latitude: 0, longitude: 0, place: null } },
     ]);
   });
 });
@@ -45,7 +49,7 @@ test('a fresh install has reporting on, a new install id and no places', async (
 
 test.each([
   ['corrupt', '{"version":1,"da'],
-  ['newer', '{"version":2}'],
+  ['newer', '{"version":99}'],
 ])('%s settings leave reporting off, and every place loads', async (_, text) => {
   const { settings, savedPlaces } = await loadItems({ ...version1Items, 'settings/current': text });
 

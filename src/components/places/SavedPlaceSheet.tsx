@@ -11,7 +11,9 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useRemovePlace } from '@/hooks/useRemovePlace';
 import { useServices } from '@/hooks/useServices';
 import { useUserData, usePrimaryPlace } from '@/hooks/useUserData';
-import { parseLabel } from '@/services/places/placeLabel';
+import { formatLocationTitle } from '@/services/i18n/labels';
+import { parseLabel, truncateLabel } from '@/services/places/placeLabel';
+import { formatSavedPlaceTitle } from '@/services/places/placeTitle';
 
 import { LabelField } from './LabelField';
 import { FailedWriteNotice } from './StorageNotice';
@@ -26,18 +28,23 @@ interface SavedPlaceSheetProps {
  * valid name; an invalid one keeps the sheet open until it is corrected or explicitly discarded.
  */
 export function SavedPlaceSheet({ savedPlace, onClose }: SavedPlaceSheetProps): ReactElement {
-  const { t } = useFormatter();
+  const format = useFormatter();
+  const { t } = format;
   const { haptics } = useServices();
   const updatePlace = useUserData((state) => state.updatePlace);
   const updateSettings = useUserData((state) => state.updateSettings);
   const removePlace = useRemovePlace();
   const isPrimary = usePrimaryPlace()?.id === savedPlace.id;
-  const [text, setText] = useState(savedPlace.label);
+  const [initialText] = useState(truncateLabel(formatSavedPlaceTitle(format, savedPlace)));
+  const [text, setText] = useState(initialText);
   const { label, error } = parseLabel(text);
+  const hasNewLabel = !error && label !== initialText;
+  // Typing the location's own title makes the name follow the language again.
+  const customLabel = label === formatLocationTitle(format, savedPlace.location) ? null : label;
 
   function submitLabel(): void {
     if (error) return;
-    if (label !== savedPlace.label) updatePlace(savedPlace.id, { label });
+    if (hasNewLabel) updatePlace(savedPlace.id, { customLabel });
     onClose();
   }
 
@@ -48,7 +55,7 @@ export function SavedPlaceSheet({ savedPlace, onClose }: SavedPlaceSheetProps): 
 
   function removeAndClose(): void {
     onClose();
-    removePlace(error ? savedPlace : { ...savedPlace, label });
+    removePlace(hasNewLabel ? { ...savedPlace, customLabel } : savedPlace);
   }
 
   return (

@@ -137,6 +137,52 @@ describe('renaming', () => {
   });
 });
 
+test('a name that was confirmed without a change still follows the language', async () => {
+  const app = await renderApp({ savedPlaces: [{ location: findLocation('36.03, -5.61') }] });
+  await pressButton('Rename or remove Near Tarifa');
+  await pressButton('Done');
+
+  await app.changeScenario({ languageCode: 'es' });
+
+  expect(screen.getByText('Cerca de Tarifa')).toBeOnTheScreen();
+});
+
+describe('alerts on Home', () => {
+  const options = {
+    savedPlaces: [
+      { location: findLocation('Tarifa'), alertsEnabled: true },
+      { location: findLocation('Luxor') },
+    ],
+  };
+
+  async function removeTarifa() {
+    const app = await renderApp(options);
+    await pressButton('Rename or remove Tarifa');
+    await pressButton(/Remove from my places/);
+    return app;
+  }
+
+  test('are marked on the places that have them', async () => {
+    await renderApp(options);
+
+    expect(screen.getAllByLabelText('Alerts on')).toHaveLength(1);
+  });
+
+  test('are reported as absent once their last place is removed', async () => {
+    await removeTarifa();
+
+    expect(screen.getByText('Removed Tarifa. No place has alerts now.')).toBeOnTheScreen();
+  });
+
+  test('are then offered for the primary place', async () => {
+    const { alertScheduler } = await removeTarifa();
+
+    await pressButton(/Turn them on for Luxor/);
+
+    expect(alertScheduler.getScheduledAlerts()[0].title).toBe('Luxor: eclipse tomorrow');
+  });
+});
+
 describe('the primary place', () => {
   test('is the chosen place after a restart', async () => {
     const app = await openSheetFromHome('Tarifa');

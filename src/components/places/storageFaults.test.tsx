@@ -7,7 +7,7 @@ import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
 import type { Route } from '@/services/navigation/routes';
 
 const CORRUPT_TEXT = '{"version":1,"da';
-const NEWER_TEXT = '{"version":2,"data":{}}';
+const NEWER_TEXT = '{"version":99,"data":{}}';
 const TOAST_TIMEOUT_MS = 10_000;
 const tarifa = findLocation('Tarifa');
 const savedPlaces = [{ location: tarifa }];

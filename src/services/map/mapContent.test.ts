@@ -8,7 +8,7 @@ const cadiz = findLocation('Cádiz');
 const luxor = findLocation('Luxor');
 const savedPlace = {
   id: 'a',
-  label: 'Roof',
+  customLabel: 'Roof',
   location: cadiz,
   alertsEnabled: false,
   createdAtMs: 0,

@@ -34,15 +34,15 @@ export function buildMarkers(
   const pinnedPlace = pin && findSavedPlace(savedPlaces, pin);
   const markers: MapMarker[] = savedPlaces
     .filter((savedPlace) => savedPlace !== pinnedPlace)
-    .map(({ id, label, location }) => ({
+    .map(({ id, customLabel, location }) => ({
       id,
       kind: 'savedPlace',
       point: location,
-      label,
+      label: customLabel ?? location.place?.name.en,
       verdict: getLocationSummary(eclipse, location).symbolVerdict,
     }));
   if (pin) {
-    const label = pinnedPlace?.label;
+    const label = pinnedPlace ? (pinnedPlace.customLabel ?? pin.place?.name.en) : undefined;
     markers.push({
       id: 'pin',
       kind: 'pin',

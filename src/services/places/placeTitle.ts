@@ -7,7 +7,7 @@ import { findSavedPlace } from './savedPlaceRules';
 
 /** The name of a saved place on every screen, alert and widget. */
 export function formatSavedPlaceTitle(format: Formatter, savedPlace: SavedPlace): string {
-  return savedPlace.label;
+  return savedPlace.customLabel ?? formatLocationTitle(format, savedPlace.location);
 }
 
 /** The title of the saved place at `location`, else its gazetteer title. */

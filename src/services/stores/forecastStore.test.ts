@@ -176,7 +176,7 @@ describe('snapshots', () => {
   test('saving a location stores the snapshot that it already has', async () => {
     const fixture = await createForecastFixture();
     await refreshForecast(fixture);
-    fixture.userData.getState().savePlace(CADIZ, 'Cádiz');
+    fixture.userData.getState().savePlace(CADIZ);
     expect(await fixture.getStorageKeys('forecasts/')).toEqual([CADIZ_STORAGE_KEY]);
   });
 

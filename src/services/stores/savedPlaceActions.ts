@@ -4,18 +4,20 @@ import type { ObserverLocation } from '@/db/observerLocation';
 import { type SavedPlace, savedPlaceCollection } from '@/db/savedPlaces';
 import type { RecordStorage } from '@/db/storage/recordStorage';
 import { sortSavedPlaces, type UserData } from '@/db/userData';
-import { truncateLabel } from '@/services/places/placeLabel';
 import { findSavedPlace, MAX_SAVED_PLACE_COUNT } from '@/services/places/savedPlaceRules';
 import type { Services } from '@/services/services';
 
 export interface SavedPlaceActions {
   /** Returns the existing place for a location that is already saved, and null at the place limit. */
-  savePlace(location: ObserverLocation, label: string): SavedPlace | null;
+  savePlace(location: ObserverLocation): SavedPlace | null;
   /** Reverses `deletePlace`. Returns what `savePlace` would. */
   restorePlace(savedPlace: SavedPlace): SavedPlace | null;
   /** Adds `savedPlace`, or replaces the place with its id. */
   putPlace(savedPlace: SavedPlace): void;
-  updatePlace(id: string, changes: Partial<Pick<SavedPlace, 'label' | 'alertsEnabled'>>): void;
+  updatePlace(
+    id: string,
+    changes: Partial<Pick<SavedPlace, 'customLabel' | 'alertsEnabled'>>,
+  ): void;
   deletePlace(id: string): void;
   /** Also deletes corrupt records and their backups, since they hold positions. */
   deleteAllPlaces(): void;
@@ -47,11 +49,11 @@ export function createSavedPlaceActions(
   }
 
   return {
-    savePlace(location, label) {
+    savePlace(location) {
       const newestPlace = getState().savedPlaces.at(-1);
       return addPlace({
         id: createId(),
-        label: truncateLabel(label),
+        customLabel: null,
         location,
         alertsEnabled: newestPlace === undefined,
         // The list is ordered by this value, so it increases even if the clock is set back.

@@ -13,6 +13,7 @@ type ScreenName =
   | 'Forecast'
   | 'Guide'
   | 'Rehearsal'
+  | 'Checklist'
   | 'Settings'
   | 'About';
 
@@ -51,8 +52,8 @@ function getPlaceEvents(previous: SavedPlace[], current: SavedPlace[]): UsageEve
   if (savedPlaceCount < previous.length) return [{ name: 'places_removed', savedPlaceCount }];
 
   // An edit keeps the order of the list, so the same index is the same place.
-  return current.flatMap(({ label, alertsEnabled }, index): UsageEvent[] => {
-    if (label !== previous[index].label) return [{ name: 'place_renamed' }];
+  return current.flatMap(({ customLabel, alertsEnabled }, index): UsageEvent[] => {
+    if (customLabel !== previous[index].customLabel) return [{ name: 'place_renamed' }];
     if (alertsEnabled === previous[index].alertsEnabled) return [];
     return [{ name: 'place_alerts_changed', isEnabled: alertsEnabled }];
   });

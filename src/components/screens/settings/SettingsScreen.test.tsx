@@ -68,6 +68,20 @@ test('the safety sheet can be reopened', async () => {
 });
 
 describe('deleting all places', () => {
+  test('is not offered while there is nothing to delete', async () => {
+    await renderApp({ routes });
+
+    expect(screen.queryByRole('button', { name: /Delete all places/ })).toBeNull();
+  });
+
+  test('is offered for the backup of a corrupt place', async () => {
+    await renderApp({ routes, storageItems: { 'damaged/places/a': '{"latitude":25' } });
+
+    await pressButton(/Delete all places/);
+
+    expect(screen.getByText(/copies of damaged data/)).toBeOnTheScreen();
+  });
+
   test('keeps the places when it is cancelled', async () => {
     const app = await renderApp({ savedPlaces, routes });
     await pressButton(/Delete all places/);
