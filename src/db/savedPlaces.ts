@@ -3,23 +3,14 @@ import { z } from 'zod';
 import { type ObserverLocation, observerLocationSchema } from './observerLocation';
 import type { Collection } from './storage/recordCodec';
 import { correctTimeZone } from './timeZones';
-import { getUtcOffsetMinutes } from './utcOffsets';
-
-/** A record with any other zone counts as corrupt, since no time could be shown for it. */
-function isKnownTimeZone(timeZone: string): boolean {
-  try {
-    getUtcOffsetMinutes(timeZone, 0);
-    return true;
-  } catch {
-    return false;
-  }
-}
+import { hasUtcOffsets } from './utcOffsets';
 
 export const savedPlaceSchema = z.object({
   id: z.string().min(1),
   /** The name that the user typed. Null shows the location's title in the current language. */
   customLabel: z.string().min(1).nullable(),
-  location: observerLocationSchema.refine(({ timeZone }) => isKnownTimeZone(timeZone)),
+  /** An unknown zone makes the record corrupt, since no time could be shown for it. */
+  location: observerLocationSchema.refine(({ timeZone }) => hasUtcOffsets(timeZone)),
   alertsEnabled: z.boolean(),
   createdAtMs: z.number(),
 });

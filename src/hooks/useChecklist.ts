@@ -1,8 +1,10 @@
+import { useFocusEffect } from '@react-navigation/native';
+
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { buildChecklist, type Checklist, isChecklistOffered } from '@/services/checklist/checklist';
 import { findAlertOfferPlace } from '@/services/places/savedPlaceRules';
-import { MS_PER_MINUTE } from '@/utils/time';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
 import { useAlertStatus } from './useAlertStatus';
 import { useClockErrorMs } from './useClockCheck';
@@ -10,6 +12,8 @@ import { useFocusedStore } from './useFocusedStore';
 import { useLocationAccess } from './usePosition';
 import { useStores } from './useStores';
 import { useUserData } from './useUserData';
+
+const POLL_INTERVAL_MS = 5 * MS_PER_SECOND;
 
 /** Null until the phone's permissions have been read. */
 export function useChecklist(eclipseId: string): Checklist | null {
@@ -38,4 +42,10 @@ export function useIsChecklistOffered(
   return useFocusedStore(useStores().clock.getTicker(MS_PER_MINUTE), (nowMs) =>
     isChecklistOffered(eclipse, location, nowMs),
   );
+}
+
+/** Android's quick settings change Do Not Disturb without a foreground event. */
+export function useDeliverySettingsPolling(): void {
+  const { alerts, clock } = useStores();
+  useFocusEffect(() => clock.getTicker(POLL_INTERVAL_MS).subscribe(alerts.reconcile));
 }

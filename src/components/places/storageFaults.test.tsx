@@ -72,6 +72,17 @@ test('a failed read is reported', async () => {
   expect(screen.getByText('Some saved data could not be loaded')).toBeOnTheScreen();
 });
 
+test('a failed read is retried by the button of its notice', async () => {
+  const storage = createFaultyStorage(version1Items);
+  storage.unreadableKeys.add('places/1e9a4c77-6b20-4f3d-b1d8-93a5c0e2746f');
+  await renderApp({}, { storage });
+  storage.unreadableKeys.clear();
+
+  await pressButton('Reintentar');
+
+  expect(screen.getByText('Tarifa')).toBeOnTheScreen();
+});
+
 describe('a failed write', () => {
   const options = { scenario: { isStorageWritable: false }, routes: tarifaRoutes };
 

@@ -54,6 +54,13 @@ test('it opens the Do Not Disturb settings', async () => {
   expect(app.alertScheduler.openedSettingsPages).toEqual(['doNotDisturb']);
 });
 
+test('it detects a change of Do Not Disturb without a foreground event', async () => {
+  const { alertScheduler } = await renderChecklist();
+  alertScheduler.getSoundStatus = async () => 'doNotDisturb';
+  await runClock(5000);
+  expect(screen.getByText('Do Not Disturb is on')).toBeOnTheScreen();
+});
+
 test('it mentions the silent switch of an iPhone', async () => {
   await renderChecklist();
   expect(screen.getByText(/out of silent mode/)).toBeOnTheScreen();

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useChecklist } from '@/hooks/useChecklist';
+import { useChecklist, useDeliverySettingsPolling } from '@/hooks/useChecklist';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePositionWatch } from '@/hooks/usePosition';
 import { CHECKLIST_ITEMS, countReadyItems } from '@/services/checklist/checklist';
@@ -43,6 +43,7 @@ export function ChecklistScreen({ route }: ScreenProps<'Checklist'>): ReactEleme
   const checklist = useChecklist(eclipseId);
   // The times of the fixes are the evidence for the clock.
   usePositionWatch();
+  useDeliverySettingsPolling();
 
   return (
     <Screen header={<ScreenHeader title={t('checklist.title')} />}>
