@@ -1,4 +1,5 @@
-import { createLazyLoader } from '@/utils/createLazyLoader';
+import memoize from 'memoize';
+
 import { findSortedRecord } from '@/utils/findSortedRecord';
 
 export interface OfficialVerdict {
@@ -21,7 +22,7 @@ const VERDICT_BY_INITIAL: Record<string, OfficialVerdict['verdict']> = {
   l: 'limit',
 };
 
-const loadData = createLazyLoader<OfficialVerdictData>(() =>
+const loadData = memoize((): OfficialVerdictData =>
   require('../../data/generated/officialVerdicts.json'),
 );
 

@@ -12,8 +12,6 @@ export interface HomeEclipse {
   upcomingEclipses: Eclipse[];
   /** The user's choice from the strip, until that eclipse passes. The default is no choice. */
   chosenEclipseId: string | undefined;
-  /** The primary place's next eclipse, whatever the user chose. */
-  nextEclipse: Eclipse;
   eclipse: Eclipse;
   chooseEclipse(eclipse: Eclipse): void;
 }
@@ -29,7 +27,6 @@ export function useHomeEclipse(primaryLocation: ObserverLocation | null): HomeEc
     nowMs,
     upcomingEclipses,
     chosenEclipseId: chosenEclipse?.id,
-    nextEclipse,
     eclipse: chosenEclipse ?? nextEclipse,
     chooseEclipse: (eclipse) => setLastChoice(eclipse === nextEclipse ? null : eclipse),
   };

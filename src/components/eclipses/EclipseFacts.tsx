@@ -42,12 +42,13 @@ function PlaceVerdict({
 /** The countries of an eclipse, its longest duration and one location's verdict. */
 export function EclipseFacts({ eclipse, location }: EclipseFactsProps): ReactElement {
   const format = useFormatter();
-  const facts = [formatEclipseCountries(format, eclipse), formatLongestDuration(format, eclipse)];
+  const duration = formatLongestDuration(format, eclipse);
   return (
     <>
       <AppText variant="caption" color="textSecondary">
-        {facts.filter((fact) => fact !== null).join(' · ')}
+        {formatEclipseCountries(format, eclipse)}
       </AppText>
+      {duration !== null && <AppText variant="caption">{duration}</AppText>}
       {location && <PlaceVerdict eclipse={eclipse} location={location} />}
     </>
   );

@@ -9,7 +9,7 @@ import { formatTitleWithDate } from '@/services/i18n/labels';
 import { EclipseFacts, type EclipseFactsProps } from './EclipseFacts';
 import { Globe } from './Globe';
 
-const GLOBE_ROW_SIZE = 64;
+const GLOBE_ROW_SIZE = 60;
 
 interface EclipseRowProps extends EclipseFactsProps {
   /** Given in a choice, where the row selects and does not navigate. */

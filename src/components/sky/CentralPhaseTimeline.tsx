@@ -10,7 +10,7 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatLimbShortfall, formatStepDetails } from '@/services/i18n/skyText';
-import { isApproximateLocation } from '@/services/places/locationAccuracy';
+import { isApproximateLocation } from '@/services/location/locationAccuracy';
 import { type ColorToken, darkTheme } from '@/services/theme/colors';
 import { type CentralPhaseStep, listCentralPhaseSteps } from '@/services/verdict/centralPhaseSteps';
 import { getCircumstances } from '@/services/verdict/circumstances';

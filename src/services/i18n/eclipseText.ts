@@ -16,7 +16,7 @@ export function formatEclipseCountries(format: Formatter, eclipse: Eclipse): str
   // "And 1 more" is as long as the name.
   const isAbridged = omittedCount > 1;
   const countries = (isAbridged ? mainCountryCodes : countryCodes)
-    .map((code) => getCountryName(code, format.language))
+    .map((code) => preventLineBreaks(getCountryName(code, format.language)))
     .join(', ');
   return isAbridged ? format.t('eclipses.moreCountries', { countries, omittedCount }) : countries;
 }

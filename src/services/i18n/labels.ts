@@ -5,6 +5,7 @@ import type { VerdictLocation } from '@/services/verdict/circumstances';
 import { getLocalEclipseDateMs } from '@/services/verdict/countdown';
 import type { Circumstances, VisibleEvent } from '@/services/verdict/types';
 import { getCentralContactName } from '@/services/verdict/verdictRules';
+import { getLocalizedName } from '@/utils/placeName';
 
 import type { DateStyle, Formatter } from './formatter';
 
@@ -44,7 +45,7 @@ export function formatDateLine(format: Formatter, dateMs: number): string {
 /** "Cádiz, Spain" for Tarifa. A region with the place's name in any language is omitted. */
 function formatRegion(format: Formatter, place: PlaceNames): string {
   const countryName = getCountryName(place.countryCode, format.language);
-  const regionName = place.regionName?.[format.language];
+  const regionName = place.regionName && getLocalizedName(place.regionName, format.language);
   return regionName && !Object.values(place.name).includes(regionName)
     ? `${regionName}, ${countryName}`
     : countryName;
@@ -53,7 +54,7 @@ function formatRegion(format: Formatter, place: PlaceNames): string {
 /** "Tarifa", or "Near Barbate" for coordinates. */
 export function formatLocationTitle(format: Formatter, location: ObserverLocation): string {
   if (!location.place) return format.t('common.remoteLocation');
-  const name = location.place.name[format.language];
+  const name = getLocalizedName(location.place.name, format.language);
   return location.kind === 'place' ? name : format.t('common.near', { name });
 }
 

@@ -39,7 +39,7 @@ test('an accuracy circle across a limit is explained by its radius', () => {
   const location = { ...findLocation('36.765, -4.42'), accuracyM: 5000 };
   expect(formatSummary(location)).toMatchObject({
     verdict: 'On the limit',
-    explanation: expect.stringMatching(/^Your position is known only to 5\.0 km/),
+    explanation: expect.stringMatching(/^Your position may be off by 5\.0 km/),
   });
 });
 

@@ -1,7 +1,7 @@
 import type { PositionRecord } from '@/db/guideRecords';
 import type { ObserverLocation } from '@/db/observerLocation';
 import type { PositionFix } from '@/services/adapters/locationProvider';
-import { MAX_PRECISE_ACCURACY_M } from '@/services/places/locationAccuracy';
+import { MAX_PRECISE_ACCURACY_M } from '@/services/location/locationAccuracy';
 import { computeDistanceKm, type GeoPoint } from '@/utils/geodesy';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
 

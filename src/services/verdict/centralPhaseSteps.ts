@@ -1,6 +1,6 @@
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
-import { isApproximateLocation } from '@/services/places/locationAccuracy';
+import { isApproximateLocation } from '@/services/location/locationAccuracy';
 import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { isWithinInterval, MS_PER_SECOND } from '@/utils/time';
 

@@ -1,5 +1,5 @@
 import type { Eclipse } from '@/db/eclipses';
-import { isApproximateLocation } from '@/services/places/locationAccuracy';
+import { isApproximateLocation } from '@/services/location/locationAccuracy';
 
 import { findLimbShortfall } from './limbCorrectedPhase';
 import { isViewObstructed, type LocationSummary } from './locationSummary';

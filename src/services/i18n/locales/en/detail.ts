@@ -10,7 +10,7 @@ export const detail = {
   nearTotal: {
     title: '{{percent}} is not totality',
     message:
-      'The rest of the Sun still dazzles: no darkness, no corona, and no safe moment. Keep certified ISO\u00A012312-2 filters on.',
+      'What is left still dazzles: no darkness, no corona and no safe moment. Keep ISO\u00A012312-2 filters on.',
   },
   alwaysFiltered: {
     title: 'There is no safe moment',
@@ -47,7 +47,7 @@ export const detail = {
     elevation: 'Elevation',
     elevationSource: {
       fix: 'Measured by this phone',
-      gazetteer: 'From the map of places',
+      gazetteer: 'Recorded for this place',
       estimate: 'Estimated from a nearby place',
     },
     about: 'about {{value}}',

@@ -81,7 +81,7 @@ export const summary = {
   },
   explanation: {
     accuracy:
-      'Your position is known only to {{accuracy}}, and the edge of the path is {{distance}} away.',
+      'Your position may be off by {{accuracy}}, and the edge of the path is {{distance}} away.',
     limit: {
       total: 'This spot is {{position}}. That is too close to say whether you will see totality.',
       annular: 'This spot is {{position}}. That is too close to say whether the ring will close.',

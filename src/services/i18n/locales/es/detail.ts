@@ -49,7 +49,7 @@ export const detail: typeof english = {
     elevation: 'Altitud',
     elevationSource: {
       fix: 'Medida por este móvil',
-      gazetteer: 'Según el mapa de lugares',
+      gazetteer: 'Registrada para este lugar',
       estimate: 'Estimada por un lugar cercano',
     },
     about: 'unos {{value}}',

@@ -1,0 +1,39 @@
+import { findLocation } from '../../../dev/sampleLocations';
+import { getEclipse } from '@/db/eclipses';
+
+import { getLocationSummary } from './locationSummary';
+
+const summarize = (text, eclipseId = '2027-08-02') =>
+  getLocationSummary(getEclipse(eclipseId), findLocation(text));
+
+test('a mismatch takes the symbol of an uncertain verdict', () => {
+  expect(summarize('36.83, -4.42')).toMatchObject({ verdict: 'total', symbolVerdict: 'limit' });
+});
+
+test.each([
+  ['Cádiz', '2027-08-02', { kind: 'duration', extent: 'whole' }],
+  ['Barcelona', '2028-01-26', { kind: 'duration', extent: 'beforeSunset' }],
+  ['Vilamalla', '2028-01-26', { kind: 'clippedPhase', extent: 'beforeSunset' }],
+  ['Madrid', '2027-08-02', { kind: 'obscuration', moment: 'max', percent: 86.2 }],
+  ['Maó', '2028-01-26', { kind: 'obscuration', moment: 'sunset' }],
+])('the figure of %s on %s is %j', (text, eclipseId, figure) => {
+  expect(summarize(text, eclipseId).figure).toMatchObject(figure);
+});
+
+test.each([
+  ['Cádiz', '2027-08-02', null],
+  ['A Coruña', '2026-08-12', null],
+  ['Burgos', '2026-08-12', 'lowSun'],
+  ['Sevilla', '2028-01-26', 'clear'],
+  ['Sóller', '2028-01-26', 'hidden'],
+])('the view of %s on %s is %s', (text, eclipseId, view) => {
+  expect(summarize(text, eclipseId).view).toBe(view);
+});
+
+test.each([
+  ['Cádiz', '2027-08-02', 174],
+  ['Barcelona', '2028-01-26', 0],
+  ['36.783, -2.243', '2027-08-02', 0],
+])('%s on %s sees %i s of the central phase', (text, eclipseId, durationS) => {
+  expect(Math.round(summarize(text, eclipseId).seenDurationS)).toBe(durationS);
+});
