@@ -8,14 +8,20 @@ import { useServices } from '@/hooks/useServices';
 import type { DeliveryProblem } from '@/services/alerts/deliveryProblem';
 import type { Action } from '@/services/stores/toastStore';
 
-function KeepOpenNotice({ cause, action }: { cause: string; action?: Action }): ReactElement {
+interface KeepOpenNoticeProps {
+  cause: string;
+  advice: string;
+  action?: Action;
+}
+
+function KeepOpenNotice({ cause, advice, action }: KeepOpenNoticeProps): ReactElement {
   const { t } = useFormatter();
   return (
     <Notice
       icon="phone-portrait-outline"
       color="danger"
       title={t('guide.background.title')}
-      message={t('guide.background.message', { cause })}
+      message={`${cause}. ${advice}`}
       action={action}
     />
   );
@@ -29,6 +35,7 @@ function ReminderProblemNotice({ problem }: { problem: DeliveryProblem }): React
   return (
     <KeepOpenNotice
       cause={t(`alerts.problem.${problem}.title`)}
+      advice={t(`alerts.problem.${problem}.message`)}
       action={isTotality ? undefined : action}
     />
   );
@@ -41,18 +48,13 @@ export function BackgroundProblemNotice(): ReactElement | null {
   const needsForeground = useNeedsForeground();
 
   if (problem === 'speechFailed') {
-    return (
-      <Notice
-        icon="volume-mute-outline"
-        color="danger"
-        title={t('guide.background.title')}
-        message={t('guide.voice.failedMessage')}
-      />
-    );
+    const cause = t('guide.background.cause.speechFailed');
+    return <KeepOpenNotice cause={cause} advice={t('guide.voice.vibrationHint')} />;
   }
   if (!problem || !needsForeground) return null;
   if (problem === 'muted' || problem === 'noBackgroundWatch') {
-    return <KeepOpenNotice cause={t(`guide.background.cause.${problem}`)} />;
+    const cause = t(`guide.background.cause.${problem}`);
+    return <KeepOpenNotice cause={cause} advice={t('guide.background.message')} />;
   }
   return <ReminderProblemNotice problem={problem} />;
 }

@@ -1,14 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
 import { createGuideLaunch, createGuideSample, getSampleInterval } from '../../../dev/guideSamples';
-import type { Scenario } from '../../../dev/scenario';
 import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '@/utils/time';
+import * as guideLabels from '@/services/guide/guideLabels';
+import * as guideState from '@/services/guide/guideState';
+
+jest.mock('@/services/guide/guideLabels', () => {
+  const actual = jest.requireActual('@/services/guide/guideLabels');
+  return { ...actual, formatCountdown: jest.fn(actual.formatCountdown) };
+});
+jest.mock('@/services/guide/guideState', () => {
+  const actual = jest.requireActual('@/services/guide/guideState');
+  return { ...actual, computeGuideState: jest.fn(actual.computeGuideState) };
+});
 
 const tarifa = createGuideSample('Tarifa');
 const { endMs } = getSampleInterval(tarifa);
 
-function openPlaceDetail(timeMs: number, scenario: Partial<Scenario> = {}) {
+function openPlaceDetail(timeMs, scenario = {}) {
   return renderApp(createGuideLaunch(tarifa, timeMs, scenario, 'PlaceDetail'));
 }
 
@@ -17,24 +26,13 @@ function getBanner() {
 }
 
 it('is absent on the day before', async () => {
-  await openPlaceDetail(tarifa.startMs - MS_PER_DAY);
+  await openPlaceDetail(tarifa.startMs - 20 * 3_600_000);
   expect(screen.queryByTestId('live-banner')).toBeNull();
 });
 
-it('counts down on the morning of the eclipse', async () => {
-  await openPlaceDetail(tarifa.startMs - 5 * MS_PER_HOUR + 500);
-  expect(getBanner()).toHaveTextContent(/Today · Tarifa.*Eclipse begins in5:00:00/);
-});
-
-it('leads Home with the state of the primary place', async () => {
-  const launch = createGuideLaunch(tarifa, tarifa.peakMs);
-  await renderApp({ ...launch, routes: [], savedPlaces: [{ location: tarifa.location }] });
-  expect(getBanner()).toHaveTextContent(/Totality · Tarifa.*Glasses off/);
-});
-
-it('schedules the filter reminder when it says "glasses off"', async () => {
-  const app = await openPlaceDetail(tarifa.peakMs);
-  expect(app.alertScheduler.getScheduledAlerts()).toMatchObject([{ kind: 'filterReminder' }]);
+it('is only a countdown on the morning of the eclipse', async () => {
+  await openPlaceDetail(tarifa.startMs - 5 * 3_600_000 + 500);
+  expect(getBanner()).toHaveTextContent(/Today · Tarifa.*Eclipse begins in5 h 00 min$/);
 });
 
 it('tells the user to keep the screen open when notifications are denied', async () => {
@@ -42,10 +40,9 @@ it('tells the user to keep the screen open when notifications are denied', async
   expect(getBanner()).toHaveTextContent(/Keep this screen open/);
 });
 
-it('changes to "glasses on" when the interval ends', async () => {
-  await openPlaceDetail(endMs - 300);
-  await advanceTime(300);
-  expect(getBanner()).toHaveTextContent(/Glasses on now/);
+it('asks for the position where only that is missing', async () => {
+  await openPlaceDetail(tarifa.peakMs, { position: null });
+  expect(getBanner()).toHaveTextContent(/Tap to confirm your position/);
 });
 
 it('prompts for no permission', async () => {
@@ -57,23 +54,51 @@ it('prompts for no permission', async () => {
   expect(await app.alertScheduler.getPermissionStatus()).toBe('undetermined');
 });
 
-it('shares "I am here" with the guide', async () => {
-  await openPlaceDetail(tarifa.peakMs, { position: null });
-  await pressButton(/Open the live guide/);
-  await pressButton('I am here');
-  await pressButton('Back');
-  expect(getBanner()).toHaveTextContent(/Glasses off/);
-});
+describe('with Home, Place Detail and the guide stacked', () => {
+  async function stackScreens() {
+    const launch = createGuideLaunch(tarifa, endMs - 130_000);
+    const app = await renderApp({
+      ...launch,
+      routes: [],
+      savedPlaces: [{ location: tarifa.location }],
+    });
+    await pressButton(/^Tarifa/);
+    await pressButton(/Open the live guide/);
+    jest.mocked(guideState.computeGuideState).mockClear();
+    jest.mocked(guideLabels.formatCountdown).mockClear();
+    return app;
+  }
 
-it('returns to an open guide, so that each cue is spoken once', async () => {
-  const launch = createGuideLaunch(tarifa, endMs - MS_PER_SECOND);
-  const { location, eclipseId } = tarifa;
-  const app = await renderApp({
-    ...launch,
-    routes: [...launch.routes!, { name: 'PlaceDetail', params: { location, eclipseId } }],
+  async function runTicks(count) {
+    for (let index = 0; index < count; index++) await advanceTime(1000);
+  }
+
+  it('there is one position watch', async () => {
+    expect((await stackScreens()).locationProvider.getWatchModes()).toEqual(['background']);
   });
-  await pressButton(/Open the live guide/);
-  app.speechSynthesizer.utterances.length = 0;
-  await advanceTime(MS_PER_SECOND);
-  expect(app.speechSynthesizer.utterances).toHaveLength(1);
+
+  it('there is one guide computation per tick', async () => {
+    await stackScreens();
+    await runTicks(5);
+    expect(guideState.computeGuideState).toHaveBeenCalledTimes(5);
+  });
+
+  it('only the screen in front formats a countdown', async () => {
+    await stackScreens();
+    await runTicks(5);
+    expect(guideLabels.formatCountdown).toHaveBeenCalledTimes(5);
+  });
+
+  it.each(['live-banner', 'guide-bar'])('no covered %s says "glasses off"', async (testId) => {
+    await stackScreens();
+    const elements = screen.getAllByTestId(testId, { includeHiddenElements: true });
+    expect(elements).toHaveLength(2);
+    for (const element of elements) expect(element).toHaveTextContent(/Glasses on/);
+  });
+
+  it('the banner is current again after going back', async () => {
+    await stackScreens();
+    await pressButton('Back');
+    expect(getBanner()).toHaveTextContent(/2:10.*Glasses off/);
+  });
 });

@@ -1,19 +1,38 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-
 import { expoScreenWakeLock } from './expoScreenWakeLock';
 
+/** Android's module: it changes the window's flag only for the first and the last tag. */
+const mockAndroid = { tags: new Set(), isFlagSet: false, hasActivity: true };
+
 jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => undefined),
-  deactivateKeepAwake: jest.fn(async () => undefined),
+  async activateKeepAwakeAsync(tag) {
+    if (mockAndroid.tags.size === 0) mockAndroid.isFlagSet = true;
+    mockAndroid.tags.add(tag);
+  },
+  async deactivateKeepAwake(tag) {
+    if (!mockAndroid.hasActivity) throw new Error('The activity is not available');
+    if (mockAndroid.tags.delete(tag) && mockAndroid.tags.size === 0) mockAndroid.isFlagSet = false;
+  },
 }));
 
-test('releasing one lock leaves another one active', async () => {
-  const releaseFirst = expoScreenWakeLock.acquireLock();
-  expoScreenWakeLock.acquireLock();
-  releaseFirst();
-  await new Promise(setImmediate);
+test('releasing the last lock clears the flag', () => {
+  expoScreenWakeLock.acquireLock()();
+  expect(mockAndroid.isFlagSet).toBe(false);
+});
 
-  const [[firstTag], [secondTag]] = activateKeepAwakeAsync.mock.calls;
-  expect(secondTag).not.toBe(firstTag);
-  expect(deactivateKeepAwake.mock.calls).toEqual([[firstTag]]);
+test('releasing one lock leaves another one active', () => {
+  const releases = [expoScreenWakeLock.acquireLock(), expoScreenWakeLock.acquireLock()];
+  releases[0]();
+  expect(mockAndroid.isFlagSet).toBe(true);
+  releases[1]();
+});
+
+test('a tag that outlived its activity does not block the next lock', () => {
+  const releaseStaleLock = expoScreenWakeLock.acquireLock();
+  Object.assign(mockAndroid, { hasActivity: false, isFlagSet: false });
+  releaseStaleLock();
+  mockAndroid.hasActivity = true;
+
+  const releaseLock = expoScreenWakeLock.acquireLock();
+  expect(mockAndroid.isFlagSet).toBe(true);
+  releaseLock();
 });

@@ -28,6 +28,19 @@ it('overrides the silent switch before it speaks', async () => {
   expect(await expoSpeechSynthesizer.speakText('Glasses on', 'en')).toBe('finished');
 });
 
+it('keeps the audio session in the background', async () => {
+  await expoSpeechSynthesizer.speakText('Glasses on', 'en');
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ shouldPlayInBackground: true }),
+  );
+});
+
+it('sets no audio mode on Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await expoSpeechSynthesizer.speakText('Glasses on', 'en');
+  expect(setAudioModeAsync).not.toHaveBeenCalled();
+});
+
 it('speaks although the audio mode call never settles', async () => {
   jest.mocked(setAudioModeAsync).mockReturnValue(new Promise(() => undefined));
   expect(await expoSpeechSynthesizer.speakText('Glasses on', 'en')).toBe('finished');

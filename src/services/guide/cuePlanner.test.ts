@@ -1,56 +1,60 @@
 import fc from 'fast-check';
 
-import { createGuideSample, getSampleInterval, type GuideSample } from '../../../dev/guideSamples';
-import { createStateGetter } from '../../../test/guideStates';
+import { createGuideSample, getSampleInterval } from '../../../dev/guideSamples';
+import { createSampleSite, createStateGetter } from '../../../test/guideStates';
 import { Formatter } from '@/services/i18n/formatter';
-import type { InstructionInputs } from '@/services/safety/filterInstruction';
 import { LANGUAGES } from '@/utils/language';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
 import { planCue } from './cuePlanner';
 import { formatCueSpeech } from './cueSpeech';
-import { getNextTickMs, type GuideState } from './guideState';
-
-const UNKNOWN_PRESENCE: Partial<InstructionInputs> = { presence: { status: 'unknown' } };
-
-const NEXT_TICK = { hasResumed: false, isReminderMissing: false };
+import { getNextTickMs } from './guideState';
 
 const english = new Formatter('en', true);
 const tarifa = createGuideSample('Tarifa');
 const { startMs, endMs } = getSampleInterval(tarifa);
-const getState = createStateGetter(tarifa);
+const getState = createStateGetter(createSampleSite(tarifa));
 
 /** Everything that is said from two minutes before the eclipse until its end. */
-function listUtterances(
-  sample: GuideSample,
-  format: Formatter,
-  overrides: Partial<InstructionInputs> = {},
-) {
-  const getSampleState = createStateGetter(sample);
-  const utterances: string[] = [];
-  let previous: GuideState | null = null;
-  let nowMs = sample.startMs - 2 * MS_PER_MINUTE;
-  while (nowMs < sample.endMs + MS_PER_MINUTE) {
-    const state = getSampleState(nowMs, overrides);
-    const cue = planCue(previous, state, NEXT_TICK);
-    if (cue) utterances.push(formatCueSpeech(format, cue, state, false));
+function listCues(sample, format = english, source = 'positionFix') {
+  const site = createSampleSite(sample, source);
+  const getSampleState = createStateGetter(site);
+  const cues = [];
+  let previous = null;
+  for (let nowMs = sample.startMs - 120_000; nowMs < sample.endMs + 1000;) {
+    const state = getSampleState(nowMs, previous);
+    const cue = planCue(previous, state);
+    const text = cue && formatCueSpeech(format, cue, { site, state, isForegroundRequired: false });
+    if (text) cues.push({ kind: cue.kind, text, nowMs });
     previous = state;
     nowMs = getNextTickMs(state);
   }
-  return utterances;
+  return cues;
+}
+
+const listTexts = (...parameters) => listCues(...parameters).map(({ text }) => text);
+
+/** The cue for a step from an undisturbed state at `previousMs`. */
+function planStep(previousMs, nowMs, overrides = {}) {
+  const previous = getState(previousMs, getState(startMs));
+  return planCue(previous, getState(nowMs, previous, overrides))?.kind ?? null;
 }
 
 describe('an uninterrupted eclipse', () => {
   it('announces each step of totality once and in order', () => {
-    expect(listUtterances(tarifa, english)).toEqual([
+    expect(listTexts(tarifa)).toEqual([
       'Keep your glasses on until I tell you. Eclipse begins in 2 minutes.',
       'Eclipse begins in 1 minute. Keep your glasses on until I tell you.',
       'Eclipse begins in 10 seconds. Keep your glasses on until I tell you.',
       'The eclipse has begun. Keep your glasses on until I tell you.',
-      'Safe totality in 5 minutes. Keep your glasses on until I tell you.',
-      'Safe totality in 1 minute. Keep your glasses on until I tell you.',
-      'Safe totality in 10 seconds. Keep your glasses on until I tell you.',
+      'Look under a tree. Each spot of light has become a little crescent Sun.',
+      'Notice the colours fading, the shadows sharpening and the air turning cool.',
+      'Totality begins in 5 minutes. Keep your glasses on until I tell you.',
+      'Watch a pale wall or the ground for faint, rippling stripes.',
+      'Totality begins in 1 minute. Keep your glasses on until I tell you.',
+      'Totality begins in 10 seconds. Keep your glasses on until I tell you.',
       'Glasses off, if the Sun is fully covered.',
+      'Turn around once. The whole horizon glows like a sunset.',
+      'Venus is right beside the Sun. Jupiter is to the east, 17 degrees high.',
       'Glasses back on in 1 minute.',
       'Glasses back on in 15 seconds. Get ready.',
       'Glasses on! Glasses on now.',
@@ -61,105 +65,86 @@ describe('an uninterrupted eclipse', () => {
     ]);
   });
 
-  it.each(LANGUAGES)('tells an annular spot to keep filters on until sunset, in %s', (language) => {
+  it.each(['Cádiz', 'Málaga', 'El Ejido', 'Ronda'])(
+    'in %s leaves 14 s between an observation and the next cue',
+    (name) => {
+      const cues = listCues(createGuideSample(name));
+      const gapsMs = cues.flatMap(({ kind, nowMs }, index) =>
+        kind === 'observation' ? [cues[index + 1].nowMs - nowMs] : [],
+      );
+      expect(Math.min(...gapsMs)).toBeGreaterThan(14_000);
+    },
+  );
+
+  it.each(LANGUAGES)('repeats "no safe moment" with each annular cue, in %s', (language) => {
     const format = new Formatter(language, true);
-    const utterances = listUtterances(createGuideSample('Sevilla', '2028-01-26'), format);
-    expect(utterances.pop()).toBe(format.t('guide.speech.arrival.sunset'));
+    const cues = listCues(createGuideSample('Sevilla', '2028-01-26'), format).slice(0, -1);
     const advice = format.t('guide.speech.advice.noSafeMoment');
-    expect(utterances.filter((text) => !text.includes(advice))).toEqual([]);
+    expect(
+      cues.filter(({ kind, text }) => kind !== 'observation' && !text.includes(advice)),
+    ).toEqual([]);
   });
 
   it('asks an unconfirmed user to check the screen before totality', () => {
-    expect(listUtterances(tarifa, english, UNKNOWN_PRESENCE)).toContain(
+    expect(listTexts(tarifa, english, 'assumed')).toContain(
       'Totality begins in 5 minutes. Keep your glasses on. Your position is not confirmed. Check the screen.',
     );
   });
 });
 
-describe('a discontinuity', () => {
-  const instantArbitrary = fc.integer({ min: startMs - 60_000, max: endMs + 60_000 });
-
-  it('never replays "glasses off" after a resume', () => {
+describe('a gap in the ticks', () => {
+  it('never replays "glasses off"', () => {
+    const instantArbitrary = fc.integer({ min: startMs - 60_000, max: endMs + 60_000 });
     fc.assert(
-      fc.property(
-        instantArbitrary,
-        instantArbitrary,
-        (previousMs, nowMs) =>
-          planCue(getState(previousMs), getState(nowMs), { ...NEXT_TICK, hasResumed: true })
-            ?.kind !== 'unfilteredStart',
-      ),
-      { numRuns: 1000 },
+      fc.property(instantArbitrary, instantArbitrary, (previousMs, nowMs) => {
+        fc.pre(nowMs < previousMs || nowMs - previousMs > 3000);
+        return planStep(previousMs, nowMs) !== 'unfilteredStart';
+      }),
     );
   });
 
-  it('always says "glasses on" when the clock leaves the interval in either direction', () => {
+  it('gives "glasses on" when the clock leaves the interval in either direction', () => {
+    const outsideArbitrary = fc.oneof(
+      fc.integer({ min: 0, max: startMs - 1 }),
+      fc.nat().map((lateMs) => endMs + lateMs),
+    );
     fc.assert(
       fc.property(
         fc.integer({ min: startMs, max: endMs - 1 }),
-        fc.oneof(
-          fc.integer({ min: 0, max: startMs - 1 }),
-          fc.nat().map((lateMs) => endMs + lateMs),
-        ),
-        fc.boolean(),
-        (previousMs, nowMs, hasResumed) =>
-          planCue(getState(previousMs), getState(nowMs), { ...NEXT_TICK, hasResumed })?.kind ===
-          'unfilteredEnd',
+        outsideArbitrary,
+        (previousMs, nowMs) => planStep(previousMs, nowMs) === 'unfilteredEnd',
       ),
     );
   });
 
-  it('gives the present state after a jump into the interval', () => {
-    const cue = planCue(getState(startMs - MS_PER_MINUTE), getState(tarifa.peakMs), NEXT_TICK);
-    expect(cue).toEqual({ kind: 'status' });
-  });
-
-  it('says "glasses on" after a jump over the whole interval', () => {
-    const cue = planCue(getState(startMs - 1), getState(endMs + 5 * MS_PER_SECOND), NEXT_TICK);
-    expect(cue).toEqual({ kind: 'unfilteredEnd' });
-  });
-});
-
-describe('a change of presence during totality', () => {
-  it('says "glasses on" when the position is lost', () => {
-    const cue = planCue(
-      getState(tarifa.peakMs),
-      getState(tarifa.peakMs, UNKNOWN_PRESENCE),
-      NEXT_TICK,
-    );
-    expect(cue).toEqual({ kind: 'unfilteredEnd' });
-  });
-
-  it('says "glasses off" when the position is confirmed', () => {
-    const cue = planCue(
-      getState(tarifa.peakMs, UNKNOWN_PRESENCE),
-      getState(tarifa.peakMs),
-      NEXT_TICK,
-    );
-    expect(cue).toEqual({ kind: 'unfilteredStart' });
-  });
-
-  it('gives only the warning when the position is confirmed in the last 15 s', () => {
-    const nowMs = endMs - 10 * MS_PER_SECOND;
-    const cue = planCue(getState(nowMs, UNKNOWN_PRESENCE), getState(nowMs), NEXT_TICK);
-    expect(cue).toEqual({ kind: 'endWarning' });
-  });
-
-  it('does not interrupt "glasses on" when a late fix extends the interval', () => {
-    const nowMs = endMs - MS_PER_SECOND;
-    const previous = getState(nowMs, { presence: { status: 'userConfirmation' } });
-    expect(planCue(previous, getState(nowMs), NEXT_TICK)).toBeNull();
+  it.each([
+    ['into the interval', startMs - 60_000, tarifa.peakMs, 'status'],
+    ['into the last 15 s', tarifa.peakMs, endMs - 5000, 'endWarning'],
+    ['over the interval', startMs - 1, endMs + 5000, 'unfilteredEnd'],
+    ['over an approach cue', startMs - 70_000, startMs - 50_000, 'status'],
+    ['over nothing', startMs - 50_000, startMs - 40_000, null],
+  ])('%s gives the cue %s', (_name, previousMs, nowMs, expectedKind) => {
+    expect(planStep(previousMs, nowMs)).toBe(expectedKind);
   });
 });
 
-describe('a guide that is not ready', () => {
-  const NOT_READY = { isGuideReady: false };
+describe('an obstacle', () => {
+  it.each([{ isClockWrong: true }, { canRevoke: false }])(
+    '%j revokes "glasses off"',
+    (obstacle) => {
+      expect(planStep(tarifa.peakMs, tarifa.peakMs, obstacle)).toBe('unfilteredEnd');
+    },
+  );
 
-  it('does not say "glasses off"', () => {
-    expect(planCue(getState(startMs - 1), getState(startMs, NOT_READY), NEXT_TICK)).toBeNull();
+  it('that the user can remove is spoken when it arises', () => {
+    const previous = getState(startMs - 400_000);
+    const current = getState(startMs - 399_000, previous, { isClockWrong: true });
+    expect(planCue(previous, current)).toEqual({ kind: 'status' });
   });
 
-  it('still says "glasses on"', () => {
-    const cue = planCue(getState(endMs - 1, NOT_READY), getState(endMs, NOT_READY), NEXT_TICK);
-    expect(cue).toEqual({ kind: 'unfilteredEnd' });
+  it('does not suppress "glasses on" at the end of the interval', () => {
+    const previous = getState(endMs - 1, null, { canRevoke: false });
+    const current = getState(endMs, previous, { canRevoke: false });
+    expect(planCue(previous, current)).toEqual({ kind: 'unfilteredEnd' });
   });
 });

@@ -1,7 +1,6 @@
 import { Formatter } from '@/services/i18n/formatter';
-import { MS_PER_DAY } from '@/utils/time';
 
-import { formatRemainingTime, formatSpokenDuration } from './guideLabels';
+import { formatClockProblem, formatRemainingTime, formatSpokenDuration } from './guideLabels';
 
 const english = new Formatter('en', true);
 
@@ -9,8 +8,8 @@ it.each([
   [1, '0:01'],
   [59_001, '1:00'],
   [139_000, '2:19'],
-  [3_723_000, '1:02:03'],
-  [12 * MS_PER_DAY, '12 days'],
+  [3_599_000, '59:59'],
+  [3_723_000, '1 h 02 min'],
 ])('shows %d ms as %s', (remainingMs, expectedText) => {
   expect(formatRemainingTime(english, remainingMs)).toBe(expectedText);
 });
@@ -25,6 +24,13 @@ it.each([
   expect(formatSpokenDuration(english, durationMs)).toBe(expectedText);
 });
 
-it('speaks Spanish durations with the right gender', () => {
+it('speaks Spanish durations with the grammatical gender of the unit', () => {
   expect(formatSpokenDuration(new Formatter('es', true), 3_660_000)).toBe('una hora y un minuto');
+});
+
+it.each([
+  [60_200, 'This phone’s clock is 1 minute fast'],
+  [-8000, 'This phone’s clock is 8 seconds slow'],
+])('describes a clock error of %d ms as "%s"', (errorMs, expectedTitle) => {
+  expect(formatClockProblem(english, errorMs).title).toBe(expectedTitle);
 });

@@ -1,6 +1,6 @@
 import type { Formatter } from '@/services/i18n/formatter';
 import type { FilterInstruction } from '@/services/safety/filterInstruction';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '@/utils/time';
+import { MS_PER_DAY, MS_PER_SECOND } from '@/utils/time';
 
 import type { GuideSite } from './guideSite';
 import type { FilterSignal } from './guideState';
@@ -49,7 +49,7 @@ export function formatRemainingTime({ t }: Formatter, remainingMs: number): stri
 
 /** "2 minutes 19 seconds". Seconds are omitted from ten minutes upwards. */
 export function formatSpokenDuration({ t }: Formatter, durationMs: number): string {
-  if (durationMs > MS_PER_DAY + MS_PER_HOUR) {
+  if (durationMs > MS_PER_DAY) {
     return t('guide.duration.days', { count: Math.round(durationMs / MS_PER_DAY) });
   }
   const counts = splitDuration(durationMs);

@@ -12,9 +12,11 @@ const tarifa = createGuideSample('Tarifa');
 const circumstances = getCircumstances(getEclipse(tarifa.eclipseId), tarifa.location);
 
 describe('the day of the eclipse', () => {
-  it('starts at local midnight', () => {
-    expect(isEclipseDay(circumstances, Date.parse('2027-08-01T23:59:59+02:00'))).toBe(false);
-    expect(isEclipseDay(circumstances, Date.parse('2027-08-02T00:00:01+02:00'))).toBe(true);
+  it.each([
+    ['2027-08-01T23:59:59+02:00', false],
+    ['2027-08-02T00:00:01+02:00', true],
+  ])('includes %s: %s', (time, expected) => {
+    expect(isEclipseDay(circumstances, Date.parse(time))).toBe(expected);
   });
 
   it('ends at the last visible moment', () => {
@@ -29,8 +31,7 @@ describe('the rehearsal', () => {
 
   it('is unavailable while the guide of any location is live', () => {
     fc.assert(
-      fc.property(guideLocationArbitrary, ({ conditions }) => {
-        const { visible } = conditions.circumstances;
+      fc.property(guideLocationArbitrary, ({ circumstances: { visible } }) => {
         if (!visible) return;
         const { startMs, endMs } = getGuideInterval(visible);
         const instantsMs = [startMs + MS_PER_SECOND, endMs - MS_PER_SECOND];

@@ -3,37 +3,34 @@ import fc from 'fast-check';
 import { createGuideSample } from '../../../dev/guideSamples';
 import { guideLocationArbitrary } from '../../../test/guideArbitraries';
 import { getEclipse } from '@/db/eclipses';
-import {
-  computeViewingConditions,
-  type ViewingConditions,
-} from '@/services/safety/filterInstruction';
+import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
+import { getCircumstances } from '@/services/verdict/circumstances';
 
 import { getRehearsalFrame, planRehearsal, REHEARSAL_DURATION_MS } from './rehearsal';
 
-const conditionsArbitrary = guideLocationArbitrary
-  .map(({ conditions }) => conditions)
-  .filter(({ circumstances }) => circumstances.visible !== null);
+const sampleArbitrary = guideLocationArbitrary.filter(({ circumstances }) => circumstances.visible);
 
-function planSteps(conditions: ViewingConditions) {
-  return planRehearsal(conditions, conditions.circumstances.visible!);
+function planSteps({ eclipse, location }) {
+  const { visible, centralPhase } = getCircumstances(eclipse, location);
+  return planRehearsal(visible, centralPhase, getUnfilteredInterval(eclipse, location));
 }
 
 it.each([
   ['Tarifa', '2027-08-02', 'intro partial approach unfiltered endWarning filtered closing'],
-  ['Sevilla', '2028-01-26', 'intro partial approach ring closing'],
-  ['Barcelona', '2028-01-26', 'intro partial approach ring'],
+  ['Sevilla', '2028-01-26', 'intro partial approach annularity closing'],
+  ['Barcelona', '2028-01-26', 'intro partial approach annularity'],
   ['Madrid', '2027-08-02', 'intro partial peak closing'],
   ['36.77703, -4.99905', '2027-08-02', 'intro partial peak closing'],
 ])('plays %s on %s as: %s', (searchText, eclipseId, expectedNames) => {
   const { location } = createGuideSample(searchText, eclipseId);
-  const steps = planSteps(computeViewingConditions(getEclipse(eclipseId), location));
+  const steps = planSteps({ eclipse: getEclipse(eclipseId), location });
   expect(steps.map(({ name }) => name).join(' ')).toBe(expectedNames);
 });
 
 it('ends within two minutes at any location', () => {
   fc.assert(
-    fc.property(conditionsArbitrary, (conditions) => {
-      expect(getRehearsalFrame(planSteps(conditions), REHEARSAL_DURATION_MS + 1)).toBeNull();
+    fc.property(sampleArbitrary, (sample) => {
+      expect(getRehearsalFrame(planSteps(sample), REHEARSAL_DURATION_MS + 1)).toBeNull();
     }),
   );
 });
@@ -41,8 +38,8 @@ it('ends within two minutes at any location', () => {
 it('never moves backwards through the eclipse', () => {
   const elapsedArbitrary = fc.nat(REHEARSAL_DURATION_MS);
   fc.assert(
-    fc.property(conditionsArbitrary, elapsedArbitrary, elapsedArbitrary, (conditions, ...times) => {
-      const steps = planSteps(conditions);
+    fc.property(sampleArbitrary, elapsedArbitrary, elapsedArbitrary, (sample, ...times) => {
+      const steps = planSteps(sample);
       const [earlierMs, laterMs] = [Math.min(...times), Math.max(...times)].map(
         (elapsedMs) => getRehearsalFrame(steps, elapsedMs)?.eclipseTimeMs ?? Infinity,
       );
@@ -53,9 +50,9 @@ it('never moves backwards through the eclipse', () => {
 
 it('rehearses removing the glasses only where there is an unfiltered interval', () => {
   fc.assert(
-    fc.property(conditionsArbitrary, (conditions) => {
-      fc.pre(conditions.unfilteredIntervals.positionFix === null);
-      expect(planSteps(conditions).map(({ name }) => name)).not.toContain('unfiltered');
+    fc.property(sampleArbitrary, (sample) => {
+      fc.pre(getUnfilteredInterval(sample.eclipse, sample.location) === null);
+      expect(planSteps(sample).map(({ name }) => name)).not.toContain('unfiltered');
     }),
   );
 });

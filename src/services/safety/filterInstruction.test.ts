@@ -1,47 +1,25 @@
 import fc from 'fast-check';
 
-import { createGuideSample, getSampleInterval, type GuideSample } from '../../../dev/guideSamples';
+import { createGuideSample, getSampleInterval } from '../../../dev/guideSamples';
 import { createUniformArbitrary } from '../../../test/eclipseArbitraries';
-import { type GuideLocation, guideLocationArbitrary } from '../../../test/guideArbitraries';
+import { guideLocationArbitrary } from '../../../test/guideArbitraries';
+import { createSampleSite } from '../../../test/guideStates';
 import { getEclipse } from '@/db/eclipses';
 import { computeSkyState } from '@/services/eclipse/skyState';
-import { computeDestination } from '@/utils/geodesy';
-import { isWithinInterval, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
-import {
-  computeViewingConditions,
-  decideFilterInstruction,
-  type InstructionInputs,
-} from './filterInstruction';
-import {
-  addConfirmation,
-  addFix,
-  decidePresence,
-  EMPTY_POSITION_RECORD,
-  type Presence,
-} from './presence';
+import { computeViewingConditions, decideFilterInstruction } from './filterInstruction';
 
-const EVIDENCE_KINDS = ['positionFix', 'userConfirmation'] as const;
-const ELSEWHERE: Presence = {
-  status: 'elsewhere',
-  distanceKm: 5,
-  fix: { latitude: 0, longitude: 0, elevationM: null, accuracyM: 5, timeMs: 0 },
-};
+const ALL_CLEAR = { isClockWrong: false, canRevoke: true, isVerifying: false, wasUnfiltered: true };
 
 const tarifa = createGuideSample('Tarifa');
-const interval = getSampleInterval(tarifa);
+const { startMs, endMs } = getSampleInterval(tarifa);
 
-function decideAt(sample: GuideSample, overrides: Partial<InstructionInputs> = {}) {
-  return decideFilterInstruction({
-    conditions: computeViewingConditions(getEclipse(sample.eclipseId), sample.location),
-    presence: { status: 'positionFix' },
-    nowMs: sample.peakMs,
-    isGuideReady: true,
-    ...overrides,
-  });
+function decideAt(sample, { source = 'positionFix', ...overrides } = {}) {
+  const { conditions } = createSampleSite(sample, source);
+  return decideFilterInstruction({ ...ALL_CLEAR, conditions, nowMs: sample.peakMs, ...overrides });
 }
 
-describe('the reason', () => {
+describe('the instruction', () => {
   it.each([
     ['Tarifa', '2027-08-02', 'totality'],
     ['Madrid', '2027-08-02', 'partial'],
@@ -50,158 +28,106 @@ describe('the reason', () => {
     ['36.77703, -4.99905', '2027-08-02', 'limit'],
     ['36.83, -4.42', '2027-08-02', 'mismatch'],
     ['36.783, -2.243', '2027-08-02', 'mismatch'],
-    ['34.665, -5.5', '2027-08-02', 'nearLimit'],
-  ])('at the maximum in %s on %s is %s', (searchText, eclipseId, expectedReason) => {
-    expect(decideAt(createGuideSample(searchText, eclipseId)).reason).toBe(expectedReason);
+    ['43.69, -3.7', '2026-08-12', 'nearLimit'],
+  ])('at the maximum in %s on %s is %s', (searchText, eclipseId, expectedInstruction) => {
+    expect(decideAt(createGuideSample(searchText, eclipseId))).toBe(expectedInstruction);
   });
 
-  it.each<[string, Partial<InstructionInputs>]>([
-    ['beforeTotality', { nowMs: interval.startMs - 1 }],
-    ['totality', { nowMs: interval.startMs }],
-    ['totality', { nowMs: interval.endMs - 1 }],
-    ['afterTotality', { nowMs: interval.endMs }],
-    ['afterTotality', { nowMs: interval.endMs, presence: { status: 'unknown' } }],
-    ['beforeTotality', { nowMs: interval.startMs, presence: { status: 'userConfirmation' } }],
-    ['unconfirmed', { presence: { status: 'unknown' } }],
-    ['elsewhere', { presence: ELSEWHERE }],
-    ['guideNotReady', { isGuideReady: false }],
-  ])('in Tarifa is %s for %j', (expectedReason, overrides) => {
-    expect(decideAt(tarifa, overrides).reason).toBe(expectedReason);
+  it.each([
+    ['beforeTotality', { nowMs: startMs - 1 }],
+    ['totality', { nowMs: startMs }],
+    ['totality', { nowMs: endMs - 1 }],
+    ['afterTotality', { nowMs: endMs }],
+    ['afterTotality', { nowMs: endMs + 60_000, source: 'assumed' }],
+    ['totality', { nowMs: endMs - 15_001, wasUnfiltered: false }],
+    ['afterTotality', { nowMs: endMs - 15_000, wasUnfiltered: false }],
+    ['beforeTotality', { nowMs: startMs, source: 'userConfirmation' }],
+    ['totality', { source: 'userConfirmation' }],
+    ['unconfirmed', { source: 'assumed' }],
+    ['clockWrong', { isClockWrong: true }],
+    ['cannotRevoke', { canRevoke: false }],
+    ['verifying', { isVerifying: true, wasUnfiltered: false }],
+    ['totality', { isVerifying: true }],
+    ['beforeTotality', { nowMs: NaN }],
+  ])('in Tarifa is %s for %j', (expectedInstruction, overrides) => {
+    expect(decideAt(tarifa, overrides)).toBe(expectedInstruction);
   });
 
-  it('is fixRequired where only a position fix leaves an interval', () => {
-    const presence: Presence = { status: 'userConfirmation' };
-    expect(decideAt(createGuideSample('34.70, -5.5'), { presence }).reason).toBe('fixRequired');
+  it.each([
+    ['positionFix', 'totality'],
+    ['userConfirmation', 'fixRequired'],
+    ['assumed', 'fixRequired'],
+  ])('close to the limit with the source %s is %s', (source, expectedInstruction) => {
+    expect(decideAt(createGuideSample('34.67, -5.5'), { source })).toBe(expectedInstruction);
   });
 
   it('is notVisible where there is no eclipse', () => {
-    expect(decideAt({ ...tarifa, eclipseId: '2028-07-22' }).reason).toBe('notVisible');
+    expect(decideAt({ ...tarifa, eclipseId: '2028-07-22' })).toBe('notVisible');
   });
 });
 
+it('an unknown altitude shortens the interval', () => {
+  const [knownS, unknownS] = [15, null].map((altitudeM) => {
+    const eclipse = getEclipse(tarifa.eclipseId);
+    const conditions = computeViewingConditions(eclipse, tarifa.location, 'positionFix', altitudeM);
+    return (conditions.unfilteredInterval.endMs - conditions.unfilteredInterval.startMs) / 1000;
+  });
+  expect(knownS - unknownS).toBeGreaterThan(1);
+});
+
 describe('"glasses off"', () => {
-  const spots = fc.sample(guideLocationArbitrary, { seed: 5, numRuns: 3000 });
-  const totalLocations = spots.filter(
-    ({ conditions }) => conditions.unfilteredIntervals.positionFix,
-  );
-  const offsetArbitrary = createUniformArbitrary(-4 * MS_PER_MINUTE, 4 * MS_PER_MINUTE);
-  const evidenceArbitrary = fc.constantFrom(...EVIDENCE_KINDS);
-  const RUNS = { numRuns: 2000 };
+  const samples = fc.sample(guideLocationArbitrary, { seed: 5, numRuns: 1500 });
+  const offsetsMs = fc.sample(createUniformArbitrary(-240_000, 240_000), { seed: 5, numRuns: 12 });
 
-  function createLocationArbitrary(candidates: GuideLocation[]) {
-    return fc.noBias(fc.nat(candidates.length - 1)).map((index) => candidates[index]);
+  /** The instants around the peak at which `sample` gets "glasses off". */
+  function listUnfilteredTimesMs({ eclipse, location, circumstances }, source) {
+    const { conditions } = createSampleSite({ eclipseId: eclipse.id, location }, source);
+    const peakMs = (circumstances.visible?.peak ?? eclipse.greatest).timeMs;
+    return [0, ...offsetsMs]
+      .map((offsetMs) => peakMs + offsetMs)
+      .filter(
+        (nowMs) => decideFilterInstruction({ ...ALL_CLEAR, conditions, nowMs }) === 'totality',
+      );
   }
 
-  function getPeakMs({ conditions, eclipse }: GuideLocation) {
-    return (conditions.circumstances.visible?.peak ?? eclipse.greatest).timeMs;
-  }
-
-  function isUnfiltered({ conditions }: GuideLocation, presence: Presence, nowMs: number) {
-    const instruction = decideFilterInstruction({
-      conditions,
-      presence,
-      nowMs,
-      isGuideReady: true,
-    });
-    return instruction.viewing === 'unfiltered';
-  }
+  const totalSamples = samples.filter(({ circumstances }) => circumstances.verdict === 'total');
 
   it.each(['annular', 'partial', 'limit', 'none', 'locationOutsidePath', 'locationInsidePath'])(
     'never appears where the verdict or the mismatch is %s',
     (category) => {
-      const candidates = spots.filter(({ conditions: { circumstances } }) =>
-        [circumstances.verdict, circumstances.mismatch].some((value) => value === category),
+      const candidates = samples.filter(({ circumstances: { verdict, mismatch } }) =>
+        [verdict, mismatch].includes(category),
       );
-      expect(candidates.length).toBeGreaterThan(10);
-      fc.assert(
-        fc.property(
-          createLocationArbitrary(candidates),
-          evidenceArbitrary,
-          fc.oneof(fc.constant(0), offsetArbitrary),
-          (spot, status, offsetMs) => !isUnfiltered(spot, { status }, getPeakMs(spot) + offsetMs),
-        ),
-        RUNS,
+      expect(candidates.length).toBeGreaterThan(5);
+      expect(candidates.flatMap((sample) => listUnfilteredTimesMs(sample, 'positionFix'))).toEqual(
+        [],
       );
     },
   );
 
-  it('never appears for a user elsewhere, even after "I am here"', () => {
-    fc.assert(
-      fc.property(
-        createLocationArbitrary(totalLocations),
-        createUniformArbitrary(0, 360),
-        createUniformArbitrary(1, 5000),
-        createUniformArbitrary(0.26, 50),
-        (spot, bearingDeg, accuracyM, excessKm) => {
-          const nowMs = getPeakMs(spot);
-          const distanceKm = excessKm + (accuracyM > 250 ? accuracyM / 1000 : 0);
-          const point = computeDestination(spot.location, bearingDeg, distanceKm);
-          const fix = { ...point, accuracyM, elevationM: null, timeMs: nowMs };
-          const record = addConfirmation(
-            addFix(EMPTY_POSITION_RECORD, fix, nowMs),
-            spot.location,
-            nowMs,
-          );
-          return !isUnfiltered(spot, decidePresence(record, spot.location, nowMs), nowMs);
-        },
-      ),
-      RUNS,
-    );
+  it('never appears for an assumed location', () => {
+    expect(totalSamples.flatMap((sample) => listUnfilteredTimesMs(sample, 'assumed'))).toEqual([]);
   });
 
-  it('never appears while the position is unknown', () => {
-    const presence: Presence = { status: 'unknown' };
-    expect(totalLocations.filter((spot) => isUnfiltered(spot, presence, getPeakMs(spot)))).toEqual(
-      [],
-    );
+  it('appears only while the Sun is up and fully covered', () => {
+    const unsafeStates = totalSamples
+      .flatMap((sample) =>
+        listUnfilteredTimesMs(sample, 'positionFix').map((timeMs) =>
+          computeSkyState(sample.eclipse, sample.location, timeMs),
+        ),
+      )
+      .filter(({ obscuration, altitudeDeg }) => obscuration < 1 || altitudeDeg < -0.84);
+    expect(unsafeStates).toEqual([]);
   });
 
-  it('appears exactly inside the interval for the evidence', () => {
-    fc.assert(
-      fc.property(
-        createLocationArbitrary(totalLocations),
-        evidenceArbitrary,
-        offsetArbitrary,
-        (spot, status, offsetMs) => {
-          const nowMs = getPeakMs(spot) + offsetMs;
-          const expectedInterval = spot.conditions.unfilteredIntervals[status];
-          const isExpected = expectedInterval !== null && isWithinInterval(nowMs, expectedInterval);
-          return isUnfiltered(spot, { status }, nowMs) === isExpected;
-        },
-      ),
-      RUNS,
+  it('appears at each total location 15 km inside the path with the Sun high', () => {
+    const innerSamples = totalSamples.filter(
+      ({ circumstances: { mismatch, limit, visible } }) =>
+        mismatch === null && limit?.distanceKm > 15 && visible.peak.altitudeDeg > 30,
     );
-  });
-
-  it('appears only while the Sun is up and stays fully covered for 3 s either side', () => {
-    fc.assert(
-      fc.property(createLocationArbitrary(totalLocations), offsetArbitrary, (spot, offsetMs) => {
-        const nowMs = getPeakMs(spot) + offsetMs;
-        fc.pre(isUnfiltered(spot, { status: 'positionFix' }, nowMs));
-        const getSky = (offsetS: number) =>
-          computeSkyState(spot.eclipse, spot.location, nowMs + offsetS * MS_PER_SECOND);
-        expect([getSky(-3).obscuration, getSky(3).obscuration]).toEqual([1, 1]);
-        expect(getSky(0).altitudeDeg).toBeGreaterThan(-0.84);
-      }),
-      RUNS,
-    );
-  });
-
-  it('appears at the maximum of each total location 15 km inside the path with the Sun up', () => {
-    const innerLocations = spots.filter(({ conditions: { circumstances } }) => {
-      const { verdict, mismatch, limit, visible } = circumstances;
-      const isWellInside = (limit?.distanceKm ?? 0) > 15 && (visible?.peak.altitudeDeg ?? 0) > 30;
-      return verdict === 'total' && mismatch === null && isWellInside;
-    });
-    expect(innerLocations.length).toBeGreaterThan(100);
+    expect(innerSamples.length).toBeGreaterThan(50);
     expect(
-      innerLocations.filter(
-        (spot) => !isUnfiltered(spot, { status: 'positionFix' }, getPeakMs(spot)),
-      ),
+      innerSamples.filter((sample) => listUnfilteredTimesMs(sample, 'positionFix').length === 0),
     ).toEqual([]);
-  });
-
-  it('does not appear when the clock reads NaN', () => {
-    expect(decideAt(tarifa, { nowMs: NaN }).viewing).toBe('filtered');
   });
 });

@@ -1,138 +1,178 @@
-import type { PositionFix } from '@/services/adapters/locationProvider';
+import { findLocation } from '../../../dev/sampleLocations';
 import { computeDestination } from '@/utils/geodesy';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
 import {
   addConfirmation,
   addFix,
-  CONFIRMATION_LIFETIME_MS,
   decidePresence,
   EMPTY_POSITION_RECORD,
-  MAX_FIX_AGE_MS,
-  type PositionRecord,
+  getConfirmationStatus,
 } from './presence';
 
-const SPOT = { latitude: 36.0139, longitude: -5.607 };
+const TARIFA = findLocation('Tarifa');
 const NOW_MS = Date.parse('2027-08-02T08:40:00Z');
+const MINUTE_AGO_MS = NOW_MS - 60_000;
 
-function createFix(distanceM: number, accuracyM: number | null, timeMs = NOW_MS): PositionFix {
-  return { ...computeDestination(SPOT, 0, distanceM / 1000), elevationM: null, accuracyM, timeMs };
+function createFix(distanceM, accuracyM, timeMs = NOW_MS) {
+  return {
+    ...computeDestination(TARIFA, 0, distanceM / 1000),
+    elevationM: null,
+    accuracyM,
+    timeMs,
+  };
 }
 
-function createRecord(...fixes: PositionFix[]): PositionRecord {
+function createRecord(...fixes) {
   return fixes.reduce((record, fix) => addFix(record, fix, NOW_MS), EMPTY_POSITION_RECORD);
 }
 
-function getStatus(record: PositionRecord, nowMs = NOW_MS) {
-  return decidePresence(record, SPOT, nowMs).status;
+function getSource(record, nowMs = NOW_MS) {
+  return decidePresence(record, nowMs).source;
 }
 
+test('the position is assumed by default', () => {
+  expect(getSource(EMPTY_POSITION_RECORD)).toBe('assumed');
+});
+
 describe('a position fix', () => {
-  it('is unknown by default', () => {
-    expect(getStatus(EMPTY_POSITION_RECORD)).toBe('unknown');
+  test.each([
+    [250, 'positionFix'],
+    [251, 'assumed'],
+    [null, 'assumed'],
+    [NaN, 'assumed'],
+  ])('with accuracyM %s gives the source %s', (accuracyM, expectedSource) => {
+    expect(getSource(createRecord(createFix(0, accuracyM)))).toBe(expectedSource);
   });
 
-  it.each([
-    [0, 5, 'positionFix'],
-    [249, 250, 'positionFix'],
-    [251, 5, 'elsewhere'],
-    [251, 250, 'elsewhere'],
-    [0, 251, 'unknown'],
-    [0, null, 'unknown'],
-    [3200, 3000, 'unknown'],
-    [3300, 3000, 'elsewhere'],
-    [300, null, 'elsewhere'],
-  ])('at %d m with accuracy %s m gives %s', (distanceM, accuracyM, expectedStatus) => {
-    expect(getStatus(createRecord(createFix(distanceM, accuracyM)))).toBe(expectedStatus);
+  test.each([
+    [600_000, 'positionFix'],
+    [600_001, 'assumed'],
+    [-3000, 'positionFix'],
+    [-3001, 'assumed'],
+  ])('aged %d ms gives the source %s', (ageMs, expectedSource) => {
+    expect(getSource(createRecord(createFix(0, 5)), NOW_MS + ageMs)).toBe(expectedSource);
   });
 
-  it('expires after ten minutes', () => {
-    const record = createRecord(createFix(0, 5));
-    expect(getStatus(record, NOW_MS + MAX_FIX_AGE_MS)).toBe('positionFix');
-    expect(getStatus(record, NOW_MS + MAX_FIX_AGE_MS + 1)).toBe('unknown');
+  test('from the future expires ten minutes after its arrival', () => {
+    const record = createRecord(createFix(0, 5, NOW_MS + 60_000));
+    expect(getSource(record, NOW_MS + 600_001)).toBe('assumed');
   });
 
-  it('does not confirm the location when it is future-dated', () => {
-    expect(getStatus(createRecord(createFix(0, 5, NOW_MS + 4 * MS_PER_SECOND)))).toBe('unknown');
-  });
-
-  it('excludes the location even when it is future-dated', () => {
-    expect(getStatus(createRecord(createFix(900, 5, NOW_MS + MS_PER_MINUTE)))).toBe('elsewhere');
-  });
-
-  it('does not confirm the location when its coordinates are NaN', () => {
-    expect(getStatus(createRecord({ ...createFix(0, 5), latitude: NaN }))).not.toBe('positionFix');
-  });
-
-  it('reports the distance to the location', () => {
-    expect(decidePresence(createRecord(createFix(4000, 5)), SPOT, NOW_MS)).toMatchObject({
-      distanceKm: expect.closeTo(4),
-    });
-  });
+  test.each([{ latitude: NaN }, { longitude: NaN }, { latitude: 91 }, { longitude: 181 }])(
+    'with %p is ignored',
+    (coordinates) => {
+      expect(getSource(createRecord({ ...createFix(0, 5), ...coordinates }))).toBe('assumed');
+    },
+  );
 });
 
 describe('a sequence of fixes', () => {
-  const EARLIER_MS = NOW_MS - MS_PER_MINUTE;
-
-  it('confirms a user who has arrived', () => {
-    const record = createRecord(createFix(900, 5, EARLIER_MS), createFix(0, 5));
-    expect(getStatus(record)).toBe('positionFix');
+  test('gives the newest precise fix', () => {
+    const fix = createFix(900, 5);
+    expect(decidePresence(createRecord(createFix(0, 5, MINUTE_AGO_MS), fix), NOW_MS).fix).toEqual(
+      fix,
+    );
   });
 
-  it('excludes a user who has left, even by a coarse fix', () => {
-    const record = createRecord(createFix(0, 5, EARLIER_MS), createFix(9000, 3000));
-    expect(getStatus(record)).toBe('elsewhere');
+  test('ignores a cached fix that is older than a precise one', () => {
+    const fix = createFix(900, 5);
+    expect(decidePresence(createRecord(fix, createFix(0, 5, MINUTE_AGO_MS)), NOW_MS).fix).toEqual(
+      fix,
+    );
   });
 
-  it('keeps an accurate fix in force after an inconclusive one', () => {
-    const record = createRecord(createFix(0, 5, EARLIER_MS), createFix(900, 3000));
-    expect(getStatus(record)).toBe('positionFix');
+  test('ignores a cached fix that is older than a coarse one', () => {
+    expect(getSource(createRecord(createFix(9000, 3000), createFix(0, 5, MINUTE_AGO_MS)))).toBe(
+      'assumed',
+    );
   });
 
-  it('does not let a cached older fix override a newer one', () => {
-    const record = createRecord(createFix(900, 5), createFix(0, 5, EARLIER_MS));
-    expect(getStatus(record)).toBe('elsewhere');
+  test('accepts a fix after the clock is set back', () => {
+    const record = addFix(
+      createRecord(createFix(0, 5)),
+      createFix(9, 5, MINUTE_AGO_MS),
+      MINUTE_AGO_MS,
+    );
+    expect(getSource(record, MINUTE_AGO_MS)).toBe('positionFix');
   });
 
-  it('stores only the newest of several accurate fixes', () => {
-    expect(createRecord(createFix(0, 5, EARLIER_MS), createFix(0, 5)).fixes).toHaveLength(1);
+  test.each([
+    [3240, 'positionFix'],
+    [3260, 'assumed'],
+  ])('with a coarse fix (3 km) %d m from the precise one gives %s', (distanceM, expectedSource) => {
+    const record = createRecord(createFix(0, 5, MINUTE_AGO_MS), createFix(distanceM, 3000));
+    expect(getSource(record)).toBe(expectedSource);
+  });
+});
+
+describe('the status of "I am here"', () => {
+  test.each([
+    [null, 'allowed'],
+    [3000, 'allowed'],
+    [3001, 'imprecise'],
+    [15_000, 'imprecise'],
+  ])('for a location with accuracyM %s is %s', (accuracyM, expectedStatus) => {
+    const location = { ...TARIFA, accuracyM };
+    expect(getConfirmationStatus(EMPTY_POSITION_RECORD, location, NOW_MS)).toBe(expectedStatus);
+  });
+
+  test.each([
+    [488, 11, 'ruledOut'],
+    [101, 30, 'ruledOut'],
+    [100, 30, 'allowed'],
+  ])('with a fix %d km away %d minutes ago is %s', (distanceKm, ageMinutes, expectedStatus) => {
+    const record = createRecord(createFix(distanceKm * 1000, 5, NOW_MS - ageMinutes * 60_000));
+    expect(getConfirmationStatus(record, TARIFA, NOW_MS)).toBe(expectedStatus);
+  });
+
+  test('is allowed where a fix that is dated after a reset clock includes the location', () => {
+    const record = createRecord(createFix(2000, 3000));
+    expect(getConfirmationStatus(record, TARIFA, MINUTE_AGO_MS)).toBe('allowed');
+  });
+
+  test('is ruledOut by the tighter of two coarse fixes', () => {
+    const record = createRecord(createFix(9000, 3000, NOW_MS - 1), createFix(9000, 20_000));
+    expect(getConfirmationStatus(record, TARIFA, NOW_MS)).toBe('ruledOut');
+  });
+
+  test('is no longer ruledOut by a coarse fix that a precise one has superseded', () => {
+    const record = createRecord(createFix(9000, 3000, NOW_MS - 1), createFix(0, 5));
+    expect(getConfirmationStatus(record, TARIFA, NOW_MS)).toBe('allowed');
   });
 });
 
 describe('"I am here"', () => {
-  const confirmedRecord = addConfirmation(EMPTY_POSITION_RECORD, SPOT, NOW_MS);
+  const confirmedRecord = addConfirmation(EMPTY_POSITION_RECORD, TARIFA, NOW_MS);
 
-  it('lasts for three hours', () => {
-    expect(getStatus(confirmedRecord, NOW_MS + CONFIRMATION_LIFETIME_MS)).toBe('userConfirmation');
-    expect(getStatus(confirmedRecord, NOW_MS + CONFIRMATION_LIFETIME_MS + 1)).toBe('unknown');
+  test.each([
+    [10_800_000, 'userConfirmation'],
+    [10_800_001, 'assumed'],
+    [-60_000, 'assumed'],
+  ])('aged %d ms gives the source %s', (ageMs, expectedSource) => {
+    expect(getSource(confirmedRecord, NOW_MS + ageMs)).toBe(expectedSource);
   });
 
-  it('does not apply after the clock is set back', () => {
-    expect(getStatus(confirmedRecord, NOW_MS - MS_PER_MINUTE)).toBe('unknown');
+  test('is not recorded while a fix rules it out', () => {
+    const record = createRecord(createFix(9000, 3000));
+    expect(addConfirmation(record, TARIFA, NOW_MS).confirmation).toBeNull();
   });
 
-  it('does not apply to another location', () => {
-    const otherLocation = computeDestination(SPOT, 90, 1);
-    expect(decidePresence(confirmedRecord, otherLocation, NOW_MS).status).toBe('unknown');
+  test('is not recorded for an imprecise location', () => {
+    const location = { ...TARIFA, accuracyM: 15_000 };
+    expect(addConfirmation(EMPTY_POSITION_RECORD, location, NOW_MS).confirmation).toBeNull();
   });
 
-  it('is accepted while a coarse fix includes the location', () => {
-    const record = addConfirmation(createRecord(createFix(2000, 3000)), SPOT, NOW_MS);
-    expect(getStatus(record)).toBe('userConfirmation');
+  test('has a lower priority than a precise fix', () => {
+    expect(getSource(addFix(confirmedRecord, createFix(100, 5), NOW_MS))).toBe('positionFix');
   });
 
-  it('is refused when any recent coarse fix excludes the location', () => {
-    const record = createRecord(createFix(9000, 3000, NOW_MS - 1), createFix(9000, 20_000));
-    expect(addConfirmation(record, SPOT, NOW_MS).confirmation).toBeNull();
+  test('stays deleted after the fix that ruled it out has expired', () => {
+    const record = addFix(confirmedRecord, createFix(9000, 5), NOW_MS);
+    expect(getSource(record, NOW_MS + 1_200_000)).toBe('assumed');
   });
 
-  it('stays revoked after the fix that excluded the location has expired', () => {
-    const record = addFix(confirmedRecord, createFix(9000, 3000), NOW_MS);
-    expect(getStatus(record, NOW_MS + 2 * MAX_FIX_AGE_MS)).toBe('unknown');
-  });
-
-  it('is not revoked by a fix that had already expired', () => {
-    const record = addFix(confirmedRecord, createFix(9000, 5, NOW_MS - MAX_FIX_AGE_MS - 1), NOW_MS);
-    expect(getStatus(record)).toBe('userConfirmation');
+  test('is not deleted by a cached fix from before the journey', () => {
+    const record = addFix(confirmedRecord, createFix(50_000, 5, NOW_MS - 3_600_000), NOW_MS);
+    expect(getSource(record)).toBe('userConfirmation');
   });
 });

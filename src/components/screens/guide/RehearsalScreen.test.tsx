@@ -58,6 +58,14 @@ it('says nothing more after it is stopped', async () => {
   expect(app.getSpokenTexts()).toHaveLength(1);
 });
 
+it('is muted without muting the live guide', async () => {
+  const app = await startRehearsal();
+  await pressButton('Mute the voice');
+  await runClock(15 * MS_PER_SECOND);
+  expect(app.getSpokenTexts()).toHaveLength(1);
+  expect(await app.storage.getItem('settings/current')).toContain('"isVoiceEnabled":true');
+});
+
 it('stops when the real eclipse is about to begin', async () => {
   const unavailableFromMs = getEclipse(tarifa.eclipseId).firstContactMs - MS_PER_HOUR;
   const app = await startRehearsal(unavailableFromMs - 3 * MS_PER_SECOND);

@@ -128,9 +128,10 @@ export const guide = {
   },
   background: {
     title: 'Keep this screen open',
-    message: '{{cause}}. A locked phone cannot tell you to put your glasses back on.',
+    message: 'A locked phone cannot tell you to put your glasses back on.',
     advice: 'Keep this screen open.',
     cause: {
+      speechFailed: 'The voice is not working',
       muted: 'The voice is muted',
       noBackgroundWatch: 'The voice needs location to run in the background',
     },
@@ -192,7 +193,7 @@ export const guide = {
     testHint: 'Turn the volume up first',
     mutedHint: 'The guide is muted and will only vibrate.',
     failed: 'This phone could not speak. Check its text-to-speech settings.',
-    failedMessage: 'The voice is not working. Eight fast vibrations mean glasses on.',
+    vibrationHint: 'Eight fast vibrations mean glasses on.',
   },
   banner: { open: 'Open the live guide', setPosition: 'Tap to confirm your position.' },
   speech: {

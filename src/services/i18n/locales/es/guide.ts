@@ -128,9 +128,10 @@ export const guide: typeof english = {
   },
   background: {
     title: 'Mantén esta pantalla abierta',
-    message: '{{cause}}. El móvil bloqueado no puede avisarte de que te pongas las gafas.',
+    message: 'El móvil bloqueado no puede avisarte de que te pongas las gafas.',
     advice: 'Mantén esta pantalla abierta.',
     cause: {
+      speechFailed: 'La voz no funciona',
       muted: 'La voz está silenciada',
       noBackgroundWatch: 'La voz necesita la ubicación para seguir en segundo plano',
     },
@@ -192,7 +193,7 @@ export const guide: typeof english = {
     testHint: 'Sube antes el volumen',
     mutedHint: 'La guía está silenciada y solo vibrará.',
     failed: 'No se ha podido reproducir. Revisa la síntesis de voz en los ajustes del móvil.',
-    failedMessage: 'La voz no funciona. Si notas ocho vibraciones seguidas, ponte las gafas.',
+    vibrationHint: 'Si notas ocho vibraciones seguidas, ponte las gafas.',
   },
   banner: { open: 'Abrir la guía en directo', setPosition: 'Toca para confirmar tu posición.' },
   speech: {

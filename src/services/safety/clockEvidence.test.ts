@@ -1,0 +1,83 @@
+import {
+  addFixTime,
+  addServerTime,
+  EMPTY_CLOCK_EVIDENCE,
+  getClockErrorMs,
+  isVerificationPending,
+} from './clockEvidence';
+
+const NOW_MS = Date.parse('2027-08-02T08:40:00Z');
+
+function addDelays(delaysMs, evidence = EMPTY_CLOCK_EVIDENCE) {
+  return delaysMs.reduce(
+    (result, delayMs) => addFixTime(result, NOW_MS - delayMs, NOW_MS),
+    evidence,
+  );
+}
+
+const createAgreeingDelays = (count) => Array(count).fill(0);
+
+describe('fixes', () => {
+  test.each([
+    [[3000, 3000], null],
+    [[3001, 3001], 3001],
+    [[-3000], null],
+    [[-3001], -3001],
+    [[60_000], null],
+    [[60_000, 61_000], 61_000],
+    [[60_000, 61_001], null],
+    [[60_000, 0, 60_000], null],
+    [[60_000, 60_000, 300_000], 60_000],
+  ])('with the delays %j ms give the error %s', (delaysMs, expectedErrorMs) => {
+    expect(getClockErrorMs(addDelays(delaysMs))).toBe(expectedErrorMs);
+  });
+
+  test.each([
+    [9, -60_000],
+    [10, null],
+  ])('that agree %d times leave the error %s', (count, expectedErrorMs) => {
+    const evidence = addDelays([
+      ...createAgreeingDelays(5),
+      -60_000,
+      ...createAgreeingDelays(count),
+    ]);
+    expect(getClockErrorMs(evidence)).toBe(expectedErrorMs);
+  });
+
+  test("that agree do not refute a server's time", () => {
+    const evidence = addServerTime(EMPTY_CLOCK_EVIDENCE, { errorMs: 60_000, uncertaintyMs: 1000 });
+    expect(getClockErrorMs(addDelays(createAgreeingDelays(20), evidence))).toBe(60_000);
+  });
+});
+
+describe("a server's time", () => {
+  test.each([
+    [4500, null],
+    [4501, 4501],
+    [-4501, -4501],
+  ])('%d ms off, within 1500 ms, gives the error %s', (errorMs, expectedErrorMs) => {
+    const evidence = addServerTime(EMPTY_CLOCK_EVIDENCE, { errorMs, uncertaintyMs: 1500 });
+    expect(getClockErrorMs(evidence)).toBe(expectedErrorMs);
+  });
+
+  test('replaces the previous one', () => {
+    const evidence = { ...EMPTY_CLOCK_EVIDENCE, serverErrorMs: 60_000 };
+    expect(
+      getClockErrorMs(addServerTime(evidence, { errorMs: 0, uncertaintyMs: 1000 })),
+    ).toBeNull();
+  });
+});
+
+describe('verification', () => {
+  test.each([
+    [4999, true],
+    [5000, false],
+    [-60_000, false],
+  ])('%d ms after a late fix is pending: %s', (elapsedMs, expected) => {
+    expect(isVerificationPending(addDelays([60_000]), NOW_MS + elapsedMs)).toBe(expected);
+  });
+
+  test('ends with a fix that agrees', () => {
+    expect(isVerificationPending(addDelays([60_000, 0]), NOW_MS)).toBe(false);
+  });
+});
