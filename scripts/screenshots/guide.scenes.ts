@@ -41,7 +41,11 @@ export const scenes: Scene[] = [
   { name: 'guide-partial', ...createGuideLaunch(tarifa, startMs - 25 * MS_PER_MINUTE) },
   { name: 'guide-safety-panel', ...createGuideLaunch(tarifa, startMs - 42 * MS_PER_SECOND) },
   { name: 'guide-totality', ...createGuideLaunch(tarifa, endMs - 139 * MS_PER_SECOND) },
-  { name: 'guide-ending', ...createGuideLaunch(tarifa, endMs - 9 * MS_PER_SECOND) },
+  {
+    name: 'guide-ending',
+    ...createGuideLaunch(tarifa, endMs - 22 * MS_PER_SECOND, { isClockRunning: true }),
+    runSteps: (page, t) => page.getByText(t('guide.instruction.ending')).waitFor(),
+  },
   { name: 'guide-just-ended', ...createGuideLaunch(tarifa, endMs + 11 * MS_PER_SECOND) },
   { name: 'guide-after', ...createGuideLaunch(tarifa, tarifa.endMs + MS_PER_MINUTE) },
   { name: 'guide-annularity', ...createGuideLaunch(seville, seville.peakMs) },

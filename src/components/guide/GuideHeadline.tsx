@@ -10,8 +10,8 @@ import { FIXED_TEXT_SCALE } from './GuideLayout';
 
 const FONT_SIZE_PER_WINDOW_HEIGHT = 0.1;
 const FONT_SIZE_PER_WINDOW_WIDTH = 0.22;
-/** "59:59" is the longest value under an hour. A longer one, such as "1 h 05 min", is set smaller. */
-const MAX_SHORT_VALUE_LENGTH = 5;
+/** "59 min" is the longest value under an hour. A longer one, such as "1 h 05 min", is set smaller. */
+const MAX_SHORT_VALUE_LENGTH = 6;
 const LONG_VALUE_SCALE = 0.66;
 
 export function Countdown({ label, value, sentence }: CountdownText): ReactElement {

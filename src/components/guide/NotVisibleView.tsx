@@ -17,7 +17,7 @@ export function NotVisibleView({ location }: { location: ObserverLocation }): Re
       <EmptyState
         icon="eye-off-outline"
         title={t('guide.phase.notVisible')}
-        message={t('guide.notVisibleMessage', { place })}
+        message={t('guide.notVisibleMessage')}
         action={{ label: t('common.done'), onPress: () => navigation.goBack() }}
       />
     </Screen>

@@ -42,9 +42,18 @@ function GuideBar({ site, bottomInset }: { site: GuideSite; bottomInset: number 
           {countdown?.label}
         </AppText>
       </View>
-      <AppText variant="figure" color={messageColor} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
-        {countdown?.value}
-      </AppText>
+      <View style={styles.status}>
+        <AppText
+          variant="captionStrong"
+          color={titleColor}
+          maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+        >
+          {t('guide.title')}
+        </AppText>
+        <AppText variant="figure" color={messageColor} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+          {countdown?.value}
+        </AppText>
+      </View>
       <Icon name="chevron-forward" size={18} color={titleColor} />
     </Touchable>
   );
@@ -73,6 +82,7 @@ export function RunningGuideFrame({ children }: { children: ReactNode }): ReactE
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  status: { alignItems: 'flex-end' },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,6 +10,7 @@ import { findVisiblePlanets, type VisiblePlanet } from './visiblePlanets';
 
 const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;
+const MAX_MINUTES_WITH_SECONDS = 10;
 /** Within a fist's width, the Sun is a better pointer than a compass direction. */
 const NEAR_SUN_ELONGATION_DEG = 10;
 
@@ -39,12 +40,15 @@ function splitDuration(durationMs: number): Record<'hours' | 'minutes' | 'second
   };
 }
 
-/** "0:07", or from an hour "1 h 02 min", which cannot be read as a time of day. */
+/** "0:07", "24 min", "1 h 02 min". Only short times have a colon, so none reads as a time of day. */
 export function formatRemainingTime({ t }: Formatter, remainingMs: number): string {
   const { hours, minutes, seconds } = splitDuration(remainingMs);
-  return hours > 0
-    ? t('guide.duration.short', { hours, minutes: String(minutes).padStart(2, '0') })
-    : `${minutes}:${String(seconds).padStart(2, '0')}`;
+  if (hours > 0) {
+    return t('guide.duration.shortHours', { hours, minutes: String(minutes).padStart(2, '0') });
+  }
+  return minutes < MAX_MINUTES_WITH_SECONDS
+    ? `${minutes}:${String(seconds).padStart(2, '0')}`
+    : t('guide.duration.shortMinutes', { minutes });
 }
 
 /** "2 minutes 19 seconds". Seconds are omitted from ten minutes upwards. */
@@ -53,7 +57,7 @@ export function formatSpokenDuration({ t }: Formatter, durationMs: number): stri
     return t('guide.duration.days', { count: Math.round(durationMs / MS_PER_DAY) });
   }
   const counts = splitDuration(durationMs);
-  const isShort = counts.hours === 0 && counts.minutes < 10;
+  const isShort = counts.hours === 0 && counts.minutes < MAX_MINUTES_WITH_SECONDS;
   const units = isShort ? (['minutes', 'seconds'] as const) : (['hours', 'minutes'] as const);
   return units
     .filter((unit) => counts[unit] > 0)

@@ -76,7 +76,7 @@ it('an unknown altitude shortens the interval', () => {
 });
 
 describe('"glasses off"', () => {
-  const samples = fc.sample(guideLocationArbitrary, { seed: 5, numRuns: 1500 });
+  const samples = fc.sample(guideLocationArbitrary, { seed: 5, numRuns: 3000 });
   const offsetsMs = fc.sample(createUniformArbitrary(-240_000, 240_000), { seed: 5, numRuns: 12 });
 
   /** The instants around the peak at which `sample` gets "glasses off". */
@@ -98,7 +98,7 @@ describe('"glasses off"', () => {
       const candidates = samples.filter(({ circumstances: { verdict, mismatch } }) =>
         [verdict, mismatch].includes(category),
       );
-      expect(candidates.length).toBeGreaterThan(5);
+      expect(candidates.length).toBeGreaterThan(10);
       expect(candidates.flatMap((sample) => listUnfilteredTimesMs(sample, 'positionFix'))).toEqual(
         [],
       );
@@ -125,7 +125,7 @@ describe('"glasses off"', () => {
       ({ circumstances: { mismatch, limit, visible } }) =>
         mismatch === null && limit?.distanceKm > 15 && visible.peak.altitudeDeg > 30,
     );
-    expect(innerSamples.length).toBeGreaterThan(50);
+    expect(innerSamples.length).toBeGreaterThan(100);
     expect(
       innerSamples.filter((sample) => listUnfilteredTimesMs(sample, 'positionFix').length === 0),
     ).toEqual([]);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ChecklistRow } from '@/components/checklist/ChecklistRow';
 import {
   BackgroundProblemNotice,
   BackgroundReadyNotice,
@@ -67,6 +68,7 @@ export function GuideDetails({ site, visible, phase, isMuted }: GuideDetailsProp
       <PositionNotice site={site} />
       <SiteNotices site={site} />
       <ObservationNotice site={site} />
+      <ChecklistRow eclipse={site.eclipse} location={site.location} />
       {phase === 'before' && <BackgroundReadyNotice />}
       <MilestoneList site={site} />
       {phase !== 'before' && <BackgroundReadyNotice />}

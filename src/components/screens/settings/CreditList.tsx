@@ -14,6 +14,7 @@ const CREDITS = [
   { key: 'rotation', url: 'https://www.iers.org/' },
   { key: 'lunarLimb', url: 'https://lola.gsfc.nasa.gov/' },
   { key: 'ephemeris', url: 'https://ssd.jpl.nasa.gov/' },
+  { key: 'planets', url: 'https://github.com/cosinekitty/astronomy' },
   { key: 'places', url: 'https://www.geonames.org/' },
   { key: 'countries', url: 'https://cldr.unicode.org/' },
   { key: 'coastline', url: 'https://www.openstreetmap.org/copyright' },

@@ -76,6 +76,7 @@ export const about = {
       text: 'Lunar Orbiter Laser Altimeter (LOLA), NASA',
     },
     ephemeris: { title: 'Reference ephemeris', text: 'DE421, NASA Jet Propulsion Laboratory' },
+    planets: { title: 'Planets', text: 'Astronomy Engine by Don Cross, MIT licence' },
     places: { title: 'Place names', text: 'GeoNames, CC\u00A0BY\u00A04.0' },
     countries: { title: 'Country names', text: 'Unicode CLDR, Unicode licence' },
     coastline: {

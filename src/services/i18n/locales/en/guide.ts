@@ -18,7 +18,7 @@ export const guide = {
   },
   endedAt: 'It ended here at {{time}}',
   setAt: 'The eclipse ended at sunset, {{time}}',
-  notVisibleMessage: 'This eclipse cannot be seen from {{place}}, so it has no live guide.',
+  notVisibleMessage: 'This eclipse cannot be seen from this spot, so it has no live guide.',
   /** A duration follows each of these. */
   countdown: {
     c1: 'Eclipse begins in',
@@ -43,7 +43,8 @@ export const guide = {
     seconds_one: '{{count}} second',
     seconds_other: '{{count}} seconds',
     separator: ' ',
-    short: '{{hours}} h {{minutes}} min',
+    shortHours: '{{hours}} h {{minutes}} min',
+    shortMinutes: '{{minutes}} min',
   },
   instruction: {
     filtered: 'Glasses on',
@@ -123,7 +124,7 @@ export const guide = {
   clock: {
     fast: 'This phone’s clock is {{duration}} fast',
     slow: 'This phone’s clock is {{duration}} slow',
-    message: 'Turn on automatic date and time in your phone’s settings, then come back.',
+    message: 'Turn on automatic date and time in your phone’s settings.',
     clear: 'I have corrected the clock',
   },
   background: {
@@ -195,7 +196,7 @@ export const guide = {
     failed: 'This phone could not speak. Check its text-to-speech settings.',
     vibrationHint: 'Eight fast vibrations mean glasses on.',
   },
-  banner: { open: 'Open the live guide', setPosition: 'Tap to confirm your position.' },
+  banner: { open: 'Open the live guide', setPosition: 'Tap to confirm it.' },
   speech: {
     test: 'This is the voice of the eclipse guide. If you can hear it clearly, you are ready.',
     unfilteredStart: 'Glasses off, if the Sun is fully covered.',

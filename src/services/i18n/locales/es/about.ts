@@ -81,6 +81,7 @@ export const about: typeof english = {
       title: 'Efemérides de referencia',
       text: 'DE421, Jet Propulsion Laboratory de la NASA',
     },
+    planets: { title: 'Planetas', text: 'Astronomy Engine, de Don Cross, licencia MIT' },
     places: { title: 'Topónimos', text: 'GeoNames, CC\u00A0BY\u00A04.0' },
     countries: { title: 'Nombres de países', text: 'Unicode CLDR, licencia Unicode' },
     coastline: {

@@ -20,7 +20,7 @@ export const guide: typeof english = {
   },
   endedAt: 'Hora del final: {{time}}',
   setAt: 'Hora del ocaso: {{time}}',
-  notVisibleMessage: 'Este eclipse no se ve desde {{place}}, así que no tiene guía en directo.',
+  notVisibleMessage: 'Este eclipse no se ve desde este punto, así que no tiene guía en directo.',
   countdown: {
     c1: 'El eclipse empieza en',
     totalityStart: 'La totalidad empieza en',
@@ -44,7 +44,8 @@ export const guide: typeof english = {
     seconds_one: 'un segundo',
     seconds_other: '{{count}} segundos',
     separator: ' y ',
-    short: '{{hours}} h {{minutes}} min',
+    shortHours: '{{hours}} h {{minutes}} min',
+    shortMinutes: '{{minutes}} min',
   },
   instruction: {
     filtered: 'Gafas puestas',
@@ -123,7 +124,7 @@ export const guide: typeof english = {
   clock: {
     fast: 'El reloj del móvil adelanta {{duration}}',
     slow: 'El reloj del móvil atrasa {{duration}}',
-    message: 'Activa la fecha y hora automáticas en los ajustes del móvil y vuelve aquí.',
+    message: 'Activa la fecha y hora automáticas en los ajustes del móvil.',
     clear: 'Ya he corregido el reloj',
   },
   background: {
@@ -195,7 +196,7 @@ export const guide: typeof english = {
     failed: 'No se ha podido reproducir. Revisa la síntesis de voz en los ajustes del móvil.',
     vibrationHint: 'Si notas ocho vibraciones seguidas, ponte las gafas.',
   },
-  banner: { open: 'Abrir la guía en directo', setPosition: 'Toca para confirmar tu posición.' },
+  banner: { open: 'Abrir la guía en directo', setPosition: 'Toca para confirmarla.' },
   speech: {
     test: 'Esta es la voz de la guía del eclipse. Si la oyes con claridad, todo está listo.',
     unfilteredStart: 'Si el Sol está cubierto del todo, quítate las gafas.',
