@@ -48,6 +48,7 @@ export const scenes: Scene[] = [
     ),
     settings: { use24h: false },
   },
+  createScene('clearer-nearby', {}, findLocation('Marbella')),
   createScene('partial', {}, madrid),
   createOfflineScene('cached', '2027-07-28T08:00:00Z'),
   createOfflineScene('stale', '2027-07-27T08:00:00Z'),

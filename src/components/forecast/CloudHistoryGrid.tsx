@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import type { DayCondition, HistorySummary } from '@/services/forecast/historySummary';
-import type { ColorToken } from '@/services/theme/colors';
+import { DAY_CONDITION_COLORS } from '@/services/theme/cloudColors';
 
 /** In view-box units. */
 const COLUMN_WIDTH = 20;
@@ -14,12 +14,7 @@ const ROW_HEIGHT = 12;
 const CELL_GAP = 3;
 const CORNER_RADIUS = 2.5;
 
-const CONDITION_COLORS: Record<DayCondition, ColorToken> = {
-  clear: 'sun',
-  partlyCloudy: 'verdictPartial',
-  cloudy: 'track',
-  missing: 'background',
-};
+const CONDITIONS: DayCondition[] = ['clear', 'partlyCloudy', 'cloudy', 'missing'];
 
 /** Rectangles inset by CORNER_RADIUS, which a stroke with round joins enlarges again. */
 function buildCellPath(conditionsByYear: DayCondition[][], condition: DayCondition): string {
@@ -39,17 +34,15 @@ function buildCellPath(conditionsByYear: DayCondition[][], condition: DayConditi
 /** A column for each year and a row for each day. The card's text says the same to a screen reader. */
 export function CloudHistoryGrid({ history }: { history: HistorySummary }): ReactElement {
   const { t } = useFormatter();
-  const { colors } = useTheme();
+  const colors = DAY_CONDITION_COLORS[useTheme().isDark ? 'dark' : 'light'];
   const { conditionsByYear, firstYear, lastYear } = history;
   const width = conditionsByYear.length * COLUMN_WIDTH - CELL_GAP;
   const height = conditionsByYear[0].length * ROW_HEIGHT - CELL_GAP;
-  const layers = (Object.keys(CONDITION_COLORS) as DayCondition[])
-    .map((condition) => ({
-      condition,
-      color: colors[CONDITION_COLORS[condition]],
-      path: buildCellPath(conditionsByYear, condition),
-    }))
-    .filter(({ path }) => path !== '');
+  const layers = CONDITIONS.map((condition) => ({
+    condition,
+    color: colors[condition],
+    path: buildCellPath(conditionsByYear, condition),
+  })).filter(({ path }) => path !== '');
 
   return (
     <View aria-hidden style={styles.figure}>

@@ -1,3 +1,4 @@
+import { formatTotalCloudNote } from '@/services/forecast/forecastLabels';
 import type { Formatter } from '@/services/i18n/formatter';
 import { preventLineBreaks } from '@/services/i18n/labels';
 import { formatLocationSummary } from '@/services/i18n/summaryText';
@@ -97,7 +98,6 @@ export function formatRow(
   const coordinates = row.isTitleAmbiguous ? format.formatCoordinates(summary.location) : null;
   const offset = format.formatUtcOffset(utcOffsetMinutes);
   const cloudFigure = formatCloudFigure(format, cloud);
-  const forecast = cloud?.source === 'forecast' ? cloud.forecast : null;
   const distance = row.isPrimary ? null : format.formatDistance(row.distanceKm);
   const qualifiers = [
     (duration === null || summary.view === 'partlyHidden') && text.headline,
@@ -110,10 +110,7 @@ export function formatRow(
     duration,
     altitude: visible && formatDegrees(format, visible.peak.altitudeDeg),
     cloud: cloudFigure,
-    totalCloud:
-      forecast && forecast.totalPercent > forecast.blockingPercent
-        ? t('compare.totalCloud', { percent: format.formatPercent(forecast.totalPercent, 0) })
-        : null,
+    totalCloud: cloud?.source === 'forecast' ? formatTotalCloudNote(format, cloud.forecast) : null,
     distance,
     description: [
       row.title,

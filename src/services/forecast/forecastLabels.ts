@@ -1,11 +1,12 @@
 import type { Formatter } from '@/services/i18n/formatter';
-import { preventLineBreaks } from '@/services/i18n/labels';
+import { formatLocationTitle, preventLineBreaks } from '@/services/i18n/labels';
 import type { Action } from '@/services/stores/toastStore';
 import type { CentralPhase, VisibleEclipse } from '@/services/verdict/types';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
 
 import type { PeakCloud } from './forecastState';
 import type { HistorySummary } from './historySummary';
+import { findClearerTown, type TownCloud } from './nearbyTowns';
 import type { RequestFailure } from './requestLimit';
 
 /** Stands for a missing value, which is never shown as 0. */
@@ -104,6 +105,36 @@ export function formatHistoryPeriod(
     lastDay: formatDay(history.lastDayMs),
     firstYear: history.firstYear,
     lastYear: history.lastYear,
+  });
+}
+
+/** "27% total", where high cloud adds to the low and middle cloud. */
+export function formatTotalCloudNote(format: Formatter, cloud: PeakCloud): string | null {
+  if (cloud.totalPercent === cloud.blockingPercent) return null;
+  return format.t('forecast.totalNote', { percent: format.formatPercent(cloud.totalPercent, 0) });
+}
+
+/** "3 min 37 s · 41 km WSW". */
+export function formatTownDetails(format: Formatter, town: TownCloud): string {
+  const route = format.t('destinations.route', {
+    distance: format.formatDistance(town.distanceKm),
+    direction: format.formatCompassPoint(town.bearingDeg),
+  });
+  return [format.formatDuration(town.centralDurationS), route].map(preventLineBreaks).join(' · ');
+}
+
+/** Names the town that is worth the journey, or says that none is. */
+export function formatClearerTown(
+  format: Formatter,
+  towns: TownCloud[],
+  ownCloud: PeakCloud,
+): string {
+  const town = findClearerTown(towns, ownCloud);
+  if (!town) return format.t('forecast.towns.noneClearer');
+  return format.t('forecast.towns.clearer', {
+    name: formatLocationTitle(format, town.location),
+    percent: format.formatPercent(town.cloud.blockingPercent, 0),
+    ownPercent: format.formatPercent(ownCloud.blockingPercent, 0),
   });
 }
 

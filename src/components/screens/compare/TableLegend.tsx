@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { OpenMeteoLink } from '@/components/forecast/OpenMeteoLink';
 import { AppText } from '@/components/ui/AppText';
@@ -18,21 +18,27 @@ export function TableLegend({ rows }: { rows: ComparisonRow[] }): ReactElement {
   const forecasts = rows.flatMap(({ cloud }) =>
     cloud?.source === 'forecast' ? [cloud.forecast] : [],
   );
-  const sentences = [
-    centralType && t(`compare.legend.${centralType}`),
-    centralType && t('compare.legend.offset', { offset: format.formatUtcOffset(utcOffsetMinutes) }),
-    t('compare.legend.view'),
-    rows.some(({ summary }) => summary.view === 'clear') && t('compare.legend.skyline'),
+  const offset = format.formatUtcOffset(utcOffsetMinutes);
+  const hasSkyline = rows.some(({ summary }) => summary.view === 'clear');
+  const lines = [
+    centralType && t(`compare.legend.${centralType}`, { offset }),
+    t(hasSkyline ? 'compare.legend.viewWithSkyline' : 'compare.legend.view'),
     source && t(`compare.legend.${source}`),
-    forecasts.length > 0 && `${formatOldestAge(format, forecasts)}.`,
     t('compare.legend.distance'),
-  ];
+    forecasts.length > 0 && `${formatOldestAge(format, forecasts)}.`,
+  ].filter((line) => typeof line === 'string');
   return (
-    <View>
-      <AppText variant="caption" color="textSecondary">
-        {sentences.filter(Boolean).join(' ')}
-      </AppText>
+    <View style={styles.legend}>
+      {lines.map((line) => (
+        <AppText key={line} variant="caption" color="textSecondary">
+          {line}
+        </AppText>
+      ))}
       {source && <OpenMeteoLink />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  legend: { gap: 4 },
+});

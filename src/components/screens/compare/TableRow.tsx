@@ -78,13 +78,8 @@ export function TableRow({
       <View style={styles.cells}>
         <View style={styles.placeCell}>
           <AppText numberOfLines={3} style={styles.title}>
-            {row.title}
-            {row.isPrimary && (
-              <>
-                {'\u00A0'}
-                <Icon name="star" size={11} color="accent" />
-              </>
-            )}
+            {row.isPrimary ? `${row.title}\u00A0` : row.title}
+            {row.isPrimary && <Icon name="star" size={11} color="accent" />}
           </AppText>
           {text.start && (
             <AppText

@@ -5,13 +5,15 @@ import { SKY_CONDITION_ICONS } from '@/components/forecast/skyConditionIcons';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatFailure, formatSnapshotAge, getNamedPeak } from '@/services/forecast/forecastLabels';
 import type { ReadyForecast } from '@/services/forecast/forecastState';
 import type { Action } from '@/services/stores/toastStore';
 import type { Circumstances } from '@/services/verdict/types';
-import type { GeoPoint } from '@/utils/geodesy';
 
+import { ClearerTowns } from './ClearerTowns';
 import { CloudLayerTable } from './CloudLayerTable';
 import { SourceNote } from './SourceNote';
 import { TotalCloudChart } from './TotalCloudChart';
@@ -22,7 +24,8 @@ interface HeadlineProps {
 }
 
 interface ForecastReportProps extends HeadlineProps {
-  location: GeoPoint;
+  eclipse: Eclipse;
+  location: ObserverLocation;
   /** Absent while the request limit forbids a retry. */
   retryAction?: Action;
 }
@@ -57,6 +60,7 @@ function ForecastHeadline({ forecast, circumstances }: HeadlineProps): ReactElem
 export function ForecastReport({
   forecast,
   circumstances,
+  eclipse,
   location,
   retryAction,
 }: ForecastReportProps): ReactElement {
@@ -77,6 +81,9 @@ export function ForecastReport({
         />
       )}
       <TotalCloudChart forecast={forecast} circumstances={circumstances} />
+      {eclipse.type !== 'partial' && (
+        <ClearerTowns eclipse={eclipse} location={location} forecast={forecast} />
+      )}
       <CloudLayerTable summary={summary} utcOffsetMinutes={circumstances.utcOffsetMinutes} />
       <SourceNote location={location} age={hasNotice ? undefined : age} />
     </>

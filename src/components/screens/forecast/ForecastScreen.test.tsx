@@ -114,6 +114,59 @@ test('after a cut response the user can try again at once', async () => {
   expect(screen.getByText('Mostly clear')).toBeOnTheScreen();
 });
 
+describe('nearby towns', () => {
+  const TOWN_ROW_NAME = /\d min \d\d s · [\d.]+ km/;
+
+  /** Cádiz with `percent` low cloud. The towns are sampled in a timer after the first render. */
+  async function renderTowns(percent: number, scenario: Partial<Scenario> = {}) {
+    const storageItems = createStoredForecast(
+      ECLIPSE_ID,
+      location,
+      '2027-07-28T09:50Z',
+      (hour) => ({
+        ...hour,
+        totalPercent: percent,
+        lowPercent: percent,
+      }),
+    );
+    const app = await renderForecast(scenario, { savedPlaces: [{ location }], storageItems });
+    await advanceTime(1);
+    return app;
+  }
+
+  test('come from one request', async () => {
+    const { forecastClient } = await renderTowns(0);
+    expect(screen.getAllByText(TOWN_ROW_NAME).length).toBeGreaterThan(3);
+    expect(forecastClient.requests).toHaveLength(1);
+  });
+
+  test.each([
+    [0, /^None of these towns looks much clearer than here/],
+    [96, /looks clearer: \d+% low and middle cloud, against 96% here/],
+  ])('with %d%% cloud here read %s', async (percent, expectedText) => {
+    await renderTowns(percent);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('open Place Detail', async () => {
+    await renderTowns(0);
+    fireEvent.press(screen.getAllByText(TOWN_ROW_NAME)[0]);
+    await advanceTime();
+    expect(screen.getByText('Official municipal verdict')).toBeOnTheScreen();
+  });
+
+  test('are not requested again when a failure renders', async () => {
+    const { forecastClient } = await renderTowns(0, { connectivity: 'offline' });
+    await advanceTime(1000);
+    expect(forecastClient.requests).toHaveLength(1);
+  });
+
+  test('offer a retry without a connection', async () => {
+    await renderTowns(0, { connectivity: 'offline' });
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+});
+
 describe('the cloud history', () => {
   const time = '2027-01-10T12:00:00Z';
   const storedHistory = {
@@ -154,6 +207,7 @@ test('a snapshot older than 6 h is marked as out of date', async () => {
 test('a closed screen makes no more requests', async () => {
   const { forecastClient } = await renderForecast();
   await pressButton('Back');
+  const expectedCount = forecastClient.requests.length;
   await advanceTime(31 * MS_PER_MINUTE);
-  expect(forecastClient.requests).toHaveLength(1);
+  expect(forecastClient.requests).toHaveLength(expectedCount);
 });

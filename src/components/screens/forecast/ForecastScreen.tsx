@@ -32,6 +32,7 @@ function ForecastContent({ route, navigation }: ScreenProps<'Forecast'>): ReactE
         <ForecastReport
           forecast={state}
           circumstances={circumstances}
+          eclipse={eclipse}
           location={location}
           retryAction={getRetryAction(format, state.failure, retry)}
         />

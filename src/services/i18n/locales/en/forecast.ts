@@ -82,12 +82,11 @@ export const forecast = {
   },
   towns: {
     title: 'Where is it clearer?',
-    clearer: '{{name}} looks clearer: {{percent}} cloud, against {{ownPercent}} here.',
+    clearer:
+      '{{name}} looks clearer: {{percent}} low and middle cloud, against {{ownPercent}} here.',
     noneClearer: 'None of these towns looks much clearer than here.',
     noTowns: 'No other town within 100\u00A0km is safely inside the path.',
-    details: '{{duration}} · {{distance}} {{direction}}',
-    total: '{{percent}} total',
-    note: 'Low and middle cloud during the eclipse, in towns safely inside the path. The total adds high cloud, which the Sun usually shines through.',
+    note: 'Low and middle cloud at maximum eclipse, in towns safely inside the path. The total adds high cloud, which the Sun usually shines through.',
     loading: 'Checking towns within 100\u00A0km…',
     failed: 'Nearby towns not updated',
   },
@@ -100,5 +99,6 @@ export const forecast = {
   rowLabel: '{{percent}} cloud at maximum',
   staleRowLabel: '{{percent}} cloud at maximum, out of date',
   cloud: '{{percent}} cloud',
+  totalNote: '{{percent}}\u00A0total',
   staleCloud: '{{percent}} cloud · old',
 };

@@ -70,8 +70,8 @@ export const forecast: typeof english = {
   },
   history: {
     title: 'Las nubes de otros años',
-    clearDays_one: 'Despejado {{count}} día de cada 10',
-    clearDays_other: 'Despejado {{count}} días de cada 10',
+    clearDays_one: 'Sol {{count}} de cada 10 días',
+    clearDays_other: 'Sol {{count}} de cada 10 días',
     alwaysClear: 'Despejado casi siempre',
     rarelyClear: 'Casi nunca despejado',
     period:
@@ -89,12 +89,11 @@ export const forecast: typeof english = {
   },
   towns: {
     title: '¿Dónde estará más despejado?',
-    clearer: '{{name}} pinta mejor: {{percent}} de nubes, frente al {{ownPercent}} de aquí.',
+    clearer:
+      '{{name}} pinta mejor: {{percent}} de nubes bajas y medias, frente al {{ownPercent}} de aquí.',
     noneClearer: 'Ninguna de estas localidades pinta mucho mejor que este lugar.',
     noTowns: 'No hay otra localidad bien dentro de la franja a menos de 100\u00A0km.',
-    details: '{{duration}} · {{distance}} {{direction}}',
-    total: '{{percent}} total',
-    note: 'Nubes bajas y medias durante el eclipse, en localidades bien dentro de la franja. El total suma las altas, que suelen dejar ver el Sol.',
+    note: 'Nubes bajas y medias en el máximo del eclipse, en localidades bien dentro de la franja. El total suma las altas, que suelen dejar ver el Sol.',
     loading: 'Consultando localidades a menos de 100\u00A0km…',
     failed: 'Localidades cercanas sin actualizar',
   },
@@ -110,5 +109,6 @@ export const forecast: typeof english = {
   rowLabel: '{{percent}} de nubes en el máximo',
   staleRowLabel: '{{percent}} de nubes en el máximo, dato desactualizado',
   cloud: '{{percent}} de nubes',
+  totalNote: '{{percent}}\u00A0total',
   staleCloud: '{{percent}} de nubes · antiguo',
 };
