@@ -87,8 +87,8 @@ export const about = {
     onlineMap: { title: 'Online map', text: '© Mapbox, © OpenStreetMap' },
     timeZones: { title: 'Time zones', text: 'IANA Time Zone Database, public domain' },
     forecast: {
-      title: 'Cloud forecast',
-      text: 'Weather data by Open-Meteo.com, CC\u00A0BY\u00A04.0',
+      title: 'Cloud forecast and history',
+      text: 'Weather data by Open-Meteo.com, CC\u00A0BY\u00A04.0. The history contains modified Copernicus Climate Change Service information (ERA5)',
     },
     compass: {
       title: 'Compass',

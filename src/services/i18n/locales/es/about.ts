@@ -92,8 +92,8 @@ export const about: typeof english = {
     onlineMap: { title: 'Mapa con conexión', text: '© Mapbox, © OpenStreetMap' },
     timeZones: { title: 'Husos horarios', text: 'Base de datos de la IANA, dominio público' },
     forecast: {
-      title: 'Previsión de nubes',
-      text: 'Datos meteorológicos de Open-Meteo.com, CC\u00A0BY\u00A04.0',
+      title: 'Previsión e historial de nubes',
+      text: 'Datos meteorológicos de Open-Meteo.com, CC\u00A0BY\u00A04.0. El historial contiene información modificada del Servicio de Cambio Climático de Copernicus (ERA5)',
     },
     compass: {
       title: 'Brújula',
