@@ -92,5 +92,5 @@ export function GuideSky({ sunAreaTop, sunAreaSize, ...moment }: GuideSkyProps):
 }
 
 const styles = StyleSheet.create({
-  sky: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  sky: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'none' },
 });

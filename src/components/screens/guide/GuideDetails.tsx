@@ -68,7 +68,9 @@ export function GuideDetails({ site, visible, phase, isMuted }: GuideDetailsProp
       <PositionNotice site={site} />
       <SiteNotices site={site} />
       <ObservationNotice site={site} />
-      <ChecklistRow eclipse={site.eclipse} location={site.location} />
+      {(phase === 'early' || phase === 'before') && (
+        <ChecklistRow eclipse={site.eclipse} location={site.location} />
+      )}
       {phase === 'before' && <BackgroundReadyNotice />}
       <MilestoneList site={site} />
       {phase !== 'before' && <BackgroundReadyNotice />}
