@@ -33,7 +33,7 @@ const guideRecordSchema = z.object({
   eclipseId: z.string(),
   /** `idle` starts by itself before totality, and `stopped` only when the user asks. */
   session: z.enum(['idle', 'running', 'stopped']),
-  /** The location for which the user last opened the guide. */
+  /** The location that the user opened, or at which the running guide last was. */
   openedLocation: observerLocationSchema.nullable(),
   position: positionRecordSchema,
   grant: viewingGrantSchema.nullable(),

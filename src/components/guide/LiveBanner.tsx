@@ -95,7 +95,10 @@ function BannerCard({
           >
             {countdown.label}
           </AppText>
-          <AppText allowFontScaling={false} style={styles.countdown}>
+          <AppText
+            allowFontScaling={false}
+            style={[styles.countdown, phase === 'early' && styles.longCountdown]}
+          >
             {countdown.value}
           </AppText>
         </View>
@@ -146,6 +149,7 @@ const styles = StyleSheet.create({
     fontVariant: ['tabular-nums'],
     letterSpacing: -0.5,
   },
+  longCountdown: { fontSize: 22 },
   instruction: {
     flexDirection: 'row',
     alignItems: 'center',

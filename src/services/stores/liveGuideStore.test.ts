@@ -52,6 +52,18 @@ describe('the site', () => {
     expect(phone.getSnapshot().guide.site.location.latitude).toBe(position.latitude);
   });
 
+  test('stays at the last fix, with glasses on, when a running guide loses reception', async () => {
+    const position = createPosition(0, 5);
+    const phone = await startRunning(startMs - 900_000);
+    await phone.changeScenario({ position });
+    await phone.changeScenario({ position: null });
+    await phone.advanceTime(601_000);
+    expect(phone.getSnapshot().guide).toMatchObject({
+      site: { location: { latitude: position.latitude } },
+      state: { instruction: 'unconfirmed' },
+    });
+  });
+
   test('has the altitude of the fix', async () => {
     const position = createPosition(0, 0, { elevationM: 3482 });
     const phone = await startInTarifa(APPROACH_MS, { position });

@@ -77,6 +77,8 @@ export async function loadLiveGuideStore(
     const assumedLocation = record.openedLocation ?? getPrimaryPlace(userData.getState())?.location;
     const presence = decidePresence(record.position, nowMs);
     site = eclipse && resolveGuideSite(site, eclipse, presence, assumedLocation ?? null);
+    // A running guide that loses reception stays at the last fix, where "I am here" is likeliest.
+    if (site && record.session === 'running') record = { ...record, openedLocation: site.location };
   }
 
   function startSession({ location }: GuideSite): void {
