@@ -97,3 +97,16 @@ describe('anywhere on Earth', () => {
     );
   });
 });
+
+test('a fix whose accuracy circle crosses a limit is on the limit', () => {
+  const location = { ...findLocation('36.765, -4.42'), accuracyM: 5000 };
+  expect(getCircumstances(getEclipse('2027-08-02'), location).verdict).toBe('limit');
+});
+
+test('the obscuration is that at sunset when the maximum follows it', () => {
+  expect(compute('Maó', '2028-01-26').visible.obscurationPercent).toBe(81.7);
+});
+
+test('an eclipse in progress at sunset ends there', () => {
+  expect(compute('Barcelona', '2028-01-26').visible.endsAtSunset).toBe(true);
+});

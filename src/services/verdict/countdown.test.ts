@@ -22,3 +22,15 @@ test('Wellington sees the eclipse of 2035-03-09 on 10 March', () => {
   );
   expect(dateMs).toBe(Date.parse('2035-03-10'));
 });
+
+test('an eclipse in progress after local midnight is still today', () => {
+  const location = {
+    latitude: 77.5,
+    longitude: 105,
+    elevationM: 0,
+    timeZone: 'Asia/Krasnoyarsk',
+    municipalityCode: null,
+  };
+  const nowMs = Date.parse('2026-08-12T17:10:00Z');
+  expect(getDaysUntilEclipse(getEclipse('2026-08-12'), location, nowMs)).toBe(0);
+});

@@ -1,7 +1,13 @@
 import { findLocation } from '../../../dev/sampleLocations';
 import { getEclipse } from '@/db/eclipses';
 
-import { findNextEclipse, getEclipseStatus, selectEclipse } from './eclipseSchedule';
+import {
+  findLaterCentralEclipse,
+  findNextEclipse,
+  getEclipseStatus,
+  groupEclipses,
+  selectEclipse,
+} from './eclipseSchedule';
 
 const JANUARY_2027_MS = Date.parse('2027-01-10T12:00:00Z');
 const AFTER_CATALOGUE_MS = Date.parse('2036-01-01T00:00:00Z');
@@ -41,5 +47,25 @@ test.each([
 test('an eclipse that runs past midnight UTC stays active until its last contact', () => {
   expect(getEclipseStatus(getEclipse('2035-03-09'), Date.parse('2035-03-10T01:00:00Z'))).toBe(
     'active',
+  );
+});
+
+test.each([
+  ['Marrakesh', 8.7, '2027-08-02'],
+  ['Agadir', 10.1, '2027-02-06'],
+])('%s, with %d per cent on 2027-02-06, next sees %s', (name, _percent, eclipseId) => {
+  expect(findNextEclipse(findLocation(name), JANUARY_2027_MS).id).toBe(eclipseId);
+});
+
+test('a later central eclipse follows the shown one', () => {
+  const location = findLocation('Cádiz');
+  expect(findLaterCentralEclipse(getEclipse('2027-08-02'), location, JANUARY_2027_MS).id).toBe(
+    '2028-01-26',
+  );
+});
+
+test('an eclipse that a location cannot see is grouped as not visible', () => {
+  expect(groupEclipses(findLocation('Madrid'), JANUARY_2027_MS).notVisible[0].id).toBe(
+    '2027-02-06',
   );
 });

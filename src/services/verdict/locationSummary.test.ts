@@ -14,6 +14,9 @@ test.each([
   ['Cádiz', '2027-08-02', { kind: 'duration', extent: 'whole' }],
   ['Barcelona', '2028-01-26', { kind: 'duration', extent: 'beforeSunset' }],
   ['Vilamalla', '2028-01-26', { kind: 'clippedPhase', extent: 'beforeSunset' }],
+  ['Bàscara', '2028-01-26', { kind: 'clippedPhase' }],
+  ['Cervià de Ter', '2028-01-26', { kind: 'duration', durationS: expect.closeTo(45, -1.45) }],
+  ['30.0, 1.8', '2030-06-01', { extent: 'afterSunrise' }],
   ['Madrid', '2027-08-02', { kind: 'obscuration', moment: 'max', percent: 86.2 }],
   ['Maó', '2028-01-26', { kind: 'obscuration', moment: 'sunset' }],
 ])('the figure of %s on %s is %j', (text, eclipseId, figure) => {

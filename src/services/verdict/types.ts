@@ -33,7 +33,6 @@ export interface VisibleEclipse {
   peak: VisibleEvent;
   /** Contacts that `events` would hold if the Sun were up. */
   belowHorizonContacts: ContactName[];
-  beginsAtSunrise: boolean;
   endsAtSunset: boolean;
   /** Magnitude at `peak`. */
   magnitude: number;

@@ -15,6 +15,8 @@ function selectNotice(text, eclipseId, accuracyM = null) {
 test.each([
   ['Cádiz', '2027-08-02', null],
   ['Sevilla', '2027-08-02', 'nearTotal'],
+  ['Badajoz', '2027-08-02', 'nearTotal'],
+  ['40.424, -3', '2028-01-26', 'limbAbsent'],
   ['Madrid', '2027-08-02', 'alwaysFiltered'],
   ['36.83, -4.42', '2027-08-02', 'alwaysFiltered'],
   ['Sevilla', '2028-01-26', 'alwaysFiltered'],

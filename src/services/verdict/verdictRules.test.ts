@@ -1,4 +1,4 @@
-import { decideVerdict } from './verdictRules';
+import { decideVerdict, getCentralContactName } from './verdictRules';
 
 test.each([
   ['an invisible eclipse overrides the official row', 'none', null, 'total', 'none', 'computed'],
@@ -35,4 +35,21 @@ test.each([
 ])('a position accurate to 5 km and %d km inside a limit is %s', (limitDistanceKm, verdict) => {
   const inputs = { visibleType: 'total', officialVerdict: 'total', accuracyKm: 5, limitDistanceKm };
   expect(decideVerdict(inputs).verdict).toBe(verdict);
+});
+
+test('an official limit row is no mismatch', () => {
+  const inputs = {
+    visibleType: 'total',
+    limitDistanceKm: 4,
+    accuracyKm: 0,
+    officialVerdict: 'limit',
+  };
+  expect(decideVerdict(inputs).mismatch).toBeNull();
+});
+
+test.each([
+  ['c2', 'total', 'totalityStart'],
+  ['c3', 'annular', 'annularityEnd'],
+])('%s of a %s phase is named %s', (contact, type, name) => {
+  expect(getCentralContactName(contact, { type })).toBe(name);
 });

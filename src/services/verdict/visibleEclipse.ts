@@ -68,7 +68,6 @@ export function computeVisibleEclipse(
     events,
     peak,
     belowHorizonContacts,
-    beginsAtSunrise: firstEvent.name === 'sunrise',
     endsAtSunset: lastEvent.name === 'sunset',
     magnitude: coverage.magnitude,
     obscurationPercent: computeObscurationPercent(
