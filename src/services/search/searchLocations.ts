@@ -6,6 +6,7 @@ import { loadSearchIndex } from '@/db/searchIndex';
 import { resolveCoordinates } from '@/services/location/resolveLocation';
 import { parseLocationText } from '@/services/locationText/parseLocationText';
 import type { LocationTextError } from '@/services/locationText/types';
+import { resolveLinkedLocation } from '@/services/sharing/linkedLocation';
 
 import { findPlace, type PlaceMatch, searchPlaces } from './searchPlaces';
 
@@ -60,7 +61,10 @@ export function searchLocations(text: string): SearchResult {
     case 'coordinates':
       return {
         kind: 'coordinates',
-        location: resolveCoordinates(parsedText.point),
+        location:
+          parsedText.source === 'link'
+            ? resolveLinkedLocation(parsedText.point)
+            : resolveCoordinates(parsedText.point),
         isViewport: parsedText.source === 'viewport',
         eclipseId: parsedText.eclipseId,
       };

@@ -35,7 +35,7 @@ export const compass = {
   skyline: 'Skyline {{altitude}}',
   clearView: 'No hills hide the ring. Check this direction for trees and buildings.',
   tilt: 'Phone tilt {{degrees}}°',
-  tiltHint: 'At {{degrees}}°, its top edge points to where the Sun will be.',
+  tiltHint: 'At {{degrees}}°, the phone’s top edge points to where the Sun will be.',
   altitude: {
     low: {
       title: 'You need a clear horizon',

@@ -34,7 +34,7 @@ export const compass: typeof english = {
   skyline: 'Relieve a {{altitude}}',
   clearView: 'Ningún monte tapa el anillo. Comprueba que no haya árboles ni edificios.',
   tilt: 'Móvil inclinado {{degrees}}°',
-  tiltHint: 'A {{degrees}}°, su borde superior señala dónde estará el Sol.',
+  tiltHint: 'A {{degrees}}°, el borde superior del móvil señala dónde estará el Sol.',
   altitude: {
     low: {
       title: 'Necesitas el horizonte libre',
