@@ -1,10 +1,11 @@
-// The safe towns of each central eclipse, and the landmass of every town in their countries.
+// The safe towns of each central eclipse and, for their countries, the landmass of every town and
+// the neighbours by land.
 import { type Eclipse, getEclipses } from '@/db/eclipses';
 import { findLargestPlaces } from '@/db/gazetteer';
 import { WORLD_BOUNDS } from '@/db/gazetteerFormat';
-import { getLandmassRecordKey, MAINLAND_ID, type SafeTownRow } from '@/db/safeTowns';
+import { getLandmassRecordKey, type LandmassData, MAINLAND_ID, type SafeTownRow } from '@/db/safeTowns';
 
-import { findLandmassId } from './destinations/landmasses';
+import { findLandmassId, listLandNeighbours } from './destinations/landmasses';
 import { findSafeTownDurationS } from './destinations/safeTownRule';
 import { writeGeneratedDirectory, writeGeneratedJson } from './generatedFiles';
 
@@ -35,5 +36,13 @@ const landmassRecords = towns
     return landmassId === MAINLAND_ID ? [] : `${getLandmassRecordKey(town.id)}${landmassId}`;
   });
 
+const allCountryCodes = [...new Set(towns.map(({ countryCode }) => countryCode))].sort();
+const landmasses: LandmassData = {
+  townRecords: `;${landmassRecords.join(';')};`,
+  neighboursByCountryCode: Object.fromEntries(
+    [...countryCodes].sort().map((code) => [code, listLandNeighbours(code, allCountryCodes)]),
+  ),
+};
+
 writeGeneratedDirectory('safeTowns', rowsByEclipseId);
-writeGeneratedJson('townLandmasses.json', { records: `;${landmassRecords.join(';')};` });
+writeGeneratedJson('landmasses.json', landmasses);

@@ -10,6 +10,7 @@ const GRID_DIRECTORY = path.join(__dirname, '../../data/generated/skyline');
 test.each([
   ['the Barceloneta beach', 41.3775, 2.1925],
   ['the island of Tabarca', 38.166, -0.478],
+  ['the sand bar of La Manga', 37.745, -0.737],
   ['Cape St Vincent', 37.023, -8.9965],
   ['Punta de Tarifa', 36.001, -5.609],
 ])('the skyline is known at %s', (_name, latitude, longitude) => {

@@ -110,6 +110,12 @@ const getCountryParts = memoize((countryCode: string): CountryPart[] => {
   return parts;
 });
 
+/** Neighbours share the vertices of their border exactly. */
+const getMainlandVertexKeys = memoize(
+  (countryCode: string): Set<string> =>
+    new Set(readPolygons(countryCode).at(0)?.coordinates.flat().map(String)),
+);
+
 /** An island that Natural Earth omits counts as the mainland. */
 export function findLandmassId(countryCode: string, point: GeoPoint): number {
   const parts = getCountryParts(countryCode).filter((part) => isNearPart(part, point));
@@ -124,4 +130,14 @@ export function findLandmassId(countryCode: string, point: GeoPoint): number {
   return nearestKm <= MAX_COAST_ERROR_KM
     ? parts[distancesKm.indexOf(nearestKm)].landmassId
     : MAINLAND_ID;
+}
+
+/** The countries among `otherCountryCodes` whose mainland touches that of `countryCode`. */
+export function listLandNeighbours(countryCode: string, otherCountryCodes: string[]): string[] {
+  const vertexKeys = getMainlandVertexKeys(countryCode);
+  return otherCountryCodes.filter(
+    (otherCode) =>
+      otherCode !== countryCode &&
+      [...getMainlandVertexKeys(otherCode)].some((key) => vertexKeys.has(key)),
+  );
 }

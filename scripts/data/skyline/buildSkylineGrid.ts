@@ -31,7 +31,7 @@ const QUARTER_OFFSETS = [
 export interface SkylineSources {
   eclipse: Eclipse;
   terrain: Terrain;
-  /** Closed rings around the land that `terrain` describes. */
+  /** Closed rings around the land. `terrain` must cover all of it that is in the path. */
   landRings: Position[][];
   bounds: GeoBounds;
 }
@@ -81,11 +81,12 @@ function isInPath({ eclipse, terrain }: SkylineSources, point: GeoPoint): boolea
 }
 
 function listCoveredBlocks(sources: SkylineSources, land: CellRaster): GridCell[] {
-  const { bounds } = sources;
+  const { bounds, terrain } = sources;
+  // The terrain model has sand bars and islets that the coastline omits.
+  const isAboveSea = (cell: GridCell): boolean =>
+    land.getValue(cell) === 1 || getElevationM(terrain, getCellCentre(cell)) > 0;
   const blocks = listSquareOrigins(bounds, BLOCK_SIZE);
-  const landBlocks = blocks.filter((origin) =>
-    listSquareCells(origin, BLOCK_SIZE).some((cell) => land.getValue(cell)),
-  );
+  const landBlocks = blocks.filter((origin) => listSquareCells(origin, BLOCK_SIZE).some(isAboveSea));
   const nearLand = dilateBlocks(landBlocks, COAST_MARGIN_BLOCK_COUNT, bounds);
   const nearLandBlocks = blocks.filter((origin) => nearLand.getValue(origin));
   const pathBlocks = nearLandBlocks.filter((origin) => isInPath(sources, getBlockCentre(origin)));

@@ -10,7 +10,8 @@ test.each([
   ['Sevilla', '2027-08-02', 'partial'],
   ['36.77703, -4.99905', '2027-08-02', 'limit'],
   ['36.83, -4.42', '2027-08-02', 'mismatch'],
-  ['Begur', '2028-01-26', 'shortPhase'],
+  ['Bilbao', '2026-08-12', 'shortPhase'],
+  ['Begur', '2028-01-26', 'obstructedView'],
   ['Barcelona', '2028-01-26', 'obstructedView'],
   ['Tarragona', '2028-01-26', 'obstructedView'],
 ])('the reason for %s on %s is %s', (text, eclipseId, expected) => {

@@ -8,6 +8,9 @@ import { findNearestSafeTown, findSafeTownsWithin, getSafeTownLocation } from '.
 const ECLIPSE_2027 = getEclipse('2027-08-02');
 const BENIDORM = { latitude: 38.53816, longitude: -0.13098 };
 const FIGUIG = { latitude: 32.109, longitude: -1.229 };
+const LIMIT_IN_PATAGONIA = { latitude: -44.456, longitude: -71.593 };
+const LIMIT_NEAR_MANNAR = { latitude: 9.129, longitude: 79.745 };
+const LIMIT_NEAR_OUJDA = { latitude: 34.66, longitude: -1.82 };
 const SEOUL = { latitude: 37.566, longitude: 126.9784 };
 const TARIFA = { latitude: 36.01393, longitude: -5.60695 };
 
@@ -29,6 +32,14 @@ test.each([
   ['Figuig', 'MA', FIGUIG],
 ])('the safe town for %s is in %s although Algeria has a closer one', (_name, expected, point) => {
   expect(findNearestPlace(point).countryCode).toBe(expected);
+});
+
+test.each([
+  ['in Chile, across a land border', 'AR', LIMIT_IN_PATAGONIA, '2027-02-06'],
+  ['in Sri Lanka, not across the strait', 'LK', LIMIT_NEAR_MANNAR, '2031-05-21'],
+  ['in Morocco, not across the closed border', 'MA', LIMIT_NEAR_OUJDA, '2027-08-02'],
+])('on the limit %s, the safe town is in %s', (_title, expected, point, eclipseId) => {
+  expect(findNearestPlace(point, eclipseId).countryCode).toBe(expected);
 });
 
 test('there is no safe town for Seoul, whose country has none', () => {

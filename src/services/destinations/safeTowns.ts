@@ -7,7 +7,7 @@ import { computeDistanceKm, type GeoPoint, KM_PER_DEGREE } from '@/utils/geodesy
 import { memoizePair } from '@/utils/memoizePair';
 
 import { getRelocationReason } from './relocationReason';
-import { findTerritory, isBorderClosed } from './territory';
+import { findTerritory, isBorderClosed, isReachableByLand } from './territory';
 
 /** A safe town relative to a location. */
 export interface NearbySafeTown extends GeoPoint {
@@ -41,7 +41,7 @@ const listNearbySafeTowns = memoizePair(
         distanceKm,
         centralDurationS,
         isAbroad,
-        isReachableByLand: landmassId === territory.landmassId,
+        isReachableByLand: isReachableByLand(territory, { countryCode, landmassId }),
       });
     }
     return towns;

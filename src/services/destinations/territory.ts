@@ -3,7 +3,7 @@ import memoize from 'memoize';
 import { findNearestPlace, getPlace } from '@/db/gazetteer';
 import type { ObserverLocation } from '@/db/observerLocation';
 import type { Territory } from '@/db/openViews';
-import { getTownLandmassId } from '@/db/safeTowns';
+import { getLandNeighbours, getTownLandmassId, MAINLAND_ID } from '@/db/safeTowns';
 
 const MAX_TOWN_DISTANCE_KM = 500;
 
@@ -21,6 +21,16 @@ export function isBorderClosed(firstCountryCode: string, secondCountryCode: stri
     firstCountryCode !== secondCountryCode &&
     (CLOSED_BORDERS.includes(countryCodes.join('-')) ||
       countryCodes.some((code) => CLOSED_COUNTRY_CODES.includes(code)))
+  );
+}
+
+/** Abroad, only the mainland of a direct neighbour counts. `destination` has a safe town. */
+export function isReachableByLand(origin: Territory, destination: Territory): boolean {
+  if (origin.landmassId !== destination.landmassId) return false;
+  if (origin.countryCode === destination.countryCode) return true;
+  return (
+    origin.landmassId === MAINLAND_ID &&
+    getLandNeighbours(destination.countryCode).includes(origin.countryCode)
   );
 }
 

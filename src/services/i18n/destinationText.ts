@@ -15,7 +15,7 @@ import { MIN_STATED_ALTITUDE_DEG } from './viewText';
 
 export interface DestinationText {
   title: string;
-  /** "41 km WSW · Sun 0.9° high". */
+  /** "41 km WSW · Sun 0.9° high", with a second line if it is across the sea. */
   details: string;
   /** The central duration or, from a good location, the gain: "+1 min 04 s". */
   figure: string;
@@ -74,7 +74,7 @@ function formatLowSun(
   const altitudeDeg = getCircumstances(eclipse, location).visible?.peak.altitudeDeg;
   if (altitudeDeg === undefined || altitudeDeg >= LOW_SUN_ALTITUDE_DEG) return null;
   if (altitudeDeg < MIN_STATED_ALTITUDE_DEG) return format.t('destinations.sunOnHorizon');
-  return format.t('destinations.sunAltitude', { altitude: format.formatAltitude(altitudeDeg) });
+  return format.t('destinations.sunAltitude', { degrees: format.formatNumber(altitudeDeg, 1) });
 }
 
 export function formatDestination(
@@ -89,17 +89,14 @@ export function formatDestination(
   const gainS = Math.round(centralDurationS) - Math.round(seenDurationS);
   const isGainShown = getRelocationReason(eclipse, origin) === null;
 
-  const details = [
-    formatDestinationRoute(format, destination),
-    isGainShown ? duration : formatLowSun(format, eclipse, destination.location),
-    destination.isReachableByLand ? null : format.t('destinations.acrossWater'),
-  ];
+  const route = formatDestinationRoute(format, destination);
+  const remark = isGainShown ? duration : formatLowSun(format, eclipse, destination.location);
+  const details = remark ? `${route} · ${preventLineBreaks(remark)}` : route;
+  // A destination abroad can be beyond a third country instead, and its title names its own.
+  const isAcrossWater = !destination.isReachableByLand && !destination.isAbroad;
   return {
     title: formatDestinationTitle(format, destination),
-    details: details
-      .filter((detail) => detail !== null)
-      .map(preventLineBreaks)
-      .join(' · '),
+    details: isAcrossWater ? `${details}\n${format.t('destinations.acrossWater')}` : details,
     figure: isGainShown ? `+${format.formatDuration(gainS)}` : duration,
   };
 }

@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+
+import { findLocation } from '../../../dev/sampleLocations';
+import { pressButton, renderApp } from '../../../test/renderApp';
+
+async function openPlace(text, eclipseId) {
+  const params = { location: findLocation(text), eclipseId };
+  await renderApp({ routes: [{ name: 'PlaceDetail', params }] });
+}
+
+test('a row opens its location at the same eclipse', async () => {
+  await openPlace('Barcelona', '2028-01-26');
+  await pressButton(/^Sitges/);
+
+  expect(screen.getByRole('heading', { name: 'Annular' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Sitges' })).toBeOnTheScreen();
+});
+
+test('the terrain caveat opens the compass, also where there is no destination', async () => {
+  await openPlace('Sevilla', '2028-01-26');
+  await pressButton(/terrain model/);
+
+  expect(screen.getByText(/Check this direction for trees and buildings/)).toBeOnTheScreen();
+});
+
+test('there is no terrain caveat where the skyline is unknown', async () => {
+  await openPlace('Cádiz', '2027-08-02');
+
+  expect(screen.getByText('For a longer totality')).toBeOnTheScreen();
+  expect(screen.queryByText(/terrain model/)).toBeNull();
+});
