@@ -48,12 +48,16 @@ export const scenes: Scene[] = [
     scenario: { notificationPermission: 'undetermined' },
   },
   {
-    name: 'alerts-inexact-and-over-limit',
+    name: 'alerts-inexact',
+    savedPlaces: savedTarifa,
+    scenario: { hasExactAlarmPermission: false },
+  },
+  {
+    name: 'alerts-over-limit',
     savedPlaces: MANY_TOWNS.split(' ').map((town) => ({
       location: findLocation(town),
       alertsEnabled: true,
     })),
-    scenario: { hasExactAlarmPermission: false },
     routes: tarifaDetail,
   },
   {

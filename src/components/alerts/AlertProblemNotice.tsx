@@ -57,14 +57,14 @@ function OverLimitNotice({ savedPlaces }: { savedPlaces: SavedPlace[] }): ReactE
   );
 }
 
-/** One notice for each reason why an alert may not arrive. Renders nothing without a problem. */
-export function AlertProblemNotice(): ReactElement[] {
+/** The most serious reason why an alert may not arrive. Renders nothing without a problem. */
+export function AlertProblemNotice(): ReactElement | null {
   const status = useAlertStatus();
-  return (status ? listAlertProblems(status) : []).map((problem) =>
-    problem.type === 'overLimit' ? (
-      <OverLimitNotice key={problem.type} savedPlaces={problem.savedPlaces} />
-    ) : (
-      <DeliveryNotice key={problem.type} type={problem.type} />
-    ),
+  const problem = status && listAlertProblems(status).at(0);
+  if (!problem) return null;
+  return problem.type === 'overLimit' ? (
+    <OverLimitNotice savedPlaces={problem.savedPlaces} />
+  ) : (
+    <DeliveryNotice type={problem.type} />
   );
 }

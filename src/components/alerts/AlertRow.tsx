@@ -8,6 +8,7 @@ import { getEclipse } from '@/db/eclipses';
 import { getUtcOffsetMinutes } from '@/db/utcOffsets';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PlaceAlert } from '@/services/alerts/placeAlert';
+import { preventLineBreaks } from '@/services/i18n/labels';
 import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 
 import { ALERT_KIND_ICONS } from './alertKindIcons';
@@ -28,7 +29,7 @@ export function AlertRow({ alert }: { alert: PlaceAlert }): ReactElement {
         interval && (
           <AppText variant="caption" color="textSecondary">
             {t('alerts.place.filtersOnAt', {
-              time: format.formatTime(interval.endMs, offsetMinutes),
+              time: preventLineBreaks(format.formatTime(interval.endMs, offsetMinutes)),
             })}
           </AppText>
         )

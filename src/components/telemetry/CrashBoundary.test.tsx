@@ -50,5 +50,5 @@ test('the crash screen leads back to Home with the saved places', async () => {
 
   await pressButton('Back to Home');
 
-  expect(screen.getByRole('button', { name: /Luxor/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Luxor/ })).toBeOnTheScreen();
 });

@@ -29,7 +29,7 @@ export const checklist = {
     action: 'Choose alerts',
   },
   sound: {
-    title: 'Alerts have sound',
+    title: 'Alert sounds are allowed',
     message: 'Turn up the alarm volume for alerts, and the media volume for the voice.',
     noNotifications: 'They can sound once notifications are allowed.',
   },

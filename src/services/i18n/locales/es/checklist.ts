@@ -32,7 +32,7 @@ export const checklist: typeof english = {
     action: 'Elegir avisos',
   },
   sound: {
-    title: 'Los avisos tienen sonido',
+    title: 'Sonido de los avisos permitido',
     message: 'Sube el volumen de alarma para los avisos y el multimedia para la voz.',
     noNotifications: 'Podrán sonar cuando permitas las notificaciones.',
   },
