@@ -52,7 +52,7 @@ describe('saving', () => {
     await pressButton('Save place');
     await pressButton('Back');
 
-    expect(queryHomeRow(/Tarifa/)).toBeOnTheScreen();
+    expect(queryHomeRow(/^Tarifa/)).toBeOnTheScreen();
   });
 
   test('survives a restart, also at zero latitude and longitude', async () => {
@@ -110,7 +110,7 @@ describe('renaming', () => {
 
     await pressButton('Close');
 
-    expect(queryHomeRow(/Karnak/)).toBeOnTheScreen();
+    expect(queryHomeRow(/^Karnak/)).toBeOnTheScreen();
   });
 
   test.each([
@@ -133,7 +133,7 @@ describe('renaming', () => {
     await pressButton('Keep the previous name');
 
     expect(screen.queryByLabelText('Name')).toBeNull();
-    expect(queryHomeRow(/Luxor/)).toBeOnTheScreen();
+    expect(queryHomeRow(/^Luxor/)).toBeOnTheScreen();
   });
 });
 
@@ -190,7 +190,7 @@ describe('the primary place', () => {
 
     await app.restartApp();
 
-    expect([isPrimaryRow(/^Luxor/), isPrimaryRow(/Tarifa/)]).toEqual([false, true]);
+    expect([isPrimaryRow(/^Luxor/), isPrimaryRow(/^Tarifa/)]).toEqual([false, true]);
   });
 
   test('passes to another place when it is removed', async () => {
@@ -209,8 +209,8 @@ describe('removing', () => {
 
     await app.restartApp();
 
-    expect(queryHomeRow(/Luxor/)).toBeNull();
-    expect(queryHomeRow(/Tarifa/)).toBeOnTheScreen();
+    expect(queryHomeRow(/^Luxor/)).toBeNull();
+    expect(queryHomeRow(/^Tarifa/)).toBeOnTheScreen();
   });
 
   test('can be undone, with the name typed before it', async () => {
@@ -233,6 +233,6 @@ describe('removing', () => {
 
     await pressButton('Undo');
 
-    expect(queryHomeRow(/Tarifa/)).toBeOnTheScreen();
+    expect(queryHomeRow(/^Tarifa/)).toBeOnTheScreen();
   });
 });
