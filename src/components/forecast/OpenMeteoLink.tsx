@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
   link: {
     minHeight: MIN_TOUCH_SIZE,
     marginVertical: -8,
+    paddingVertical: 8,
     alignSelf: 'flex-start',
     justifyContent: 'center',
   },

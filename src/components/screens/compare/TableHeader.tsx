@@ -11,21 +11,17 @@ import type { CloudSource } from '@/services/comparison/rowCloud';
 import type { Column, SortOrder } from '@/services/comparison/sortOrder';
 import type { CentralPhase } from '@/services/verdict/types';
 
-import { COLUMN_WIDTHS, MAX_FIGURE_FONT_SCALE, TABLE_PADDING } from './tableLayout';
-
-/** The header of the durations is wider than their cells, at the cost of the `place` header. */
-const DURATION_HEADER_WIDTH = 72;
+import { headerColumnStyles, MAX_CELL_FONT_SCALE, TABLE_PADDING } from './tableLayout';
 
 interface HeaderCellProps {
+  column: Column;
   label: string;
   /** Null unless the rows are sorted by this column. */
   direction: 'forward' | 'reversed' | null;
-  /** Absent for the column that takes the remaining width. */
-  width?: number;
   onPress(): void;
 }
 
-function HeaderCell({ label, direction, width, onPress }: HeaderCellProps): ReactElement {
+function HeaderCell({ column, label, direction, onPress }: HeaderCellProps): ReactElement {
   const { t } = useFormatter();
   return (
     <Touchable
@@ -33,12 +29,12 @@ function HeaderCell({ label, direction, width, onPress }: HeaderCellProps): Reac
       aria-selected={direction !== null}
       hitSlop={1}
       onPress={onPress}
-      style={[styles.cell, width === undefined ? styles.placeCell : [styles.figureCell, { width }]]}
+      style={[styles.cell, headerColumnStyles[column], column === 'place' && styles.placeCell]}
     >
       <View style={styles.content}>
         <AppText
           color={direction ? 'accent' : 'textSecondary'}
-          maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
           numberOfLines={1}
           style={[styles.label, direction && styles.selectedLabel]}
         >
@@ -74,13 +70,13 @@ export function TableHeader({
   const { t } = useFormatter();
   const activeOrder = order ?? { column: 'place', isReversed: false };
 
-  function renderCell(column: Column, label: string, width?: number): ReactElement {
+  function renderCell(column: Column, label: string): ReactElement {
     const direction = activeOrder.isReversed ? 'reversed' : 'forward';
     return (
       <HeaderCell
         label={label}
         direction={activeOrder.column === column ? direction : null}
-        width={width}
+        column={column}
         onPress={() => onColumnPress(column)}
       />
     );
@@ -89,23 +85,18 @@ export function TableHeader({
   return (
     <View style={styles.header}>
       {renderCell('place', t(order ? 'compare.column.place' : 'compare.column.rank'))}
-      {renderCell(
-        'duration',
-        t(`compare.column.${centralType ?? 'duration'}`),
-        DURATION_HEADER_WIDTH,
-      )}
-      {renderCell('view', t('compare.column.view'), COLUMN_WIDTHS.view)}
-      {renderCell('cloud', t(`compare.column.${cloudSource ?? 'history'}`), COLUMN_WIDTHS.cloud)}
-      {renderCell('distance', t('compare.column.distance'), COLUMN_WIDTHS.distance)}
+      {renderCell('duration', t(`compare.column.${centralType ?? 'duration'}`))}
+      {renderCell('view', t('compare.column.view'))}
+      {renderCell('cloud', t(`compare.column.${cloudSource ?? 'history'}`))}
+      {renderCell('distance', t('compare.column.distance'))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', paddingHorizontal: TABLE_PADDING },
-  cell: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  placeCell: { flex: 1, alignItems: 'flex-start' },
-  figureCell: { alignItems: 'flex-end' },
+  cell: { height: MIN_TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
+  placeCell: { alignItems: 'flex-start' },
   content: { alignItems: 'center' },
   label: { fontSize: 12, lineHeight: 16 },
   selectedLabel: { fontFamily: FONTS.semiBold },

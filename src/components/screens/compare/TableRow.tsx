@@ -9,18 +9,19 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import type { ComparisonRow } from '@/services/comparison/comparison';
 import { formatRow } from '@/services/comparison/comparisonText';
+import type { Column } from '@/services/comparison/sortOrder';
 import { MISSING_VALUE_MARK } from '@/services/forecast/forecastLabels';
 import { applyOpacity, type ColorToken, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
 import { isViewObstructed } from '@/services/verdict/locationSummary';
 
-import { COLUMN_WIDTHS, MAX_FIGURE_FONT_SCALE, TABLE_PADDING } from './tableLayout';
+import { columnStyles, MAX_CELL_FONT_SCALE, TABLE_PADDING } from './tableLayout';
 
 const HIGHLIGHT_OPACITY = 0.08;
 const BAR_HEIGHT = 4;
-const FULL_BAR_WIDTH = COLUMN_WIDTHS.duration - 6;
+const FULL_BAR_WIDTH = 44;
 
 interface FigureCellProps {
-  column: keyof typeof COLUMN_WIDTHS;
+  column: Exclude<Column, 'place'>;
   value: string | null;
   color?: ColorToken;
   /** Shown under the value. */
@@ -29,10 +30,10 @@ interface FigureCellProps {
 
 function FigureCell({ column, value, color, children }: FigureCellProps): ReactElement {
   return (
-    <View style={[styles.figureCell, { width: COLUMN_WIDTHS[column] }]}>
+    <View style={[styles.figureCell, columnStyles[column]]}>
       <AppText
         color={value === null ? 'textSecondary' : color}
-        maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         style={[styles.figure, value !== null && figureStyles[column]]}
       >
         {value ?? MISSING_VALUE_MARK}
@@ -76,15 +77,19 @@ export function TableRow({
       ]}
     >
       <View style={styles.cells}>
-        <View style={styles.placeCell}>
-          <AppText numberOfLines={3} style={styles.title}>
+        <View style={[columnStyles.place, styles.placeCell]}>
+          <AppText
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            style={styles.title}
+          >
             {row.isPrimary ? `${row.title}\u00A0` : row.title}
             {row.isPrimary && <Icon name="star" size={11} color="accent" />}
           </AppText>
           {text.start && (
             <AppText
               color="textSecondary"
-              maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
               style={styles.note}
             >
               {text.start}
@@ -134,7 +139,7 @@ const figureStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   row: { minHeight: 54, paddingHorizontal: TABLE_PADDING, paddingVertical: 9 },
   cells: { flexDirection: 'row' },
-  placeCell: { flex: 1, paddingEnd: 2 },
+  placeCell: { paddingEnd: 2 },
   title: { fontFamily: FONTS.semiBold, fontSize: 14, lineHeight: 19 },
   note: { fontSize: 12, lineHeight: 16 },
   figureCell: { alignItems: 'flex-end' },

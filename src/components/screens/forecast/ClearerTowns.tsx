@@ -39,20 +39,18 @@ function TownRow({ town, eclipseId }: { town: TownCloud; eclipseId: string }): R
       title={formatLocationTitle(format, location)}
       subtitle={formatTownDetails(format, town)}
       trailing={
-        <DenseText>
-          <View style={styles.figures}>
-            <AppText variant="button" color={cloud.isStale ? 'textSecondary' : 'textPrimary'}>
-              {format.t('forecast.cloud', {
-                percent: format.formatPercent(cloud.blockingPercent, 0),
-              })}
+        <View style={styles.figures}>
+          <AppText variant="button" color={cloud.isStale ? 'textSecondary' : 'textPrimary'}>
+            {format.t('forecast.cloud', {
+              percent: format.formatPercent(cloud.blockingPercent, 0),
+            })}
+          </AppText>
+          {totalNote && (
+            <AppText variant="caption" color="textSecondary">
+              {totalNote}
             </AppText>
-            {totalNote && (
-              <AppText variant="caption" color="textSecondary">
-                {totalNote}
-              </AppText>
-            )}
-          </View>
-        </DenseText>
+          )}
+        </View>
       }
       onPress={() => navigation.push('PlaceDetail', { location, eclipseId })}
     />
@@ -88,11 +86,13 @@ export function ClearerTowns({
       {hasTowns && (
         <>
           {ownCloud && <AppText>{formatClearerTown(format, towns, ownCloud)}</AppText>}
-          <ListCard>
-            {towns.map((town) => (
-              <TownRow key={town.distanceKm} town={town} eclipseId={eclipse.id} />
-            ))}
-          </ListCard>
+          <DenseText>
+            <ListCard>
+              {towns.map((town) => (
+                <TownRow key={town.distanceKm} town={town} eclipseId={eclipse.id} />
+              ))}
+            </ListCard>
+          </DenseText>
           <AppText variant="caption" color="textSecondary">
             {t('forecast.towns.note')} {formatOldestAge(format, clouds)}.
           </AppText>

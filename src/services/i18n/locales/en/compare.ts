@@ -61,7 +61,7 @@ export const compare = {
     total: 'Totality: minutes and seconds. Start times are {{offset}}.',
     annular: 'Ring: minutes and seconds. Start times are {{offset}}.',
     view: 'View: the Sun’s height.',
-    viewWithSkyline: 'View: the Sun’s height, with an eye where no hills are in the way.',
+    viewWithSkyline: 'View: the Sun’s height, with an eye for an open view.',
     history: 'Clear: the share of clear days in past years.',
     forecast:
       'Cloud: the forecast of low and middle cloud. The total adds high cloud, which the Sun usually shines through.',

@@ -73,7 +73,7 @@ export const forecast = {
     alwaysClear: 'Clear almost every day',
     rarelyClear: 'Hardly ever clear',
     period:
-      '{{clearDayCount}} of {{knownDayCount}} days at {{time}}, from {{firstDay}} to {{lastDay}}, {{firstYear}} to {{lastYear}}',
+      '{{clearDayCount}} of {{knownDayCount}} days at {{time}}, from {{firstDay}} to {{lastDay}}, {{firstYear}}\u00A0to\u00A0{{lastYear}}',
     condition: { clear: 'Clear', partlyCloudy: 'Some cloud', cloudy: 'Cloudy', missing: 'No data' },
     limitation:
       'From a model with 25\u00A0km cells, which cannot see sea mist, valley fog or cloud on one hill.',

@@ -75,7 +75,7 @@ export const forecast: typeof english = {
     alwaysClear: 'Despejado casi siempre',
     rarelyClear: 'Casi nunca despejado',
     period:
-      '{{clearDayCount}} de {{knownDayCount}} días a las {{time}}, del {{firstDay}} al {{lastDay}}, de {{firstYear}} a {{lastYear}}',
+      '{{clearDayCount}} de {{knownDayCount}} días a las {{time}}, del {{firstDay}} al {{lastDay}}, de {{firstYear}}\u00A0a\u00A0{{lastYear}}',
     condition: {
       clear: 'Despejado',
       partlyCloudy: 'Con nubes',
