@@ -13,6 +13,8 @@ const CREDITS = [
   { key: 'municipalities', url: 'https://www.ign.es/' },
   { key: 'rotation', url: 'https://www.iers.org/' },
   { key: 'lunarLimb', url: 'https://lola.gsfc.nasa.gov/' },
+  { key: 'terrain', url: 'http://viewfinderpanoramas.org/dem3.html' },
+  { key: 'coastalTerrain', url: 'https://sonny.4lima.de/' },
   { key: 'ephemeris', url: 'https://ssd.jpl.nasa.gov/' },
   { key: 'planets', url: 'https://github.com/cosinekitty/astronomy' },
   { key: 'places', url: 'https://www.geonames.org/' },

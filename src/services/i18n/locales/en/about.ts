@@ -13,8 +13,8 @@ export const about = {
       text: 'The table of times is for a smooth Moon, like the official ones. “Second by second” and the live guide use the Moon’s real outline, and are good to about a second. What you see always overrides the clock.',
     },
     horizon: {
-      title: 'A level horizon',
-      text: 'Sunrise and sunset ignore hills and buildings. Check your view with the compass beforehand.',
+      title: 'Hills on the horizon',
+      text: 'For January 2028 in Spain and Portugal, Umbrario knows the skyline in squares of about 250\u00A0m. It gives the right view at about 9 spots in 10, but has no trees or buildings. Elsewhere the horizon is taken as level. Check your view with the compass beforehand.',
     },
   },
   verdicts: {
@@ -74,6 +74,11 @@ export const about = {
     lunarLimb: {
       title: 'The Moon’s mountains and valleys',
       text: 'Lunar Orbiter Laser Altimeter (LOLA), NASA',
+    },
+    terrain: { title: 'Terrain', text: 'Viewfinder Panoramas, by Jonathan de Ferranti' },
+    coastalTerrain: {
+      title: 'Terrain of the Balearics and coasts',
+      text: 'Sonny’s LiDAR models, from IGN’s PNOA-LiDAR, CC\u00A0BY\u00A04.0',
     },
     ephemeris: { title: 'Reference ephemeris', text: 'DE421, NASA Jet Propulsion Laboratory' },
     planets: { title: 'Planets', text: 'Astronomy Engine by Don Cross, MIT licence' },

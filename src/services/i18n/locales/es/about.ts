@@ -15,8 +15,8 @@ export const about: typeof english = {
       text: 'La tabla de horas es para una Luna lisa, como las oficiales. «Segundo a segundo» y la guía en directo usan el perfil real de la Luna, con un error de un segundo aproximadamente. Lo que ves manda siempre sobre el reloj.',
     },
     horizon: {
-      title: 'Un horizonte llano',
-      text: 'La salida y la puesta del Sol no tienen en cuenta montes ni edificios. Comprueba antes el horizonte con la brújula.',
+      title: 'Montes en el horizonte',
+      text: 'Para enero de 2028 en España y Portugal, Umbrario conoce el relieve en cuadros de unos 250\u00A0m. Acierta la vista en unos 9 de cada 10 puntos, pero no incluye árboles ni edificios. En los demás casos supone un horizonte llano. Comprueba antes la vista con la brújula.',
     },
   },
   verdicts: {
@@ -76,6 +76,11 @@ export const about: typeof english = {
     lunarLimb: {
       title: 'Montañas y valles de la Luna',
       text: 'Lunar Orbiter Laser Altimeter (LOLA), NASA',
+    },
+    terrain: { title: 'Relieve', text: 'Viewfinder Panoramas, de Jonathan de Ferranti' },
+    coastalTerrain: {
+      title: 'Relieve de Baleares y de las costas',
+      text: 'Modelos LiDAR de Sonny, a partir del PNOA-LiDAR del IGN, CC\u00A0BY\u00A04.0',
     },
     ephemeris: {
       title: 'Efemérides de referencia',
