@@ -25,6 +25,8 @@ export interface Scenario {
   notificationSound: SoundStatus;
   /** `timeout` never answers a request; `error` refuses it; `rateLimited` answers status 429. */
   connectivity: 'online' | 'offline' | 'timeout' | 'error' | 'rateLimited';
+  /** Read once, at launch. */
+  hasMapToken: boolean;
   magnetometer: 'calibrated' | 'disturbed' | 'silent' | 'missing';
   /** Where the phone points, clockwise from magnetic north. */
   headingDeg: number;
@@ -68,6 +70,7 @@ const DEFAULT_SCENARIO: Scenario = {
   hasExactAlarmPermission: true,
   notificationSound: 'audible',
   connectivity: 'online',
+  hasMapToken: false,
   magnetometer: 'calibrated',
   headingDeg: 62,
   rollDeg: 0,

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
+import { createStore } from 'zustand';
 
 import { getEclipsePath } from '@/db/eclipsePaths';
 import { getEclipses } from '@/db/eclipses';
 import { MAX_ZOOM, MIN_ZOOM } from '@/services/map/camera';
+import type { MapShadow } from '@/services/map/mapView';
 import { INTERACTIVE_OVERSCAN } from '@/services/map/offline/mapFrame';
 import type { Viewport } from '@/services/map/offline/viewport';
 import { constrainCamera, projectCamera } from '@/services/map/offline/worldCamera';
@@ -12,7 +14,12 @@ import { createUniformArbitrary } from './eclipseArbitraries';
 
 /** A large phone, in points. */
 export const PHONE_SIZE = { width: 430, height: 932 };
-export const ALL_LAYERS = { durationContours: true, obscurationContours: true, timeMarks: true };
+export const ALL_LAYERS = {
+  durationContours: true,
+  obscurationContours: true,
+  timeMarks: true,
+  skyline: true,
+};
 
 export interface MapViewSample {
   eclipseId: string;
@@ -22,6 +29,10 @@ export interface MapViewSample {
 export function createViewport(centre: GeoPoint, zoom: number): Viewport {
   const camera = constrainCamera(projectCamera({ ...centre, zoom }), PHONE_SIZE);
   return { camera, size: PHONE_SIZE, overscan: INTERACTIVE_OVERSCAN };
+}
+
+export function createShadowStore(shadow: MapShadow | null = null) {
+  return createStore<MapShadow | null>(() => shadow);
 }
 
 export const worldPointArbitrary = fc.record({

@@ -115,6 +115,8 @@ describe('the production entry', () => {
   it('shows the offline map when there is no Mapbox token', async () => {
     await renderHome();
     await pressButton('Abrir el mapa');
-    expect(screen.getByText('El mapa necesita conexión')).toBeOnTheScreen();
+    await advanceTime();
+    expect(screen.getByTestId('offline-map')).toBeOnTheScreen();
+    expect(screen.queryByText('El mapa necesita conexión')).toBeNull();
   });
 });

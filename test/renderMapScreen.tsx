@@ -6,7 +6,7 @@ import type { MapViewProps } from '@/services/map/mapView';
 import type { RouteParams } from '@/services/navigation/routes';
 
 import { createFakeMap, type FakeMapBehaviour } from './FakeMapView';
-import { renderApp } from './renderApp';
+import { advanceTime, renderApp } from './renderApp';
 
 /** The frame that the safe-area mock reports. */
 export const MAP_SIZE = { width: 320, height: 640 };
@@ -21,6 +21,8 @@ export async function renderMapScreen(
     { ...options, routes: [{ name: 'Map', params }] },
     { OnlineMapView: map.MapView },
   );
+  // The renderers mount once the map's data is loaded.
+  await advanceTime();
   return { app, map };
 }
 

@@ -69,7 +69,7 @@ export function createStandIns(
     headingProvider: createFakeHeadingProvider(scenario),
     linking: createFakeLinking(scenario, systemDialog),
     locationProvider: createFakeLocationProvider(scenario, clock),
-    OnlineMapView: UnavailableMapView,
+    OnlineMapView: scenario.getState().hasMapToken ? UnavailableMapView : null,
     screenWakeLock: createFakeScreenWakeLock(),
     shareSheet: createFakeShareSheet(scenario, systemDialog),
     speechSynthesizer: createFakeSpeechSynthesizer(),

@@ -1,5 +1,5 @@
-import type { SkylineImages, SkylineTile } from '@/db/skylineImages';
 import { CELLS_PER_DEGREE, SKYLINE_BOUNDS } from '@/db/skylineGrid';
+import type { SkylineImages, SkylineTile } from '@/db/skylineImages';
 import type { SkylineView } from '@/services/skyline/skylineView';
 import { darkTheme, lightTheme, type Theme } from '@/services/theme/colors';
 import { getMapColors } from '@/services/theme/mapColors';
@@ -62,8 +62,8 @@ function encodeTiles({ pixelsPerDegree, width, height, indices }: Raster): Skyli
 }
 
 function encodePalette(theme: Theme): string {
-  const { bandLand, skylineClear, skylinePartlyHidden, skylineHidden } = getMapColors(theme);
-  return encodePngPalette([bandLand, skylineClear, skylinePartlyHidden, skylineHidden]);
+  const { bandLand, skyline } = getMapColors(theme);
+  return encodePngPalette([bandLand, skyline.clear, skyline.partlyHidden, skyline.hidden]);
 }
 
 const detail = createRaster(CELLS_PER_DEGREE);

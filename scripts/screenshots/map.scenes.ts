@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 
 import { findLocation } from '../../dev/sampleLocations';
+import { SAMPLE_POSITIONS } from '../../dev/scenario';
 import type { Route } from '@/services/navigation/routes';
 
 import type { Scene } from './scene';
@@ -28,6 +29,10 @@ export const scenes: Scene[] = [
   { name: 'map-hint', savedPlaces, routes: [{ name: 'Map', params: {} }] },
   { name: 'map-card-total', routes: createRoutes('2027-08-02', '36.1375, -5.846') },
   { name: 'map-card-annular', routes: createRoutes('2028-01-26', 'Barcelona') },
+  { name: 'map-card-open-view', routes: createRoutes('2028-01-26', 'Sevilla') },
+  { name: 'map-card-partly-hidden', routes: createRoutes('2028-01-26', 'Castellón') },
+  { name: 'map-card-low-sun', routes: createRoutes('2026-08-12', 'Palma') },
+  { name: 'map-card-at-sea', routes: createRoutes('2027-08-02', '36.05, -4.6') },
   { name: 'map-card-partial', routes: createRoutes('2027-08-02', 'Madrid') },
   { name: 'map-card-limit', routes: createRoutes('2027-08-02', '36.77703, -4.99905') },
   { name: 'map-card-mismatch-outside', routes: createRoutes('2027-08-02', '36.83, -4.42') },
@@ -60,13 +65,26 @@ export const scenes: Scene[] = [
   },
   {
     name: 'map-legend',
-    routes: createRoutes('2027-08-02', 'Cádiz'),
+    routes: createRoutes('2028-01-26', 'Cádiz'),
     runSteps: (page, t) => tapButton(page, t('map.legend.title')),
   },
   {
     name: 'map-position',
     routes: createRoutes('2027-08-02'),
     runSteps: (page, t) => tapButton(page, t('map.myPosition')),
+  },
+  {
+    name: 'map-position-approximate',
+    scenario: { position: SAMPLE_POSITIONS.approximate },
+    routes: createRoutes('2027-08-02'),
+    runSteps: (page, t) => tapButton(page, t('map.myPosition')),
+  },
+  { name: 'map-offline', scenario: { hasMapToken: true }, routes: createRoutes('2027-08-02') },
+  {
+    name: 'map-offline-collapsed',
+    scenario: { hasMapToken: true },
+    routes: createRoutes('2027-08-02'),
+    runSteps: (page, t) => page.getByRole('button', { name: t('map.offline.title') }).waitFor(),
   },
   {
     name: 'map-position-locating',

@@ -35,9 +35,15 @@ function createPlaceScene(
 export const scenes: Scene[] = [
   { name: 'view-strait', routes: [{ name: 'Map', params: { eclipseId: '2027-08-02' } }] },
   { name: 'view-spain-2026', routes: [{ name: 'Map', params: { eclipseId: '2026-08-12' } }] },
+  { name: 'view-spain-2028', routes: [{ name: 'Map', params: { eclipseId: '2028-01-26' } }] },
+  { name: 'view-alaska', routes: [{ name: 'Map', params: { eclipseId: '2033-03-30' } }] },
   createPlaceScene('malaga-town', '2027-08-02', 'Málaga', 3),
   createPlaceScene('luxor', '2027-08-02', 'Luxor'),
-  createPlaceScene('sunset-end', '2028-01-26', 'Palma'),
+  createPlaceScene('cadiz-town', '2027-08-02', 'Cádiz', 3),
+  createPlaceScene('catalonia', '2028-01-26', 'Barcelona'),
+  createPlaceScene('mallorca', '2028-01-26', 'Palma'),
+  createPlaceScene('mallorca-town', '2028-01-26', 'Sóller', 2),
+  createPlaceScene('sydney', '2028-07-22', 'Sydney'),
   ...getEclipses().map(({ id }): Scene => ({
     name: `whole-path-${id}`,
     routes: [{ name: 'Map', params: { eclipseId: id } }],

@@ -8,7 +8,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { MapSize } from '@/services/map/camera';
+import type { MapSize } from '@/services/map/mapView';
 import { unprojectPoint } from '@/services/map/mercator';
 import {
   convertScreenToWorld,
@@ -21,8 +21,8 @@ import type { GeoPoint } from '@/utils/geodesy';
 
 /** A finger that moves less than this is tapping or holding, in points. */
 const TOUCH_SLOP = 8;
-/** A tap waits this long for a second one. `onTapStart` is called without that delay. */
-const DOUBLE_TAP_TIMEOUT_MS = 180;
+/** The double-tap timeout of Android, which delays a tap. `onTapStart` is called without that delay. */
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 const DOUBLE_TAP_MAX_DISTANCE = 40;
 const DOUBLE_TAP_SCALE = 2;
 const DOUBLE_TAP_DURATION_MS = 260;

@@ -1,40 +1,32 @@
+import { findTimeZone } from '@/db/timeZones';
 import type { PositionFix } from '@/services/adapters/locationProvider';
 import { canReceiveFixes } from '@/services/location/locationAccess';
+import { buildPositionMarker } from '@/services/map/mapContent';
+import type { MapMarker } from '@/services/map/mapView';
+import type { PositionState } from '@/services/stores/positionStore';
 
 import { useFocusedStore } from './useFocusedStore';
-import { useLocationAccess, usePositionWatch } from './usePosition';
-import { type PositionRequestStatus, usePositionRequest } from './usePositionRequest';
+import { usePositionWatch } from './usePosition';
 import { useStores } from './useStores';
 
-export interface MapPosition {
-  /** The latest fix; null without one or without the permission. */
-  fix: PositionFix | null;
-  /** False when `fix` is only the last known position. */
-  isFixLive: boolean;
-  /** False while the permission is denied. */
-  canLocate: boolean;
-  /** The progress or the failure of the user's last request, until it is dismissed. */
-  requestStatus: PositionRequestStatus;
-  /** Prompts for the permission if necessary. Resolves to null on failure or cancellation. */
-  locateUser(): Promise<PositionFix | null>;
-  dismissRequest(): void;
+/** The last known position is shown with the service off, but not without the permission. */
+function selectShownFix({ access, fix }: PositionState): PositionFix | null {
+  return canReceiveFixes(access) || access === 'serviceOff' ? fix : null;
 }
 
-/** Follows the phone's position while the screen has focus. Only `locateUser` ever prompts. */
-export function useMapPosition(): MapPosition {
+/** Follows the phone's position while the screen has focus. It never prompts. */
+export function usePositionMarker(): MapMarker | null {
   const { position } = useStores();
-  const { status, requestFix, cancelRequest } = usePositionRequest();
-  const access = useLocationAccess();
-  const fix = useFocusedStore(position, (state) => state.fix);
+  const fix = useFocusedStore(position, selectShownFix);
   const isFixLive = useFocusedStore(position, (state) => state.isFixLive);
   usePositionWatch();
+  return fix && buildPositionMarker(fix, isFixLive);
+}
 
-  return {
-    fix: canReceiveFixes(access) || access === 'serviceOff' ? fix : null,
-    isFixLive,
-    canLocate: access !== 'denied',
-    requestStatus: status,
-    locateUser: requestFix,
-    dismissRequest: cancelRequest,
-  };
+/** Null without a position, and unless `isEnabled`. */
+export function usePositionTimeZone(isEnabled: boolean): string | null {
+  return useFocusedStore(useStores().position, (state) => {
+    const fix = isEnabled ? selectShownFix(state) : null;
+    return fix && findTimeZone(fix);
+  });
 }

@@ -2,30 +2,38 @@ import { useEffect, useState } from 'react';
 
 import { MS_PER_SECOND } from '@/utils/time';
 
+import { useServices } from './useServices';
+
 export const ONLINE_MAP_TIMEOUT_MS = 8 * MS_PER_SECOND;
 
 /** The offline renderer is shown in every status but `online`. */
-export type MapRendererStatus = 'loading' | 'retrying' | 'online' | 'offline';
+export type MapRendererStatus = 'unconfigured' | 'loading' | 'retrying' | 'online' | 'offline';
 
 export interface MapRenderer {
   status: MapRendererStatus;
-  /** True from `dismissNotice` until the next `retryLoad`. */
-  isNoticeDismissed: boolean;
-  dismissNotice(): void;
   handleLoad(): void;
   handleError(): void;
   retryLoad(): void;
 }
 
-/** Tracks the online renderer. An error after it has loaded also returns to the offline one. */
+/**
+ * Tracks the online renderer. It follows the phone's connectivity too, because Mapbox reports no
+ * loading error on Android.
+ */
 export function useMapRenderer(): MapRenderer {
-  const [status, setStatus] = useState<MapRendererStatus>('loading');
-  const [isNoticeDismissed, setIsNoticeDismissed] = useState(false);
+  const { OnlineMapView, connectivity } = useServices();
+  const [status, setStatus] = useState<MapRendererStatus>(
+    OnlineMapView ? 'loading' : 'unconfigured',
+  );
 
-  // A load event can follow an error, and then means that every request has ended, not succeeded.
-  const handleLoad = (): void =>
-    setStatus((previous) => (previous === 'offline' ? previous : 'online'));
-  const handleError = (): void => setStatus('offline');
+  useEffect(() => {
+    if (!OnlineMapView) return;
+    let wasConnected = true;
+    return connectivity.watchConnection((isConnected) => {
+      if (isConnected !== wasConnected) setStatus(isConnected ? 'loading' : 'offline');
+      wasConnected = isConnected;
+    });
+  }, [OnlineMapView, connectivity]);
 
   useEffect(() => {
     if (status !== 'loading' && status !== 'retrying') return;
@@ -35,13 +43,9 @@ export function useMapRenderer(): MapRenderer {
 
   return {
     status,
-    isNoticeDismissed,
-    dismissNotice: () => setIsNoticeDismissed(true),
-    handleLoad,
-    handleError,
-    retryLoad() {
-      setIsNoticeDismissed(false);
-      setStatus('retrying');
-    },
+    // A load event can follow an error, and then means that every request has ended, not succeeded.
+    handleLoad: () => setStatus((previous) => (previous === 'offline' ? previous : 'online')),
+    handleError: () => setStatus('offline'),
+    retryLoad: () => setStatus('retrying'),
   };
 }

@@ -2,15 +2,10 @@ import { useState } from 'react';
 
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
-import {
-  fitCamera,
-  getPopulatedPathCamera,
-  getWholePathCamera,
-  MAX_ZOOM,
-  REGIONAL_ZOOM,
-} from '@/services/map/camera';
+import { fitCamera, getWholePathCamera, MAX_ZOOM, REGIONAL_ZOOM } from '@/services/map/camera';
 import type { MapCamera } from '@/services/map/mapView';
 import {
+  getOpeningCamera,
   getPinCamera,
   isPointInView,
   type MapViewport,
@@ -18,6 +13,7 @@ import {
 } from '@/services/map/screenFraming';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import { selectEclipse } from '@/services/verdict/eclipseSchedule';
+import { computeDistanceKm } from '@/utils/geodesy';
 
 import { useServices } from './useServices';
 import { usePrimaryPlace } from './useUserData';
@@ -33,46 +29,64 @@ export interface MapSelection {
   /** Pins `location` and centres it, at regional zoom or closer. */
   centrePin(location: ObserverLocation): void;
   removePin(): void;
-  /** Keeps the pin if it sees `eclipse`, and reframes. */
+  /** Keeps the pin, and frames it if it sees `eclipse`. */
   changeEclipse(eclipse: Eclipse): void;
   showWholePath(): void;
 }
 
-function frameEclipse(
-  eclipse: Eclipse,
-  pin: ObserverLocation | null,
-  viewport: MapViewport,
-): MapCamera {
-  return pin
-    ? getPinCamera(eclipse, pin, viewport)
-    : getPopulatedPathCamera(eclipse, viewport.size, viewport.insets);
+/** The online renderer reports a camera that differs slightly from the one that it was given. */
+function isSimilarCamera(first: MapCamera, second: MapCamera): boolean {
+  return Math.abs(first.zoom - second.zoom) < 0.01 && computeDistanceKm(first, second) < 1;
 }
 
-/** `isOnline` is true while the online renderer, which zooms beyond `MAX_ZOOM`, is shown. */
+/**
+ * A new `params.location`, such as a search result, becomes the pin. `isOnline` is true while the
+ * online renderer, which zooms beyond `MAX_ZOOM`, is shown.
+ */
 export function useMapSelection(
-  initial: { location?: ObserverLocation; eclipseId?: string },
+  params: { location?: ObserverLocation; eclipseId?: string },
   viewport: MapViewport,
   isOnline: boolean,
 ): MapSelection {
   const { clock } = useServices();
   const primaryLocation = usePrimaryPlace()?.location ?? null;
-  const [pin, setPin] = useState(initial.location ?? null);
+  const [pin, setPin] = useState(params.location ?? null);
   const [eclipse, setEclipse] = useState(() =>
-    selectEclipse(initial.eclipseId, pin ?? primaryLocation, clock.getTimeMs()),
+    selectEclipse(params.eclipseId, pin ?? primaryLocation, clock.getTimeMs()),
   );
-  const [requestedCamera, setCamera] = useState(() => frameEclipse(eclipse, pin, viewport));
+  const [requestedCamera, setCamera] = useState(() =>
+    pin
+      ? getPinCamera(eclipse, pin, viewport)
+      : getOpeningCamera(eclipse, primaryLocation, viewport),
+  );
+  const [wholePathCamera, setWholePathCamera] = useState<MapCamera | null>(null);
   const camera =
     isOnline || requestedCamera.zoom <= MAX_ZOOM
       ? requestedCamera
       : { ...requestedCamera, zoom: MAX_ZOOM };
 
-  // A card or a notice that appears or grows must not cover a pin that was in view.
+  function showWholePath(): void {
+    const nextCamera = getWholePathCamera(eclipse, viewport.size, viewport.insets);
+    setWholePathCamera(nextCamera);
+    setCamera(nextCamera);
+  }
+
+  // A panel that appears or grows must not cover the whole path or a pin that was in view.
   const [previousViewport, setPreviousViewport] = useState(viewport);
   if (viewport !== previousViewport) {
     setPreviousViewport(viewport);
-    if (pin && isPointInView(pin, camera, previousViewport)) {
+    if (wholePathCamera && isSimilarCamera(camera, wholePathCamera)) {
+      showWholePath();
+    } else if (pin && isPointInView(pin, camera, previousViewport)) {
       setCamera(panPointIntoView(pin, camera, viewport));
     }
+  }
+
+  const [previousLocation, setPreviousLocation] = useState(params.location);
+  if (params.location && params.location !== previousLocation) {
+    setPreviousLocation(params.location);
+    setPin(params.location);
+    setCamera(getPinCamera(eclipse, params.location, viewport));
   }
 
   return {
@@ -93,11 +107,13 @@ export function useMapSelection(
     removePin: () => setPin(null),
     changeEclipse(nextEclipse) {
       if (nextEclipse.id === eclipse.id) return;
-      const nextPin = pin && getCircumstances(nextEclipse, pin).visible ? pin : null;
       setEclipse(nextEclipse);
-      setPin(nextPin);
-      setCamera(frameEclipse(nextEclipse, nextPin, viewport));
+      setCamera(
+        pin && getCircumstances(nextEclipse, pin).visible
+          ? getPinCamera(nextEclipse, pin, viewport)
+          : getOpeningCamera(nextEclipse, primaryLocation, viewport),
+      );
     },
-    showWholePath: () => setCamera(getWholePathCamera(eclipse, viewport.size, viewport.insets)),
+    showWholePath,
   };
 }

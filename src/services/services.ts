@@ -35,8 +35,8 @@ export interface Services {
   headingProvider: HeadingProvider;
   linking: Linking;
   locationProvider: LocationProvider;
-  /** The renderer with online tiles. The offline renderer is part of the app. */
-  OnlineMapView: MapView;
+  /** The renderer with online tiles; null in a build without a token. */
+  OnlineMapView: MapView | null;
   screenWakeLock: ScreenWakeLock;
   shareSheet: ShareSheet;
   speechSynthesizer: SpeechSynthesizer;

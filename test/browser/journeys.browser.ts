@@ -153,7 +153,7 @@ describe('an observer on eclipse day, in Spanish and offline', () => {
     await tapButtons('Previsión');
     await expectTexts('La previsión necesita conexión');
     await tapButtons('Atrás', 'Mapa');
-    await expectTexts(spanish('map.offline.title'));
+    await expectTexts(spanish('map.card.seeTimes'));
   });
 
   it('follows the live guide through totality', async () => {

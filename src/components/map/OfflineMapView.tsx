@@ -1,30 +1,112 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 
-import { useElementSize } from '@/hooks/useElementSize';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useTheme } from '@/hooks/useTheme';
+import { useFrameQueue } from '@/hooks/useFrameQueue';
+import { useMapGestures } from '@/hooks/useMapGestures';
+import { useScaleReports } from '@/hooks/useScaleReports';
 import type { MapViewProps } from '@/services/map/mapView';
+import { planCameraTransition } from '@/services/map/offline/cameraTransition';
+import {
+  constrainCamera,
+  isSameCamera,
+  projectCamera,
+  type ScreenPoint,
+  unprojectCamera,
+  type WorldCamera,
+} from '@/services/map/offline/worldCamera';
+import type { GeoPoint } from '@/utils/geodesy';
 
-import { InteractiveMap } from './offline/InteractiveMap';
+import { animateCamera } from './offline/animateCamera';
+import { LiveMarker } from './offline/LiveMarker';
 import { MapCredit } from './offline/MapCredit';
+import { MapFrames } from './offline/MapFrames';
+import { TapRipple } from './offline/TapRipple';
 
 /** The renderer that draws from bundled data alone. */
-export function OfflineMapView(props: MapViewProps): ReactElement {
+export function OfflineMapView(map: MapViewProps): ReactElement {
+  const { size, markers, positionMarker } = map;
   const { t } = useFormatter();
-  const { colors } = useTheme();
-  const [size, handleLayout] = useElementSize();
+  const [initialCamera] = useState(() => constrainCamera(projectCamera(map.camera), size));
+  const liveCamera = useSharedValue(initialCamera);
+  const tapPoint = useSharedValue<ScreenPoint | null>(null);
+  const { frames, requestFrame, handleFrameShown } = useFrameQueue(liveCamera, initialCamera);
+  useScaleReports(liveCamera, map.onCameraMove);
+
+  // The gestures outlive a render, so they reach the current callbacks through a ref.
+  const mapRef = useRef(map);
+  useEffect(() => {
+    mapRef.current = map;
+  });
+  /** Cameras that need no transition when they arrive as a prop, however late that is. */
+  const [handledCameras] = useState(() => new WeakSet([map.camera]));
+  /** The camera that the parent last set or was told of. */
+  const parentCameraRef = useRef(initialCamera);
+
+  useEffect(() => {
+    if (handledCameras.has(map.camera)) return;
+    handledCameras.add(map.camera);
+    const segments = planCameraTransition(
+      liveCamera.get(),
+      constrainCamera(projectCamera(map.camera), size),
+      size,
+    );
+    parentCameraRef.current = segments[segments.length - 1].target;
+    animateCamera(liveCamera, segments, requestFrame);
+  }, [map.camera, size, liveCamera, requestFrame, handledCameras]);
+
+  const gesture = useMapGestures(liveCamera, size, {
+    onSettle: (worldCamera: WorldCamera) => {
+      requestFrame(worldCamera);
+      if (isSameCamera(worldCamera, parentCameraRef.current)) return;
+      parentCameraRef.current = worldCamera;
+      const camera = unprojectCamera(worldCamera);
+      handledCameras.add(camera);
+      mapRef.current.onCameraChange(camera);
+    },
+    onPress: (point: GeoPoint) => mapRef.current.onPress(point),
+    onLongPress: (point: GeoPoint) => mapRef.current.onLongPress(point),
+    onTapStart: (point: ScreenPoint) => {
+      'worklet';
+      tapPoint.set(point);
+    },
+  });
+
   return (
-    <View
-      testID="offline-map"
-      accessible
-      role="img"
-      aria-label={t('map.title')}
-      onLayout={handleLayout}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.mapSea, overflow: 'hidden' }]}
-    >
-      {size && <InteractiveMap map={props} size={size} />}
-      <MapCredit bottomInset={props.coveredInsets.bottom} />
-    </View>
+    <GestureDetector gesture={gesture}>
+      <View
+        testID="offline-map"
+        accessible
+        role="img"
+        aria-label={t('map.title')}
+        collapsable={false}
+        style={styles.map}
+      >
+        <View style={styles.layers}>
+          <MapFrames
+            map={map}
+            frames={frames}
+            liveCamera={liveCamera}
+            handleFrameShown={handleFrameShown}
+          />
+          <TapRipple tapPoint={tapPoint} />
+          {positionMarker && (
+            <LiveMarker marker={positionMarker} liveCamera={liveCamera} size={size} />
+          )}
+          {markers.map((marker) => (
+            <LiveMarker key={marker.id} marker={marker} liveCamera={liveCamera} size={size} />
+          ))}
+          <MapCredit bottomInset={map.coveredInsets.bottom} />
+        </View>
+      </View>
+    </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  map: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  // Layers are replaced during a gesture, so none of them may be the target of its touches.
+  layers: { flex: 1, pointerEvents: 'none' },
+});

@@ -9,9 +9,9 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useElementSize } from '@/hooks/useElementSize';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useLoadedEclipse } from '@/hooks/useLoadedEclipse';
 import { useTheme } from '@/hooks/useTheme';
-import type { MapSize } from '@/services/map/camera';
-import type { MapMarker } from '@/services/map/mapView';
+import type { MapMarker, MapSize } from '@/services/map/mapView';
 import { getPathPreviewCamera } from '@/services/map/offline/previewCameras';
 import { buildPathPreviewFrame } from '@/services/map/offline/staticFrames';
 import { getLocationSummary } from '@/services/verdict/locationSummary';
@@ -21,7 +21,7 @@ import { StaticMap } from './offline/StaticMap';
 const HEIGHT = 132;
 const PILL_MARGIN = 10;
 const PILL_HEIGHT = 36;
-/** The width that labels leave free for the pill, in either language. */
+/** The width that labels leave free for the pill, in any language. */
 const PILL_CLEARANCE = 180;
 
 interface PathPreviewProps {
@@ -63,6 +63,7 @@ export function PathPreview({ eclipse, location, onPress }: PathPreviewProps): R
   const { t } = useFormatter();
   const { colors } = useTheme();
   const [size, handleLayout] = useElementSize();
+  const drawnEclipse = useLoadedEclipse(eclipse, 'preview');
   return (
     <Card>
       <Touchable
@@ -71,7 +72,9 @@ export function PathPreview({ eclipse, location, onPress }: PathPreviewProps): R
         onLayout={handleLayout}
         style={{ height: HEIGHT, backgroundColor: colors.mapSea }}
       >
-        {size && <PreviewPicture eclipse={eclipse} location={location} size={size} />}
+        {size && drawnEclipse && (
+          <PreviewPicture eclipse={drawnEclipse} location={location} size={size} />
+        )}
         <View
           style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.border }]}
         >
@@ -88,14 +91,14 @@ export function PathPreview({ eclipse, location, onPress }: PathPreviewProps): R
 const styles = StyleSheet.create({
   pill: {
     position: 'absolute',
-    right: PILL_MARGIN,
+    end: PILL_MARGIN,
     bottom: PILL_MARGIN,
     height: PILL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
-    paddingLeft: 14,
-    paddingRight: 10,
+    paddingStart: 14,
+    paddingEnd: 10,
     borderRadius: PILL_HEIGHT / 2,
     borderWidth: 1,
   },

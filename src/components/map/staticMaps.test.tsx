@@ -14,7 +14,7 @@ async function renderCard(card: ReactElement, height: number) {
   await renderWithStores(card);
   const button = screen.getByRole('button', { name: 'Open the map' });
   fireEvent(button, 'layout', { nativeEvent: { layout: { width: 350, height } } });
-  // The icon font loads asynchronously.
+  // The map's data and the icon font load asynchronously.
   await act(() => jest.advanceTimersByTimeAsync(0));
   return button;
 }
@@ -44,16 +44,15 @@ describe('PathPreview', () => {
 });
 
 describe('LocationMap', () => {
-  it('names the nearer limit and the safe town of a location on the limit', async () => {
+  it('names the nearer limit and the nearest destination of a location on the limit', async () => {
     await renderCard(
       <LocationMap
         eclipse={eclipse}
         location={findLocation('36.77703, -4.99905')}
-        safeTown={findLocation('Yunquera')}
         onPress={jest.fn()}
       />,
       200,
     );
-    expect(getLabelTexts()).toEqual(expect.arrayContaining(['Northern limit', 'Yunquera']));
+    expect(getLabelTexts()).toEqual(expect.arrayContaining(['Northern limit', 'Tolox']));
   });
 });

@@ -4,7 +4,7 @@ import type { Eclipse } from '@/db/eclipses';
 import { type GeoPoint, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '@/utils/geodesy';
 import { clamp } from '@/utils/math';
 
-import type { MapCamera } from './mapView';
+import type { MapCamera, MapSize } from './mapView';
 import { getWorldWidth, projectPoint, unprojectPoint, type WorldPoint } from './mercator';
 
 export const MIN_ZOOM = 0;
@@ -12,12 +12,6 @@ export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 11.5;
 /** About 350 km across a phone in Spain, which holds both limits of a typical path. */
 export const REGIONAL_ZOOM = 6.2;
-
-/** In points. */
-export interface MapSize {
-  width: number;
-  height: number;
-}
 
 /** Points along each edge that the framed content stays out of. */
 export interface MapInsets {
@@ -36,6 +30,11 @@ export function getMetresPerPoint({ latitude, zoom }: MapCamera): number {
   'worklet';
   const parallelLengthM = 360_000 * KM_PER_DEGREE * Math.cos(latitude * RADIANS_PER_DEGREE);
   return parallelLengthM / getWorldWidth(zoom);
+}
+
+/** A ground distance near `point`, in world widths. */
+export function convertMetresToWorld(distanceM: number, point: GeoPoint): number {
+  return distanceM / getMetresPerPoint({ ...point, zoom: 0 }) / getWorldWidth(0);
 }
 
 /** The shortest range of x that holds every point: the complement of the widest gap. */
@@ -120,8 +119,7 @@ export function getPopulatedPathCamera(
 ): MapCamera {
   const region = getPopulatedRegion(eclipse.id);
   const { x, y } = projectPoint(region);
-  const radius =
-    (region.radiusKm * 1000) / getMetresPerPoint({ ...region, zoom: 0 }) / getWorldWidth(0);
+  const radius = convertMetresToWorld(region.radiusKm * 1000, region);
   const corners = [-radius, 0, radius].map((offset) => ({ x: x + offset, y: y + offset }));
   return fitWorldPoints(corners, size, insets, MAX_ZOOM);
 }

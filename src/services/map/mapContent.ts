@@ -1,86 +1,118 @@
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import type { SavedPlace } from '@/db/savedPlaces';
-import { getUtcOffsetMinutes } from '@/db/utcOffsets';
+import { getUtcOffsetMinutes, hasUtcOffsets } from '@/db/utcOffsets';
 import type { PositionFix } from '@/services/adapters/locationProvider';
+import type { Destination } from '@/services/destinations/findDestinations';
+import { formatDestinationTitle } from '@/services/i18n/destinationText';
+import type { Formatter } from '@/services/i18n/formatter';
+import { formatLocationTitle } from '@/services/i18n/labels';
 import { resolveCoordinates } from '@/services/location/resolveLocation';
+import { formatSavedPlaceTitle } from '@/services/places/placeTitle';
 import { findSavedPlace } from '@/services/places/savedPlaceRules';
-import { getCircumstances } from '@/services/verdict/circumstances';
 import { getLocationSummary } from '@/services/verdict/locationSummary';
 import type { GeoPoint } from '@/utils/geodesy';
 
-import type { MapCamera, MapLayerVisibility, MapMarker } from './mapView';
+import type { MapMarker } from './mapView';
 import { findTappedPoint } from './screenFraming';
 
-/** A phone shows about 35° of longitude at this zoom. */
-const MIN_LOCAL_TIME_ZOOM = 3;
+/** A more accurate position has no circle. */
+const MIN_CIRCLE_ACCURACY_M = 100;
 
-/** The switches of the legend. */
-export interface MapScreenLayers extends MapLayerVisibility {
-  savedPlaces: boolean;
-}
-
-interface MarkerSources {
+export interface MarkerSources {
   savedPlaces: SavedPlace[];
   pin: ObserverLocation | null;
-  fix: PositionFix | null;
+  destinations: Destination[];
 }
 
-/** In drawing order. The pin replaces the marker of a saved place and takes over its label. */
-export function buildMarkers(
+export function selectCircleRadiusM(accuracyM: number | null): number | undefined {
+  return accuracyM !== null && accuracyM >= MIN_CIRCLE_ACCURACY_M ? accuracyM : undefined;
+}
+
+function buildPinMarker(
+  format: Formatter,
   eclipse: Eclipse,
-  { savedPlaces, pin, fix }: MarkerSources,
+  pin: ObserverLocation,
+  savedPlace: SavedPlace | null,
+): MapMarker {
+  const placeName = pin.kind === 'place' ? formatLocationTitle(format, pin) : undefined;
+  return {
+    id: 'pin',
+    kind: 'pin',
+    point: pin,
+    label: savedPlace ? formatSavedPlaceTitle(format, savedPlace) : placeName,
+    verdict: getLocationSummary(eclipse, pin).symbolVerdict,
+    accuracyM: selectCircleRadiusM(pin.accuracyM),
+  };
+}
+
+/** In drawing order. The pin replaces a saved place's marker, and that replaces a destination's. */
+export function buildMarkers(
+  format: Formatter,
+  eclipse: Eclipse,
+  { savedPlaces, pin, destinations }: MarkerSources,
 ): MapMarker[] {
   const pinnedPlace = pin && findSavedPlace(savedPlaces, pin);
-  const markers: MapMarker[] = savedPlaces
+  const savedPlaceMarkers = savedPlaces
     .filter((savedPlace) => savedPlace !== pinnedPlace)
-    .map(({ id, customLabel, location }) => ({
-      id,
+    .map((savedPlace): MapMarker => ({
+      id: savedPlace.id,
       kind: 'savedPlace',
-      point: location,
-      label: customLabel ?? location.place?.name.en,
-      verdict: getLocationSummary(eclipse, location).symbolVerdict,
+      point: savedPlace.location,
+      label: formatSavedPlaceTitle(format, savedPlace),
+      verdict: getLocationSummary(eclipse, savedPlace.location).symbolVerdict,
     }));
-  if (pin) {
-    const label = pinnedPlace ? (pinnedPlace.customLabel ?? pin.place?.name.en) : undefined;
-    markers.push({
-      id: 'pin',
-      kind: 'pin',
-      point: pin,
-      label,
-      verdict: getLocationSummary(eclipse, pin).symbolVerdict,
-    });
-  }
-  if (fix) markers.push({ id: 'user', kind: 'user', point: fix });
-  return markers;
+  const destinationMarkers = destinations
+    .filter(({ location }) => !findSavedPlace(savedPlaces, location))
+    .map((destination, index): MapMarker => ({
+      id: `destination-${index}`,
+      kind: 'destination',
+      point: destination.location,
+      label:
+        destination.kind === 'openView'
+          ? format.t('summary.view.label.clear')
+          : formatDestinationTitle(format, destination),
+    }));
+  return [
+    ...savedPlaceMarkers,
+    ...destinationMarkers,
+    ...(pin ? [buildPinMarker(format, eclipse, pin, pinnedPlace)] : []),
+  ];
 }
 
-/** The saved place or the user's position under a tap, else the tapped coordinates. */
+export function buildPositionMarker(fix: PositionFix, isLive: boolean): MapMarker {
+  return {
+    id: 'position',
+    kind: isLive ? 'position' : 'lastKnownPosition',
+    point: fix,
+    accuracyM: selectCircleRadiusM(fix.accuracyM),
+  };
+}
+
+/** The saved place, destination or live position under a tap, else the tapped coordinates. */
 export function resolveTap(
   point: GeoPoint,
   zoom: number,
-  { savedPlaces, fix }: MarkerSources,
+  { savedPlaces, destinations }: MarkerSources,
+  liveFix: PositionFix | null,
 ): ObserverLocation {
-  const savedLocations = savedPlaces.map(({ location }) => location);
-  const savedLocation = findTappedPoint(savedLocations, point, zoom);
-  if (savedLocation) return savedLocation;
-  const tappedFix = fix && findTappedPoint([fix], point, zoom);
+  const markedLocations = [...savedPlaces, ...destinations].map(({ location }) => location);
+  const markedLocation = findTappedPoint(markedLocations, point, zoom);
+  if (markedLocation) return markedLocation;
+  const tappedFix = liveFix && findTappedPoint([liveFix], point, zoom);
   return tappedFix ? resolveCoordinates(tappedFix, tappedFix) : resolveCoordinates(point);
 }
 
-/**
- * The offset in which the map shows times: the pin's, else the primary place's if it sees the
- * eclipse, else the one at the centre of the view, or 0 for a view of many time zones.
- */
+/** IANA names. */
+export type TimeZoneSources = Record<'pin' | 'position' | 'primaryPlace' | 'phone', string | null>;
+
+/** The offset in which the map shows times: that of the first known source, else UTC. */
 export function selectUtcOffsetMinutes(
   eclipse: Eclipse,
-  pin: ObserverLocation | null,
-  primaryLocation: ObserverLocation | null,
-  camera: MapCamera,
+  { pin, position, primaryPlace, phone }: TimeZoneSources,
 ): number {
-  if (pin) return getCircumstances(eclipse, pin).utcOffsetMinutes;
-  const primaryCircumstances = primaryLocation && getCircumstances(eclipse, primaryLocation);
-  if (primaryCircumstances?.visible) return primaryCircumstances.utcOffsetMinutes;
-  if (camera.zoom < MIN_LOCAL_TIME_ZOOM) return 0;
-  return getUtcOffsetMinutes(resolveCoordinates(camera).timeZone, eclipse.greatest.timeMs);
+  const timeZone = pin ?? position ?? primaryPlace ?? phone;
+  return timeZone !== null && hasUtcOffsets(timeZone)
+    ? getUtcOffsetMinutes(timeZone, eclipse.greatest.timeMs)
+    : 0;
 }

@@ -1,7 +1,8 @@
-import type { MultiPolygon } from 'geojson';
+import type { MultiLineString, MultiPolygon } from 'geojson';
 import type { ComponentType } from 'react';
 
 import type { Eclipse } from '@/db/eclipses';
+import type { ReadableStore } from '@/services/stores/storeContext';
 import type { Verdict } from '@/services/verdict/types';
 import type { GeoPoint } from '@/utils/geodesy';
 
@@ -10,20 +11,35 @@ export interface MapCamera extends GeoPoint {
   zoom: number;
 }
 
+/** In points. */
+export interface MapSize {
+  width: number;
+  height: number;
+}
+
 /** The layers that the user can switch off. The band, its limits and its centre line stay. */
 export interface MapLayerVisibility {
   durationContours: boolean;
   obscurationContours: boolean;
   timeMarks: boolean;
+  skyline: boolean;
 }
 
 export interface MapMarker {
   id: string;
-  kind: 'pin' | 'user' | 'savedPlace' | 'safeTown';
+  kind: 'pin' | 'savedPlace' | 'destination' | 'position' | 'lastKnownPosition';
   point: GeoPoint;
   label?: string;
   /** Colours the marker. */
   verdict?: Verdict;
+  /** The radius of the circle around an approximate position. */
+  accuracyM?: number;
+}
+
+/** The line on the ground from the pin towards the Sun at maximum. */
+export interface MapSunLine {
+  geometry: MultiLineString;
+  label: string;
 }
 
 /** The Moon's shadow on the ground at one instant of the playback. */
@@ -41,7 +57,12 @@ export interface MapViewProps {
   utcOffsetMinutes: number;
   layers: MapLayerVisibility;
   markers: MapMarker[];
-  shadow: MapShadow | null;
+  /** Separate from `markers` because it changes every second, and labels do not depend on it. */
+  positionMarker: MapMarker | null;
+  sunLine: MapSunLine | null;
+  /** A store, so that a frame of the playback renders only the shadow's layer. */
+  shadowStore: ReadableStore<MapShadow | null>;
+  size: MapSize;
   /** The map moves to each new object, unless it is one that `onCameraChange` reported. */
   camera: MapCamera;
   /** Points at the top and the bottom that controls cover; labels and credits avoid them. */
@@ -54,7 +75,7 @@ export interface MapViewProps {
   onLongPress(point: GeoPoint): void;
   /** Called by an online renderer once it has drawn its tiles. */
   onLoad?(): void;
-  /** Called by an online renderer that has no token or fails to load. */
+  /** Called by an online renderer that fails to load. */
   onError?(): void;
 }
 

@@ -5,11 +5,7 @@ import { getCircumstances } from '@/services/verdict/circumstances';
 import { MS_PER_HOUR, MS_PER_MINUTE, type TimeInterval } from '@/utils/time';
 
 import { getWholePathCamera, MAX_ZOOM, REGIONAL_ZOOM } from './camera';
-import {
-  computePinObscurationPercent,
-  computePlaybackInterval,
-  selectSpeedFactor,
-} from './playback';
+import { computePinObscurationPercent, planPlayback, selectSpeedFactor } from './playback';
 
 const SIZE = { width: 390, height: 844 };
 const eclipse = getEclipse('2027-08-02');
@@ -20,38 +16,46 @@ function getDurationMs({ startMs, endMs }: TimeInterval) {
   return endMs - startMs;
 }
 
-describe('computePlaybackInterval', () => {
+describe('planPlayback', () => {
   it.each([
     [MAX_ZOOM, 0.5],
     [REGIONAL_ZOOM, 5],
   ])('at zoom %d starts within %d min before totality reaches the centre', (zoom, leadMinutes) => {
-    const { startMs, endMs } = computePlaybackInterval(eclipse, { ...tarifa, zoom }, SIZE);
+    const { startMs, endMs } = planPlayback(eclipse, { ...tarifa, zoom }, SIZE).interval;
     expect(startMs).toBeLessThan(totality.startMs);
     expect(startMs).toBeGreaterThan(totality.startMs - leadMinutes * MS_PER_MINUTE);
     expect(endMs).toBeGreaterThan(totality.endMs);
   });
 
   it('covers the whole passage of the umbra in a view of the whole path', () => {
-    const interval = computePlaybackInterval(eclipse, getWholePathCamera(eclipse, SIZE), SIZE);
+    const interval = planPlayback(eclipse, getWholePathCamera(eclipse, SIZE), SIZE).interval;
     expect(interval).toEqual(getShadowInterval(eclipse));
   });
 
   it('follows the penumbra in a view that the umbra misses', () => {
     const madrid = findLocation('Madrid');
-    const { startMs } = computePlaybackInterval(eclipse, { ...madrid, zoom: MAX_ZOOM }, SIZE);
+    const { startMs } = planPlayback(eclipse, { ...madrid, zoom: MAX_ZOOM }, SIZE).interval;
     const firstContactMs = getCircumstances(eclipse, madrid).visible!.interval.startMs;
     expect(Math.abs(startMs - firstContactMs)).toBeLessThan(MS_PER_MINUTE);
   });
 
   it('falls back to the whole passage in a view that sees no eclipse', () => {
     const camera = { ...findLocation('Sydney'), zoom: REGIONAL_ZOOM };
-    expect(computePlaybackInterval(eclipse, camera, SIZE)).toEqual(getShadowInterval(eclipse));
+    expect(planPlayback(eclipse, camera, SIZE).interval).toEqual(getShadowInterval(eclipse));
+  });
+
+  it.each([
+    ['Tarifa', REGIONAL_ZOOM, false],
+    ['Tarifa', 2, true],
+    ['Madrid', MAX_ZOOM, true],
+  ])('at %s and zoom %d has hasPenumbra %s', (name, zoom, expected) => {
+    expect(planPlayback(eclipse, { ...findLocation(name), zoom }, SIZE).hasPenumbra).toBe(expected);
   });
 
   it('holds the greatest eclipse in a view of the whole path of every eclipse', () => {
     for (const candidate of getEclipses()) {
       const camera = getWholePathCamera(candidate, SIZE);
-      const { startMs, endMs } = computePlaybackInterval(candidate, camera, SIZE);
+      const { startMs, endMs } = planPlayback(candidate, camera, SIZE).interval;
       expect(startMs).toBeLessThan(candidate.greatest.timeMs);
       expect(endMs).toBeGreaterThan(candidate.greatest.timeMs);
     }

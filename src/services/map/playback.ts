@@ -12,8 +12,7 @@ import type { GeoPoint } from '@/utils/geodesy';
 import { clamp, interpolateLinear } from '@/utils/math';
 import { MS_PER_SECOND, type TimeInterval } from '@/utils/time';
 
-import type { MapSize } from './camera';
-import type { MapCamera, MapShadow } from './mapView';
+import type { MapCamera, MapShadow, MapSize } from './mapView';
 import { isPointInView, unprojectFromScreen } from './screenFraming';
 
 /** Multiples of real time. */
@@ -22,6 +21,7 @@ const SPEED_FACTORS = [10, 20, 30, 60, 120, 200, 300, 600, 900];
 const MAX_PLAYBACK_DURATION_MS = 16 * MS_PER_SECOND;
 const AXIS_SAMPLE_COUNT = 120;
 const GRID_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
+const MAX_PENUMBRA_ZOOM = 4;
 const NO_INSETS = { top: 0, bottom: 0 };
 
 function mergeIntervals(intervals: TimeInterval[]): TimeInterval | null {
@@ -64,24 +64,29 @@ function findAxisIntervals(eclipse: Eclipse, camera: MapCamera, size: MapSize): 
     }));
 }
 
-/**
- * When the umbra crosses the view. Where it does not, when the penumbra does; where neither does,
- * the shadow's whole time on the ground.
- */
-export function computePlaybackInterval(
-  eclipse: Eclipse,
-  camera: MapCamera,
-  size: MapSize,
-): TimeInterval {
+export interface PlaybackPlan {
+  /**
+   * When the umbra crosses the view. Where it does not, when the penumbra does; where neither does,
+   * the shadow's whole time on the ground.
+   */
+  interval: TimeInterval;
+  /** False in a close view of the umbra, which the penumbra would only dim. */
+  hasPenumbra: boolean;
+}
+
+export function planPlayback(eclipse: Eclipse, camera: MapCamera, size: MapSize): PlaybackPlan {
   const geometries = solveViewGrid(eclipse, camera, size);
-  return (
-    mergeIntervals([
-      ...geometries.flatMap(({ visibleCentralInterval }) => visibleCentralInterval ?? []),
-      ...findAxisIntervals(eclipse, camera, size),
-    ]) ??
-    mergeIntervals(geometries.flatMap(({ visibleIntervals }) => visibleIntervals)) ??
-    getShadowInterval(eclipse)
-  );
+  const umbraInterval = mergeIntervals([
+    ...geometries.flatMap(({ visibleCentralInterval }) => visibleCentralInterval ?? []),
+    ...findAxisIntervals(eclipse, camera, size),
+  ]);
+  return {
+    interval:
+      umbraInterval ??
+      mergeIntervals(geometries.flatMap(({ visibleIntervals }) => visibleIntervals)) ??
+      getShadowInterval(eclipse),
+    hasPenumbra: umbraInterval === null || camera.zoom < MAX_PENUMBRA_ZOOM,
+  };
 }
 
 /** The multiple of real time at which `interval` is played. */
@@ -90,10 +95,14 @@ export function selectSpeedFactor({ startMs, endMs }: TimeInterval): number {
   return SPEED_FACTORS.find((factor) => factor >= minFactor) ?? Math.max(...SPEED_FACTORS);
 }
 
-export function computeMapShadow(eclipse: Eclipse, timeMs: number): MapShadow {
+export function computeMapShadow(
+  eclipse: Eclipse,
+  timeMs: number,
+  hasPenumbra: boolean,
+): MapShadow {
   return {
     umbra: computeShadowOutline(eclipse, timeMs, 'umbra'),
-    penumbra: computeShadowOutline(eclipse, timeMs, 'penumbra'),
+    penumbra: hasPenumbra ? computeShadowOutline(eclipse, timeMs, 'penumbra') : null,
   };
 }
 

@@ -1,10 +1,11 @@
 import type { Eclipse } from '@/db/eclipses';
+import { getSkylineAltitudeDeg } from '@/db/skyline';
 import { findCoarseLinePoint } from '@/services/eclipse/coarseLinePoint';
-import type { GeoPoint } from '@/utils/geodesy';
+import { computeDistanceKm, type GeoPoint } from '@/utils/geodesy';
 import { clamp } from '@/utils/math';
 
-import { fitCamera, type MapSize, REGIONAL_ZOOM } from './camera';
-import type { MapCamera } from './mapView';
+import { fitCamera, getPopulatedPathCamera, REGIONAL_ZOOM } from './camera';
+import type { MapCamera, MapSize } from './mapView';
 import { getWorldWidth, projectPoint, unprojectPoint, wrapWorldOffset } from './mercator';
 import {
   convertScreenToWorld,
@@ -19,11 +20,17 @@ export interface MapViewport {
   insets: { top: number; bottom: number };
 }
 
-/** The least distance between a pin's centre and a control or the screen edge. */
-const PIN_MARGIN = 20;
-/** The top margin leaves room for a notice, which would otherwise move the camera again. */
+/** The least distance between a pin's tip and a control or the screen edge. */
+const PIN_MARGINS = { top: 40, bottom: 20, side: 20 };
+/** The top margin leaves room for a notice. */
 const FRAMING_MARGINS = { top: 76, bottom: 28, side: 48 };
 const MARKER_HIT_RADIUS = 22;
+/** At a low zoom, `MARKER_HIT_RADIUS` covers other towns and countries. */
+const MAX_MARKER_HIT_DISTANCE_KM = 30;
+/** About 100 km across a phone, at which single ridges can be told apart. */
+const SKYLINE_ZOOM = 7.9;
+/** Beyond it, one view cannot show both a location and the band's width. */
+const MAX_NEAR_PATH_DISTANCE_KM = 800;
 /** Shows several obscuration contours, which are all that a partial eclipse has. */
 const PARTIAL_ECLIPSE_ZOOM = 2.5;
 
@@ -56,16 +63,31 @@ export function panPointIntoView(
   { size, insets }: MapViewport,
 ): MapCamera {
   const { x, y } = projectToScreen(point, camera, size);
-  const offsetX = x - clamp(x, PIN_MARGIN, size.width - PIN_MARGIN);
-  const offsetY = y - clamp(y, insets.top + PIN_MARGIN, size.height - insets.bottom - PIN_MARGIN);
+  const offsetX = x - clamp(x, PIN_MARGINS.side, size.width - PIN_MARGINS.side);
+  const offsetY =
+    y - clamp(y, insets.top + PIN_MARGINS.top, size.height - insets.bottom - PIN_MARGINS.bottom);
   if (offsetX === 0 && offsetY === 0) return camera;
   const centre = { x: size.width / 2 + offsetX, y: size.height / 2 + offsetY };
   return { ...unprojectFromScreen(centre, camera, size), zoom: camera.zoom };
 }
 
-/** Frames `point` together with the nearest part of the centre line, at regional zoom or less. */
+/** Whether Home's preview and the map open on `point` instead of the path's populated part. */
+export function isNearPath(eclipse: Eclipse, point: GeoPoint): boolean {
+  const centreLine = findCoarseLinePoint(eclipse.id, 'centreLine', point);
+  return (
+    centreLine !== null && computeDistanceKm(point, centreLine.point) <= MAX_NEAR_PATH_DISTANCE_KM
+  );
+}
+
+/**
+ * Frames `point` with its surroundings where the skyline is known, else with the nearest part of
+ * the centre line, at regional zoom or less.
+ */
 export function getPinCamera(eclipse: Eclipse, point: GeoPoint, viewport: MapViewport): MapCamera {
   const { size, insets } = viewport;
+  if (getSkylineAltitudeDeg(eclipse.id, point) !== null) {
+    return fitCamera([point], size, insets, SKYLINE_ZOOM);
+  }
   const centreLine = findCoarseLinePoint(eclipse.id, 'centreLine', point);
   if (!centreLine) return fitCamera([point], size, insets, PARTIAL_ECLIPSE_ZOOM);
   const margins = {
@@ -79,7 +101,18 @@ export function getPinCamera(eclipse: Eclipse, point: GeoPoint, viewport: MapVie
   return panPointIntoView(point, camera, viewport);
 }
 
-/** The candidate nearest to a tap, if it lies within a touch target of it. */
+/** The first view without a pin. */
+export function getOpeningCamera(
+  eclipse: Eclipse,
+  primaryPoint: GeoPoint | null,
+  viewport: MapViewport,
+): MapCamera {
+  return primaryPoint && isNearPath(eclipse, primaryPoint)
+    ? getPinCamera(eclipse, primaryPoint, viewport)
+    : getPopulatedPathCamera(eclipse, viewport.size, viewport.insets);
+}
+
+/** The candidate nearest to a tap, if it is near both on the screen and on the ground. */
 export function findTappedPoint<Candidate extends GeoPoint>(
   candidates: Candidate[],
   tapPoint: GeoPoint,
@@ -89,6 +122,7 @@ export function findTappedPoint<Candidate extends GeoPoint>(
   let nearest: Candidate | null = null;
   let nearestDistance = MARKER_HIT_RADIUS / getWorldWidth(zoom);
   for (const candidate of candidates) {
+    if (computeDistanceKm(candidate, tapPoint) > MAX_MARKER_HIT_DISTANCE_KM) continue;
     const { x, y } = projectPoint(candidate);
     const distance = Math.hypot(wrapWorldOffset(x - tap.x), y - tap.y);
     if (distance <= nearestDistance) {

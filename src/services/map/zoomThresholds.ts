@@ -1,6 +1,10 @@
 /** The least zoom at which each renderer draws a path layer. */
 export const MIN_ZOOM_BY_LAYER = {
   limitStrip: 8,
+  /** Below it the skyline is drawn from its overview tiles. */
+  skylineDetail: 7,
+  skyline: 3,
+  bandCore: 3,
   durationContour: 4,
   /** Further out, the band is too narrow for a line between its limits. */
   centreLine: 2.2,

@@ -11,6 +11,9 @@ import type { MapViewProps } from '@/services/map/mapView';
 import { MarkerLayers } from './MarkerLayers';
 import { PathLayers } from './PathLayers';
 import { ShadowLayers } from './ShadowLayers';
+import { SkylineLayers } from './SkylineLayers';
+import { SunLineLayers } from './SunLineLayers';
+import { WaterLayers } from './WaterLayers';
 
 const DARK_STYLE_URL = 'mapbox://styles/mapbox/dark-v11';
 const LIGHT_STYLE_URL = 'mapbox://styles/mapbox/light-v11';
@@ -21,7 +24,7 @@ const LOGO_WIDTH = 92;
 
 /** Requires an access token to be set. */
 export function MapboxMap(props: MapViewProps): ReactElement {
-  const { eclipse, utcOffsetMinutes, layers, markers, shadow, coveredInsets } = props;
+  const { eclipse, utcOffsetMinutes, layers, camera, size, coveredInsets } = props;
   const { isDark, colors } = useTheme();
   const { language } = useFormatter();
   const { cameraRef, defaultSettings, handleCameraChanged } = useMapboxCamera(props);
@@ -54,9 +57,14 @@ export function MapboxMap(props: MapViewProps): ReactElement {
         minZoomLevel={MIN_ZOOM}
         maxZoomLevel={MAX_STREET_ZOOM}
       />
+      <WaterLayers />
       <PathLayers eclipse={eclipse} utcOffsetMinutes={utcOffsetMinutes} layers={layers} />
-      <ShadowLayers shadow={shadow} />
-      <MarkerLayers markers={markers} />
+      {layers.skyline && (
+        <SkylineLayers eclipseId={eclipse.id} camera={camera} size={size} onError={props.onError} />
+      )}
+      <SunLineLayers sunLine={props.sunLine} />
+      <ShadowLayers shadowStore={props.shadowStore} />
+      <MarkerLayers markers={props.markers} positionMarker={props.positionMarker} />
     </MapView>
   );
 }

@@ -1,11 +1,4 @@
-import {
-  CircleLayer,
-  FillLayer,
-  LineLayer,
-  ShapeSource,
-  SymbolLayer,
-  type SymbolLayerStyle,
-} from '@rnmapbox/maps';
+import { CircleLayer, FillLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import { type ComponentProps, type ReactElement } from 'react';
 
 import { getEclipseMapStyle, type MapStyle } from '@/components/map/mapStyle';
@@ -19,15 +12,13 @@ import { MIN_ZOOM_BY_LAYER, TIME_MARK_STEPS } from '@/services/map/zoomThreshold
 import {
   createFillStyle,
   createLabelStyle,
+  createLineLabelStyle,
   createLineStyle,
   createVisibilityStyle,
+  type LineLabelPosition,
+  SMALL_LABEL_SIZE,
 } from './layerStyles';
-
-const LINE_LABEL_SIZE = 13;
-const SMALL_LABEL_SIZE = 11;
-const LABEL_SPACING = 320;
-/** In ems from the line; negative is above it. */
-const LABEL_OFFSETS = { above: -0.9, on: 0, below: 0.9 };
+import { WATERWAY_LAYER_ID } from './WaterLayers';
 
 type Filter = NonNullable<ComponentProps<typeof LineLayer>['filter']>;
 
@@ -35,14 +26,22 @@ function createKindFilter(kind: PathSourceProperties['kind']): Filter {
   return ['==', ['get', 'kind'], kind];
 }
 
-/** No layer has a `belowLayerID`: Mapbox never adds a layer whose anchor the base style lacks. */
+/** The lit land lies below the base style's water, roads and labels, and the lines above them. */
 function renderBand(style: MapStyle): ReactElement[] {
   return [
     <FillLayer
       key="band"
       id="eclipse-band"
       filter={createKindFilter('pathPolygon')}
-      style={createFillStyle(style.band)}
+      belowLayerID={WATERWAY_LAYER_ID}
+      style={createFillStyle({ color: style.bandLand, opacity: 1 })}
+    />,
+    <FillLayer
+      key="bandCore"
+      id="eclipse-bandCore"
+      filter={createKindFilter('bandCore')}
+      belowLayerID={WATERWAY_LAYER_ID}
+      style={createFillStyle(style.bandCore)}
     />,
     <FillLayer
       key="limitStrip"
@@ -64,7 +63,7 @@ interface LabelledLine {
   kind: PathFeatureKind;
   /** Names the paint and the label colour in `MapStyle`. */
   paint: 'obscurationContour' | 'durationContour' | 'centreLine' | 'limit';
-  labelPosition: keyof typeof LABEL_OFFSETS;
+  labelPosition: LineLabelPosition;
   minZoom?: number;
   /** The user's switch for this line. */
   layer?: keyof MapLayerVisibility;
@@ -94,19 +93,6 @@ const LINES: LabelledLine[] = [
   { kind: 'northLimit', paint: 'limit', labelPosition: 'above' },
   { kind: 'southLimit', paint: 'limit', labelPosition: 'below' },
 ];
-
-function createLineLabelStyle(
-  style: MapStyle,
-  color: string,
-  position: LabelledLine['labelPosition'],
-): SymbolLayerStyle {
-  return {
-    ...createLabelStyle(style, color, position === 'on' ? SMALL_LABEL_SIZE : LINE_LABEL_SIZE),
-    symbolPlacement: 'line',
-    symbolSpacing: LABEL_SPACING,
-    textOffset: [0, LABEL_OFFSETS[position]],
-  };
-}
 
 function renderLines(style: MapStyle, layers: MapLayerVisibility): ReactElement[] {
   return LINES.map(({ kind, paint, minZoom, layer }) => (
@@ -186,7 +172,7 @@ function renderTimeMarks(style: MapStyle, isVisible: boolean): ReactElement[] {
   });
 }
 
-/** Memoised, because `ShapeSource` serialises the whole path on each render. */
+/** `ShapeSource` serialises the whole path on each render, so these props must change rarely. */
 export function PathLayers({
   eclipse,
   utcOffsetMinutes,

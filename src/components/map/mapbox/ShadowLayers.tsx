@@ -1,5 +1,5 @@
 import { FillLayer, LineLayer, ShapeSource } from '@rnmapbox/maps';
-import { type ReactElement } from 'react';
+import { type ReactElement, useSyncExternalStore } from 'react';
 
 import { getMapStyle } from '@/components/map/mapStyle';
 import { useTheme } from '@/hooks/useTheme';
@@ -9,8 +9,9 @@ import type { MapViewProps } from '@/services/map/mapView';
 import { createFillStyle, createLineStyle } from './layerStyles';
 
 /** Stays mounted without a shadow, which keeps its layers below the markers. */
-export function ShadowLayers({ shadow }: Pick<MapViewProps, 'shadow'>): ReactElement {
+export function ShadowLayers({ shadowStore }: Pick<MapViewProps, 'shadowStore'>): ReactElement {
   const style = getMapStyle(useTheme());
+  const shadow = useSyncExternalStore(shadowStore.subscribe, shadowStore.getState);
   return (
     <ShapeSource id="eclipse-shadow" shape={buildShadowSource(shadow)}>
       {(['penumbra', 'umbra'] as const).flatMap((kind) => [

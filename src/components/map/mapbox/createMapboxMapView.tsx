@@ -8,16 +8,16 @@ import type { MapView, MapViewProps } from '@/services/map/mapView';
 import { MapboxMap } from './MapboxMap';
 
 /**
- * Returns the online renderer. Mapbox is configured when it first mounts. Without `accessToken` it
- * reports an error and calls nothing, because Mapbox's Android SDK then throws.
+ * Returns the online renderer, which configures Mapbox when it first mounts. Returns null without
+ * `accessToken`, because Mapbox's Android SDK then throws.
  */
-export function createMapboxMapView(accessToken: string | undefined): MapView {
-  const token = accessToken?.trim();
+export function createMapboxMapView(accessToken: string | undefined): MapView | null {
+  const token = accessToken?.trim() ?? '';
+  if (!token) return null;
   let isConfigured = false;
 
   async function configureMapbox(): Promise<void> {
     if (isConfigured) return;
-    if (!token) throw new Error('accessToken is missing or empty');
     await setAccessToken(token);
     setTelemetryEnabled(false);
     isConfigured = true;

@@ -1,78 +1,62 @@
 import { type ReactElement, useDeferredValue } from 'react';
-import { View } from 'react-native';
+import { Path } from 'react-native-svg';
 
+import { getMapStyle } from '@/components/map/mapStyle';
 import { useFormatter } from '@/hooks/useFormatter';
-import { FLOATING_CONTROLS_HEIGHT, type MapViewProps } from '@/services/map/mapView';
+import { useTheme } from '@/hooks/useTheme';
+import type { MapViewProps } from '@/services/map/mapView';
 import { layOutFrameLabels } from '@/services/map/offline/frameLabels';
-import {
-  BACKDROP_MAGNIFICATION,
-  buildBackdropFrame,
-  buildMapFrame,
-} from '@/services/map/offline/mapFrame';
+import { buildMapFrame, type MapFrame } from '@/services/map/offline/mapFrame';
+import { clipTransientGeometry, formatPathData } from '@/services/map/offline/screenGeometry';
 import type { Viewport } from '@/services/map/offline/viewport';
 
 import { MapDrawing } from './MapDrawing';
 import { MapLabels } from './MapLabels';
+import { getStrokeProps } from './svgPaint';
 
-interface FrameContentProps extends Pick<MapViewProps, 'layers' | 'markers' | 'utcOffsetMinutes'> {
-  eclipseId: string;
-  viewport: Viewport;
-  topInset: number;
-  bottomInset: number;
+interface Annotations extends Pick<MapViewProps, 'markers' | 'sunLine'> {
+  /** Null hides the time marks. */
+  timeMarkUtcOffsetMinutes: number | null;
+  insets: MapViewProps['coveredInsets'];
 }
 
-function Backdrop({
-  eclipseId,
-  viewport,
-}: Pick<FrameContentProps, 'eclipseId' | 'viewport'>): ReactElement {
-  const frame = buildBackdropFrame(eclipseId, viewport);
-  const { width, height } = frame.viewport.size;
+interface FrameContentProps extends Pick<MapViewProps, 'layers'> {
+  eclipseId: string;
+  viewport: Viewport;
+  annotations: Annotations;
+}
+
+function FrameAnnotations(props: { frame: MapFrame; annotations: Annotations }): ReactElement {
+  const { frame, annotations } = props;
+  const format = useFormatter();
+  const style = getMapStyle(useTheme());
+  const sunLine = annotations.sunLine && {
+    label: annotations.sunLine.label,
+    lines: clipTransientGeometry(annotations.sunLine.geometry, frame.viewport),
+  };
+  const labels = layOutFrameLabels(frame, {
+    ...annotations,
+    format,
+    sunLine: sunLine ?? undefined,
+    coveredBoxes: [],
+    hasTowns: true,
+  });
   return (
-    <View
-      style={{
-        position: 'absolute',
-        left: (viewport.size.width - width) / 2,
-        top: (viewport.size.height - height) / 2,
-        width,
-        height,
-        transform: [{ scale: BACKDROP_MAGNIFICATION }],
-      }}
-    >
-      <MapDrawing frame={frame} />
-    </View>
+    <>
+      {sunLine && <Path d={formatPathData(sunLine.lines)} {...getStrokeProps(style.sunLine)} />}
+      <MapLabels labels={labels} />
+    </>
   );
 }
 
-/** The map for one viewport, over a coarse backdrop that reaches far beyond it. */
+/** The map for one viewport. */
 export function FrameContent(props: FrameContentProps): ReactElement {
-  const { eclipseId, viewport, utcOffsetMinutes } = props;
-  const { durationContours, obscurationContours, timeMarks } = props.layers;
-  const format = useFormatter();
-  // A tap changes these three. Its pin and its card are drawn first, and the labels after them.
-  const markers = useDeferredValue(props.markers);
-  const topInset = useDeferredValue(props.topInset);
-  const bottomInset = useDeferredValue(props.bottomInset);
-
-  const frame = buildMapFrame(eclipseId, viewport, {
-    durationContours,
-    obscurationContours,
-    timeMarks,
-  });
-  const labels = layOutFrameLabels(frame, {
-    format,
-    markers,
-    insets: { top: topInset, bottom: bottomInset + FLOATING_CONTROLS_HEIGHT },
-    coveredBoxes: [],
-    timeMarkUtcOffsetMinutes: timeMarks ? utcOffsetMinutes : null,
-    hasTowns: true,
-  });
-
+  const frame = buildMapFrame(props.eclipseId, props.viewport, props.layers);
+  // After a tap, the pin and its card are committed before the labels are laid out again.
+  const annotations = useDeferredValue(props.annotations);
   return (
-    <>
-      <Backdrop eclipseId={eclipseId} viewport={viewport} />
-      <MapDrawing frame={frame}>
-        <MapLabels labels={labels} />
-      </MapDrawing>
-    </>
+    <MapDrawing frame={frame}>
+      <FrameAnnotations frame={frame} annotations={annotations} />
+    </MapDrawing>
   );
 }

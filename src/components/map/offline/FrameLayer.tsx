@@ -13,38 +13,37 @@ import { computeViewTransform, type WorldCamera } from '@/services/map/offline/w
 const FADE_DURATION_MS = 120;
 
 interface FrameLayerProps {
-  frameId: number;
   drawnCamera: WorldCamera;
   liveCamera: SharedValue<WorldCamera>;
-  /** Called once the layer is opaque. */
-  onShown(frameId: number): void;
+  /** With it the layer fades in, and calls it once it is opaque. */
+  onFadeEnd?(): void;
   children: ReactNode;
 }
 
 /**
- * Keeps one drawing aligned with the live camera on the UI thread. A drawing is never changed for
- * another camera: a new layer fades in over it, so content and transform cannot be out of step.
+ * Keeps one drawing aligned with the live camera on the UI thread. Each `drawnCamera` needs a new
+ * key: content and transform are applied on different threads, so neither may change in place.
  */
 export function FrameLayer({
-  frameId,
   drawnCamera,
   liveCamera,
-  onShown,
+  onFadeEnd,
   children,
 }: FrameLayerProps): ReactElement {
-  const opacity = useSharedValue(frameId === 0 ? 1 : 0);
+  const opacity = useSharedValue(onFadeEnd ? 0 : 1);
   const layerStyle = useAnimatedStyle(() => {
     const { translateX, translateY, scale } = computeViewTransform(drawnCamera, liveCamera.get());
     return { opacity: opacity.get(), transform: [{ translateX }, { translateY }, { scale }] };
   });
 
   useEffect(() => {
+    if (!onFadeEnd) return;
     opacity.set(
       withTiming(1, { duration: FADE_DURATION_MS }, (isFinished) => {
-        if (isFinished) scheduleOnRN(onShown, frameId);
+        if (isFinished) scheduleOnRN(onFadeEnd);
       }),
     );
-  }, [opacity, onShown, frameId]);
+  }, [opacity, onFadeEnd]);
 
   return <Animated.View style={[StyleSheet.absoluteFill, layerStyle]}>{children}</Animated.View>;
 }

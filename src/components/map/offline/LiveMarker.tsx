@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import type { MapSize } from '@/services/map/camera';
-import type { MapMarker } from '@/services/map/mapView';
+import { MarkerSymbol } from '@/components/map/MarkerSymbol';
+import type { MapMarker, MapSize } from '@/services/map/mapView';
 import { projectPoint } from '@/services/map/mercator';
 import { convertWorldToScreen, type WorldCamera } from '@/services/map/offline/worldCamera';
 
-import { MarkerDot } from './MarkerDot';
+import { AccuracyCircle } from './AccuracyCircle';
 
 interface LiveMarkerProps {
   marker: MapMarker;
@@ -24,7 +24,10 @@ export function LiveMarker({ marker, liveCamera, size }: LiveMarkerProps): React
   });
   return (
     <Animated.View testID={`map-marker-${marker.kind}`} style={[styles.anchor, positionStyle]}>
-      <MarkerDot marker={marker} />
+      {marker.accuracyM !== undefined && (
+        <AccuracyCircle marker={marker} accuracyM={marker.accuracyM} liveCamera={liveCamera} />
+      )}
+      <MarkerSymbol kind={marker.kind} verdict={marker.verdict} />
     </Animated.View>
   );
 }

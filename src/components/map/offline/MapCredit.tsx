@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { FONTS } from '@/components/ui/typography';
 import { measureTextWidth } from '@/db/basemapGlyphs';
 import { useTheme } from '@/hooks/useTheme';
-import type { MapSize } from '@/services/map/camera';
+import type { MapSize } from '@/services/map/mapView';
 import { applyOpacity } from '@/services/theme/colors';
 
 const CREDIT = '© OpenStreetMap · Natural Earth';
@@ -14,11 +14,11 @@ const FONT_SIZE = 9;
 const LINE_HEIGHT = 14;
 const MARGIN = 2;
 const PADDING = 5;
-const RIGHT_MARGIN = 12;
+const END_MARGIN = 12;
 
 /** The area of the credit, which labels avoid. */
 export function getCreditBox({ width, height }: MapSize, bottomInset: number): BoundingBox {
-  const left = width - RIGHT_MARGIN - 2 * PADDING - measureTextWidth(CREDIT, FONT_SIZE, 'medium');
+  const left = width - END_MARGIN - 2 * PADDING - measureTextWidth(CREDIT, FONT_SIZE, 'medium');
   return [left, height - bottomInset - MARGIN - LINE_HEIGHT, width, height - bottomInset];
 }
 
@@ -41,7 +41,7 @@ export function MapCredit({ bottomInset }: { bottomInset: number }): ReactElemen
 const styles = StyleSheet.create({
   credit: {
     position: 'absolute',
-    right: RIGHT_MARGIN,
+    end: END_MARGIN,
     paddingHorizontal: PADDING,
     borderRadius: LINE_HEIGHT / 2,
     overflow: 'hidden',

@@ -1,62 +1,70 @@
-import { Fragment, type ReactElement } from 'react';
-import { Circle, Text, type TextProps } from 'react-native-svg';
+import { type ReactElement, useId } from 'react';
+import { G, Path, Text, Use } from 'react-native-svg';
 
 import { getMapStyle } from '@/components/map/mapStyle';
 import { FONTS } from '@/components/ui/typography';
 import { useTheme } from '@/hooks/useTheme';
-import { LABEL_FONTS, type MapLabel } from '@/services/map/offline/labelLayout';
+import { LABEL_FONTS, type LabelKind, type MapLabel } from '@/services/map/offline/labelLayout';
 import { RADIANS_PER_DEGREE } from '@/utils/geodesy';
 
 /** From the middle of Inter's capitals down to its baseline. */
 const BASELINE_OFFSET_EM = 0.36;
-const TOWN_DOT_RADII = { city: 2.75, town: 2 };
+const DOT_RADII: Partial<Record<LabelKind, number>> = { city: 3.25, town: 2.5, timeMark: 3.25 };
+const DOT_OUTLINE_WIDTH = 1;
 
-function getTextProps({ kind, x, y, angleRad }: MapLabel): TextProps {
-  const { size, weight } = LABEL_FONTS[kind];
-  return {
-    x,
-    y: y + size * BASELINE_OFFSET_EM,
-    transform: angleRad === 0 ? undefined : `rotate(${angleRad / RADIANS_PER_DEGREE} ${x} ${y})`,
-    fontFamily: FONTS[weight],
-    fontSize: size,
-    textAnchor: 'middle',
-  };
+function formatDotPathData({ kind, dot }: MapLabel): string {
+  const radius = DOT_RADII[kind];
+  if (!dot || !radius) return '';
+  const arc = `a${radius} ${radius} 0 1 0`;
+  return `M${dot.x - radius} ${dot.y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
 }
 
-/** Each halo is a stroked copy of its text, because the native renderers have no `paintOrder`. */
+function renderText({ kind, text, x, y, angleRad }: MapLabel, index: number): ReactElement {
+  return (
+    <Text
+      key={index}
+      x={x}
+      y={y + LABEL_FONTS[kind].size * BASELINE_OFFSET_EM}
+      transform={angleRad === 0 ? undefined : `rotate(${angleRad / RADIANS_PER_DEGREE} ${x} ${y})`}
+    >
+      {text}
+    </Text>
+  );
+}
+
+/** The halos are a stroked `Use` of the texts, because the native renderers have no `paintOrder`. */
 export function MapLabels({ labels }: { labels: MapLabel[] }): ReactElement {
-  const { labelColors, labelHalo, timeMark } = getMapStyle(useTheme());
+  const { labelColors, labelHalo } = getMapStyle(useTheme());
+  const textsId = useId();
+  const kinds = [...new Set(labels.map(({ kind }) => kind))];
+  const halo = { stroke: labelHalo.color, strokeOpacity: labelHalo.opacity };
   return (
     <>
-      {labels.map((label, index) => {
-        const { kind, text, dot } = label;
-        const textProps = getTextProps(label);
-        return (
-          <Fragment key={index}>
-            {dot && (
-              <Circle
-                cx={dot.x}
-                cy={dot.y}
-                r={kind === 'city' || kind === 'town' ? TOWN_DOT_RADII[kind] : timeMark.radius}
-                fill={labelColors[kind]}
-              />
-            )}
-            <Text
-              {...textProps}
-              fill="none"
-              stroke={labelHalo.color}
-              strokeOpacity={labelHalo.opacity}
-              strokeWidth={2 * labelHalo.width}
-              strokeLinejoin="round"
-            >
-              {text}
-            </Text>
-            <Text {...textProps} fill={labelColors[kind]}>
-              {text}
-            </Text>
-          </Fragment>
-        );
-      })}
+      <Path
+        d={labels.map(formatDotPathData).join('')}
+        fill={labelColors.city}
+        strokeWidth={DOT_OUTLINE_WIDTH}
+        {...halo}
+      />
+      <Use
+        href={`#${textsId}`}
+        strokeWidth={2 * labelHalo.width}
+        strokeLinejoin="round"
+        {...halo}
+      />
+      <G id={textsId}>
+        {kinds.map((kind) => (
+          <G
+            key={kind}
+            fill={labelColors[kind]}
+            fontFamily={FONTS[LABEL_FONTS[kind].weight]}
+            fontSize={LABEL_FONTS[kind].size}
+            textAnchor="middle"
+          >
+            {labels.filter((label) => label.kind === kind).map(renderText)}
+          </G>
+        ))}
+      </G>
     </>
   );
 }

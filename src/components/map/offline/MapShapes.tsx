@@ -1,5 +1,5 @@
-import { type ReactElement } from 'react';
-import { G, Path, type PathProps, Rect } from 'react-native-svg';
+import { type ReactElement, useId } from 'react';
+import { ClipPath, Defs, G, Path, type PathProps, Rect } from 'react-native-svg';
 
 import {
   getEclipseMapStyle,
@@ -14,6 +14,7 @@ import type { MapFrame } from '@/services/map/offline/mapFrame';
 import type { PathShape } from '@/services/map/offline/pathFrame';
 import { getZoom } from '@/services/map/offline/worldCamera';
 
+import { SkylineImages } from './SkylineImages';
 import { getFillProps, getStrokeProps } from './svgPaint';
 
 function drawShapes<Shape extends string>(
@@ -25,10 +26,7 @@ function drawShapes<Shape extends string>(
     .map(([shape, paint]) => <Path key={shape} d={pathData[shape]} {...paint} />);
 }
 
-/**
- * The sea is drawn over the land's details, which trims them to the coast. Inland water and the
- * coast are drawn over the band, whose tint would turn them grey.
- */
+/** The sea is drawn over the band's land, the skyline and the roads, which trims them to the coast. */
 export function MapShapes({ frame }: { frame: MapFrame }): ReactElement {
   const style = getEclipseMapStyle(useTheme(), getEclipse(frame.eclipseId));
   const { basemap, path, viewport } = frame;
@@ -36,7 +34,10 @@ export function MapShapes({ frame }: { frame: MapFrame }): ReactElement {
   const zoom = getZoom(viewport.camera);
   const getBasemapStroke = (line: LineStyle, widthFactor = 1): PathProps =>
     getStrokeProps({ ...line, width: line.width * widthFactor }, basemap.scale);
-  const water: PathProps = { fill: style.sea, fillRule: 'evenodd' };
+  const bandId = useId();
+  const { band } = path.pathData;
+  const basemapTransform = `scale(${basemap.scale})`;
+  const blueWater: PathProps = { fill: style.bandSea, fillRule: 'evenodd' };
 
   return (
     <>
@@ -47,22 +48,44 @@ export function MapShapes({ frame }: { frame: MapFrame }): ReactElement {
         height={size.height + 2 * overscan}
         fill={style.land}
       />
-      {drawShapes<PathShape>(path.pathData, [['band', { fill: style.landUnderBand }]])}
-      <G transform={`scale(${basemap.scale})`}>
+      {band && <Path d={band} fill={path.corePathData ? style.bandLand : style.bandCore.color} />}
+      {path.corePathData?.map((pathData, index) => (
+        <Path key={index} d={pathData} {...getFillProps(style.bandCore)} />
+      ))}
+      {basemap.pathData.urbanAreas && (
+        <Path
+          d={basemap.pathData.urbanAreas}
+          transform={basemapTransform}
+          fillRule="evenodd"
+          {...getFillProps(style.urbanArea)}
+        />
+      )}
+      <SkylineImages frame={frame} />
+      <G transform={basemapTransform}>
         {drawShapes<BasemapShape>(basemap.pathData, [
-          ['urbanAreas', { ...getFillProps(style.urbanArea), fillRule: 'evenodd' }],
           ['minorRoads', getBasemapStroke(style.minorRoad, getRoadWidthFactor(zoom))],
           ['majorRoads', getBasemapStroke(style.majorRoad, getRoadWidthFactor(zoom))],
           ['borders', getBasemapStroke(style.border)],
           ['disputedBorders', getBasemapStroke(style.disputedBorder)],
-          ['sea', water],
+          ['sea', { fill: style.sea, fillRule: 'evenodd' }],
         ])}
       </G>
-      {drawShapes<PathShape>(path.pathData, [['band', getFillProps(style.band)]])}
-      <G transform={`scale(${basemap.scale})`}>
+      {band && basemap.pathData.sea && (
+        <>
+          <Defs>
+            <ClipPath id={bandId}>
+              <Path d={band} />
+            </ClipPath>
+          </Defs>
+          <G clipPath={`url(#${bandId})`}>
+            <Path d={basemap.pathData.sea} transform={basemapTransform} {...blueWater} />
+          </G>
+        </>
+      )}
+      <G transform={basemapTransform}>
         {drawShapes<BasemapShape>(basemap.pathData, [
           ['rivers', getBasemapStroke(style.river, getRoadWidthFactor(zoom))],
-          ['lakes', water],
+          ['lakes', blueWater],
           ['lakeShores', getBasemapStroke(style.lakeShore)],
           ['coast', getBasemapStroke(style.coast)],
         ])}

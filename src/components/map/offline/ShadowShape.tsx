@@ -5,12 +5,12 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { FillStyle, LineStyle } from '@/components/map/mapStyle';
 import {
-  clipOutline,
-  clipRings,
+  clipTransientGeometry,
   computeBounds,
   formatPathData,
 } from '@/services/map/offline/screenGeometry';
 import type { Viewport } from '@/services/map/offline/viewport';
+import { traceOutline } from '@/services/map/traceOutline';
 
 import { getFillProps, getStrokeProps } from './svgPaint';
 
@@ -32,9 +32,10 @@ export function ShadowShape({
   fill,
   outline,
 }: ShadowShapeProps): ReactElement | null {
-  const rings = clipRings(geometry, viewport);
+  const rings = clipTransientGeometry(geometry, viewport);
   if (rings.length === 0) return null;
 
+  const outlineLines = clipTransientGeometry(traceOutline(geometry), viewport);
   const [minX, minY, maxX, maxY] = computeBounds(rings.flat());
   const left = Math.floor(minX) - OUTLINE_MARGIN;
   const top = Math.floor(minY) - OUTLINE_MARGIN;
@@ -62,7 +63,7 @@ export function ShadowShape({
         viewBox={`${left} ${top} ${width * scale} ${height * scale}`}
       >
         <Path d={formatPathData(rings)} {...getFillProps(fill)} />
-        <Path d={formatPathData(clipOutline(geometry, viewport))} {...getStrokeProps(outline)} />
+        <Path d={formatPathData(outlineLines)} {...getStrokeProps(outline)} />
       </Svg>
     </View>
   );

@@ -1,33 +1,28 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MarkerSymbol } from '@/components/map/MarkerSymbol';
 import type { MapMarker } from '@/services/map/mapView';
 import type { StaticFrame } from '@/services/map/offline/staticFrames';
 import { getScreenPoint } from '@/services/map/offline/viewport';
 
 import { MapDrawing } from './MapDrawing';
 import { MapLabels } from './MapLabels';
-import { MarkerDot } from './MarkerDot';
 
 interface StaticMapProps extends StaticFrame {
   markers: MapMarker[];
-  /** SVG elements between the map and its labels. */
-  children?: ReactNode;
 }
 
 /** A map that does not move. It fills its parent, which takes the touches and the label. */
-export function StaticMap({ frame, labels, markers, children }: StaticMapProps): ReactElement {
+export function StaticMap({ frame, labels, markers }: StaticMapProps): ReactElement {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.map]}>
-      <MapDrawing frame={frame}>
-        {children}
-        <MapLabels labels={labels} />
-      </MapDrawing>
+      <MapDrawing frame={frame}>{labels.length > 0 && <MapLabels labels={labels} />}</MapDrawing>
       {markers.map((marker) => {
         const { x, y } = getScreenPoint(frame.viewport, marker.point);
         return (
           <View key={marker.id} style={{ position: 'absolute', left: x, top: y }}>
-            <MarkerDot marker={marker} />
+            <MarkerSymbol kind={marker.kind} verdict={marker.verdict} />
           </View>
         );
       })}

@@ -8,11 +8,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { getDiscStyle } from '@/components/map/MarkerSymbol';
 import { useTheme } from '@/hooks/useTheme';
 import type { ScreenPoint } from '@/services/map/offline/worldCamera';
 import { interpolateLinear } from '@/utils/math';
-
-import { getDiscStyle } from './MarkerDot';
 
 const RADIUS = 26;
 const DURATION_MS = 420;
@@ -45,5 +44,5 @@ export function TapRipple({
     ],
   }));
 
-  return <Animated.View style={[getDiscStyle(RADIUS, colors.mapPath), rippleStyle]} />;
+  return <Animated.View style={[getDiscStyle(RADIUS, colors.textPrimary), rippleStyle]} />;
 }

@@ -8,9 +8,10 @@ import {
   type LineStyle,
   type MarkerStyle,
 } from '@/components/map/mapStyle';
+import type { MapLayer } from '@/db/settings';
 import { useTheme } from '@/hooks/useTheme';
-import type { MapScreenLayers } from '@/services/map/mapContent';
 import type { Theme } from '@/services/theme/colors';
+import { getMapColors } from '@/services/theme/mapColors';
 
 const WIDTH = 48;
 const HEIGHT = 36;
@@ -19,7 +20,14 @@ const CENTRE_Y = HEIGHT / 2;
 const STRIP_HEIGHT = 20;
 
 export type LegendSampleKind =
-  keyof MapScreenLayers | 'band' | 'centreLine' | 'limitStrip' | 'shadow' | 'user';
+  | MapLayer
+  | 'band'
+  | 'centreLine'
+  | 'limitStrip'
+  | 'sunLine'
+  | 'destination'
+  | 'shadow'
+  | 'position';
 
 function renderLine({ color, width, opacity, dash }: LineStyle, y = CENTRE_Y): ReactElement {
   return (
@@ -43,13 +51,15 @@ function renderStrip({ color, opacity }: FillStyle): ReactElement {
 }
 
 function renderMarker(marker: MarkerStyle, x = CENTRE_X): ReactElement {
-  const centre = { cx: x, cy: CENTRE_Y };
   return (
-    <>
-      <Circle {...centre} r={marker.haloRadius} fill={marker.color} opacity={marker.haloOpacity} />
-      <Circle {...centre} r={marker.radius + marker.outlineWidth} fill={marker.outlineColor} />
-      <Circle {...centre} r={marker.radius} fill={marker.color} />
-    </>
+    <Circle
+      cx={x}
+      cy={CENTRE_Y}
+      r={marker.radius - marker.outlineWidth / 2}
+      fill={marker.color}
+      stroke={marker.outlineColor}
+      strokeWidth={marker.outlineWidth}
+    />
   );
 }
 
@@ -61,7 +71,7 @@ function renderSample(kind: LegendSampleKind, theme: Theme): ReactElement | Reac
     case 'band':
       return (
         <>
-          {renderStrip(style.band)}
+          {renderStrip({ color: style.bandCore.color, opacity: 0.7 })}
           {edges.map((y) => renderLine(style.limit, y))}
         </>
       );
@@ -87,8 +97,22 @@ function renderSample(kind: LegendSampleKind, theme: Theme): ReactElement | Reac
           strokeWidth={style.umbraOutline.width}
         />
       );
-    case 'user':
-      return renderMarker(getMarkerStyle(theme, { kind: 'user' }));
+    case 'position':
+    case 'destination':
+      return renderMarker(getMarkerStyle(theme, { kind }));
+    case 'sunLine':
+      return renderLine(style.sunLine);
+    case 'skyline':
+      return Object.values(getMapColors(theme).skyline).map((color, index) => (
+        <Rect
+          key={color}
+          x={(index * WIDTH) / 3}
+          y={edges[0]}
+          width={WIDTH / 3}
+          height={STRIP_HEIGHT}
+          fill={color}
+        />
+      ));
     case 'durationContours':
       return contourRows.map((y) => renderLine(style.durationContour, y));
     case 'obscurationContours':

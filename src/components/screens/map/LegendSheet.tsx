@@ -7,27 +7,31 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { Eclipse } from '@/db/eclipses';
+import type { MapLayer } from '@/db/settings';
 import { useFormatter } from '@/hooks/useFormatter';
+import type { MapLayers } from '@/hooks/useMapLayers';
 import { LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
-import type { MapScreenLayers } from '@/services/map/mapContent';
+import { hasSkylineLayer } from '@/services/map/skylineTiles';
 
 import { LegendSample, type LegendSampleKind } from './LegendSample';
 
-type LayerName = keyof MapScreenLayers;
-
-const PARTIAL_ECLIPSE_LAYERS: LayerName[] = ['obscurationContours', 'savedPlaces'];
-const CENTRAL_ECLIPSE_LAYERS: LayerName[] = [
+const PARTIAL_ECLIPSE_LAYERS: MapLayer[] = ['obscurationContours', 'savedPlaces'];
+const CENTRAL_ECLIPSE_LAYERS: MapLayer[] = [
   'durationContours',
   'timeMarks',
   ...PARTIAL_ECLIPSE_LAYERS,
 ];
 
+function listLayers({ id, type }: Eclipse): MapLayer[] {
+  if (type === 'partial') return PARTIAL_ECLIPSE_LAYERS;
+  return hasSkylineLayer(id) ? ['skyline', ...CENTRAL_ECLIPSE_LAYERS] : CENTRAL_ECLIPSE_LAYERS;
+}
+
 interface LegendSheetProps {
   eclipse: Eclipse;
-  /** The offset of the time marks, such as "UTC+2". */
-  offsetLabel: string;
-  layers: MapScreenLayers;
-  onLayersChange(layers: MapScreenLayers): void;
+  utcOffsetMinutes: number;
+  layers: MapLayers;
+  onLayerChange(layer: MapLayer, isVisible: boolean): void;
   /** Present while the online renderer is unavailable. */
   onRetry?(): void;
   onClose(): void;
@@ -38,27 +42,31 @@ function renderEntry(kind: LegendSampleKind, title: string, subtitle?: string): 
 }
 
 export function LegendSheet({
-  eclipse: { type },
-  offsetLabel,
+  eclipse,
+  utcOffsetMinutes,
   layers,
-  onLayersChange,
+  onLayerChange,
   onRetry,
   onClose,
 }: LegendSheetProps): ReactElement {
-  const { t } = useFormatter();
+  const format = useFormatter();
+  const { t } = format;
+  const { type } = eclipse;
   const hasPath = type !== 'partial';
   return (
     <Sheet title={t('map.legend.title')} onClose={onClose}>
       <DenseText>
         <ListCard>
-          {(hasPath ? CENTRAL_ECLIPSE_LAYERS : PARTIAL_ECLIPSE_LAYERS).map((name) => (
+          {listLayers(eclipse).map((name) => (
             <SwitchRow
               key={name}
               title={t(`map.legend.${name}`)}
-              subtitle={t(`map.legend.${name}Detail`, { offset: offsetLabel })}
+              subtitle={t(`map.legend.${name}Detail`, {
+                offset: format.formatUtcOffset(utcOffsetMinutes),
+              })}
               leading={<LegendSample kind={name} />}
               value={layers[name]}
-              onValueChange={(isVisible) => onLayersChange({ ...layers, [name]: isVisible })}
+              onValueChange={(isVisible) => onLayerChange(name, isVisible)}
             />
           ))}
         </ListCard>
@@ -73,8 +81,15 @@ export function LegendSheet({
               t('map.line.limitStrip'),
               t('map.legend.limitStripDetail', { distance: `${LIMIT_ZONE_KM} km` }),
             )}
+          {renderEntry('sunLine', t('map.legend.sunLine'), t('map.legend.sunLineDetail'))}
+          {hasPath &&
+            renderEntry(
+              'destination',
+              t('map.legend.destination'),
+              t('map.legend.destinationDetail'),
+            )}
           {renderEntry('shadow', t('map.legend.shadow'), t('map.legend.shadowDetail'))}
-          {renderEntry('user', t('map.legend.user'))}
+          {renderEntry('position', t('map.legend.position'), t('map.legend.positionDetail'))}
         </ListCard>
       </DenseText>
       {onRetry && (

@@ -37,9 +37,27 @@ describe('renderer switch', () => {
     expect(screen.getByText(NOTICE)).toBeOnTheScreen();
   });
 
-  it('shows the notice with the stand-in of the dev entry', async () => {
-    await renderApp({ routes: [{ name: 'Map', params: {} }] });
+  it('shows no notice in a build without a token', async () => {
+    await renderApp({
+      scenario: { connectivity: 'offline' },
+      routes: [{ name: 'Map', params: {} }],
+    });
+    await advanceTime();
+    expect(queryOfflineMapProps()).not.toBeNull();
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+
+  it('falls back when the phone goes offline after the online map has loaded', async () => {
+    const { app } = await renderMapScreen();
+    await app.changeScenario({ connectivity: 'offline' });
+    expect(queryOfflineMapProps()).not.toBeNull();
     expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  it('loads the online map when the connection returns', async () => {
+    const { app } = await renderMapScreen(undefined, { scenario: { connectivity: 'offline' } });
+    await app.changeScenario({ connectivity: 'online' });
+    expect(queryOfflineMapProps()).toBeNull();
   });
 
   it('ignores a load event that follows an error', async () => {
@@ -61,15 +79,22 @@ describe('renderer switch', () => {
     expect(queryOfflineMapProps()).toBeNull();
   });
 
-  it('lets the user dismiss the notice', async () => {
+  it('collapses the notice to an icon after 5 s', async () => {
     await renderMapScreen(undefined, { behaviour: 'fail' });
-    await pressButton('Close');
+    await advanceTime(5000);
     expect(screen.queryByText(NOTICE)).toBeNull();
+    expect(screen.getByRole('button', { name: NOTICE })).toBeOnTheScreen();
   });
 
-  it('offers the retry in the legend after the notice is dismissed', async () => {
-    const { map } = await renderMapScreen(undefined, { behaviour: 'fail' });
+  it('expands a closed notice from its icon', async () => {
+    await renderMapScreen(undefined, { behaviour: 'fail' });
     await pressButton('Close');
+    await pressButton(NOTICE);
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  it('offers the retry in the legend', async () => {
+    const { map } = await renderMapScreen(undefined, { behaviour: 'fail' });
     map.behaviour = 'hang';
     await pressButton('Legend and layers');
     await pressButton('Load streets');

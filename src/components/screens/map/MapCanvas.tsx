@@ -1,35 +1,44 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OfflineMapView } from '@/components/map/OfflineMapView';
+import { useFormatter } from '@/hooks/useFormatter';
+import { usePositionMarker } from '@/hooks/useMapPosition';
 import type { MapRenderer } from '@/hooks/useMapRenderer';
-import { type Playback, usePlaybackTimeMs } from '@/hooks/usePlayback';
 import { useServices } from '@/hooks/useServices';
+import { buildMarkers, type MarkerSources } from '@/services/map/mapContent';
 import type { MapViewProps } from '@/services/map/mapView';
-import { computeMapShadow } from '@/services/map/playback';
+import { buildSunLine } from '@/services/map/sunLine';
+import { getLocationSummary } from '@/services/verdict/locationSummary';
 
-interface MapCanvasProps extends Omit<MapViewProps, 'shadow' | 'onLoad' | 'onError'> {
+type DerivedProp = 'markers' | 'positionMarker' | 'sunLine' | 'onLoad' | 'onError';
+
+interface MapCanvasProps {
+  map: Omit<MapViewProps, DerivedProp>;
+  markerSources: MarkerSources;
   renderer: MapRenderer;
-  playback: Playback;
 }
 
 function ignoreCameraChange(): void {}
 
 /** The two renderers. The online one loads behind the offline one, which it then replaces. */
-export function MapCanvas({ renderer, playback, ...mapProps }: MapCanvasProps): ReactElement {
+export function MapCanvas({ map, markerSources, renderer }: MapCanvasProps): ReactElement {
+  const format = useFormatter();
   const { OnlineMapView } = useServices();
-  const { eclipse, onCameraChange, onCameraMove } = mapProps;
-  const timeMs = usePlaybackTimeMs(playback);
-  const shadow = timeMs === null ? null : computeMapShadow(eclipse, timeMs);
+  const positionMarker = usePositionMarker();
+  const { eclipse, onCameraChange, onCameraMove } = map;
+  const { pin } = markerSources;
+  const markers = buildMarkers(format, eclipse, markerSources);
+  const sunLine = pin && buildSunLine(format, getLocationSummary(eclipse, pin));
+  const mapProps = { ...map, markers, positionMarker, sunLine };
   const isOnline = renderer.status === 'online';
 
   return (
     <>
-      {renderer.status !== 'offline' && (
+      {OnlineMapView && renderer.status !== 'offline' && (
         <View aria-hidden={!isOnline} style={[StyleSheet.absoluteFill, !isOnline && styles.inert]}>
           <OnlineMapView
             {...mapProps}
-            shadow={isOnline ? shadow : null}
             // While it is hidden, it follows the camera and must not move it.
             onCameraChange={isOnline ? onCameraChange : ignoreCameraChange}
             onCameraMove={isOnline ? onCameraMove : undefined}
@@ -38,11 +47,7 @@ export function MapCanvas({ renderer, playback, ...mapProps }: MapCanvasProps): 
           />
         </View>
       )}
-      {!isOnline && (
-        <View style={StyleSheet.absoluteFill}>
-          <OfflineMapView {...mapProps} shadow={shadow} />
-        </View>
-      )}
+      {!isOnline && <OfflineMapView {...mapProps} />}
     </>
   );
 }

@@ -4,7 +4,9 @@ import type { StoreApi } from 'zustand';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useLocationAccess } from '@/hooks/usePosition';
 import { FLOATING_CONTROLS_HEIGHT, type MapCamera } from '@/services/map/mapView';
+import type { MapViewport } from '@/services/map/screenFraming';
 
 import { ScaleBar } from './ScaleBar';
 
@@ -12,36 +14,47 @@ export const CONTROL_MARGIN = 12;
 
 interface MapControlsProps {
   cameraStore: StoreApi<MapCamera>;
-  offsetLabel?: string;
-  /** A button without its handler is hidden. */
+  viewport: MapViewport;
+  utcOffsetMinutes: number;
+  onOpenLegend(): void;
+  /** Without it the button is hidden. */
   onPlay?(): void;
   onShowWholePath(): void;
-  onLocate?(): void;
+  onLocate(): void;
 }
 
 /** The scale bar and the buttons that float above the bottom panel. */
 export function MapControls({
   cameraStore,
-  offsetLabel,
+  viewport,
+  utcOffsetMinutes,
+  onOpenLegend,
   onPlay,
   onShowWholePath,
   onLocate,
 }: MapControlsProps): ReactElement {
   const { t } = useFormatter();
+  const canLocate = useLocationAccess() !== 'denied';
   return (
     <View style={styles.controls}>
-      <ScaleBar cameraStore={cameraStore} offsetLabel={offsetLabel} />
+      <ScaleBar cameraStore={cameraStore} viewport={viewport} utcOffsetMinutes={utcOffsetMinutes} />
       <View style={styles.buttons}>
         {onPlay && (
           <IconButton icon="play" label={t('map.playback.open')} hasBackground onPress={onPlay} />
         )}
+        <IconButton
+          icon="layers-outline"
+          label={t('map.legend.title')}
+          hasBackground
+          onPress={onOpenLegend}
+        />
         <IconButton
           icon="scan"
           label={t('map.wholePath')}
           hasBackground
           onPress={onShowWholePath}
         />
-        {onLocate && (
+        {canLocate && (
           <IconButton
             icon="navigate"
             label={t('map.myPosition')}
@@ -64,5 +77,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: CONTROL_MARGIN,
     pointerEvents: 'box-none',
   },
-  buttons: { flexDirection: 'row', gap: 8, pointerEvents: 'box-none' },
+  buttons: { flexDirection: 'row', gap: 6, pointerEvents: 'box-none' },
 });

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MIN_TOUCH_SIZE } from '@/components/ui/metrics';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
+import type { Action } from '@/services/stores/toastStore';
 
 /** Larger text wraps on a small phone, and the notice then hides the map. */
 const MAX_FONT_SCALE = 1.1;
@@ -16,7 +17,7 @@ interface MapNoticeProps {
   message?: string;
   /** A spinner is shown without it. */
   icon?: IconName;
-  onRetry?(): void;
+  action?: Action & { icon: IconName };
   onDismiss(): void;
 }
 
@@ -25,7 +26,7 @@ export function MapNotice({
   title,
   message,
   icon,
-  onRetry,
+  action,
   onDismiss,
 }: MapNoticeProps): ReactElement {
   const { t } = useFormatter();
@@ -50,9 +51,7 @@ export function MapNotice({
           </AppText>
         )}
       </View>
-      {onRetry && (
-        <IconButton icon="refresh" label={t('common.retry')} color="accent" onPress={onRetry} />
-      )}
+      {action && <IconButton {...action} color="accent" />}
       <IconButton
         icon="close"
         label={t('common.close')}
@@ -69,10 +68,10 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 14,
-    paddingRight: 2,
+    paddingStart: 14,
+    paddingEnd: 2,
     borderRadius: MIN_TOUCH_SIZE / 2,
     borderWidth: 1,
   },
-  text: { flexShrink: 1, paddingLeft: 10, paddingRight: 4, paddingVertical: 4 },
+  text: { flexShrink: 1, paddingStart: 10, paddingEnd: 4, paddingVertical: 4 },
 });

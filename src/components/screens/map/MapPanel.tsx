@@ -1,20 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DenseText } from '@/components/ui/AppText';
 import { SCREEN_MARGIN } from '@/components/ui/metrics';
+import { usePanelBottomPadding } from '@/hooks/useMapLayout';
 import { useTheme } from '@/hooks/useTheme';
 
-const VERTICAL_PADDING = 14;
-/** Android's three-button bar fills the whole bottom inset. */
-const NAVIGATION_BAR_GAP = 8;
+const TOP_PADDING = 14;
 const CORNER_RADIUS = 24;
 
 /** The surface at the bottom edge of the map that holds the pin card or the playback controls. */
 export function MapPanel({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const paddingBottom = usePanelBottomPadding();
   return (
     <View
       style={[
@@ -22,7 +20,7 @@ export function MapPanel({ children }: { children: ReactNode }): ReactElement {
         {
           backgroundColor: colors.surface,
           borderColor: colors.border,
-          paddingBottom: Math.max(VERTICAL_PADDING, insets.bottom + NAVIGATION_BAR_GAP),
+          paddingBottom,
         },
       ]}
     >
@@ -36,7 +34,7 @@ const styles = StyleSheet.create({
     gap: 10,
     // The side borders lie off screen, so only the top edge and its corners are drawn.
     marginHorizontal: -1,
-    paddingTop: VERTICAL_PADDING,
+    paddingTop: TOP_PADDING,
     paddingHorizontal: SCREEN_MARGIN,
     borderTopLeftRadius: CORNER_RADIUS,
     borderTopRightRadius: CORNER_RADIUS,

@@ -4,28 +4,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
 
 import type { ScreenProps } from '@/components/navigation/screenProps';
-import { IconButton } from '@/components/ui/IconButton';
-import { BackButton } from '@/components/ui/ScreenHeader';
-import { EclipseSwitcher } from '@/components/verdict/EclipseSwitcher';
-import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useBackInterception } from '@/hooks/useBackInterception';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useLoadedEclipse } from '@/hooks/useLoadedEclipse';
+import { useMapLayers } from '@/hooks/useMapLayers';
 import { useMapLayout } from '@/hooks/useMapLayout';
-import { useMapPosition } from '@/hooks/useMapPosition';
 import { useMapRenderer } from '@/hooks/useMapRenderer';
 import { useMapSelection } from '@/hooks/useMapSelection';
-import { usePlayback } from '@/hooks/usePlayback';
-import { useServices } from '@/hooks/useServices';
+import { useMapUtcOffset } from '@/hooks/useMapUtcOffset';
+import { usePlayback, usePlaybackField } from '@/hooks/usePlayback';
+import { usePositionRequest } from '@/hooks/usePositionRequest';
+import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
-import { useUserData, usePrimaryPlace } from '@/hooks/useUserData';
+import { useUserData } from '@/hooks/useUserData';
+import { findDestinations } from '@/services/destinations/findDestinations';
 import { resolveCoordinates } from '@/services/location/resolveLocation';
-import {
-  buildMarkers,
-  type MapScreenLayers,
-  resolveTap,
-  selectUtcOffsetMinutes,
-} from '@/services/map/mapContent';
+import { resolveTap } from '@/services/map/mapContent';
 import type { GeoPoint } from '@/utils/geodesy';
 
 import { LegendSheet } from './LegendSheet';
@@ -33,88 +27,81 @@ import { MapCanvas } from './MapCanvas';
 import { CONTROL_MARGIN, MapControls } from './MapControls';
 import { MapHint } from './MapHint';
 import { MapStatusNotice } from './MapStatusNotice';
+import { MapTopBar } from './MapTopBar';
 import { PinCard } from './PinCard';
 import { PlaybackPanel } from './PlaybackPanel';
+import { SkylineKey } from './SkylineKey';
 
 const EDGE_GAP = 8;
 
-const DEFAULT_LAYERS: MapScreenLayers = {
-  durationContours: true,
-  obscurationContours: true,
-  timeMarks: true,
-  savedPlaces: true,
-};
-
 export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>): ReactElement {
   const { colors } = useTheme();
-  const format = useFormatter();
-  const { t } = format;
-  const { haptics } = useServices();
+  const { services, position } = useStores();
   const safeArea = useSafeAreaInsets();
   const allSavedPlaces = useUserData((state) => state.savedPlaces);
-  const primaryLocation = usePrimaryPlace()?.location ?? null;
-  const [layers, setLayers] = useState(DEFAULT_LAYERS);
+  const [layers, setLayerVisibility] = useMapLayers();
+  const [initialPin] = useState(params.location);
   const [isLegendOpen, setIsLegendOpen] = useState(false);
   const [isHintShown, setIsHintShown] = useState(true);
 
   const { coveredInsets, viewport, handleTopLayout, handleBottomLayout } = useMapLayout(
-    params.location !== undefined,
+    initialPin !== undefined,
   );
+  const { size } = viewport;
   const renderer = useMapRenderer();
-  const position = useMapPosition();
+  const positionRequest = usePositionRequest();
   const selection = useMapSelection(params, viewport, renderer.status === 'online');
   const { eclipse, pin, camera } = selection;
+  const drawnEclipse = useLoadedEclipse(eclipse, 'full');
+  const isDataLoaded = drawnEclipse === eclipse;
   const [liveCameraStore] = useState(() => createStore(() => camera));
-  const playback = usePlayback(eclipse, camera, viewport.size);
-  const isPlaybackOpen = playback.interval !== null;
+  const playback = usePlayback({ eclipse, camera, size });
+  const playbackInterval = usePlaybackField(playback, 'interval');
+  const isPlaybackOpen = playbackInterval !== undefined;
+  const utcOffsetMinutes = useMapUtcOffset(eclipse, pin);
 
-  const markerSources = {
-    savedPlaces: layers.savedPlaces ? allSavedPlaces : [],
-    pin,
-    fix: position.fix,
-  };
-  const markers = buildMarkers(eclipse, markerSources);
-  const utcOffsetMinutes = selectUtcOffsetMinutes(eclipse, pin, primaryLocation, camera);
-  const offsetLabel = format.formatUtcOffset(utcOffsetMinutes);
+  const destinations = pin && isDataLoaded ? findDestinations(eclipse, pin) : [];
+  const savedPlaces = layers.savedPlaces ? allSavedPlaces : [];
+  const markerSources = { savedPlaces, pin, destinations };
+
+  function dismissPin(): void {
+    setIsHintShown(false);
+    selection.removePin();
+  }
 
   // Back closes the playback, then a pin that was dropped on this screen, then the screen.
-  const hasDroppedPin = pin !== null && pin !== params.location;
+  const hasDroppedPin = pin !== null && pin !== initialPin;
   const closePanel = isPlaybackOpen ? playback.closePlayback : dismissPin;
   useBackInterception(isPlaybackOpen || hasDroppedPin ? closePanel : null);
 
   // The slider's thumb starts where iOS begins its swipe back.
   useEffect(() => {
-    navigation.setOptions({ gestureEnabled: !isPlaybackOpen });
+    if (!isPlaybackOpen) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
   }, [navigation, isPlaybackOpen]);
 
   function openPlaceDetail(location: ObserverLocation): void {
     navigation.push('PlaceDetail', { location, eclipseId: eclipse.id });
   }
 
-  function pinTappedPoint(point: GeoPoint): ObserverLocation {
-    const location = resolveTap(point, camera.zoom, markerSources);
-    haptics.playTick();
-    position.dismissRequest();
+  function openSearch(): void {
     playback.closePlayback();
+    navigation.push('Search', { eclipseId: eclipse.id, returnsToMap: true });
+  }
+
+  function pinTappedPoint(point: GeoPoint): ObserverLocation {
+    const { fix, isFixLive } = position.getState();
+    const location = resolveTap(point, camera.zoom, markerSources, isFixLive ? fix : null);
+    services.haptics.playTick();
+    positionRequest.cancelRequest();
     selection.dropPin(location);
     return location;
   }
 
   async function pinUserPosition(): Promise<void> {
-    const fix = await position.locateUser();
-    if (!fix) return;
-    playback.closePlayback();
-    selection.centrePin(resolveCoordinates(fix, fix));
-  }
-
-  function changeEclipse(nextEclipse: Eclipse): void {
-    playback.closePlayback();
-    selection.changeEclipse(nextEclipse);
-  }
-
-  function dismissPin(): void {
-    setIsHintShown(false);
-    selection.removePin();
+    const fix = await positionRequest.requestFix();
+    if (fix) selection.centrePin(resolveCoordinates(fix, fix));
   }
 
   function retryFromLegend(): void {
@@ -122,84 +109,81 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
     renderer.retryLoad();
   }
 
-  function renderPanel(): ReactElement {
-    if (isPlaybackOpen) {
-      return (
-        <PlaybackPanel
-          playback={playback}
-          eclipse={eclipse}
-          pin={pin}
-          utcOffsetMinutes={utcOffsetMinutes}
-        />
-      );
-    }
-    if (pin) {
-      return (
-        <PinCard
-          eclipse={eclipse}
-          location={pin}
-          onOpen={() => openPlaceDetail(pin)}
-          onDismiss={dismissPin}
-        />
-      );
-    }
-    return isHintShown ? <MapHint /> : <View style={{ height: safeArea.bottom + EDGE_GAP }} />;
-  }
-
   return (
     <View style={[styles.screen, { backgroundColor: colors.mapSea }]}>
-      <MapCanvas
-        renderer={renderer}
-        playback={playback}
-        eclipse={eclipse}
-        utcOffsetMinutes={utcOffsetMinutes}
-        layers={layers}
-        markers={markers}
-        camera={camera}
-        coveredInsets={coveredInsets}
-        onCameraChange={selection.setCamera}
-        onCameraMove={liveCameraStore.setState}
-        onPress={pinTappedPoint}
-        onLongPress={(point) => openPlaceDetail(pinTappedPoint(point))}
-      />
-      <View onLayout={handleTopLayout} style={[styles.top, { marginTop: safeArea.top }]}>
-        <View style={styles.topBar}>
-          <BackButton hasBackground />
-          <View style={styles.switcher}>
-            <EclipseSwitcher
-              showsType
-              eclipse={eclipse}
-              location={pin}
-              onEclipseChange={changeEclipse}
-            />
-          </View>
-          <IconButton
-            icon="layers-outline"
-            label={t('map.legend.title')}
-            hasBackground
-            onPress={() => setIsLegendOpen(true)}
-          />
-        </View>
-        <MapStatusNotice position={position} renderer={renderer} onLocate={pinUserPosition} />
+      {drawnEclipse && (
+        <MapCanvas
+          renderer={renderer}
+          markerSources={markerSources}
+          map={{
+            eclipse: drawnEclipse,
+            utcOffsetMinutes,
+            layers,
+            shadowStore: playback.shadowStore,
+            size,
+            camera,
+            coveredInsets,
+            onCameraChange: selection.setCamera,
+            onCameraMove: liveCameraStore.setState,
+            onPress: pinTappedPoint,
+            onLongPress: (point) => openPlaceDetail(pinTappedPoint(point)),
+          }}
+        />
+      )}
+      <View style={[styles.top, { marginTop: safeArea.top }]}>
+        <MapTopBar
+          eclipse={eclipse}
+          pin={pin}
+          onEclipseChange={selection.changeEclipse}
+          onSearch={openSearch}
+          onLayout={handleTopLayout}
+        />
+        <MapStatusNotice request={positionRequest} renderer={renderer} onLocate={pinUserPosition} />
       </View>
       <View style={styles.bottom}>
+        {layers.skyline && isDataLoaded && (
+          <SkylineKey eclipseId={eclipse.id} camera={camera} size={size} />
+        )}
         <MapControls
           cameraStore={liveCameraStore}
-          offsetLabel={layers.timeMarks && eclipse.type !== 'partial' ? offsetLabel : undefined}
+          viewport={viewport}
+          utcOffsetMinutes={utcOffsetMinutes}
+          onOpenLegend={() => setIsLegendOpen(true)}
           onPlay={isPlaybackOpen ? undefined : playback.startPlayback}
           onShowWholePath={selection.showWholePath}
-          onLocate={position.canLocate ? pinUserPosition : undefined}
+          onLocate={pinUserPosition}
         />
         <View testID="mapPanel" onLayout={handleBottomLayout}>
-          {renderPanel()}
+          {playbackInterval ? (
+            <PlaybackPanel
+              playback={playback}
+              interval={playbackInterval}
+              eclipse={eclipse}
+              pin={pin}
+              utcOffsetMinutes={utcOffsetMinutes}
+            />
+          ) : pin ? (
+            <PinCard
+              eclipse={eclipse}
+              location={pin}
+              destinations={destinations}
+              isMapDataLoaded={isDataLoaded}
+              onOpen={() => openPlaceDetail(pin)}
+              onDismiss={dismissPin}
+            />
+          ) : isHintShown ? (
+            <MapHint />
+          ) : (
+            <View style={{ height: safeArea.bottom + EDGE_GAP }} />
+          )}
         </View>
       </View>
       {isLegendOpen && (
         <LegendSheet
           eclipse={eclipse}
-          offsetLabel={offsetLabel}
+          utcOffsetMinutes={utcOffsetMinutes}
           layers={layers}
-          onLayersChange={setLayers}
+          onLayerChange={setLayerVisibility}
           onRetry={renderer.status === 'offline' ? retryFromLegend : undefined}
           onClose={() => setIsLegendOpen(false)}
         />
@@ -210,19 +194,6 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
 
 const styles = StyleSheet.create({
   screen: { flex: 1, justifyContent: 'space-between', overflow: 'hidden' },
-  top: {
-    gap: EDGE_GAP,
-    paddingTop: EDGE_GAP,
-    paddingHorizontal: CONTROL_MARGIN,
-    pointerEvents: 'box-none',
-  },
-  topBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: EDGE_GAP,
-    pointerEvents: 'box-none',
-  },
-  switcher: { flexShrink: 1 },
+  top: { gap: EDGE_GAP, paddingHorizontal: CONTROL_MARGIN, pointerEvents: 'box-none' },
   bottom: { pointerEvents: 'box-none' },
 });

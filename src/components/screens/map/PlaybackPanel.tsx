@@ -12,10 +12,12 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocationTitle } from '@/hooks/useLocationTitle';
-import { type Playback, usePlaybackTimeMs } from '@/hooks/usePlayback';
+import { usePlaybackField } from '@/hooks/usePlayback';
 import { useTheme } from '@/hooks/useTheme';
 import { computePinObscurationPercent, selectSpeedFactor } from '@/services/map/playback';
+import type { PlaybackStore } from '@/services/stores/playbackStore';
 import { interpolateLinear } from '@/utils/math';
+import type { TimeInterval } from '@/utils/time';
 
 import { MapPanel } from './MapPanel';
 
@@ -48,31 +50,33 @@ function PinCoverage({ eclipse, pin, timeMs }: PinCoverageProps): ReactElement {
 }
 
 interface PlaybackPanelProps {
-  playback: Playback;
+  playback: PlaybackStore;
+  interval: TimeInterval;
   eclipse: Eclipse;
   pin: ObserverLocation | null;
   utcOffsetMinutes: number;
 }
 
-export function PlaybackPanel({
-  playback,
-  eclipse,
-  pin,
-  utcOffsetMinutes,
-}: PlaybackPanelProps): ReactElement | null {
+export function PlaybackPanel(props: PlaybackPanelProps): ReactElement {
+  const { playback, interval, eclipse, pin, utcOffsetMinutes } = props;
+  const { startMs, endMs } = interval;
   const { colors } = useTheme();
   const format = useFormatter();
   const { t } = format;
-  const timeMs = usePlaybackTimeMs(playback);
-  const { interval, isPlaying, seekToTime } = playback;
+  const isPlaying = usePlaybackField(playback, 'isPlaying');
+  const timeMs = usePlaybackField(playback, 'readoutTimeMs') ?? startMs;
   const fraction = useSharedValue(0);
-  useEffect(() => {
-    if (interval === null || timeMs === null) return;
-    fraction.set((timeMs - interval.startMs) / (interval.endMs - interval.startMs));
-  }, [fraction, interval, timeMs]);
-  if (interval === null || timeMs === null) return null;
 
-  const { startMs, endMs } = interval;
+  // The thumb follows every frame without a render.
+  useEffect(() => {
+    const moveThumb = (): void =>
+      fraction.set(((playback.getState()?.timeMs ?? startMs) - startMs) / (endMs - startMs));
+    moveThumb();
+    return playback.subscribe(moveThumb);
+  }, [playback, fraction, startMs, endMs]);
+
+  const seekToFraction = (position: number): void =>
+    playback.seekToTime(interpolateLinear(startMs, endMs, position));
   const time = format.formatTime(timeMs, utcOffsetMinutes);
   const offset = format.formatUtcOffset(utcOffsetMinutes);
   const speed = t('map.playback.speed', { factor: selectSpeedFactor(interval) });
@@ -106,8 +110,8 @@ export function PlaybackPanel({
           fillColor="accent"
           label={t('map.playback.slider')}
           valueText={`${time} ${offset}`}
-          onFractionChange={(position) => seekToTime(interpolateLinear(startMs, endMs, position))}
-          onStep={(direction) => seekToTime(timeMs + (direction * (endMs - startMs)) / STEP_COUNT)}
+          onFractionChange={seekToFraction}
+          onStep={(direction) => seekToFraction(fraction.get() + direction / STEP_COUNT)}
         />
       </View>
       {pin && <PinCoverage eclipse={eclipse} pin={pin} timeMs={timeMs} />}

@@ -7,44 +7,50 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import type { MapCamera } from '@/services/map/mapView';
 import { computeScaleBar } from '@/services/map/scaleBar';
+import type { MapViewport } from '@/services/map/screenFraming';
 import { applyOpacity } from '@/services/theme/colors';
 
-const MAX_BAR_WIDTH = 100;
+const MAX_BAR_WIDTH = 96;
 
 interface ScaleBarProps {
   /** Outside React state, so that a pinch renders the bar alone. */
   cameraStore: StoreApi<MapCamera>;
-  /** The offset of the time marks, such as "UTC+2"; absent while none are drawn. */
-  offsetLabel?: string;
+  viewport: MapViewport;
+  /** The offset of every time on the map. */
+  utcOffsetMinutes: number;
 }
 
-export function ScaleBar({ cameraStore, offsetLabel }: ScaleBarProps): ReactElement {
-  const { t } = useFormatter();
+export function ScaleBar({ cameraStore, viewport, utcOffsetMinutes }: ScaleBarProps): ReactElement {
+  const format = useFormatter();
+  const { t } = format;
   const { colors } = useTheme();
-  const { width, label } = computeScaleBar(useStore(cameraStore), MAX_BAR_WIDTH);
+  const scale = computeScaleBar(useStore(cameraStore), viewport, MAX_BAR_WIDTH);
+  const offset = format.formatUtcOffset(utcOffsetMinutes);
   return (
-    <View style={[styles.container, { backgroundColor: applyOpacity(colors.surface, 0.85) }]}>
+    <View style={[styles.container, { backgroundColor: applyOpacity(colors.surface, 0.9) }]}>
       <View style={styles.labels}>
-        <AppText
-          aria-label={t('map.scale', { distance: label })}
-          variant="captionStrong"
-          maxFontSizeMultiplier={1.2}
-          style={styles.text}
-        >
-          {label}
-        </AppText>
-        {offsetLabel !== undefined && (
+        {scale && (
           <AppText
-            aria-label={t('map.timesIn', { offset: offsetLabel })}
-            color="textSecondary"
+            aria-label={t('map.scale', { distance: scale.label })}
+            variant="captionStrong"
             maxFontSizeMultiplier={1.2}
             style={styles.text}
           >
-            {offsetLabel}
+            {scale.label}
           </AppText>
         )}
+        <AppText
+          aria-label={t('map.timesIn', { offset })}
+          color="textSecondary"
+          maxFontSizeMultiplier={1.2}
+          style={styles.text}
+        >
+          {offset}
+        </AppText>
       </View>
-      <View style={[styles.bar, { width, borderColor: colors.textSecondary }]} />
+      {scale && (
+        <View style={[styles.bar, { width: scale.width, borderColor: colors.textSecondary }]} />
+      )}
     </View>
   );
 }
@@ -52,12 +58,11 @@ export function ScaleBar({ cameraStore, offsetLabel }: ScaleBarProps): ReactElem
 const styles = StyleSheet.create({
   container: {
     paddingHorizontal: 8,
-    paddingTop: 3,
-    paddingBottom: 6,
+    paddingVertical: 4,
     borderRadius: 8,
     pointerEvents: 'none',
   },
   labels: { flexDirection: 'row', justifyContent: 'space-between', gap: 10 },
   text: { fontSize: 11, lineHeight: 16 },
-  bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
+  bar: { height: 5, marginBottom: 2, borderWidth: 1.5, borderTopWidth: 0 },
 });

@@ -41,7 +41,7 @@ describe('the back button of Android', () => {
     const { map } = await renderMapScreen({ location: tarifa });
     await pressButton(PLAY_LABEL);
     await pressBack();
-    expect(map.getProps().shadow).toBeNull();
+    expect(map.getProps().shadowStore.getState()).toBeNull();
   });
 
   it('removes a pin that was dropped on the map', async () => {

@@ -8,11 +8,10 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatter } from '@/hooks/useFormatter';
-import { findDestinations } from '@/services/destinations/findDestinations';
 import { formatLimitDistance } from '@/services/i18n/verdictText';
 import { getCircumstances } from '@/services/verdict/circumstances';
 
-/** The location on a small map, with its distance to the limit and the nearest safe town. */
+/** The location on a small map, with its distance to the limit. */
 export function PathCard({
   eclipse,
   location,
@@ -25,7 +24,6 @@ export function PathCard({
   const navigation = useAppNavigation();
   const { limit, mismatch, source, verdict } = getCircumstances(eclipse, location);
   const isDistanceInBanner = mismatch !== null || (verdict === 'limit' && source === 'computed');
-  const safeTown = findDestinations(eclipse, location).find(({ kind }) => kind === 'safeTown');
   return (
     <Section
       title={t('detail.path')}
@@ -42,7 +40,6 @@ export function PathCard({
         <LocationMap
           eclipse={eclipse}
           location={location}
-          safeTown={safeTown?.location ?? null}
           onPress={() => navigation.push('Map', { location, eclipseId: eclipse.id })}
         />
       </ListCard>

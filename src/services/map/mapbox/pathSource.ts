@@ -1,5 +1,6 @@
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
 
+import { getBandCores } from '@/db/bandCores';
 import { getEclipsePath, getPathFeatures, type PathFeatureKind } from '@/db/eclipsePaths';
 import type { Formatter } from '@/services/i18n/formatter';
 import { formatPathLabel } from '@/services/map/pathLabels';
@@ -7,7 +8,7 @@ import { traceOutline } from '@/services/map/traceOutline';
 import { MS_PER_MINUTE } from '@/utils/time';
 
 export interface PathSourceProperties {
-  kind: PathFeatureKind | 'bandOutline';
+  kind: PathFeatureKind | 'bandOutline' | 'bandCore';
   label: string | null;
   /** For a time mark, minutes since the epoch; its divisors decide the zooms that show the mark. */
   epochMinute?: number;
@@ -36,5 +37,10 @@ export function buildPathSource(
     geometry: traceOutline(geometry),
     properties: { kind: 'bandOutline', label: null },
   }));
-  return { type: 'FeatureCollection', features: [...features, ...outlines] };
+  const cores = getBandCores(eclipseId).map((geometry): PathSourceFeature => ({
+    type: 'Feature',
+    geometry,
+    properties: { kind: 'bandCore', label: null },
+  }));
+  return { type: 'FeatureCollection', features: [...features, ...outlines, ...cores] };
 }

@@ -7,7 +7,7 @@ import { buildShadowSource } from './shadowSource';
 
 function buildGreatestSource(eclipseId: string) {
   const eclipse = getEclipse(eclipseId);
-  return buildShadowSource(computeMapShadow(eclipse, eclipse.greatest.timeMs));
+  return buildShadowSource(computeMapShadow(eclipse, eclipse.greatest.timeMs, true));
 }
 
 describe('buildShadowSource', () => {

@@ -1,4 +1,4 @@
-import type { MapSize } from '@/services/map/camera';
+import type { MapSize } from '@/services/map/mapView';
 import { wrapWorldOffset } from '@/services/map/mercator';
 
 import { constrainCamera, type WorldCamera } from './worldCamera';

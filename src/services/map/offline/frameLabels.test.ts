@@ -6,7 +6,9 @@ import {
   mapViewArbitrary,
   PHONE_SIZE,
 } from '../../../../test/mapArbitraries';
+import { getEclipse } from '@/db/eclipses';
 import { Formatter } from '@/services/i18n/formatter';
+import { getPopulatedPathCamera } from '@/services/map/camera';
 import type { MapMarker } from '@/services/map/mapView';
 
 import { type LabelOptions, layOutFrameLabels } from './frameLabels';
@@ -107,7 +109,7 @@ describe('layOutFrameLabels', () => {
         const obstacles = [
           ...labels.map(getTextRectangle),
           ...labels.flatMap(({ dot }) => (dot ? [createRectangle(dot.x, dot.y, 6, 6)] : [])),
-          createRectangle(PHONE_SIZE.width / 2, PHONE_SIZE.height / 2, 20, 20),
+          createRectangle(PHONE_SIZE.width / 2, PHONE_SIZE.height / 2 - 16, 26, 32),
         ];
         const collidingLabels = labels.filter((_, index) =>
           obstacles.slice(index + 1).some((other) => isIntersecting(obstacles[index], other)),
@@ -139,6 +141,15 @@ describe('layOutFrameLabels', () => {
       expect.arrayContaining(['Northern limit', 'Centre line', 'Southern limit', '4 min']),
     );
   });
+
+  it.each(['2026-08-12', '2027-02-06', '2030-11-25', '2033-03-30', '2035-03-09'])(
+    'names a town in the opening view of %s',
+    (eclipseId) => {
+      const camera = getPopulatedPathCamera(getEclipse(eclipseId), PHONE_SIZE, INSETS);
+      const labels = layOutLabels(eclipseId, createViewport(camera, camera.zoom));
+      expect([...getTexts(labels, 'city'), ...getTexts(labels, 'town')]).not.toEqual([]);
+    },
+  );
 
   it('names towns in the language of the app', () => {
     const format = new Formatter('es', true);

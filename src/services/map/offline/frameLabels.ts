@@ -3,11 +3,11 @@ import type { BoundingBox } from 'lineclip';
 import type { Formatter } from '@/services/i18n/formatter';
 import type { MapInsets } from '@/services/map/camera';
 import type { MapMarker } from '@/services/map/mapView';
-import type { GeoPoint } from '@/utils/geodesy';
 
-import { getSquareAround, LabelLayout, listPositionsAround, type MapLabel } from './labelLayout';
+import { LabelLayout, listPositionsAround, type MapLabel } from './labelLayout';
 import type { MapFrame } from './mapFrame';
-import { addContourLabels, addPathLineLabels, addTimeMarks } from './pathLabelLayout';
+import { addContourLabels, addLineLabel, addPathLineLabels, addTimeMarks } from './pathLabelLayout';
+import type { ScreenLine } from './screenGeometry';
 import { addTownLabels, findTowns, type MarkerDisc } from './townLabelLayout';
 import { getScreenPoint } from './viewport';
 
@@ -17,21 +17,18 @@ export interface LabelOptions {
   insets: MapInsets;
   /** Areas that something else covers, in the drawing's coordinates. */
   coveredBoxes: BoundingBox[];
-  /** The ends of a straight line drawn over the map, which labels avoid. */
-  connector?: [GeoPoint, GeoPoint];
+  sunLine?: { label: string; lines: ScreenLine[] };
   /** The offset of the time marks; null draws none. */
   timeMarkUtcOffsetMinutes: number | null;
   /** Towns load the gazetteer. */
   hasTowns: boolean;
 }
 
-/** The space that labels leave around the centre of each kind of marker. */
-const MARKER_CLEARANCES: Record<MapMarker['kind'], number> = {
-  pin: 14,
-  user: 13,
-  savedPlace: 7,
-  safeTown: 7,
-};
+/** The space that labels leave around a marker's point. */
+const MARKER_CLEARANCE = 7;
+/** The pin stands above its point. */
+const PIN_BOX = { halfWidth: 13, height: 33 };
+const SUN_LABEL_OFFSET = 11;
 
 const EDGE_MARGIN = 4;
 /** One town per this many square points comes before the names of lines, which can move aside. */
@@ -40,7 +37,7 @@ const AREA_PER_PRIORITY_TOWN = 32_000;
 /** Lays out every label of a frame so that none overlaps another, a marker or a covered area. */
 export function layOutFrameLabels(frame: MapFrame, options: LabelOptions): MapLabel[] {
   const { size } = frame.viewport;
-  const { format, timeMarkUtcOffsetMinutes } = options;
+  const { format, sunLine, timeMarkUtcOffsetMinutes } = options;
   const { top = 0, bottom = 0, left = 0, right = 0 } = options.insets;
   const layout = new LabelLayout([
     left + EDGE_MARGIN,
@@ -52,27 +49,25 @@ export function layOutFrameLabels(frame: MapFrame, options: LabelOptions): MapLa
   for (const { shape, lines } of frame.path.features) {
     if (shape === 'limit' || shape === 'centreLine') layout.avoidLines(lines);
   }
-  if (options.connector) {
-    const [start, end] = options.connector.map((point) => getScreenPoint(frame.viewport, point));
-    layout.reserveSegment(start, end);
+  if (sunLine) layout.avoidLines(sunLine.lines);
+
+  const discs = options.markers.map(({ kind, point, label }): MarkerDisc => {
+    const { x, y } = getScreenPoint(frame.viewport, point);
+    const radius = kind === 'pin' ? PIN_BOX.halfWidth : MARKER_CLEARANCE;
+    const height = kind === 'pin' ? PIN_BOX.height : MARKER_CLEARANCE;
+    layout.reserveBox([x - radius, y - height, x + radius, y + MARKER_CLEARANCE]);
+    return { x, y, radius, label };
+  });
+  // The last marker is drawn on top, so its label has priority.
+  for (const disc of [...discs].reverse()) {
+    if (!disc.label) continue;
+    const positions = listPositionsAround('marker', disc.label, disc, disc.radius);
+    layout.addLabel('marker', disc.label, positions);
   }
 
-  const discs = options.markers.map(({ kind, point, label }): MarkerDisc => ({
-    ...getScreenPoint(frame.viewport, point),
-    radius: MARKER_CLEARANCES[kind],
-    label,
-  }));
-  for (const disc of discs) layout.reserveBox(getSquareAround(disc, disc.radius));
-  for (const disc of discs) {
-    if (!disc.label) continue;
-    // A larger marker on the same location, such as the pin, sets the label's distance.
-    const radius = Math.max(
-      ...discs
-        .filter(({ x, y }) => Math.hypot(x - disc.x, y - disc.y) < 1)
-        .map((other) => other.radius),
-    );
-    const positions = listPositionsAround('marker', disc.label, disc, radius);
-    layout.addLabel('marker', disc.label, positions);
+  if (sunLine) {
+    const label = { kind: 'sunLine', text: sunLine.label } as const;
+    addLineLabel(layout, frame, label, sunLine.lines, [SUN_LABEL_OFFSET, -SUN_LABEL_OFFSET]);
   }
 
   const towns = options.hasTowns ? findTowns(frame.viewport, layout.area, format.language) : [];

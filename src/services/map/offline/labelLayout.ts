@@ -2,14 +2,15 @@ import type { BoundingBox } from 'lineclip';
 
 import { type FontWeight, measureTextWidth } from '@/db/basemapGlyphs';
 
-import { createLineObstacles, isCrossingLine, type LineObstacle } from './lineObstacles';
-import type { LabelPosition, ScreenLine } from './screenGeometry';
+import { createLineObstacles, isCrossingLine } from './lineObstacles';
+import type { LabelPosition, LineSection, ScreenLine } from './screenGeometry';
 import { isContained, isOverlapping } from './viewport';
 import type { ScreenPoint } from './worldCamera';
 
 export const LABEL_FONTS = {
   marker: { size: 13, weight: 'semiBold' },
-  city: { size: 13, weight: 'medium' },
+  sunLine: { size: 12, weight: 'semiBold' },
+  city: { size: 13, weight: 'semiBold' },
   town: { size: 11.5, weight: 'medium' },
   limit: { size: 12, weight: 'semiBold' },
   centreLine: { size: 12, weight: 'semiBold' },
@@ -33,11 +34,9 @@ interface Placement {
   boxes: BoundingBox[];
 }
 
-/** Each label is up to three SVG elements: its dot, its halo and its text. */
-const MAX_LABEL_COUNT = 80;
+const MAX_LABEL_COUNT = 48;
 export const DOT_RADIUS = 3;
 const TEXT_PADDING = 2;
-const SEGMENT_WIDTH = 4;
 const POINT_GAP = 3.5;
 
 export function measureLabel(kind: LabelKind, text: string): { width: number; height: number } {
@@ -106,7 +105,7 @@ export function listPositionsAround(
 export class LabelLayout {
   readonly labels: MapLabel[] = [];
   private readonly occupiedBoxes: BoundingBox[] = [];
-  private readonly lineObstacles: LineObstacle[] = [];
+  private readonly lineObstacles: LineSection[] = [];
 
   /** Every label lies wholly inside `area`. */
   constructor(readonly area: BoundingBox) {}
@@ -115,29 +114,15 @@ export class LabelLayout {
     this.occupiedBoxes.push(box);
   }
 
-  reserveSegment(start: ScreenPoint, end: ScreenPoint): void {
-    const offsetX = end.x - start.x;
-    const offsetY = end.y - start.y;
-    const centre = {
-      x: start.x + offsetX / 2,
-      y: start.y + offsetY / 2,
-      angleRad: Math.atan2(offsetY, offsetX),
-    };
-    this.occupiedBoxes.push(
-      ...computeCoveringBoxes(centre, Math.hypot(offsetX, offsetY), SEGMENT_WIDTH),
-    );
-  }
-
   /** Contour labels never intersect `lines`; other labels do only if no other position is free. */
   avoidLines(lines: ScreenLine[]): void {
     this.lineObstacles.push(...createLineObstacles(lines));
   }
 
   isFree(box: BoundingBox): boolean {
-    return (
-      isContained(box, this.area) &&
-      !this.occupiedBoxes.some((occupiedBox) => isOverlapping(box, occupiedBox))
-    );
+    if (!isContained(box, this.area)) return false;
+    for (const occupiedBox of this.occupiedBoxes) if (isOverlapping(box, occupiedBox)) return false;
+    return true;
   }
 
   /** Adds the label at the first free one of `positions`, and returns whether there was one. */

@@ -1,26 +1,17 @@
-import type { BoundingBox, Point } from 'lineclip';
+import lineclip, { type BoundingBox, type Point } from 'lineclip';
 
-import { clipLine, computeBounds, type LabelPosition, type ScreenLine } from './screenGeometry';
+import {
+  type LabelPosition,
+  type LineSection,
+  type ScreenLine,
+  splitIntoSections,
+} from './screenGeometry';
 import { isOverlapping } from './viewport';
 
-/** A short section of a line that labels avoid. */
-export interface LineObstacle {
-  points: Point[];
-  bounds: BoundingBox;
-}
-
-const SEGMENTS_PER_OBSTACLE = 16;
 const TEXT_CLEARANCE = 1;
 
-export function createLineObstacles(lines: ScreenLine[]): LineObstacle[] {
-  const obstacles: LineObstacle[] = [];
-  for (const line of lines) {
-    for (let index = 0; index < line.length - 1; index += SEGMENTS_PER_OBSTACLE) {
-      const points = line.slice(index, index + SEGMENTS_PER_OBSTACLE + 1);
-      obstacles.push({ points, bounds: computeBounds(points) });
-    }
-  }
-  return obstacles;
+export function createLineObstacles(lines: ScreenLine[]): LineSection[] {
+  return lines.flatMap(splitIntoSections);
 }
 
 /** Whether any obstacle passes through a text, tested in the text's own rotated coordinates. */
@@ -28,7 +19,7 @@ export function isCrossingLine(
   { x, y, angleRad }: LabelPosition,
   width: number,
   height: number,
-  obstacles: LineObstacle[],
+  obstacles: LineSection[],
 ): boolean {
   const cos = Math.cos(angleRad);
   const sin = Math.sin(angleRad);
@@ -44,6 +35,7 @@ export function isCrossingLine(
   ];
   return obstacles.some(
     ({ points, bounds }) =>
-      isOverlapping(bounds, screenBox) && clipLine(points.map(convertToText), textBox).length > 0,
+      isOverlapping(bounds, screenBox) &&
+      lineclip.polyline(points.map(convertToText), textBox).length > 0,
   );
 }

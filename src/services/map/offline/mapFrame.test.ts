@@ -1,44 +1,13 @@
 import fc from 'fast-check';
+import lineclip from 'lineclip';
 
 import { ALL_LAYERS, createViewport, mapViewArbitrary } from '../../../../test/mapArbitraries';
+import { isCentreFilled, parseRings } from '../../../../test/svgPathData';
 
-import { buildBackdropFrame, buildMapFrame, countFrameVertices, type MapFrame } from './mapFrame';
-import { clipLine, type ScreenLine } from './screenGeometry';
+import { buildBackdropFrame, buildMapFrame, countFrameVertices } from './mapFrame';
 
 const ECLIPSE_ID = '2027-08-02';
 const MALAGA = { latitude: 36.72, longitude: -4.42 };
-
-/** The rings of path data that has absolute and relative moves and lines. */
-function parseRings(pathData: string): ScreenLine[] {
-  const rings: ScreenLine[] = [];
-  let [x, y] = [0, 0];
-  for (const [, command, operands] of pathData.matchAll(/([MmLl])([^MmLl]*)/g)) {
-    const values = operands.match(/-?[\d.]+/g)?.map(Number) ?? [];
-    if (command.toUpperCase() === 'M') rings.push([]);
-    for (let index = 0; index < values.length; index += 2) {
-      const isRelative = command === command.toLowerCase();
-      x = values[index] + (isRelative ? x : 0);
-      y = values[index + 1] + (isRelative ? y : 0);
-      rings[rings.length - 1].push([x, y]);
-    }
-  }
-  return rings;
-}
-
-/** Whether the even-odd rule fills the centre of the view. */
-function isCentreFilled({ viewport }: MapFrame, pathData = '', scale = 1): boolean {
-  const x = viewport.size.width / 2 / scale;
-  const y = viewport.size.height / 2 / scale;
-  const crossings = parseRings(pathData).flatMap((ring) =>
-    ring.filter(([endX, endY], index) => {
-      const [startX, startY] = ring[(index + ring.length - 1) % ring.length];
-      return (
-        startY > y !== endY > y && x < startX + ((y - startY) * (endX - startX)) / (endY - startY)
-      );
-    }),
-  );
-  return crossings.length % 2 === 1;
-}
 
 function isSeaAt(latitude: number, longitude: number, zoom: number): boolean {
   const frame = buildMapFrame(
@@ -75,7 +44,7 @@ describe('buildMapFrame', () => {
     const { pathData, scale } = buildMapFrame(ECLIPSE_ID, viewport, ALL_LAYERS).basemap;
     const strokesInView = parseRings(pathData.coast ?? '')
       .filter((line) => line.length > 1)
-      .flatMap((line) => clipLine(line, [0, 0, 430 / scale, 932 / scale]));
+      .flatMap((line) => lineclip.polyline(line, [0, 0, 430 / scale, 932 / scale]));
     expect(pathData.sea).toBeDefined();
     expect(strokesInView).toEqual([]);
   });
@@ -97,7 +66,12 @@ describe('buildMapFrame', () => {
   });
 
   it('leaves out the layers that are switched off', () => {
-    const layers = { durationContours: false, obscurationContours: false, timeMarks: false };
+    const layers = {
+      durationContours: false,
+      obscurationContours: false,
+      timeMarks: false,
+      skyline: false,
+    };
     const { path } = buildMapFrame(ECLIPSE_ID, createViewport(MALAGA, 6), layers);
     expect(Object.keys(path.pathData).sort()).toEqual([
       'band',
@@ -105,6 +79,16 @@ describe('buildMapFrame', () => {
       'centreLine',
       'limit',
     ]);
+  });
+
+  it.each([
+    ['the centre line', { latitude: 35.7, longitude: -5.6 }, 9],
+    ['Barbate', { latitude: 36.19, longitude: -5.92 }, 5],
+    ['Sevilla', { latitude: 37.39, longitude: -5.98 }, 0],
+  ])('covers %s (%j) with %d gradient strips', (_name, point, expected) => {
+    const frame = buildMapFrame(ECLIPSE_ID, createViewport(point, 7), ALL_LAYERS);
+    const strips = frame.path.corePathData!.filter((pathData) => isCentreFilled(frame, pathData));
+    expect(strips).toHaveLength(expected);
   });
 
   it('draws no outline across the band at the antimeridian', () => {

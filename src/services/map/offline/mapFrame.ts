@@ -1,5 +1,7 @@
 import { BASEMAP_LAYERS, MAX_BASEMAP_LEVEL } from '@/db/basemap';
+import type { SkylineTile } from '@/db/skylineImages';
 import type { MapLayerVisibility } from '@/services/map/mapView';
+import { findSkylineTiles } from '@/services/map/skylineTiles';
 
 import { type BasemapFrame, buildBasemapFrame } from './basemapFrame';
 import { buildBandFrame, buildPathFrame, type PathFrame } from './pathFrame';
@@ -11,6 +13,7 @@ export interface MapFrame {
   viewport: Viewport;
   basemap: BasemapFrame;
   path: PathFrame;
+  skylineTiles: SkylineTile[];
 }
 
 /** The overscan of the interactive map. Android holds a bitmap of the whole drawing. */
@@ -34,7 +37,8 @@ export function buildMapFrame(
     maxLevel,
     maxVertexCount: MAX_FRAME_VERTEX_COUNT - path.vertexCount,
   });
-  return { eclipseId, viewport, basemap, path };
+  const skylineTiles = layers.skyline ? findSkylineTiles(eclipseId, viewport) : [];
+  return { eclipseId, viewport, basemap, path, skylineTiles };
 }
 
 /** Land, sea and the band far around a frame, visible when a gesture moves beyond its overscan. */
@@ -53,7 +57,7 @@ export function buildBackdropFrame(eclipseId: string, { camera, size }: Viewport
     maxLevel: MAX_BASEMAP_LEVEL,
     maxVertexCount: MAX_BACKDROP_VERTEX_COUNT - path.vertexCount,
   });
-  return { eclipseId, viewport, basemap, path };
+  return { eclipseId, viewport, basemap, path, skylineTiles: [] };
 }
 
 export function countFrameVertices({ basemap, path }: MapFrame): number {

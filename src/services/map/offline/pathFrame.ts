@@ -1,3 +1,4 @@
+import { getBandCores } from '@/db/bandCores';
 import {
   getEclipsePath,
   getPathFeatures,
@@ -38,6 +39,8 @@ export interface PathFrame {
   features: VisibleFeature[];
   /** SVG path data in points; a shape with nothing in view is absent. */
   pathData: Partial<Record<PathShape, string>>;
+  /** The path data of each strip of the band's gradient; null where the band is too narrow. */
+  corePathData: string[] | null;
   vertexCount: number;
 }
 
@@ -73,12 +76,17 @@ function clipFeature({ geometry }: PathFeature, viewport: Viewport): ScreenLine[
     : clipLines(geometry, viewport);
 }
 
-function assembleFrame(features: VisibleFeature[]): PathFrame {
-  const frame: PathFrame = { features, pathData: {}, vertexCount: 0 };
+function assembleFrame(features: VisibleFeature[], cores: ScreenLine[][] | null): PathFrame {
+  const frame: PathFrame = {
+    features,
+    pathData: {},
+    corePathData: cores && cores.filter((rings) => rings.length > 0).map(formatPathData),
+    vertexCount: countVertices(cores?.flat() ?? []),
+  };
   for (const { shape, lines } of features) {
     if (lines.length === 0) continue;
     frame.pathData[shape] = (frame.pathData[shape] ?? '') + formatPathData(lines);
-    // The band is filled twice: under the sea and over it.
+    // The band is both a fill and a clip path.
     frame.vertexCount += countVertices(lines) * (shape === 'band' ? 2 : 1);
   }
   return frame;
@@ -100,10 +108,14 @@ export function buildPathFrame(
   for (const { properties, geometry } of getPathFeatures(path, 'pathPolygon')) {
     features.push({ shape: 'bandOutline', properties, lines: clipOutline(geometry, viewport) });
   }
-  return assembleFrame(features);
+  const hasCores = getGroundZoom(viewport.camera) >= MIN_ZOOM_BY_LAYER.bandCore;
+  return assembleFrame(
+    features,
+    hasCores ? getBandCores(eclipseId).map((core) => clipRings(core, viewport)) : null,
+  );
 }
 
-/** The band alone. */
+/** The band alone, without its gradient. */
 export function buildBandFrame(eclipseId: string, viewport: Viewport): PathFrame {
   return assembleFrame(
     getPathFeatures(getEclipsePath(eclipseId), 'pathPolygon').map(({ properties, geometry }) => ({
@@ -111,5 +123,6 @@ export function buildBandFrame(eclipseId: string, viewport: Viewport): PathFrame
       properties,
       lines: clipRings(geometry, viewport),
     })),
+    [],
   );
 }

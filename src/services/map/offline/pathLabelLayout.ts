@@ -25,11 +25,12 @@ import { getGroundZoom, type ScreenPoint, unprojectCamera } from './worldCamera'
 const LINE_OFFSET = 11;
 /** The least width of half the limit strip that holds its label. */
 const MIN_LABELLED_STRIP_WIDTH = 22;
-const MIN_TIME_MARK_SPACING = 56;
+const MIN_TIME_MARK_SPACING = 100;
 /** From the centre line to the nearest corner of a time. */
 const TIME_MARK_GAP = 7;
 
-function addLineLabel(
+/** Each of `offsets` is a distance to the left of the line's direction. */
+export function addLineLabel(
   layout: LabelLayout,
   { viewport }: MapFrame,
   label: { kind: LabelKind; text: string | null },
@@ -85,7 +86,7 @@ function* filterPositions(
 }
 
 /**
- * Labels every separate part of each contour once, highest level first. A label never intersects
+ * Labels each contour once, highest level first. A label never intersects
  * an adjacent contour, which would make it ambiguous.
  */
 export function addContourLabels(layout: LabelLayout, frame: MapFrame, format: Formatter): void {
@@ -97,13 +98,11 @@ export function addContourLabels(layout: LabelLayout, frame: MapFrame, format: F
       const text = getContourText(format, properties);
       const { width, height } = measureLabel(kind, text);
       const neighbours = [index - 1, index + 1].flatMap((other) => obstacles[other] ?? []);
-      for (const line of lines) {
-        const positions = filterPositions(
-          generateLinePositions([line], frame.viewport, layout.area, width, [0]),
-          (position) => !isCrossingLine(position, width, height, neighbours),
-        );
-        layout.addLabel(kind, text, positions);
-      }
+      const positions = filterPositions(
+        generateLinePositions(lines, frame.viewport, layout.area, width, [0]),
+        (position) => !isCrossingLine(position, width, height, neighbours),
+      );
+      layout.addLabel(kind, text, positions);
     }
   }
 }

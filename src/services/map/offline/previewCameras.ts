@@ -1,28 +1,27 @@
 import type { Eclipse } from '@/db/eclipses';
-import { findNearestLinePoint } from '@/services/eclipse/nearestLinePoint';
-import { fitCamera, getPopulatedPathCamera, type MapSize } from '@/services/map/camera';
-import type { MapCamera } from '@/services/map/mapView';
-import type { GeoPoint } from '@/utils/geodesy';
+import { getSkylineAltitudeDeg } from '@/db/skyline';
+import { findCoarseLinePoint } from '@/services/eclipse/coarseLinePoint';
+import { fitCamera, getPopulatedPathCamera } from '@/services/map/camera';
+import type { MapCamera, MapSize } from '@/services/map/mapView';
+import { isNearPath } from '@/services/map/screenFraming';
+import { computeDistanceKm, type GeoPoint } from '@/utils/geodesy';
 
 const LIMITS = ['northLimit', 'southLimit'] as const;
 
-/** A limit further away than this is not framed, because the zoom would be too low. */
-const MAX_LIMIT_DISTANCE_KM = 700;
 const PATH_PREVIEW_MAX_ZOOM = 5.2;
 /** The right inset keeps the location clear of the card's pill. */
-const PATH_PREVIEW_INSETS = { top: 20, bottom: 20, left: 32, right: 120 };
-const LOCATION_MAP_MAX_ZOOM = 9.2;
-const LOCATION_MAP_INSETS = { top: 44, bottom: 44, left: 72, right: 72 };
+const PATH_PREVIEW_INSETS = { top: 38, bottom: 16, left: 32, right: 120 };
+const LOCATION_MAP_MAX_ZOOM = 8.6;
+const LOCATION_MAP_INSETS = { top: 48, bottom: 40, left: 72, right: 72 };
 /** Wide enough for a few obscuration contours around a location that is far from any path. */
 const LOCATION_MAP_CONTOUR_ZOOM = 3.4;
 
-/** The nearest point of each limit, nearer limit first; empty if neither is near. */
-function findNearLimitPoints(eclipse: Eclipse, { latitude, longitude }: GeoPoint): GeoPoint[] {
-  const nearestPoints = LIMITS.flatMap(
-    (limit) => findNearestLinePoint(eclipse, { latitude, longitude, elevationM: 0 }, limit) ?? [],
-  ).sort((first, second) => first.distanceKm - second.distanceKm);
-  const isNear = nearestPoints.length > 0 && nearestPoints[0].distanceKm <= MAX_LIMIT_DISTANCE_KM;
-  return isNear ? nearestPoints.map(({ point }) => point) : [];
+/** The nearest point of each limit, nearer limit first; empty far from the path. */
+function findNearLimitPoints(eclipse: Eclipse, point: GeoPoint): GeoPoint[] {
+  if (!isNearPath(eclipse, point)) return [];
+  return LIMITS.flatMap((limit) => findCoarseLinePoint(eclipse.id, limit, point)?.point ?? []).sort(
+    (first, second) => computeDistanceKm(point, first) - computeDistanceKm(point, second),
+  );
 }
 
 /** Frames the location with the width of the band where that is near, else the populated part. */
@@ -36,18 +35,20 @@ export function getPathPreviewCamera(
   return fitCamera([location, ...limitPoints], size, PATH_PREVIEW_INSETS, PATH_PREVIEW_MAX_ZOOM);
 }
 
-/** Frames the location with its nearer limit and its safe town. */
+/**
+ * Frames the location with its nearest destination and its nearer limit. Where the skyline is known, the
+ * hills matter more than a limit, which is left out.
+ */
 export function getLocationMapCamera(
   eclipse: Eclipse,
   location: GeoPoint,
-  safeTown: GeoPoint | null,
+  destination: GeoPoint | null,
   size: MapSize,
 ): MapCamera {
-  const points = [
-    location,
-    ...findNearLimitPoints(eclipse, location).slice(0, 1),
-    ...(safeTown ? [safeTown] : []),
-  ];
-  const maxZoom = points.length > 1 ? LOCATION_MAP_MAX_ZOOM : LOCATION_MAP_CONTOUR_ZOOM;
+  const hasSkyline = getSkylineAltitudeDeg(eclipse.id, location) !== null;
+  const limitPoints = hasSkyline ? [] : findNearLimitPoints(eclipse, location).slice(0, 1);
+  const points = [location, ...limitPoints, ...(destination ? [destination] : [])];
+  const isFarFromPath = !hasSkyline && points.length === 1;
+  const maxZoom = isFarFromPath ? LOCATION_MAP_CONTOUR_ZOOM : LOCATION_MAP_MAX_ZOOM;
   return fitCamera(points, size, LOCATION_MAP_INSETS, maxZoom);
 }

@@ -1,11 +1,11 @@
-import type { MultiLineString, MultiPolygon, Position } from 'geojson';
+import type { MultiLineString, MultiPolygon } from 'geojson';
 import lineclip, { type BoundingBox, type Point } from 'lineclip';
 import memoize from 'memoize';
 
 import { getWorldWidth, projectPoint } from '@/services/map/mercator';
 import { traceOutline } from '@/services/map/traceOutline';
 
-import { getWorldWindows, isContained, isOverlapping, type Viewport } from './viewport';
+import { getWorldWindows, isOverlapping, type Viewport } from './viewport';
 import { getZoom, type ScreenPoint } from './worldCamera';
 
 /** A line or a ring in the coordinates of a drawing. */
@@ -16,16 +16,21 @@ export interface LabelPosition extends ScreenPoint {
   angleRad: number;
 }
 
-interface WorldLine {
+/** Consecutive vertices of a line. Each section starts at the last vertex of the one before it. */
+export interface LineSection {
   points: Point[];
   bounds: BoundingBox;
 }
+
+/** A line or a ring in world coordinates. */
+type WorldLine = LineSection[];
 
 type Geometry = MultiLineString | MultiPolygon;
 
 /** A vertex is dropped when it is nearer than this to the previous one, in points along x and y. */
 const MIN_VERTEX_SPACING = 4;
 const MAX_DECIMATED_ZOOM = 5;
+const SEGMENTS_PER_SECTION = 16;
 
 export function computeBounds(points: Point[]): BoundingBox {
   const bounds: BoundingBox = [Infinity, Infinity, -Infinity, -Infinity];
@@ -38,19 +43,29 @@ export function computeBounds(points: Point[]): BoundingBox {
   return bounds;
 }
 
-function projectLine(positions: Position[]): WorldLine {
-  const points = positions.map((position): Point => {
-    const { x, y } = projectPoint({ latitude: position[1], longitude: position[0] });
-    return [x, y];
-  });
-  return { points, bounds: computeBounds(points) };
+export function splitIntoSections(points: Point[]): LineSection[] {
+  const sections: LineSection[] = [];
+  for (let index = 0; index < points.length - 1; index += SEGMENTS_PER_SECTION) {
+    const sectionPoints = points.slice(index, index + SEGMENTS_PER_SECTION + 1);
+    sections.push({ points: sectionPoints, bounds: computeBounds(sectionPoints) });
+  }
+  return sections;
+}
+
+function projectGeometry({ type, coordinates }: Geometry): Point[][] {
+  return (type === 'MultiPolygon' ? coordinates.flat() : coordinates).map((positions) =>
+    positions.map((position): Point => {
+      const { x, y } = projectPoint({ latitude: position[1], longitude: position[0] });
+      return [x, y];
+    }),
+  );
 }
 
 function isOnAntimeridian(point: Point): boolean {
   return point[0] === 0 || point[0] === 1;
 }
 
-function decimateLine({ points, bounds }: WorldLine, zoom: number): WorldLine {
+function decimateLine(points: Point[], zoom: number): Point[] {
   const minSpacing = MIN_VERTEX_SPACING / getWorldWidth(zoom);
   const retainedPoints = [points[0]];
   let previous = points[0];
@@ -62,15 +77,17 @@ function decimateLine({ points, bounds }: WorldLine, zoom: number): WorldLine {
       previous = point;
     }
   }
-  return { points: retainedPoints, bounds };
+  return retainedPoints;
 }
 
 /** Projects a geometry once, and returns a function that decimates it once per integer zoom. */
 const getLineDecimator = memoize(
-  ({ type, coordinates }: Geometry) => {
-    const lines = (type === 'MultiPolygon' ? coordinates.flat() : coordinates).map(projectLine);
+  (geometry: Geometry) => {
+    const lines = projectGeometry(geometry);
     return memoize((zoom: number) =>
-      zoom > MAX_DECIMATED_ZOOM ? lines : lines.map((line) => decimateLine(line, zoom)),
+      lines.map((line) =>
+        splitIntoSections(zoom > MAX_DECIMATED_ZOOM ? line : decimateLine(line, zoom)),
+      ),
     );
   },
   { cache: new WeakMap() },
@@ -79,68 +96,70 @@ const getLineDecimator = memoize(
 const getOutline = memoize(traceOutline, { cache: new WeakMap() });
 
 function getWorldLines(geometry: Geometry, { camera }: Viewport): WorldLine[] {
-  return getLineDecimator(geometry)(Math.round(getZoom(camera)));
+  return getLineDecimator(geometry)(Math.min(Math.round(getZoom(camera)), MAX_DECIMATED_ZOOM + 1));
 }
 
-/** The parts of a line inside `box`. A cheap pass first drops the segments that are far from it. */
-export function clipLine(points: Point[], box: BoundingBox): Point[][] {
-  const [left, top, right, bottom] = box;
-  const nearRuns: Point[][] = [];
-  let run: Point[] | null = null;
-  for (let index = 1; index < points.length; index++) {
-    const start = points[index - 1];
-    const end = points[index];
-    const isFar =
-      (start[0] < left && end[0] < left) ||
-      (start[0] > right && end[0] > right) ||
-      (start[1] < top && end[1] < top) ||
-      (start[1] > bottom && end[1] > bottom);
-    if (isFar) {
-      run = null;
-    } else if (run) {
-      run.push(end);
-    } else {
-      run = [start, end];
-      nearRuns.push(run);
-    }
+/**
+ * Replaces each section that is outside `box` with its chord, which changes neither the stroke nor
+ * the fill inside `box`.
+ */
+function pruneLine(line: WorldLine, box: BoundingBox): Point[] {
+  const prunedPoints = [line[0].points[0]];
+  for (const { points, bounds } of line) {
+    if (isOverlapping(bounds, box)) prunedPoints.push(...points.slice(1));
+    else prunedPoints.push(points[points.length - 1]);
   }
-  return nearRuns.flatMap((nearRun) => lineclip.polyline(nearRun, box));
+  return prunedPoints;
+}
+
+function clipStroke(line: WorldLine, box: BoundingBox): Point[][] {
+  if (!line.some(({ bounds }) => isOverlapping(bounds, box))) return [];
+  return lineclip.polyline(pruneLine(line, box), box);
+}
+
+function clipFill(line: WorldLine, box: BoundingBox): Point[][] {
+  return [lineclip.polygon(pruneLine(line, box), box)];
 }
 
 function clipToViewport(
   lines: WorldLine[],
   viewport: Viewport,
-  clipPoints: (points: Point[], bounds: BoundingBox) => Point[][],
+  clipLine: (line: WorldLine, box: BoundingBox) => Point[][],
 ): ScreenLine[] {
   const scale = 1 / viewport.camera.resolution;
-  return getWorldWindows(viewport).flatMap(({ bounds, originX, originY }) =>
-    lines
-      .filter((line) => isOverlapping(line.bounds, bounds))
-      .flatMap((line) =>
-        isContained(line.bounds, bounds) ? [line.points] : clipPoints(line.points, bounds),
-      )
-      .filter((points) => points.length > 1)
-      .map((points) =>
-        points.map((point): Point => [(point[0] - originX) * scale, (point[1] - originY) * scale]),
-      ),
-  );
+  const screenLines: ScreenLine[] = [];
+  for (const { bounds, originX, originY } of getWorldWindows(viewport)) {
+    for (const line of lines) {
+      for (const points of clipLine(line, bounds)) {
+        if (points.length < 2) continue;
+        screenLines.push(
+          points.map((point) => [(point[0] - originX) * scale, (point[1] - originY) * scale]),
+        );
+      }
+    }
+  }
+  return screenLines;
 }
 
 /** The parts of a line geometry that are in view. */
 export function clipLines(geometry: MultiLineString, viewport: Viewport): ScreenLine[] {
-  return clipToViewport(getWorldLines(geometry, viewport), viewport, clipLine);
+  return clipToViewport(getWorldLines(geometry, viewport), viewport, clipStroke);
 }
 
 /** The rings of a polygon geometry, clipped to the view, for filling. */
 export function clipRings(geometry: MultiPolygon, viewport: Viewport): ScreenLine[] {
-  return clipToViewport(getWorldLines(geometry, viewport), viewport, (points, bounds) => [
-    lineclip.polygon(points, bounds),
-  ]);
+  return clipToViewport(getWorldLines(geometry, viewport), viewport, clipFill);
 }
 
 /** The outline of a polygon geometry in view, without the edges where it was cut in two. */
 export function clipOutline(geometry: MultiPolygon, viewport: Viewport): ScreenLine[] {
   return clipLines(getOutline(geometry), viewport);
+}
+
+/** `clipLines` or `clipRings` without their caches, for a geometry that is drawn only once. */
+export function clipTransientGeometry(geometry: Geometry, viewport: Viewport): ScreenLine[] {
+  const lines = projectGeometry(geometry).map(splitIntoSections);
+  return clipToViewport(lines, viewport, geometry.type === 'MultiPolygon' ? clipFill : clipStroke);
 }
 
 export function countVertices(lines: ScreenLine[]): number {

@@ -1,12 +1,11 @@
 import type { BoundingBox } from 'lineclip';
 
-import { MAX_BASEMAP_LEVEL } from '@/db/basemap';
 import type { Eclipse } from '@/db/eclipses';
 import type { Formatter } from '@/services/i18n/formatter';
-import type { MapSize } from '@/services/map/camera';
-import type { MapCamera, MapMarker } from '@/services/map/mapView';
+import { MAX_PREVIEW_LEVEL } from '@/services/map/mapData';
+import type { MapCamera, MapMarker, MapSize } from '@/services/map/mapView';
 
-import { type LabelOptions, layOutFrameLabels } from './frameLabels';
+import { layOutFrameLabels } from './frameLabels';
 import type { MapLabel } from './labelLayout';
 import { buildMapFrame, type MapFrame } from './mapFrame';
 import type { Viewport } from './viewport';
@@ -24,7 +23,6 @@ export interface StaticFrameOptions {
   format: Formatter;
   markers: MapMarker[];
   coveredBoxes: BoundingBox[];
-  connector?: LabelOptions['connector'];
 }
 
 /** Keeps labels out of the rounded corners of a card. */
@@ -40,8 +38,8 @@ export function buildPathPreviewFrame(options: StaticFrameOptions): StaticFrame 
   const frame = buildMapFrame(
     options.eclipse.id,
     createViewport(options),
-    { durationContours: true, obscurationContours: isPartial, timeMarks: false },
-    MAX_BASEMAP_LEVEL - 1,
+    { durationContours: false, obscurationContours: isPartial, timeMarks: false, skyline: false },
+    MAX_PREVIEW_LEVEL,
   );
   const labelOptions = {
     ...options,
@@ -58,6 +56,7 @@ export function buildLocationMapFrame(options: StaticFrameOptions): StaticFrame 
     durationContours: true,
     obscurationContours: true,
     timeMarks: false,
+    skyline: true,
   });
   const labels = layOutFrameLabels(frame, {
     ...options,

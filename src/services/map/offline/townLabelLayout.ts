@@ -4,6 +4,7 @@ import { findLargestPlaces } from '@/db/gazetteer';
 import { getMetresPerPoint } from '@/services/map/camera';
 import { unprojectPoint } from '@/services/map/mercator';
 import type { Language } from '@/utils/language';
+import { getLocalizedName } from '@/utils/placeName';
 
 import { DOT_RADIUS, isCoveringDot, type LabelLayout, listPositionsAround } from './labelLayout';
 import { getScreenPoint, type Viewport } from './viewport';
@@ -21,9 +22,13 @@ export interface MarkerDisc extends ScreenPoint {
   label?: string;
 }
 
-const CANDIDATE_COUNT = 70;
-/** The least distance from each kind of place to a more populous one, in points. */
-const MIN_SPACINGS = { city: 16, town: 52 };
+const CANDIDATE_COUNT = 30;
+/** This many places are labelled whatever their population, as in Alaska. */
+const MIN_TOWN_COUNT = 4;
+/** The least distance from a place to a more populous one, in points. */
+const MIN_SPACING = 56;
+/** The same for a city and one of a similar population, such as Cádiz and Jerez. */
+const MIN_PEER_SPACING = 16;
 /** The least population that is labelled at 1 km per point, and its growth with that scale. */
 const MIN_POPULATION_AT_1_KM = 8000;
 const MIN_POPULATION_EXPONENT = 1.4;
@@ -31,10 +36,10 @@ const MIN_POPULATION_EXPONENT = 1.4;
 const CITY_POPULATION_FACTOR = 12;
 const MIN_CITY_POPULATION = 20_000;
 const VILLAGE_POPULATION = 500;
-/** A label avoids the dot of a city with at least this share of its own town's population. */
+/** Two populations are similar if the smaller is at least this share of the larger. */
 const MIN_PEER_POPULATION_RATIO = 0.4;
 
-/** The places to label in `area`, most populous first and at least `MIN_SPACINGS` apart. */
+/** The places to label in `area`, most populous first and spaced apart. */
 export function findTowns(viewport: Viewport, area: BoundingBox, language: Language): Town[] {
   const { camera, size } = viewport;
   const kmPerPoint = getMetresPerPoint(unprojectCamera(camera)) / 1000;
@@ -52,11 +57,18 @@ export function findTowns(viewport: Viewport, area: BoundingBox, language: Langu
   const towns: Town[] = [];
   for (const place of findLargestPlaces(bounds, CANDIDATE_COUNT)) {
     // Villages of unknown population count as 0, and appear once the least is that of a village.
-    if (place.population < minPopulation && minPopulation > VILLAGE_POPULATION) break;
+    const isTooSmall = place.population < minPopulation && minPopulation > VILLAGE_POPULATION;
+    if (isTooSmall && towns.length >= MIN_TOWN_COUNT) break;
     const { x, y } = getScreenPoint(viewport, place);
     const kind = place.population >= cityPopulation ? 'city' : 'town';
-    if (towns.some((town) => Math.hypot(town.x - x, town.y - y) < MIN_SPACINGS[kind])) continue;
-    towns.push({ x, y, kind, name: place.name[language], population: place.population });
+    const isTooNear = (town: Town): boolean => {
+      const isPeer =
+        kind === 'city' && place.population >= town.population * MIN_PEER_POPULATION_RATIO;
+      return Math.hypot(town.x - x, town.y - y) < (isPeer ? MIN_PEER_SPACING : MIN_SPACING);
+    };
+    if (towns.some(isTooNear)) continue;
+    const name = getLocalizedName(place.name, language);
+    towns.push({ x, y, kind, name, population: place.population });
   }
   return towns;
 }

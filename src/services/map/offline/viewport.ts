@@ -1,6 +1,6 @@
 import type { BoundingBox } from 'lineclip';
 
-import type { MapSize } from '@/services/map/camera';
+import type { MapSize } from '@/services/map/mapView';
 import { projectPoint } from '@/services/map/mercator';
 import type { GeoPoint } from '@/utils/geodesy';
 

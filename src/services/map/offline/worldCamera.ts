@@ -1,6 +1,6 @@
 // Gestures call these functions on the UI thread, so all of them are worklets.
-import { type MapSize, MAX_ZOOM, MIN_ZOOM } from '@/services/map/camera';
-import type { MapCamera } from '@/services/map/mapView';
+import { MAX_ZOOM, MIN_ZOOM } from '@/services/map/camera';
+import type { MapCamera, MapSize } from '@/services/map/mapView';
 import {
   getWorldWidth,
   projectPoint,

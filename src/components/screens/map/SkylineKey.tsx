@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTheme } from '@/hooks/useTheme';
+import type { MapCamera, MapSize } from '@/services/map/mapView';
+import { projectCamera } from '@/services/map/offline/worldCamera';
+import { findSkylineTiles } from '@/services/map/skylineTiles';
+import { getMapColors } from '@/services/theme/mapColors';
+
+import { CONTROL_MARGIN } from './MapControls';
+
+const VIEWS = ['clear', 'partlyHidden', 'hidden'] as const;
+
+interface SkylineKeyProps {
+  eclipseId: string;
+  camera: MapCamera;
+  size: MapSize;
+}
+
+/** Names the colours of the skyline layer while any part of it is in view. */
+export function SkylineKey({ eclipseId, camera, size }: SkylineKeyProps): ReactElement | null {
+  const { t } = useFormatter();
+  const theme = useTheme();
+  const { colors } = theme;
+  const tiles = findSkylineTiles(eclipseId, { camera: projectCamera(camera), size, overscan: 0 });
+  if (tiles.length === 0) return null;
+  return (
+    <View
+      accessible
+      style={[styles.key, { backgroundColor: colors.surface, borderColor: colors.border }]}
+    >
+      {VIEWS.map((view) => (
+        <View key={view} style={styles.entry}>
+          <View
+            style={[
+              styles.swatch,
+              { backgroundColor: getMapColors(theme).skyline[view], borderColor: colors.track },
+            ]}
+          />
+          <AppText variant="captionStrong" maxFontSizeMultiplier={1.2} style={styles.text}>
+            {t(`map.skyline.${view}`)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 10,
+    marginHorizontal: CONTROL_MARGIN,
+    marginBottom: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: 16,
+    borderWidth: 1,
+    pointerEvents: 'none',
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  swatch: { width: 12, height: 12, borderRadius: 6, borderWidth: 1 },
+  text: { fontSize: 12 },
+});
