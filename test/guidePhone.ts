@@ -48,5 +48,3 @@ export async function startPhone(options: LaunchOptions) {
   await phone.advanceTime();
   return phone;
 }
-
-export type Phone = Awaited<ReturnType<typeof startPhone>>;

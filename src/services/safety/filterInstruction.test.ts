@@ -75,6 +75,17 @@ it('an unknown altitude shortens the interval', () => {
   expect(knownS - unknownS).toBeGreaterThan(1);
 });
 
+it('an unknown altitude includes sea level, whatever elevation the location estimates', () => {
+  const eclipse = getEclipse(tarifa.eclipseId);
+  const location = { ...tarifa.location, elevationM: 2000 };
+  const [seaLevel, unknown] = [0, null].map(
+    (altitudeM) =>
+      computeViewingConditions(eclipse, location, 'positionFix', altitudeM).unfilteredInterval,
+  );
+  expect(unknown.startMs).toBeGreaterThanOrEqual(seaLevel.startMs);
+  expect(unknown.endMs).toBeLessThanOrEqual(seaLevel.endMs);
+});
+
 describe('"glasses off"', () => {
   const samples = fc.sample(guideLocationArbitrary, { seed: 5, numRuns: 3000 });
   const offsetsMs = fc.sample(createUniformArbitrary(-240_000, 240_000), { seed: 5, numRuns: 12 });

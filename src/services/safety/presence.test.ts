@@ -135,6 +135,11 @@ describe('the status of "I am here"', () => {
     expect(getConfirmationStatus(record, TARIFA, NOW_MS)).toBe('ruledOut');
   });
 
+  test('is ruledOut by a tight coarse fix that follows a loose one', () => {
+    const record = createRecord(createFix(9000, 20_000, NOW_MS - 1), createFix(9000, 3000));
+    expect(getConfirmationStatus(record, TARIFA, NOW_MS)).toBe('ruledOut');
+  });
+
   test('is no longer ruledOut by a coarse fix that a precise one has superseded', () => {
     const record = createRecord(createFix(9000, 3000, NOW_MS - 1), createFix(0, 5));
     expect(getConfirmationStatus(record, TARIFA, NOW_MS)).toBe('allowed');

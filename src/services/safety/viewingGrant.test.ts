@@ -39,6 +39,10 @@ describe('renewGrant', () => {
     expect(renewGrant(GRANT, LONGER_INTERVAL, 50_000)).toEqual({ ...GRANT, endMs: 130_000 });
   });
 
+  test('moves the start back after the clock was set back', () => {
+    expect(renewGrant({ ...GRANT, startMs: 60_000 }, LONGER_INTERVAL, 20_000).startMs).toBe(20_000);
+  });
+
   test('clears a revocation', () => {
     expect(renewGrant({ ...GRANT, isRevoked: true }, GRANT, 50_000).isRevoked).toBe(false);
   });
