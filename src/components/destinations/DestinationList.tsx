@@ -35,14 +35,12 @@ function DestinationRow({
       subtitle={details}
       trailing={
         <View style={styles.trailing}>
-          <DenseText>
-            <AppText
-              variant="button"
-              color={destination.centralType === 'total' ? 'verdictTotal' : 'verdictAnnular'}
-            >
-              {figure}
-            </AppText>
-          </DenseText>
+          <AppText
+            variant="button"
+            color={destination.centralType === 'total' ? 'verdictTotal' : 'verdictAnnular'}
+          >
+            {figure}
+          </AppText>
           <Icon name="chevron-forward" size={18} color="textSecondary" />
         </View>
       }
@@ -66,16 +64,18 @@ export function DestinationList({ eclipse, location }: DestinationListProps): Re
   const [{ centralType }] = destinations;
   return (
     <Section title={formatDestinationListTitle(format, eclipse, location, centralType)}>
-      <ListCard>
-        {destinations.map((destination) => (
-          <DestinationRow
-            key={destination.distanceKm}
-            eclipse={eclipse}
-            location={location}
-            destination={destination}
-          />
-        ))}
-      </ListCard>
+      <DenseText>
+        <ListCard>
+          {destinations.map((destination) => (
+            <DestinationRow
+              key={destination.distanceKm}
+              eclipse={eclipse}
+              location={location}
+              destination={destination}
+            />
+          ))}
+        </ListCard>
+      </DenseText>
       {caveat}
     </Section>
   );
