@@ -49,6 +49,8 @@ export function IncrementalScrollView({
           testID="unmounted-sections"
           style={{ height }}
           onLayout={({ nativeEvent }) => {
+            // A hidden screen reports an empty layout.
+            if (nativeEvent.layout.height === 0) return;
             contentEndY.current = nativeEvent.layout.y;
             mountNextSection();
           }}
