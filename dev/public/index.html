@@ -20,6 +20,10 @@
       :focus-visible {
         outline: none;
       }
+      /* A text field on a phone has no intrinsic width. */
+      input {
+        min-width: 0;
+      }
       /* react-native-web ignores `thumbColor` on a Switch that is on, and paints it teal. */
       div:has(+ input[role='switch']:checked) {
         background-color: white !important;

@@ -63,8 +63,12 @@ function readRow(data: GazetteerData, id: number): PlaceRow {
   };
 }
 
-export function getPlaceRow(id: number): PlaceRow {
-  return readRow(loadGazetteer(), id);
+export function getPlacePoint(id: number): GeoPoint {
+  const { latitudes, longitudes } = loadGazetteer();
+  return {
+    latitude: readColumn(latitudes, id) / PLACE_UNITS_PER_DEGREE,
+    longitude: readColumn(longitudes, id) / PLACE_UNITS_PER_DEGREE,
+  };
 }
 
 export function getRegionId(placeId: number): number {

@@ -24,8 +24,9 @@ export interface EntryRange {
   end: number;
 }
 
-export const ENTRIES_PER_BLOCK = 64;
+export const ENTRIES_PER_BLOCK = 32;
 export const SHARED_LENGTH_MARKERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const FIRST_MARKER_CODE = SHARED_LENGTH_MARKERS.charCodeAt(0);
 const CODED_KEY_PATTERN = /[A-Z][^A-Z]*/g;
 const FIRST_CODED_KEY_PATTERN = /^A([^A-Z]*)/;
 
@@ -34,7 +35,7 @@ const LOWEST_CHARACTER = ' ';
 const HIGHEST_CHARACTER = '\uffff';
 
 function decodeKey(codedKey: string, previousKey: string): string {
-  return previousKey.slice(0, SHARED_LENGTH_MARKERS.indexOf(codedKey[0])) + codedKey.slice(1);
+  return previousKey.slice(0, codedKey.charCodeAt(0) - FIRST_MARKER_CODE) + codedKey.slice(1);
 }
 
 function readFirstKey(keyBlock = ''): string {

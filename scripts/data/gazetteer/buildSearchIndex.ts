@@ -1,5 +1,4 @@
 import { formatRecordKey, type NameIndex, type SearchIndex } from '@/db/searchIndex';
-import { capitalizeKey } from '@/utils/nameVariants';
 import { normalizeSearchText } from '@/utils/normalizeSearchText';
 
 import { listAreaRegionEntries, listAreaTownEntries } from './areaEntries';
@@ -13,7 +12,7 @@ import {
 } from './nameKeys';
 import type { RegionTable } from './packGazetteer';
 import { ARABIC_KEY_PATTERN, LATIN_KEY_PATTERN, listWordSuffixes } from './searchKeys';
-import { isPointOfInterest, type SourcePlace } from './sourcePlace';
+import { groupByKeys, isPointOfInterest, type SourcePlace } from './sourcePlace';
 import { buildVocabulary } from './vocabulary';
 
 interface IndexedPlace {
@@ -61,12 +60,13 @@ function buildNameIndex(indexedPlaces: IndexedPlace[]): NameIndex {
 function listAlternateSpellings({ place, nameKeys }: IndexedPlace): string[] {
   if (!hasAllAlternateNames(place)) return [];
   const displayKeys = listDisplayKeys(place);
-  // GeoNames sorts a name with diacritics after its ASCII form, and the last of each key is kept.
-  const nameByKey = new Map(place.alternateNames.map((name) => [normalizeSearchText(name), name]));
-  return [...nameByKey]
+  const namesByKey = groupByKeys(place.alternateNames, (name) => [normalizeSearchText(name)]);
+  return [...namesByKey]
     .filter(([key]) => nameKeys.includes(key) && !displayKeys.includes(key) && isLatinOrArabic(key))
-    .filter(([key, name]) => key.includes(' ') || name !== capitalizeKey(key))
-    .map(([, name]) => name);
+    .flatMap(([key, names]) => {
+      const accentedName = names.find((name) => name.toLowerCase() !== key);
+      return accentedName ?? (key.includes(' ') ? names[0] : []);
+    });
 }
 
 function packAlternateSpellings(indexedPlaces: IndexedPlace[]): string {

@@ -30,8 +30,8 @@ const METRES_PER_FOOT = 0.3048;
 /** Farther from a town than this, a point could well be in another region. */
 const REGION_RADIUS_KM = 60;
 
-/** Without these English words, the name of an airport suits every language. */
-const GENERIC_AIRPORT_WORD_PATTERN = /\s*\(.*?\)|\b(?:International|Regional|Airport)\b/g;
+/** Without these words, the name of an airport suits every language. */
+const GENERIC_AIRPORT_WORD_PATTERN = /\s*\(.*?\)|\b(?:Aeropuerto(?: Internacional)?(?: de)?|International|Regional|Airport)\b/g;
 
 const pointSchema = z.object({
   name: z.string(),

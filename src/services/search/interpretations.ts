@@ -24,6 +24,8 @@ const EMPTY_CONTEXT: Context = { filters: [], optionalFilters: [], kind: null };
 /** A shorter optional word that names an area is a country code by chance: "de", "in", "la". */
 const MIN_OPTIONAL_AREA_LENGTH = 3;
 
+const MIN_LATER_PREFIX_LENGTH = 4;
+
 function addOptionalWord(context: Context, word: string, isLastWord: boolean): Context {
   const canBeArea = isLastWord || word.length >= MIN_OPTIONAL_AREA_LENGTH;
   const filter = canBeArea ? findAreaFilter(word, 'exact') : null;
@@ -74,6 +76,8 @@ function requiresExactMatch(words: string[], start: number, end: number): boolea
     words.slice(start, end).every(isGenericWord) ||
     // "de malaga" in "centro de Málaga" is not the end of another name.
     (start > 0 && isLinkingWord(words[start])) ||
+    // "med" in "Tanger Med" begins a name near Tangier only by chance.
+    (start > 0 && words.slice(start, end).join(' ').length < MIN_LATER_PREFIX_LENGTH) ||
     // "el eido" is a misspelling of El Ejido rather than the start of "Eidos".
     (start === 1 && isLinkingWord(words[0]))
   );
@@ -90,12 +94,9 @@ function* combine(
   const name = words.slice(start, end).join(' ');
   const isExactOnly = requiresExactMatch(words, start, end);
   if (optionalFilters.length > 0) {
-    const allFilters = [...filters, ...optionalFilters];
-    const isAllowed: PlaceFilter = (id) => allFilters.every((filter) => filter(id));
-    yield { name, isExactOnly: true, isAllowed, kind: null };
+    yield { name, filters: [...filters, ...optionalFilters], isExactOnly: true, kind: null };
   }
-  const isAllowed: PlaceFilter = (id) => filters.every((filter) => filter(id));
-  yield { name, isExactOnly, isAllowed, kind: head.kind ?? tail.kind };
+  yield { name, filters, isExactOnly, kind: head.kind ?? tail.kind };
 }
 
 /**
@@ -108,7 +109,7 @@ export function* iterateInterpretations(
 ): Generator<Interpretation> {
   const wholeName = {
     name: words.join(' '),
-    isAllowed: () => true,
+    filters: [],
     isExactOnly: false,
     kind: null,
   };

@@ -1,4 +1,9 @@
-import { findNearbyPointsOfInterest, getPlace, getPlaceKind } from '@/db/gazetteer';
+import {
+  findNearbyPointsOfInterest,
+  getPlace,
+  getPlaceKind,
+  isInCentralPath,
+} from '@/db/gazetteer';
 import type { PlaceKind } from '@/db/gazetteerFormat';
 
 import {
@@ -23,23 +28,19 @@ function findNearbyMatches(placeId: number, kind: PlaceKind): DescribedMatch[] {
 }
 
 /**
- * Returns the places of `kind` that have the name or lie near its best match, and the other places
- * of that name. An id can occur twice.
+ * Returns the places of `kind` that have the name or lie near its best match, and that match.
+ * An id can occur twice.
  */
 export function findKindMatches(query: NameQuery, kind: PlaceKind): (NameMatch | DescribedMatch)[] {
-  const codeMatches =
-    kind === 'airport'
-      ? findAirportCodeMatches(query.name).filter(({ id }) => query.isAllowed(id))
-      : [];
+  const codeMatches = kind === 'airport' ? findAirportCodeMatches(query.name, query.filters) : [];
   const [bestMatch, ...otherMatches] = findNameMatches(query);
   if (!bestMatch) return codeMatches;
+
   const nearbyMatches = findNearbyMatches(bestMatch.id, kind);
-  const namedMatches = findNameMatches({
-    ...query,
-    isAllowed: (id) => getPlaceKind(id) === kind && query.isAllowed(id),
-  });
-  // Every airport is listed, but only some beaches are, so a town precedes its beaches.
-  return kind === 'airport'
-    ? [...codeMatches, ...nearbyMatches, ...namedMatches, bestMatch, ...otherMatches]
-    : [...namedMatches, bestMatch, ...nearbyMatches, ...otherMatches];
+  const filters = [...query.filters, (id: number) => getPlaceKind(id) === kind];
+  const namedMatches = findNameMatches({ ...query, filters });
+  if (kind === 'airport') return [...codeMatches, ...nearbyMatches, ...namedMatches, bestMatch];
+  // Only some beaches are listed, so a town precedes its beaches and other towns may be meant.
+  const pathMatches = otherMatches.filter(({ id }) => isInCentralPath(id));
+  return [...namedMatches, bestMatch, ...nearbyMatches, ...pathMatches];
 }

@@ -24,6 +24,14 @@ test('an Arabic name is shown as it is spelt', () => {
   expect(findShownName('طنجه', 'Tangier')).toBe('طنجة');
 });
 
+test('a whole name is preferred to a longer name that ends with it', () => {
+  expect(findShownName('قنا', 'Qena')).toBe('قنا');
+});
+
+test('a match on a later word shows the whole name', () => {
+  expect(findShownName('vedra', "Cala d'Hort")).toBe('Es Vedrà');
+});
+
 test('a name without a stored spelling is capitalised', () => {
   expect(findShownName('san fer', 'Carolina')).toBe('San Fernando de la Carolina');
 });

@@ -9,7 +9,7 @@ import type { PlaceMatch } from './searchPlaces';
 /** Returns the name by which `place` was found, or null if its name in `language` explains the match. */
 export function findMatchedName(
   place: Place,
-  { nameQuery, alternateKey }: Pick<PlaceMatch, 'nameQuery' | 'alternateKey'>,
+  { nameQuery, alternateKey, isLaterWord }: PlaceMatch,
   language: NameLanguage,
 ): string | null {
   const title = getLocalizedName(place.name, language);
@@ -21,8 +21,9 @@ export function findMatchedName(
   const translation = Object.values(place.name).find(containsQuery);
   if (translation || alternateKey === null) return translation ?? null;
 
-  const spelling = getAlternateSpellings(place.id).find((name) =>
-    ` ${normalizeSearchText(name)}`.endsWith(` ${alternateKey}`),
-  );
+  const spelling = getAlternateSpellings(place.id).find((name) => {
+    const key = normalizeSearchText(name);
+    return isLaterWord ? key.endsWith(` ${alternateKey}`) : key === alternateKey;
+  });
   return spelling ?? capitalizeKey(alternateKey);
 }

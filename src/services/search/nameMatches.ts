@@ -5,6 +5,9 @@ import { expandAbbreviations, removeLinkingWords } from '@/utils/nameVariants';
 
 export const MAX_RESULT_COUNT = 20;
 
+/** A filter tests every entry, so it is not applied to a prefix as common as "san". */
+const MAX_FILTERED_ENTRY_COUNT = 500;
+
 const ARABIC_ARTICLE = 'ال';
 const ARABIC_LETTER_PATTERN = /^[\u0621-\u064A]/;
 
@@ -12,28 +15,36 @@ export type PlaceFilter = (placeId: number) => boolean;
 
 export interface NameMatch extends IndexEntry {
   index: PrefixIndex;
+  isLaterWord: boolean;
 }
 
 export interface NameQuery {
   /** Normalised. */
   name: string;
-  isAllowed: PlaceFilter;
+  /** A match must satisfy all of them. */
+  filters: PlaceFilter[];
   /** Matches only the whole name of a place: no prefix, later word or area. */
   isExactOnly: boolean;
 }
 
 type RangeType = 'exact' | 'prefix';
 
-/** Looks up `spellings` in `index` once, for both range types. */
-function createLookup(
-  index: PrefixIndex,
-  spellings: string[],
-): (rangeType: RangeType, count: number, isAllowed: PlaceFilter) => NameMatch[] {
+type Lookup = (rangeType: RangeType, count: number, excludedIds: Set<number>) => NameMatch[];
+
+/** Finds `spellings` in `index` once, for both range types. */
+function createLookup(index: PrefixIndex, spellings: string[], filters: PlaceFilter[]): Lookup {
+  const { towns, pointsOfInterest } = loadSearchIndex();
+  const isLaterWord = index === towns.laterWords || index === pointsOfInterest.laterWords;
   const ranges = spellings.map((spelling) => findRanges(index, spelling));
-  return (rangeType, count, isAllowed) =>
-    ranges
-      .flatMap((range) => findLowestEntries(index, range[rangeType], count, isAllowed))
-      .map((entry) => ({ ...entry, index }));
+  return (rangeType, count, excludedIds) => {
+    const isMatch: PlaceFilter = (id) =>
+      !excludedIds.has(id) && filters.every((filter) => filter(id));
+    return ranges
+      .map((range) => range[rangeType])
+      .filter(({ start, end }) => filters.length === 0 || end - start <= MAX_FILTERED_ENTRY_COUNT)
+      .flatMap((range) => findLowestEntries(index, range, count, isMatch))
+      .map((entry) => ({ ...entry, index, isLaterWord }));
+  };
 }
 
 function isAlternateNameElsewhere({ id, isAlternate }: NameMatch): boolean {
@@ -61,7 +72,6 @@ function findSpellingMatches(spellings: string[], query: NameQuery): NameMatch[]
   const { towns, pointsOfInterest, areaTowns } = loadSearchIndex();
   const matches: NameMatch[] = [];
   const matchedIds = new Set<number>();
-  const isNewMatch: PlaceFilter = (id) => !matchedIds.has(id) && query.isAllowed(id);
   const countMissing = (): number => MAX_RESULT_COUNT - matches.length;
 
   function addMatches(tierMatches: NameMatch[]): void {
@@ -72,13 +82,13 @@ function findSpellingMatches(spellings: string[], query: NameQuery): NameMatch[]
   }
 
   function createTierAdder(field: keyof NameIndex): (rangeType: RangeType) => void {
-    const findTowns = createLookup(towns[field], spellings);
-    const findPoints = createLookup(pointsOfInterest[field], spellings);
+    const findTowns = createLookup(towns[field], spellings, query.filters);
+    const findPoints = createLookup(pointsOfInterest[field], spellings, query.filters);
     return (rangeType) =>
       addMatches(
         sortTier(
-          findTowns(rangeType, countMissing(), isNewMatch),
-          findPoints(rangeType, countMissing(), isNewMatch),
+          findTowns(rangeType, countMissing(), matchedIds),
+          findPoints(rangeType, countMissing(), matchedIds),
         ),
       );
   }
@@ -86,7 +96,9 @@ function findSpellingMatches(spellings: string[], query: NameQuery): NameMatch[]
   const addNameTier = createTierAdder('names');
   addNameTier('exact');
   if (query.isExactOnly) return matches;
-  addMatches(createLookup(areaTowns, [query.name])('exact', countMissing(), isNewMatch));
+  addMatches(
+    createLookup(areaTowns, [query.name], query.filters)('exact', countMissing(), matchedIds),
+  );
   addNameTier('prefix');
   if (countMissing() > 0) createTierAdder('laterWords')('prefix');
   return matches;
@@ -110,6 +122,6 @@ export function findNameMatches(query: NameQuery): NameMatch[] {
 }
 
 /** Returns the airport whose IATA code is the normalised `name`, if there is one. */
-export function findAirportCodeMatches(name: string): NameMatch[] {
-  return createLookup(loadSearchIndex().airportCodes, [name])('exact', 1, () => true);
+export function findAirportCodeMatches(name: string, filters: PlaceFilter[]): NameMatch[] {
+  return createLookup(loadSearchIndex().airportCodes, [name], filters)('exact', 1, new Set());
 }

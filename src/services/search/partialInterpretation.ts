@@ -33,8 +33,8 @@ function listPhrases(words: string[]): Phrase[] {
 }
 
 /** The areas that bind `name`: itself, any after it, and one that is all that precedes it. */
-function createAreaFilter(name: Phrase, phrases: Phrase[]): PlaceFilter {
-  const filters = phrases
+function listAreaFilters(name: Phrase, phrases: Phrase[]): PlaceFilter[] {
+  return phrases
     .filter(
       (phrase) =>
         phrase === name ||
@@ -42,7 +42,12 @@ function createAreaFilter(name: Phrase, phrases: Phrase[]): PlaceFilter {
         (phrase.start === 0 && phrase.end === name.start),
     )
     .flatMap(({ areaFilter }) => areaFilter ?? []);
-  return (id) => filters.every((filter) => filter(id));
+}
+
+/** True if `words` are exactly the name of a place inside a path. */
+function isKnownName(words: string[]): boolean {
+  const query = { name: words.join(' '), filters: [isInCentralPath], isExactOnly: true };
+  return !words.every(isGenericWord) && findNameMatches(query).length > 0;
 }
 
 /**
@@ -54,8 +59,8 @@ export function findPartialInterpretation(allWords: string[]): Interpretation | 
   const phrases = listPhrases(words);
   const kind = words.map(findRequestedKind).find((requestedKind) => requestedKind !== null) ?? null;
   const candidates = phrases.flatMap((phrase) => {
-    const isAllowed = createAreaFilter(phrase, phrases);
-    const interpretation = { name: phrase.text, isAllowed, isExactOnly: true, kind };
+    const filters = listAreaFilters(phrase, phrases);
+    const interpretation = { name: phrase.text, filters, isExactOnly: true, kind };
     const placeId = findNameMatches(interpretation).at(0)?.id;
     return placeId === undefined ? [] : { phrase, interpretation, placeId };
   });
@@ -67,5 +72,10 @@ export function findPartialInterpretation(allWords: string[]): Interpretation | 
       second.phrase.end - second.phrase.start - (first.phrase.end - first.phrase.start) ||
       first.placeId - second.placeId,
   );
-  return candidates.at(0)?.interpretation ?? null;
+  const best = candidates.at(0);
+  if (!best) return null;
+  // "Ronda, Cádiz" has the wrong province, and the city of Cádiz is no approximation of Ronda.
+  const isWrongArea =
+    best.phrase.areaFilter !== null && isKnownName(words.slice(0, best.phrase.start));
+  return isWrongArea ? null : best.interpretation;
 }

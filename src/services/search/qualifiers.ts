@@ -1,8 +1,8 @@
 // A qualifier is a country, region, island or nearby town that the query names beside the place.
-import { getPlace, getPlaceRow, getRegionId, type Place } from '@/db/gazetteer';
+import { getPlace, getPlacePoint, getRegionId, type Place } from '@/db/gazetteer';
 import { findLowestEntries, findRanges, listIds } from '@/db/prefixIndex';
 import { loadSearchIndex } from '@/db/searchIndex';
-import { computeDistanceKm, KM_PER_DEGREE } from '@/utils/geodesy';
+import { computeDistanceKm, type GeoPoint, KM_PER_DEGREE } from '@/utils/geodesy';
 
 import type { PlaceFilter } from './nameMatches';
 
@@ -23,11 +23,10 @@ export function findAreaFilter(phrase: string, rangeType: 'exact' | 'prefix'): P
   return (placeId) => regionIds.has(getRegionId(placeId));
 }
 
-function isNearTown(placeId: number, town: Place): boolean {
-  const row = getPlaceRow(placeId);
+function isNearTown(point: GeoPoint, town: GeoPoint): boolean {
   return (
-    Math.abs(row.latitude - town.latitude) * KM_PER_DEGREE <= TOWN_RADIUS_KM &&
-    computeDistanceKm(row, town) <= TOWN_RADIUS_KM
+    Math.abs(point.latitude - town.latitude) * KM_PER_DEGREE <= TOWN_RADIUS_KM &&
+    computeDistanceKm(point, town) <= TOWN_RADIUS_KM
   );
 }
 
@@ -44,8 +43,12 @@ function createTownFilter(towns: Place[]): PlaceFilter {
   const regionIds = towns
     .filter(({ name, regionName }) => name.en === regionName?.en)
     .map(({ id }) => getRegionId(id));
-  return (placeId) =>
-    regionIds.includes(getRegionId(placeId)) || towns.some((town) => isNearTown(placeId, town));
+  return (placeId) => {
+    const point = getPlacePoint(placeId);
+    return (
+      towns.some((town) => isNearTown(point, town)) || regionIds.includes(getRegionId(placeId))
+    );
+  };
 }
 
 /**

@@ -18,6 +18,8 @@ export interface PlaceMatch {
   nameQuery: string;
   /** The index key that matched, if it is not that of the place's own name. */
   alternateKey: string | null;
+  /** The key begins inside a name. */
+  isLaterWord: boolean;
 }
 
 /** Bounds the work for a query in which every word is the name of a town. */
@@ -54,19 +56,26 @@ function findMatches(interpretation: Interpretation, quality: MatchQuality): Pla
     nameQuery: name,
     alternateKey:
       'index' in match && match.isAlternate ? readKey(match.index, match.entryIndex) : null,
+    isLaterWord: 'index' in match && match.isLaterWord,
   }));
 }
 
-/** Returns the matches of the first interpretation of `segments` that has any. */
+/**
+ * Returns the matches of the first interpretation of `segments` that has any. A match inside an
+ * alternate name is the last resort: "Sóller Mallorca" is not "Port de Sóller (Mallorca)".
+ */
 function searchSegments(segments: Segment[], quality: MatchQuality): PlaceMatch[] {
   if (segments.length === 0) return [];
+  let weakMatches: PlaceMatch[] = [];
   let interpretationCount = 0;
   for (const interpretation of iterateInterpretations(segments.flat(), segments[0].length)) {
     const matches = findMatches(interpretation, quality);
-    if (matches.length > 0) return matches;
+    const bestMatch = matches.at(0);
+    if (bestMatch && (!bestMatch.isLaterWord || bestMatch.alternateKey === null)) return matches;
+    if (weakMatches.length === 0) weakMatches = matches;
     if (++interpretationCount === MAX_INTERPRETATION_COUNT) break;
   }
-  return [];
+  return weakMatches;
 }
 
 function searchCorrections(words: string[]): PlaceMatch[] {
@@ -82,7 +91,10 @@ function searchPartially(words: string[]): PlaceMatch[] {
 
 function appendCorrections(matches: PlaceMatch[], words: string[]): PlaceMatch[] {
   const isDoubtful =
-    matches.length > 0 && matches.length < MIN_CONCLUSIVE_MATCH_COUNT && !matches.some(isNotable);
+    words.length === 1 &&
+    matches.length > 0 &&
+    matches.length < MIN_CONCLUSIVE_MATCH_COUNT &&
+    !matches.some(isNotable);
   return isDoubtful ? [...matches, ...searchCorrections(words).filter(isNotable)] : matches;
 }
 
@@ -108,11 +120,12 @@ function searchNames(text: string): PlaceMatch[] {
 /** "MAD" is the airport's code, while "mad" is more often the start of "Madrid". */
 function insertAirport(matches: PlaceMatch[], code: string): PlaceMatch[] {
   const nameQuery = code.toLowerCase();
-  const airports = findAirportCodeMatches(nameQuery).map(({ id }): PlaceMatch => ({
+  const airports = findAirportCodeMatches(nameQuery, []).map(({ id }): PlaceMatch => ({
     placeId: id,
     quality: 'asTyped',
     nameQuery,
     alternateKey: null,
+    isLaterWord: false,
   }));
   const position = code === code.toUpperCase() ? 0 : matches.findIndex(isNotable) + 1;
   return [...matches.slice(0, position), ...airports, ...matches.slice(position)];

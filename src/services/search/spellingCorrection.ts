@@ -61,17 +61,30 @@ function findTermsWithSameInitial(word: string, editCount: number): RankedTerm[]
   return rankedTerms;
 }
 
+function findTermsEndingWith(terms: string, ending: string): RankedTerm[] {
+  const rankedTerms: RankedTerm[] = [];
+  const pattern = `${ending}\n`;
+  for (
+    let offset = terms.indexOf(pattern);
+    offset !== -1;
+    offset = terms.indexOf(pattern, offset + 1)
+  ) {
+    const term = terms.slice(terms.lastIndexOf('\n', offset) + 1, offset + ending.length);
+    rankedTerms.push({ term, rank: offset / terms.length });
+  }
+  return rankedTerms;
+}
+
 /** The first letter is wrong, missing, superfluous or swapped with the second. */
 function findTermsWithOtherInitial(word: string): RankedTerm[] {
-  const initials = Object.keys(loadSearchIndex().vocabulary);
-  const spellings = new Set([
-    ...initials.flatMap((initial) => [initial + word.slice(1), initial + word]),
-    word.slice(1),
-    word[1] + word[0] + word.slice(2),
-  ]);
-  return [...spellings]
-    .filter((term) => term[0] !== word[0])
-    .flatMap((term) => findTerm(term) ?? []);
+  return [
+    ...Object.values(loadSearchIndex().vocabulary).flatMap((terms) =>
+      findTermsEndingWith(terms, word.slice(1)),
+    ),
+    findTerm(word[1] + word[0] + word.slice(2)) ?? [],
+  ]
+    .flat()
+    .filter(({ term }) => term[0] !== word[0] && isWithinEditDistance(word, term, 1));
 }
 
 /** Returns the terms one edit from `word`, else those two edits from it, likeliest first. */
@@ -118,8 +131,9 @@ function listWordCorrections(words: string[]): string[] {
  * short word ("torre del amr") and a word that is valid in other names ("sahara de los atunes").
  */
 export function listCorrections(words: string[]): string[][] {
-  const wholeNames =
-    words.length > 1 ? findSimilarTerms(words.join(' ')).map(({ term }) => term) : [];
+  const text = words.join(' ');
+  const isComparable = words.length > 1 && text.length >= MIN_CORRECTED_WORD_LENGTH;
+  const wholeNames = isComparable ? findSimilarTerms(text).map(({ term }) => term) : [];
   const corrections = wholeNames.length > 0 ? wholeNames : listWordCorrections(words);
   return corrections.slice(0, MAX_CORRECTION_COUNT).map((correction) => correction.split(' '));
 }

@@ -26,6 +26,11 @@ function formatMatchedName(format: Formatter, { source }: SearchRow): string | n
   return name && format.t('search.alsoCalled', { name });
 }
 
+function formatLabel({ t }: Formatter, quality: MatchQuality, isViewport: boolean): string | null {
+  if (isViewport) return t('search.linkViewport');
+  return quality === 'asTyped' ? null : t(`search.quality.${quality}`);
+}
+
 /** One card for each quality of match, under a label unless the query matched as typed. */
 export function SearchResultList({
   rows,
@@ -40,16 +45,17 @@ export function SearchResultList({
           ({ source }) => (source?.match.quality ?? 'asTyped') === quality,
         );
         if (cardRows.length === 0) return null;
+        const label = formatLabel(format, quality, isViewport);
         return (
           <Fragment key={quality}>
-            {quality !== 'asTyped' && (
+            {label !== null && (
               <AppText
                 variant="captionStrong"
                 color="textSecondary"
                 role="heading"
                 style={styles.label}
               >
-                {format.t(`search.quality.${quality}`)}
+                {label}
               </AppText>
             )}
             <Card>
@@ -59,9 +65,7 @@ export function SearchResultList({
                   key={index}
                   location={row.location}
                   summary={row.summary}
-                  note={
-                    isViewport ? format.t('search.linkViewport') : formatMatchedName(format, row)
-                  }
+                  note={formatMatchedName(format, row)}
                   hasDivider={index > 0}
                   onSelect={onSelect}
                 />

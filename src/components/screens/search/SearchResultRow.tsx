@@ -59,14 +59,17 @@ export function SearchResultRow({
         pressed && { backgroundColor: colors.surfacePressed },
       ]}
     >
-      <Icon name={kind ? ICON_BY_KIND[kind] : 'locate-outline'} color="textSecondary" />
+      {/* A verdict needs the icon's width on a small phone. */}
+      {!summary && (
+        <Icon name={kind ? ICON_BY_KIND[kind] : 'locate-outline'} color="textSecondary" />
+      )}
       <View style={styles.text}>
         <AppText variant="label">{formatLocationTitle(format, location)}</AppText>
         <AppText variant="caption" color="textSecondary">
           {kind ? `${format.t(`search.kind.${kind}`)} · ${subtitle}` : subtitle}
         </AppText>
         {note !== null && (
-          <AppText variant="caption" color="accent">
+          <AppText variant="caption" color="textSecondary">
             {note}
           </AppText>
         )}

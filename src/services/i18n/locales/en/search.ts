@@ -10,7 +10,7 @@ export const search = {
   alsoCalled: 'Also called {{name}}',
   quality: {
     corrected: 'Did you mean…',
-    partial: 'Closest match. Streets and businesses are not listed.',
+    partial: 'Closest match (no streets or businesses)',
   },
   kind: {
     city: 'City',

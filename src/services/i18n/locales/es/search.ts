@@ -9,10 +9,10 @@ export const search: typeof english = {
   clearFilter: 'Quitar el filtro del eclipse del {{date}}',
   linkedEclipse: 'Este enlace es del eclipse del {{date}}',
   linkViewport: 'Centro del mapa de este enlace',
-  alsoCalled: 'Otro nombre: {{name}}',
+  alsoCalled: 'También {{name}}',
   quality: {
     corrected: 'Quizás quisiste decir…',
-    partial: 'Lo más parecido. No hay calles ni negocios.',
+    partial: 'Lo más parecido (sin calles ni negocios)',
   },
   kind: {
     city: 'Ciudad',
