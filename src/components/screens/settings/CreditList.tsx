@@ -18,6 +18,8 @@ const CREDITS = [
   { key: 'ephemeris', url: 'https://ssd.jpl.nasa.gov/' },
   { key: 'planets', url: 'https://github.com/cosinekitty/astronomy' },
   { key: 'places', url: 'https://www.geonames.org/' },
+  { key: 'pointsOfInterest', url: 'https://www.openstreetmap.org/copyright' },
+  { key: 'airports', url: 'https://ourairports.com/data/' },
   { key: 'countries', url: 'https://cldr.unicode.org/' },
   { key: 'coastline', url: 'https://www.openstreetmap.org/copyright' },
   { key: 'offlineMap', url: 'https://www.naturalearthdata.com/' },

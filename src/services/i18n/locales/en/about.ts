@@ -83,6 +83,11 @@ export const about = {
     ephemeris: { title: 'Reference ephemeris', text: 'DE421, NASA Jet Propulsion Laboratory' },
     planets: { title: 'Planets', text: 'Astronomy Engine by Don Cross, MIT licence' },
     places: { title: 'Place names', text: 'GeoNames, CC\u00A0BY\u00A04.0' },
+    pointsOfInterest: {
+      title: 'Beaches and landmarks',
+      text: 'Wikipedia (CC\u00A0BY-SA), © OpenStreetMap contributors (ODbL), GeoNames (CC\u00A0BY\u00A04.0), Pleiades (CC\u00A0BY\u00A03.0), Who’s On First, and the beach guides of MITECO (Spain) and APA (Portugal)',
+    },
+    airports: { title: 'Airports', text: 'OurAirports, public domain' },
     countries: { title: 'Country names', text: 'Unicode CLDR, Unicode licence' },
     coastline: {
       title: 'Coastlines and time zone borders',

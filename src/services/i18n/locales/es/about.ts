@@ -88,6 +88,11 @@ export const about: typeof english = {
     },
     planets: { title: 'Planetas', text: 'Astronomy Engine, de Don Cross, licencia MIT' },
     places: { title: 'Topónimos', text: 'GeoNames, CC\u00A0BY\u00A04.0' },
+    pointsOfInterest: {
+      title: 'Playas y lugares de interés',
+      text: 'Wikipedia (CC\u00A0BY-SA), © Colaboradores de OpenStreetMap (ODbL), GeoNames (CC\u00A0BY\u00A04.0), Pleiades (CC\u00A0BY\u00A03.0), Who’s On First y las guías de playas del MITECO (España) y la APA (Portugal)',
+    },
+    airports: { title: 'Aeropuertos', text: 'OurAirports, dominio público' },
     countries: { title: 'Nombres de países', text: 'Unicode CLDR, licencia Unicode' },
     coastline: {
       title: 'Costas y límites de husos horarios',
