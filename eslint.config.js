@@ -22,6 +22,11 @@ const bareStringRestrictions = ['JSXText[value=/\\S/]', 'JSXExpressionContainer 
   }),
 );
 
+const colorRestriction = {
+  selector: 'Literal[value=/^#[0-9a-f]{3,8}$|rgba?\\(/i]',
+  message: 'Colours belong in src/services/theme.',
+};
+
 module.exports = defineConfig([
   { ignores: ['data/', 'screenshots/', '**/dist/', '**/.expo/', 'android/', 'ios/'] },
   expoConfig,
@@ -59,7 +64,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...layerZones, toolingZone] }],
-      'no-restricted-syntax': ['error', ...bareStringRestrictions],
+      'no-restricted-syntax': ['error', ...bareStringRestrictions, colorRestriction],
       'no-restricted-globals': ['error', '__DEV__'],
       'no-restricted-properties': [
         'error',
@@ -70,4 +75,5 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['src/services/theme/**'], rules: { 'no-restricted-syntax': 'off' } },
 ]);
