@@ -61,7 +61,7 @@ export function createStandIns(
     connectivity: createFakeConnectivity(scenario),
     createId,
     deviceLocale: {
-      getLanguageCodes: () => [scenario.getState().languageCode],
+      getLocales: () => [{ languageCode: scenario.getState().languageCode, regionCode: null }],
       getTimeZone: () => scenario.getState().timeZone,
     },
     forecastClient: createFakeForecastClient(scenario, clock),

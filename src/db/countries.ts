@@ -1,6 +1,7 @@
 import memoize from 'memoize';
 
-import { getLocalizedName, type NameLanguage, type PlaceName } from '@/utils/placeName';
+import type { Language } from '@/utils/language';
+import { getLocalizedName, type PlaceName } from '@/utils/placeName';
 
 export type CountryData = Record<string, PlaceName>;
 
@@ -9,7 +10,7 @@ export const loadCountries = memoize((): CountryData =>
 );
 
 /** Returns the name for an ISO 3166-1 alpha-2 code, or the code itself if it is unknown. */
-export function getCountryName(countryCode: string, language: NameLanguage): string {
+export function getCountryName(countryCode: string, language: Language): string {
   const name = loadCountries()[countryCode];
   return name ? getLocalizedName(name, language) : countryCode;
 }

@@ -1,5 +1,3 @@
-export const LANGUAGES = ['en', 'es'] as const;
+export const LANGUAGES = ['en', 'es', 'fr'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
-
-export type LocalizedText = Record<Language, string>;

@@ -115,7 +115,7 @@ test('iOS asks only for the calendar (iOS 16), location while in use and motion'
   );
 });
 
-for (const language of ['en', 'es']) {
+for (const language of ['en', 'es', 'fr']) {
   test(`iOS has every permission text for language ${language}`, () => {
     const strings = readProjectFile(`ios/Umbrario/Supporting/${language}.lproj/InfoPlist.strings`);
     assert.deepEqual(listMatches(strings, /(\w+)UsageDescription/g), [

@@ -27,8 +27,7 @@ export async function ensureChannels(): Promise<
 > {
   if (Platform.OS !== 'android') return { general: null, alarm: null };
   // The names appear in the system's settings, so they are in the system's language.
-  const languageCodes = getLocales().map(({ languageCode }) => languageCode);
-  const i18n = i18nByLanguage[resolveLanguage('system', languageCodes)];
+  const i18n = i18nByLanguage[resolveLanguage('system', getLocales())];
   const options = { importance: Notifications.AndroidImportance.HIGH, enableVibrate: true };
   return {
     general: await Notifications.setNotificationChannelAsync(CHANNEL_IDS.general, {

@@ -1,12 +1,18 @@
 import { expoDeviceLocale } from './expoDeviceLocale';
 
 jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageCode: 'ca' }, { languageCode: 'es' }],
+  getLocales: () => [
+    { languageCode: 'ca', regionCode: 'ES' },
+    { languageCode: 'es', regionCode: 'ES' },
+  ],
   getCalendars: () => [{ timeZone: 'Europe/Madrid' }],
 }));
 
-it('returns the language codes in order of preference', () => {
-  expect(expoDeviceLocale.getLanguageCodes()).toEqual(['ca', 'es']);
+it('returns the locales in order of preference', () => {
+  expect(expoDeviceLocale.getLocales()).toEqual([
+    { languageCode: 'ca', regionCode: 'ES' },
+    { languageCode: 'es', regionCode: 'ES' },
+  ]);
 });
 
 it('returns the time zone of the first calendar', () => {

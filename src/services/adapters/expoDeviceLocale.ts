@@ -3,6 +3,6 @@ import { getCalendars, getLocales } from 'expo-localization';
 import type { DeviceLocale } from './deviceLocale';
 
 export const expoDeviceLocale: DeviceLocale = {
-  getLanguageCodes: () => getLocales().map(({ languageCode }) => languageCode),
+  getLocales,
   getTimeZone: () => getCalendars()[0].timeZone,
 };

@@ -76,10 +76,12 @@ it('reports an engine error', async () => {
 });
 
 it.each([
-  ['ios', 'es-ES'],
-  ['android', 'es'],
-] as const)('names the language for %s as %s', async (platform, language) => {
+  ['ios', 'es', 'es-ES'],
+  ['ios', 'fr', 'fr-FR'],
+  ['android', 'es', 'es'],
+  ['android', 'fr', 'fr'],
+] as const)('on %s names language %s as %s', async (platform, language, expected) => {
   jest.replaceProperty(Platform, 'OS', platform);
-  await expoSpeechSynthesizer.speakText('Gafas puestas', 'es');
-  expect(speak).toHaveBeenCalledWith('Gafas puestas', expect.objectContaining({ language }));
+  await expoSpeechSynthesizer.speakText('Maximum', language);
+  expect(speak).toHaveBeenCalledWith('Maximum', expect.objectContaining({ language: expected }));
 });

@@ -7,7 +7,7 @@ import { MS_PER_SECOND } from '@/utils/time';
 
 import type { SpeechOutcome, SpeechSynthesizer } from './speechSynthesizer';
 
-const IOS_LANGUAGE_TAGS: Record<Language, string> = { en: 'en-GB', es: 'es-ES' };
+const IOS_LANGUAGE_TAGS: Record<Language, string> = { en: 'en-GB', es: 'es-ES', fr: 'fr-FR' };
 
 /** Longer than two queued cues. A stalled engine or a rejected native call reports nothing. */
 const SPEECH_TIMEOUT_MS = 30 * MS_PER_SECOND;

@@ -2,6 +2,7 @@ import { Formatter } from './formatter';
 
 const english = new Formatter('en', true);
 const spanish = new Formatter('es', true);
+const french = new Formatter('fr', true);
 const TIME_MS = Date.parse('2027-08-02T08:45:25.6Z');
 
 test('a time is rounded to the second in the given offset', () => {
@@ -48,4 +49,25 @@ test('Spanish coordinates use decimal commas and O for west', () => {
   expect(spanish.formatCoordinates({ latitude: 36.1375, longitude: -5.846 })).toBe(
     '36,1375° N, 5,8460° O',
   );
+});
+
+test.each([
+  ['2030-06-01', 'short', '1er juin 2030'],
+  ['2030-06-01', 'long', 'samedi 1er juin 2030'],
+  ['2027-08-02', 'long', 'lundi 2 août 2027'],
+  ['2031-05-21', 'dayLong', '21 mai'],
+  ['2028-01-26', 'day', 'mer. 26 janv.'],
+] as const)('the French date of %s in style %s is "%s"', (eclipseId, style, expected) => {
+  expect(french.formatEclipseDate(eclipseId, style)).toBe(expected);
+});
+
+test('a French percentage has a decimal comma and a no-break space', () => {
+  expect(french.formatPercent(86.3)).toBe('86,3\u00A0%');
+});
+
+test.each([
+  [0, 'le nord'],
+  [90, 'l’est'],
+])('the French direction at %i° has its article', (azimuthDeg, expected) => {
+  expect(french.formatDirection(azimuthDeg)).toBe(expected);
 });

@@ -2,6 +2,7 @@ import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
+import { fr } from 'date-fns/locale/fr';
 import type { TFunction } from 'i18next';
 
 import { LOW_SUN_ALTITUDE_DEG } from '@/services/verdict/verdictRules';
@@ -11,7 +12,7 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
 import { i18nByLanguage } from './i18n';
 
-const DATE_LOCALES = { en: enGB, es };
+const DATE_LOCALES = { en: enGB, es, fr };
 
 export type DateStyle = 'short' | 'medium' | 'long' | 'day' | 'dayLong';
 

@@ -4,10 +4,12 @@ import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 
 import type { Settings } from '@/db/settings';
-import type { Language } from '@/utils/language';
+import type { SystemLocale } from '@/services/adapters/deviceLocale';
+import { type Language, LANGUAGES } from '@/utils/language';
 
 import { en } from './locales/en';
 import { es } from './locales/es';
+import { fr } from './locales/fr';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,13 +18,20 @@ declare module 'i18next' {
 }
 
 /** Speakers of Spain's other official languages read Spanish more easily than English. */
-const SPANISH_LANGUAGE_CODES = ['es', 'ca', 'eu', 'gl'];
+const SYSTEM_LANGUAGE_CODES: Record<Language, string[]> = {
+  en: ['en'],
+  es: ['es', 'ca', 'eu', 'gl'],
+  fr: ['fr'],
+};
+
+/** Here, a phone set only to Arabic or Tamazight falls back to French instead of English. */
+const MAGHREB_REGION_CODES = ['DZ', 'EH', 'MA', 'MR', 'TN'];
 
 function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
-    resources: { en: { translation: en }, es: { translation: es } },
+    resources: { en: { translation: en }, es: { translation: es }, fr: { translation: fr } },
     initAsync: false,
     // Strings go to Text components and notifications, never to HTML.
     interpolation: { escapeValue: false },
@@ -33,17 +42,23 @@ function createI18n(language: Language): i18n {
 export const i18nByLanguage: Record<Language, i18n> = {
   en: createI18n('en'),
   es: createI18n('es'),
+  fr: createI18n('fr'),
 };
 
-/** `systemLanguageCodes` are the phone's ISO 639-1 codes, most preferred first. */
+/** `systemLocales` are the phone's, most preferred first. */
 export function resolveLanguage(
   setting: Settings['language'],
-  systemLanguageCodes: (string | null)[],
+  systemLocales: SystemLocale[],
 ): Language {
   if (setting !== 'system') return setting;
-  for (const code of systemLanguageCodes) {
-    if (code === 'en') return 'en';
-    if (code !== null && SPANISH_LANGUAGE_CODES.includes(code)) return 'es';
+  for (const { languageCode } of systemLocales) {
+    const language = LANGUAGES.find((candidate) =>
+      SYSTEM_LANGUAGE_CODES[candidate].includes(languageCode ?? ''),
+    );
+    if (language) return language;
   }
-  return 'en';
+  const isInMaghreb = systemLocales.some(({ regionCode }) =>
+    MAGHREB_REGION_CODES.includes(regionCode ?? ''),
+  );
+  return isInMaghreb ? 'fr' : 'en';
 }

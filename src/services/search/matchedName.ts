@@ -1,8 +1,9 @@
 import type { Place } from '@/db/gazetteer';
 import { getAlternateSpellings } from '@/db/searchIndex';
+import type { Language } from '@/utils/language';
 import { capitalizeKey } from '@/utils/nameVariants';
 import { normalizeSearchText } from '@/utils/normalizeSearchText';
-import { getLocalizedName, type NameLanguage } from '@/utils/placeName';
+import { getLocalizedName } from '@/utils/placeName';
 
 import type { PlaceMatch } from './searchPlaces';
 
@@ -10,7 +11,7 @@ import type { PlaceMatch } from './searchPlaces';
 export function findMatchedName(
   place: Place,
   { nameQuery, alternateKey, isLaterWord }: PlaceMatch,
-  language: NameLanguage,
+  language: Language,
 ): string | null {
   const title = getLocalizedName(place.name, language);
   if (alternateKey === null && title === place.name.en) return null;

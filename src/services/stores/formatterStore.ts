@@ -15,7 +15,7 @@ export function createFormatterStore(
 ): FormatterStore {
   function selectFormatter(current?: Formatter): Formatter {
     const { settings } = userData.getState();
-    const language = resolveLanguage(settings.language, services.deviceLocale.getLanguageCodes());
+    const language = resolveLanguage(settings.language, services.deviceLocale.getLocales());
     return current?.language === language && current.use24h === settings.use24h
       ? current
       : new Formatter(language, settings.use24h);

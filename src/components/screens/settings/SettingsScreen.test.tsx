@@ -27,13 +27,16 @@ test('the language changes at once', async () => {
   expect(screen.getByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
 });
 
-test('Spanish applies to dates after a restart', async () => {
+test.each([
+  ['Español', /lunes, 2 de agosto de 2027/i],
+  ['Français', /lundi 2 août 2027/i],
+])('%s applies to dates after a restart', async (label, expected) => {
   const app = await renderApp({ savedPlaces, routes });
-  await pressButton('Español');
+  await pressButton(label);
 
   await app.restartApp();
 
-  expect(screen.getByText(/lunes, 2 de agosto de 2027/i)).toBeOnTheScreen();
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 test.each([

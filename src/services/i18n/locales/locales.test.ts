@@ -1,5 +1,6 @@
 import { en } from './en';
 import { es } from './es';
+import { fr } from './fr';
 
 function flattenStrings(node: object, prefix = ''): [key: string, text: string][] {
   return Object.entries(node).flatMap(([key, value]) =>
@@ -26,14 +27,32 @@ function getVariablesByKey(locale: object) {
   );
 }
 
-test('English and Spanish have the same keys', () => {
-  expect(getKeys(es)).toEqual(getKeys(en));
-});
+function findKeysMatching(locale: object, pattern: RegExp) {
+  return flattenStrings(locale)
+    .filter(([, text]) => pattern.test(text))
+    .map(([key]) => key);
+}
 
-test('English and Spanish have the same interpolation variables', () => {
-  expect(getVariablesByKey(es)).toEqual(getVariablesByKey(en));
+describe.each(Object.entries({ es, fr }))('locale %s', (_language, locale) => {
+  test('has the keys of English', () => {
+    expect(getKeys(locale)).toEqual(getKeys(en));
+  });
+
+  test('has the interpolation variables of English', () => {
+    expect(getVariablesByKey(locale)).toEqual(getVariablesByKey(en));
+  });
 });
 
 test('no string is empty', () => {
-  expect(flattenStrings({ en, es }).filter(([, text]) => text === '')).toEqual([]);
+  expect(findKeysMatching({ en, es, fr }, /^$/)).toEqual([]);
+});
+
+// Fraunces has no glyph for the narrow no-break space, U+202F.
+test('French double punctuation has the no-break space U+00A0', () => {
+  expect(findKeysMatching(fr, /[^\u00A0][:;?!»]|«[^\u00A0]/)).toEqual([]);
+});
+
+test('no French name follows a preposition that would have to agree with it', () => {
+  const pattern = /(^|\s)(de|à|en|que) {{(name|place|rival|country|municipality|label|title)}}/i;
+  expect(findKeysMatching(fr, pattern)).toEqual([]);
 });

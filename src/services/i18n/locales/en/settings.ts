@@ -3,7 +3,7 @@ export const settings = {
   safetyHint: 'Six rules for looking at the Sun',
   display: 'Display',
   use24h: '24-hour time',
-  language: { title: 'Language', system: 'System', en: 'English', es: 'Español' },
+  language: { title: 'Language', system: 'System', en: 'English', es: 'Español', fr: 'Français' },
   theme: {
     title: 'Theme',
     hint: 'Light is easier to read in sunshine.',

@@ -5,7 +5,7 @@ export const settings: typeof english = {
   safetyHint: 'Seis normas para mirar el Sol',
   display: 'Pantalla',
   use24h: 'Formato de 24 horas',
-  language: { title: 'Idioma', system: 'Sistema', en: 'English', es: 'Español' },
+  language: { title: 'Idioma', system: 'Sistema', en: 'English', es: 'Español', fr: 'Français' },
   theme: {
     title: 'Tema',
     hint: 'El claro se lee mejor a pleno sol.',

@@ -1,0 +1,19 @@
+import type { widget as english } from '@/services/i18n/locales/en/widget';
+
+export const widget: typeof english = {
+  dayToGo: 'jour restant',
+  daysToGo: 'jours restants',
+  today: 'Aujourd’hui',
+  ended: 'Terminée',
+  nextEclipse: 'Prochaine éclipse',
+  noPlace: 'Aucun lieu enregistré',
+  addPlace: 'Ajoutez un lieu',
+  notVisible: 'Non visible d’ici',
+  noEclipse: 'Aucune autre éclipse',
+  openApp: 'À voir dans l’appli',
+  updateApp: 'Mettez l’appli à jour',
+  filterRule: {
+    interval: 'Lunettes avant la fin de la totalité',
+    throughout: 'Gardez vos lunettes',
+  },
+};
