@@ -127,7 +127,10 @@ function insertAirport(matches: PlaceMatch[], code: string): PlaceMatch[] {
     alternateKey: null,
     isLaterWord: false,
   }));
-  const position = code === code.toUpperCase() ? 0 : matches.findIndex(isNotable) + 1;
+  const position =
+    code === code.toUpperCase()
+      ? 0
+      : matches.findIndex((match) => match.quality === 'asTyped' && isNotable(match)) + 1;
   return [...matches.slice(0, position), ...airports, ...matches.slice(position)];
 }
 

@@ -28,13 +28,15 @@ interface SearchInputs {
 export interface SearchState extends SearchInputs {
   /** The eclipse that every row shows and opens: that of a shared link, else the filter. */
   eclipse: Eclipse | null;
-  /** The rows in view, or all of them once the list is scrolled. */
+  /** The rows in view, or all of them once the list is scrolled. Those matched as typed are first. */
   rows: SearchRow[];
   setText(text: string): void;
   clearFilter(): void;
   setVisibleRowCount(rowCount: number): void;
   showAllRows(): void;
 }
+
+export type SearchStore = StoreApi<SearchState>;
 
 /** Enough for the tallest phone, until the list has been measured. */
 const INITIAL_ROW_COUNT = 14;
@@ -60,7 +62,7 @@ function listRowLocations(
  * The state of one Search screen. Its actions compute the rows, so that rendering neither searches
  * nor loads data.
  */
-export function createSearchStore(filterEclipseId: string | undefined): StoreApi<SearchState> {
+export function createSearchStore(filterEclipseId: string | undefined): SearchStore {
   const filterEclipse = filterEclipseId === undefined ? null : getEclipse(filterEclipseId);
   return createStore<SearchState>()((set, get) => {
     function updateInputs(changes: Partial<SearchInputs>): void {

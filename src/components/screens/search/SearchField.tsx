@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,14 +9,12 @@ import { BackButton } from '@/components/ui/ScreenHeader';
 import { FONTS } from '@/components/ui/typography';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
-
-interface SearchFieldProps {
-  text: string;
-  onTextChange(text: string): void;
-}
+import type { SearchStore } from '@/services/stores/searchStore';
 
 /** The field has no maxLength, which would cut a pasted link in the middle of a number. */
-export function SearchField({ text, onTextChange }: SearchFieldProps): ReactElement {
+export function SearchField({ store }: { store: SearchStore }): ReactElement {
+  const text = useStore(store, (state) => state.text);
+  const setText = useStore(store, (state) => state.setText);
   const { t } = useFormatter();
   const { colors, isDark } = useTheme();
   return (
@@ -25,7 +24,7 @@ export function SearchField({ text, onTextChange }: SearchFieldProps): ReactElem
         <Icon name="search" size={18} color="textSecondary" />
         <TextInput
           value={text}
-          onChangeText={onTextChange}
+          onChangeText={setText}
           aria-label={t('search.label')}
           placeholder={t('search.placeholder')}
           placeholderTextColor={colors.textSecondary}
@@ -44,7 +43,7 @@ export function SearchField({ text, onTextChange }: SearchFieldProps): ReactElem
             icon="close-circle"
             label={t('search.clear')}
             color="textSecondary"
-            onPress={() => onTextChange('')}
+            onPress={() => setText('')}
           />
         )}
       </View>

@@ -1,36 +1,39 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatLocationTextError } from '@/services/locationText/errorText';
-import { MAX_QUERY_LENGTH, type SearchResult } from '@/services/search/searchLocations';
+import { MAX_QUERY_LENGTH } from '@/services/search/searchLocations';
+import type { SearchStore } from '@/services/stores/searchStore';
+
+/** With room for fewer rows above the keyboard, a drawing would push the message behind it. */
+const MIN_ROW_COUNT_FOR_DRAWING = 7;
 
 interface SearchMessageProps {
-  query: string;
-  result: SearchResult;
-  hasDrawing: boolean;
+  store: SearchStore;
   onPickOnMap(): void;
 }
 
 /** The state without rows: an empty query, no match, or an invalid query. */
-export function SearchMessage({
-  query,
-  result,
-  hasDrawing,
-  onPickOnMap,
-}: SearchMessageProps): ReactElement {
+export function SearchMessage({ store, onPickOnMap }: SearchMessageProps): ReactElement {
+  const { text, result, visibleRowCount } = useStore(store);
+  const query = text.trim();
+  const hasDrawing = visibleRowCount >= MIN_ROW_COUNT_FOR_DRAWING;
   const format = useFormatter();
   const { t } = format;
   const action = { label: t('search.pickOnMap'), onPress: onPickOnMap };
   if (result.kind === 'invalid') {
-    const text =
+    const errorText =
       result.reason === 'tooLong'
         ? {
             title: t('search.tooLong.title'),
             message: t('search.tooLong.message', { limit: MAX_QUERY_LENGTH }),
           }
         : formatLocationTextError(format, result);
-    return <EmptyState icon={hasDrawing ? 'locate-outline' : null} {...text} action={action} />;
+    return (
+      <EmptyState icon={hasDrawing ? 'locate-outline' : null} {...errorText} action={action} />
+    );
   }
   const state = query === '' ? 'start' : 'noMatch';
   const icon = query === '' ? 'search' : 'map-outline';

@@ -1,79 +1,87 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText, DenseText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
-import type { Formatter } from '@/services/i18n/formatter';
-import { findMatchedName } from '@/services/search/matchedName';
-import type { MatchQuality } from '@/services/search/searchPlaces';
-import type { SearchRow } from '@/services/stores/searchStore';
+import type { SearchRow, SearchStore } from '@/services/stores/searchStore';
 
 import { SearchResultRow } from './SearchResultRow';
 
-const QUALITIES: MatchQuality[] = ['asTyped', 'corrected', 'partial'];
-
 interface SearchResultListProps {
-  rows: SearchRow[];
-  /** The one row is the map centre of a link that has no pin. */
-  isViewport: boolean;
+  store: SearchStore;
   onSelect(location: ObserverLocation): void;
 }
 
-function formatMatchedName(format: Formatter, { source }: SearchRow): string | null {
-  const name = source && findMatchedName(source.place, source.match, format.language);
-  return name && format.t('search.alsoCalled', { name });
+interface RowCardProps extends SearchResultListProps {
+  label: string | null;
+  startIndex: number;
+  endIndex: number;
 }
 
-function formatLabel({ t }: Formatter, quality: MatchQuality, isViewport: boolean): string | null {
-  if (isViewport) return t('search.linkViewport');
-  return quality === 'asTyped' ? null : t(`search.quality.${quality}`);
+function RowCard({ label, startIndex, endIndex, store, onSelect }: RowCardProps): ReactElement {
+  const indices = Array.from({ length: endIndex - startIndex }, (_, offset) => startIndex + offset);
+  return (
+    <>
+      {label !== null && (
+        <AppText variant="captionStrong" color="textSecondary" role="heading" style={styles.label}>
+          {label}
+        </AppText>
+      )}
+      <Card>
+        {indices.map((index) => (
+          <SearchResultRow
+            key={index}
+            store={store}
+            index={index}
+            hasDivider={index > startIndex}
+            onSelect={onSelect}
+          />
+        ))}
+      </Card>
+    </>
+  );
 }
 
-/** One card for each quality of match, under a label unless the query matched as typed. */
-export function SearchResultList({
-  rows,
-  isViewport,
-  onSelect,
-}: SearchResultListProps): ReactElement {
-  const format = useFormatter();
+function isAsTyped({ source }: SearchRow): boolean {
+  return source === null || source.match.quality === 'asTyped';
+}
+
+/** The rows that match as typed, then under a label any that are corrected or partial matches. */
+export function SearchResultList({ store, onSelect }: SearchResultListProps): ReactElement {
+  const { t } = useFormatter();
+  const rowCount = useStore(store, ({ rows }) => rows.length);
+  const asTypedCount = useStore(store, ({ rows }) => rows.filter(isAsTyped).length);
+  const lastQuality = useStore(
+    store,
+    ({ rows }) => rows.at(-1)?.source?.match.quality ?? 'asTyped',
+  );
+  const isViewport = useStore(
+    store,
+    ({ result }) => result.kind === 'coordinates' && result.isViewport,
+  );
   return (
     <DenseText>
-      {QUALITIES.map((quality) => {
-        const cardRows = rows.filter(
-          ({ source }) => (source?.match.quality ?? 'asTyped') === quality,
-        );
-        if (cardRows.length === 0) return null;
-        const label = formatLabel(format, quality, isViewport);
-        return (
-          <Fragment key={quality}>
-            {label !== null && (
-              <AppText
-                variant="captionStrong"
-                color="textSecondary"
-                role="heading"
-                style={styles.label}
-              >
-                {label}
-              </AppText>
-            )}
-            <Card>
-              {/* Index keys let each keystroke update the rows in place instead of mounting new ones. */}
-              {cardRows.map((row, index) => (
-                <SearchResultRow
-                  key={index}
-                  location={row.location}
-                  summary={row.summary}
-                  note={formatMatchedName(format, row)}
-                  hasDivider={index > 0}
-                  onSelect={onSelect}
-                />
-              ))}
-            </Card>
-          </Fragment>
-        );
-      })}
+      {asTypedCount > 0 && (
+        <RowCard
+          label={isViewport ? t('search.linkViewport') : null}
+          startIndex={0}
+          endIndex={asTypedCount}
+          store={store}
+          onSelect={onSelect}
+        />
+      )}
+      {lastQuality !== 'asTyped' && (
+        <RowCard
+          label={t(`search.quality.${lastQuality}`)}
+          startIndex={asTypedCount}
+          endIndex={rowCount}
+          store={store}
+          onSelect={onSelect}
+        />
+      )}
     </DenseText>
   );
 }

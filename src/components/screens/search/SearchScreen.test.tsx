@@ -15,7 +15,7 @@ test('a row names its kind, region and country', async () => {
 
 test('a row that is found by an alternate name shows that name', async () => {
   await search('mahon');
-  expect(screen.getByText('Also called Mahón')).toBeOnTheScreen();
+  expect(screen.getByText(/Also called Mahón/)).toBeOnTheScreen();
 });
 
 test('a spelling correction is labelled', async () => {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { ScreenProps } from '@/components/navigation/screenProps';
 import { Screen } from '@/components/ui/Screen';
 import type { ObserverLocation } from '@/db/observerLocation';
-import { useSearch } from '@/hooks/useSearch';
+import { useSearchStore } from '@/hooks/useSearchStore';
 
 import { EclipseFilter } from './EclipseFilter';
 import { SearchField } from './SearchField';
@@ -12,13 +13,14 @@ import { SearchMessage } from './SearchMessage';
 import { SearchResultList } from './SearchResultList';
 import { SearchScrollView } from './SearchScrollView';
 
-/** With room for fewer rows above the keyboard, a drawing would push the message behind it. */
-const MIN_ROW_COUNT_FOR_DRAWING = 7;
-
 export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
   const { eclipseId: initialEclipseId, returnsToMap = false } = route.params;
-  const search = useSearch(initialEclipseId);
-  const { text, result, rows, eclipse, filterEclipse } = search;
+  const store = useSearchStore(initialEclipseId);
+  const eclipse = useStore(store, (state) => state.eclipse);
+  const onClearFilter = useStore(store, (state) =>
+    state.eclipse === state.filterEclipse ? state.clearFilter : null,
+  );
+  const hasRows = useStore(store, (state) => state.rows.length > 0);
   const eclipseId = eclipse?.id;
 
   function openLocation(location: ObserverLocation): void {
@@ -36,34 +38,13 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <Screen
-        header={<SearchField text={text} onTextChange={search.setText} />}
-        isScrollable={false}
-      >
-        {eclipse && (
-          <EclipseFilter
-            eclipse={eclipse}
-            onClear={eclipse === filterEclipse ? search.clearFilter : null}
-          />
-        )}
-        <SearchScrollView
-          isScrolled={search.isScrolled}
-          onScroll={search.showAllRows}
-          onRowCountChange={search.setVisibleRowCount}
-        >
-          {rows.length > 0 ? (
-            <SearchResultList
-              rows={rows}
-              isViewport={result.kind === 'coordinates' && result.isViewport}
-              onSelect={openLocation}
-            />
+      <Screen header={<SearchField store={store} />} isScrollable={false}>
+        {eclipse && <EclipseFilter eclipse={eclipse} onClear={onClearFilter} />}
+        <SearchScrollView store={store}>
+          {hasRows ? (
+            <SearchResultList store={store} onSelect={openLocation} />
           ) : (
-            <SearchMessage
-              query={text.trim()}
-              result={result}
-              hasDrawing={search.visibleRowCount >= MIN_ROW_COUNT_FOR_DRAWING}
-              onPickOnMap={openMap}
-            />
+            <SearchMessage store={store} onPickOnMap={openMap} />
           )}
         </SearchScrollView>
       </Screen>

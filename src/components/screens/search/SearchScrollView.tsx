@@ -8,42 +8,39 @@ import {
   StyleSheet,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { SCREEN_MARGIN } from '@/components/ui/metrics';
+import type { SearchStore } from '@/services/stores/searchStore';
 
 import { MIN_ROW_HEIGHT } from './SearchResultRow';
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface SearchScrollViewProps {
-  /** When this turns false, the view returns to its top. */
-  isScrolled: boolean;
-  onScroll(): void;
-  /** Receives the number of rows that overflow the view, so that it can be scrolled. */
-  onRowCountChange(rowCount: number): void;
+  store: SearchStore;
   children: ReactNode;
 }
 
-export function SearchScrollView({
-  isScrolled,
-  onScroll,
-  onRowCountChange,
-  children,
-}: SearchScrollViewProps): ReactElement {
+/** Tells the store how many rows overflow the view, and when it is scrolled to the others. */
+export function SearchScrollView({ store, children }: SearchScrollViewProps): ReactElement {
+  const isScrolled = useStore(store, (state) => state.isScrolled);
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
 
+  // A new query returns the view to its top.
   useEffect(() => {
     if (!isScrolled) scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [isScrolled]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another one covers can report a zero size.
-    if (layout.height > 0) onRowCountChange(Math.ceil(layout.height / MIN_ROW_HEIGHT));
+    if (layout.height > 0)
+      store.getState().setVisibleRowCount(Math.ceil(layout.height / MIN_ROW_HEIGHT));
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    if (nativeEvent.contentOffset.y > 0) onScroll();
+    if (nativeEvent.contentOffset.y > 0) store.getState().showAllRows();
   }
 
   return (
