@@ -1,4 +1,4 @@
-// Writes every screen and state to screenshots/, in both themes, both languages and two sizes.
+// Writes every screen and state to screenshots/, in both themes, every language and two sizes.
 // Usage: npm run screenshots [-- NAME_PREFIX... --language es --theme light --size tall]
 // `--font-scale 2` enlarges the text as the phone's accessibility setting does.
 import { readdirSync } from 'node:fs';

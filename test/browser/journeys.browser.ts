@@ -169,6 +169,35 @@ describe('an observer on eclipse day, in Spanish and offline', () => {
   });
 });
 
+describe('a French speaker in Tangier on eclipse day, offline', () => {
+  it('saves the town, then follows the live guide through totality', async () => {
+    const { latitude, longitude } = findLocation('Tangier');
+    await launchApp({
+      scenario: {
+        time: '2027-08-02T08:20:00Z',
+        connectivity: 'offline',
+        languageCode: 'fr',
+        timeZone: 'Africa/Casablanca',
+        position: { latitude, longitude, elevationM: 20, accuracyM: 8 },
+      },
+    });
+    await tapButtons('Chercher une ville');
+    await openSearchResult('tanger', /^Tanger,/);
+    await expectTexts(/Maroc$/, 'Totale', 'Début de la totalité');
+    await tapButtons('Enregistrer le lieu', 'Retour', 'Retour');
+    await expectTexts('Aujourd’hui', 'Lundi 2 août 2027');
+
+    await page.getByTestId('live-banner').filter({ visible: true }).tap();
+    await expectTexts('En direct · Confirmé par GPS', 'Portez vos lunettes');
+
+    await page.clock.setSystemTime(Date.now() + 26 * MS_PER_MINUTE);
+    await expectTexts('Sans lunettes');
+
+    await page.clock.setSystemTime(Date.now() + 40 * MS_PER_MINUTE);
+    await expectTexts('Fin de l’éclipse dans', 'Portez vos lunettes');
+  });
+});
+
 describe('Home', () => {
   it('scrolls the strip to a next eclipse that is years away', async () => {
     await launchApp({ savedPlaces: [{ location: findLocation('Tokyo') }] });

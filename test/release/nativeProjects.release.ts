@@ -3,6 +3,8 @@ import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { before, test } from 'node:test';
 
+import { IOSConfig } from 'expo/config-plugins';
+
 import { createTemporaryDirectory, REPOSITORY_DIRECTORY, runCli } from './expoCli';
 
 // Prebuild rewrites package.json, so it runs in a copy. It only generates text and needs no SDK.
@@ -125,6 +127,23 @@ for (const language of ['en', 'es', 'fr']) {
     ]);
   });
 }
+
+test('the iOS widget extension has its gallery texts in three languages', () => {
+  const project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory);
+  const [targetUuid] = IOSConfig.Target.findNativeTargetByName(project, 'ExpoWidgetsTarget');
+  const { files } = project.pbxResourcesBuildPhaseObj(targetUuid);
+  assert.deepEqual(
+    files.map(({ comment }: { comment: string }) => comment),
+    Array(3).fill('Localizable.strings in Resources'),
+  );
+});
+
+test('Android does not mirror the app on a phone set to Arabic', () => {
+  assert.match(
+    readProjectFile('android/app/src/main/res/values/strings.xml'),
+    /"ExpoLocalization_supportsRTL"[^>]*>false</,
+  );
+});
 
 test('iOS may send time-sensitive notifications', () => {
   assert.match(readProjectFile('ios/Umbrario/Umbrario.entitlements'), /time-sensitive/);

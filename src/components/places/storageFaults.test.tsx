@@ -22,6 +22,15 @@ test('the app opens data of format version 1', async () => {
   }
 });
 
+test('a place of format version 1, which has no French name, opens in French', async () => {
+  const { 'settings/current': _spanishSettings, ...storageItems } = version1Items;
+  await renderApp({ storageItems, scenario: { languageCode: 'fr' } });
+
+  await pressButton(/^Tarifa/);
+
+  expect(screen.getByText('Cádiz, Espagne')).toBeOnTheScreen();
+});
+
 describe('a corrupt place', () => {
   const options = { savedPlaces, storageItems: { 'places/corrupt': CORRUPT_TEXT } };
 

@@ -43,8 +43,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingLeft: 14,
-    paddingRight: 16,
+    paddingStart: 14,
+    paddingEnd: 16,
     paddingVertical: 9,
   },
   text: { flex: 1 },
@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   title: { flexShrink: 1, fontSize: 15 },
-  time: { marginLeft: 'auto' },
+  time: { marginStart: 'auto' },
 });
