@@ -13,7 +13,7 @@ export interface MunicipalityMatch {
 }
 
 /** The label of each polygon is its INE code as a number. */
-export const loadMunicipalityPolygons = memoize((): PolygonIndex =>
+const loadMunicipalityPolygons = memoize((): PolygonIndex =>
   require('../../data/generated/municipalityPolygons.json'),
 );
 
