@@ -149,7 +149,7 @@ describe('About', () => {
     const { linking } = await renderApp({ routes: [{ name: 'About' }] });
     jest.spyOn(linking, 'openUrl').mockRejectedValueOnce(new Error('No browser'));
 
-    await pressButton(/GeoNames/);
+    await pressButton(/^GeoNames/);
 
     expect(linking.openUrl).toHaveBeenCalledWith('https://www.geonames.org/');
     expect(screen.getByText('That link could not be opened.')).toBeOnTheScreen();
