@@ -1,6 +1,7 @@
 import { answerPermissionPrompt, type ScenarioStore } from '../scenario';
 import type { Clock } from '@/services/adapters/clock';
 import type { FixListener, LocationProvider } from '@/services/adapters/locationProvider';
+import { MS_PER_SECOND } from '@/utils/time';
 
 const WATCH_INTERVAL_MS = 1000;
 
@@ -21,7 +22,7 @@ export function createFakeLocationProvider(
       const { position, clockErrorS, isForeground, ...access } = scenario.getState();
       const isAllowed = access.locationPermission === 'granted' && access.isLocationServiceEnabled;
       if (!position || !isAllowed || (mode === 'foreground' && !isForeground)) return;
-      listener({ ...position, timeMs: clock.getTimeMs() - clockErrorS * 1000 });
+      listener({ ...position, timeMs: clock.getTimeMs() - clockErrorS * MS_PER_SECOND });
     }
 
     const watch = { mode };

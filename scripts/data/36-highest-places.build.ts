@@ -2,7 +2,7 @@
 import { type Eclipse, getEclipses } from '@/db/eclipses';
 import { findNearestPlace, getPlace } from '@/db/gazetteer';
 import {
-  getCellKey,
+  getHighestPlaceCellKey,
   HIGHEST_PLACE_CELL_DEG,
   HIGHEST_PLACE_RADIUS_KM,
   HIGHEST_PLACE_SEPARATOR,
@@ -54,7 +54,7 @@ for (let latitude = halfCellDeg - 90; latitude < 90; latitude += HIGHEST_PLACE_C
     const elevationsM = listElevationsM(centre);
     if (elevationsM.length === 0) continue;
     const highestM = Math.max(0, ...elevationsM);
-    records.push(`${getCellKey(centre)}${Math.ceil(highestM / HIGHEST_PLACE_UNIT_M)}`);
+    records.push(`${getHighestPlaceCellKey(centre)}${Math.ceil(highestM / HIGHEST_PLACE_UNIT_M)}`);
   }
 }
 

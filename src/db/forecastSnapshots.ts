@@ -7,6 +7,7 @@ export const cloudPercentSchema = z.number().min(0).max(100).nullable();
 
 export const lastRequestSchema = z.object({
   timeMs: z.number(),
+  /** Stored values. `refused` is an HTTP error status other than 429. */
   outcome: z.enum(['success', 'offline', 'timeout', 'rateLimited', 'refused', 'malformed']),
 });
 

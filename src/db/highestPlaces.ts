@@ -11,7 +11,7 @@ const KEY_RADIX = 36;
 const KEY_LENGTH = 4;
 
 /** The sortable key of the grid cell that contains `point`. */
-export function getCellKey({ latitude, longitude }: GeoPoint): string {
+export function getHighestPlaceCellKey({ latitude, longitude }: GeoPoint): string {
   const row = Math.floor((latitude + 90) / HIGHEST_PLACE_CELL_DEG);
   const column = Math.floor(normalizeDegrees(longitude) / HIGHEST_PLACE_CELL_DEG);
   return (row * COLUMN_COUNT + column).toString(KEY_RADIX).padStart(KEY_LENGTH, '0');
@@ -24,6 +24,6 @@ export function getCellKey({ latitude, longitude }: GeoPoint): string {
  */
 export function findHighestPlaceElevationM(point: GeoPoint): number | null {
   const records: string = require('../../data/generated/highestPlaces.json');
-  const record = findSortedRecord(records, HIGHEST_PLACE_SEPARATOR, getCellKey(point));
+  const record = findSortedRecord(records, HIGHEST_PLACE_SEPARATOR, getHighestPlaceCellKey(point));
   return record === null ? null : Number(record) * HIGHEST_PLACE_UNIT_M;
 }

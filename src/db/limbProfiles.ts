@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { inflateSync } from 'fflate';
 import memoize from 'memoize';
 
@@ -29,10 +30,7 @@ export function getLimbProfiles(eclipseId: string): LimbProfile[] {
 }
 
 function decodeHeights({ firstHeight, heightDeltas }: LimbProfile): Int16Array {
-  const text = atob(heightDeltas);
-  const bytes = new Uint8Array(text.length);
-  for (let index = 0; index < bytes.length; index++) bytes[index] = text.charCodeAt(index);
-  const deltas = inflateSync(bytes, { out: new Uint8Array(LIMB_SAMPLE_COUNT) });
+  const deltas = inflateSync(toByteArray(heightDeltas), { out: new Uint8Array(LIMB_SAMPLE_COUNT) });
   const heights = new Int16Array(new Int8Array(deltas.buffer));
   heights[0] = firstHeight;
   for (let index = 1; index < LIMB_SAMPLE_COUNT; index++) heights[index] += heights[index - 1];

@@ -1,6 +1,7 @@
 import { type GeoPoint, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '@/utils/geodesy';
 import { clamp } from '@/utils/math';
 import { type PackedColumn, type PackedLists, readColumn, readList } from '@/utils/packedColumn';
+import { crossesPositiveXAxis } from '@/utils/polygon';
 
 /** Labelled polygons with a grid of one list of polygon ids per cell. None crosses 180°. */
 export interface PolygonIndex {
@@ -69,7 +70,6 @@ function forEachEdge(
   }
 }
 
-/** The even-odd rule, with a ray from the query point to the east. */
 function containsQueryPoint(
   index: PolygonIndex,
   polygonId: number,
@@ -77,7 +77,7 @@ function containsQueryPoint(
 ): boolean {
   let isInside = false;
   forEachEdge(index, polygonId, queryPoint, (x1, y1, x2, y2) => {
-    if (y1 > 0 !== y2 > 0 && x1 - (y1 * (x2 - x1)) / (y2 - y1) > 0) isInside = !isInside;
+    if (crossesPositiveXAxis(x1, y1, x2, y2)) isInside = !isInside;
   });
   return isInside;
 }

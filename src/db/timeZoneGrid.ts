@@ -15,7 +15,7 @@ export const GRID_SIZE = 512;
 export const GRID_RADIX = 36;
 
 /** The extent of geo-tz's tiles, whose smallest size is one cell. */
-export const GRID_BOUNDS = { west: -179.9999, south: -89.9999, east: 179.9999, north: 89.9999 };
+const GRID_BOUNDS = { west: -179.9999, south: -89.9999, east: 179.9999, north: 89.9999 };
 
 /** A unit is 0.00034° on both axes, about 38 m. */
 export const CELL_WIDTH_UNITS = 2048;

@@ -3,6 +3,7 @@ import memoize from 'memoize';
 
 import type { GeoPoint } from '@/utils/geodesy';
 import { clamp } from '@/utils/math';
+import { crossesPositiveXAxis } from '@/utils/polygon';
 
 import { findNearestPlace } from './gazetteer';
 import type { ObserverLocation } from './observerLocation';
@@ -23,7 +24,7 @@ const MAX_GRID_POSITION = GRID_SIZE - 1e-6;
 
 const loadGrid = memoize((): TimeZoneGrid => require('../../data/generated/timeZones.json'));
 
-/** The even-odd rule over all of `encodedRings`, with a ray from the point to the east. */
+/** The even-odd rule over all of `encodedRings`. */
 function containsPoint(encodedRings: string, x: number, y: number): boolean {
   let isInside = false;
   for (const encodedRing of encodedRings.split(';')) {
@@ -31,7 +32,7 @@ function containsPoint(encodedRings: string, x: number, y: number): boolean {
     for (let end = 0, start = ring.length - 1; end < ring.length; start = end++) {
       const [x1, y1] = ring[start];
       const [x2, y2] = ring[end];
-      if (y1 > y !== y2 > y && x1 + ((y - y1) * (x2 - x1)) / (y2 - y1) > x) isInside = !isInside;
+      if (crossesPositiveXAxis(x1 - x, y1 - y, x2 - x, y2 - y)) isInside = !isInside;
     }
   }
   return isInside;

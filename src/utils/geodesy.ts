@@ -4,9 +4,15 @@ export interface GeoPoint {
   longitude: number;
 }
 
+export const METRES_PER_KM = 1000;
 export const EARTH_MEAN_RADIUS_KM = 6371.0088;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const KM_PER_DEGREE = EARTH_MEAN_RADIUS_KM * RADIANS_PER_DEGREE;
+
+/** False for a coordinate that is out of range or NaN. */
+export function isValidPoint({ latitude, longitude }: GeoPoint): boolean {
+  return Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180;
+}
 
 /** Maps an angle to the range [0, 360). */
 export function normalizeDegrees(angleDeg: number): number {

@@ -1,9 +1,4 @@
-import {
-  computeDestination,
-  EARTH_MEAN_RADIUS_KM,
-  type GeoPoint,
-  RADIANS_PER_DEGREE,
-} from '@/utils/geodesy';
+import { computeDestination, EARTH_MEAN_RADIUS_KM, type GeoPoint, METRES_PER_KM, RADIANS_PER_DEGREE } from '@/utils/geodesy';
 
 import { getRasterPosition, interpolateElevationM, type Terrain } from './terrain';
 
@@ -14,7 +9,7 @@ const MAX_DISTANCE_M = 200_000;
 const REFRACTION_COEFFICIENT = 0.13;
 
 /** Curvature and refraction lower a point by this factor times its squared distance. */
-const DROP_PER_SQUARE_METRE = (1 - REFRACTION_COEFFICIENT) / (2 * EARTH_MEAN_RADIUS_KM * 1000);
+const DROP_PER_SQUARE_METRE = (1 - REFRACTION_COEFFICIENT) / (2 * EARTH_MEAN_RADIUS_KM * METRES_PER_KM);
 
 /** About half the spacing of the terrain's samples. */
 const STEP_M = 45;
@@ -72,7 +67,7 @@ export function createRayCaster(terrain: Terrain): RayCaster {
     const [[x0, y0], [xMiddle, yMiddle], [xEnd, yEnd]] = [0, 0.5, 1].map((fraction) =>
       getRasterPosition(
         terrain,
-        computeDestination(origin, azimuthDeg, (fraction * MAX_DISTANCE_M) / 1000),
+        computeDestination(origin, azimuthDeg, (fraction * MAX_DISTANCE_M) / METRES_PER_KM),
       ),
     );
     const [x1, x2] = fitParabola(x0, xMiddle, xEnd);

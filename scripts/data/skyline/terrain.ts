@@ -14,7 +14,7 @@ export interface Terrain {
 }
 
 /** HGT tiles have one sample every 3″, and share their edge samples with their neighbours. */
-export const SAMPLES_PER_DEGREE = 1200;
+const SAMPLES_PER_DEGREE = 1200;
 
 const HGT_SIDE_LENGTH = SAMPLES_PER_DEGREE + 1;
 const HGT_FILE_NAME_PATTERN = /^([NS])(\d{2})([EW])(\d{3})\.hgt(\.gz)?$/;

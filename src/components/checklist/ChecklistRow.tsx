@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
@@ -24,7 +24,7 @@ function ProgressRow({ eclipseId }: { eclipseId: string }): ReactElement {
         title={t('checklist.title')}
         subtitle={checklist && t('checklist.remaining', { count })}
         leading={<ChecklistProgress readyCount={readyCount} size={30} />}
-        trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+        trailing={<Chevron />}
         onPress={() => navigation.navigate('Checklist', { eclipseId })}
       />
     </Card>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, DenseText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import type { Eclipse } from '@/db/eclipses';
@@ -41,7 +41,7 @@ function DestinationRow({
           >
             {figure}
           </AppText>
-          <Icon name="chevron-forward" size={18} color="textSecondary" />
+          <Chevron />
         </View>
       }
       onPress={() =>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DenseText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatTitleWithDate } from '@/services/i18n/labels';
@@ -31,11 +31,7 @@ export function EclipseRow({
         title={formatTitleWithDate(format, typeName, eclipse, location)}
         footer={<EclipseFacts eclipse={eclipse} location={location} />}
         leading={<Globe eclipse={eclipse} size={GLOBE_ROW_SIZE} />}
-        trailing={
-          isSelected === undefined && (
-            <Icon name="chevron-forward" size={18} color="textSecondary" />
-          )
-        }
+        trailing={isSelected === undefined && <Chevron />}
         isSelected={isSelected}
         onPress={onPress}
       />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { ListRow } from '@/components/ui/ListRow';
 import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -30,7 +30,7 @@ export function NextEclipseRow({ site }: { site: GuideSite }): ReactElement | nu
         title={format.t('guide.nextEclipse', { date })}
         subtitle={formatLocationSummary(format, summary).headline}
         leading={<VerdictGlyph verdict={summary.symbolVerdict} size={GLYPH_SIZE} />}
-        trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+        trailing={<Chevron />}
         onPress={() => navigation.replace('PlaceDetail', { location, eclipseId: eclipse.id })}
       />
     </Card>

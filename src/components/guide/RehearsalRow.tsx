@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
+import { Chevron } from '@/components/ui/Chevron';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Eclipse } from '@/db/eclipses';
@@ -28,7 +29,7 @@ export function RehearsalRow({ eclipse, location }: RehearsalRowProps): ReactEle
         title={t('guide.rehearsal.rowTitle')}
         subtitle={t('guide.rehearsal.rowSubtitle')}
         leading={<Icon name="play-circle-outline" size={26} color="accent" />}
-        trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+        trailing={<Chevron />}
         onPress={() => navigation.navigate('Rehearsal', { location, eclipseId: eclipse.id })}
       />
     </Card>

@@ -12,15 +12,13 @@ const FALLOFF = [
 ];
 
 interface GlowProps {
-  x?: number;
-  y?: number;
   radius: number;
   color: string;
   opacity: number;
 }
 
-/** A soft disc of light for an `Svg`. */
-export function Glow({ x = 0, y = 0, radius, color, opacity }: GlowProps): ReactElement {
+/** A soft disc of light around the origin of an `Svg`. */
+export function Glow({ radius, color, opacity }: GlowProps): ReactElement {
   const gradientId = useId();
   return (
     <>
@@ -31,7 +29,7 @@ export function Glow({ x = 0, y = 0, radius, color, opacity }: GlowProps): React
           ))}
         </RadialGradient>
       </Defs>
-      <Circle cx={x} cy={y} r={radius} fill={`url(#${gradientId})`} opacity={opacity} />
+      <Circle r={radius} fill={`url(#${gradientId})`} opacity={opacity} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,7 +12,6 @@ interface ScreenLayoutProps {
   footer?: ReactNode;
   /** False when the children contain their own scroll view. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -21,7 +20,6 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
-  scrollRef,
   children,
 }: ScreenLayoutProps): ReactElement {
   const { colors } = useTheme();
@@ -32,7 +30,6 @@ export function Screen({
       {header}
       {isScrollable ? (
         <ScrollView
-          ref={scrollRef}
           contentContainerStyle={[styles.content, { paddingBottom }]}
           keyboardShouldPersistTaps="handled"
         >

@@ -1,3 +1,4 @@
+import { getAccuracyKm } from '@/services/location/locationAccuracy';
 import type { LocationSummary } from '@/services/verdict/locationSummary';
 import type { VisibleEvent } from '@/services/verdict/types';
 import { LOW_SUN_ALTITUDE_DEG } from '@/services/verdict/verdictRules';
@@ -73,6 +74,5 @@ export function computeRemoteDistanceKm(
 ): number | null {
   if (!phonePosition) return null;
   const distanceKm = computeDistanceKm(phonePosition, location);
-  const uncertaintyKm = (phonePosition.accuracyM ?? 0) / 1000;
-  return distanceKm > MAX_NEARBY_DISTANCE_KM + uncertaintyKm ? distanceKm : null;
+  return distanceKm > MAX_NEARBY_DISTANCE_KM + getAccuracyKm(phonePosition) ? distanceKm : null;
 }

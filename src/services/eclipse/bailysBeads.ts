@@ -18,7 +18,7 @@ import type { Observer } from './types';
 
 const SAMPLE_STEP_RAD = (2 * Math.PI) / LIMB_SAMPLE_COUNT;
 
-/** Higher sunlight is part of the crescent or the ring. */
+/** Higher sunlight is part of the crescent or the annulus. */
 const MAX_BEAD_HEIGHT_KM = 5;
 
 /** An unbroken stretch of the Moon's limb with sunlight behind it. */

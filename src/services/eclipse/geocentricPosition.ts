@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '@/utils/geodesy';
+import { METRES_PER_KM, RADIANS_PER_DEGREE } from '@/utils/geodesy';
 
 import type { Observer } from './types';
 
@@ -26,7 +26,7 @@ export function computeGeocentricPosition(observer: Observer): GeocentricPositio
   const cosLatitude = Math.cos(observer.latitude * RADIANS_PER_DEGREE);
   const primeVerticalRadius =
     1 / Math.sqrt(cosLatitude * cosLatitude + AXIS_RATIO_SQUARED * sinLatitude * sinLatitude);
-  const elevation = observer.elevationM / (EARTH_EQUATORIAL_RADIUS_KM * 1000);
+  const elevation = observer.elevationM / (EARTH_EQUATORIAL_RADIUS_KM * METRES_PER_KM);
   return {
     sinLatitude,
     cosLatitude,

@@ -90,7 +90,7 @@ function solveCentralPhase(
 
 /**
  * The central phase of the real Moon, not clipped to the horizon: from the last sunlight to the
- * first in a total eclipse, and the unbroken ring in an annular one. Null where there is none.
+ * first in a total eclipse, and the unbroken annulus in an annular one. Null where there is none.
  * `radiusReductionKm` shrinks the Moon, which shortens totality.
  */
 export function computeLimbCorrectedInterval(

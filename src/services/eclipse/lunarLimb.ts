@@ -8,6 +8,7 @@ import {
   LIMB_HEIGHT_UNIT_M,
   LIMB_SAMPLE_COUNT,
 } from '@/db/limbProfiles';
+import { METRES_PER_KM } from '@/utils/geodesy';
 import { clamp } from '@/utils/math';
 import { MS_PER_HOUR } from '@/utils/time';
 
@@ -61,7 +62,7 @@ export function getLunarLimb(eclipse: Eclipse, timeMs: number): LunarLimb {
     0,
     1,
   );
-  const heightUnit = LIMB_HEIGHT_UNIT_M / 1000 / EARTH_EQUATORIAL_RADIUS_KM;
+  const heightUnit = LIMB_HEIGHT_UNIT_M / METRES_PER_KM / EARTH_EQUATORIAL_RADIUS_KM;
   return {
     datumRadius: LIMB_DATUM_RADIUS_KM / EARTH_EQUATORIAL_RADIUS_KM,
     earlierHeights: getLimbHeights(earlier),

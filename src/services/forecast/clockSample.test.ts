@@ -4,7 +4,6 @@ test('the error is measured at the middle of the round trip', () => {
   expect(computeClockSample({ startMs: 20_000, endMs: 20_400 }, 10_000)).toEqual({
     errorMs: 10_200,
     uncertaintyMs: 1200,
-    measuredAtMs: 20_400,
   });
 });
 

@@ -9,8 +9,6 @@ export interface ClockSample {
   errorMs: number;
   /** The true error is within this much of `errorMs`. */
   uncertaintyMs: number;
-  /** By the phone's clock. */
-  measuredAtMs: number;
 }
 
 /**
@@ -26,6 +24,5 @@ export function computeClockSample(
   return {
     errorMs: roundTrip.startMs + halfTripMs - serverTimeMs,
     uncertaintyMs: halfTripMs + DATE_HEADER_RESOLUTION_MS,
-    measuredAtMs: roundTrip.endMs,
   };
 }

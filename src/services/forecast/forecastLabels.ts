@@ -1,7 +1,9 @@
+import { formatDestinationRoute } from '@/services/i18n/destinationText';
 import type { Formatter } from '@/services/i18n/formatter';
 import { formatLocationTitle, preventLineBreaks } from '@/services/i18n/labels';
 import type { Action } from '@/services/stores/toastStore';
-import type { CentralPhase, VisibleEclipse } from '@/services/verdict/types';
+import type { CentralPhase, PeakMoment, VisibleEclipse } from '@/services/verdict/types';
+import { getPeakMoment } from '@/services/verdict/visibleEclipse';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
 
 import type { PeakCloud } from './forecastState';
@@ -13,18 +15,17 @@ import type { RequestFailure } from './requestLimit';
 export const MISSING_VALUE_MARK = '–';
 
 interface NamedPeak {
-  kind: CentralPhase['type'] | 'max' | 'sunrise' | 'sunset';
+  kind: CentralPhase['type'] | PeakMoment;
   timeMs: number;
 }
 
 /** The moment that the forecast is for: the start of the central phase, else the visible peak. */
 export function getNamedPeak(
-  { peak }: VisibleEclipse,
+  visible: VisibleEclipse,
   centralPhase: CentralPhase | null,
 ): NamedPeak {
   if (centralPhase) return { kind: centralPhase.type, timeMs: centralPhase.startMs };
-  const kind = peak.name === 'sunrise' || peak.name === 'sunset' ? peak.name : 'max';
-  return { kind, timeMs: peak.timeMs };
+  return { kind: getPeakMoment(visible), timeMs: visible.peak.timeMs };
 }
 
 /** "Updated 12 min ago". */
@@ -116,11 +117,8 @@ export function formatTotalCloudNote(format: Formatter, cloud: PeakCloud): strin
 
 /** "3 min 37 s · 41 km WSW". */
 export function formatTownDetails(format: Formatter, town: TownCloud): string {
-  const route = format.t('destinations.route', {
-    distance: format.formatDistance(town.distanceKm),
-    direction: format.formatCompassPoint(town.bearingDeg),
-  });
-  return [format.formatDuration(town.centralDurationS), route].map(preventLineBreaks).join(' · ');
+  const duration = preventLineBreaks(format.formatDuration(town.centralDurationS));
+  return `${duration} · ${formatDestinationRoute(format, town)}`;
 }
 
 /** Names the town that is worth the journey, or says that none is. */

@@ -36,7 +36,10 @@ export function formatDestinationTitle(
 }
 
 /** "4.6 km NW". */
-export function formatDestinationRoute(format: Formatter, destination: Destination): string {
+export function formatDestinationRoute(
+  format: Formatter,
+  destination: Pick<Destination, 'distanceKm' | 'bearingDeg'>,
+): string {
   return preventLineBreaks(
     format.t('destinations.route', {
       distance: format.formatDistance(destination.distanceKm),

@@ -1,4 +1,5 @@
 import { LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
+import { getAccuracyKm } from '@/services/location/locationAccuracy';
 import type { LocationSummary } from '@/services/verdict/locationSummary';
 import type { Circumstances } from '@/services/verdict/types';
 import { isCentralVerdict } from '@/services/verdict/verdictRules';
@@ -50,7 +51,7 @@ export function formatVerdictExplanation(
     if (source === 'official' || !limit) return format.t('summary.explanation.officialLimit');
     if (Math.abs(limit.distanceKm) > LIMIT_ZONE_KM) {
       return format.t('summary.explanation.accuracy', {
-        accuracy: preventLineBreaks(format.formatDistance((location.accuracyM ?? 0) / 1000)),
+        accuracy: preventLineBreaks(format.formatDistance(getAccuracyKm(location))),
         distance: preventLineBreaks(format.formatDistance(limit.distanceKm)),
       });
     }

@@ -1,7 +1,7 @@
 import type { Skyline } from '@/services/skyline/computeSkyline';
 import type { LocationSummary } from '@/services/verdict/locationSummary';
 import type { VisibleEclipse } from '@/services/verdict/types';
-import { MS_PER_MINUTE } from '@/utils/time';
+import { MS_PER_MINUTE, SECONDS_PER_MINUTE } from '@/utils/time';
 
 import type { Formatter } from './formatter';
 import { preventLineBreaks } from './labels';
@@ -37,9 +37,12 @@ function formatObstruction(
     return t('summary.view.hiddenThroughout');
   const time = preventLineBreaks(format.formatShortTime(hiddenFromMs, utcOffsetMinutes));
   if (skyline.view === 'hidden') return t('summary.view.hidden', { time });
-  return skyline.visibleDurationS < 60
+  return skyline.visibleDurationS < SECONDS_PER_MINUTE
     ? t('summary.view.brieflySeen', { time })
-    : t('summary.view.partlyHidden', { time, minutes: Math.round(skyline.visibleDurationS / 60) });
+    : t('summary.view.partlyHidden', {
+        time,
+        minutes: Math.round(skyline.visibleDurationS / SECONDS_PER_MINUTE),
+      });
 }
 
 /** Null for a high Sun and for a clear view. */

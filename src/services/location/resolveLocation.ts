@@ -7,7 +7,7 @@ import {
 import { findNearbyMunicipalities, getMunicipalityName } from '@/db/municipalities';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { findTimeZone } from '@/db/timeZones';
-import type { GeoPoint } from '@/utils/geodesy';
+import { type GeoPoint, isValidPoint } from '@/utils/geodesy';
 
 export interface FixDetails {
   elevationM: number | null;
@@ -79,7 +79,7 @@ export function createPlaceLocation(place: Place): ObserverLocation {
 /** Describes a map tap, typed coordinates or, with `fix`, the position of the phone. */
 export function resolveCoordinates(point: GeoPoint, fix?: FixDetails): ObserverLocation {
   const { latitude, longitude } = point;
-  if (!(Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180)) {
+  if (!isValidPoint(point)) {
     throw new RangeError(`point is out of range: latitude ${latitude}, longitude ${longitude}`);
   }
   const nearestTown = findNearestPlace(point, TITLE_RADIUS_KM, (row) => !row.isDistrict);

@@ -7,6 +7,7 @@ import {
 import { findNearestPlace } from '@/db/gazetteer';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { computeDestination, type GeoPoint } from '@/utils/geodesy';
+import { crossesPositiveXAxis } from '@/utils/polygon';
 
 import { projectPoint } from './mercator';
 
@@ -26,9 +27,7 @@ function isFilledAt({ bounds, pathData }: BasemapTile, x: number, y: number): bo
     const endX = startX + Number(offsetX);
     const endY = startY + Number(offsetY);
     const isCrossing =
-      command !== 'm' &&
-      startY > y !== endY > y &&
-      x < startX + ((y - startY) * (endX - startX)) / (endY - startY);
+      command !== 'm' && crossesPositiveXAxis(startX - x, startY - y, endX - x, endY - y);
     if (isCrossing) isFilled = !isFilled;
     startX = endX;
     startY = endY;

@@ -1,8 +1,8 @@
 import type { PositionRecord } from '@/db/guideRecords';
 import type { ObserverLocation } from '@/db/observerLocation';
 import type { PositionFix } from '@/services/adapters/locationProvider';
-import { MAX_PRECISE_ACCURACY_M } from '@/services/location/locationAccuracy';
-import { computeDistanceKm, type GeoPoint } from '@/utils/geodesy';
+import { getAccuracyKm, MAX_PRECISE_ACCURACY_M } from '@/services/location/locationAccuracy';
+import { computeDistanceKm, type GeoPoint, isValidPoint, METRES_PER_KM } from '@/utils/geodesy';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
 
 import { MAX_CLOCK_ERROR_MS } from './clockEvidence';
@@ -12,7 +12,6 @@ const CONFIRMATION_LIFETIME_MS = 3 * MS_PER_HOUR;
 /** The unfiltered interval after "I am here" allows for a user who is this far from the location. */
 const MAX_CONFIRMABLE_ACCURACY_M = 3000;
 const MAX_TRAVEL_SPEED_KM_PER_HOUR = 200;
-const METRES_PER_KM = 1000;
 
 export const EMPTY_POSITION_RECORD: PositionRecord = {
   preciseFix: null,
@@ -40,7 +39,7 @@ function isPrecise({ accuracyM }: PositionFix): boolean {
 /** How far from `fix` the user can be at `timeMs`. */
 function computeRangeKm(fix: PositionFix, timeMs: number): number {
   const travelHours = Math.max(0, timeMs - fix.timeMs) / MS_PER_HOUR;
-  return (fix.accuracyM ?? 0) / METRES_PER_KM + travelHours * MAX_TRAVEL_SPEED_KM_PER_HOUR;
+  return getAccuracyKm(fix) + travelHours * MAX_TRAVEL_SPEED_KM_PER_HOUR;
 }
 
 function isRuledOut(point: GeoPoint, fix: PositionFix | null, timeMs: number): boolean {
@@ -66,7 +65,7 @@ export function decidePresence(record: PositionRecord, nowMs: number): Presence 
  * that rules out the precise fix, deletes it: the user has moved.
  */
 export function addFix(record: PositionRecord, newFix: PositionFix, nowMs: number): PositionRecord {
-  if (!(Math.abs(newFix.latitude) <= 90 && Math.abs(newFix.longitude) <= 180)) return record;
+  if (!isValidPoint(newFix)) return record;
   const fix = { ...newFix, timeMs: Math.min(newFix.timeMs, nowMs) };
   const { preciseFix, coarseFix, confirmation } = record;
   const isOutOfOrder = [preciseFix, coarseFix].some(

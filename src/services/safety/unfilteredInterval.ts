@@ -7,6 +7,8 @@ import { getCircumstances, type VerdictLocation } from '@/services/verdict/circu
 import { memoizePair } from '@/utils/memoizePair';
 import { MS_PER_SECOND, type TimeInterval } from '@/utils/time';
 
+import { MAX_CLOCK_ERROR_MS } from './clockEvidence';
+
 /** How the app knows that the user is at the location. */
 export type PresenceEvidence = 'positionFix' | 'userConfirmation';
 
@@ -19,8 +21,6 @@ const RADIUS_REDUCTION_KM: Record<PresenceEvidence, number> = {
   userConfirmation: 4,
 };
 
-/** Allows for error in the phone's clock. */
-const TRIM_MS = 3 * MS_PER_SECOND;
 const MIN_DURATION_MS = 15 * MS_PER_SECOND;
 
 /** How far a summit may rise above the highest place near it. */
@@ -63,8 +63,8 @@ export function computeUnfilteredInterval(
       RADIUS_REDUCTION_KM[evidence],
     );
     if (!totality) return null;
-    startMs = Math.max(startMs, totality.startMs + TRIM_MS);
-    endMs = Math.min(endMs, totality.endMs - TRIM_MS);
+    startMs = Math.max(startMs, totality.startMs + MAX_CLOCK_ERROR_MS);
+    endMs = Math.min(endMs, totality.endMs - MAX_CLOCK_ERROR_MS);
   }
   return endMs - startMs >= MIN_DURATION_MS ? { startMs, endMs } : null;
 }

@@ -269,7 +269,6 @@ describe('the clock sample', () => {
     expect(fixture.store.getState().clockSample).toEqual({
       errorMs: 10_000,
       uncertaintyMs: 1000,
-      measuredAtMs: Date.parse('2027-07-28T10:00:00Z'),
     });
   });
 

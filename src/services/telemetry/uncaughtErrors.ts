@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout';
+
 import type { Telemetry } from './telemetry';
 
 /** React Native's own handler ends the app on a fatal error, so the report gets this long first. */
@@ -9,8 +11,9 @@ export function installUncaughtErrorHandler(telemetry: Telemetry): () => void {
   ErrorUtils.setGlobalHandler((error: unknown, isFatal) => {
     const delivery = telemetry.reportError(error, 'uncaught');
     if (!isFatal) return previousHandler(error, isFatal);
-    const timeout = new Promise((resolve) => setTimeout(resolve, FATAL_REPORT_TIMEOUT_MS));
-    void Promise.race([delivery, timeout]).then(() => previousHandler(error, isFatal));
+    void pTimeout(delivery, { milliseconds: FATAL_REPORT_TIMEOUT_MS, message: false }).then(() =>
+      previousHandler(error, isFatal),
+    );
   });
   return () => ErrorUtils.setGlobalHandler(previousHandler);
 }

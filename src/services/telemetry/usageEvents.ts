@@ -1,21 +1,7 @@
 import type { SavedPlace } from '@/db/savedPlaces';
 import type { Settings } from '@/db/settings';
 import type { UserData } from '@/db/userData';
-
-type ScreenName =
-  | 'Home'
-  | 'Search'
-  | 'PlaceDetail'
-  | 'Map'
-  | 'Compare'
-  | 'Eclipses'
-  | 'Compass'
-  | 'Forecast'
-  | 'Guide'
-  | 'Rehearsal'
-  | 'Checklist'
-  | 'Settings'
-  | 'About';
+import type { RouteName } from '@/services/navigation/routes';
 
 const TRACKED_SETTINGS = [
   'alertKinds',
@@ -30,7 +16,7 @@ const TRACKED_SETTINGS = [
 export type UsageEvent =
   | { name: 'app_opened'; savedPlaceCount: number }
   | { name: 'first_launch_completed' }
-  | { name: 'screen_viewed'; screen: ScreenName }
+  | { name: 'screen_viewed'; screen: RouteName }
   | { name: 'place_saved'; savedPlaceCount: number }
   | { name: 'places_removed'; savedPlaceCount: number }
   | { name: 'place_renamed' }

@@ -6,10 +6,11 @@ import { isWithinInterval, MS_PER_SECOND } from '@/utils/time';
 
 import { getCircumstances } from './circumstances';
 import { getLimbCorrectedPhase, getSunUpInterval } from './limbCorrectedPhase';
+import { type CentralContactName, getCentralContactName } from './verdictRules';
 
 /** A contact of the real Moon. */
 export interface LimbContact {
-  name: 'totalityStart' | 'totalityEnd' | 'annularityStart' | 'annularityEnd';
+  name: CentralContactName;
   timeMs: number;
   /** Whole seconds after the listed contact, as the two rounded times differ. */
   offsetS: number;
@@ -34,7 +35,7 @@ export function listCentralPhaseSteps(
 ): CentralPhaseStep[] {
   const phase = getLimbCorrectedPhase(eclipse, location);
   if (!phase?.interval) return [];
-  const { type, interval, smoothInterval } = phase;
+  const { interval, smoothInterval } = phase;
   const sunUpInterval = getSunUpInterval(getCircumstances(eclipse, location));
   const unfilteredInterval = isApproximateLocation(location)
     ? null
@@ -43,7 +44,7 @@ export function listCentralPhaseSteps(
 
   if (isWithinInterval(interval.startMs, sunUpInterval)) {
     steps.push({
-      name: type === 'total' ? 'totalityStart' : 'annularityStart',
+      name: getCentralContactName('c2', phase),
       timeMs: interval.startMs,
       offsetS: computeOffsetS(interval.startMs, smoothInterval.startMs),
     });
@@ -57,7 +58,7 @@ export function listCentralPhaseSteps(
   }
   if (isWithinInterval(interval.endMs, sunUpInterval)) {
     steps.push({
-      name: type === 'total' ? 'totalityEnd' : 'annularityEnd',
+      name: getCentralContactName('c3', phase),
       timeMs: interval.endMs,
       offsetS: computeOffsetS(interval.endMs, smoothInterval.endMs),
     });

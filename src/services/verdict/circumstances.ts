@@ -5,6 +5,7 @@ import { getUtcOffsetMinutes } from '@/db/utcOffsets';
 import { computeLocalGeometry, type LocalGeometry } from '@/services/eclipse/localGeometry';
 import { computeLimitDistance } from '@/services/eclipse/pathDistance';
 import type { Observer } from '@/services/eclipse/types';
+import { getAccuracyKm } from '@/services/location/locationAccuracy';
 import { memoizePair } from '@/utils/memoizePair';
 import { MS_PER_SECOND } from '@/utils/time';
 
@@ -36,7 +37,7 @@ function computeCircumstances(eclipse: Eclipse, location: VerdictLocation): Circ
   const decision = decideVerdict({
     visibleType: visibleGeometry?.visibleType ?? 'none',
     limitDistanceKm: limit?.distanceKm ?? null,
-    accuracyKm: (location.accuracyM ?? 0) / 1000,
+    accuracyKm: getAccuracyKm(location),
     officialVerdict: official?.verdict ?? null,
   });
   const computedCentralPhase = visibleGeometry && getCentralPhase(visibleGeometry);

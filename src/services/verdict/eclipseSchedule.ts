@@ -24,7 +24,7 @@ export function getUpcomingEclipses(nowMs: number): Eclipse[] {
 }
 
 /** The most recent first. */
-export function getPastEclipses(nowMs: number): Eclipse[] {
+function getPastEclipses(nowMs: number): Eclipse[] {
   return getEclipses()
     .filter((eclipse) => getEclipseStatus(eclipse, nowMs) === 'past')
     .reverse();

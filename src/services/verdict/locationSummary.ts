@@ -5,8 +5,9 @@ import type { SkylineView } from '@/services/skyline/skylineView';
 import { memoizePair } from '@/utils/memoizePair';
 
 import { getCircumstances } from './circumstances';
-import type { CentralPhase, Circumstances, Verdict } from './types';
+import type { CentralPhase, Circumstances, PeakMoment, Verdict } from './types';
 import { LOW_SUN_ALTITUDE_DEG } from './verdictRules';
+import { getPeakMoment } from './visibleEclipse';
 
 /** A central phase that the horizon clips to less than this is described without a duration. */
 const MIN_CLIPPED_DURATION_S = 30;
@@ -22,7 +23,7 @@ export type HeadlineFigure =
       extent: 'whole' | HorizonClip;
     }
   | { kind: 'clippedPhase'; type: CentralPhase['type']; extent: HorizonClip }
-  | { kind: 'obscuration'; percent: number; moment: 'max' | 'sunrise' | 'sunset' };
+  | { kind: 'obscuration'; percent: number; moment: PeakMoment };
 
 /** `lowSun` means that the skyline is unknown and may hide the Sun. */
 export type View = SkylineView | 'lowSun';
@@ -47,9 +48,11 @@ export interface LocationSummary {
 function selectFigure({ centralPhase, visible }: Circumstances): HeadlineFigure | null {
   if (!visible) return null;
   if (!centralPhase) {
-    const { name } = visible.peak;
-    const moment = name === 'sunrise' || name === 'sunset' ? name : 'max';
-    return { kind: 'obscuration', percent: visible.obscurationPercent, moment };
+    return {
+      kind: 'obscuration',
+      percent: visible.obscurationPercent,
+      moment: getPeakMoment(visible),
+    };
   }
   const { type, durationS } = centralPhase;
   const isCutBySunrise = visible.belowHorizonContacts.includes('c2');

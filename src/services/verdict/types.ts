@@ -14,6 +14,8 @@ export type VerdictMismatch = 'locationOutsidePath' | 'locationInsidePath';
 
 export type EventName = ContactName | 'sunrise' | 'sunset';
 
+export type PeakMoment = 'max' | 'sunrise' | 'sunset';
+
 /** A contact above the horizon, or a sunrise or sunset during the eclipse. */
 export interface VisibleEvent {
   name: EventName;
@@ -40,7 +42,7 @@ export interface VisibleEclipse {
   obscurationPercent: number;
 }
 
-/** Totality or the ring, clipped to the horizon. */
+/** Totality or annularity, clipped to the horizon. */
 export interface CentralPhase extends TimeInterval {
   type: 'total' | 'annular';
   durationS: number;

@@ -50,7 +50,7 @@ export type CentralContactName = `${'totality' | 'annularity'}${'Start' | 'End'}
 /** Names C2 or C3 after the phase that it starts or ends. */
 export function getCentralContactName(
   contact: 'c2' | 'c3',
-  centralPhase: CentralPhase | null,
+  centralPhase: Pick<CentralPhase, 'type'> | null,
 ): CentralContactName {
   const phase = centralPhase?.type === 'annular' ? 'annularity' : 'totality';
   return `${phase}${contact === 'c2' ? 'Start' : 'End'}`;

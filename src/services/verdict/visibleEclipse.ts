@@ -5,7 +5,7 @@ import { computeSkyState } from '@/services/eclipse/skyState';
 import type { SunPosition } from '@/services/eclipse/sunPosition';
 import { CONTACT_NAMES, type ContactName, type Observer } from '@/services/eclipse/types';
 
-import type { CentralPhase, EventName, VisibleEclipse, VisibleEvent } from './types';
+import type { CentralPhase, EventName, PeakMoment, VisibleEclipse, VisibleEvent } from './types';
 
 /** Only a listed totality may read 100%. */
 const MAX_PARTIAL_PERCENT = 99.9;
@@ -25,6 +25,11 @@ function findNearestEvent(events: VisibleEvent[], timeMs: number): VisibleEvent 
   return events.reduce((nearest, event) =>
     Math.abs(event.timeMs - timeMs) < Math.abs(nearest.timeMs - timeMs) ? event : nearest,
   );
+}
+
+/** Whether the deepest visible moment is the maximum, or a sunrise or sunset that replaces it. */
+export function getPeakMoment({ peak: { name } }: VisibleEclipse): PeakMoment {
+  return name === 'sunrise' || name === 'sunset' ? name : 'max';
 }
 
 /** Rounds a fraction down to a percentage with one decimal. */

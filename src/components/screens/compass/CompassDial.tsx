@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 
 import { SCREEN_MARGIN } from '@/components/ui/metrics';
+import type { Size } from '@/hooks/useElementSize';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { LiveCompass } from '@/hooks/useLiveCompass';
 import { useTheme } from '@/hooks/useTheme';
@@ -28,9 +29,7 @@ interface CompassDialProps {
 }
 
 /** The largest dial that leaves the elevation bar on screen. */
-function useDialSize(): number {
-  const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+function computeDialSize({ width, height }: Size, insets: EdgeInsets): number {
   const availableHeight = height - insets.top - insets.bottom - SURROUNDING_HEIGHT;
   return clamp(Math.min(width - 2 * SCREEN_MARGIN, availableHeight), MIN_DIAL_SIZE, MAX_DIAL_SIZE);
 }
@@ -39,7 +38,7 @@ function useDialSize(): number {
 export function CompassDial({ compass, events, azimuthDeg }: CompassDialProps): ReactElement {
   const format = useFormatter();
   const { colors } = useTheme();
-  const size = useDialSize();
+  const size = computeDialSize(useWindowDimensions(), useSafeAreaInsets());
   const status = useStore(compass.guidanceStore, (guidance) => guidance.status);
   const isAligned = useStore(compass.guidanceStore, (guidance) => guidance.isAligned);
   const { headingDeg } = compass;

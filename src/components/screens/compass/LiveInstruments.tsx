@@ -17,7 +17,7 @@ interface LiveInstrumentsProps {
   events: VisibleEvent[];
   target: VisibleEvent;
   reference: MagneticReference;
-  /** Replaces the instruments while the sensors send nothing. They keep running meanwhile. */
+  /** Replaces the instruments after a sensor timeout. The sensor watch continues. */
   timeoutFallback: ReactElement;
 }
 

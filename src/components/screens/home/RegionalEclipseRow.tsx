@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { DenseText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { ListRow } from '@/components/ui/ListRow';
 import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
 import { getCountryName } from '@/db/countries';
@@ -32,7 +32,7 @@ export function RegionalEclipseRow({ nowMs }: { nowMs: number }): ReactElement |
           })}
           subtitle={t(`home.regional.${type}`)}
           leading={<VerdictGlyph verdict={type} />}
-          trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+          trailing={<Chevron />}
           onPress={() => navigation.navigate('Map', { eclipseId: eclipse.id })}
         />
       </DenseText>

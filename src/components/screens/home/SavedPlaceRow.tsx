@@ -7,7 +7,7 @@ import { EditPlaceButton } from '@/components/places/EditPlaceButton';
 import { PrimaryPlaceIcon } from '@/components/places/PrimaryPlaceIcon';
 import { DenseText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
-import { VerdictSummary } from '@/components/verdict/VerdictChip';
+import { VerdictSummary } from '@/components/verdict/VerdictSummary';
 import type { Eclipse } from '@/db/eclipses';
 import type { SavedPlace } from '@/db/savedPlaces';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { ListRow } from '@/components/ui/ListRow';
 import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
 import type { Eclipse } from '@/db/eclipses';
@@ -38,7 +38,7 @@ export function LaterEclipseRow({
         })}
         subtitle={formatLocationSummary(format, summary).headline}
         leading={<VerdictGlyph verdict={summary.symbolVerdict} />}
-        trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+        trailing={<Chevron />}
         onPress={() => onEclipseChange(laterEclipse)}
       />
     </Card>

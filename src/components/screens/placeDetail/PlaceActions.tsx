@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { RehearsalRow } from '@/components/guide/RehearsalRow';
 import { ListCard } from '@/components/ui/Card';
+import { Chevron } from '@/components/ui/Chevron';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Eclipse } from '@/db/eclipses';
@@ -49,7 +50,7 @@ export function PlaceActions({
           title={t('detail.details.title')}
           subtitle={t('detail.details.subtitle')}
           leading={<Icon name="information-circle-outline" color="textSecondary" />}
-          trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+          trailing={<Chevron />}
           onPress={onOpenDetails}
         />
       </ListCard>

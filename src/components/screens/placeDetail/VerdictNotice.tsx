@@ -5,6 +5,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useLocationAccess, useLocationAccessAction } from '@/hooks/usePosition';
 import { preventLineBreaks } from '@/services/i18n/labels';
 import { formatViewWarning } from '@/services/i18n/viewText';
+import { getAccuracyKm } from '@/services/location/locationAccuracy';
 import type { LocationSummary } from '@/services/verdict/locationSummary';
 import type { VerdictNoticeKind } from '@/services/verdict/verdictNotice';
 
@@ -22,7 +23,7 @@ function ApproximatePositionNotice({
   const { t } = format;
   const accessAction = useLocationAccessAction();
   const isPrecisionWithheld = useLocationAccess() === 'approximate';
-  const accuracyKm = (summary.location.accuracyM ?? 0) / 1000;
+  const accuracyKm = getAccuracyKm(summary.location);
   return (
     <Notice
       icon="locate-outline"

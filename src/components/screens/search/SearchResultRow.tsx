@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { VerdictSummary } from '@/components/verdict/VerdictChip';
+import { VerdictSummary } from '@/components/verdict/VerdictSummary';
 import type { PlaceKind } from '@/db/gazetteerFormat';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';

@@ -6,6 +6,7 @@ import { UsageReportSwitch } from '@/components/firstLaunch/UsageReportSwitch';
 import type { ScreenProps } from '@/components/navigation/screenProps';
 import { StorageNotice } from '@/components/places/StorageNotice';
 import { ListCard } from '@/components/ui/Card';
+import { Chevron } from '@/components/ui/Chevron';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -25,7 +26,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const hasDeletableData = savedPlaceCount > 0 || corruptCopyCount > 0;
   const [openSheet, setOpenSheet] = useState<'safety' | 'deleteAll' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const chevron = <Icon name="chevron-forward" size={18} color="textSecondary" />;
 
   return (
     <Screen header={<ScreenHeader title={t('settings.title')} />}>
@@ -35,14 +35,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           title={t('safety.title')}
           subtitle={t('settings.safetyHint')}
           leading={<Icon name="glasses-outline" size={24} color="accent" />}
-          trailing={chevron}
+          trailing={<Chevron />}
           onPress={() => setOpenSheet('safety')}
         />
         <ListRow
           title={t('about.title')}
           subtitle={t('settings.aboutHint')}
           leading={<Icon name="information-circle-outline" size={24} color="accent" />}
-          trailing={chevron}
+          trailing={<Chevron />}
           onPress={() => navigation.navigate('About')}
         />
       </ListCard>

@@ -8,7 +8,7 @@ import { formatVerdictLabel, formatVerdictNote } from '@/services/i18n/summaryTe
 import { applyOpacity, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
 import type { LocationSummary } from '@/services/verdict/locationSummary';
 
-export function VerdictChip({ summary }: { summary: LocationSummary }): ReactElement {
+function VerdictChip({ summary }: { summary: LocationSummary }): ReactElement {
   const { colors } = useTheme();
   const colorToken = VERDICT_COLOR_TOKENS[summary.symbolVerdict];
   const format = useFormatter();
