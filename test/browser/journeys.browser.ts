@@ -185,7 +185,7 @@ describe('a French speaker in Tangier on eclipse day, offline', () => {
     await openSearchResult('tanger', /^Tanger,/);
     await expectTexts(/Maroc$/, 'Totale', 'Début de la totalité');
     await tapButtons('Enregistrer le lieu', 'Retour', 'Retour');
-    await expectTexts('Aujourd’hui', 'Lundi 2 août 2027');
+    await expectTexts('Jour J', 'Lundi 2 août 2027');
 
     await page.getByTestId('live-banner').filter({ visible: true }).tap();
     await expectTexts('En direct · Confirmé par GPS', 'Portez vos lunettes');

@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Pill } from './Pill';
 
+/** More options form two columns, so that none is left alone on a row. */
+const MAX_OPTIONS_PER_ROW = 3;
+
 interface PillGroupProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
@@ -23,7 +26,7 @@ export function PillGroup<Value extends string>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onValueChange(option.value)}
-          style={styles.option}
+          style={[styles.option, options.length > MAX_OPTIONS_PER_ROW && styles.halfRow]}
         />
       ))}
     </View>
@@ -33,4 +36,5 @@ export function PillGroup<Value extends string>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   option: { flexGrow: 1, paddingHorizontal: 10 },
+  halfRow: { minWidth: '45%' },
 });

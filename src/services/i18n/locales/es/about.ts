@@ -38,7 +38,7 @@ export const about: typeof english = {
     },
     sharing: {
       title: 'Un punto exacto, si lo envías',
-      text: '«Compartir» y «Añadir al calendario» pasan el nombre, las coordenadas y las horas del lugar a la aplicación que elijas. «Cómo llegar» pasa las coordenadas a tu aplicación de mapas.',
+      text: '«Compartir» y «Añadir al calendario» pasan el nombre, las coordenadas y las horas del lugar a la aplicación que elijas. «Ruta» pasa las coordenadas a tu aplicación de mapas.',
     },
     forecast: {
       title: 'Puntos aproximados, para las nubes',

@@ -2,7 +2,7 @@ import type { sharing as english } from '@/services/i18n/locales/en/sharing';
 
 export const sharing: typeof english = {
   share: 'Compartir',
-  directions: 'Cómo llegar',
+  directions: 'Ruta',
   addToCalendar: 'Añadir al calendario',
   copyCoordinates: 'Copiar coordenadas',
   search: 'Buscar',

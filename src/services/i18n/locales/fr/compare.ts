@@ -11,7 +11,7 @@ export const compare: typeof english = {
   },
   noWinner: 'Aucun ne se détache',
   reason: {
-    duration: '{{duration}} de plus que pour {{rival}}, à {{distance}} de là',
+    duration: '{{duration}} de plus que pour {{rival}} (à\u00A0{{distance}})',
     obscuration: 'Soleil caché à {{percent}}, contre {{rivalPercent}} pour {{rival}}',
     history: '{{percent}} de jours dégagés par le passé, contre {{rivalPercent}} pour {{rival}}',
     forecast: '{{percent}} de nuages prévus, contre {{rivalPercent}} pour {{rival}}',
@@ -74,7 +74,7 @@ export const compare: typeof english = {
       'Nuages\u00A0: la prévision de nuages bas et moyens. Le total y ajoute les nuages élevés, que le Soleil traverse en général.',
     distance: 'Dist.\u00A0: à vol d’oiseau depuis votre lieu principal.',
   },
-  addHistory: 'Voir les nuages des années passées',
+  addHistory: 'Nuages des années passées',
   historyTitle: '{{name}}, les années passées',
   addPlace: 'Ajouter un lieu',
   empty: {

@@ -75,7 +75,7 @@ export const compass: typeof english = {
   },
   allowMotion: 'Autoriser les capteurs',
   remote: 'Vous êtes à {{distance}} de ce point.\nVérifiez l’horizon une fois sur place.',
-  safety: 'Ne regardez jamais le Soleil sans lunettes spéciales éclipse.',
+  safety: 'Ne regardez jamais le Soleil à l’œil nu.',
   notVisible: {
     title: 'Non visible d’ici',
     message: 'Il n’y a aucune direction à vérifier. Choisissez une autre éclipse ou un autre lieu.',

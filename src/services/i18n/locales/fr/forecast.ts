@@ -51,7 +51,7 @@ export const forecast: typeof english = {
   stale: 'Périmé',
   lastForecast: 'Dernière prévision reçue',
   failure: {
-    offline: 'Il n’y a pas de connexion.',
+    offline: 'Vous êtes hors ligne.',
     timeout: 'La connexion est trop lente.',
     rateLimited: 'Le service météo est saturé.',
     refused: 'Le service météo est indisponible.',

@@ -5,7 +5,8 @@ export const home: typeof english = {
   settings: 'Réglages',
   daysToGo: 'jours restants',
   tomorrow: 'Demain',
-  today: 'Aujourd’hui',
+  /** "Aujourd’hui" is too wide beside the artwork. */
+  today: 'Jour\u00A0J',
   yesterday: 'Hier',
   eclipses: 'Toutes les éclipses',
   regional: {

@@ -33,7 +33,7 @@ export const map: typeof english = {
     openPlace: 'Voir ce point',
     removePin: 'Retirer le repère',
     atSea: 'En mer',
-    start: '{{caption}} à {{time}} · Soleil à {{altitude}}',
+    start: '{{caption}} à {{time}} · Soleil\u00A0à\u00A0{{altitude}}',
     openView: 'Vue dégagée la plus proche\u00A0: {{route}}',
   },
   legend: {

@@ -4,7 +4,7 @@ export const safety: typeof english = {
   welcomeTitle: 'Bienvenue dans Umbrario',
   title: 'Protégez vos yeux',
   intro:
-    'Six règles avant d’observer. Le Soleil peut brûler la rétine, sans douleur et pour toujours.',
+    'Six règles avant d’observer. Le Soleil peut brûler la rétine à vie, sans douleur.',
   rules: {
     certifiedFilters: {
       title: 'Portez des lunettes spéciales éclipse',
@@ -15,7 +15,7 @@ export const safety: typeof english = {
       message: 'Même très foncées. Ni radiographie, ni verre fumé, ni autre protection de fortune.',
     },
     noSafeMoment: {
-      title: 'Annulaire ou partielle\u00A0: jamais à l’œil nu',
+      title: 'Annulaire ou partielle\u00A0: jamais\u00A0à\u00A0l’œil\u00A0nu',
       message: 'Gardez vos lunettes chaque fois que vous regardez.',
     },
     optics: {

@@ -15,7 +15,7 @@ export const search: typeof english = {
     partial: 'Résultat approchant (ni rues ni commerces)',
   },
   kind: {
-    city: 'Grande ville',
+    city: 'Ville',
     town: 'Ville',
     village: 'Village',
     district: 'Quartier',

@@ -2,7 +2,7 @@ import type { summary as english } from '@/services/i18n/locales/en/summary';
 
 export const summary: typeof english = {
   official: '{{verdict}} (officiel)',
-  covered: 'Caché à {{percent}}',
+  covered: '{{percent}} du Soleil',
   mismatchNote: {
     locationOutsidePath: 'Point hors de la bande',
     locationInsidePath: 'Point dans la bande',

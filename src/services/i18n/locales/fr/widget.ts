@@ -3,7 +3,7 @@ import type { widget as english } from '@/services/i18n/locales/en/widget';
 export const widget: typeof english = {
   dayToGo: 'jour restant',
   daysToGo: 'jours restants',
-  today: 'Aujourd’hui',
+  today: 'Jour\u00A0J',
   ended: 'Terminée',
   nextEclipse: 'Prochaine éclipse',
   noPlace: 'Aucun lieu enregistré',
