@@ -7,6 +7,8 @@ import type { Route } from '@/services/navigation/routes';
 
 import type { Scene } from './scene';
 
+const CAMERA_TRANSITION_MS = 1500;
+
 const savedPlaces = ['Tarifa', 'Sevilla', 'Luxor'].map((name) => ({
   location: findLocation(name),
 }));
@@ -18,6 +20,11 @@ function createRoutes(eclipseId: string, locationText?: string): Route[] {
 
 async function tapButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name, exact: true }).tap();
+}
+
+async function moveCamera(page: Page, buttonName: string): Promise<void> {
+  await tapButton(page, buttonName);
+  await page.waitForTimeout(CAMERA_TRANSITION_MS);
 }
 
 async function pausePlaybackHalfway(page: Page, t: TFunction): Promise<void> {
@@ -48,7 +55,7 @@ export const scenes: Scene[] = [
     name: 'map-whole-path',
     savedPlaces,
     routes: createRoutes('2027-08-02'),
-    runSteps: (page, t) => tapButton(page, t('map.wholePath')),
+    runSteps: (page, t) => moveCamera(page, t('map.wholePath')),
   },
   {
     name: 'map-playback',
@@ -59,7 +66,7 @@ export const scenes: Scene[] = [
     name: 'map-playback-whole-path',
     routes: createRoutes('2027-08-02'),
     async runSteps(page, t) {
-      await tapButton(page, t('map.wholePath'));
+      await moveCamera(page, t('map.wholePath'));
       await pausePlaybackHalfway(page, t);
     },
   },
@@ -77,7 +84,7 @@ export const scenes: Scene[] = [
     name: 'map-position-approximate',
     scenario: { position: SAMPLE_POSITIONS.approximate },
     routes: createRoutes('2027-08-02'),
-    runSteps: (page, t) => tapButton(page, t('map.myPosition')),
+    runSteps: (page, t) => moveCamera(page, t('map.myPosition')),
   },
   { name: 'map-offline', scenario: { hasMapToken: true }, routes: createRoutes('2027-08-02') },
   {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { fitCamera, getWholePathCamera, MAX_ZOOM, REGIONAL_ZOOM } from '@/services/map/camera';
+import { selectCircleRadiusM } from '@/services/map/mapContent';
 import type { MapCamera } from '@/services/map/mapView';
 import {
   getOpeningCamera,
@@ -17,6 +18,9 @@ import { computeDistanceKm } from '@/utils/geodesy';
 
 import { useServices } from './useServices';
 import { usePrimaryPlace } from './useUserData';
+
+/** The 3 km circle of an approximate position then has a radius of about 30 points. */
+const CIRCLE_ZOOM = 9.3;
 
 /** The eclipse, the pin and the camera, which both renderers share. */
 export interface MapSelection {
@@ -100,8 +104,9 @@ export function useMapSelection(
     },
     centrePin(location) {
       setPin(location);
+      const minZoom = selectCircleRadiusM(location.accuracyM) ? CIRCLE_ZOOM : REGIONAL_ZOOM;
       setCamera(({ zoom }) =>
-        fitCamera([location], viewport.size, viewport.insets, Math.max(zoom, REGIONAL_ZOOM)),
+        fitCamera([location], viewport.size, viewport.insets, Math.max(zoom, minZoom)),
       );
     },
     removePin: () => setPin(null),

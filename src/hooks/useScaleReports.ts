@@ -19,7 +19,7 @@ export function useScaleReports(
       return Math.round(Math.log2(metresPerPoint) * STEPS_PER_ZOOM_LEVEL);
     },
     (step, previousStep) => {
-      if (onCameraMove && step !== previousStep) {
+      if (onCameraMove && previousStep !== null && step !== previousStep) {
         scheduleOnRN(onCameraMove, unprojectCamera(liveCamera.get()));
       }
     },

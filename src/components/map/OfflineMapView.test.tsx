@@ -99,6 +99,11 @@ describe('OfflineMapView', () => {
     ]);
   });
 
+  it('accepts a second tap for 300 ms', async () => {
+    await renderMap();
+    expect(getByGestureTestId('mapDoubleTap').config).toMatchObject({ maxDelayMs: 300 });
+  });
+
   it('draws a shadow without laying out the labels again', async () => {
     const { shadowStore } = await renderMap();
     const elementCount = findSvgElements().length;

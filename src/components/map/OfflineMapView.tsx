@@ -27,7 +27,7 @@ import { TapRipple } from './offline/TapRipple';
 
 /** The renderer that draws from bundled data alone. */
 export function OfflineMapView(map: MapViewProps): ReactElement {
-  const { size, markers, positionMarker } = map;
+  const { eclipse, size, layers, markers, positionMarker, sunLine, coveredInsets } = map;
   const { t } = useFormatter();
   const [initialCamera] = useState(() => constrainCamera(projectCamera(map.camera), size));
   const liveCamera = useSharedValue(initialCamera);
@@ -75,38 +75,39 @@ export function OfflineMapView(map: MapViewProps): ReactElement {
   });
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        testID="offline-map"
-        accessible
-        role="img"
-        aria-label={t('map.title')}
-        collapsable={false}
-        style={styles.map}
-      >
-        <View style={styles.layers}>
-          <MapFrames
-            map={map}
-            frames={frames}
-            liveCamera={liveCamera}
-            handleFrameShown={handleFrameShown}
-          />
-          <TapRipple tapPoint={tapPoint} />
-          {positionMarker && (
-            <LiveMarker marker={positionMarker} liveCamera={liveCamera} size={size} />
-          )}
-          {markers.map((marker) => (
-            <LiveMarker key={marker.id} marker={marker} liveCamera={liveCamera} size={size} />
-          ))}
-          <MapCredit bottomInset={map.coveredInsets.bottom} />
-        </View>
+    <View testID="offline-map" accessible role="img" aria-label={t('map.title')} style={styles.map}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      </GestureDetector>
+      <View style={styles.layers}>
+        <MapFrames
+          eclipse={eclipse}
+          size={size}
+          layers={layers}
+          markers={markers}
+          sunLine={sunLine}
+          shadowStore={map.shadowStore}
+          coveredInsets={coveredInsets}
+          utcOffsetMinutes={map.utcOffsetMinutes}
+          frames={frames}
+          liveCamera={liveCamera}
+          handleFrameShown={handleFrameShown}
+        />
+        <TapRipple tapPoint={tapPoint} />
+        {positionMarker && (
+          <LiveMarker marker={positionMarker} liveCamera={liveCamera} size={size} />
+        )}
+        {markers.map((marker) => (
+          <LiveMarker key={marker.id} marker={marker} liveCamera={liveCamera} size={size} />
+        ))}
+        <MapCredit bottomInset={coveredInsets.bottom} />
       </View>
-    </GestureDetector>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   map: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  // Layers are replaced during a gesture, so none of them may be the target of its touches.
+  // Layers are replaced during a gesture, so touches pass through them to the detector's view.
   layers: { flex: 1, pointerEvents: 'none' },
 });

@@ -95,7 +95,7 @@ function createMapStyle(theme: Theme): MapStyle {
     sunLine: createLine(colors.textPrimary, 1.8, 1, [2, 3.5]),
     timeMark: { color: colors.textPrimary, radius: 3 },
     /** Drawn over the labels, which a higher opacity would make illegible. */
-    umbra: { color: colors.moon, opacity: isDark ? 0.5 : 0.38 },
+    umbra: { color: colors.moon, opacity: isDark ? 0.4 : 0.3 },
     umbraOutline: createLine(isDark ? colors.textPrimary : colors.moon, 1.25),
     penumbra: { color: colors.moon, opacity: isDark ? 0.22 : 0.12 },
     penumbraOutline: createLine(colors.textSecondary, 1, 0.6),
@@ -141,19 +141,19 @@ export function getRoadWidthFactor(zoom: number): number {
 
 export const ACCURACY_CIRCLE_PAINT = { fillOpacity: 0.22, outlineWidth: 1.5 };
 
-/** The pin is dark in both themes, so it takes the verdict colours of the dark theme. */
+/** Verdict colours are framed in `markerInk` in both themes, so they are those of the dark theme. */
 export function getMarkerStyle(
   theme: Theme,
   { kind, verdict = 'total' }: Pick<MapMarker, 'kind' | 'verdict'>,
 ): MarkerStyle {
-  const { markerOutline, labelHalo, position, lastKnownPosition } = getMapColors(theme);
-  const verdictToken = VERDICT_COLOR_TOKENS[verdict];
+  const { markerOutline, markerInk, labelHalo, position, lastKnownPosition } = getMapColors(theme);
+  const verdictColor = darkTheme.colors[VERDICT_COLOR_TOKENS[verdict]];
   const outline = { outlineColor: markerOutline, outlineWidth: 2.5 };
   switch (kind) {
     case 'pin':
-      return { ...outline, color: darkTheme.colors[verdictToken], radius: 13 };
+      return { ...outline, color: verdictColor, radius: 13 };
     case 'savedPlace':
-      return { ...outline, color: theme.colors[verdictToken], radius: 7 };
+      return { color: verdictColor, radius: 7.5, outlineColor: markerInk, outlineWidth: 2 };
     case 'destination':
       return {
         color: labelHalo,

@@ -51,6 +51,9 @@ export interface MapShadow {
 /** The strip above `coveredInsets.bottom` that holds the scale bar, the buttons and the credits. */
 export const FLOATING_CONTROLS_HEIGHT = 64;
 
+/** The strip above that one, which holds the key of the skyline layer while it is in view. */
+export const SKYLINE_KEY_HEIGHT = 40;
+
 export interface MapViewProps {
   eclipse: Eclipse;
   /** The offset in which the time marks are labelled. */

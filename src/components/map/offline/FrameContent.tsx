@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 import { getMapStyle } from '@/components/map/mapStyle';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
-import type { MapViewProps } from '@/services/map/mapView';
+import { type MapViewProps, SKYLINE_KEY_HEIGHT } from '@/services/map/mapView';
 import { layOutFrameLabels } from '@/services/map/offline/frameLabels';
 import { buildMapFrame, type MapFrame } from '@/services/map/offline/mapFrame';
 import { clipTransientGeometry, formatPathData } from '@/services/map/offline/screenGeometry';
@@ -34,8 +34,11 @@ function FrameAnnotations(props: { frame: MapFrame; annotations: Annotations }):
     label: annotations.sunLine.label,
     lines: clipTransientGeometry(annotations.sunLine.geometry, frame.viewport),
   };
+  const { top, bottom } = annotations.insets;
+  const keyHeight = frame.skylineTiles.length > 0 ? SKYLINE_KEY_HEIGHT : 0;
   const labels = layOutFrameLabels(frame, {
     ...annotations,
+    insets: { top, bottom: bottom + keyHeight },
     format,
     sunLine: sunLine ?? undefined,
     coveredBoxes: [],

@@ -14,8 +14,18 @@ import { ShadowLayer } from './ShadowLayer';
 /** The labels' bottom inset is a multiple of this, so a slightly taller card does not move them. */
 const INSET_STEP = 48;
 
-interface MapFramesProps extends Pick<FrameQueue, 'frames' | 'handleFrameShown'> {
-  map: MapViewProps;
+type DrawnProp =
+  | 'eclipse'
+  | 'size'
+  | 'layers'
+  | 'markers'
+  | 'sunLine'
+  | 'shadowStore'
+  | 'coveredInsets'
+  | 'utcOffsetMinutes';
+
+interface MapFramesProps
+  extends Pick<MapViewProps, DrawnProp>, Pick<FrameQueue, 'frames' | 'handleFrameShown'> {
   liveCamera: SharedValue<WorldCamera>;
 }
 
@@ -50,11 +60,11 @@ function FadingFrame(props: FadingFrameProps): ReactElement {
 
 /** From the bottom: the backdrop, which only a camera that has moved needs, the frames, the shadow. */
 export function MapFrames(props: MapFramesProps): ReactElement {
-  const { map, frames, liveCamera, handleFrameShown } = props;
-  const { eclipse, size, layers, markers, sunLine, shadowStore } = map;
-  const { top, bottom: panelHeight } = map.coveredInsets;
+  const { frames, liveCamera, handleFrameShown, utcOffsetMinutes } = props;
+  const { eclipse, size, layers, markers, sunLine, shadowStore } = props;
+  const { top, bottom: panelHeight } = props.coveredInsets;
   const bottom = Math.ceil(panelHeight / INSET_STEP) * INSET_STEP + FLOATING_CONTROLS_HEIGHT;
-  const timeMarkUtcOffsetMinutes = layers.timeMarks ? map.utcOffsetMinutes : null;
+  const timeMarkUtcOffsetMinutes = layers.timeMarks ? utcOffsetMinutes : null;
   const annotations = { markers, sunLine, timeMarkUtcOffsetMinutes, insets: { top, bottom } };
   const { id: lastId, camera } = frames[frames.length - 1];
   const viewport = { camera, size, overscan: INTERACTIVE_OVERSCAN };

@@ -58,7 +58,7 @@ export function PinCard(props: PinCardProps): ReactElement {
     <MapPanel>
       <View style={styles.header}>
         <View style={styles.fill}>
-          <AppText variant="heading" role="heading" numberOfLines={1}>
+          <AppText variant="heading" role="heading" numberOfLines={2}>
             {title}
           </AppText>
           <AppText variant="caption" color="textSecondary">

@@ -28,6 +28,8 @@ const MIN_LABELLED_STRIP_WIDTH = 22;
 const MIN_TIME_MARK_SPACING = 100;
 /** From the centre line to the nearest corner of a time. */
 const TIME_MARK_GAP = 7;
+/** The duration contours crowd towards the limits, so only the longest in view are labelled. */
+const MAX_LABELLED_CONTOUR_COUNTS = { durationContour: 3, obscurationContour: Infinity };
 
 /** Each of `offsets` is a distance to the left of the line's direction. */
 export function addLineLabel(
@@ -91,10 +93,14 @@ function* filterPositions(
  */
 export function addContourLabels(layout: LabelLayout, frame: MapFrame, format: Formatter): void {
   for (const kind of ['durationContour', 'obscurationContour'] as const) {
-    const contours = frame.path.features.filter(({ shape }) => shape === kind).reverse();
-    const obstacles = contours.map(({ lines }) => createLineObstacles(lines));
+    const contours = frame.path.features
+      .filter(({ shape, lines }) => shape === kind && lines.length > 0)
+      .reverse();
+    const obstacles = contours
+      .slice(0, MAX_LABELLED_CONTOUR_COUNTS[kind] + 1)
+      .map(({ lines }) => createLineObstacles(lines));
     for (const [index, { properties, lines }] of contours.entries()) {
-      if (lines.length === 0) continue;
+      if (index === MAX_LABELLED_CONTOUR_COUNTS[kind]) break;
       const text = getContourText(format, properties);
       const { width, height } = measureLabel(kind, text);
       const neighbours = [index - 1, index + 1].flatMap((other) => obstacles[other] ?? []);

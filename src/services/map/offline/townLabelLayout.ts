@@ -22,7 +22,9 @@ export interface MarkerDisc extends ScreenPoint {
   label?: string;
 }
 
-const CANDIDATE_COUNT = 30;
+/** In square points, which gives about 12 towns on a phone. */
+const AREA_PER_TOWN = 18_000;
+const CANDIDATES_PER_TOWN = 2.5;
 /** This many places are labelled whatever their population, as in Alaska. */
 const MIN_TOWN_COUNT = 4;
 /** The least distance from a place to a more populous one, in points. */
@@ -54,8 +56,11 @@ export function findTowns(viewport: Viewport, area: BoundingBox, language: Langu
     north: northWest.latitude,
   };
 
+  const labelArea = (area[2] - area[0]) * (area[3] - area[1]);
+  const maxTownCount = Math.max(MIN_TOWN_COUNT, Math.round(labelArea / AREA_PER_TOWN));
   const towns: Town[] = [];
-  for (const place of findLargestPlaces(bounds, CANDIDATE_COUNT)) {
+  for (const place of findLargestPlaces(bounds, maxTownCount * CANDIDATES_PER_TOWN)) {
+    if (towns.length === maxTownCount) break;
     // Villages of unknown population count as 0, and appear once the least is that of a village.
     const isTooSmall = place.population < minPopulation && minPopulation > VILLAGE_POPULATION;
     if (isTooSmall && towns.length >= MIN_TOWN_COUNT) break;

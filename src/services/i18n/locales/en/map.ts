@@ -31,7 +31,7 @@ export const map = {
     openPlace: 'See this spot',
     removePin: 'Remove the pin',
     atSea: 'At sea',
-    start: '{{caption}} at {{time}} · Sun {{altitude}}',
+    start: '{{caption}} at {{time}} · Sun\u00A0{{altitude}}',
     openView: 'Nearest open view: {{route}}',
   },
   legend: {
