@@ -33,7 +33,7 @@ export const map: typeof english = {
     openPlace: 'Ver este lugar',
     removePin: 'Quitar el marcador',
     atSea: 'En el mar',
-    start: '{{caption}}: {{time}} · Sol\u00A0a\u00A0{{altitude}}',
+    start: '{{caption}}: {{time}} · {{altitude}}',
     openView: 'Vista despejada más cercana: {{route}}',
   },
   legend: {
