@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 
 import { findLocation } from '../../dev/sampleLocations';
 import { SAMPLE_POSITIONS } from '../../dev/scenario';
+import { scrollToElement } from '../browser/appPage';
 import type { Route } from '@/services/navigation/routes';
 
 import type { Scene } from './scene';
@@ -34,6 +35,16 @@ async function pausePlaybackHalfway(page: Page, t: TFunction): Promise<void> {
 
 export const scenes: Scene[] = [
   { name: 'map-hint', savedPlaces, routes: [{ name: 'Map', params: {} }] },
+  {
+    name: 'map-preview-skyline',
+    routes: [
+      {
+        name: 'PlaceDetail',
+        params: { eclipseId: '2028-01-26', location: findLocation('Barcelona') },
+      },
+    ],
+    runSteps: (page, t) => scrollToElement(page, page.getByRole('button', { name: t('map.open') })),
+  },
   { name: 'map-card-total', routes: createRoutes('2027-08-02', '36.1375, -5.846') },
   { name: 'map-card-annular', routes: createRoutes('2028-01-26', 'Barcelona') },
   { name: 'map-card-open-view', routes: createRoutes('2028-01-26', 'Sevilla') },

@@ -9,12 +9,14 @@ import { useLoadedEclipse } from '@/hooks/useLoadedEclipse';
 import { useTheme } from '@/hooks/useTheme';
 import { findDestinations } from '@/services/destinations/findDestinations';
 import { buildMarkers } from '@/services/map/mapContent';
-import type { MapSize } from '@/services/map/mapView';
+import { type MapSize, SKYLINE_KEY_HEIGHT } from '@/services/map/mapView';
 import { getLocationMapCamera } from '@/services/map/offline/previewCameras';
 import { buildLocationMapFrame } from '@/services/map/offline/staticFrames';
+import { isSkylineInView } from '@/services/map/skylineTiles';
 
 import { getCreditBox, MapCredit } from './offline/MapCredit';
 import { StaticMap } from './offline/StaticMap';
+import { SkylineKey } from './SkylineKey';
 
 const HEIGHT = 200;
 const CREDIT_INSET = 2;
@@ -33,15 +35,25 @@ function LocationPicture({
   const format = useFormatter();
   const destinations = findDestinations(eclipse, location);
   const markers = buildMarkers(format, eclipse, { savedPlaces: [], pin: location, destinations });
+  const camera = getLocationMapCamera(eclipse, location, destinations.at(0)?.location ?? null, size);
+  const hasKey = isSkylineInView(eclipse.id, camera, size);
   const staticFrame = buildLocationMapFrame({
     eclipse,
-    camera: getLocationMapCamera(eclipse, location, destinations.at(0)?.location ?? null, size),
+    camera,
     size,
     format,
     markers,
-    coveredBoxes: [getCreditBox(size, CREDIT_INSET)],
+    coveredBoxes: [
+      getCreditBox(size, CREDIT_INSET),
+      [0, 0, size.width, hasKey ? SKYLINE_KEY_HEIGHT : 0],
+    ],
   });
-  return <StaticMap {...staticFrame} markers={markers} />;
+  return (
+    <>
+      <StaticMap {...staticFrame} markers={markers} />
+      {hasKey && <SkylineKey />}
+    </>
+  );
 }
 
 /** Place Detail's picture of the location, its nearer limit and its destinations. It opens the map. */

@@ -44,6 +44,12 @@ describe('PathPreview', () => {
 });
 
 describe('LocationMap', () => {
+  it('shows the key of the skyline layer where it draws that layer', async () => {
+    const props = { eclipse: getEclipse('2028-01-26'), location: findLocation('Barcelona') };
+    await renderCard(<LocationMap {...props} onPress={jest.fn()} />, 200);
+    expect(screen.getByText('Behind hills')).toBeOnTheScreen();
+  });
+
   it('names the nearer limit and the nearest destination of a location on the limit', async () => {
     await renderCard(
       <LocationMap

@@ -40,6 +40,8 @@ export interface MapMarker {
 export interface MapSunLine {
   geometry: MultiLineString;
   label: string;
+  /** For a line whose part in view is too short for `label`. */
+  shortLabel: string;
 }
 
 /** The Moon's shadow on the ground at one instant of the playback. */
@@ -51,7 +53,7 @@ export interface MapShadow {
 /** The strip above `coveredInsets.bottom` that holds the scale bar, the buttons and the credits. */
 export const FLOATING_CONTROLS_HEIGHT = 64;
 
-/** The strip above that one, which holds the key of the skyline layer while it is in view. */
+/** The strip that holds the key of the skyline layer while that is in view. */
 export const SKYLINE_KEY_HEIGHT = 40;
 
 export interface MapViewProps {

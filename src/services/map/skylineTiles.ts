@@ -2,9 +2,10 @@ import type { GeoBounds } from '@/db/gazetteerFormat';
 import { SKYLINE_ECLIPSE_ID } from '@/db/skylineGrid';
 import { loadSkylineImages, type SkylineTile } from '@/db/skylineImages';
 
+import type { MapCamera, MapSize } from './mapView';
 import { projectPoint } from './mercator';
 import { getWorldWindows, isOverlapping, type Viewport } from './offline/viewport';
-import { getZoom } from './offline/worldCamera';
+import { getZoom, projectCamera } from './offline/worldCamera';
 import { MIN_ZOOM_BY_LAYER } from './zoomThresholds';
 
 export function hasSkylineLayer(eclipseId: string): boolean {
@@ -26,4 +27,8 @@ export function findSkylineTiles(eclipseId: string, viewport: Viewport): Skyline
   const { detail, overview } = loadSkylineImages().levels;
   const tiles = zoom >= MIN_ZOOM_BY_LAYER.skylineDetail ? detail : overview;
   return tiles.filter(({ bounds }) => isInView(bounds, viewport));
+}
+
+export function isSkylineInView(eclipseId: string, camera: MapCamera, size: MapSize): boolean {
+  return findSkylineTiles(eclipseId, { camera: projectCamera(camera), size, overscan: 0 }).length > 0;
 }

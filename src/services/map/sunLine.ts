@@ -20,5 +20,6 @@ export function buildSunLine(
   return {
     geometry: cutLinesAtAntimeridian([points]),
     label: format.t('map.line.sun', { azimuth: format.formatSunAzimuth(visible.peak) }),
+    shortLabel: format.t('map.line.sunShort'),
   };
 }

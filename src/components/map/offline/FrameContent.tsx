@@ -31,7 +31,7 @@ function FrameAnnotations(props: { frame: MapFrame; annotations: Annotations }):
   const format = useFormatter();
   const style = getMapStyle(useTheme());
   const sunLine = annotations.sunLine && {
-    label: annotations.sunLine.label,
+    texts: [annotations.sunLine.label, annotations.sunLine.shortLabel],
     lines: clipTransientGeometry(annotations.sunLine.geometry, frame.viewport),
   };
   const { top, bottom } = annotations.insets;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
 
+import { SkylineKey } from '@/components/map/SkylineKey';
 import type { ScreenProps } from '@/components/navigation/screenProps';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useBackInterception } from '@/hooks/useBackInterception';
@@ -20,6 +21,7 @@ import { useUserData } from '@/hooks/useUserData';
 import { findDestinations } from '@/services/destinations/findDestinations';
 import { resolveCoordinates } from '@/services/location/resolveLocation';
 import { resolveTap } from '@/services/map/mapContent';
+import { isSkylineInView } from '@/services/map/skylineTiles';
 import type { GeoPoint } from '@/utils/geodesy';
 
 import { LegendSheet } from './LegendSheet';
@@ -30,7 +32,6 @@ import { MapStatusNotice } from './MapStatusNotice';
 import { MapTopBar } from './MapTopBar';
 import { PinCard } from './PinCard';
 import { PlaybackPanel } from './PlaybackPanel';
-import { SkylineKey } from './SkylineKey';
 
 const EDGE_GAP = 8;
 
@@ -141,9 +142,7 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
         <MapStatusNotice request={positionRequest} renderer={renderer} onLocate={pinUserPosition} />
       </View>
       <View style={styles.bottom}>
-        {layers.skyline && isDataLoaded && (
-          <SkylineKey eclipseId={eclipse.id} camera={camera} size={size} />
-        )}
+        {layers.skyline && isDataLoaded && isSkylineInView(eclipse.id, camera, size) && <SkylineKey />}
         <MapControls
           cameraStore={liveCameraStore}
           viewport={viewport}

@@ -17,7 +17,8 @@ export interface LabelOptions {
   insets: MapInsets;
   /** Areas that something else covers, in the drawing's coordinates. */
   coveredBoxes: BoundingBox[];
-  sunLine?: { label: string; lines: ScreenLine[] };
+  /** The first of `texts` that fits is its label. */
+  sunLine?: { texts: string[]; lines: ScreenLine[] };
   /** The offset of the time marks; null draws none. */
   timeMarkUtcOffsetMinutes: number | null;
   /** Towns load the gazetteer. */
@@ -28,7 +29,7 @@ export interface LabelOptions {
 const MARKER_CLEARANCE = 7;
 /** The pin stands above its point. */
 const PIN_BOX = { halfWidth: 13, height: 33 };
-const SUN_LABEL_OFFSET = 11;
+const SUN_LABEL_OFFSETS = [11, -11];
 
 const EDGE_MARGIN = 4;
 /** One town per this many square points comes before the names of lines, which can move aside. */
@@ -65,10 +66,9 @@ export function layOutFrameLabels(frame: MapFrame, options: LabelOptions): MapLa
     layout.addLabel('marker', disc.label, positions);
   }
 
-  if (sunLine) {
-    const label = { kind: 'sunLine', text: sunLine.label } as const;
-    addLineLabel(layout, frame, label, sunLine.lines, [SUN_LABEL_OFFSET, -SUN_LABEL_OFFSET]);
-  }
+  sunLine?.texts.some((text) =>
+    addLineLabel(layout, frame, { kind: 'sunLine', text }, sunLine.lines, SUN_LABEL_OFFSETS),
+  );
 
   const towns = options.hasTowns ? findTowns(frame.viewport, layout.area, format.language) : [];
   const cities = towns.filter(({ kind }) => kind === 'city');

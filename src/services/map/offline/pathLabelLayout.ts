@@ -31,18 +31,18 @@ const TIME_MARK_GAP = 7;
 /** The duration contours crowd towards the limits, so only the longest in view are labelled. */
 const MAX_LABELLED_CONTOUR_COUNTS = { durationContour: 3, obscurationContour: Infinity };
 
-/** Each of `offsets` is a distance to the left of the line's direction. */
+/** Returns whether the label fits. Each of `offsets` is a distance to the left of the line's direction. */
 export function addLineLabel(
   layout: LabelLayout,
   { viewport }: MapFrame,
   label: { kind: LabelKind; text: string | null },
   lines: ScreenLine[],
   offsets: number[],
-): void {
+): boolean {
   const { kind, text } = label;
-  if (text === null) return;
+  if (text === null) return false;
   const { width } = measureLabel(kind, text);
-  layout.addLabel(kind, text, generateLinePositions(lines, viewport, layout.area, width, offsets));
+  return layout.addLabel(kind, text, generateLinePositions(lines, viewport, layout.area, width, offsets));
 }
 
 /** Labels each limit outside the band, the centre line, and the limit strip inside the band. */

@@ -2,7 +2,7 @@ import type { Eclipse } from '@/db/eclipses';
 import { getSkylineAltitudeDeg } from '@/db/skyline';
 import { findCoarseLinePoint } from '@/services/eclipse/coarseLinePoint';
 import { fitCamera, getPopulatedPathCamera } from '@/services/map/camera';
-import type { MapCamera, MapSize } from '@/services/map/mapView';
+import { type MapCamera, type MapSize, SKYLINE_KEY_HEIGHT } from '@/services/map/mapView';
 import { isNearPath } from '@/services/map/screenFraming';
 import { computeDistanceKm, type GeoPoint } from '@/utils/geodesy';
 
@@ -50,5 +50,6 @@ export function getLocationMapCamera(
   const points = [location, ...limitPoints, ...(destination ? [destination] : [])];
   const isFarFromPath = !hasSkyline && points.length === 1;
   const maxZoom = isFarFromPath ? LOCATION_MAP_CONTOUR_ZOOM : LOCATION_MAP_MAX_ZOOM;
-  return fitCamera(points, size, LOCATION_MAP_INSETS, maxZoom);
+  const top = LOCATION_MAP_INSETS.top + (hasSkyline ? SKYLINE_KEY_HEIGHT : 0);
+  return fitCamera(points, size, { ...LOCATION_MAP_INSETS, top }, maxZoom);
 }

@@ -6,6 +6,7 @@ export const map = {
     northLimit: 'Northern limit',
     southLimit: 'Southern limit',
     limitStrip: 'On the limit',
+    sunShort: 'To the Sun',
     sun: 'To the Sun, {{azimuth}}',
   },
   search: 'Search for a place',

@@ -8,6 +8,7 @@ export const map: typeof english = {
     northLimit: 'Límite norte',
     southLimit: 'Límite sur',
     limitStrip: 'En el límite',
+    sunShort: 'Hacia el Sol',
     sun: 'Hacia el Sol, {{azimuth}}',
   },
   search: 'Buscar un lugar',

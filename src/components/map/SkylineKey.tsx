@@ -4,28 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
-import type { MapCamera, MapSize } from '@/services/map/mapView';
-import { projectCamera } from '@/services/map/offline/worldCamera';
-import { findSkylineTiles } from '@/services/map/skylineTiles';
 import { getMapColors } from '@/services/theme/mapColors';
-
-import { CONTROL_MARGIN } from './MapControls';
 
 const VIEWS = ['clear', 'partlyHidden', 'hidden'] as const;
 
-interface SkylineKeyProps {
-  eclipseId: string;
-  camera: MapCamera;
-  size: MapSize;
-}
-
-/** Names the colours of the skyline layer while any part of it is in view. */
-export function SkylineKey({ eclipseId, camera, size }: SkylineKeyProps): ReactElement | null {
+/** Names the colours of the skyline layer. */
+export function SkylineKey(): ReactElement {
   const { t } = useFormatter();
   const theme = useTheme();
   const { colors } = theme;
-  const tiles = findSkylineTiles(eclipseId, { camera: projectCamera(camera), size, overscan: 0 });
-  if (tiles.length === 0) return null;
   return (
     <View
       accessible
@@ -54,8 +41,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: 10,
-    marginHorizontal: CONTROL_MARGIN,
-    marginBottom: 8,
+    marginHorizontal: 12,
+    marginVertical: 8,
     paddingHorizontal: 12,
     paddingVertical: 6,
     borderRadius: 16,
