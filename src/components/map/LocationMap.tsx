@@ -35,7 +35,12 @@ function LocationPicture({
   const format = useFormatter();
   const destinations = findDestinations(eclipse, location);
   const markers = buildMarkers(format, eclipse, { savedPlaces: [], pin: location, destinations });
-  const camera = getLocationMapCamera(eclipse, location, destinations.at(0)?.location ?? null, size);
+  const camera = getLocationMapCamera(
+    eclipse,
+    location,
+    destinations.at(0)?.location ?? null,
+    size,
+  );
   const hasKey = isSkylineInView(eclipse.id, camera, size);
   const staticFrame = buildLocationMapFrame({
     eclipse,

@@ -30,5 +30,7 @@ export function findSkylineTiles(eclipseId: string, viewport: Viewport): Skyline
 }
 
 export function isSkylineInView(eclipseId: string, camera: MapCamera, size: MapSize): boolean {
-  return findSkylineTiles(eclipseId, { camera: projectCamera(camera), size, overscan: 0 }).length > 0;
+  return (
+    findSkylineTiles(eclipseId, { camera: projectCamera(camera), size, overscan: 0 }).length > 0
+  );
 }

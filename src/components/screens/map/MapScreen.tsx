@@ -142,7 +142,9 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
         <MapStatusNotice request={positionRequest} renderer={renderer} onLocate={pinUserPosition} />
       </View>
       <View style={styles.bottom}>
-        {layers.skyline && isDataLoaded && isSkylineInView(eclipse.id, camera, size) && <SkylineKey />}
+        {layers.skyline && isDataLoaded && isSkylineInView(eclipse.id, camera, size) && (
+          <SkylineKey />
+        )}
         <MapControls
           cameraStore={liveCameraStore}
           viewport={viewport}

@@ -42,7 +42,11 @@ export function addLineLabel(
   const { kind, text } = label;
   if (text === null) return false;
   const { width } = measureLabel(kind, text);
-  return layout.addLabel(kind, text, generateLinePositions(lines, viewport, layout.area, width, offsets));
+  return layout.addLabel(
+    kind,
+    text,
+    generateLinePositions(lines, viewport, layout.area, width, offsets),
+  );
 }
 
 /** Labels each limit outside the band, the centre line, and the limit strip inside the band. */
