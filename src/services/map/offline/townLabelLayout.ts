@@ -22,9 +22,9 @@ export interface MarkerDisc extends ScreenPoint {
   label?: string;
 }
 
-/** In square points, which gives about 12 towns on a phone. */
-const AREA_PER_TOWN = 18_000;
-const CANDIDATES_PER_TOWN = 2.5;
+/** In square points, which gives about 14 towns on a phone. */
+const AREA_PER_TOWN = 15_000;
+const CANDIDATES_PER_TOWN = 2;
 /** This many places are labelled whatever their population, as in Alaska. */
 const MIN_TOWN_COUNT = 4;
 /** The least distance from a place to a more populous one, in points. */

@@ -12,7 +12,7 @@ export const map: typeof english = {
     sun: 'Hacia el Sol, {{azimuth}}',
   },
   search: 'Buscar un lugar',
-  skyline: { clear: 'Anillo a la vista', partlyHidden: 'En parte', hidden: 'Tras los montes' },
+  skyline: { clear: 'A la vista', partlyHidden: 'En parte', hidden: 'Tras los montes' },
   hint: 'Toca un punto para ver su eclipse',
   wholePath: 'Ver toda la franja',
   myPosition: 'Ir a mi ubicación',

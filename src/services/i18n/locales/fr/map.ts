@@ -8,6 +8,7 @@ export const map: typeof english = {
     northLimit: 'Limite nord',
     southLimit: 'Limite sud',
     limitStrip: 'En limite',
+    sunShort: 'Vers le Soleil',
     sun: 'Vers le Soleil, {{azimuth}}',
   },
   search: 'Chercher un lieu',
