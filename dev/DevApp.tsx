@@ -24,7 +24,15 @@ import { loadScenario, persistScenario } from './storedScenario';
 async function createPreparedApp(options: LaunchOptions): Promise<ReactElement> {
   const scenario = createScenarioStore(options.scenario);
   const standIns = createStandIns(scenario, await createSeededStorage(options), randomUUID);
-  return <App pendingStores={createStores(standIns)} initialRoutes={options.routes} />;
+  const pendingStores = createStores(standIns);
+  return (
+    <>
+      <App pendingStores={pendingStores} initialRoutes={options.routes} />
+      <StoresContext value={await pendingStores}>
+        <SystemDialogPreview store={standIns.systemDialog} />
+      </StoresContext>
+    </>
+  );
 }
 
 /** An ordinary launch keeps its data and scenario, and uses the adapters that need no permission. */
