@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import type { CloudColumn } from '@/hooks/useComparison';
 import { useFormatter } from '@/hooks/useFormatter';
 
-/** Why the cloud column has gaps, and the action that fills them. */
+/** Why cloud figures are missing, and the action that fetches them. */
 export function CloudStatus({ cloudColumn }: { cloudColumn: CloudColumn }): ReactElement | null {
   const { t } = useFormatter();
   const { source, isIncomplete, failure, retry } = cloudColumn;

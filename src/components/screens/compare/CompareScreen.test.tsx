@@ -29,7 +29,7 @@ test('Home opens Compare, which recommends the place with the longest totality',
 
 test('a row gives the start of totality, its duration, the Sun’s height and the distance', async () => {
   await renderCompare(['Cádiz', 'Tarifa']);
-  expect(getRows()[0]).toHaveTextContent('Tarifafrom 10:45:094:3938°–84 km');
+  expect(getRows()[0]).toHaveTextContent('Tarifafrom 10:45:094:3938°84 km');
 });
 
 test('a start time in another zone names its offset', async () => {
@@ -59,14 +59,16 @@ test('no history is requested until the user asks', async () => {
   expect(forecastClient.historyRequests).toEqual([]);
 });
 
-test.each(['Check cloud in past years', 'Sort by: Clear'])(
-  '"%s" fills the cloud column',
-  async (name) => {
-    await renderCompare(['Cádiz', 'Tarifa']);
-    await pressButton(name);
-    expect(screen.getAllByRole('button', { name: /Clear on \d+% of past days/ })).toHaveLength(2);
-  },
-);
+test('the cloud column is hidden while no place has a figure', async () => {
+  await renderCompare(['Cádiz', 'Tarifa']);
+  expect(screen.queryByRole('button', { name: 'Sort by: Clear' })).not.toBeOnTheScreen();
+});
+
+test('the history request fills the cloud column', async () => {
+  await renderCompare(['Cádiz', 'Tarifa']);
+  await pressButton('Check cloud in past years');
+  expect(screen.getAllByRole('button', { name: /Clear on \d+% of past days/ })).toHaveLength(2);
+});
 
 test('a failed history request says why', async () => {
   await renderCompare(['Cádiz', 'Tarifa'], { scenario: { connectivity: 'offline' } });

@@ -70,13 +70,12 @@ export function ComparisonTable({
   const winner = recommendation?.hasWinner ? recommendation.row : null;
   const utcOffsetMinutes = getTableUtcOffsetMinutes(rows);
   const isShort = rows.length <= MAX_SHORT_TABLE_ROW_COUNT;
+  const hasCloudColumn = rows.some(({ cloud }) => cloud !== null);
   const sliceCount = rows.length + 1;
 
   function sortByColumn(column: Column): void {
     haptics.playTick();
     setOrder(getNextSortOrder(order, column));
-    const { isIncomplete, retry } = cloudColumn;
-    if (column === 'cloud' && isIncomplete && !retry.isFetching) retry.sendRequest();
   }
 
   return (
@@ -89,7 +88,7 @@ export function ComparisonTable({
             <TableHeader
               order={order}
               centralType={getCentralType(rows)}
-              cloudSource={cloudColumn.source}
+              cloudSource={hasCloudColumn ? cloudColumn.source : null}
               onColumnPress={sortByColumn}
             />
           </CardSlice>
@@ -101,6 +100,7 @@ export function ComparisonTable({
             <TableRow
               row={item}
               isRecommended={item === winner}
+              hasCloudColumn={hasCloudColumn}
               tableUtcOffsetMinutes={utcOffsetMinutes}
             />
           </DenseText>

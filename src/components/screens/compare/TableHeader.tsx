@@ -57,6 +57,7 @@ function HeaderCell({ column, label, direction, onPress }: HeaderCellProps): Rea
 interface TableHeaderProps {
   order: SortOrder;
   centralType: CentralPhase['type'] | null;
+  /** Null hides the column. */
   cloudSource: CloudSource | null;
   onColumnPress(column: Column): void;
 }
@@ -87,7 +88,7 @@ export function TableHeader({
       {renderCell('place', t(order ? 'compare.column.place' : 'compare.column.rank'))}
       {renderCell('duration', t(`compare.column.${centralType ?? 'duration'}`))}
       {renderCell('view', t('compare.column.view'))}
-      {renderCell('cloud', t(`compare.column.${cloudSource ?? 'history'}`))}
+      {cloudSource && renderCell('cloud', t(`compare.column.${cloudSource}`))}
       {renderCell('distance', t('compare.column.distance'))}
     </View>
   );

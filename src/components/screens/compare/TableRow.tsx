@@ -12,7 +12,6 @@ import { formatRow } from '@/services/comparison/comparisonText';
 import type { Column } from '@/services/comparison/sortOrder';
 import { MISSING_VALUE_MARK } from '@/services/forecast/forecastLabels';
 import { applyOpacity, type ColorToken, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
-import { isViewObstructed } from '@/services/verdict/locationSummary';
 
 import { columnStyles, MAX_CELL_FONT_SCALE, TABLE_PADDING } from './tableLayout';
 
@@ -46,6 +45,7 @@ function FigureCell({ column, value, color, children }: FigureCellProps): ReactE
 interface TableRowProps {
   row: ComparisonRow;
   isRecommended: boolean;
+  hasCloudColumn: boolean;
   /** The offset that the legend names. A row with another one names its own. */
   tableUtcOffsetMinutes: number;
 }
@@ -53,6 +53,7 @@ interface TableRowProps {
 export function TableRow({
   row,
   isRecommended,
+  hasCloudColumn,
   tableUtcOffsetMinutes,
 }: TableRowProps): ReactElement {
   const navigation = useAppNavigation();
@@ -106,17 +107,23 @@ export function TableRow({
         <FigureCell column="view" value={text.altitude}>
           {view === 'clear' && <Icon name="eye-outline" size={14} color="textSecondary" />}
         </FigureCell>
-        <FigureCell column="cloud" value={text.cloud} color={isStale ? 'textSecondary' : undefined}>
-          {text.totalCloud && (
-            <AppText color="textSecondary" maxFontSizeMultiplier={1} style={styles.totalCloud}>
-              {text.totalCloud}
-            </AppText>
-          )}
-        </FigureCell>
+        {hasCloudColumn && (
+          <FigureCell
+            column="cloud"
+            value={text.cloud}
+            color={isStale ? 'textSecondary' : undefined}
+          >
+            {text.totalCloud && (
+              <AppText color="textSecondary" maxFontSizeMultiplier={1} style={styles.totalCloud}>
+                {text.totalCloud}
+              </AppText>
+            )}
+          </FigureCell>
+        )}
         <FigureCell column="distance" value={text.distance} color="textSecondary" />
       </View>
       {text.qualifier && (
-        <AppText color={isViewObstructed(view) ? 'verdictLimit' : verdictColor} style={styles.note}>
+        <AppText color={verdictColor} style={styles.note}>
           {text.qualifier}
         </AppText>
       )}
@@ -133,7 +140,7 @@ const figureStyles = StyleSheet.create({
   duration: { fontFamily: FONTS.semiBold },
   view: {},
   cloud: {},
-  distance: { fontSize: 12, marginStart: 7 },
+  distance: { fontSize: 12 },
 });
 
 const styles = StyleSheet.create({

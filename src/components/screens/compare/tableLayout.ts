@@ -9,9 +9,9 @@ export const MAX_CELL_FONT_SCALE = 1.1;
 export const columnStyles = StyleSheet.create({
   place: { flexBasis: 96, flexGrow: 4, flexShrink: 1 },
   duration: { flexBasis: 50, flexGrow: 1 },
-  view: { flexBasis: 42, flexGrow: 1 },
-  cloud: { flexBasis: 54, flexGrow: 1 },
-  distance: { flexBasis: 52, flexGrow: 1 },
+  view: { flexBasis: 40, flexGrow: 1 },
+  cloud: { flexBasis: 52, flexGrow: 1 },
+  distance: { flexBasis: 56, flexGrow: 1 },
 });
 
 /** The title of the durations is wider than their cells, at the cost of the `place` title. */

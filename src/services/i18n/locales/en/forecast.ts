@@ -55,7 +55,7 @@ export const forecast = {
     refused: 'The weather service is not available.',
     malformed: 'The data arrived incomplete.',
   },
-  nextTry: 'Next try in {{count}} min.',
+  nextTry: 'Next try in {{count}}\u00A0min.',
   loading: 'Fetching the forecast…',
   retrying: 'Trying again…',
   notUpdated: 'Forecast not updated',

@@ -57,7 +57,7 @@ export const forecast: typeof english = {
     refused: 'El servicio meteorológico no está disponible.',
     malformed: 'Los datos han llegado incompletos.',
   },
-  nextTry: 'Nuevo intento en {{count}} min.',
+  nextTry: 'Nuevo intento en {{count}}\u00A0min.',
   loading: 'Consultando la previsión…',
   retrying: 'Reintentando…',
   notUpdated: 'Previsión sin actualizar',
