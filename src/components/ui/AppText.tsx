@@ -1,9 +1,10 @@
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorToken } from '@/services/theme/colors';
 
+import { getTextColorStyles } from './colorStyles';
 import { TEXT_STYLES, type TextVariant } from './typography';
 
 /** The system's text scale enlarges text up to this size; larger text keeps its own size. */
@@ -31,7 +32,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = getTextColorStyles(useTheme());
   const maxFontScale = useContext(MaxFontScaleContext);
   const textStyle = TEXT_STYLES[variant];
   return (
@@ -40,8 +41,10 @@ export function AppText({
         maxFontScale,
         Math.max(1, MAX_SCALED_FONT_SIZE / textStyle.fontSize),
       )}
-      style={[textStyle, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      style={[textStyle, colorStyles[color], isCentered && styles.centered, style]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

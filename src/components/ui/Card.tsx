@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 
+import { getSurfaceStyles } from './colorStyles';
 import { CARD_RADIUS } from './metrics';
 
 interface CardProps extends ViewProps {
@@ -10,34 +11,20 @@ interface CardProps extends ViewProps {
 }
 
 export function Card({ isPadded = false, style, ...viewProps }: CardProps): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View
-      style={[
-        styles.card,
-        { backgroundColor: colors.surface, borderColor: colors.border },
-        isPadded && styles.padded,
-        style,
-      ]}
-      {...viewProps}
-    />
-  );
-}
-
-function Divider(): ReactElement {
-  const { colors } = useTheme();
-  return <View style={{ height: 1, backgroundColor: colors.border }} />;
+  const { surface } = getSurfaceStyles(useTheme());
+  return <View style={[styles.card, surface, isPadded && styles.padded, style]} {...viewProps} />;
 }
 
 /** A card with a divider between each two children. */
 export function ListCard({ children }: { children: ReactNode }): ReactElement {
+  const { divider } = getSurfaceStyles(useTheme());
   return (
     <Card>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child, index) => (
           <Fragment key={child.key}>
-            {index > 0 && <Divider />}
+            {index > 0 && <View style={divider} />}
             {child}
           </Fragment>
         ))}

@@ -1,8 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorToken } from '@/services/theme/colors';
+
+import { getTextColorStyles } from './colorStyles';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
@@ -12,8 +15,23 @@ interface IconProps {
   color?: ColorToken;
 }
 
-/** A decorative icon; the control around it carries the screen-reader label. */
+/**
+ * A decorative icon; the control around it carries the screen-reader label. `App` has loaded the
+ * font, so the glyph needs neither of the two components in which `Ionicons` wraps it.
+ */
 export function Icon({ name, size = 22, color = 'textPrimary' }: IconProps): ReactElement {
-  const { colors } = useTheme();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  const colorStyles = getTextColorStyles(useTheme());
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, colorStyles[color], { fontSize: size }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: Ionicons.getFontFamily() },
+});

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorToken } from '@/services/theme/colors';
 
+import { getSurfaceStyles } from './colorStyles';
 import { Icon, type IconName } from './Icon';
 import { MIN_TOUCH_SIZE } from './metrics';
 import { Touchable } from './Touchable';
@@ -25,19 +26,12 @@ export function IconButton({
   color,
   hasBackground = false,
 }: IconButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { surface } = getSurfaceStyles(useTheme());
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[
-        styles.button,
-        hasBackground && {
-          backgroundColor: colors.surface,
-          borderColor: colors.border,
-          borderWidth: 1,
-        },
-      ]}
+      style={[styles.button, hasBackground && [surface, styles.disc]]}
     >
       <Icon name={icon} size={hasBackground ? 20 : 24} color={color} />
     </Touchable>
@@ -52,4 +46,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  disc: { borderWidth: 1 },
 });

@@ -5,6 +5,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { ColorToken } from '@/services/theme/colors';
 
 import { AppText } from './AppText';
+import { getSurfaceStyles } from './colorStyles';
 
 interface ListRowProps {
   title: string;
@@ -33,17 +34,24 @@ export function ListRow({
   onPress,
   onLongPress,
 }: ListRowProps): ReactElement {
-  const { colors } = useTheme();
+  const surfaceStyles = getSurfaceStyles(useTheme());
+  const titleText = (
+    <AppText variant="label" color={titleColor} style={styles.title}>
+      {title}
+    </AppText>
+  );
   const content = (
     <>
       {leading && <View style={styles.leading}>{leading}</View>}
       <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <AppText variant="label" color={titleColor} style={styles.title}>
-            {title}
-          </AppText>
-          {titleAccessory}
-        </View>
+        {titleAccessory ? (
+          <View style={styles.titleLine}>
+            {titleText}
+            {titleAccessory}
+          </View>
+        ) : (
+          titleText
+        )}
         {subtitle ? (
           <AppText variant="caption" color="textSecondary">
             {subtitle}
@@ -61,10 +69,7 @@ export function ListRow({
       aria-selected={isSelected}
       onPress={onPress}
       onLongPress={onLongPress}
-      style={({ pressed }) => [
-        styles.row,
-        (pressed || isSelected) && { backgroundColor: colors.surfacePressed },
-      ]}
+      style={({ pressed }) => [styles.row, (pressed || isSelected) && surfaceStyles.pressed]}
     >
       {content}
     </Pressable>

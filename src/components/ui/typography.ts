@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 export const FONTS = {
   display: 'Fraunces_500Medium',
@@ -7,7 +7,7 @@ export const FONTS = {
   semiBold: 'Inter_600SemiBold',
 } as const;
 
-export const TEXT_STYLES = {
+export const TEXT_STYLES = StyleSheet.create({
   hero: { fontFamily: FONTS.display, fontSize: 80, lineHeight: 88 },
   display: { fontFamily: FONTS.display, fontSize: 44, lineHeight: 54 },
   headline: { fontFamily: FONTS.display, fontSize: 28, lineHeight: 36 },
@@ -24,6 +24,6 @@ export const TEXT_STYLES = {
   button: { fontFamily: FONTS.semiBold, fontSize: 15, lineHeight: 20 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -10,7 +10,7 @@ import { type GeoPoint, normalizeDegrees } from '@/utils/geodesy';
 import type { Language } from '@/utils/language';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
-import { i18nByLanguage } from './i18n';
+import { getTranslator } from './i18n';
 
 const DATE_LOCALES = { en: enGB, es, fr };
 
@@ -43,7 +43,7 @@ export class Formatter {
     readonly language: Language,
     readonly use24h: boolean,
   ) {
-    this.t = i18nByLanguage[language].getFixedT(language);
+    this.t = getTranslator(language);
     this.compassPoints = this.t('common.compassPoints').split(' ');
     this.decimalSeparator = this.t('common.decimalSeparator');
   }

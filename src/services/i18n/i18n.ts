@@ -1,7 +1,8 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 
-import { createInstance, type i18n } from 'i18next';
+import { createInstance, type i18n, type ParseKeys, type TFunction, type TOptions } from 'i18next';
+import memoize from 'memoize';
 
 import type { Settings } from '@/db/settings';
 import type { SystemLocale } from '@/services/adapters/deviceLocale';
@@ -33,6 +34,8 @@ function createI18n(language: Language): i18n {
     lng: language,
     resources: { en: { translation: en }, es: { translation: es }, fr: { translation: fr } },
     initAsync: false,
+    // Without an explicit separator, i18next tests each key for whether it is a sentence.
+    keySeparator: '.',
     // Strings go to Text components and notifications, never to HTML.
     interpolation: { escapeValue: false },
   });
@@ -44,6 +47,14 @@ export const i18nByLanguage: Record<Language, i18n> = {
   es: createI18n('es'),
   fr: createI18n('fr'),
 };
+
+/** A string without parameters is resolved once. */
+export const getTranslator = memoize((language: Language): TFunction => {
+  const translate = i18nByLanguage[language].getFixedT(language);
+  const translateConstant = memoize((key: ParseKeys) => translate(key));
+  return ((key: ParseKeys, options?: TOptions) =>
+    options ? translate(key, options) : translateConstant(key)) as TFunction;
+});
 
 /** `systemLocales` are the phone's, most preferred first. */
 export function resolveLanguage(
