@@ -17,7 +17,7 @@ test('a scenario survives a restart', async () => {
   expect(await reloadScenario({ clockErrorS: 60 })).toMatchObject({ clockErrorS: 60, time: null });
 });
 
-test('the simulated clock runs on across a restart', async () => {
+test('the simulated clock continues across a restart', async () => {
   const { time } = await reloadScenario({ time: '2027-08-02T08:44:00Z' }, 90_000);
   expect(time).toBe('2027-08-02T08:45:30.000Z');
 });

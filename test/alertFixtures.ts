@@ -8,6 +8,8 @@ import { createDefaultSettings, type Settings } from '@/db/settings';
 import type { UserData } from '@/db/userData';
 import { Formatter } from '@/services/i18n/formatter';
 
+import { NEAR_LIMIT_2026_TEXT } from './locations';
+
 export const JANUARY_2027 = '2027-01-10T12:00:00Z';
 export const ENGLISH = new Formatter('en', true);
 export const SPANISH = new Formatter('es', true);
@@ -17,7 +19,10 @@ export const MADRID = findLocation('Madrid');
 export const BARCELONA = findLocation('Barcelona');
 
 /** Total on 2026-08-12, but too close to the limit for an unfiltered interval. */
-export const BRIEF_TOTALITY_2026 = { ...findLocation('43.69, -3.7'), municipalityCode: null };
+export const BRIEF_TOTALITY_2026 = {
+  ...findLocation(NEAR_LIMIT_2026_TEXT),
+  municipalityCode: null,
+};
 
 /** Distinct locations near the centre line of 2027, each with five alerts. */
 export function createTotalLocations(count: number): ObserverLocation[] {

@@ -19,6 +19,6 @@ export function createGridLocation(index: number): ObserverLocation {
 export function createGridPlaces(placeCount: number) {
   return Array.from({ length: placeCount }, (_, index) => ({
     location: createGridLocation(index),
-    label: `Spot ${index}`,
+    label: `Place ${index}`,
   }));
 }

@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 
+import { MADRID_POINT } from '../../test/locations';
 import { computeDistanceKm, type GeoPoint, normalizeDegrees } from '@/utils/geodesy';
 import { getColumnLength } from '@/utils/packedColumn';
 
 import { findLargestPlaces, findNearestPlace, getPlace, loadGazetteer } from './gazetteer';
-
-const MADRID = { latitude: 40.4168, longitude: -3.7038 };
 
 const POPULATED_KINDS = ['city', 'town', 'village', 'district'];
 
@@ -36,7 +35,7 @@ describe('findNearestPlace', () => {
       [{ latitude: 90, longitude: 0 }],
       [{ latitude: -16.5, longitude: -179.99 }],
       [{ latitude: 66, longitude: 180 }],
-      [MADRID],
+      [MADRID_POINT],
     ];
     fc.assert(
       fc.property(anyPoint, (point) => {
@@ -56,12 +55,12 @@ describe('findNearestPlace', () => {
 
   test('tests every place in range once, nearest first', () => {
     const testedDistancesKm: number[] = [];
-    findNearestPlace(MADRID, 100, (_, distanceKm) => {
+    findNearestPlace(MADRID_POINT, 100, (_, distanceKm) => {
       testedDistancesKm.push(distanceKm);
       return false;
     });
     const expectedDistancesKm = places
-      .map((place) => computeDistanceKm(MADRID, place))
+      .map((place) => computeDistanceKm(MADRID_POINT, place))
       .filter((distanceKm) => distanceKm <= 100)
       .sort((first, second) => first - second);
     expect(testedDistancesKm).toEqual(expectedDistancesKm);

@@ -13,7 +13,7 @@ async function toggleSwitch(name: string) {
   await advanceTime();
 }
 
-test('acceptance check 5: saving a total location schedules and lists five alerts', async () => {
+test('acceptance check 5: saving a total location schedules five alerts', async () => {
   const { alertScheduler } = await renderApp({ routes: TARIFA_DETAIL });
   await pressButton('Save place');
 
@@ -25,8 +25,14 @@ test('acceptance check 5: saving a total location schedules and lists five alert
     ['totalityStart', expect.stringContaining('2027-08-02T08:45')],
     ['totalityEnd', expect.stringContaining('2027-08-02T08:49')],
   ]);
+});
+
+test('acceptance check 5: the five alerts are listed with their local dates and times', async () => {
+  const { alertScheduler } = await renderApp({ routes: TARIFA_DETAIL });
+  await pressButton('Save place');
+
   expect(screen.getByText('5 alerts scheduled')).toBeOnTheScreen();
-  for (const { fireAtMs } of alerts) {
+  for (const { fireAtMs } of alertScheduler.getScheduledAlerts()) {
     const localTime = new Date(fireAtMs + 2 * 3_600_000 + 500).toISOString().slice(11, 19);
     expect(screen.getAllByText(localTime)).not.toHaveLength(0);
   }
@@ -55,7 +61,15 @@ test('acceptance check 7: with permission denied, a banner appears and nothing i
 
   expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   expect(alertScheduler.calls).toEqual([]);
+});
+
+test('acceptance check 7: the banner opens the notification settings', async () => {
+  const { alertScheduler } = await renderApp({
+    ...SAVED_TARIFA,
+    scenario: { notificationPermission: 'denied' },
+  });
   await pressButton('Open settings');
+
   expect(alertScheduler.openedSettingsPages).toEqual(['notifications']);
 });
 
@@ -121,15 +135,15 @@ describe('a notice', () => {
     expect(screen.getByText('5 alerts scheduled')).toBeOnTheScreen();
   });
 
-  test('names the places that the limit left out', async () => {
+  test('names the places that the limit omitted', async () => {
     await renderApp({
       savedPlaces: createTotalLocations(14).map((location, index) => ({
         location,
-        label: `Spot ${index}`,
+        label: `Place ${index}`,
         alertsEnabled: true,
       })),
     });
-    expect(screen.getByText(/^Left out: Spot 12, Spot 13\./)).toBeOnTheScreen();
+    expect(screen.getByText(/^Left out: Place 12, Place 13\./)).toBeOnTheScreen();
   });
 });
 

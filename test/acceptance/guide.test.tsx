@@ -17,7 +17,7 @@ it.each(['Guide', 'PlaceDetail'] as const)(
   },
 );
 
-it('acceptance check 10: the voice never says "glasses off" during the ring', async () => {
+it('acceptance check 10: the voice never says "glasses off" during annularity', async () => {
   const app = await renderApp(createGuideLaunch(seville, seville.peakMs - 4 * MS_PER_MINUTE));
   await runClock(8 * MS_PER_MINUTE);
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { findLocation } from '../../dev/sampleLocations';
+import { NORTHERN_LIMIT_TEXT } from '../locations';
 import { pressButton, renderApp } from '../renderApp';
 import { openFromSearch } from '../searchSteps';
 
@@ -26,7 +27,7 @@ test('acceptance check 2: the centre line near Luxor has 6 min 23 s of totality'
 
 test('acceptance check 3: a location 1 km inside the limit names a safe town and its distance', async () => {
   await renderApp();
-  await openFromSearch('36.77703, -4.99905', /^Near/);
+  await openFromSearch(NORTHERN_LIMIT_TEXT, /^Near/);
 
   expect(screen.getByRole('heading', { name: 'On the limit' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Yunquera/ })).toHaveTextContent(/8\.5 km SE/);

@@ -11,7 +11,7 @@ import { computeDistanceToLinesKm, containsPoint } from '../../../test/planarGeo
 import { getEclipsePath, getPathFeatures } from '@/db/eclipsePaths';
 import { getEclipses } from '@/db/eclipses';
 import { computeLocalGeometry } from '@/services/eclipse/localGeometry';
-import { computeLimitDistance, LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
+import { computeLimitDistance } from '@/services/eclipse/pathDistance';
 import type { GeoPoint } from '@/utils/geodesy';
 
 import { computeVisibleDurationS, computeVisibleObscurationPercent } from './seaLevelFields';
@@ -53,11 +53,11 @@ test.each(CENTRAL_ECLIPSES)(
 test('a point is in a limit strip exactly when it is on the limit', () => {
   const property = fc.property(createNearLimitArbitrary(5), ({ eclipse, observer }) => {
     const distanceKm = Math.abs(computeLimitDistance(eclipse, observer)?.distanceKm ?? Infinity);
-    fc.pre(Math.abs(distanceKm - LIMIT_ZONE_KM) > BOUNDARY_TOLERANCE_KM);
+    fc.pre(Math.abs(distanceKm - 2) > BOUNDARY_TOLERANCE_KM);
     const strips = getPathFeatures(getEclipsePath(eclipse.id), 'limitStrip');
 
     expect(strips.some(({ geometry }) => containsPoint(geometry, observer))).toBe(
-      distanceKm < LIMIT_ZONE_KM,
+      distanceKm < 2,
     );
   });
   fc.assert(property, { numRuns: 500 });

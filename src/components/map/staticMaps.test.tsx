@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { findLocation } from '../../../dev/sampleLocations';
+import { NORTHERN_LIMIT_TEXT } from '../../../test/locations';
 import { renderWithStores } from '../../../test/renderWithStores';
 import { getEclipse } from '@/db/eclipses';
 
@@ -54,7 +55,7 @@ describe('LocationMap', () => {
     await renderCard(
       <LocationMap
         eclipse={eclipse}
-        location={findLocation('36.77703, -4.99905')}
+        location={findLocation(NORTHERN_LIMIT_TEXT)}
         onPress={jest.fn()}
       />,
       200,

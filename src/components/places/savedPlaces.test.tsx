@@ -74,7 +74,7 @@ describe('saving', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tarifa');
   });
 
-  test('is refused with a message at 200 places', async () => {
+  test('is rejected with a message at 200 places', async () => {
     await renderApp({ savedPlaces: createGridPlaces(200), routes: tarifaRoutes });
 
     await pressButton('Save place');

@@ -26,7 +26,7 @@ test('releasing one lock leaves another one active', () => {
   releases[1]();
 });
 
-test('a tag that outlived its activity does not block the next lock', () => {
+test('a tag of a destroyed activity does not block the next lock', () => {
   const releaseStaleLock = expoScreenWakeLock.acquireLock();
   Object.assign(mockAndroid, { hasActivity: false, isFlagSet: false });
   releaseStaleLock();

@@ -1,5 +1,7 @@
 import { Linking, Platform } from 'react-native';
 
+import { TARIFA_POINT } from '../../../test/locations';
+
 import { nativeLinking } from './nativeLinking';
 
 jest.mock('react-native', () => ({
@@ -42,7 +44,7 @@ test.each([
   ['android', 'geo:36.01430,-5.60440?q=36.01430,-5.60440'],
 ])('directions on %s open %s', async (OS, expectedUrl) => {
   Object.assign(Platform, { OS });
-  await nativeLinking.openDirections({ latitude: 36.0143, longitude: -5.6044 });
+  await nativeLinking.openDirections(TARIFA_POINT);
   expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
 });
 

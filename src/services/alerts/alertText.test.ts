@@ -6,6 +6,7 @@ import {
   MADRID,
   TARIFA,
 } from '../../../test/alertFixtures';
+import { NORTH_MALAGA_TEXT } from '../../../test/locations';
 import { getEclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 
@@ -26,7 +27,7 @@ test('an advance alert gives the local start time and the direction as a word', 
 });
 
 test('the first alert explains a mismatch', () => {
-  expect(formatTexts('2027-08-02', findLocation('36.83, -4.42')).dayBefore.body).toContain(
+  expect(formatTexts('2027-08-02', findLocation(NORTH_MALAGA_TEXT)).dayBefore.body).toContain(
     'Treat it as partial',
   );
 });

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { findLocation } from '../../../dev/sampleLocations';
 import { BARCELONA, BRIEF_TOTALITY_2026, MADRID, TARIFA } from '../../../test/alertFixtures';
 import { createNearLimitArbitrary } from '../../../test/eclipseArbitraries';
+import { EAST_ALMERIA_TEXT, NORTH_MALAGA_TEXT, NORTHERN_LIMIT_TEXT } from '../../../test/locations';
 import { type Eclipse, getEclipse } from '@/db/eclipses';
 import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { getCircumstances, type VerdictLocation } from '@/services/verdict/circumstances';
@@ -58,9 +59,9 @@ test('without an unfiltered interval, the end alert fires 15 s before C3', () =>
 test.each([
   ['a partial location', '2027-08-02', MADRID],
   ['an annular location', '2028-01-26', BARCELONA],
-  ['a location on the limit', '2027-08-02', findLocation('36.77703, -4.99905')],
-  ['an officially total location outside the path', '2027-08-02', findLocation('36.83, -4.42')],
-  ['an officially partial location inside the path', '2027-08-02', findLocation('36.783, -2.243')],
+  ['a location on the limit', '2027-08-02', findLocation(NORTHERN_LIMIT_TEXT)],
+  ['an officially total location outside the path', '2027-08-02', findLocation(NORTH_MALAGA_TEXT)],
+  ['an officially partial location inside the path', '2027-08-02', findLocation(EAST_ALMERIA_TEXT)],
 ])('%s has no totality alerts', (_description, eclipseId, location) => {
   expect(Object.keys(getFireTimes(getEclipse(eclipseId), location))).toEqual(ADVANCE_KINDS);
 });

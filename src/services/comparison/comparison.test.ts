@@ -27,7 +27,7 @@ test('a place under 96% low cloud ranks below every place with a clear sky', () 
   expect(getTitles(rows)).toEqual(['Málaga', 'Sevilla', 'Tarifa']);
 });
 
-test('high cloud costs a place less than a little low cloud', () => {
+test('high cloud lowers the rank less than a little low cloud', () => {
   const rows = comparePlaces({ Algeciras: { low: 20 }, Tarifa: { low: 0, high: 96 } });
   expect(getTitles(rows)).toEqual(['Tarifa', 'Algeciras']);
 });

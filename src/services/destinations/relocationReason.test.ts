@@ -1,4 +1,5 @@
 import { findLocation } from '../../../dev/sampleLocations';
+import { NORTH_MALAGA_TEXT, NORTHERN_LIMIT_TEXT } from '../../../test/locations';
 import { getEclipse } from '@/db/eclipses';
 
 import { getRelocationReason } from './relocationReason';
@@ -8,8 +9,8 @@ test.each([
   ['Sevilla', '2028-01-26', null],
   ['Madrid', '2027-02-06', null],
   ['Sevilla', '2027-08-02', 'partial'],
-  ['36.77703, -4.99905', '2027-08-02', 'limit'],
-  ['36.83, -4.42', '2027-08-02', 'mismatch'],
+  [NORTHERN_LIMIT_TEXT, '2027-08-02', 'limit'],
+  [NORTH_MALAGA_TEXT, '2027-08-02', 'mismatch'],
   ['Bilbao', '2026-08-12', 'shortPhase'],
   ['Begur', '2028-01-26', 'obstructedView'],
   ['Barcelona', '2028-01-26', 'obstructedView'],

@@ -10,7 +10,6 @@ import { getEclipse } from '@/db/eclipses';
 import { RADIANS_PER_DEGREE, wrapDegrees } from '@/utils/geodesy';
 import { isWithinInterval, type TimeInterval } from '@/utils/time';
 
-import { HORIZON_ALTITUDE_DEG } from './horizon';
 import { computeLocalGeometry, type LocalGeometry } from './localGeometry';
 import { computeSkyState } from './skyState';
 import { CONTACT_NAMES } from './types';
@@ -126,7 +125,7 @@ describe('the horizon', () => {
     );
 
     for (const contact of [contacts.c1, contacts.max, contacts.c4]) {
-      expect(contact.altitudeDeg).toBeLessThan(HORIZON_ALTITUDE_DEG);
+      expect(contact.altitudeDeg).toBeLessThan(-0.83);
     }
     expect(visibleIntervals).toEqual([{ startMs: sunrise?.timeMs, endMs: sunset?.timeMs }]);
   });
@@ -152,7 +151,7 @@ describe('the horizon', () => {
       const timeMs = c1.timeMs + ((c4.timeMs - c1.timeMs) * step) / 100;
 
       expect(geometry.visibleIntervals.some((interval) => isWithinInterval(timeMs, interval))).toBe(
-        computeSkyState(eclipse, observer, timeMs).altitudeDeg > HORIZON_ALTITUDE_DEG,
+        computeSkyState(eclipse, observer, timeMs).altitudeDeg > -0.83,
       );
     });
     fc.assert(property, { numRuns: 1000 });

@@ -5,7 +5,6 @@ import { computeSignedArea, containsPoint } from '../../../test/planarGeometry';
 import { type Eclipse, getEclipse, getEclipses } from '@/db/eclipses';
 import { interpolateLinear } from '@/utils/math';
 
-import { HORIZON_ALTITUDE_DEG } from './horizon';
 import type { ShadowKind } from './shadowCone';
 import { computeShadowOutline, getShadowInterval } from './shadowOutline';
 import { computeSkyState } from './skyState';
@@ -43,7 +42,7 @@ describe.each<[ShadowKind, Eclipse[]]>([
         const state = computeSkyState(eclipse, { latitude, longitude, elevationM: 0 }, timeMs);
         const contactSeparation = Math.abs(state.moonRadius + (shadow === 'umbra' ? -1 : 1));
         const gap = Math.hypot(state.moonOffsetRight, state.moonOffsetUp) - contactSeparation;
-        const clearanceDeg = state.altitudeDeg - HORIZON_ALTITUDE_DEG;
+        const clearanceDeg = state.altitudeDeg + 0.83;
         const isAtContact = Math.abs(gap) < 1e-5 && clearanceDeg > -1e-4;
         const isOnTerminator = Math.abs(clearanceDeg) < 1e-4 && gap < 1e-5;
         return !isOnCut && !isAtContact && !isOnTerminator;

@@ -96,7 +96,7 @@ test.each([
     ],
     80,
   ],
-])('against half a sky of cloud, a town that is %s', (_, pairs, expectedDistanceKm) => {
+])('with 50%% cloud at the location, a town that is %s', (_, pairs, expectedDistanceKm) => {
   const towns = pairs.map(
     ([distanceKm, percent]) => ({ distanceKm, cloud: createCloud(percent) }) as TownCloud,
   );

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { createGuideSample, getSampleInterval } from '../../../dev/guideSamples';
 import { createSampleSite, createStateGetter } from '../../../test/guideStates';
+import { NORTH_MALAGA_TEXT } from '../../../test/locations';
 
 import { getNextTickMs } from './guideState';
 
@@ -103,7 +104,7 @@ it.each([
 });
 
 it('mentions shadow bands only where there is totality', () => {
-  const northMalaga = createGuideSample('36.83, -4.42');
+  const northMalaga = createGuideSample(NORTH_MALAGA_TEXT);
   const state = createStateGetter(createSampleSite(northMalaga))(northMalaga.peakMs - 100_000);
   expect(state.observation).toBeNull();
 });

@@ -2,11 +2,12 @@ import fc from 'fast-check';
 
 import { createGuideSample } from '../../../dev/guideSamples';
 import { guideLocationArbitrary } from '../../../test/guideArbitraries';
+import { NORTHERN_LIMIT_TEXT } from '../../../test/locations';
 import { getEclipse } from '@/db/eclipses';
 import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { getCircumstances } from '@/services/verdict/circumstances';
 
-import { getRehearsalFrame, planRehearsal, REHEARSAL_DURATION_MS } from './rehearsal';
+import { getRehearsalFrame, planRehearsal } from './rehearsal';
 
 const sampleArbitrary = guideLocationArbitrary.filter(({ circumstances }) => circumstances.visible);
 
@@ -20,7 +21,7 @@ it.each([
   ['Sevilla', '2028-01-26', 'intro partial approach annularity closing'],
   ['Barcelona', '2028-01-26', 'intro partial approach annularity'],
   ['Madrid', '2027-08-02', 'intro partial peak closing'],
-  ['36.77703, -4.99905', '2027-08-02', 'intro partial peak closing'],
+  [NORTHERN_LIMIT_TEXT, '2027-08-02', 'intro partial peak closing'],
 ])('plays %s on %s as: %s', (searchText, eclipseId, expectedNames) => {
   const { location } = createGuideSample(searchText, eclipseId);
   const steps = planSteps({ eclipse: getEclipse(eclipseId), location });
@@ -30,13 +31,13 @@ it.each([
 it('ends within two minutes at any location', () => {
   fc.assert(
     fc.property(sampleArbitrary, (sample) => {
-      expect(getRehearsalFrame(planSteps(sample), REHEARSAL_DURATION_MS + 1)).toBeNull();
+      expect(getRehearsalFrame(planSteps(sample), 120_001)).toBeNull();
     }),
   );
 });
 
 it('never moves backwards through the eclipse', () => {
-  const elapsedArbitrary = fc.nat(REHEARSAL_DURATION_MS);
+  const elapsedArbitrary = fc.nat(120_000);
   fc.assert(
     fc.property(sampleArbitrary, elapsedArbitrary, elapsedArbitrary, (sample, ...times) => {
       const steps = planSteps(sample);

@@ -1,4 +1,5 @@
 import { findLocation } from '../../../dev/sampleLocations';
+import { NORTH_MALAGA_TEXT } from '../../../test/locations';
 import { getEclipse } from '@/db/eclipses';
 import { findDestinations } from '@/services/destinations/findDestinations';
 
@@ -52,7 +53,7 @@ test('a destination in another country names it', () => {
 test.each([
   ['Cádiz', '2027-08-02', 'total', 'For a longer totality'],
   ['Madrid', '2028-01-26', 'annular', 'Where you can see the ring'],
-  ['36.83, -4.42', '2027-08-02', 'total', 'Safely inside the path'],
+  [NORTH_MALAGA_TEXT, '2027-08-02', 'total', 'Safely inside the path'],
   ['Barcelona', '2028-01-26', 'annular', 'Where you can see it'],
 ])('the title for %s on %s (%s) is "%s"', (text, eclipseId, type, expected) => {
   expect(formatDestinationListTitle(format, getEclipse(eclipseId), findLocation(text), type)).toBe(

@@ -1,3 +1,5 @@
+import { NEAR_BARBATE } from '../../../test/locations';
+
 import { Formatter } from './formatter';
 
 const english = new Formatter('en', true);
@@ -46,9 +48,7 @@ test('an azimuth just below 360 degrees is north at 0', () => {
 });
 
 test('Spanish coordinates use decimal commas and O for west', () => {
-  expect(spanish.formatCoordinates({ latitude: 36.1375, longitude: -5.846 })).toBe(
-    '36,1375° N, 5,8460° O',
-  );
+  expect(spanish.formatCoordinates(NEAR_BARBATE)).toBe('36,1375° N, 5,8460° O');
 });
 
 test.each([

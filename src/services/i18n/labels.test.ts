@@ -1,4 +1,5 @@
 import { findLocation } from '../../../dev/sampleLocations';
+import { NORTH_MALAGA_TEXT } from '../../../test/locations';
 
 import { Formatter } from './formatter';
 import { formatDateLine, formatLocationSubtitle } from './labels';
@@ -9,16 +10,16 @@ test('a subtitle names the region and the country', () => {
   expect(formatLocationSubtitle(spanish, findLocation('Tarifa'))).toBe('Cádiz, España');
 });
 
-test('a subtitle leaves out a region that has the name of the place', () => {
+test('a subtitle omits a region that has the name of the place', () => {
   expect(formatLocationSubtitle(spanish, findLocation('Cádiz'))).toBe('España');
 });
 
-test('a subtitle leaves out a region that has the name of the place in another language', () => {
+test('a subtitle omits a region that has the name of the place in another language', () => {
   expect(formatLocationSubtitle(spanish, findLocation('Tokyo'))).toBe('Japón');
 });
 
 test('a subtitle keeps each coordinate on the line of its hemisphere', () => {
-  expect(formatLocationSubtitle(spanish, findLocation('36.83, -4.42'))).toBe(
+  expect(formatLocationSubtitle(spanish, findLocation(NORTH_MALAGA_TEXT))).toBe(
     '36,8300°\u00A0N, 4,4200°\u00A0O',
   );
 });

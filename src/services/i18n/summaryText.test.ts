@@ -1,5 +1,5 @@
 import { findLocation } from '../../../dev/sampleLocations';
-import { EAST_ALMERIA, NORTH_MALAGA } from '../../../test/locations';
+import { EAST_ALMERIA, INSIDE_LIMIT_TEXT, NORTH_MALAGA } from '../../../test/locations';
 import { getEclipse } from '@/db/eclipses';
 import { resolveCoordinates } from '@/services/location/resolveLocation';
 import { getLocationSummary } from '@/services/verdict/locationSummary';
@@ -36,7 +36,7 @@ test('a mismatch inside the path says what to do', () => {
 });
 
 test('an accuracy circle across a limit is explained by its radius', () => {
-  const location = { ...findLocation('36.765, -4.42'), accuracyM: 5000 };
+  const location = { ...findLocation(INSIDE_LIMIT_TEXT), accuracyM: 5000 };
   expect(formatSummary(location)).toMatchObject({
     verdict: 'On the limit',
     explanation: expect.stringMatching(/^Your position may be off by 5\.0 km/),

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
+import { MADRID_POINT } from '../../../test/locations';
 import { observerLocationSchema } from '@/db/observerLocation';
 import { findPlace } from '@/services/search/searchPlaces';
 
 import { createPlaceLocation, resolveCoordinates } from './resolveLocation';
 
-const MADRID = { latitude: 40.4168, longitude: -3.7038 };
 const BESIDE_VELETA = { latitude: 37.056, longitude: -3.365 };
 const PUIG_MAJOR = { latitude: 39.8075, longitude: 2.7933 };
 const MID_ATLANTIC = { latitude: 30, longitude: -40 };
@@ -55,14 +55,14 @@ describe('time zone', () => {
 
 describe('elevation', () => {
   test('comes from the position fix, even when that is 0', () => {
-    expect(resolveCoordinates(MADRID, { elevationM: 0, accuracyM: 12 })).toMatchObject({
+    expect(resolveCoordinates(MADRID_POINT, { elevationM: 0, accuracyM: 12 })).toMatchObject({
       elevationM: 0,
       elevationSource: 'fix',
     });
   });
 
   test('is estimated from a nearby place when the fix has none', () => {
-    const { elevationM } = resolveCoordinates(MADRID, { elevationM: null, accuracyM: 900 });
+    const { elevationM } = resolveCoordinates(MADRID_POINT, { elevationM: null, accuracyM: 900 });
     expect(Math.abs(elevationM - 650)).toBeLessThan(40);
   });
 

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
+import { TARIFA_POINT } from '../../../test/locations';
+
 import { parseLocationText } from './parseLocationText';
 
-const TARIFA = { latitude: 36.0143, longitude: -5.6044 };
 const PIN_LINK = 'https://maps.google.com/?q=36.0143,-5.6044';
 
 function parse(text: string) {
@@ -28,13 +29,13 @@ test.each([
   `https://example.org/eclipse ${PIN_LINK} https://maps.app.goo.gl/abc`,
   'Tarifa\ngeo:36.0143,-5.6044?z=15\nhttps://osmand.net/map?pin=36.0143,-5.6044',
 ])('the link in %j is read', (text) => {
-  expect(parse(text)).toEqual({ kind: 'coordinates', source: 'link', point: TARIFA });
+  expect(parse(text)).toEqual({ kind: 'coordinates', source: 'link', point: TARIFA_POINT });
 });
 
 test.each(['https://maps.app.goo.gl/abc', 'https://www.google.com/maps/@36.7,-5.8,9z'])(
   'coordinates beside %s have priority',
   (link) => {
-    expect(parse(`36.0143, -5.6044 ${link}`)).toMatchObject({ point: TARIFA });
+    expect(parse(`36.0143, -5.6044 ${link}`)).toMatchObject({ point: TARIFA_POINT });
   },
 );
 
@@ -54,7 +55,7 @@ test.each(['Tarifa', 'S.Sebastian/Donostia', 'Alacant/Alicante', 'C/ Mayor 3, Ta
 );
 
 test('a text of 4,000 characters is read', () => {
-  expect(parse(`${PIN_LINK}&a=`.padEnd(4000, 'a'))).toMatchObject({ point: TARIFA });
+  expect(parse(`${PIN_LINK}&a=`.padEnd(4000, 'a'))).toMatchObject({ point: TARIFA_POINT });
 });
 
 test('a text of 4,001 characters is rejected', () => {
@@ -64,7 +65,7 @@ test('a text of 4,001 characters is rejected', () => {
 describe('umbrario:// links', () => {
   test('a link gives its point and its eclipse', () => {
     expect(parse('umbrario://place?lat=36.0143&lon=-5.6044&eclipse=2027-08-02')).toMatchObject({
-      point: TARIFA,
+      point: TARIFA_POINT,
       eclipseId: '2027-08-02',
     });
   });

@@ -2,18 +2,18 @@ import fc from 'fast-check';
 import { encode } from 'pluscodes';
 import { fromLatLon } from 'utm';
 
+import { TARIFA_POINT } from '../../../test/locations';
 import { computeDistanceKm, type GeoPoint } from '@/utils/geodesy';
 
 import { parsePosition } from './parsePosition';
 
-const TARIFA = { latitude: 36.0143, longitude: -5.6044 };
 const SYDNEY = { latitude: -33.8688, longitude: 151.2093 };
 
-/** South of 36° N, so it lies in another one-degree cell than `TARIFA`. */
+/** South of 36° N, so it lies in another one-degree cell than `TARIFA_POINT`. */
 const TANGIER = { latitude: 35.7673, longitude: -5.7998 };
 
 function findLocality(name: string) {
-  if (name.includes('Tarifa')) return TARIFA;
+  if (name.includes('Tarifa')) return TARIFA_POINT;
   return name === 'Tangier' ? TANGIER : null;
 }
 
@@ -39,7 +39,7 @@ describe('plus codes', () => {
     '8P297W+P6 Tarifa',
     '297W+P6 Tangier',
   ])('%s is within 15 m of Tarifa', (text) => {
-    expect(computeErrorM(text, TARIFA)).toBeLessThan(15);
+    expect(computeErrorM(text, TARIFA_POINT)).toBeLessThan(15);
   });
 
   test.each([
@@ -79,7 +79,7 @@ describe('UTM', () => {
     '265289 3988672 30S',
     'Tarifa 30S 265289 3988672',
   ])('%s is within 2 m of Tarifa', (text) => {
-    expect(computeErrorM(text, TARIFA)).toBeLessThan(2);
+    expect(computeErrorM(text, TARIFA_POINT)).toBeLessThan(2);
   });
 
   test.each(['56H 334369 6250948', '56S 334369 6250948'])('%s is within 2 m of Sydney', (text) => {

@@ -1,5 +1,5 @@
 import { findLocation } from '../../../dev/sampleLocations';
-import { NORTH_MALAGA, NORTHERN_LIMIT } from '../../../test/locations';
+import { NEAR_BARBATE, NORTH_MALAGA, NORTHERN_LIMIT } from '../../../test/locations';
 import { getEclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { findDestinations } from '@/services/destinations/findDestinations';
@@ -10,7 +10,6 @@ import { getLocationSummary } from '@/services/verdict/locationSummary';
 import { formatPinCard, formatPinSubtitle } from './pinCardText';
 
 const format = new Formatter('en', true);
-const NEAR_BARBATE = { latitude: 36.1375, longitude: -5.846 };
 
 function replaceSpaces(text: string) {
   return text.replaceAll('\u00A0', ' ');
@@ -54,7 +53,7 @@ describe('formatPinCard', () => {
     ]);
   });
 
-  it('gives the nearest open view where hills hide the ring', () => {
+  it('gives the nearest open view where hills hide annularity', () => {
     expect(formatLines('2028-01-26', findLocation('Barcelona'))).toEqual([
       'Annular, but behind hills',
       expect.stringMatching(/^Nearest open view: \d\.\d km S/),

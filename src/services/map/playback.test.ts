@@ -1,4 +1,5 @@
 import { findLocation } from '../../../dev/sampleLocations';
+import { NORTHERN_LIMIT_TEXT } from '../../../test/locations';
 import { getEclipse, getEclipses } from '@/db/eclipses';
 import { getShadowInterval } from '@/services/eclipse/shadowOutline';
 import { getCircumstances } from '@/services/verdict/circumstances';
@@ -80,7 +81,7 @@ describe('computePinObscurationPercent', () => {
   });
 
   it('stays below 100 on the limit', () => {
-    const pin = findLocation('36.77703, -4.99905');
+    const pin = findLocation(NORTHERN_LIMIT_TEXT);
     const { timeMs } = getCircumstances(eclipse, pin).visible!.peak;
     expect(computePinObscurationPercent(eclipse, pin, timeMs)).toBe(99.9);
   });

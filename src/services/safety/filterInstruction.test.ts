@@ -4,6 +4,13 @@ import { createGuideSample, getSampleInterval } from '../../../dev/guideSamples'
 import { createUniformArbitrary } from '../../../test/eclipseArbitraries';
 import { guideLocationArbitrary } from '../../../test/guideArbitraries';
 import { createSampleSite } from '../../../test/guideStates';
+import {
+  EAST_ALMERIA_TEXT,
+  FIX_REQUIRED_TEXT,
+  NEAR_LIMIT_2026_TEXT,
+  NORTH_MALAGA_TEXT,
+  NORTHERN_LIMIT_TEXT,
+} from '../../../test/locations';
 import { getEclipse } from '@/db/eclipses';
 import { computeSkyState } from '@/services/eclipse/skyState';
 
@@ -25,10 +32,10 @@ describe('the instruction', () => {
     ['Madrid', '2027-08-02', 'partial'],
     ['Madrid', '2026-08-12', 'partial'],
     ['Sevilla', '2028-01-26', 'annular'],
-    ['36.77703, -4.99905', '2027-08-02', 'limit'],
-    ['36.83, -4.42', '2027-08-02', 'mismatch'],
-    ['36.783, -2.243', '2027-08-02', 'mismatch'],
-    ['43.69, -3.7', '2026-08-12', 'nearLimit'],
+    [NORTHERN_LIMIT_TEXT, '2027-08-02', 'limit'],
+    [NORTH_MALAGA_TEXT, '2027-08-02', 'mismatch'],
+    [EAST_ALMERIA_TEXT, '2027-08-02', 'mismatch'],
+    [NEAR_LIMIT_2026_TEXT, '2026-08-12', 'nearLimit'],
   ])('at the maximum in %s on %s is %s', (searchText, eclipseId, expectedInstruction) => {
     expect(decideAt(createGuideSample(searchText, eclipseId))).toBe(expectedInstruction);
   });
@@ -58,7 +65,7 @@ describe('the instruction', () => {
     ['userConfirmation', 'fixRequired'],
     ['assumed', 'fixRequired'],
   ])('close to the limit with the source %s is %s', (source, expectedInstruction) => {
-    expect(decideAt(createGuideSample('34.67, -5.5'), { source })).toBe(expectedInstruction);
+    expect(decideAt(createGuideSample(FIX_REQUIRED_TEXT), { source })).toBe(expectedInstruction);
   });
 
   it('is notVisible where there is no eclipse', () => {

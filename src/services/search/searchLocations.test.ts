@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
+import { TARIFA_POINT } from '../../../test/locations';
+
 import { getResultLocations } from './resultLocations';
 import { searchLocations } from './searchLocations';
-
-const TARIFA = { latitude: 36.0143, longitude: -5.6044 };
 
 const findFirstLocation = (text: string) => getResultLocations(searchLocations(text))[0];
 
@@ -16,12 +16,12 @@ test('blank text gives no places', () => {
 });
 
 test('coordinates give a point', () => {
-  expect(findFirstLocation('36,0143 -5,6044')).toMatchObject(TARIFA);
+  expect(findFirstLocation('36,0143 -5,6044')).toMatchObject(TARIFA_POINT);
 });
 
 test('a maps link is exempt from the length limit of a name', () => {
   const link = `https://www.google.com/maps/place/${'a'.repeat(200)}/data=!3d36.0143!4d-5.6044`;
-  expect(findFirstLocation(link)).toMatchObject(TARIFA);
+  expect(findFirstLocation(link)).toMatchObject(TARIFA_POINT);
 });
 
 test('the viewport of a link is marked', () => {

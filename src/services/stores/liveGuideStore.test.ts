@@ -143,7 +143,7 @@ describe('"I am here"', () => {
     expect(phone.getSpokenTexts().at(-1)).toBe(GLASSES_ON);
   });
 
-  test('is refused 11 minutes after a distant fix, also after a restart', async () => {
+  test('is rejected 11 minutes after a distant fix, also after a restart', async () => {
     const phone = await startInTarifa(APPROACH_MS - 660_000, { position: SAMPLE_POSITIONS.madrid });
     await phone.changeScenario({ position: null });
     await phone.advanceTime(660_000);

@@ -86,7 +86,7 @@ describe('the watch', () => {
     expect(provider.getWatchModes()).toEqual(['background']);
   });
 
-  test('that the system refused starts in the background mode on a foreground event', async () => {
+  test('that the system rejected starts in the background mode on a foreground event', async () => {
     const { store, changeScenario } = await createStore({ isForeground: false });
     store.acquireBackgroundWatch(NOTIFICATION);
     await jest.advanceTimersByTimeAsync(0);

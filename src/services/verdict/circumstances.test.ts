@@ -2,6 +2,12 @@ import fc from 'fast-check';
 
 import { findLocation } from '../../../dev/sampleLocations';
 import { createPointArbitrary } from '../../../test/eclipseArbitraries';
+import {
+  EAST_ALMERIA_TEXT,
+  INSIDE_LIMIT_TEXT,
+  NORTH_MALAGA_TEXT,
+  NORTHERN_LIMIT_TEXT,
+} from '../../../test/locations';
 import { getEclipse, getEclipses } from '@/db/eclipses';
 
 import { getCircumstances } from './circumstances';
@@ -15,15 +21,15 @@ test('a total location lists all five contacts', () => {
 });
 
 test.each([
-  ['on the limit', '36.77703, -4.99905'],
-  ['officially total but outside the path', '36.83, -4.42'],
-  ['officially partial but inside the path', '36.783, -2.243'],
+  ['on the limit', NORTHERN_LIMIT_TEXT],
+  ['officially total but outside the path', NORTH_MALAGA_TEXT],
+  ['officially partial but inside the path', EAST_ALMERIA_TEXT],
 ])('a location %s lists no C2 or C3', (_title, text) => {
   expect(getEventNames(compute(text))).toEqual(['c1', 'max', 'c4']);
 });
 
 test('an officially partial location inside the path does not read 100%', () => {
-  expect(compute('36.783, -2.243').visible.obscurationPercent).toBe(99.9);
+  expect(compute(EAST_ALMERIA_TEXT).visible.obscurationPercent).toBe(99.9);
 });
 
 test('the official obscuration replaces the computed one', () => {
@@ -99,7 +105,7 @@ describe('anywhere on Earth', () => {
 });
 
 test('a fix whose accuracy circle crosses a limit is on the limit', () => {
-  const location = { ...findLocation('36.765, -4.42'), accuracyM: 5000 };
+  const location = { ...findLocation(INSIDE_LIMIT_TEXT), accuracyM: 5000 };
   expect(getCircumstances(getEclipse('2027-08-02'), location).verdict).toBe('limit');
 });
 

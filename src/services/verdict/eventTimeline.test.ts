@@ -40,7 +40,7 @@ test('a step moves to the adjacent event', () => {
   expect(findAdjacentFraction(stops, 0.75, -1)).toBe(0.5);
 });
 
-test('a step beyond the last event stays there', () => {
+test('a step from the last event keeps the position', () => {
   expect(findAdjacentFraction(stops, 1, 1)).toBe(1);
 });
 

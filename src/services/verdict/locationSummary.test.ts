@@ -1,4 +1,5 @@
 import { findLocation } from '../../../dev/sampleLocations';
+import { EAST_ALMERIA_TEXT, NORTH_MALAGA_TEXT } from '../../../test/locations';
 import { getEclipse } from '@/db/eclipses';
 
 import { getLocationSummary } from './locationSummary';
@@ -7,7 +8,7 @@ const summarize = (text, eclipseId = '2027-08-02') =>
   getLocationSummary(getEclipse(eclipseId), findLocation(text));
 
 test('a mismatch takes the symbol of an uncertain verdict', () => {
-  expect(summarize('36.83, -4.42')).toMatchObject({ verdict: 'total', symbolVerdict: 'limit' });
+  expect(summarize(NORTH_MALAGA_TEXT)).toMatchObject({ verdict: 'total', symbolVerdict: 'limit' });
 });
 
 test.each([
@@ -36,7 +37,7 @@ test.each([
 test.each([
   ['Cádiz', '2027-08-02', 174],
   ['Barcelona', '2028-01-26', 0],
-  ['36.783, -2.243', '2027-08-02', 0],
+  [EAST_ALMERIA_TEXT, '2027-08-02', 0],
 ])('%s on %s sees %i s of the central phase', (text, eclipseId, durationS) => {
   expect(Math.round(summarize(text, eclipseId).seenDurationS)).toBe(durationS);
 });

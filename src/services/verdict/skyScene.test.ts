@@ -5,6 +5,7 @@ import {
   createCentralObserverArbitrary,
   createUniformArbitrary,
 } from '../../../test/eclipseArbitraries';
+import { EAST_ALMERIA_TEXT, NORTHERN_LIMIT_TEXT } from '../../../test/locations';
 import { getEclipse } from '@/db/eclipses';
 import { computeLimbCorrectedInterval } from '@/services/eclipse/limbCorrectedInterval';
 
@@ -37,7 +38,7 @@ test('a total location shows the corona and no sunlight at maximum', () => {
   expect(computePeakScene('Tarifa')).toMatchObject({ coronaOpacity: 1, glare: null });
 });
 
-test.each(['36.77703, -4.99905', '36.783, -2.243'])('%s keeps a glare and no corona', (text) => {
+test.each([NORTHERN_LIMIT_TEXT, EAST_ALMERIA_TEXT])('%s keeps a glare and no corona', (text) => {
   expect(computePeakScene(text)).toMatchObject({ coronaOpacity: 0, glare: { opacity: 1 } });
 });
 
@@ -55,13 +56,13 @@ test('the last bead lies opposite the offset of the Moon', () => {
   expect(alignment / Math.hypot(moon.x, moon.y)).toBeLessThan(-0.95);
 });
 
-test('the ring is unbroken just after real annularity starts', () => {
+test('the annulus is unbroken just after real annularity starts', () => {
   const scene = computeContactScene('Sevilla', ECLIPSE_2028, 'startMs', 0.2);
 
   expect(computeLitFraction(scene)).toBeCloseTo(1, 9);
 });
 
-test('the ring is broken just before real annularity starts', () => {
+test('the annulus is broken just before real annularity starts', () => {
   const scene = computeContactScene('Sevilla', ECLIPSE_2028, 'startMs', -0.2);
 
   expect(computeLitFraction(scene)).toBeLessThan(0.9999);

@@ -1,4 +1,5 @@
 import { findLocation } from '../../../dev/sampleLocations';
+import { NORTH_MALAGA_TEXT } from '../../../test/locations';
 import { getEclipse } from '@/db/eclipses';
 
 import { getLocationSummary } from './locationSummary';
@@ -18,7 +19,7 @@ test.each([
   ['Badajoz', '2027-08-02', 'nearTotal'],
   ['40.424, -3', '2028-01-26', 'limbAbsent'],
   ['Madrid', '2027-08-02', 'alwaysFiltered'],
-  ['36.83, -4.42', '2027-08-02', 'alwaysFiltered'],
+  [NORTH_MALAGA_TEXT, '2027-08-02', 'alwaysFiltered'],
   ['Sevilla', '2028-01-26', 'alwaysFiltered'],
   ['Barcelona', '2028-01-26', 'view'],
   ['Burgos', '2026-08-12', 'view'],

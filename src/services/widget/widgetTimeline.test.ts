@@ -12,6 +12,7 @@ import {
   TARIFA,
 } from '../../../test/alertFixtures';
 import { createUniformArbitrary } from '../../../test/eclipseArbitraries';
+import { NORTH_MALAGA_TEXT } from '../../../test/locations';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { getDaysUntilEclipse } from '@/services/verdict/countdown';
 import { findNextEclipse } from '@/services/verdict/eclipseSchedule';
@@ -139,7 +140,7 @@ test('after the eclipse after next it asks for the app to be opened', () => {
 });
 
 test('an officially total location outside the path is not shown as total', () => {
-  expect(buildTimeline(findLocation('36.83, -4.42'))[0]).toMatchObject({
+  expect(buildTimeline(findLocation(NORTH_MALAGA_TEXT))[0]).toMatchObject({
     glyph: 'limit',
     detail: 'Total (official) · 2 Aug 2027\nSpot outside the path',
   });

@@ -22,7 +22,6 @@ import { ALL_LAYERS, createShadowStore, PHONE_SIZE } from '../../../../test/mapA
 import { advanceTime } from '../../../../test/renderApp';
 import { renderWithStores } from '../../../../test/renderWithStores';
 import { getEclipse } from '@/db/eclipses';
-import { CAMERA_DEBOUNCE_MS } from '@/hooks/useMapboxCamera';
 import { ThemeContext } from '@/hooks/useTheme';
 import type { MapViewProps } from '@/services/map/mapView';
 import { computeMapShadow } from '@/services/map/playback';
@@ -255,7 +254,7 @@ describe('layers', () => {
     ]);
   });
 
-  it('light the land below the water of the base style', async () => {
+  it('fill the band below the water layer of the base style', async () => {
     await renderMap();
     const lowLayers = screen
       .UNSAFE_getAllByType(FillLayer)
@@ -343,11 +342,11 @@ describe('camera', () => {
     });
   });
 
-  it('reports only where the camera comes to rest', async () => {
+  it('reports only the final camera of a movement', async () => {
     const { onCameraChange } = await renderMap();
     emitNativeEvent('onCameraChanged', { properties: { center: [1, 2], zoom: 3 } });
     emitNativeEvent('onCameraChanged', { properties: { center: [4, 5], zoom: 6 } });
-    await advanceTime(CAMERA_DEBOUNCE_MS);
+    await advanceTime(150);
     expect(onCameraChange.mock.calls).toEqual([[{ latitude: 5, longitude: 4, zoom: 6 }]]);
   });
 
@@ -360,7 +359,7 @@ describe('camera', () => {
   it('does not move to the camera that it reported', async () => {
     const { onCameraChange, updateProps } = await renderMap();
     emitNativeEvent('onCameraChanged', { properties: { center: [4, 5], zoom: 6 } });
-    await advanceTime(CAMERA_DEBOUNCE_MS);
+    await advanceTime(150);
     updateProps({ camera: onCameraChange.mock.calls[0][0] });
     expect(RNMBXCameraModule.updateCameraStop).not.toHaveBeenCalled();
   });

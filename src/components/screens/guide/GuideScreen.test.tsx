@@ -5,6 +5,13 @@ import {
   createGuideSample,
   getSampleInterval,
 } from '../../../../dev/guideSamples';
+import {
+  EAST_ALMERIA_TEXT,
+  FIX_REQUIRED_TEXT,
+  NEAR_LIMIT_2026_TEXT,
+  NORTH_MALAGA_TEXT,
+  NORTHERN_LIMIT_TEXT,
+} from '../../../../test/locations';
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
 
 const tarifa = createGuideSample('Tarifa');
@@ -74,10 +81,10 @@ describe('a total location', () => {
 describe('a location with no safe moment', () => {
   it.each([
     ['Madrid', '2027-08-02', /never fully covered here/],
-    ['36.77703, -4.99905', '2027-08-02', /on the limit of the path/],
-    ['43.69, -3.7', '2026-08-12', /through the Moon’s valleys/],
-    ['36.83, -4.42', '2027-08-02', /This spot is outside the path/],
-    ['36.783, -2.243', '2027-08-02', /Officially a partial eclipse/],
+    [NORTHERN_LIMIT_TEXT, '2027-08-02', /on the limit of the path/],
+    [NEAR_LIMIT_2026_TEXT, '2026-08-12', /through the Moon’s valleys/],
+    [NORTH_MALAGA_TEXT, '2027-08-02', /This spot is outside the path/],
+    [EAST_ALMERIA_TEXT, '2027-08-02', /Officially a partial eclipse/],
   ])('keeps the glasses on in %s on %s and says why', async (text, eclipseId, explanation) => {
     const sample = createGuideSample(text, eclipseId);
     await renderApp(createGuideLaunch(sample, sample.peakMs));
@@ -107,7 +114,7 @@ describe('without a fix', () => {
   });
 
   it('does not offer "I am here" where only a fix leaves an interval', async () => {
-    const sample = createGuideSample('34.67, -5.5');
+    const sample = createGuideSample(FIX_REQUIRED_TEXT);
     await renderApp(createGuideLaunch(sample, sample.peakMs, { position: null }));
     expectInstruction(/only GPS can confirm/);
     expect(screen.queryByRole('button', { name: 'I am here' })).toBeNull();

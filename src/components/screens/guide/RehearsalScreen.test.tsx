@@ -4,7 +4,6 @@ import { createGuideLaunch, createGuideSample } from '../../../../dev/guideSampl
 import { pressButton, renderApp } from '../../../../test/renderApp';
 import { runClock } from '../../../../test/runClock';
 import { getEclipse } from '@/db/eclipses';
-import { REHEARSAL_DURATION_MS } from '@/services/guide/rehearsal';
 import { darkTheme } from '@/services/theme/colors';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '@/utils/time';
 
@@ -19,7 +18,7 @@ async function startRehearsal(timeMs = ORDINARY_DAY_MS) {
 
 it('marks every utterance as a rehearsal and never gives the real instruction', async () => {
   const app = await startRehearsal();
-  await runClock(REHEARSAL_DURATION_MS);
+  await runClock(120_000);
   expect(app.getSpokenTexts()).toEqual([
     'This is a rehearsal. Do not look at the Sun.',
     'Rehearsal. The Moon moves across the Sun. You would keep your glasses on.',
@@ -31,12 +30,17 @@ it('marks every utterance as a rehearsal and never gives the real instruction', 
   ]);
 });
 
-it('shows the warning and no green banner during its totality', async () => {
+it('shows the warning and no real instruction during its totality', async () => {
   await startRehearsal();
   await runClock(55 * MS_PER_SECOND);
   expect(screen.getByText(/This is when you would remove them/)).toBeOnTheScreen();
   expect(screen.getByText('Rehearsal · Do not look at the Sun')).toBeOnTheScreen();
   expect(screen.queryByText(/glasses off/i)).toBeNull();
+});
+
+it('does not use the colour of "glasses off" during its totality', async () => {
+  await startRehearsal();
+  await runClock(55 * MS_PER_SECOND);
   const backgroundColor = darkTheme.colors.unfilteredViewing;
   for (const view of screen.root.findAll(({ type }) => typeof type === 'string')) {
     expect(view).not.toHaveStyle({ backgroundColor });
@@ -45,7 +49,7 @@ it('shows the warning and no green banner during its totality', async () => {
 
 it('can be played again once it has finished', async () => {
   await startRehearsal();
-  jest.setSystemTime(Date.now() + REHEARSAL_DURATION_MS);
+  jest.setSystemTime(Date.now() + 120_000);
   await runClock(MS_PER_SECOND);
   await pressButton('Play it again');
   expect(screen.getByText(/when you would put on your eclipse glasses/)).toBeOnTheScreen();

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { findLocation } from '../../../../dev/sampleLocations';
 import { SAMPLE_POSITIONS } from '../../../../dev/scenario';
+import { NORTH_MALAGA_TEXT } from '../../../../test/locations';
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
-import { POSITION_TIMEOUT_MS } from '@/services/stores/positionStore';
 
 const savedPlaces = [{ location: findLocation('Tarifa') }];
 
@@ -22,7 +22,7 @@ test('without places Home offers the next eclipse of the time zone', async () =>
   expect(screen.getByText('In Spain: 2 August 2027')).toBeOnTheScreen();
 });
 
-test('a tap on the default eclipse is no choice', async () => {
+test('a tap on the default eclipse sets no eclipse filter', async () => {
   await renderApp({ scenario: { position: SAMPLE_POSITIONS.tarifa } });
   await pressButton(/^6 Feb 2027/);
   await pressButton('Use my location');
@@ -75,12 +75,12 @@ test('the strip changes the chips of the saved places', async () => {
 });
 
 test('a chip shows when the location differs from the official verdict', async () => {
-  await renderApp({ savedPlaces: [{ location: findLocation('36.83, -4.42') }] });
+  await renderApp({ savedPlaces: [{ location: findLocation(NORTH_MALAGA_TEXT) }] });
   expect(screen.getByText('Total (official)')).toBeOnTheScreen();
   expect(screen.getByText('Spot outside the path')).toBeOnTheScreen();
 });
 
-test('Home moves on while it is open', async () => {
+test('Home advances to the next eclipse while it is open', async () => {
   await renderApp({ savedPlaces, scenario: { time: '2027-08-02T23:59:30Z' } });
   await advanceTime(31_000);
   expect(screen.getByText('Wednesday 26 January 2028')).toBeOnTheScreen();
@@ -108,7 +108,7 @@ describe('Use my location', () => {
     await renderApp({ scenario: { position: null } });
     await pressButton('Use my location');
     expect(screen.getByText('Locating…')).toBeOnTheScreen();
-    await advanceTime(POSITION_TIMEOUT_MS);
+    await advanceTime(60_000);
     expect(screen.getByText('No position yet')).toBeOnTheScreen();
   });
 

@@ -2,8 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton, renderApp } from '../../../../test/renderApp';
 import { queryOfflineMapProps, renderMapScreen } from '../../../../test/renderMapScreen';
-import { ONLINE_MAP_TIMEOUT_MS } from '@/hooks/useMapRenderer';
-import { MAX_ZOOM } from '@/services/map/camera';
 
 const NOTICE = 'Map needs a connection';
 const CAMERA = { latitude: 25.7, longitude: 32.6, zoom: 9 };
@@ -12,14 +10,14 @@ const PIN = expect.objectContaining({ kind: 'pin' });
 describe('renderer switch', () => {
   it('shows the offline map without a notice while the online one loads', async () => {
     await renderMapScreen(undefined, { behaviour: 'hang' });
-    await advanceTime(ONLINE_MAP_TIMEOUT_MS - 1);
+    await advanceTime(7999);
     expect(queryOfflineMapProps()).not.toBeNull();
     expect(screen.queryByText(NOTICE)).toBeNull();
   });
 
   it('replaces the offline map once the online one has loaded', async () => {
     await renderMapScreen();
-    await advanceTime(ONLINE_MAP_TIMEOUT_MS);
+    await advanceTime(8000);
     expect(queryOfflineMapProps()).toBeNull();
     expect(screen.queryByText(NOTICE)).toBeNull();
   });
@@ -123,7 +121,7 @@ describe('renderer switch', () => {
     const { map } = await renderMapScreen();
     map.emitCameraChange({ ...CAMERA, zoom: 15 });
     map.emitError();
-    expect(queryOfflineMapProps()?.camera).toEqual({ ...CAMERA, zoom: MAX_ZOOM });
+    expect(queryOfflineMapProps()?.camera).toEqual({ ...CAMERA, zoom: 11.5 });
   });
 
   it('does not let the hidden online map move the camera', async () => {

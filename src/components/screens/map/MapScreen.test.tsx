@@ -4,16 +4,15 @@ import { TextInput } from 'react-native';
 import { findLocation } from '../../../../dev/sampleLocations';
 import { SAMPLE_POSITIONS } from '../../../../dev/scenario';
 import type { FakeMap } from '../../../../test/FakeMapView';
+import { NEAR_BARBATE, NORTH_MALAGA } from '../../../../test/locations';
 import { advanceTime, pressButton } from '../../../../test/renderApp';
 import { layOutBottomPanel, MAP_SIZE, renderMapScreen } from '../../../../test/renderMapScreen';
 import { PlaceDetailScreen } from '@/components/screens/placeDetail/PlaceDetailScreen';
 import { isPointInView, unprojectFromScreen } from '@/services/map/screenFraming';
-import { POSITION_TIMEOUT_MS } from '@/services/stores/positionStore';
 import type { GeoPoint } from '@/utils/geodesy';
 
 const eclipseId = '2027-08-02';
 const tarifa = findLocation('Tarifa');
-const NEAR_BARBATE = { latitude: 36.1375, longitude: -5.846 };
 const HINT = 'Tap anywhere to see its eclipse';
 
 function findMarker(map: FakeMap, kind: string) {
@@ -71,7 +70,7 @@ describe('pin', () => {
 
   it('shows both parts of a mismatch and no plain verdict', async () => {
     const { map } = await renderMapScreen();
-    map.emitPress({ latitude: 36.83, longitude: -4.42 });
+    map.emitPress(NORTH_MALAGA);
     expect(screen.getByText('Málaga: Total (official)')).toBeOnTheScreen();
     expect(screen.getByText(/outside the path: no totality here/)).toBeOnTheScreen();
     expect(screen.queryByText('Total')).toBeNull();
@@ -299,7 +298,7 @@ describe('position', () => {
     await renderMapScreen(undefined, { scenario: { position: null } });
     await pressButton('Go to my position');
     expect(screen.getByText('Finding your position…')).toBeOnTheScreen();
-    await advanceTime(POSITION_TIMEOUT_MS);
+    await advanceTime(60_000);
     expect(screen.getByText('No position yet')).toBeOnTheScreen();
   });
 

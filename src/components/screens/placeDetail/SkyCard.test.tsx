@@ -44,7 +44,7 @@ test('a drag to the seconds before C2 shows Baily’s beads', async () => {
   });
 });
 
-test('a ring behind the skyline is labelled as hidden', async () => {
+test('annularity behind the skyline is labelled as hidden', async () => {
   await renderSkyCard('Barcelona', '2028-01-26');
 
   expect(screen.getByText('The ring, hidden', { includeHiddenElements: true })).toBeOnTheScreen();

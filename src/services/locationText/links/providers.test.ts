@@ -1,13 +1,14 @@
+import { TARIFA_POINT } from '../../../../test/locations';
+
 import { parseLink } from './parseLink';
 
-const TARIFA = { latitude: 36.0143, longitude: -5.6044 };
 const GOOGLE = 'https://www.google.com/maps';
 
 function parse(link: string) {
-  return parseLink(link, (name) => (name.startsWith('Tarifa') ? TARIFA : null));
+  return parseLink(link, (name) => (name.startsWith('Tarifa') ? TARIFA_POINT : null));
 }
 
-function createExpectedResult(source: string, { latitude, longitude } = TARIFA) {
+function createExpectedResult(source: string, { latitude, longitude } = TARIFA_POINT) {
   const point = { latitude: expect.closeTo(latitude, 3), longitude: expect.closeTo(longitude, 3) };
   return { kind: 'coordinates', source, point };
 }

@@ -164,7 +164,7 @@ describe('layOutFrameLabels', () => {
     expect([4, 9].map(isTarifaShown)).toEqual([false, true]);
   });
 
-  it('thins the time marks to half hours on a world view', () => {
+  it('spaces the time marks 30 minutes apart on a world view', () => {
     const labels = layOutLabels(ECLIPSE_ID, createViewport({ latitude: 25, longitude: 25 }, 1));
     expect(getTexts(labels, 'timeMark').join(' ')).toMatch(/^(\d\d:[03]0 ?)+$/);
   });

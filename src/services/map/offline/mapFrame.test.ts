@@ -65,7 +65,7 @@ describe('buildMapFrame', () => {
     expect('limitStrip' in path.pathData).toBe(expected);
   });
 
-  it('leaves out the layers that are switched off', () => {
+  it('omits the layers that are switched off', () => {
     const layers = {
       durationContours: false,
       obscurationContours: false,
