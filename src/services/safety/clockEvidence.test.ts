@@ -8,28 +8,43 @@ import {
 
 const NOW_MS = Date.parse('2027-08-02T08:40:00Z');
 
-function addDelays(delaysMs, evidence = EMPTY_CLOCK_EVIDENCE) {
-  return delaysMs.reduce(
-    (result, delayMs) => addFixTime(result, NOW_MS - delayMs, NOW_MS),
-    evidence,
-  );
+/** Adds one fix for each delay. They arrive `periodMs` apart, the last one at NOW_MS. */
+function addDelays(delaysMs, evidence = EMPTY_CLOCK_EVIDENCE, periodMs = 1000) {
+  return delaysMs.reduce((result, delayMs, index) => {
+    const arrivalMs = NOW_MS - (delaysMs.length - 1 - index) * periodMs;
+    return addFixTime(result, arrivalMs - delayMs, arrivalMs);
+  }, evidence);
 }
 
 const createAgreeingDelays = (count) => Array(count).fill(0);
 
 describe('fixes', () => {
   test.each([
-    [[3000, 3000], null],
-    [[3001, 3001], 3001],
+    [[3000, 3000, 3000], null],
+    [[3001, 3001, 3001], 3001],
     [[-3000], null],
     [[-3001], -3001],
-    [[60_000], null],
-    [[60_000, 61_000], 61_000],
-    [[60_000, 61_001], null],
-    [[60_000, 0, 60_000], null],
-    [[60_000, 60_000, 300_000], 60_000],
+    [[60_000, 60_000], null],
+    [[5000, 4000, 4000], 4000],
+    [[5001, 4000, 4000], null],
+    [[60_000, 60_000, 0, 60_000], null],
+    [[60_000, 60_000, 60_000, 300_000], 60_000],
   ])('with the delays %j ms give the error %s', (delaysMs, expectedErrorMs) => {
     expect(getClockErrorMs(addDelays(delaysMs))).toBe(expectedErrorMs);
+  });
+
+  test('that arrive together, from a cache or after a stall, give no error', () => {
+    const evidence = addDelays([9000, 8000, 7000, 6000, 5000, 4000], EMPTY_CLOCK_EVIDENCE, 5);
+    expect(getClockErrorMs(evidence)).toBeNull();
+  });
+
+  test('that repeat one cached position give no error', () => {
+    expect(getClockErrorMs(addDelays([300_000, 300_999, 301_998, 302_997]))).toBeNull();
+  });
+
+  test('that are sparse and vary in latency still expose a fast clock', () => {
+    const evidence = addDelays([62_500, 60_200], EMPTY_CLOCK_EVIDENCE, 6000);
+    expect(getClockErrorMs(evidence)).toBe(60_200);
   });
 
   test.each([

@@ -4,16 +4,23 @@ import { MS_PER_SECOND } from '@/utils/time';
 /** The unfiltered interval is trimmed by this much at each end. */
 export const MAX_CLOCK_ERROR_MS = 3 * MS_PER_SECOND;
 
-/** A clock error delays every fix equally; a cache or a batch does not. */
-const MAX_DELAY_VARIATION_MS = MS_PER_SECOND;
+/** A clock error delays every fix about equally, to within this fraction of the delay. */
+const MAX_DELAY_VARIATION = 0.25;
+/** Cached and batched fixes arrive together, and a repeated one keeps its timestamp. */
+const MIN_LATE_SERIES_MS = 2 * MS_PER_SECOND;
 /** Some fixes are dated by the phone's own clock, so one that agrees with it refutes nothing. */
 const REFUTING_FIX_COUNT = 10;
 /** How long "glasses off" waits for the fix that would expose a wrong clock. */
 const VERIFICATION_TIMEOUT_MS = 5 * MS_PER_SECOND;
 
+interface FixTiming {
+  timeMs: number;
+  arrivalMs: number;
+}
+
 export interface ClockEvidence extends ClockRecord {
-  /** The delay of the previous fix, if it exceeded MAX_CLOCK_ERROR_MS. */
-  previousDelayMs: number | null;
+  /** The first of the present series of fixes that are equally late, by over MAX_CLOCK_ERROR_MS. */
+  firstLateFix: FixTiming | null;
   /** Consecutive fixes that agreed with the clock. */
   agreeingFixCount: number;
   /** When a late fix or a discontinuity last put the clock in doubt. */
@@ -23,14 +30,18 @@ export interface ClockEvidence extends ClockRecord {
 export const EMPTY_CLOCK_EVIDENCE: ClockEvidence = {
   fixErrorMs: null,
   serverErrorMs: null,
-  previousDelayMs: null,
+  firstLateFix: null,
   agreeingFixCount: 0,
   unverifiedSinceMs: null,
 };
 
+function hasDelay({ timeMs, arrivalMs }: FixTiming, delayMs: number): boolean {
+  return Math.abs(arrivalMs - timeMs - delayMs) <= delayMs * MAX_DELAY_VARIATION;
+}
+
 /**
  * Adds a fix that is dated `fixTimeMs` and arrived at `nowMs`. One from the future proves a slow
- * clock. A late one may come from a cache, so a fast clock takes two that are equally late.
+ * clock. A late one may come from a cache or a batch, so a fast clock takes a series of them.
  */
 export function addFixTime(
   evidence: ClockEvidence,
@@ -43,17 +54,21 @@ export function addFixTime(
     return {
       ...evidence,
       fixErrorMs: agreeingFixCount >= REFUTING_FIX_COUNT ? null : evidence.fixErrorMs,
-      previousDelayMs: null,
+      firstLateFix: null,
       agreeingFixCount,
       unverifiedSinceMs: null,
     };
   }
-  const variationMs = Math.abs(delayMs - (evidence.previousDelayMs ?? Infinity));
-  const isProof = delayMs < 0 || variationMs <= MAX_DELAY_VARIATION_MS;
+  const firstLateFix =
+    evidence.firstLateFix && hasDelay(evidence.firstLateFix, delayMs)
+      ? evidence.firstLateFix
+      : { timeMs: fixTimeMs, arrivalMs: nowMs };
+  const seriesMs = Math.min(fixTimeMs - firstLateFix.timeMs, nowMs - firstLateFix.arrivalMs);
+  const isProof = delayMs < 0 || seriesMs >= MIN_LATE_SERIES_MS;
   return {
     ...evidence,
     fixErrorMs: isProof ? delayMs : evidence.fixErrorMs,
-    previousDelayMs: delayMs,
+    firstLateFix,
     agreeingFixCount: 0,
     unverifiedSinceMs: nowMs,
   };
