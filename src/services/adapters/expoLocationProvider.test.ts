@@ -5,7 +5,7 @@ import { Linking, Platform } from 'react-native';
 import { createExpoLocationProvider } from './expoLocationProvider';
 
 jest.mock('expo-location', () => ({
-  Accuracy: { High: 4 },
+  Accuracy: { Highest: 5 },
   getForegroundPermissionsAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(async () => undefined),
   stopLocationUpdatesAsync: jest.fn(async () => undefined),
@@ -100,6 +100,7 @@ describe('the background watch', () => {
   test('runs each second as a visible foreground service that never pauses', async () => {
     await provider.watchFixesInBackground(jest.fn(), NOTIFICATION);
     expect(Location.startLocationUpdatesAsync.mock.lastCall[1]).toMatchObject({
+      accuracy: 5,
       timeInterval: 1000,
       distanceInterval: 0,
       pausesUpdatesAutomatically: false,

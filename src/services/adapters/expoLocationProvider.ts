@@ -8,8 +8,8 @@ import type { PermissionStatus } from './permissionStatus';
 const TASK_NAME = 'liveGuidePosition';
 
 const WATCH_OPTIONS = {
-  // Accuracy.High uses the satellites; lower levels need a network.
-  accuracy: Location.Accuracy.High,
+  // iOS may serve Accuracy.High (10 m) from Wi-Fi, with sparse fixes. Android treats both alike.
+  accuracy: Location.Accuracy.Highest,
   // Android stops JavaScript timers in the background, where the fixes drive the guide's ticks.
   timeInterval: 1000,
   distanceInterval: 0,

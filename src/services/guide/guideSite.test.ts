@@ -7,9 +7,9 @@ import { findNamingLocation, resolveGuideSite } from './guideSite';
 const ECLIPSE = getEclipse('2027-08-02');
 const TARIFA = findLocation('Tarifa');
 
-function resolveFix(previous, distanceM, elevationM) {
+function resolveFix(previous, distanceM, elevationM, accuracyM = 8) {
   const point = computeDestination(TARIFA, 0, distanceM / 1000);
-  const fix = { ...point, elevationM, accuracyM: 8, timeMs: 0 };
+  const fix = { ...point, elevationM, accuracyM, timeMs: 0 };
   return resolveGuideSite(previous, ECLIPSE, { source: 'positionFix', fix }, null);
 }
 
@@ -23,6 +23,16 @@ test.each([
   const site = resolveFix(null, 0, 100);
   expect(resolveFix(site, distanceM, elevationM) === site).toBe(expected);
 });
+
+test.each([
+  [119, 100],
+  [121, null],
+])(
+  'a fix without altitude, %d m away within 120 m, leaves the altitude %s',
+  (distanceM, expected) => {
+    expect(resolveFix(resolveFix(null, 0, 100), distanceM, null, 120).altitudeM).toBe(expected);
+  },
+);
 
 test('the first measured altitude replaces an unknown one', () => {
   expect(resolveFix(resolveFix(null, 0, null), 0, 20).altitudeM).toBe(20);

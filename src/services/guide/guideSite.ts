@@ -8,11 +8,10 @@ import {
   type ViewingConditions,
 } from '@/services/safety/filterInstruction';
 import type { Presence } from '@/services/safety/presence';
-import { computeDistanceKm } from '@/utils/geodesy';
+import { computeDistanceKm, METRES_PER_KM } from '@/utils/geodesy';
 
-/** Jitter within these limits keeps the site. The interval's 1 km margin covers it. */
-const MAX_JITTER_KM = 0.05;
-const MAX_ALTITUDE_JITTER_M = 50;
+/** Horizontal or vertical jitter within this limit keeps the site. The 1 km margin covers it. */
+const MAX_JITTER_M = 50;
 
 const NAME_RADIUS_KM = 2;
 
@@ -36,11 +35,13 @@ function createSite(
 }
 
 function isWithinJitter({ location, altitudeM }: GuideSite, fix: PositionFix): boolean {
-  const altitudeChangeM = fix.elevationM === null ? 0 : fix.elevationM - (altitudeM ?? Infinity);
-  return (
-    computeDistanceKm(location, fix) <= MAX_JITTER_KM &&
-    Math.abs(altitudeChangeM) <= MAX_ALTITUDE_JITTER_M
-  );
+  const distanceM = computeDistanceKm(location, fix) * METRES_PER_KM;
+  if (fix.elevationM === null) {
+    // An unknown altitude costs seconds at each end, so a Wi-Fi fix must show that the user moved.
+    return distanceM <= Math.max(MAX_JITTER_M, altitudeM === null ? 0 : (fix.accuracyM ?? 0));
+  }
+  const altitudeChangeM = Math.abs(fix.elevationM - (altitudeM ?? Infinity));
+  return distanceM <= MAX_JITTER_M && altitudeChangeM <= MAX_JITTER_M;
 }
 
 /**

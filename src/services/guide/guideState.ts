@@ -23,6 +23,9 @@ import { findObservation, type Observation } from './observations';
 /** How long "Glasses on now" stays after the end of the interval. */
 export const URGENT_DURATION_MS = 30 * MS_PER_SECOND;
 
+/** Noise between fixes moves the start by less, and the 1 km margin is worth more. */
+const MAX_START_JITTER_MS = 750;
+
 const SAFETY_PANEL_OPEN_LEAD_MS = 60 * MS_PER_SECOND;
 const SAFETY_PANEL_CLOSE_LEAD_MS = 15 * MS_PER_SECOND;
 
@@ -110,6 +113,17 @@ function advanceGrant(
   return instruction === 'verifying' ? grant : closeGrant(grant, nowMs);
 }
 
+/** Keeps a fix just after "glasses off" from revoking it for a fraction of a second. */
+function holdStart(
+  interval: TimeInterval | null,
+  previous: GuideState | null,
+): TimeInterval | null {
+  if (!interval || previous?.instruction !== 'totality' || !previous.interval) return interval;
+  const { startMs } = previous.interval;
+  const delayMs = interval.startMs - startMs;
+  return delayMs > 0 && delayMs <= MAX_START_JITTER_MS ? { ...interval, startMs } : interval;
+}
+
 /** Returns `previous` where it is equal, so that a tick does not render the table of times again. */
 function reuseMilestones(previous: Milestone[] | undefined, milestones: Milestone[]): Milestone[] {
   const isEqual =
@@ -122,7 +136,8 @@ function reuseMilestones(previous: Milestone[] | undefined, milestones: Mileston
 export function computeGuideState(previous: GuideState | null, inputs: GuideInputs): GuideState {
   const { conditions, nowMs } = inputs;
   const { circumstances } = conditions;
-  const interval = limitInterval(conditions.unfilteredInterval, inputs.grant, nowMs);
+  const heldInterval = holdStart(conditions.unfilteredInterval, previous);
+  const interval = limitInterval(heldInterval, inputs.grant, nowMs);
   const isIntervalClosed = conditions.unfilteredInterval !== null && interval === null;
   const instruction = isIntervalClosed
     ? 'afterTotality'

@@ -103,6 +103,18 @@ describe('a sequence of fixes', () => {
     const record = createRecord(createFix(0, 5, MINUTE_AGO_MS), createFix(distanceM, 3000));
     expect(getSource(record)).toBe(expectedSource);
   });
+
+  test.each([
+    [2990, 10_000, 'positionFix'],
+    [3010, 10_000, 'assumed'],
+    [2990, 10_001, 'assumed'],
+  ])(
+    'with a coarse fix (1 km) %d m away and %d ms later gives %s',
+    (distanceM, delayMs, expected) => {
+      const record = createRecord(createFix(0, 5, NOW_MS - delayMs), createFix(distanceM, 1000));
+      expect(getSource(record)).toBe(expected);
+    },
+  );
 });
 
 describe('the status of "I am here"', () => {

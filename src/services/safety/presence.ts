@@ -3,15 +3,19 @@ import type { ObserverLocation } from '@/db/observerLocation';
 import type { PositionFix } from '@/services/adapters/locationProvider';
 import { getAccuracyKm, MAX_PRECISE_ACCURACY_M } from '@/services/location/locationAccuracy';
 import { computeDistanceKm, type GeoPoint, isValidPoint, METRES_PER_KM } from '@/utils/geodesy';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
 
 import { MAX_CLOCK_ERROR_MS } from './clockEvidence';
 
-const MAX_FIX_AGE_MS = 10 * MS_PER_MINUTE;
+export const MAX_FIX_AGE_MS = 10 * MS_PER_MINUTE;
 const CONFIRMATION_LIFETIME_MS = 3 * MS_PER_HOUR;
 /** The unfiltered interval after "I am here" allows for a user who is this far from the location. */
 const MAX_CONFIRMABLE_ACCURACY_M = 3000;
 const MAX_TRAVEL_SPEED_KM_PER_HOUR = 200;
+/** Android's accuracy is a 68% radius, so a third of all fixes lie outside their own circle. */
+const MAX_NOISE_RADII = 3;
+/** After this long without a precise fix, a coarse one counts at its stated accuracy. */
+const MAX_NOISE_DELAY_MS = 10 * MS_PER_SECOND;
 
 export const EMPTY_POSITION_RECORD: PositionRecord = {
   preciseFix: null,
@@ -48,6 +52,15 @@ function isRuledOut(point: GeoPoint, fix: PositionFix | null, timeMs: number): b
   return computeDistanceKm(fix, point) > computeRangeKm(fix, timeMs) + marginKm;
 }
 
+/** Whether `fix` is a coarse position between precise ones, whose own error explains the difference. */
+function isNetworkNoise(fix: PositionFix, preciseFix: PositionFix | null): boolean {
+  if (!preciseFix || isPrecise(fix)) return false;
+  return (
+    fix.timeMs - preciseFix.timeMs <= MAX_NOISE_DELAY_MS &&
+    computeDistanceKm(fix, preciseFix) <= MAX_NOISE_RADII * getAccuracyKm(fix)
+  );
+}
+
 /** A current precise fix comes first, then a current confirmation. */
 export function decidePresence(record: PositionRecord, nowMs: number): Presence {
   const { preciseFix, confirmation } = record;
@@ -71,7 +84,7 @@ export function addFix(record: PositionRecord, newFix: PositionFix, nowMs: numbe
   const isOutOfOrder = [preciseFix, coarseFix].some(
     (stored) => stored && stored.timeMs > fix.timeMs && stored.timeMs <= nowMs,
   );
-  if (isOutOfOrder) return record;
+  if (isOutOfOrder || isNetworkNoise(fix, preciseFix)) return record;
 
   const isConfirmationValid =
     confirmation && !isRuledOut(confirmation.location, fix, confirmation.timeMs);
