@@ -44,6 +44,13 @@ export function isTickGap(previousMs: number, nowMs: number): boolean {
   return nowMs < previousMs || nowMs - previousMs > MAX_TICK_GAP_MS;
 }
 
+/** Identifies a cue that is given once, even if a fix moves its time. Null for any other cue. */
+export function getSingleCueKey(cue: Cue): string | null {
+  if (cue.kind === 'approach') return `${cue.milestone.kind}:${cue.leadMs}`;
+  if (cue.kind === 'arrival') return cue.milestone.kind;
+  return cue.kind === 'observation' ? cue.observation : null;
+}
+
 function getApproachLeadsMs({ kind }: Milestone): number[] {
   return kind === 'unfilteredEnd' ? UNFILTERED_END_LEADS_MS : APPROACH_LEADS_MS;
 }
@@ -77,9 +84,12 @@ function planMilestoneCue(previous: GuideState, current: GuideState): Cue | null
 
   const milestone = current.countdownMilestone;
   if (!milestone) return null;
+  // A fix that moves the milestone slightly earlier must not skip a cue.
+  const shiftMs = (previous.countdownMilestone?.timeMs ?? Infinity) - milestone.timeMs;
+  const previousTimeMs = milestone.timeMs + (Math.abs(shiftMs) <= MAX_TICK_GAP_MS ? shiftMs : 0);
   const leadMs = getApproachLeadsMs(milestone).find(
     (candidateMs) =>
-      milestone.timeMs - previous.nowMs > candidateMs &&
+      previousTimeMs - previous.nowMs > candidateMs &&
       milestone.timeMs - current.nowMs <= candidateMs,
   );
   return leadMs === undefined ? null : { kind: 'approach', milestone, leadMs };

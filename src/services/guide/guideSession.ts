@@ -16,6 +16,8 @@ interface BackgroundStatus {
   hasSpeechFailed: boolean;
   isVoiceEnabled: boolean;
   isBackgroundWatchActive: boolean;
+  /** Android stops timers in the background, so a watch without fixes runs no tick. */
+  hasFix: boolean;
   reminderProblem: DeliveryProblem | null;
 }
 
@@ -27,7 +29,8 @@ export function createGuideRecord(eclipseId: string, position: PositionRecord): 
 export function findBackgroundProblem(status: BackgroundStatus): BackgroundProblem | null {
   if (status.hasSpeechFailed) return 'speechFailed';
   if (!status.isVoiceEnabled) return 'muted';
-  return status.isBackgroundWatchActive ? status.reminderProblem : 'noBackgroundWatch';
+  if (!status.isBackgroundWatchActive || !status.hasFix) return 'noBackgroundWatch';
+  return status.reminderProblem;
 }
 
 /** Around the unfiltered interval, an open app starts the guide without being asked. */

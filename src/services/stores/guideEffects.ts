@@ -1,6 +1,14 @@
-import { CUE_DELIVERIES, planCue } from '@/services/guide/cuePlanner';
+import type { GuideTarget } from '@/services/alerts/alertSelection';
+import {
+  type Cue,
+  CUE_DELIVERIES,
+  getSingleCueKey,
+  isTickGap,
+  planCue,
+} from '@/services/guide/cuePlanner';
 import { formatCueSpeech } from '@/services/guide/cueSpeech';
 import { type GuideState, isLivePhase } from '@/services/guide/guideState';
+import { MAX_FIX_AGE_MS } from '@/services/safety/presence';
 
 import type { AlertsStore } from './alertsStore';
 import type { FormatterStore } from './formatterStore';
@@ -30,6 +38,20 @@ function createLeaseSwitch(acquire: () => () => void): (isHeld: boolean) => void
   };
 }
 
+/** The location whose totality alerts replace those of the saved places, if it will stay valid. */
+function findGuideTarget(snapshot: LiveGuideSnapshot): GuideTarget | null {
+  const { guide, isRunning, isForeground, hasReminder } = snapshot;
+  if (!guide || !isLivePhase(guide.state.phase)) return null;
+  const { eclipse, location, conditions } = guide.site;
+  if (conditions.source === 'assumed') return null;
+
+  // A suspended process cannot restore the alerts of a user who then travels into the path.
+  const { centralPhase, visible } = conditions.circumstances;
+  const hasTimeToTravel = (visible?.peak.timeMs ?? 0) - guide.state.nowMs > MAX_FIX_AGE_MS;
+  if (!isRunning && !isForeground && !centralPhase && hasTimeToTravel) return null;
+  return { eclipse, location, hasFilterReminder: hasReminder };
+}
+
 /** Returns a function that applies each snapshot to the voice, the watch, the display and the alerts. */
 export function createGuideEffects(
   { services, addDisposer }: StoreContext,
@@ -45,13 +67,25 @@ export function createGuideEffects(
   addDisposer(() => holdWakeLock(false));
   /** The state that the voice last described; null while it is not running. */
   let spokenState: GuideState | null = null;
+  const givenCueKeys = new Set<string>();
+
+  function planNewCue(previous: GuideState | null, current: GuideState): Cue | null {
+    // After a correction of the clock, the same cue is rightly due again.
+    if (!previous || isTickGap(previous.nowMs, current.nowMs)) givenCueKeys.clear();
+    const cue = planCue(previous, current);
+    const key = cue && getSingleCueKey(cue);
+    if (key === null) return cue;
+    if (givenCueKeys.has(key)) return null;
+    givenCueKeys.add(key);
+    return cue;
+  }
 
   function speakCue({ guide, isRunning, backgroundProblem }: LiveGuideSnapshot): void {
     const previous = spokenState;
     spokenState = isRunning ? (guide?.state ?? null) : null;
     if (!guide || !(isRunning || previous)) return;
 
-    const cue = planCue(previous, guide.state);
+    const cue = planNewCue(previous, guide.state);
     const isForegroundRequired = backgroundProblem !== null;
     const text =
       cue && formatCueSpeech(formatter.getState(), cue, { ...guide, isForegroundRequired });
@@ -60,18 +94,9 @@ export function createGuideEffects(
     else if (!isRunning) services.speechSynthesizer.stopSpeech();
   }
 
-  function updateAlerts({ guide, hasReminder }: LiveGuideSnapshot): void {
-    // An assumed location must not cancel the alerts of the place where the user really is.
-    if (!guide || guide.site.conditions.source === 'assumed' || !isLivePhase(guide.state.phase)) {
-      return alerts.setGuideTarget(null);
-    }
-    const { eclipse, location } = guide.site;
-    alerts.setGuideTarget({ eclipse, location, hasFilterReminder: hasReminder });
-  }
-
   return (snapshot) => {
     speakCue(snapshot);
-    updateAlerts(snapshot);
+    alerts.setGuideTarget(findGuideTarget(snapshot));
     // Taken anew on each return to the foreground, because Android may have replaced the window.
     holdWakeLock(snapshot.isRunning && snapshot.isForeground);
     holdBackgroundWatch(snapshot.isRunning);

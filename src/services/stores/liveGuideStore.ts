@@ -64,7 +64,7 @@ export async function loadLiveGuideStore(
   const { getState, setState, subscribe } = createStore(() => EMPTY_SNAPSHOT);
   const writeRecord = createGuideRecordWriter(storage.records, storedRecord);
   const applyEffects = createGuideEffects(context, sources);
-  const reminder = createReminderScheduler(context, alerts, runTick);
+  const reminder = createReminderScheduler(context, alerts, storedRecord !== null, runTick);
   let record = storedRecord ?? createGuideRecord('', EMPTY_POSITION_RECORD);
   let site: GuideSite | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -89,30 +89,31 @@ export async function loadLiveGuideStore(
     if (isFirstStart && !settings.isVoiceEnabled) updateSettings({ isVoiceEnabled: true });
   }
 
-  /** Returns whether a reminder applies. */
-  function updateReminder(nowMs: number): boolean {
-    const isRunning = record.session === 'running';
-    const fireAtMs = isRunning ? computeReminderTimeMs(site, record.grant, nowMs) : null;
+  function updateReminder(nowMs: number): void {
+    // A user who was told "glasses off" keeps the reminder even after stopping the guide.
+    const isNeeded = record.session === 'running' || record.grant !== null;
+    const fireAtMs = isNeeded ? computeReminderTimeMs(site, record.grant, nowMs) : null;
     if (site && fireAtMs !== null) {
       const { savedPlaces } = userData.getState();
       const format = formatter.getState();
       const title = formatTitleAt(format, savedPlaces, getNamingLocation(site, savedPlaces));
       reminder.setReminder(createReminderAlert(format, site, title, fireAtMs));
-    } else if (storedRecord || getState().hasReminder) {
+    } else {
       reminder.setReminder(null);
     }
-    return fireAtMs !== null;
   }
 
-  function computeSnapshot(nowMs: number, hasReminder: boolean): LiveGuideSnapshot {
+  function computeSnapshot(nowMs: number): LiveGuideSnapshot {
     const { savedPlaces, settings } = userData.getState();
     const isRunning = record.session === 'running';
     const isForeground = appLifecycle.isForeground();
+    const { hasReminder, isPending, problem: reminderProblem } = reminder.getStatus();
     const backgroundProblem = findBackgroundProblem({
       hasSpeechFailed: voice.getState().hasSpeechFailed,
       isVoiceEnabled: settings.isVoiceEnabled,
       isBackgroundWatchActive: position.getState().isBackgroundWatchActive,
-      reminderProblem: reminder.getStatus().problem,
+      hasFix: site?.conditions.source === 'positionFix',
+      reminderProblem,
     });
     const eclipse = findGuideEclipse(nowMs);
     const guide = site && {
@@ -125,7 +126,7 @@ export async function loadLiveGuideStore(
         nowMs,
         isClockWrong: clockCheck.getState() !== null,
         canRevoke: isRunning && (isForeground || backgroundProblem === null),
-        isVerifying: reminder.getStatus().isPending || clockCheck.isVerificationPending(),
+        isVerifying: isPending || clockCheck.isVerificationPending(),
       }),
     };
     const isEclipseLive = eclipse !== null && isLiveAnywhere(eclipse, nowMs);
@@ -147,7 +148,8 @@ export async function loadLiveGuideStore(
       clockCheck.requestVerification();
     }
 
-    const snapshot = computeSnapshot(nowMs, updateReminder(nowMs));
+    updateReminder(nowMs);
+    const snapshot = computeSnapshot(nowMs);
     const state = snapshot.guide?.state;
     if (state) record = { ...record, grant: state.grant };
     writeRecord(snapshot.isEclipseLive ? record : null, site);

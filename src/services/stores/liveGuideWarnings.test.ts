@@ -50,6 +50,12 @@ describe('in the background', () => {
     expect(phone.getSpokenTexts().slice(-2)).toEqual([GLASSES_OFF, GLASSES_ON]);
   });
 
+  test('"glasses off" is revoked where the watch gives no fixes to drive the ticks', async () => {
+    const phone = await startConfirmed(tarifa.peakMs);
+    await phone.changeScenario({ isForeground: false });
+    expect(phone.getSpokenTexts().slice(-2)).toEqual([GLASSES_OFF, GLASSES_ON]);
+  });
+
   test('"glasses off" is withheld while the voice is muted', async () => {
     const phone = await startRunning(startMs - 5000);
     phone.stores.userData.getState().updateSettings({ isVoiceEnabled: false });
@@ -114,6 +120,20 @@ describe('the reminder', () => {
     expect(phone.getEndAlerts()).toHaveLength(1);
   });
 
+  test('stays when the guide is stopped after "glasses off"', async () => {
+    const phone = await startRunning(tarifa.peakMs);
+    phone.stores.liveGuide.stopGuide();
+    await phone.advanceTime();
+    expect(phone.getEndAlerts()).toMatchObject([{ kind: 'filterReminder' }]);
+  });
+
+  test('leaves the end alert scheduled when the system rejects it', async () => {
+    const phone = await startInTarifa(APPROACH_MS, {}, { savedPlaces: savedTarifa });
+    jest.spyOn(phone.alertScheduler, 'scheduleAlert').mockRejectedValue(new Error('Rejected'));
+    await phone.startGuide();
+    expect(phone.getEndAlerts()).toMatchObject([{ kind: 'totalityEnd' }]);
+  });
+
   test('delays "glasses off" for 2 s at most when the scheduler does not respond', async () => {
     const phone = await startRunning(tarifa.peakMs, { position: null });
     jest.spyOn(phone.alertScheduler, 'scheduleAlert').mockReturnValue(new Promise(() => undefined));
@@ -138,6 +158,20 @@ describe("another saved place's totality alerts", () => {
   test('are replaced by those of the position', async () => {
     const phone = await startInTarifa(APPROACH_MS, {}, { savedPlaces });
     expect(getStartAlertLatitudes(phone)).toEqual([tarifa.location.latitude]);
+  });
+
+  test('return when the app is left outside the path with time to travel there', async () => {
+    const scenario = { position: SAMPLE_POSITIONS.madrid };
+    const phone = await startInTarifa(startMs - 3_600_000, scenario, { savedPlaces });
+    await phone.changeScenario({ isForeground: false });
+    expect(getStartAlertLatitudes(phone)).toEqual([savedPlaces[0].location.latitude]);
+  });
+
+  test('stay withdrawn when the app is left outside the path just before totality', async () => {
+    const scenario = { position: SAMPLE_POSITIONS.madrid };
+    const phone = await startInTarifa(startMs - 60_000, scenario, { savedPlaces });
+    await phone.changeScenario({ isForeground: false });
+    expect(getStartAlertLatitudes(phone)).toEqual([]);
   });
 
   test('stay while the position is only assumed', async () => {

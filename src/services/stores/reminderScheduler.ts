@@ -12,6 +12,8 @@ import type { StoreContext } from './storeContext';
 const SCHEDULER_TIMEOUT_MS = 2 * MS_PER_SECOND;
 
 interface ReminderStatus {
+  /** True once the system has accepted a reminder, which then replaces the end alert. */
+  hasReminder: boolean;
   /** True from a change of the reminder until the system has accepted or rejected it. */
   isPending: boolean;
   /** Why the reminder would not be audible and on time. */
@@ -25,17 +27,21 @@ export interface ReminderScheduler {
   setReminder(alert: Alert | null): void;
 }
 
-/** @param onSettled Called asynchronously after each change of status. */
+/**
+ * @param mayHaveReminder Whether an earlier process may have left a reminder to withdraw.
+ * @param onSettled Called asynchronously after each change of status.
+ */
 export function createReminderScheduler(
   { services, addDisposer }: StoreContext,
   alerts: AlertsStore,
+  mayHaveReminder: boolean,
   onSettled: () => void,
 ): ReminderScheduler {
   const { alertScheduler: scheduler, appLifecycle, clock } = services;
   const enqueue = pLimit(1);
-  let status: ReminderStatus = { isPending: false, problem: null };
-  /** Undefined until it is first set, because an earlier process may have left a reminder. */
-  let reminder: Alert | null | undefined;
+  let status: ReminderStatus = { hasReminder: false, isPending: false, problem: null };
+  /** Undefined while it is unknown. */
+  let reminder: Alert | null | undefined = mayHaveReminder ? undefined : null;
   let latestWriteId = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -52,12 +58,12 @@ export function createReminderScheduler(
       if (writeId !== latestWriteId) return;
       clearTimeout(timer);
       timer = undefined;
-      status = { isPending: false, problem };
+      status = { hasReminder: alert !== null && problem !== 'failed', isPending: false, problem };
       onSettled();
     }
     timer ??= setTimeout(() => {
       timer = undefined;
-      status = { isPending: false, problem: 'failed' };
+      status = { hasReminder: false, isPending: false, problem: 'failed' };
       onSettled();
     }, SCHEDULER_TIMEOUT_MS);
     settleWrite(await enqueue(() => writeAlert(alert)).catch(() => 'failed' as const));

@@ -134,7 +134,7 @@ export const guide = {
     cause: {
       speechFailed: 'The voice is not working',
       muted: 'The voice is muted',
-      noBackgroundWatch: 'The voice needs location to run in the background',
+      noBackgroundWatch: 'The voice needs GPS to run in the background',
     },
     readyTitle: 'You can lock the phone',
     readyMessage: 'The voice continues in your pocket or behind the camera.',

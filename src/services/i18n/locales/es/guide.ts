@@ -134,7 +134,7 @@ export const guide: typeof english = {
     cause: {
       speechFailed: 'La voz no funciona',
       muted: 'La voz está silenciada',
-      noBackgroundWatch: 'La voz necesita la ubicación para seguir en segundo plano',
+      noBackgroundWatch: 'La voz necesita el GPS para seguir en segundo plano',
     },
     readyTitle: 'Puedes bloquear el móvil',
     readyMessage: 'La voz sigue en el bolsillo o con la cámara abierta.',

@@ -141,7 +141,7 @@ export const guide: typeof english = {
     cause: {
       speechFailed: 'La voix ne fonctionne pas',
       muted: 'La voix est coupée',
-      noBackgroundWatch: 'En arrière-plan, la voix a besoin de la localisation',
+      noBackgroundWatch: 'En arrière-plan, la voix a besoin du GPS',
     },
     readyTitle: 'Vous pouvez verrouiller l’écran',
     readyMessage: 'La voix continue dans votre poche ou pendant vos photos.',
