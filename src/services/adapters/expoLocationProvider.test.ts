@@ -52,9 +52,12 @@ test('a fix carries the position, its accuracy and its time', () => {
   });
 });
 
-test.each([0, -1, null])('an altitude with accuracy %s gives a null elevationM', (accuracy) => {
-  expect(getFix({ altitudeAccuracy: accuracy }).elevationM).toBeNull();
-});
+test.each([0, -1, null, 251])(
+  'an altitude with accuracy %s gives a null elevationM',
+  (accuracy) => {
+    expect(getFix({ altitudeAccuracy: accuracy }).elevationM).toBeNull();
+  },
+);
 
 test('an accuracy of 0 gives a null accuracyM', () => {
   expect(getFix({ accuracy: 0 }).accuracyM).toBeNull();

@@ -2,6 +2,8 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
+import { MAX_PRECISE_ACCURACY_M } from '@/services/location/locationAccuracy';
+
 import type { FixListener, LocationProvider, PositionFix } from './locationProvider';
 import type { PermissionStatus } from './permissionStatus';
 
@@ -19,7 +21,8 @@ const WATCH_OPTIONS = {
 
 function createPositionFix({ coords, timestamp }: Location.LocationObject): PositionFix {
   // Without an altitude, Android reports 0 m with accuracy 0 and iOS a negative accuracy.
-  const hasAltitude = (coords.altitudeAccuracy ?? 0) > 0;
+  const altitudeAccuracyM = coords.altitudeAccuracy ?? 0;
+  const hasAltitude = altitudeAccuracyM > 0 && altitudeAccuracyM <= MAX_PRECISE_ACCURACY_M;
   const hasAccuracy = (coords.accuracy ?? 0) > 0;
   return {
     latitude: coords.latitude,

@@ -20,8 +20,8 @@ const createAgreeingDelays = (count) => Array(count).fill(0);
 
 describe('fixes', () => {
   test.each([
-    [[3000, 3000, 3000], null],
-    [[3001, 3001, 3001], 3001],
+    [[3800, 3800, 3800], null],
+    [[3801, 3801, 3801], 3801],
     [[-3000], null],
     [[-3001], -3001],
     [[60_000, 60_000], null],
@@ -32,6 +32,18 @@ describe('fixes', () => {
   ])('with the delays %j ms give the error %s', (delaysMs, expectedErrorMs) => {
     expect(getClockErrorMs(addDelays(delaysMs))).toBe(expectedErrorMs);
   });
+
+  test.each([
+    [10, 5000, null],
+    [11, 5000, 5000],
+    [3, 10_001, 10_001],
+  ])(
+    'that agreed, and then are %d times %d ms late, give the error %s',
+    (count, delayMs, expected) => {
+      const evidence = addDelays([...createAgreeingDelays(10), ...Array(count).fill(delayMs)]);
+      expect(getClockErrorMs(evidence)).toBe(expected);
+    },
+  );
 
   test('that arrive together, from a cache or after a stall, give no error', () => {
     const evidence = addDelays([9000, 8000, 7000, 6000, 5000, 4000], EMPTY_CLOCK_EVIDENCE, 5);

@@ -4,6 +4,10 @@ import { MS_PER_SECOND } from '@/utils/time';
 /** The unfiltered interval is trimmed by this much at each end. */
 export const MAX_CLOCK_ERROR_MS = 3 * MS_PER_SECOND;
 
+/** A fix takes time to arrive. The interval lies at least 3.8 s inside totality. */
+const MAX_AGREEING_DELAY_MS = MAX_CLOCK_ERROR_MS + 800;
+/** A busy Android phone, such as one that opens its camera, delays fixes by and for this long. */
+const MAX_CONGESTION_MS = 10 * MS_PER_SECOND;
 /** A clock error delays every fix about equally, to within this fraction of the delay. */
 const MAX_DELAY_VARIATION = 0.25;
 /** Cached and batched fixes arrive together, and a repeated one keeps its timestamp. */
@@ -19,10 +23,12 @@ interface FixTiming {
 }
 
 export interface ClockEvidence extends ClockRecord {
-  /** The first of the present series of fixes that are equally late, by over MAX_CLOCK_ERROR_MS. */
+  /** The first of the present series of fixes that are equally late. */
   firstLateFix: FixTiming | null;
   /** Consecutive fixes that agreed with the clock. */
   agreeingFixCount: number;
+  /** Whether `agreeingFixCount` has ever reached REFUTING_FIX_COUNT. */
+  hasAgreed: boolean;
   /** When a late fix or a discontinuity last put the clock in doubt. */
   unverifiedSinceMs: number | null;
 }
@@ -32,6 +38,7 @@ export const EMPTY_CLOCK_EVIDENCE: ClockEvidence = {
   serverErrorMs: null,
   firstLateFix: null,
   agreeingFixCount: 0,
+  hasAgreed: false,
   unverifiedSinceMs: null,
 };
 
@@ -49,13 +56,15 @@ export function addFixTime(
   nowMs: number,
 ): ClockEvidence {
   const delayMs = nowMs - fixTimeMs;
-  if (Math.abs(delayMs) <= MAX_CLOCK_ERROR_MS) {
+  if (delayMs >= -MAX_CLOCK_ERROR_MS && delayMs <= MAX_AGREEING_DELAY_MS) {
     const agreeingFixCount = evidence.agreeingFixCount + 1;
+    const isRefuting = agreeingFixCount >= REFUTING_FIX_COUNT;
     return {
       ...evidence,
-      fixErrorMs: agreeingFixCount >= REFUTING_FIX_COUNT ? null : evidence.fixErrorMs,
+      fixErrorMs: isRefuting ? null : evidence.fixErrorMs,
       firstLateFix: null,
       agreeingFixCount,
+      hasAgreed: evidence.hasAgreed || isRefuting,
       unverifiedSinceMs: null,
     };
   }
@@ -64,7 +73,9 @@ export function addFixTime(
       ? evidence.firstLateFix
       : { timeMs: fixTimeMs, arrivalMs: nowMs };
   const seriesMs = Math.min(fixTimeMs - firstLateFix.timeMs, nowMs - firstLateFix.arrivalMs);
-  const isProof = delayMs < 0 || seriesMs >= MIN_LATE_SERIES_MS;
+  const mayBeCongestion = evidence.hasAgreed && delayMs <= MAX_CONGESTION_MS;
+  const minSeriesMs = mayBeCongestion ? MAX_CONGESTION_MS : MIN_LATE_SERIES_MS;
+  const isProof = delayMs < 0 || seriesMs >= minSeriesMs;
   return {
     ...evidence,
     fixErrorMs: isProof ? delayMs : evidence.fixErrorMs,
