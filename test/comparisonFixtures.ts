@@ -7,13 +7,13 @@ import type { HistorySummary } from '@/services/forecast/historySummary';
 import type { LocationSummary } from '@/services/verdict/locationSummary';
 
 import { createSavedPlace } from './alertFixtures';
-import { EAST_ALMERIA, NORTH_MALAGA, NORTHERN_LIMIT } from './locations';
+import { EAST_ALMERIA_TEXT, NORTH_MALAGA_TEXT, NORTHERN_LIMIT_TEXT } from './locations';
 
-const NAMED_POINTS: Record<string, { latitude: number; longitude: number }> = {
-  'North Málaga': NORTH_MALAGA,
-  'East Almería': EAST_ALMERIA,
-  'Northern limit': NORTHERN_LIMIT,
-  'West Ibiza': { latitude: 38.98, longitude: 1.29 },
+const SEARCH_TEXT_BY_NAME: Record<string, string> = {
+  'North Málaga': NORTH_MALAGA_TEXT,
+  'East Almería': EAST_ALMERIA_TEXT,
+  'Northern limit': NORTHERN_LIMIT_TEXT,
+  'West Ibiza': '38.98, 1.29',
 };
 
 /** Forecast cloud in percent, or the share of clear days in past years. */
@@ -41,16 +41,12 @@ function createCloud({ circumstances }: LocationSummary, weather: Weather): RowC
   return getForecastCloud(circumstances, record, timeMs);
 }
 
-/** The keys are towns or NAMED_POINTS, in the order of saving. The first is the primary place. */
+/** The keys are towns or keys of SEARCH_TEXT_BY_NAME, in the order of saving. The first is the primary place. */
 export function comparePlaces(weatherByName: Record<string, Weather>, eclipseId = '2027-08-02') {
   const names = Object.keys(weatherByName);
-  const savedPlaces = names.map((name, index) => {
-    const point = NAMED_POINTS[name];
-    return createSavedPlace(
-      findLocation(point ? `${point.latitude}, ${point.longitude}` : name),
-      index,
-    );
-  });
+  const savedPlaces = names.map((name, index) =>
+    createSavedPlace(findLocation(SEARCH_TEXT_BY_NAME[name] ?? name), index),
+  );
   return buildComparison({
     eclipse: getEclipse(eclipseId),
     savedPlaces,

@@ -15,7 +15,7 @@ export function createSampleSite(
   return { eclipse, location, altitudeM, conditions };
 }
 
-/** Returns a function that computes the state after `previous`, for a guide with nothing amiss. */
+/** Returns a function that computes the state after `previous`, for a guide without a clock or delivery problem. */
 export function createStateGetter({ conditions }: GuideSite) {
   return (
     nowMs: number,

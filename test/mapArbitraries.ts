@@ -10,7 +10,7 @@ import type { Viewport } from '@/services/map/offline/viewport';
 import { constrainCamera, projectCamera } from '@/services/map/offline/worldCamera';
 import type { GeoPoint } from '@/utils/geodesy';
 
-import { createUniformArbitrary } from './eclipseArbitraries';
+import { createPointArbitrary, createUniformArbitrary } from './eclipseArbitraries';
 
 /** A large phone, in points. */
 export const PHONE_SIZE = { width: 430, height: 932 };
@@ -35,16 +35,10 @@ export function createShadowStore(shadow: MapShadow | null = null) {
   return createStore<MapShadow | null>(() => shadow);
 }
 
-export const worldPointArbitrary = fc.record({
-  latitude: createUniformArbitrary(-85, 85),
-  longitude: createUniformArbitrary(-180, 179.999),
-});
+export const worldPointArbitrary = createPointArbitrary(-85, 85, -180, 179.999);
 
 /** Spain and the Maghreb, where the basemap and the gazetteer are densest. */
-const densePointArbitrary = fc.record({
-  latitude: createUniformArbitrary(33, 44),
-  longitude: createUniformArbitrary(-9, 12),
-});
+const densePointArbitrary = createPointArbitrary(33, 44, -9, 12);
 
 function createPathPointArbitrary(eclipseId: string): fc.Arbitrary<GeoPoint> {
   const positions = getEclipsePath(eclipseId).features.flatMap(({ geometry }) =>

@@ -12,8 +12,7 @@ import { resolveCoordinates } from '@/services/location/resolveLocation';
 import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { getResultLocations } from '@/services/search/resultLocations';
 import { searchLocations } from '@/services/search/searchLocations';
-import { computeSkyline } from '@/services/skyline/computeSkyline';
-import { getCircumstances } from '@/services/verdict/circumstances';
+import { getLocationSummary } from '@/services/verdict/locationSummary';
 import type { TimeInterval } from '@/utils/time';
 
 import { parseQuery, type PointQuery, type Query } from './querySchema';
@@ -65,9 +64,8 @@ function answerVerdict(query: PointQuery): object {
     elevationM: query.elevationM ?? null,
     accuracyM: null,
   });
-  const circumstances = getCircumstances(eclipse, location);
+  const { circumstances, skyline } = getLocationSummary(eclipse, location);
   const { verdict, source, utcOffsetMinutes, visible, centralPhase } = circumstances;
-  const skyline = computeSkyline(eclipse, location, circumstances);
   const safeTown = findNearestSafeTown(eclipse, location);
   return {
     verdict,

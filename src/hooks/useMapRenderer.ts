@@ -4,7 +4,7 @@ import { MS_PER_SECOND } from '@/utils/time';
 
 import { useServices } from './useServices';
 
-export const ONLINE_MAP_TIMEOUT_MS = 8 * MS_PER_SECOND;
+const ONLINE_MAP_TIMEOUT_MS = 8 * MS_PER_SECOND;
 
 /** The offline renderer is shown in every status but `online`. */
 export type MapRendererStatus = 'unconfigured' | 'loading' | 'retrying' | 'online' | 'offline';

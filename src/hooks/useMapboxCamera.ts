@@ -9,7 +9,7 @@ import { clamp } from '@/utils/math';
 /** The edge of Mapbox's Mercator world. The offline renderer reaches further. */
 const MAX_MAPBOX_LATITUDE_DEG = 85.05;
 const MOVE_DURATION_MS = 400;
-export const CAMERA_DEBOUNCE_MS = 150;
+const CAMERA_DEBOUNCE_MS = 150;
 
 interface MapboxCamera {
   cameraRef: RefObject<Camera | null>;

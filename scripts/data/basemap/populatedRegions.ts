@@ -3,10 +3,8 @@ import type { Eclipse } from '@/db/eclipses';
 import { findLargestPlaces, type Place } from '@/db/gazetteer';
 import { WORLD_BOUNDS } from '@/db/gazetteerFormat';
 import { computeLocalGeometry } from '@/services/eclipse/localGeometry';
-import {
-  computeLimitDistance,
-  findNearestCentreLinePoint,
-} from '@/services/eclipse/pathDistance';
+import { findNearestLinePoint } from '@/services/eclipse/nearestLinePoint';
+import { computeLimitDistance } from '@/services/eclipse/pathDistance';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import { computeDistanceKm, type GeoPoint } from '@/utils/geodesy';
 
@@ -50,10 +48,16 @@ function computeFramedRadiusKm(centre: GeoPoint, cluster: Place[]): number {
   return outermostPlace ? computeDistanceKm(centre, outermostPlace) : 0;
 }
 
+/** `point` itself for a partial eclipse and beyond the ends of the visible line. */
+function projectOnCentreLine(eclipse: Eclipse, point: GeoPoint): GeoPoint {
+  const nearest = findNearestLinePoint(eclipse, { ...point, elevationM: 0 }, 'centreLine');
+  return nearest && !nearest.isLineEnd ? nearest.point : point;
+}
+
 function frameCluster(eclipse: Eclipse, cluster: Place[]): PopulatedRegion {
   return cluster
     .slice(0, CANDIDATE_COUNT)
-    .map((place) => findNearestCentreLinePoint(eclipse, place)?.point ?? place)
+    .map((place) => projectOnCentreLine(eclipse, place))
     .map(({ latitude, longitude }) => {
       const centre = { latitude, longitude, elevationM: 0 };
       const halfWidthKm = computeLimitDistance(eclipse, centre)?.distanceKm ?? 0;

@@ -1,6 +1,7 @@
 import type { Point } from 'lineclip';
 import simplify from 'simplify-js';
 
+import { computeRingArea } from '../ringArea';
 import { getWorldWidth, projectPoint, type WorldPoint } from '@/services/map/mercator';
 
 import { type DetailZone, getDetailZone } from './detailZones';
@@ -17,12 +18,6 @@ function projectPosition([longitude, latitude]: Point): WorldPoint {
   return projectPoint({ latitude, longitude });
 }
 
-function computeRingArea(ring: WorldPoint[]): number {
-  const doubledArea = ring
-    .slice(1)
-    .reduce((sum, { x, y }, index) => sum + (x - ring[index].x) * (y + ring[index].y), 0);
-  return Math.abs(doubledArea) / 2;
-}
 
 /** Splits at the vertices that must survive: on the antimeridian, and where the detail changes. */
 function splitIntoSections(line: Line, zooms: DetailZooms): Line[] {

@@ -13,7 +13,7 @@ import {
 
 import { findBoundaryPoint, traceBoundary } from './regionBoundary';
 import { computeVisibleDurationS, solveSeaLevelMaximum } from './seaLevelFields';
-import { bisect, findNextPoint, type Region, traceContour } from './traceContour';
+import { findLastMatch, findNextPoint, type Region, traceContour } from './traceContour';
 
 /** Each line is empty if no part of it is visible. */
 export type PathLines = Record<PathLine, GeoPoint[]>;
@@ -30,7 +30,7 @@ function traceToHorizon(isLeft: Region, isVisible: Region, start: GeoPoint): Geo
     const findPointAt = (stepKm: number): GeoPoint =>
       findNextPoint(isLeft, previous, bearingDeg, stepKm) ?? previous;
     const stepKm = computeDistanceKm(previous, next);
-    return findPointAt(bisect((candidateKm) => isVisible(findPointAt(candidateKm)), 0, stepKm));
+    return findPointAt(findLastMatch((candidateKm) => isVisible(findPointAt(candidateKm)), 0, stepKm));
   };
   return traceContour(isLeft, start, { getToleranceKm, findEnd });
 }

@@ -1,6 +1,6 @@
 import { computeDestination, computeBearingDeg, computeDistanceKm, type GeoPoint, KM_PER_DEGREE, wrapDegrees } from '@/utils/geodesy';
 
-import { bisect, type Region, traceContour, type TraceOptions } from './traceContour';
+import { findLastMatch, type Region, traceContour, type TraceOptions } from './traceContour';
 
 const SEARCH_STEP_KM = 5;
 const MAX_SEARCH_KM = 180 * KM_PER_DEGREE;
@@ -17,7 +17,7 @@ export function findBoundaryPoint(
     isInside(computeDestination(origin, bearingDeg, distanceKm)) === startsInside;
   for (let distanceKm = SEARCH_STEP_KM; distanceKm < MAX_SEARCH_KM; distanceKm += SEARCH_STEP_KM) {
     if (isUnchangedAt(distanceKm)) continue;
-    const boundaryKm = bisect(isUnchangedAt, distanceKm - SEARCH_STEP_KM, distanceKm);
+    const boundaryKm = findLastMatch(isUnchangedAt, distanceKm - SEARCH_STEP_KM, distanceKm);
     return computeDestination(origin, bearingDeg, boundaryKm);
   }
   return null;

@@ -24,8 +24,8 @@ const MAX_POINT_COUNT = 20_000;
 /** Where each segment is compared with the contour, as fractions of its length. */
 const PROBE_FRACTIONS = [0.25, 0.5, 0.75];
 
-/** Returns the last value for which `isMatch` holds, between one that does and one that does not. */
-export function bisect(isMatch: (value: number) => boolean, match: number, mismatch: number): number {
+/** Bisects for the last value for which `isMatch` holds, between one that does and one that does not. */
+export function findLastMatch(isMatch: (value: number) => boolean, match: number, mismatch: number): number {
   let [lastMatch, lastMismatch] = [match, mismatch];
   for (let iteration = 0; iteration < BISECTION_COUNT; iteration++) {
     const middle = (lastMatch + lastMismatch) / 2;
@@ -51,7 +51,7 @@ export function findNextPoint(
     const candidateDeg = bearingDeg + turnDeg;
     if (isInsideAt(candidateDeg) === startsInside) continue;
     const insideDeg = Math.min(candidateDeg, candidateDeg - incrementDeg);
-    const crossingDeg = bisect(isInsideAt, insideDeg, insideDeg + TURN_INCREMENT_DEG);
+    const crossingDeg = findLastMatch(isInsideAt, insideDeg, insideDeg + TURN_INCREMENT_DEG);
     return computeDestination(origin, crossingDeg, stepKm);
   }
   return null;

@@ -1,3 +1,4 @@
+import { listSquareCells } from '../skyline/cellRaster';
 import { getEclipse } from '@/db/eclipses';
 import { readSkylineCell } from '@/db/skyline';
 import { getCellCentre, type GridCell, SKYLINE_ECLIPSE_ID } from '@/db/skylineGrid';
@@ -41,10 +42,7 @@ function findSharedView(altitudeDeg: number, range: SunAltitudeRange | null): Sk
  * Cells with an unknown skyline or no visible central phase are omitted.
  */
 export function classifyBlock(origin: GridCell): { cell: GridCell; view: SkylineView }[] {
-  const knownCells = Array.from({ length: BLOCK_SIZE ** 2 }, (_, index) => ({
-    column: origin.column + (index % BLOCK_SIZE),
-    row: origin.row + Math.floor(index / BLOCK_SIZE),
-  })).flatMap((cell) => {
+  const knownCells = listSquareCells(origin, BLOCK_SIZE).flatMap((cell) => {
     const skyline = readSkylineCell(eclipse.id, cell);
     return skyline ? [{ cell, altitudeDeg: skyline.altitudeDeg }] : [];
   });

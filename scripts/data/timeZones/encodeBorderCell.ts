@@ -3,6 +3,7 @@ import type { FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson
 import simplify from 'simplify-js';
 
 import { listPolygons } from '../buildPolygonIndex';
+import { computeRingArea } from '../ringArea';
 import { CELL_HEIGHT_UNITS, CELL_WIDTH_UNITS, computeGridPosition } from '@/db/timeZoneGrid';
 
 export type TileFeatures = FeatureCollection<Polygon | MultiPolygon, { tzid: string }>;
@@ -31,12 +32,6 @@ function projectRing(ring: Position[], { column, row }: Cell): Point[] {
   });
 }
 
-function computeRingArea(ring: Point[]): number {
-  const doubledArea = ring
-    .slice(1)
-    .reduce((sum, { x, y }, index) => sum + ring[index].x * y - x * ring[index].y, 0);
-  return Math.abs(doubledArea) / 2;
-}
 
 function computePolygonArea([outline, ...holes]: Point[][]): number {
   return holes.reduce((area, hole) => area - computeRingArea(hole), computeRingArea(outline));

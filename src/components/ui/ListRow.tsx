@@ -19,7 +19,6 @@ interface ListRowProps {
   trailing?: ReactNode;
   isSelected?: boolean;
   onPress?(): void;
-  onLongPress?(): void;
 }
 
 export function ListRow({
@@ -32,7 +31,6 @@ export function ListRow({
   trailing,
   isSelected,
   onPress,
-  onLongPress,
 }: ListRowProps): ReactElement {
   const surfaceStyles = getSurfaceStyles(useTheme());
   const titleText = (
@@ -68,7 +66,6 @@ export function ListRow({
       role="button"
       aria-selected={isSelected}
       onPress={onPress}
-      onLongPress={onLongPress}
       style={({ pressed }) => [styles.row, (pressed || isSelected) && surfaceStyles.pressed]}
     >
       {content}

@@ -1,5 +1,4 @@
 import type { Eclipse } from '@/db/eclipses';
-import type { GeoPoint } from '@/utils/geodesy';
 
 import { solveMaximum } from './contacts';
 import { computeCrossTrackOffset } from './crossTrack';
@@ -71,15 +70,4 @@ export function computeLimitDistance(
       solveMaximumAt(eclipse, { ...point, elevationM: observer.elevationM }),
     ),
   };
-}
-
-/** At sea level. Returns null for a partial eclipse and beyond the ends of the visible line. */
-export function findNearestCentreLinePoint(
-  eclipse: Eclipse,
-  point: GeoPoint,
-): { point: GeoPoint; distanceKm: number } | null {
-  const observer = { latitude: point.latitude, longitude: point.longitude, elevationM: 0 };
-  const nearest = findNearestLinePoint(eclipse, observer, 'centreLine');
-  if (!nearest || nearest.isLineEnd) return null;
-  return { point: nearest.point, distanceKm: nearest.distanceKm };
 }

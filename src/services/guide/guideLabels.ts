@@ -1,6 +1,6 @@
 import type { Formatter } from '@/services/i18n/formatter';
 import type { FilterInstruction } from '@/services/safety/filterInstruction';
-import { MS_PER_DAY, MS_PER_SECOND } from '@/utils/time';
+import { MS_PER_DAY, MS_PER_SECOND, SECONDS_PER_MINUTE } from '@/utils/time';
 
 import type { GuideSite } from './guideSite';
 import type { FilterSignal } from './guideState';
@@ -8,8 +8,7 @@ import type { Milestone } from './milestones';
 import type { Observation } from './observations';
 import { findVisiblePlanets, type VisiblePlanet } from './visiblePlanets';
 
-const SECONDS_PER_MINUTE = 60;
-const SECONDS_PER_HOUR = 3600;
+const SECONDS_PER_HOUR = 60 * SECONDS_PER_MINUTE;
 const MAX_MINUTES_WITH_SECONDS = 10;
 /** Within a fist's width, the Sun is a better pointer than a compass direction. */
 const NEAR_SUN_ELONGATION_DEG = 10;
@@ -41,13 +40,14 @@ function splitDuration(durationMs: number): Record<'hours' | 'minutes' | 'second
 }
 
 /** "0:07", "24 min", "1 h 02 min". Only short times have a colon, so none reads as a time of day. */
-export function formatRemainingTime({ t }: Formatter, remainingMs: number): string {
+export function formatRemainingTime(format: Formatter, remainingMs: number): string {
+  const { t } = format;
   const { hours, minutes, seconds } = splitDuration(remainingMs);
   if (hours > 0) {
     return t('guide.duration.shortHours', { hours, minutes: String(minutes).padStart(2, '0') });
   }
   return minutes < MAX_MINUTES_WITH_SECONDS
-    ? `${minutes}:${String(seconds).padStart(2, '0')}`
+    ? format.formatMinutesAndSeconds(minutes * SECONDS_PER_MINUTE + seconds)
     : t('guide.duration.shortMinutes', { minutes });
 }
 

@@ -8,7 +8,7 @@ import type { TFunction } from 'i18next';
 import { LOW_SUN_ALTITUDE_DEG } from '@/services/verdict/verdictRules';
 import { type GeoPoint, normalizeDegrees } from '@/utils/geodesy';
 import type { Language } from '@/utils/language';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time';
+import { MS_PER_MINUTE, MS_PER_SECOND, SECONDS_PER_MINUTE } from '@/utils/time';
 
 import { getTranslator } from './i18n';
 
@@ -97,8 +97,14 @@ export class Formatter {
   /** "2 min 05 s", "47 s". */
   formatDuration(durationS: number): string {
     const totalSeconds = Math.round(durationS);
-    if (totalSeconds < 60) return `${totalSeconds} s`;
-    return `${Math.floor(totalSeconds / 60)} min ${padTwoDigits(totalSeconds % 60)} s`;
+    if (totalSeconds < SECONDS_PER_MINUTE) return `${totalSeconds} s`;
+    return `${Math.floor(totalSeconds / SECONDS_PER_MINUTE)} min ${padTwoDigits(totalSeconds % SECONDS_PER_MINUTE)} s`;
+  }
+
+  /** "4:39", rounded to the second. */
+  formatMinutesAndSeconds(durationS: number): string {
+    const totalSeconds = Math.round(durationS);
+    return `${Math.floor(totalSeconds / SECONDS_PER_MINUTE)}:${padTwoDigits(totalSeconds % SECONDS_PER_MINUTE)}`;
   }
 
   /** "350 m", "4.2 km", "69 km". The sign is dropped. */
@@ -136,10 +142,14 @@ export class Formatter {
     return `${this.formatCompassPoint(azimuthDeg)} ${this.formatNumber(azimuthDeg, 1)}°`;
   }
 
+  /** "37", or "1.2" for a low Sun. */
+  formatAltitudeNumber(altitudeDeg: number): string {
+    return this.formatNumber(altitudeDeg, getAngleDigitCount(altitudeDeg));
+  }
+
   /** "37° high", or "1.2° high" for a low Sun. */
   formatAltitude(altitudeDeg: number): string {
-    const degrees = this.formatNumber(altitudeDeg, getAngleDigitCount(altitudeDeg));
-    return this.t('common.altitude', { degrees });
+    return this.t('common.altitude', { degrees: this.formatAltitudeNumber(altitudeDeg) });
   }
 
   /** "36.1375° N, 5.8460° W". */

@@ -1,7 +1,7 @@
 import { getPopulatedRegion } from '@/db/basemapRegions';
 import { getEclipsePath, getPathFeatures } from '@/db/eclipsePaths';
 import type { Eclipse } from '@/db/eclipses';
-import { type GeoPoint, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '@/utils/geodesy';
+import { type GeoPoint, KM_PER_DEGREE, METRES_PER_KM, RADIANS_PER_DEGREE } from '@/utils/geodesy';
 import { clamp } from '@/utils/math';
 
 import type { MapCamera, MapSize } from './mapView';
@@ -28,7 +28,8 @@ const MAX_FRAMED_CONTOUR_LATITUDE_DEG = 80;
 /** The ground distance that one point covers at the camera's centre. */
 export function getMetresPerPoint({ latitude, zoom }: MapCamera): number {
   'worklet';
-  const parallelLengthM = 360_000 * KM_PER_DEGREE * Math.cos(latitude * RADIANS_PER_DEGREE);
+  const parallelLengthM =
+    360 * KM_PER_DEGREE * METRES_PER_KM * Math.cos(latitude * RADIANS_PER_DEGREE);
   return parallelLengthM / getWorldWidth(zoom);
 }
 
@@ -119,7 +120,7 @@ export function getPopulatedPathCamera(
 ): MapCamera {
   const region = getPopulatedRegion(eclipse.id);
   const { x, y } = projectPoint(region);
-  const radius = convertMetresToWorld(region.radiusKm * 1000, region);
+  const radius = convertMetresToWorld(region.radiusKm * METRES_PER_KM, region);
   const corners = [-radius, 0, radius].map((offset) => ({ x: x + offset, y: y + offset }));
   return fitWorldPoints(corners, size, insets, MAX_ZOOM);
 }

@@ -1,8 +1,8 @@
 import type { MultiLineString, MultiPolygon } from 'geojson';
 import type { ComponentType } from 'react';
+import type { StoreApi } from 'zustand';
 
 import type { Eclipse } from '@/db/eclipses';
-import type { ReadableStore } from '@/services/stores/storeContext';
 import type { Verdict } from '@/services/verdict/types';
 import type { GeoPoint } from '@/utils/geodesy';
 
@@ -66,7 +66,7 @@ export interface MapViewProps {
   positionMarker: MapMarker | null;
   sunLine: MapSunLine | null;
   /** A store, so that a frame of the playback renders only the shadow's layer. */
-  shadowStore: ReadableStore<MapShadow | null>;
+  shadowStore: StoreApi<MapShadow | null>;
   size: MapSize;
   /** The map moves to each new object, unless it is one that `onCameraChange` reported. */
   camera: MapCamera;

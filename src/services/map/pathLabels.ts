@@ -1,9 +1,12 @@
 import type { PathFeatureProperties } from '@/db/eclipsePaths';
 import type { Formatter } from '@/services/i18n/formatter';
+import { SECONDS_PER_MINUTE } from '@/utils/time';
 
 /** "2 min", "1 min 30 s", "30 s". */
 function formatContourDuration(format: Formatter, durationS: number): string {
-  return durationS % 60 === 0 ? `${durationS / 60} min` : format.formatDuration(durationS);
+  return durationS % SECONDS_PER_MINUTE === 0
+    ? `${durationS / SECONDS_PER_MINUTE} min`
+    : format.formatDuration(durationS);
 }
 
 /** The text that a map writes beside a path feature; null for the band, which has none. */

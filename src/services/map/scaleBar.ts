@@ -1,3 +1,5 @@
+import { METRES_PER_KM } from '@/utils/geodesy';
+
 import { getMetresPerPoint } from './camera';
 import type { MapCamera } from './mapView';
 import { type MapViewport, unprojectFromScreen } from './screenFraming';
@@ -35,6 +37,6 @@ export function computeScaleBar(
   const distanceM = leadingDigit * magnitudeM;
   return {
     width: distanceM / metresPerPoint,
-    label: distanceM < 1000 ? `${distanceM} m` : `${distanceM / 1000} km`,
+    label: distanceM < METRES_PER_KM ? `${distanceM} m` : `${distanceM / METRES_PER_KM} km`,
   };
 }

@@ -83,7 +83,7 @@ function requiresExactMatch(words: string[], start: number, end: number): boolea
   );
 }
 
-function* combine(
+function* combineContexts(
   words: string[],
   [start, end]: [number, number],
   head: Context,
@@ -118,7 +118,8 @@ export function* iterateInterpretations(
 
   const tails = parseContexts(words, 'end');
   const tailAfterComma = hasComma ? tails[words.length - leadingWordCount] : null;
-  if (tailAfterComma) yield* combine(words, [0, leadingWordCount], EMPTY_CONTEXT, tailAfterComma);
+  if (tailAfterComma)
+    yield* combineContexts(words, [0, leadingWordCount], EMPTY_CONTEXT, tailAfterComma);
   // The comma may be part of the name: "Saus, Camallera i Llampaies".
   if (hasComma) yield wholeName;
 
@@ -128,7 +129,7 @@ export function* iterateInterpretations(
       const tail = tails[words.length - end];
       const isYielded = start === 0 && (end === words.length || end === leadingWordCount);
       const hasName = !words.slice(start, end).every(isLinkingWord);
-      if (tail && !isYielded && hasName) yield* combine(words, [start, end], head, tail);
+      if (tail && !isYielded && hasName) yield* combineContexts(words, [start, end], head, tail);
     }
   }
 }

@@ -103,15 +103,15 @@ function searchNames(text: string): PlaceMatch[] {
   const reorderedSegments = moveTrailingArticle(segments);
   const addressSegments = removeStreet(segments);
   const words = (addressSegments ?? segments).flat();
-  const stages = [
+  const strategies = [
     () => searchSegments(reorderedSegments ?? [], 'asTyped'),
     () => appendCorrections(searchSegments(segments, 'asTyped'), words),
     () => searchSegments(addressSegments ?? [], 'partial'),
     () => searchCorrections(words),
     () => searchPartially(words),
   ];
-  for (const searchStage of stages) {
-    const matches = searchStage();
+  for (const runStrategy of strategies) {
+    const matches = runStrategy();
     if (matches.length > 0) return matches;
   }
   return [];

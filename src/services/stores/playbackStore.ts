@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import type { Eclipse } from '@/db/eclipses';
-import type { MapCamera, MapShadow, MapSize } from '@/services/map/mapView';
+import type { MapCamera, MapShadow, MapSize, MapViewProps } from '@/services/map/mapView';
 import {
   computeMapShadow,
   planPlayback,
@@ -32,7 +32,7 @@ export interface PlaybackState extends PlaybackPlan {
 
 /** Plays the shadow's passage through one map's view. Its state is null while it is closed. */
 export interface PlaybackStore extends ReadableStore<PlaybackState | null> {
-  shadowStore: ReadableStore<MapShadow | null>;
+  shadowStore: MapViewProps['shadowStore'];
   /** Keeps the time, and extends the new interval to it. Another eclipse closes the playback. */
   setView(view: PlaybackView): void;
   /** Opens the playback if it is closed, and rewinds it if it is closed or has ended. */

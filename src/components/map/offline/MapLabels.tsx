@@ -2,6 +2,7 @@ import { type ReactElement, useId } from 'react';
 import { G, Path, Text, Use } from 'react-native-svg';
 
 import { getMapStyle } from '@/components/map/mapStyle';
+import { buildCirclePath } from '@/components/sky/crescentPath';
 import { FONTS } from '@/components/ui/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { LABEL_FONTS, type LabelKind, type MapLabel } from '@/services/map/offline/labelLayout';
@@ -14,9 +15,7 @@ const DOT_OUTLINE_WIDTH = 1;
 
 function formatDotPathData({ kind, dot }: MapLabel): string {
   const radius = DOT_RADII[kind];
-  if (!dot || !radius) return '';
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${dot.x - radius} ${dot.y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
+  return dot && radius ? buildCirclePath(dot.x, dot.y, radius) : '';
 }
 
 function renderText({ kind, text, x, y, angleRad }: MapLabel, index: number): ReactElement {

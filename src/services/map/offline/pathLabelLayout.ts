@@ -4,6 +4,7 @@ import type { Formatter } from '@/services/i18n/formatter';
 import { getMetresPerPoint } from '@/services/map/camera';
 import { formatPathLabel } from '@/services/map/pathLabels';
 import { getTimeMarkIntervalMinutes, MIN_ZOOM_BY_LAYER } from '@/services/map/zoomThresholds';
+import { METRES_PER_KM } from '@/utils/geodesy';
 import { memoizePair } from '@/utils/memoizePair';
 import { MS_PER_MINUTE } from '@/utils/time';
 
@@ -52,7 +53,7 @@ export function addLineLabel(
 /** Labels each limit outside the band, the centre line, and the limit strip inside the band. */
 export function addPathLineLabels(layout: LabelLayout, frame: MapFrame, format: Formatter): void {
   const camera = unprojectCamera(frame.viewport.camera);
-  const stripWidth = (LIMIT_ZONE_KM * 1000) / getMetresPerPoint(camera);
+  const stripWidth = (LIMIT_ZONE_KM * METRES_PER_KM) / getMetresPerPoint(camera);
   const hasStripLabel =
     camera.zoom >= MIN_ZOOM_BY_LAYER.limitStrip && stripWidth >= MIN_LABELLED_STRIP_WIDTH;
   // Below this zoom the band is too narrow for line labels.

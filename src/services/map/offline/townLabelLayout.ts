@@ -3,6 +3,7 @@ import type { BoundingBox } from 'lineclip';
 import { findLargestPlaces } from '@/db/gazetteer';
 import { getMetresPerPoint } from '@/services/map/camera';
 import { unprojectPoint } from '@/services/map/mercator';
+import { METRES_PER_KM } from '@/utils/geodesy';
 import type { Language } from '@/utils/language';
 import { getLocalizedName } from '@/utils/placeName';
 
@@ -44,7 +45,7 @@ const MIN_PEER_POPULATION_RATIO = 0.4;
 /** The places to label in `area`, most populous first and spaced apart. */
 export function findTowns(viewport: Viewport, area: BoundingBox, language: Language): Town[] {
   const { camera, size } = viewport;
-  const kmPerPoint = getMetresPerPoint(unprojectCamera(camera)) / 1000;
+  const kmPerPoint = getMetresPerPoint(unprojectCamera(camera)) / METRES_PER_KM;
   const minPopulation = MIN_POPULATION_AT_1_KM * kmPerPoint ** MIN_POPULATION_EXPONENT;
   const cityPopulation = Math.max(MIN_CITY_POPULATION, minPopulation * CITY_POPULATION_FACTOR);
   const northWest = unprojectPoint(convertScreenToWorld(camera, size, { x: area[0], y: area[1] }));
