@@ -1,4 +1,4 @@
-import { findNearestPlace } from '@/db/gazetteer';
+import { findNearbyPointsOfInterest, findNearestPlace, getPlace } from '@/db/gazetteer';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { createPlaceLocation, resolveCoordinates } from '@/services/location/resolveLocation';
 import type { GeoPoint } from '@/utils/geodesy';
@@ -6,8 +6,10 @@ import type { GeoPoint } from '@/utils/geodesy';
 /** Links round to five decimals, which moves a point by less than this. */
 const SAME_POINT_RADIUS_KM = 0.001;
 
-/** A shared town opens as that town, with its own municipality and elevation. */
+/** A shared town or point of interest opens as itself, with its name, municipality and elevation. */
 export function resolveLinkedLocation(point: GeoPoint): ObserverLocation {
   const town = findNearestPlace(point, SAME_POINT_RADIUS_KM);
-  return town ? createPlaceLocation(town.place) : resolveCoordinates(point);
+  if (town) return createPlaceLocation(town.place);
+  const placeId = findNearbyPointsOfInterest(point, SAME_POINT_RADIUS_KM).at(0);
+  return placeId === undefined ? resolveCoordinates(point) : createPlaceLocation(getPlace(placeId));
 }

@@ -146,3 +146,8 @@ test('a position 20 m from a town resolves to coordinates', () => {
   const point = { latitude: TARIFA.latitude + 0.0002, longitude: TARIFA.longitude };
   expect(resolveLinkedLocation(point).kind).toBe('coordinates');
 });
+
+test('a link to a beach opens as that beach', () => {
+  const location = resolveLinkedLocation({ latitude: 36.0845, longitude: -5.767 });
+  expect(location).toEqual(findLocation('Playa de Bolonia'));
+});
