@@ -19,7 +19,7 @@ export interface EclipseFactsProps {
   location: ObserverLocation | null;
 }
 
-function PlaceVerdict({
+export function PlaceVerdict({
   eclipse,
   location,
 }: {

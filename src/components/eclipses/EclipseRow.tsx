@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { DenseText } from '@/components/ui/AppText';
-import { Chevron } from '@/components/ui/Chevron';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatTitleWithDate } from '@/services/i18n/labels';
 
-import { EclipseFacts, type EclipseFactsProps } from './EclipseFacts';
+import { EclipseFacts, type EclipseFactsProps, PlaceVerdict } from './EclipseFacts';
 import { Globe } from './Globe';
 
-const GLOBE_ROW_SIZE = 60;
+const GLOBE_ROW_SIZE = 48;
 
 interface EclipseRowProps extends EclipseFactsProps {
-  /** Given in a choice, where the row selects and does not navigate. */
   isSelected?: boolean;
+  /** Shows only the verdict of `location`, if given, under the title. */
+  isCompact?: boolean;
   onPress(): void;
 }
 
@@ -21,6 +21,7 @@ export function EclipseRow({
   eclipse,
   location,
   isSelected,
+  isCompact = false,
   onPress,
 }: EclipseRowProps): ReactElement {
   const format = useFormatter();
@@ -29,9 +30,14 @@ export function EclipseRow({
     <DenseText>
       <ListRow
         title={formatTitleWithDate(format, typeName, eclipse, location)}
-        footer={<EclipseFacts eclipse={eclipse} location={location} />}
+        footer={
+          isCompact && location ? (
+            <PlaceVerdict eclipse={eclipse} location={location} />
+          ) : (
+            <EclipseFacts eclipse={eclipse} location={location} />
+          )
+        }
         leading={<Globe eclipse={eclipse} size={GLOBE_ROW_SIZE} />}
-        trailing={isSelected === undefined && <Chevron />}
         isSelected={isSelected}
         onPress={onPress}
       />

@@ -38,6 +38,7 @@ export function EclipseSheet({
         key={eclipse.id}
         eclipse={eclipse}
         location={location}
+        isCompact={groups.visible.includes(eclipse)}
         isSelected={eclipse === selectedEclipse}
         onPress={() => {
           onClose();
