@@ -8,7 +8,7 @@ import { formatVerdictLabel, formatVerdictNote } from '@/services/i18n/summaryTe
 import { applyOpacity, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
 import type { LocationSummary } from '@/services/verdict/locationSummary';
 
-function VerdictChip({ summary }: { summary: LocationSummary }): ReactElement {
+export function VerdictChip({ summary }: { summary: LocationSummary }): ReactElement {
   const { colors } = useTheme();
   const colorToken = VERDICT_COLOR_TOKENS[summary.symbolVerdict];
   const format = useFormatter();
@@ -24,24 +24,29 @@ function VerdictChip({ summary }: { summary: LocationSummary }): ReactElement {
   );
 }
 
-/** The end of a list row: the verdict's chip over its main qualifier or its figure. */
-export function VerdictSummary({ summary }: { summary: LocationSummary }): ReactElement {
+/** The verdict's main qualifier, else its figure. */
+export function VerdictNote({ summary }: { summary: LocationSummary }): ReactElement | null {
   const note = formatVerdictNote(useFormatter(), summary);
-  const colorToken = VERDICT_COLOR_TOKENS[summary.symbolVerdict];
+  if (note === null) return null;
   const isWarning = summary.circumstances.mismatch !== null || summary.view === 'hidden';
+  return (
+    <AppText
+      variant={isWarning ? 'captionStrong' : 'caption'}
+      color={isWarning ? VERDICT_COLOR_TOKENS[summary.symbolVerdict] : 'textSecondary'}
+      maxFontSizeMultiplier={1.3}
+      style={styles.note}
+    >
+      {note}
+    </AppText>
+  );
+}
+
+/** The end of a list row: the verdict's chip over its note. */
+export function VerdictSummary({ summary }: { summary: LocationSummary }): ReactElement {
   return (
     <View style={styles.summary}>
       <VerdictChip summary={summary} />
-      {note !== null && (
-        <AppText
-          variant={isWarning ? 'captionStrong' : 'caption'}
-          color={isWarning ? colorToken : 'textSecondary'}
-          maxFontSizeMultiplier={1.3}
-          style={styles.note}
-        >
-          {note}
-        </AppText>
-      )}
+      <VerdictNote summary={summary} />
     </View>
   );
 }
@@ -50,5 +55,5 @@ const styles = StyleSheet.create({
   summary: { alignItems: 'flex-end', gap: 2, maxWidth: '44%' },
   chip: { paddingHorizontal: 10, paddingVertical: 2, borderRadius: 11, overflow: 'hidden' },
   // React Native mirrors this value in a right-to-left layout.
-  note: { textAlign: 'right' },
+  note: { flexShrink: 1, textAlign: 'right' },
 });

@@ -22,6 +22,12 @@ test('without places Home offers the next eclipse of the time zone', async () =>
   expect(screen.getByText('In Spain: 2 August 2027')).toBeOnTheScreen();
 });
 
+test('a chosen eclipse hides the next eclipse of the time zone', async () => {
+  await renderApp({ scenario: { timeZone: 'Europe/Madrid' } });
+  await pressButton(/^26 Jan 2028/);
+  expect(screen.queryByText(/^In Spain/)).not.toBeOnTheScreen();
+});
+
 test('a tap on the default eclipse sets no eclipse filter', async () => {
   await renderApp({ scenario: { position: SAMPLE_POSITIONS.tarifa } });
   await pressButton(/^6 Feb 2027/);

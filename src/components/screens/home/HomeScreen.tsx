@@ -49,7 +49,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         <StorageNotice />
         <AlertProblemNotice />
         <ChecklistRow eclipse={eclipse} location={primaryLocation} />
-        {!primaryLocation && <RegionalEclipseRow nowMs={homeEclipse.nowMs} />}
+        {!primaryLocation && !chosenEclipseId && <RegionalEclipseRow nowMs={homeEclipse.nowMs} />}
         <LocationActions chosenEclipseId={chosenEclipseId} />
         {primaryLocation ? (
           <PathPreview eclipse={eclipse} location={primaryLocation} onPress={openMap} />

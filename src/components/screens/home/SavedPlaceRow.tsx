@@ -5,9 +5,9 @@ import { PlaceAlertsIcon } from '@/components/alerts/PlaceAlertsIcon';
 import { CloudCoverLabel } from '@/components/forecast/CloudCoverLabel';
 import { EditPlaceButton } from '@/components/places/EditPlaceButton';
 import { PrimaryPlaceIcon } from '@/components/places/PrimaryPlaceIcon';
-import { DenseText } from '@/components/ui/AppText';
+import { AppText, DenseText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
-import { VerdictSummary } from '@/components/verdict/VerdictSummary';
+import { VerdictChip, VerdictNote } from '@/components/verdict/VerdictSummary';
 import type { Eclipse } from '@/db/eclipses';
 import type { SavedPlace } from '@/db/savedPlaces';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -22,6 +22,7 @@ interface SavedPlaceRowProps {
   isPrimary: boolean;
 }
 
+/** Each line divides its own width, so that a long note never wraps the name. */
 export function SavedPlaceRow({
   savedPlace,
   eclipse,
@@ -30,6 +31,7 @@ export function SavedPlaceRow({
   const format = useFormatter();
   const navigation = useAppNavigation();
   const { location, alertsEnabled } = savedPlace;
+  const summary = getLocationSummary(eclipse, location);
   return (
     <View style={styles.row}>
       <View style={styles.place}>
@@ -40,11 +42,27 @@ export function SavedPlaceRow({
               <>
                 {isPrimary && <PrimaryPlaceIcon />}
                 {alertsEnabled && <PlaceAlertsIcon />}
+                <View style={styles.chip}>
+                  <VerdictChip summary={summary} />
+                </View>
               </>
             }
-            subtitle={formatLocationSubtitle(format, location)}
-            footer={<CloudCoverLabel eclipse={eclipse} location={location} />}
-            trailing={<VerdictSummary summary={getLocationSummary(eclipse, location)} />}
+            footer={
+              <>
+                <View style={styles.details}>
+                  <AppText
+                    variant="caption"
+                    color="textSecondary"
+                    numberOfLines={1}
+                    style={styles.subtitle}
+                  >
+                    {formatLocationSubtitle(format, location)}
+                  </AppText>
+                  <VerdictNote summary={summary} />
+                </View>
+                <CloudCoverLabel eclipse={eclipse} location={location} />
+              </>
+            }
             onPress={() => navigation.navigate('PlaceDetail', { location, eclipseId: eclipse.id })}
           />
         </DenseText>
@@ -58,4 +76,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   // The row's end padding overlaps the button's own.
   place: { flex: 1, marginEnd: -16 },
+  chip: { marginStart: 'auto' },
+  details: { flexDirection: 'row', gap: 12, marginTop: 1 },
+  subtitle: { flex: 1 },
 });
