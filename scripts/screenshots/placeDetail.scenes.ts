@@ -34,6 +34,11 @@ export const scenes: Scene[] = [
   createScene('mismatch-inside', '36.783, -2.243'),
   createScene('annular', 'Sevilla', '2028-01-26'),
   createScene('annular-sunset', 'Barcelona', '2028-01-26'),
+  createScene('open-view', 'Sitges', '2028-01-26'),
+  {
+    ...createScene('eclipse-day', 'Sevilla'),
+    scenario: { time: '2027-08-02T08:20:00Z', locationPermission: 'denied' },
+  },
   createScene('partial-sunset', 'Maó', '2028-01-26'),
   createScene('sunrise', 'Madrid', '2030-06-01'),
   createScene('not-visible', 'Madrid', '2027-02-06'),

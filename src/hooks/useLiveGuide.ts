@@ -7,6 +7,7 @@ import {
   type InstructionTopic,
   type TitledText,
 } from '@/services/guide/guideLabels';
+import { isEclipseDay } from '@/services/guide/guideSchedule';
 import type { GuideSite } from '@/services/guide/guideSite';
 import { type FilterSignal, isLivePhase } from '@/services/guide/guideState';
 import type { LiveGuideSnapshot } from '@/services/stores/liveGuideSnapshot';
@@ -21,6 +22,15 @@ export function useLiveGuide<Selection>(
   selector: (snapshot: LiveGuideSnapshot) => Selection,
 ): Selection {
   return useFocusedStore(useStores().liveGuide, selector);
+}
+
+/** The guide's site on the day of its eclipse, and null on any other day. */
+export function useEclipseDaySite(): GuideSite | null {
+  return useLiveGuide(({ guide }) =>
+    guide && isEclipseDay(guide.site.conditions.circumstances, guide.state.nowMs)
+      ? guide.site
+      : null,
+  );
 }
 
 /**

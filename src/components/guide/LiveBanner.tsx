@@ -10,6 +10,7 @@ import { FONTS } from '@/components/ui/typography';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
 import {
+  useEclipseDaySite,
   useGuideCountdown,
   useGuideTitle,
   useInstruction,
@@ -20,7 +21,6 @@ import {
 import { useOpenGuide } from '@/hooks/useOpenGuide';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
-import { isEclipseDay } from '@/services/guide/guideSchedule';
 import type { GuideSite } from '@/services/guide/guideSite';
 import { isLivePhase } from '@/services/guide/guideState';
 
@@ -123,11 +123,7 @@ function BannerCard({
 /** The live guide on the day of its eclipse, and nothing on any other day. It opens the guide. */
 export function LiveBanner({ location }: LiveBannerProps): ReactElement | null {
   const { liveGuide } = useStores();
-  const site = useLiveGuide(({ guide }) =>
-    guide && isEclipseDay(guide.site.conditions.circumstances, guide.state.nowMs)
-      ? guide.site
-      : null,
-  );
+  const site = useEclipseDaySite();
   // Browsing other places must not redirect a voice that is already speaking.
   useFocusEffect(() => {
     if (!liveGuide.getState().isRunning) liveGuide.openLocation(location ?? null);

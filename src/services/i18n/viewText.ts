@@ -58,3 +58,10 @@ export function formatViewWarning(format: Formatter, summary: LocationSummary): 
       : formatLowSun(format, visible),
   };
 }
+
+/** Confirms that the skyline is known and hides nothing. Null for any other view. */
+export function formatOpenView(format: Formatter, summary: LocationSummary): string | null {
+  const { visible } = summary.circumstances;
+  if (summary.view !== 'clear' || !visible) return null;
+  return `${format.t('summary.view.clear')} ${formatLowSun(format, visible)}`;
+}

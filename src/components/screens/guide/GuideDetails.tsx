@@ -16,15 +16,18 @@ import { NextEclipseRow } from '@/components/guide/NextEclipseRow';
 import { RehearsalRow } from '@/components/guide/RehearsalRow';
 import { VoiceTestRow } from '@/components/guide/VoiceTestRow';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLiveGuide } from '@/hooks/useLiveGuide';
 import { useStores } from '@/hooks/useStores';
-import { getGuideInterval } from '@/services/guide/guideSchedule';
+import { getGuideInterval, isRehearsalAvailable } from '@/services/guide/guideSchedule';
 import type { GuideSite } from '@/services/guide/guideSite';
 import { type GuidePhase, isFinalPhase } from '@/services/guide/guideState';
 import type { VisibleEclipse } from '@/services/verdict/types';
+import { MS_PER_MINUTE } from '@/utils/time';
 
 interface GuideDetailsProps {
   site: GuideSite;
@@ -40,6 +43,7 @@ export function GuideDetails({ site, visible, phase, isMuted }: GuideDetailsProp
   const { liveGuide } = useStores();
   const navigation = useAppNavigation();
   const isRunning = useLiveGuide((snapshot) => snapshot.isRunning);
+  const canRehearse = isRehearsalAvailable(useCurrentTimeMs(MS_PER_MINUTE));
 
   if (isFinalPhase(phase)) {
     return (
@@ -74,7 +78,11 @@ export function GuideDetails({ site, visible, phase, isMuted }: GuideDetailsProp
       {phase === 'before' && <BackgroundReadyNotice />}
       <MilestoneList site={site} />
       {phase !== 'before' && <BackgroundReadyNotice />}
-      {phase === 'early' && <RehearsalRow eclipse={site.eclipse} location={site.location} />}
+      {phase === 'early' && canRehearse && (
+        <Card>
+          <RehearsalRow eclipse={site.eclipse} location={site.location} />
+        </Card>
+      )}
       <VoiceTestRow isMuted={isMuted} />
       {isRunning && (
         <Button

@@ -10,6 +10,7 @@ import type { ObserverLocation } from '@/db/observerLocation';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useAddToCalendar, useCopyCoordinates } from '@/hooks/useSharing';
+import { isRehearsalAvailable } from '@/services/guide/guideSchedule';
 import { getEclipseStatus } from '@/services/verdict/eclipseSchedule';
 import { MS_PER_MINUTE } from '@/utils/time';
 
@@ -28,32 +29,31 @@ export function PlaceActions({
   const { t } = format;
   const addToCalendar = useAddToCalendar(eclipse, location);
   const copyCoordinates = useCopyCoordinates(location);
-  const isPast = getEclipseStatus(eclipse, useCurrentTimeMs(MS_PER_MINUTE)) === 'past';
+  const nowMs = useCurrentTimeMs(MS_PER_MINUTE);
+  const isPast = getEclipseStatus(eclipse, nowMs) === 'past';
   return (
-    <>
-      <RehearsalRow eclipse={eclipse} location={location} />
-      <ListCard>
-        {!isPast && (
-          <ListRow
-            title={t('sharing.addToCalendar')}
-            leading={<Icon name="calendar-outline" color="textSecondary" />}
-            onPress={addToCalendar}
-          />
-        )}
+    <ListCard>
+      {isRehearsalAvailable(nowMs) && <RehearsalRow eclipse={eclipse} location={location} />}
+      {!isPast && (
         <ListRow
-          title={t('sharing.copyCoordinates')}
-          subtitle={format.formatCoordinates(location)}
-          leading={<Icon name="copy-outline" color="textSecondary" />}
-          onPress={copyCoordinates}
+          title={t('sharing.addToCalendar')}
+          leading={<Icon name="calendar-outline" color="accent" />}
+          onPress={addToCalendar}
         />
-        <ListRow
-          title={t('detail.details.title')}
-          subtitle={t('detail.details.subtitle')}
-          leading={<Icon name="information-circle-outline" color="textSecondary" />}
-          trailing={<Chevron />}
-          onPress={onOpenDetails}
-        />
-      </ListCard>
-    </>
+      )}
+      <ListRow
+        title={t('sharing.copyCoordinates')}
+        subtitle={format.formatCoordinates(location)}
+        leading={<Icon name="copy-outline" color="accent" />}
+        onPress={copyCoordinates}
+      />
+      <ListRow
+        title={t('detail.details.title')}
+        subtitle={t('detail.details.subtitle')}
+        leading={<Icon name="information-circle-outline" color="accent" />}
+        trailing={<Chevron />}
+        onPress={onOpenDetails}
+      />
+    </ListCard>
   );
 }

@@ -128,3 +128,8 @@ test.each([
   const app = await openPlace('Cádiz', '2027-08-02', { scenario: { time } });
   expect(app.screenWakeLock.isHeld()).toBe(isHeld);
 });
+
+test('an open view is confirmed under the verdict', async () => {
+  await openPlace('Sitges', '2028-01-26');
+  expect(screen.getByText(/^No hills are in the way\. The Sun is only 0\.4°/)).toBeOnTheScreen();
+});

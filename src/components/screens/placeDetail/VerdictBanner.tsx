@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatLocationSummary, type SummaryText } from '@/services/i18n/summaryText';
+import { formatOpenView } from '@/services/i18n/viewText';
 import { VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
 import { isViewObstructed, type LocationSummary } from '@/services/verdict/locationSummary';
 import type { Verdict, VerdictSource } from '@/services/verdict/types';
@@ -75,6 +76,7 @@ function Headline({
             <AppText
               variant={isObstructed ? 'label' : 'headline'}
               color={isObstructed ? 'textSecondary' : 'textPrimary'}
+              style={!isObstructed && styles.figureValue}
             >
               {text.figure.value}
             </AppText>
@@ -95,8 +97,9 @@ interface VerdictBannerProps {
 
 /** A mismatch has two parts of equal weight: the official verdict and the computation. */
 export function VerdictBanner({ summary, onOpenDetails }: VerdictBannerProps): ReactElement {
-  const text = formatLocationSummary(useFormatter(), summary);
-  const explanation = text.mismatch?.advice ?? text.explanation;
+  const format = useFormatter();
+  const text = formatLocationSummary(format, summary);
+  const explanation = text.mismatch?.advice ?? text.explanation ?? formatOpenView(format, summary);
   return (
     <View style={styles.banner}>
       {text.mismatch ? (
@@ -123,6 +126,8 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   figure: { flexShrink: 1, alignItems: 'flex-end' },
+  // "Annular" and "10 min 30 s" must share a line of a 360-point screen.
+  figureValue: { fontSize: 24, lineHeight: 30 },
   source: { flexDirection: 'row', gap: 6 },
   fill: { flex: 1 },
   mismatchPart: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },

@@ -10,6 +10,7 @@ import { IncrementalScrollView } from '@/components/ui/IncrementalScrollView';
 import { EclipseSwitcher } from '@/components/verdict/EclipseSwitcher';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
+import { useEclipseDaySite } from '@/hooks/useLiveGuide';
 import { getRelocationReason } from '@/services/destinations/relocationReason';
 import { getLocationSummary } from '@/services/verdict/locationSummary';
 import type { VisibleEclipse } from '@/services/verdict/types';
@@ -51,26 +52,32 @@ export function VisibleEclipseContent({
   );
   const isGoodLocation = getRelocationReason(eclipse, location) === null;
   const destinations = <DestinationList eclipse={eclipse} location={location} />;
+  // With the live banner, a small phone's first view has room for the verdict or the sky, not both.
+  const hasLiveBanner = useEclipseDaySite() !== null;
+  const skyCard = (
+    <SkyCard key={eclipse.id} eclipse={eclipse} location={location} visible={visible}>
+      <EclipseSwitcher
+        isOnSky
+        eclipse={eclipse}
+        location={location}
+        onEclipseChange={onEclipseChange}
+      />
+    </SkyCard>
+  );
 
   return (
     <>
       <IncrementalScrollView initialCount={2}>
         <View style={styles.overview}>
           <LiveBanner location={location} />
-          <SkyCard key={eclipse.id} eclipse={eclipse} location={location} visible={visible}>
-            <EclipseSwitcher
-              isOnSky
-              eclipse={eclipse}
-              location={location}
-              onEclipseChange={onEclipseChange}
-            />
-          </SkyCard>
+          {!hasLiveBanner && skyCard}
           <VerdictBanner summary={summary} onOpenDetails={openDetails} />
           {!isUncertain && notice}
           <AlertProblemNotice />
         </View>
         {!isGoodLocation && destinations}
         {isUncertain && notice}
+        {hasLiveBanner && skyCard}
         <TimesSection eclipse={eclipse} location={location} visible={visible} />
         {summary.circumstances.centralPhase && (
           <CentralPhaseTimeline eclipse={eclipse} location={location} />

@@ -10,7 +10,7 @@ export const detail = {
   nearTotal: {
     title: '{{percent}} is not totality',
     message:
-      'What is left still dazzles: no darkness, no corona and no safe moment. Keep ISO\u00A012312-2 filters on.',
+      'The last sliver of Sun still dazzles: no darkness, no corona, no safe moment. Keep ISO\u00A012312-2 filters on.',
   },
   alwaysFiltered: {
     title: 'There is no safe moment',

@@ -36,6 +36,7 @@ export const summary = {
       hidden: 'Hills hide the ring here',
       lowSun: 'You need a clear horizon',
     },
+    clear: 'No hills are in the way.',
     withOpenHorizon: 'with an open horizon',
     lowSunNote: '{{note}} · low\u00A0Sun',
     lowSun: 'The Sun is only {{altitude}}, to the {{direction}}.',

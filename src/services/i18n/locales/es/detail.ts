@@ -20,7 +20,7 @@ export const detail: typeof english = {
   },
   limbAbsent: {
     total: 'Aquí puede que el Sol no se tape del todo',
-    annular: 'Aquí puede que el anillo no se cierre',
+    annular: 'El anillo puede no cerrarse aquí',
   },
   limbShort: {
     total: 'Aquí la totalidad real es mucho más corta',

@@ -38,6 +38,7 @@ export const summary: typeof english = {
       hidden: 'Los montes tapan el anillo',
       lowSun: 'Necesitas un horizonte despejado',
     },
+    clear: 'Ningún monte tapa la vista.',
     withOpenHorizon: 'con horizonte libre',
     lowSunNote: '{{note}} · Sol\u00A0bajo',
     lowSun: 'El Sol está a solo {{altitude}}, hacia el {{direction}}.',

@@ -38,6 +38,7 @@ export const summary: typeof english = {
       hidden: 'Ici, le relief masque l’anneau',
       lowSun: 'Il faut un horizon dégagé',
     },
+    clear: 'Aucun relief ne gêne la vue.',
     withOpenHorizon: 'avec un horizon dégagé',
     lowSunNote: '{{note}} · Soleil\u00A0bas',
     lowSun: 'Le Soleil n’est qu’à {{altitude}}, vers {{direction}}.',
