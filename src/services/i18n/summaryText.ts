@@ -45,7 +45,7 @@ function formatFigure(
     return {
       value: format.formatDuration(figure.durationS),
       caption: isViewObstructed(view)
-        ? format.t('summary.view.withOpenHorizon')
+        ? format.t('summary.view.withoutHills')
         : format.t(`summary.duration.${figure.type}.${figure.extent}`),
     };
   }

@@ -133,3 +133,9 @@ test('an open view is confirmed under the verdict', async () => {
   await openPlace('Sitges', '2028-01-26');
   expect(screen.getByText(/^No hills are in the way\. The Sun is only 0\.4°/)).toBeOnTheScreen();
 });
+
+test('a hidden ring has the filter notice instead of its timeline', async () => {
+  await openPlace('Barcelona', '2028-01-26');
+  expect(screen.queryByText('The ring, second by second')).not.toBeOnTheScreen();
+  expect(screen.getByText('There is no safe moment')).toBeOnTheScreen();
+});

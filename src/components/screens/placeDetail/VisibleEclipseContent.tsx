@@ -47,6 +47,7 @@ export function VisibleEclipseContent({
   const noticeKind = selectVerdictNotice(eclipse, summary);
   const filterKind = selectFilterNotice(summary);
   const isUncertain = summary.symbolVerdict === 'limit';
+  const hasTimeline = summary.circumstances.centralPhase !== null && summary.view !== 'hidden';
   const notice = noticeKind && (
     <VerdictNotice kind={noticeKind} summary={summary} onOpenMap={onOpenMap} />
   );
@@ -79,10 +80,8 @@ export function VisibleEclipseContent({
         {isUncertain && notice}
         {hasLiveBanner && skyCard}
         <TimesSection eclipse={eclipse} location={location} visible={visible} />
-        {summary.circumstances.centralPhase && (
-          <CentralPhaseTimeline eclipse={eclipse} location={location} />
-        )}
-        {filterKind && filterKind !== noticeKind && !summary.circumstances.centralPhase && (
+        {hasTimeline && <CentralPhaseTimeline eclipse={eclipse} location={location} />}
+        {filterKind && filterKind !== noticeKind && !hasTimeline && (
           <VerdictNotice kind={filterKind} summary={summary} onOpenMap={onOpenMap} />
         )}
         {isGoodLocation && destinations}

@@ -37,7 +37,7 @@ export const summary = {
       lowSun: 'You need a clear horizon',
     },
     clear: 'No hills are in the way.',
-    withOpenHorizon: 'with an open horizon',
+    withoutHills: 'without the hills',
     lowSunNote: '{{note}} · low\u00A0Sun',
     lowSun: 'The Sun is only {{altitude}}, to the {{direction}}.',
     sunOnHorizon: 'The Sun is on the horizon, to the {{direction}}.',
@@ -71,7 +71,7 @@ export const summary = {
     outside: '{{distance}} outside the {{limit}}',
   },
   mismatch: {
-    advice: 'Treat it as partial, and move further into the path to be sure.',
+    advice: 'Treat it as partial, and move well inside the path to be sure.',
     official: '{{municipality}}: {{verdict}} (official)',
     outside: 'This spot is outside the path: no\u00A0{{phase}} here',
     outsideBy: 'This spot is {{distance}} outside the path: no\u00A0{{phase}} here',

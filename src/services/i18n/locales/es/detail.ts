@@ -16,7 +16,7 @@ export const detail: typeof english = {
   },
   alwaysFiltered: {
     title: 'No hay ningún momento seguro',
-    message: 'Usa todo el tiempo filtros con certificado ISO\u00A012312-2.',
+    message: 'Aquí, usa todo el tiempo filtros con certificado ISO\u00A012312-2.',
   },
   limbAbsent: {
     total: 'Aquí puede que el Sol no se tape del todo',

@@ -39,7 +39,7 @@ export const summary: typeof english = {
       lowSun: 'Necesitas un horizonte despejado',
     },
     clear: 'Ningún monte tapa la vista.',
-    withOpenHorizon: 'con horizonte libre',
+    withoutHills: 'sin los montes',
     lowSunNote: '{{note}} · Sol\u00A0bajo',
     lowSun: 'El Sol está a solo {{altitude}}, hacia el {{direction}}.',
     sunOnHorizon: 'El Sol está en el horizonte, hacia el {{direction}}.',

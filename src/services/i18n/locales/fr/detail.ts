@@ -16,7 +16,7 @@ export const detail: typeof english = {
   },
   alwaysFiltered: {
     title: 'Jamais à l’œil nu',
-    message: 'Gardez vos lunettes spéciales éclipse (ISO\u00A012312-2) du début à la fin.',
+    message: 'Ici, gardez vos lunettes spéciales éclipse (ISO\u00A012312-2) du début à la fin.',
   },
   limbAbsent: {
     total: 'Ici, le Soleil pourrait ne jamais disparaître tout à fait',

@@ -39,7 +39,7 @@ export const summary: typeof english = {
       lowSun: 'Il faut un horizon dégagé',
     },
     clear: 'Aucun relief ne gêne la vue.',
-    withOpenHorizon: 'avec un horizon dégagé',
+    withoutHills: 'sans le relief',
     lowSunNote: '{{note}} · Soleil\u00A0bas',
     lowSun: 'Le Soleil n’est qu’à {{altitude}}, vers {{direction}}.',
     sunOnHorizon: 'Le Soleil est sur l’horizon, vers {{direction}}.',
