@@ -6,7 +6,7 @@ export const detail: typeof english = {
   path: 'Sur la carte',
   source: {
     official: 'Verdict officiel de la commune',
-    officialMethod: 'D’après les cartes de l’IGN espagnol, au centre-ville',
+    officialMethod: 'Cartes de l’IGN espagnol, au centre-ville',
     computed: 'Calculé',
   },
   nearTotal: {

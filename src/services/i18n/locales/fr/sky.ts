@@ -3,7 +3,7 @@ import type { sky as english } from '@/services/i18n/locales/en/sky';
 export const sky: typeof english = {
   timeSlider: 'Heure du dessin du ciel',
   beads: 'Grains de Baily',
-  hills: 'Relief, haut de {{altitude}}°',
+  hills: 'Relief à {{altitude}}°',
   hiddenRing: 'L’anneau, masqué',
   hiddenSun: 'Le Soleil, masqué',
   timelineTitle: {

@@ -34,7 +34,7 @@ export const summary: typeof english = {
       hidden: '{{verdict}}, mais derrière le relief',
     },
     title: {
-      partlyHidden: 'Le relief masque l’anneau en partie',
+      partlyHidden: 'Anneau en partie masqué',
       hidden: 'Ici, le relief masque l’anneau',
       lowSun: 'Il faut un horizon dégagé',
     },
@@ -45,8 +45,8 @@ export const summary: typeof english = {
     sunOnHorizon: 'Le Soleil est sur l’horizon, vers {{direction}}.',
     hidden: 'Le Soleil disparaît vers {{time}}, avant que l’anneau se forme.',
     hiddenThroughout: 'Le Soleil reste masqué pendant toute l’éclipse.',
-    partlyHidden: 'Vous le verrez environ {{minutes}}\u00A0min. Le Soleil disparaît vers {{time}}.',
-    brieflySeen: 'Vous le verrez moins d’une minute. Le Soleil disparaît vers {{time}}.',
+    partlyHidden: 'Vous le verrez environ {{minutes}}\u00A0min. Le Soleil passe derrière le relief vers {{time}}.',
+    brieflySeen: 'Vous le verrez moins d’une minute. Le Soleil passe derrière le relief vers {{time}}.',
   },
   coverage: {
     max: 'du Soleil caché',
