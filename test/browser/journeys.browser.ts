@@ -184,7 +184,7 @@ describe('a French speaker in Tangier on eclipse day, offline', () => {
       },
     });
     await tapButtons('Chercher une ville');
-    await openSearchResult('tanger', /^Tanger,/);
+    await openSearchResult('tanger', /^Tanger Ville/);
     await expectTexts(/Maroc$/, 'Totale', 'Début de la totalité');
     await tapButtons('Enregistrer le lieu', 'Retour', 'Retour');
     await expectTexts('Jour J', 'Lundi 2 août 2027');

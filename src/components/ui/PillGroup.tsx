@@ -36,5 +36,5 @@ export function PillGroup<Value extends string>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   option: { flexGrow: 1, paddingHorizontal: 10 },
-  halfRow: { minWidth: '45%' },
+  halfRow: { flexBasis: '45%' },
 });

@@ -34,7 +34,7 @@ export const compass: typeof english = {
   fists_other: 'environ {{count}} poings,\nbras tendu',
   horizon: 'Horizon',
   overhead: 'Zénith',
-  skyline: 'Relief {{altitude}}',
+  skyline: 'Relief à {{altitude}}',
   clearView:
     'Aucun relief ne masque l’anneau. Vérifiez qu’il n’y a ni arbre ni bâtiment dans cette direction.',
   tilt: 'Inclinaison {{degrees}}°',

@@ -29,7 +29,7 @@ export const detail: typeof english = {
   limbMessage:
     'Si près du bord, tout dépend des montagnes et des vallées de la Lune. Avancez dans la bande.',
   approximate: {
-    title: 'Position approximative, à {{accuracy}} près',
+    title: 'Position à {{accuracy}} près',
     openMap: 'Choisir le point sur la carte',
   },
   laterEclipse: 'Plus tard ici\u00A0: {{date}}',

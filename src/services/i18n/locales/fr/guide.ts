@@ -15,11 +15,11 @@ export const guide: typeof english = {
     partial: 'Phase partielle',
     totality: 'Totalité',
     annularity: 'Anneau de feu',
-    after: 'L’éclipse est terminée',
+    after: 'Éclipse terminée',
     sunset: 'Le Soleil est couché',
   },
   endedAt: 'Elle s’est achevée ici à {{time}}',
-  setAt: 'L’éclipse s’est achevée au coucher du Soleil, à {{time}}',
+  setAt: 'Fin de l’éclipse à {{time}}',
   notVisibleMessage:
     'Cette éclipse n’est pas visible de ce point\u00A0: elle n’a pas de guide en direct.',
   countdown: {
@@ -57,7 +57,7 @@ export const guide: typeof english = {
   },
   reason: {
     totality: 'Tant que le Soleil est entièrement caché. Remettez-les au premier éclat.',
-    ending: 'Le Soleil va réapparaître. Remettez-les avant zéro.',
+    ending: 'Le Soleil va bientôt réapparaître. Remettez-les avant zéro.',
     beforeTotality: 'Gardez-les jusqu’au signal du guide, même s’il fait très sombre.',
     afterTotality: 'Le Soleil réapparaît. Gardez-les jusqu’à la fin de l’éclipse.',
     cannotRevoke: 'Gardez cet écran ouvert pour suivre la totalité.',
@@ -98,7 +98,7 @@ export const guide: typeof english = {
     },
   },
   early: {
-    title: 'Le guide en direct démarre à {{time}}',
+    title: 'Le guide démarre à {{time}}',
     message:
       'Ouvrez-le à cette heure\u00A0: il annonce chaque étape à voix haute, même depuis votre poche.',
   },
@@ -116,7 +116,7 @@ export const guide: typeof english = {
     title: 'Le guide en direct est actif',
     body: 'Il suit votre position et vous parle jusqu’à la fin de l’éclipse.',
   },
-  nextEclipse: 'La prochaine ici\u00A0: {{date}}',
+  nextEclipse: 'Prochaine\u00A0: {{date}}',
   presence: {
     question: 'Êtes-vous à ce point exact\u00A0?',
     waitingForFix: 'En attente du GPS. Placez-vous à ciel ouvert.',

@@ -2,7 +2,7 @@ import type { summary as english } from '@/services/i18n/locales/en/summary';
 
 export const summary: typeof english = {
   official: '{{verdict}} (officiel)',
-  covered: '{{percent}} du Soleil',
+  covered: '{{percent}} caché',
   mismatchNote: {
     locationOutsidePath: 'Point hors de la bande',
     locationInsidePath: 'Point dans la bande',
@@ -45,8 +45,10 @@ export const summary: typeof english = {
     sunOnHorizon: 'Le Soleil est sur l’horizon, vers {{direction}}.',
     hidden: 'Le Soleil disparaît vers {{time}}, avant que l’anneau se forme.',
     hiddenThroughout: 'Le Soleil reste masqué pendant toute l’éclipse.',
-    partlyHidden: 'Vous le verrez environ {{minutes}}\u00A0min. Le Soleil passe derrière le relief vers {{time}}.',
-    brieflySeen: 'Vous le verrez moins d’une minute. Le Soleil passe derrière le relief vers {{time}}.',
+    partlyHidden:
+      'Vous le verrez environ {{minutes}}\u00A0min. Le Soleil passe derrière le relief vers {{time}}.',
+    brieflySeen:
+      'Vous le verrez moins d’une minute. Le Soleil passe derrière le relief vers {{time}}.',
   },
   coverage: {
     max: 'du Soleil caché',
