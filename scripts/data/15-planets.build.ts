@@ -25,7 +25,7 @@ const BODIES: Record<PlanetName, Body> = {
 
 /** The sky of totality is as bright as deep twilight, so fainter planets take too long to find. */
 const FAINTEST_MAGNITUDE = 0;
-/** Closer than this, a planet is lost in the corona. */
+/** Closer than this, a planet is not distinguishable from the corona. */
 const MIN_ELONGATION_DEG = 1.5;
 const DEGREES_PER_HOUR = 15;
 

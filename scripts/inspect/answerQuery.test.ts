@@ -1,10 +1,10 @@
 import { answerQuery } from './answerQuery';
 
 const CADIZ = { eclipseId: '2027-08-02', latitude: 36.52672, longitude: -6.2891 };
-const answer = (query) => answerQuery(JSON.stringify(query));
+const answerObject = (query) => answerQuery(JSON.stringify(query));
 
 test('a verdict query reports what Place Detail shows', () => {
-  expect(answer({ query: 'verdict', ...CADIZ })).toMatchObject({
+  expect(answerObject({ query: 'verdict', ...CADIZ })).toMatchObject({
     verdict: 'total',
     source: 'official',
     utcOffsetMinutes: 120,
@@ -12,7 +12,7 @@ test('a verdict query reports what Place Detail shows', () => {
 });
 
 test('a geometry query reports times as ISO 8601 UTC', () => {
-  expect(answer({ query: 'geometry', ...CADIZ }).contacts.c2.utc).toMatch(
+  expect(answerObject({ query: 'geometry', ...CADIZ }).contacts.c2.utc).toMatch(
     /^2027-08-02T08:45:2\d\.\d{3}Z$/,
   );
 });
@@ -24,7 +24,7 @@ test.each([
   [{ query: 'search', text: '95.5, 3.2' }, '95.5'],
   [null, 'query is null'],
 ])('the error for %j names the field and its value', (query, expected) => {
-  expect(answer(query).error).toContain(expected);
+  expect(answerObject(query).error).toContain(expected);
 });
 
 test('a line that is not JSON gets an error result', () => {
@@ -32,5 +32,5 @@ test('a line that is not JSON gets an error result', () => {
 });
 
 test('half-typed coordinates list nothing', () => {
-  expect(answer({ query: 'search', text: '36.5' })).toEqual([]);
+  expect(answerObject({ query: 'search', text: '36.5' })).toEqual([]);
 });

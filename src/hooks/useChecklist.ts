@@ -47,5 +47,5 @@ export function useIsChecklistOffered(
 /** Android's quick settings change Do Not Disturb without a foreground event. */
 export function useDeliverySettingsPolling(): void {
   const { alerts, clock } = useStores();
-  useFocusEffect(() => clock.getTicker(POLL_INTERVAL_MS).subscribe(alerts.reconcile));
+  useFocusEffect(() => clock.getTicker(POLL_INTERVAL_MS).subscribe(alerts.reconcileSchedule));
 }

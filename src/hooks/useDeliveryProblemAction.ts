@@ -20,7 +20,7 @@ export function useDeliveryProblemAction(problem: DeliveryProblem): Action {
     soundOff: notificationSettings,
     silentChannel: notificationSettings,
     doNotDisturb: useSystemSettingsAction('doNotDisturb'),
-    failed: { label: t('common.retry'), onPress: alerts.reconcile },
+    failed: { label: t('common.retry'), onPress: alerts.reconcileSchedule },
   };
   return actions[problem];
 }

@@ -37,7 +37,7 @@ export interface MapGestureHandlers {
   onSettle(camera: WorldCamera): void;
   onPress(point: GeoPoint): void;
   onLongPress(point: GeoPoint): void;
-  /** A worklet, called as soon as the finger of a tap lifts. */
+  /** A worklet, called as soon as the pointer of a tap is released. */
   onTapStart(point: ScreenPoint): void;
 }
 

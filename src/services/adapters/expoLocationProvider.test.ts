@@ -136,7 +136,7 @@ describe('the background watch', () => {
     expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
   });
 
-  test('rejects when the system refuses it', async () => {
+  test('rejects when the native call rejects', async () => {
     Location.startLocationUpdatesAsync.mockRejectedValueOnce(new Error('Not allowed'));
     await expect(provider.watchFixesInBackground(jest.fn(), NOTIFICATION)).rejects.toThrow(
       'Not allowed',

@@ -53,7 +53,7 @@ export function compareKeys<Element>(first: Element[], second: Element[]): numbe
   return first[index] < second[index] ? -1 : 1;
 }
 
-/** The median of the known values, which neither rewards nor penalises a place without data. */
+/** The median of the known values, which does not bias the rank of a place without data. */
 function getAssumedClearPercent(candidates: Rankable[]): number {
   const percents = candidates.flatMap(({ cloud }) => (cloud ? [cloud.clearPercent] : []));
   if (percents.length === 0) return 100;

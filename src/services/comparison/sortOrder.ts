@@ -6,7 +6,7 @@ import { compareKeys, getClearSkyKey } from './ranking';
 
 export type Column = 'place' | 'duration' | 'view' | 'cloud' | 'distance';
 
-/** Null stands for the ranking. A column that is not reversed has its best value first. */
+/** Null selects the ranking. A column that is not reversed has its best value first. */
 export type SortOrder = { column: Column; isReversed: boolean } | null;
 
 const VIEW_ORDER: Record<View, number> = { clear: 0, lowSun: 1, partlyHidden: 2, hidden: 3 };

@@ -12,7 +12,7 @@ export function selectLongerPhases<Town extends { centralDurationS: number }>(
 ): Town[] {
   const longerTowns = towns.filter((town) => town.centralDurationS >= baseDurationS + MIN_GAIN_S);
   if (longerTowns.length === 0 || count === 0) return [];
-  // Durations are shown in whole seconds, so a fraction of one does not justify a longer journey.
+  // Durations are shown in whole seconds, so a fraction of one does not select a more distant town.
   const longest = longerTowns.reduce((best, town) =>
     Math.round(town.centralDurationS) > Math.round(best.centralDurationS) ? town : best,
   );

@@ -52,10 +52,20 @@ export function solveShadowInterval(
   greatestMs: number,
   shadow: ShadowKind,
 ): TimeInterval {
-  const evaluate = (timeMs: number): number =>
+  const computePenetration = (timeMs: number): number =>
     computeRayPenetration(computeShadowCone(elements, timeMs, shadow), 0);
   return {
-    startMs: findRoot(evaluate, greatestMs - ELEMENTS_RANGE_MS, greatestMs, INTERVAL_TOLERANCE_MS),
-    endMs: findRoot(evaluate, greatestMs, greatestMs + ELEMENTS_RANGE_MS, INTERVAL_TOLERANCE_MS),
+    startMs: findRoot(
+      computePenetration,
+      greatestMs - ELEMENTS_RANGE_MS,
+      greatestMs,
+      INTERVAL_TOLERANCE_MS,
+    ),
+    endMs: findRoot(
+      computePenetration,
+      greatestMs,
+      greatestMs + ELEMENTS_RANGE_MS,
+      INTERVAL_TOLERANCE_MS,
+    ),
   };
 }

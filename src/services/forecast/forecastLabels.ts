@@ -121,7 +121,7 @@ export function formatTownDetails(format: Formatter, town: TownCloud): string {
   return `${duration} · ${formatDestinationRoute(format, town)}`;
 }
 
-/** Names the town that is worth the journey, or says that none is. */
+/** Names the result of `findClearerTown`, or says that there is none. */
 export function formatClearerTown(
   format: Formatter,
   towns: TownCloud[],

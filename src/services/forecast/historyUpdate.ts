@@ -16,7 +16,7 @@ export const HISTORY_MARGIN_DAYS = 5;
 
 const DAY_COUNT = 2 * HISTORY_MARGIN_DAYS + 1;
 
-/** A series with fewer values is not worth keeping for good, so its response counts as malformed. */
+/** A series with fewer values is too sparse to store permanently, so its response counts as malformed. */
 const MIN_VALUE_COUNT = (YEAR_COUNT * DAY_COUNT) / 2;
 
 /** Which past hours make up the history of one location. */

@@ -66,7 +66,7 @@ function planStatusCue({ phase, signal, instruction }: GuideState): Cue | null {
 
 function planSignalCue(previous: GuideState, current: GuideState): Cue | null {
   if (current.signal === 'urgent') {
-    // A user who was told "glasses on" early hears it again when the interval really ends.
+    // After an early "glasses on", the cue is repeated at the end of the interval.
     const endMs = current.interval?.endMs ?? Infinity;
     const hasEnded = previous.nowMs < endMs && endMs <= current.nowMs;
     return previous.signal !== 'urgent' || hasEnded ? { kind: 'unfilteredEnd' } : null;

@@ -2,7 +2,7 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import type { SavedPlace } from '@/db/savedPlaces';
 import type { PositionFix } from '@/services/adapters/locationProvider';
-import { resolveCoordinates } from '@/services/location/resolveLocation';
+import { resolveFix } from '@/services/location/resolveLocation';
 import {
   computeViewingConditions,
   type ViewingConditions,
@@ -60,7 +60,7 @@ export function resolveGuideSite(
   if (source === 'positionFix') {
     const { fix } = presence;
     if (candidate && isWithinJitter(candidate, fix)) return candidate;
-    return createSite(eclipse, resolveCoordinates(fix, fix), source, fix.elevationM);
+    return createSite(eclipse, resolveFix(fix), source, fix.elevationM);
   }
   const location = source === 'userConfirmation' ? presence.location : assumedLocation;
   if (!location) return null;

@@ -76,7 +76,7 @@ export function createPlaceLocation(place: Place): ObserverLocation {
   };
 }
 
-/** Describes a map tap, typed coordinates or, with `fix`, the position of the phone. */
+/** Describes a map tap, typed coordinates or, with `fix`, a measured position. */
 export function resolveCoordinates(point: GeoPoint, fix?: FixDetails): ObserverLocation {
   const { latitude, longitude } = point;
   if (!isValidPoint(point)) {
@@ -96,4 +96,9 @@ export function resolveCoordinates(point: GeoPoint, fix?: FixDetails): ObserverL
     place: nearestTown && describePlace(nearestTown.place),
     accuracyM: fix?.accuracyM ?? null,
   };
+}
+
+/** Describes the position of the phone. */
+export function resolveFix(fix: GeoPoint & FixDetails): ObserverLocation {
+  return resolveCoordinates(fix, fix);
 }

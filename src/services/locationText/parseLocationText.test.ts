@@ -6,7 +6,7 @@ import { parseLocationText } from './parseLocationText';
 
 const PIN_LINK = 'https://maps.google.com/?q=36.0143,-5.6044';
 
-function parse(text: string) {
+function parseText(text: string) {
   return parseLocationText(text, () => null);
 }
 
@@ -29,42 +29,46 @@ test.each([
   `https://example.org/eclipse ${PIN_LINK} https://maps.app.goo.gl/abc`,
   'Tarifa\ngeo:36.0143,-5.6044?z=15\nhttps://osmand.net/map?pin=36.0143,-5.6044',
 ])('the link in %j is read', (text) => {
-  expect(parse(text)).toEqual({ kind: 'coordinates', source: 'link', point: TARIFA_POINT });
+  expect(parseText(text)).toEqual({ kind: 'coordinates', source: 'link', point: TARIFA_POINT });
 });
 
 test.each(['https://maps.app.goo.gl/abc', 'https://www.google.com/maps/@36.7,-5.8,9z'])(
   'coordinates beside %s have priority',
   (link) => {
-    expect(parse(`36.0143, -5.6044 ${link}`)).toMatchObject({ point: TARIFA_POINT });
+    expect(parseText(`36.0143, -5.6044 ${link}`)).toMatchObject({ point: TARIFA_POINT });
   },
 );
 
 test('a name beside a short link does not hide the cause', () => {
-  expect(parse('Bar Tarifa 2\nhttps://maps.app.goo.gl/abc')).toMatchObject({ reason: 'shortLink' });
+  expect(parseText('Bar Tarifa 2\nhttps://maps.app.goo.gl/abc')).toMatchObject({
+    reason: 'shortLink',
+  });
 });
 
 test('links to two different pins are rejected', () => {
-  expect(parse(`${PIN_LINK} geo:37.3886,-5.9823`)).toMatchObject({ reason: 'severalLocations' });
+  expect(parseText(`${PIN_LINK} geo:37.3886,-5.9823`)).toMatchObject({
+    reason: 'severalLocations',
+  });
 });
 
 test.each(['Tarifa', 'S.Sebastian/Donostia', 'Alacant/Alicante', 'C/ Mayor 3, Tarifa', 'Vigeo:1'])(
   '"%s" is not a location text',
   (text) => {
-    expect(parse(text)).toBeNull();
+    expect(parseText(text)).toBeNull();
   },
 );
 
 test('a text of 4,000 characters is read', () => {
-  expect(parse(`${PIN_LINK}&a=`.padEnd(4000, 'a'))).toMatchObject({ point: TARIFA_POINT });
+  expect(parseText(`${PIN_LINK}&a=`.padEnd(4000, 'a'))).toMatchObject({ point: TARIFA_POINT });
 });
 
 test('a text of 4,001 characters is rejected', () => {
-  expect(parse(`${PIN_LINK}&a=`.padEnd(4001, 'a'))).toMatchObject({ reason: 'textTooLong' });
+  expect(parseText(`${PIN_LINK}&a=`.padEnd(4001, 'a'))).toMatchObject({ reason: 'textTooLong' });
 });
 
 describe('umbrario:// links', () => {
   test('a link gives its point and its eclipse', () => {
-    expect(parse('umbrario://place?lat=36.0143&lon=-5.6044&eclipse=2027-08-02')).toMatchObject({
+    expect(parseText('umbrario://place?lat=36.0143&lon=-5.6044&eclipse=2027-08-02')).toMatchObject({
       point: TARIFA_POINT,
       eclipseId: '2027-08-02',
     });
@@ -77,7 +81,7 @@ describe('umbrario:// links', () => {
     ['umbrario://place?lat=96&lon=-5.6044', 'latitudeOutOfRange'],
     ['umbrario://place?lat=36&lon=-5&eclipse=2027-08-03', 'unknownEclipse'],
   ])('%s is rejected as %s', (link, reason) => {
-    expect(parse(link)).toMatchObject({ reason });
+    expect(parseText(link)).toMatchObject({ reason });
   });
 });
 
@@ -109,7 +113,9 @@ describe('properties', () => {
   test('the pin is read whatever other position the link holds', () => {
     fc.assert(
       fc.property(template, point, point, (link, pin, other) => {
-        expect(parse(`Ana: ${fillTemplate(link, pin, other)} ok?`)).toMatchObject({ point: pin });
+        expect(parseText(`Ana: ${fillTemplate(link, pin, other)} ok?`)).toMatchObject({
+          point: pin,
+        });
       }),
       { numRuns: 500 },
     );
@@ -120,7 +126,7 @@ describe('properties', () => {
     fc.assert(
       fc.property(template, point, insertion, fc.nat(90), (link, pin, characters, index) => {
         const text = fillTemplate(link, pin, pin);
-        const result = parse(text.slice(0, index) + characters + text.slice(index));
+        const result = parseText(text.slice(0, index) + characters + text.slice(index));
         if (result?.kind !== 'coordinates') return true;
         return Math.abs(result.point.latitude) <= 90 && Math.abs(result.point.longitude) <= 180;
       }),

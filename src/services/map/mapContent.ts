@@ -7,7 +7,7 @@ import type { Destination } from '@/services/destinations/findDestinations';
 import { formatDestinationTitle } from '@/services/i18n/destinationText';
 import type { Formatter } from '@/services/i18n/formatter';
 import { formatLocationTitle } from '@/services/i18n/labels';
-import { resolveCoordinates } from '@/services/location/resolveLocation';
+import { resolveCoordinates, resolveFix } from '@/services/location/resolveLocation';
 import { formatSavedPlaceTitle } from '@/services/places/placeTitle';
 import { findSavedPlace } from '@/services/places/savedPlaceRules';
 import { getLocationSummary } from '@/services/verdict/locationSummary';
@@ -100,7 +100,7 @@ export function resolveTap(
   const markedLocation = findTappedPoint(markedLocations, point, zoom);
   if (markedLocation) return markedLocation;
   const tappedFix = liveFix && findTappedPoint([liveFix], point, zoom);
-  return tappedFix ? resolveCoordinates(tappedFix, tappedFix) : resolveCoordinates(point);
+  return tappedFix ? resolveFix(tappedFix) : resolveCoordinates(point);
 }
 
 /** IANA names. */

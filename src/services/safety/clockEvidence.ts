@@ -29,7 +29,7 @@ export interface ClockEvidence extends ClockRecord {
   agreeingFixCount: number;
   /** Whether `agreeingFixCount` has ever reached REFUTING_FIX_COUNT. */
   hasAgreed: boolean;
-  /** When a late fix or a discontinuity last put the clock in doubt. */
+  /** When a late fix or a discontinuity last made the clock unverified. */
   unverifiedSinceMs: number | null;
 }
 

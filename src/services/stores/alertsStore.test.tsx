@@ -12,21 +12,21 @@ const NEWER_TEXT = '{"version":99}';
 
 async function createFixture(options: LaunchOptions) {
   const { scenario, standIns, stores } = await createTestStores(options);
-  const settle = () => jest.advanceTimersByTimeAsync(10);
-  await settle();
+  const flushTimers = () => jest.advanceTimersByTimeAsync(10);
+  await flushTimers();
 
   const fixture = {
     ...standIns,
     scenario,
     stores,
-    settle,
+    flushTimers,
     listKinds: () => standIns.alertScheduler.getScheduledAlerts().map(({ kind }) => kind),
     listTitles: () => standIns.alertScheduler.getScheduledAlerts().map(({ title }) => title),
     async restartStores() {
-      await settle();
+      await flushTimers();
       fixture.stores.dispose();
       fixture.stores = await createStores(standIns);
-      await settle();
+      await flushTimers();
     },
   };
   return fixture;
@@ -36,7 +36,7 @@ describe('a place whose write failed', () => {
   async function saveUnwritablePlace() {
     const fixture = await createFixture({ scenario: { isStorageWritable: false } });
     fixture.stores.userData.getState().savePlace(TARIFA);
-    await fixture.settle();
+    await fixture.flushTimers();
     return fixture;
   }
 
@@ -56,7 +56,7 @@ describe('a place whose write failed', () => {
   test('is dropped from its alerts once it is stored', async () => {
     const fixture = await saveUnwritablePlace();
     fixture.scenario.setState({ isStorageWritable: true });
-    await fixture.settle();
+    await fixture.flushTimers();
     const alerts = fixture.alertScheduler.getScheduledAlerts();
     expect(alerts.map(({ unstoredPlace }) => unstoredPlace)).toEqual(Array(5).fill(undefined));
   });
@@ -78,7 +78,7 @@ describe('a place whose record is from a newer version', () => {
   test('does not protect the alerts of a deleted place', async () => {
     const fixture = await restartWithNewerPlace();
     fixture.stores.userData.getState().deletePlace('place-1');
-    await fixture.settle();
+    await fixture.flushTimers();
     expect(fixture.listTitles().join()).not.toContain('Madrid');
   });
 });
@@ -122,20 +122,20 @@ describe('the guide target', () => {
   test('leaves no alert behind once it is cleared', async () => {
     const fixture = await createFixture(options);
     fixture.stores.alerts.setGuideTarget(target);
-    await fixture.settle();
+    await fixture.flushTimers();
     fixture.stores.alerts.setGuideTarget(null);
-    await fixture.settle();
+    await fixture.flushTimers();
     expect(fixture.listTitles().join()).not.toContain('Tarifa');
   });
 
   test('causes no reconciliation for a move of 50 m', async () => {
-    const { stores, settle } = await createFixture(options);
+    const { stores, flushTimers } = await createFixture(options);
     stores.alerts.setGuideTarget(target);
-    await settle();
+    await flushTimers();
     const status = stores.alerts.getState();
     const location = { ...TARIFA, latitude: TARIFA.latitude + 0.00045 };
     stores.alerts.setGuideTarget({ ...target, location });
-    await settle();
+    await flushTimers();
     expect(stores.alerts.getState()).toBe(status);
   });
 });
@@ -145,6 +145,6 @@ test('a pending filter reminder is the only end alert, also without a guide targ
   const endAlert = fixture.alertScheduler.getScheduledAlerts()[4];
   const reminder: Alert = { ...endAlert, id: 'filterReminder', kind: 'filterReminder' };
   await fixture.alertScheduler.scheduleAlert(reminder);
-  await fixture.stores.alerts.reconcile();
+  await fixture.stores.alerts.reconcileSchedule();
   expect(fixture.listTitles().filter((title) => title.startsWith('Glasses on'))).toHaveLength(1);
 });

@@ -20,7 +20,7 @@ const MIN_GUIDE_MOVE_KM = 0.1;
 /** The state is the outcome of the latest reconciliation, and null before the first. */
 export interface AlertsStore extends ReadableStore<AlertStatus | null> {
   /** Never rejects. It uses no timer, because Android stops timers in the background. */
-  reconcile(): Promise<AlertStatus>;
+  reconcileSchedule(): Promise<AlertStatus>;
   /** Shows the system prompt unless the user has given a final answer, and then reconciles. */
   requestPermission(): Promise<AlertStatus>;
   sendTestAlert(): Promise<'sent' | 'denied' | 'failed'>;
@@ -63,7 +63,7 @@ export function createAlertsStore(
   // A rejected query recurs in the reconciliation, which reports it.
   const recovery = recoverUserData().catch(() => undefined);
 
-  async function reconcile(): Promise<AlertStatus> {
+  async function reconcileSchedule(): Promise<AlertStatus> {
     await recovery;
     const status = await reconcileAlerts({
       scheduler,
@@ -85,7 +85,7 @@ export function createAlertsStore(
 
   function requestPermission(): Promise<AlertStatus> {
     // After a failed prompt, the reconciliation reports the permission that is still missing.
-    return promptForPermission().then(reconcile, reconcile);
+    return promptForPermission().then(reconcileSchedule, reconcileSchedule);
   }
 
   async function sendTestAlert(): ReturnType<AlertsStore['sendTestAlert']> {
@@ -99,7 +99,7 @@ export function createAlertsStore(
   function setGuideTarget(target: GuideTarget | null): void {
     if (areTargetsEquivalent(target, guideTarget)) return;
     guideTarget = target;
-    void reconcile();
+    void reconcileSchedule();
   }
 
   startSynchronization(
@@ -108,7 +108,7 @@ export function createAlertsStore(
     ({ savedPlaces, settings }) => [savedPlaces, settings.alertKinds, settings.primaryPlaceId],
     () =>
       precomputeAlerts(userData.getState(), formatter.getState(), clock.getTimeMs()).then(
-        reconcile,
+        reconcileSchedule,
       ),
   );
   // The prompt follows the user's own action, and never appears at start-up.
@@ -118,5 +118,12 @@ export function createAlertsStore(
         void requestPermission();
     }),
   );
-  return { getState, subscribe, reconcile, requestPermission, sendTestAlert, setGuideTarget };
+  return {
+    getState,
+    subscribe,
+    reconcileSchedule,
+    requestPermission,
+    sendTestAlert,
+    setGuideTarget,
+  };
 }

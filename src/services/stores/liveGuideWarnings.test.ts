@@ -106,7 +106,7 @@ describe('the reminder', () => {
     expect(phone.getEndAlerts()).toEqual([]);
   });
 
-  test("gives the saved place's end alert back when the guide is stopped", async () => {
+  test("restores the saved place's end alert when the guide is stopped", async () => {
     const phone = await startRunning(APPROACH_MS, {}, { savedPlaces: savedTarifa });
     phone.stores.liveGuide.stopGuide();
     await phone.advanceTime();
@@ -195,7 +195,7 @@ describe('a wrong clock', () => {
     expect(phone.getSpokenTexts().join()).not.toMatch(/Glasses off|You may look/);
   });
 
-  test('is remembered across a restart without reception', async () => {
+  test('persists across a restart without reception', async () => {
     const phone = await startRunning(startMs - 10_000, { clockErrorS: 60 });
     await phone.advanceTime(2000);
     await phone.changeScenario({ position: null });

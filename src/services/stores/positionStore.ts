@@ -71,7 +71,7 @@ export function createPositionStore({ services, addDisposer }: StoreContext): Po
   function scheduleRestart(): void {
     clearTimeout(restartTimer);
     restartTimer = setTimeout(() => {
-      // Android refuses to start a foreground service from the background.
+      // Android rejects the start of a foreground service from the background.
       if (!appLifecycle.isForeground()) return scheduleRestart();
       stopWatch();
       updateWatch();
@@ -178,7 +178,7 @@ export function createPositionStore({ services, addDisposer }: StoreContext): Po
   }
 
   function handleForeground(): void {
-    // A background watch that the system refused can start now.
+    // A background watch that the system rejected can start now.
     if (watch?.mode === 'background' && !getState().isBackgroundWatchActive) stopWatch();
     void refreshAccess();
   }

@@ -2,6 +2,6 @@ import type { Stores } from './createStores';
 
 /** The work of the background task. Resolves to whether both are now up to date. */
 export async function refreshAlertsAndWidget({ alerts, widget }: Stores): Promise<boolean> {
-  const { hasFailure } = await alerts.reconcile();
+  const { hasFailure } = await alerts.reconcileSchedule();
   return (await widget.publishTimeline()) && !hasFailure;
 }

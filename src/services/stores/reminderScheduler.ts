@@ -99,7 +99,7 @@ export function createReminderScheduler(
       reminder = alert;
       status = { ...status, isPending: alert !== null };
       // The reminder replaces the end alert of its eclipse, and its withdrawal restores it.
-      void writeReminder(alert).then(alerts.reconcile);
+      void writeReminder(alert).then(alerts.reconcileSchedule);
     },
   };
 }

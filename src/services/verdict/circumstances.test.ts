@@ -12,12 +12,12 @@ import { getEclipse, getEclipses } from '@/db/eclipses';
 
 import { getCircumstances } from './circumstances';
 
-const compute = (text, eclipseId = '2027-08-02') =>
+const computeCircumstancesAt = (text, eclipseId = '2027-08-02') =>
   getCircumstances(getEclipse(eclipseId), findLocation(text));
 const getEventNames = ({ visible }) => visible.events.map(({ name }) => name);
 
 test('a total location lists all five contacts', () => {
-  expect(getEventNames(compute('Cádiz'))).toEqual(['c1', 'c2', 'max', 'c3', 'c4']);
+  expect(getEventNames(computeCircumstancesAt('Cádiz'))).toEqual(['c1', 'c2', 'max', 'c3', 'c4']);
 });
 
 test.each([
@@ -25,50 +25,59 @@ test.each([
   ['officially total but outside the path', NORTH_MALAGA_TEXT],
   ['officially partial but inside the path', EAST_ALMERIA_TEXT],
 ])('a location %s lists no C2 or C3', (_title, text) => {
-  expect(getEventNames(compute(text))).toEqual(['c1', 'max', 'c4']);
+  expect(getEventNames(computeCircumstancesAt(text))).toEqual(['c1', 'max', 'c4']);
 });
 
 test('an officially partial location inside the path does not read 100%', () => {
-  expect(compute(EAST_ALMERIA_TEXT).visible.obscurationPercent).toBe(99.9);
+  expect(computeCircumstancesAt(EAST_ALMERIA_TEXT).visible.obscurationPercent).toBe(99.9);
 });
 
 test('the official obscuration replaces the computed one', () => {
   // The computation for this point gives 68.9.
-  expect(compute('27.8, -15.6', '2026-08-12').visible.obscurationPercent).toBe(69.2);
+  expect(computeCircumstancesAt('27.8, -15.6', '2026-08-12').visible.obscurationPercent).toBe(69.2);
 });
 
 test('sunset shortens annularity in Barcelona to 5 min 44 s', () => {
-  expect(compute('41.3874, 2.1686', '2028-01-26').centralPhase.durationS).toBeCloseTo(344, -0.3);
+  expect(
+    computeCircumstancesAt('41.3874, 2.1686', '2028-01-26').centralPhase.durationS,
+  ).toBeCloseTo(344, -0.3);
 });
 
 test('contacts after sunset are reported as below the horizon', () => {
-  expect(compute('Barcelona', '2028-01-26').visible.belowHorizonContacts).toEqual(['c3', 'c4']);
+  expect(computeCircumstancesAt('Barcelona', '2028-01-26').visible.belowHorizonContacts).toEqual([
+    'c3',
+    'c4',
+  ]);
 });
 
 test('annularity entirely below the horizon is a partial eclipse', () => {
-  expect(compute('Maó', '2028-01-26')).toMatchObject({
+  expect(computeCircumstancesAt('Maó', '2028-01-26')).toMatchObject({
     verdict: 'partial',
     geometricType: 'annular',
   });
 });
 
 test('the deepest moment is sunset when the maximum follows it', () => {
-  expect(compute('Maó', '2028-01-26').visible.peak.name).toBe('sunset');
+  expect(computeCircumstancesAt('Maó', '2028-01-26').visible.peak.name).toBe('sunset');
 });
 
 test('sunrise replaces a first contact below the horizon', () => {
-  expect(getEventNames(compute('Madrid', '2030-06-01'))).toEqual(['sunrise', 'max', 'c4']);
+  expect(getEventNames(computeCircumstancesAt('Madrid', '2030-06-01'))).toEqual([
+    'sunrise',
+    'max',
+    'c4',
+  ]);
 });
 
 test('an eclipse is visible when the Sun rises and sets between two contacts', () => {
-  expect(getEventNames(compute('69.55376, -89.52145', '2029-01-14'))).toEqual([
+  expect(getEventNames(computeCircumstancesAt('69.55376, -89.52145', '2029-01-14'))).toEqual([
     'sunrise',
     'sunset',
   ]);
 });
 
 test('Tangier is on UTC+0 in August 2027', () => {
-  expect(compute('Tangier').utcOffsetMinutes).toBe(0);
+  expect(computeCircumstancesAt('Tangier').utcOffsetMinutes).toBe(0);
 });
 
 describe('anywhere on Earth', () => {
@@ -110,9 +119,9 @@ test('a fix whose accuracy circle crosses a limit is on the limit', () => {
 });
 
 test('the obscuration is that at sunset when the maximum follows it', () => {
-  expect(compute('Maó', '2028-01-26').visible.obscurationPercent).toBe(81.7);
+  expect(computeCircumstancesAt('Maó', '2028-01-26').visible.obscurationPercent).toBe(81.7);
 });
 
 test('an eclipse in progress at sunset ends there', () => {
-  expect(compute('Barcelona', '2028-01-26').visible.endsAtSunset).toBe(true);
+  expect(computeCircumstancesAt('Barcelona', '2028-01-26').visible.endsAtSunset).toBe(true);
 });

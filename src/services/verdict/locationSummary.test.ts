@@ -4,11 +4,14 @@ import { getEclipse } from '@/db/eclipses';
 
 import { getLocationSummary } from './locationSummary';
 
-const summarize = (text, eclipseId = '2027-08-02') =>
+const getSummaryAt = (text, eclipseId = '2027-08-02') =>
   getLocationSummary(getEclipse(eclipseId), findLocation(text));
 
 test('a mismatch takes the symbol of an uncertain verdict', () => {
-  expect(summarize(NORTH_MALAGA_TEXT)).toMatchObject({ verdict: 'total', symbolVerdict: 'limit' });
+  expect(getSummaryAt(NORTH_MALAGA_TEXT)).toMatchObject({
+    verdict: 'total',
+    symbolVerdict: 'limit',
+  });
 });
 
 test.each([
@@ -21,7 +24,7 @@ test.each([
   ['Madrid', '2027-08-02', { kind: 'obscuration', moment: 'max', percent: 86.2 }],
   ['Maó', '2028-01-26', { kind: 'obscuration', moment: 'sunset' }],
 ])('the figure of %s on %s is %j', (text, eclipseId, figure) => {
-  expect(summarize(text, eclipseId).figure).toMatchObject(figure);
+  expect(getSummaryAt(text, eclipseId).figure).toMatchObject(figure);
 });
 
 test.each([
@@ -31,7 +34,7 @@ test.each([
   ['Sevilla', '2028-01-26', 'clear'],
   ['Sóller', '2028-01-26', 'hidden'],
 ])('the view of %s on %s is %s', (text, eclipseId, view) => {
-  expect(summarize(text, eclipseId).view).toBe(view);
+  expect(getSummaryAt(text, eclipseId).view).toBe(view);
 });
 
 test.each([
@@ -39,5 +42,5 @@ test.each([
   ['Barcelona', '2028-01-26', 0],
   [EAST_ALMERIA_TEXT, '2027-08-02', 0],
 ])('%s on %s sees %i s of the central phase', (text, eclipseId, durationS) => {
-  expect(Math.round(summarize(text, eclipseId).seenDurationS)).toBe(durationS);
+  expect(Math.round(getSummaryAt(text, eclipseId).seenDurationS)).toBe(durationS);
 });

@@ -15,7 +15,7 @@ import { useUserData } from '@/hooks/useUserData';
 import type { DeliveryProblem } from '@/services/alerts/deliveryProblem';
 import type { Checklist, ChecklistItem } from '@/services/checklist/checklist';
 import { formatClockProblem } from '@/services/guide/guideLabels';
-import { resolveCoordinates } from '@/services/location/resolveLocation';
+import { resolveFix } from '@/services/location/resolveLocation';
 
 import { ItemRow } from './ItemRow';
 
@@ -63,8 +63,7 @@ export function PositionItem({
 
   async function openPosition(): Promise<void> {
     const fix = await requestFix();
-    if (fix)
-      navigation.navigate('PlaceDetail', { location: resolveCoordinates(fix, fix), eclipseId });
+    if (fix) navigation.navigate('PlaceDetail', { location: resolveFix(fix), eclipseId });
   }
 
   if (problem) {

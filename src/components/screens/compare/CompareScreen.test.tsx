@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { LaunchOptions } from '../../../../dev/launchOptions';
 import { findLocation } from '../../../../dev/sampleLocations';
 import { createGridPlaces } from '../../../../test/gridLocations';
+import { NORTH_MALAGA_TEXT } from '../../../../test/locations';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 
 const FINAL_WEEK_TIME = '2027-07-28T10:00:00Z';
@@ -38,7 +39,7 @@ test('a start time in another zone names its offset', async () => {
 });
 
 test('a mismatch shows the official verdict and the computation', async () => {
-  await renderCompare(['36.83, -4.42']);
+  await renderCompare([NORTH_MALAGA_TEXT]);
   expect(getRows()[0]).toHaveTextContent(/Total \(official\), but this spot is outside the path/);
 });
 

@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocationAccess, useLocationAccessAction } from '@/hooks/usePosition';
 import { type PositionRequestStatus, usePositionRequest } from '@/hooks/usePositionRequest';
-import { resolveCoordinates } from '@/services/location/resolveLocation';
+import { resolveFix } from '@/services/location/resolveLocation';
 
 function RequestNotice({ status }: { status: PositionRequestStatus }): ReactElement | null {
   const { t } = useFormatter();
@@ -58,7 +58,7 @@ export function LocationActions({ chosenEclipseId }: { chosenEclipseId?: string 
     const fix = await requestFix();
     if (!fix) return;
     navigation.navigate('PlaceDetail', {
-      location: resolveCoordinates(fix, fix),
+      location: resolveFix(fix),
       eclipseId: chosenEclipseId,
     });
   }

@@ -19,7 +19,7 @@ import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { useUserData } from '@/hooks/useUserData';
 import { findDestinations } from '@/services/destinations/findDestinations';
-import { resolveCoordinates } from '@/services/location/resolveLocation';
+import { resolveFix } from '@/services/location/resolveLocation';
 import { resolveTap } from '@/services/map/mapContent';
 import { isSkylineInView } from '@/services/map/skylineTiles';
 import type { GeoPoint } from '@/utils/geodesy';
@@ -102,7 +102,7 @@ export function MapScreen({ navigation, route: { params } }: ScreenProps<'Map'>)
 
   async function pinUserPosition(): Promise<void> {
     const fix = await positionRequest.requestFix();
-    if (fix) selection.centrePin(resolveCoordinates(fix, fix));
+    if (fix) selection.centrePin(resolveFix(fix));
   }
 
   function retryFromLegend(): void {

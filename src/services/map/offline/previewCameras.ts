@@ -36,8 +36,8 @@ export function getPathPreviewCamera(
 }
 
 /**
- * Frames the location with its nearest destination and its nearer limit. Where the skyline is known, the
- * hills matter more than a limit, which is left out.
+ * Frames the location with its nearest destination and its nearer limit. Where the skyline is
+ * known, the limit is omitted, so that the terrain is shown at a higher zoom.
  */
 export function getLocationMapCamera(
   eclipse: Eclipse,
