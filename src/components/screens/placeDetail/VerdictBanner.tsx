@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, DenseText } from '@/components/ui/AppText';
@@ -65,6 +65,8 @@ function Headline({
   text: SummaryText;
 }): ReactElement {
   const isObstructed = isViewObstructed(summary.view);
+  // A long verdict or large text wraps the figure onto its own line.
+  const [isFigureWrapped, setIsFigureWrapped] = useState(false);
   return (
     <View style={styles.headline}>
       <DenseText>
@@ -72,7 +74,11 @@ function Headline({
           {text.verdict}
         </AppText>
         {text.figure && (
-          <View accessible style={styles.figure}>
+          <View
+            accessible
+            onLayout={({ nativeEvent }) => setIsFigureWrapped(nativeEvent.layout.x === 0)}
+            style={[styles.figure, isFigureWrapped && styles.wrappedFigure]}
+          >
             <AppText
               variant={isObstructed ? 'label' : 'headline'}
               color={isObstructed ? 'textSecondary' : 'textPrimary'}
@@ -128,6 +134,7 @@ const styles = StyleSheet.create({
   figure: { flexShrink: 1, alignItems: 'flex-end' },
   // "Annular" and "10 min 30 s" must share a line of a 360-point screen.
   figureValue: { fontSize: 24, lineHeight: 30 },
+  wrappedFigure: { alignItems: 'flex-start' },
   source: { flexDirection: 'row', gap: 6 },
   fill: { flex: 1 },
   mismatchPart: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
