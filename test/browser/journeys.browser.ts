@@ -21,10 +21,12 @@ const openApp = startBrowserSession();
 let app: AppPage;
 let page: Page;
 
-afterEach(async () => {
+async function closeApp(): Promise<void> {
   await page.close();
   assert.deepEqual(app.problems, []);
-});
+}
+
+afterEach(closeApp);
 
 /** Null options start the ordinary dev entry, which has the scenario panel. */
 async function launchApp(options: LaunchOptions | null): Promise<void> {
@@ -109,32 +111,56 @@ describe('a family choosing a town for 2027', () => {
   });
 });
 
+describe('a family in Málaga choosing a beach for 2027', () => {
+  it('compares a beach with home and sends it to a relative, who pastes the message', async () => {
+    await launchApp({});
+    await tapButtons('Search a town');
+    await openSearchResult('malaga', /^Málaga City · Spain/);
+    await expectTexts('Total', '1 min 51 s');
+    await tapButtons('Save place', 'Back');
+    await openSearchResult('playa de bolonia', /^Bolonia Beach/);
+    await tapButtons('Save place', 'Back', 'Back', 'Compare');
+    await expectTexts('2 min 40 s more than Málaga, 140 km away');
+    await tapButtons(/^Bolonia Beach/, 'Share');
+    const message = await getText(/In Umbrario: /).innerText();
+    await closeApp();
+
+    await launchApp({});
+    await tapButtons('Search a town');
+    await openSearchResult(message, /^Bolonia Beach/);
+    await expectTexts('Bolonia Beach', 'Total', '4 min 31 s', '10:45:03');
+  });
+});
+
 describe('a photographer planning the sunset ring of 2028', () => {
-  it('finds how long the ring lasts in Barcelona and where to look', async () => {
+  it('finds an open view near Barcelona and where to look from it', async () => {
     await launchApp({});
     await tapButtons(/^26 Jan 2028/, 'Search a town');
     await openSearchResult('barcelona', /^Barcelona City · Spain/);
     await expectTexts('Annular', '5 min 46 s', 'Hills hide the ring here');
-    await scrollToElement(page, getText('Times'));
-    await expectTexts('Ends at sunset', /^C3, C4 below horizon/);
+
+    await tapButtons(/^Sitges/);
+    await expectTexts(/^No hills are in the way/, '6 min 20 s');
+    await expectTexts('There is no safe moment');
 
     await tapButtons('Cloud');
     await expectTexts('Forecast opens on 19 Jan 2028');
     await tapButtons('Check the view');
-    await expectTexts(/Sun at WSW 245°$/, '0° high');
+    await expectTexts(/Sun at WSW 24\d\.\d°$/, '0.4° high', 'Open view');
   });
 
-  it('changes the eclipse in Mallorca and returns to the times from the map', async () => {
+  it('changes the eclipse in Mallorca and finds an open view from the map', async () => {
     await launchApp({});
     await tapButtons('Search a town');
     await openSearchResult('mallorca', /^Palma /);
     await expectTexts('Partial');
-    await tapButtons(/^Change eclipse/, /^26 Jan 2028/);
-    await expectTexts('Annular');
+    await tapButtons(/^Change eclipse/, /26 Jan 2028/);
+    await expectTexts('Annular', 'Hills hide the ring here');
 
-    await tapButtons('Map', english('map.card.seeTimes'));
-    await scrollToElement(page, getText('Times'));
-    await expectTexts('Palma', 'Ring begins');
+    await tapButtons('Map');
+    await expectTexts('Behind hills', /^Nearest open view/);
+    await tapButtons(english('map.card.seeTimes'), /^Can Pastilla/);
+    await expectTexts(/^No hills are in the way/, '5 min 04 s');
   });
 });
 
