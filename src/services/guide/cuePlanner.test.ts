@@ -128,6 +128,13 @@ describe('a gap in the ticks', () => {
   });
 });
 
+it('gives the approach cue that a fix moves into the past', () => {
+  const previous = getState(startMs - 11_000);
+  const countdownMilestone = { kind: 'unfilteredStart', timeMs: startMs - 1500 };
+  const current = { ...getState(startMs - 10_900, previous), countdownMilestone };
+  expect(planCue(previous, current)).toMatchObject({ kind: 'approach', leadMs: 10_000 });
+});
+
 describe('an obstacle', () => {
   it.each([{ isClockWrong: true }, { canRevoke: false }])(
     '%j revokes "glasses off"',
