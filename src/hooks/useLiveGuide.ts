@@ -35,7 +35,7 @@ export function useEclipseDaySite(): GuideSite | null {
 
 /**
  * False for a covered screen and in the background. Both are shown again before any code runs (in a
- * swipe back, or as the system's snapshot), so they must hold nothing that time can make untrue.
+ * swipe back, or as the system's snapshot), so they must hold no time-dependent value.
  */
 function useIsScreenCurrent(): boolean {
   const isForeground = useLiveGuide((snapshot) => snapshot.isForeground);

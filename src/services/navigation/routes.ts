@@ -1,3 +1,5 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
 import type { ObserverLocation } from '@/db/observerLocation';
 
 interface EclipseAtLocation {
@@ -24,6 +26,8 @@ export type RouteParams = {
 };
 
 export type RouteName = keyof RouteParams;
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
 
 export type Route = {
   [Name in RouteName]: RouteParams[Name] extends undefined

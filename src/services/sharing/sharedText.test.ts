@@ -24,14 +24,16 @@ const SPECIAL_LABELS = [
   'umbrario://place?lat=40.4&lon=-3.7',
 ];
 
-function share(location, eclipseId = '2027-08-02', title = 'Tarifa') {
+function createSharedLocation(location, eclipseId = '2027-08-02', title = 'Tarifa') {
   return { eclipse: getEclipse(eclipseId), location, title };
 }
 
 describe('the message', () => {
   test('has the name, date, verdict, times, direction, filter rule and links', () => {
     expect(
-      formatShareMessage(ENGLISH, share(TARIFA)).replaceAll('\u00A0', ' ').split('\n'),
+      formatShareMessage(ENGLISH, createSharedLocation(TARIFA))
+        .replaceAll('\u00A0', ' ')
+        .split('\n'),
     ).toEqual([
       'Tarifa',
       'Solar eclipse, Monday 2 August 2027',
@@ -58,7 +60,9 @@ describe('the message', () => {
     ['the local date', findLocation('Anchorage'), '2029-06-12', /Monday 11 June 2029/],
     ['an invisible eclipse', findLocation('Madrid'), '2027-02-06', /Not visible/],
   ])('reports %s', (_, location, eclipseId, expectedText) => {
-    expect(formatShareMessage(ENGLISH, share(location, eclipseId))).toMatch(expectedText);
+    expect(formatShareMessage(ENGLISH, createSharedLocation(location, eclipseId))).toMatch(
+      expectedText,
+    );
   });
 
   test.each([
@@ -67,12 +71,14 @@ describe('the message', () => {
     ['a mismatch', resolveCoordinates(NORTH_MALAGA), '2027-08-02'],
     ['the limit', resolveCoordinates(NORTHERN_LIMIT), '2027-08-02'],
   ])('allows no unfiltered viewing for %s', (_, location, eclipseId) => {
-    expect(formatShareMessage(ENGLISH, share(location, eclipseId))).toContain('no safe moment');
+    expect(formatShareMessage(ENGLISH, createSharedLocation(location, eclipseId))).toContain(
+      'no safe moment',
+    );
   });
 
   test.each(SPECIAL_LABELS)('differs only in its first line with the label %s', (label) => {
-    expect(formatShareMessage(ENGLISH, share(TARIFA, '2027-08-02', label))).toBe(
-      label + formatShareMessage(ENGLISH, share(TARIFA, '2027-08-02', '')),
+    expect(formatShareMessage(ENGLISH, createSharedLocation(TARIFA, '2027-08-02', label))).toBe(
+      label + formatShareMessage(ENGLISH, createSharedLocation(TARIFA, '2027-08-02', '')),
     );
   });
 });
@@ -104,7 +110,10 @@ describe.each(LANGUAGES)('a message in language %s', (language) => {
   });
 
   test('parses back from its map link when the app link is cut off', () => {
-    const lines = formatShareMessage(new Formatter(language, true), share(TARIFA)).split('\n');
+    const lines = formatShareMessage(
+      new Formatter(language, true),
+      createSharedLocation(TARIFA),
+    ).split('\n');
     expect(parseLocationText(lines.slice(0, -1).join('\n'), () => null)).toMatchObject({
       point: { latitude: TARIFA.latitude, longitude: TARIFA.longitude },
     });
@@ -113,7 +122,7 @@ describe.each(LANGUAGES)('a message in language %s', (language) => {
 
 describe('the calendar event', () => {
   test('spans the eclipse in the time zone of the location', () => {
-    expect(buildCalendarEvent(ENGLISH, share(TARIFA))).toMatchObject({
+    expect(buildCalendarEvent(ENGLISH, createSharedLocation(TARIFA))).toMatchObject({
       startMs: expect.closeTo(Date.parse('2027-08-02T07:40:54Z'), -3),
       endMs: expect.closeTo(Date.parse('2027-08-02T10:00:46Z'), -3),
       timeZone: 'Europe/Madrid',
@@ -121,18 +130,23 @@ describe('the calendar event', () => {
   });
 
   test.each(SPECIAL_LABELS)('has the label %s in its title as text', (label) => {
-    expect(buildCalendarEvent(ENGLISH, share(TARIFA, '2027-08-02', label)).title).toBe(
-      `Solar eclipse · ${label} · Total · 4\u00A0min\u00A039\u00A0s`,
-    );
+    expect(
+      buildCalendarEvent(ENGLISH, createSharedLocation(TARIFA, '2027-08-02', label)).title,
+    ).toBe(`Solar eclipse · ${label} · Total · 4\u00A0min\u00A039\u00A0s`);
   });
 
   test('has no label in its notes', () => {
-    const { notes } = buildCalendarEvent(ENGLISH, share(TARIFA, '2027-08-02', '<b>Camp</b>'));
+    const { notes } = buildCalendarEvent(
+      ENGLISH,
+      createSharedLocation(TARIFA, '2027-08-02', '<b>Camp</b>'),
+    );
     expect(notes).not.toContain('Camp');
   });
 
   test('is null where the eclipse is not visible', () => {
-    expect(buildCalendarEvent(ENGLISH, share(findLocation('Madrid'), '2027-02-06'))).toBeNull();
+    expect(
+      buildCalendarEvent(ENGLISH, createSharedLocation(findLocation('Madrid'), '2027-02-06')),
+    ).toBeNull();
   });
 });
 

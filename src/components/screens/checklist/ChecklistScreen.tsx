@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChecklistProgress } from '@/components/checklist/ChecklistProgress';
-import type { ScreenProps } from '@/components/navigation/screenProps';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
@@ -11,6 +10,7 @@ import { useChecklist, useDeliverySettingsPolling } from '@/hooks/useChecklist';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePositionWatch } from '@/hooks/usePosition';
 import { CHECKLIST_ITEMS, countReadyItems } from '@/services/checklist/checklist';
+import type { ScreenProps } from '@/services/navigation/routes';
 
 import {
   ClockItem,

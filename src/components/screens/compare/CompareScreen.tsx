@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { ScreenProps } from '@/components/navigation/screenProps';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SCREEN_MARGIN } from '@/components/ui/metrics';
 import { Screen } from '@/components/ui/Screen';
@@ -13,6 +12,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useComparison } from '@/hooks/useComparison';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePrimaryPlace, useUserData } from '@/hooks/useUserData';
+import type { ScreenProps } from '@/services/navigation/routes';
 import type { Action } from '@/services/stores/toastStore';
 
 import { ComparisonTable } from './ComparisonTable';

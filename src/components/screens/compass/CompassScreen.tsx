@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import type { ScreenProps } from '@/components/navigation/screenProps';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -8,6 +7,7 @@ import { getEclipse } from '@/db/eclipses';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLocationTitle } from '@/hooks/useLocationTitle';
 import { formatTitleWithDate } from '@/services/i18n/labels';
+import type { ScreenProps } from '@/services/navigation/routes';
 import { getLocationSummary } from '@/services/verdict/locationSummary';
 
 import { SafetyFooter } from './SafetyFooter';

@@ -3,7 +3,6 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EclipseRow } from '@/components/eclipses/EclipseRow';
-import type { ScreenProps } from '@/components/navigation/screenProps';
 import { CardSlice } from '@/components/ui/CardSlice';
 import { SCREEN_MARGIN } from '@/components/ui/metrics';
 import { Screen } from '@/components/ui/Screen';
@@ -12,6 +11,7 @@ import { type Eclipse, getEclipse, getEclipses } from '@/db/eclipses';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePrimaryPlace } from '@/hooks/useUserData';
+import type { ScreenProps } from '@/services/navigation/routes';
 import { getUpcomingEclipses } from '@/services/verdict/eclipseSchedule';
 import { MS_PER_MINUTE } from '@/utils/time';
 

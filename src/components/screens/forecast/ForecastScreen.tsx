@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import type { ScreenProps } from '@/components/navigation/screenProps';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -10,6 +9,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useLocationTitle } from '@/hooks/useLocationTitle';
 import { getRetryAction } from '@/services/forecast/forecastLabels';
 import { formatTitleWithDate } from '@/services/i18n/labels';
+import type { ScreenProps } from '@/services/navigation/routes';
 import { getCircumstances } from '@/services/verdict/circumstances';
 
 import { ForecastFailure } from './ForecastFailure';

@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 
 import { NotVisibleView } from '@/components/guide/NotVisibleView';
-import type { ScreenProps } from '@/components/navigation/screenProps';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -10,6 +9,7 @@ import { useLiveGuide } from '@/hooks/useLiveGuide';
 import { usePositionWatch } from '@/hooks/usePosition';
 import { useStores } from '@/hooks/useStores';
 import { isLivePhase } from '@/services/guide/guideState';
+import type { ScreenProps } from '@/services/navigation/routes';
 
 import { LiveGuideView } from './LiveGuideView';
 

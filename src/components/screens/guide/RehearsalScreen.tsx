@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { NotVisibleView } from '@/components/guide/NotVisibleView';
-import type { ScreenProps } from '@/components/navigation/screenProps';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -10,6 +9,7 @@ import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOpenGuide } from '@/hooks/useOpenGuide';
 import { isEclipseDay, isRehearsalAvailable } from '@/services/guide/guideSchedule';
+import type { ScreenProps } from '@/services/navigation/routes';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import { MS_PER_SECOND } from '@/utils/time';
 

@@ -9,7 +9,6 @@ import { AlertProblemNotice } from '@/components/alerts/AlertProblemNotice';
 import { ChecklistRow } from '@/components/checklist/ChecklistRow';
 import { CloudCoverCredit } from '@/components/forecast/CloudCoverCredit';
 import { PathPreview } from '@/components/map/PathPreview';
-import type { ScreenProps } from '@/components/navigation/screenProps';
 import { StorageNotice } from '@/components/places/StorageNotice';
 import { AppText, DenseText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -19,6 +18,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useHomeEclipse } from '@/hooks/useHomeEclipse';
 import { useTheme } from '@/hooks/useTheme';
 import { useUserData, usePrimaryPlace } from '@/hooks/useUserData';
+import type { ScreenProps } from '@/services/navigation/routes';
 import { darkTheme } from '@/services/theme/colors';
 
 import { EclipseSummary } from './EclipseSummary';

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore } from 'zustand';
 
 import { SkylineKey } from '@/components/map/SkylineKey';
-import type { ScreenProps } from '@/components/navigation/screenProps';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useBackInterception } from '@/hooks/useBackInterception';
 import { useLoadedEclipse } from '@/hooks/useLoadedEclipse';
@@ -22,6 +21,7 @@ import { findDestinations } from '@/services/destinations/findDestinations';
 import { resolveFix } from '@/services/location/resolveLocation';
 import { resolveTap } from '@/services/map/mapContent';
 import { isSkylineInView } from '@/services/map/skylineTiles';
+import type { ScreenProps } from '@/services/navigation/routes';
 import type { GeoPoint } from '@/utils/geodesy';
 
 import { LegendSheet } from './LegendSheet';

@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { findLocation } from '../../../../dev/sampleLocations';
+import {
+  EAST_ALMERIA_TEXT,
+  NORTH_MALAGA_TEXT,
+  NORTHERN_LIMIT_TEXT,
+} from '../../../../test/locations';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 
 function openPlace(text, eclipseId?, options = {}) {
@@ -21,7 +26,7 @@ test('the table of times names its date and offset', async () => {
 });
 
 test('an officially total location outside the path shows both statements', async () => {
-  await openPlace('36.83, -4.42');
+  await openPlace(NORTH_MALAGA_TEXT);
   expect(screen.getByText('Málaga: Total (official)')).toBeOnTheScreen();
   expect(
     screen.getByText(/^This spot is 3\.\d km outside the path: no totality here$/),
@@ -29,7 +34,7 @@ test('an officially total location outside the path shows both statements', asyn
 });
 
 test('an officially partial location inside the path shows both statements', async () => {
-  await openPlace('36.783, -2.243');
+  await openPlace(EAST_ALMERIA_TEXT);
   expect(screen.getByText('Almería: Partial (official)')).toBeOnTheScreen();
   expect(
     screen.getByText(/^By calculation this spot is 3\.\d km inside the path/),
@@ -39,8 +44,8 @@ test('an officially partial location inside the path shows both statements', asy
 test.each([
   ['annular', 'Sevilla', '2028-01-26'],
   ['partial', 'Madrid', '2027-08-02'],
-  ['limit', '36.77703, -4.99905', '2027-08-02'],
-  ['mismatched', '36.83, -4.42', '2027-08-02'],
+  ['limit', NORTHERN_LIMIT_TEXT, '2027-08-02'],
+  ['mismatched', NORTH_MALAGA_TEXT, '2027-08-02'],
 ])('a location that is %s has no safe moment', async (_title, text, eclipseId) => {
   await openPlace(text, eclipseId);
   expect(screen.getByText('There is no safe moment')).toBeOnTheScreen();
@@ -93,12 +98,12 @@ test('an eclipse that is not visible leads to the next one that is', async () =>
 });
 
 test('a location on the limit states its distance to the limit once', async () => {
-  await openPlace('36.77703, -4.99905');
+  await openPlace(NORTHERN_LIMIT_TEXT);
   expect(screen.getAllByText(/inside the northern limit/)).toHaveLength(1);
 });
 
 test('the safe town opens its own details', async () => {
-  await openPlace('36.77703, -4.99905');
+  await openPlace(NORTHERN_LIMIT_TEXT);
   await pressButton(/^Yunquera/);
   expect(screen.getByRole('heading', { name: 'Total' })).toBeOnTheScreen();
 });

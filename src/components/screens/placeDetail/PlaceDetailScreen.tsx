@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import type { ScreenProps } from '@/components/navigation/screenProps';
 import { SavePlaceButton } from '@/components/places/SavePlaceButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -12,6 +11,7 @@ import { useKeepScreenAwake } from '@/hooks/useKeepScreenAwake';
 import { useLocationTitle } from '@/hooks/useLocationTitle';
 import { useOpenDirections, useShareLocation } from '@/hooks/useSharing';
 import { formatLocationSubtitle } from '@/services/i18n/labels';
+import type { ScreenProps } from '@/services/navigation/routes';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import { getEclipseStatus, selectEclipse } from '@/services/verdict/eclipseSchedule';
 import { MS_PER_MINUTE } from '@/utils/time';

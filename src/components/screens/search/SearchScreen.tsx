@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { ScreenProps } from '@/components/navigation/screenProps';
 import { Screen } from '@/components/ui/Screen';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useSearchStore } from '@/hooks/useSearchStore';
+import type { ScreenProps } from '@/services/navigation/routes';
 
 import { EclipseFilter } from './EclipseFilter';
 import { SearchField } from './SearchField';

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { AlertSettingsSection } from '@/components/alerts/AlertSettingsSection';
 import { SafetyRulesSheet } from '@/components/firstLaunch/SafetyRulesSheet';
 import { UsageReportSwitch } from '@/components/firstLaunch/UsageReportSwitch';
-import type { ScreenProps } from '@/components/navigation/screenProps';
 import { StorageNotice } from '@/components/places/StorageNotice';
 import { ListCard } from '@/components/ui/Card';
 import { Chevron } from '@/components/ui/Chevron';
@@ -15,6 +14,7 @@ import { Section } from '@/components/ui/Section';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStorageStatus } from '@/hooks/useStorageStatus';
 import { useUserData } from '@/hooks/useUserData';
+import type { ScreenProps } from '@/services/navigation/routes';
 
 import { DeleteAllPlacesSheet } from './DeleteAllPlacesSheet';
 import { DisplaySection } from './DisplaySection';
