@@ -3,7 +3,8 @@
 import { type Eclipse, getEclipses } from '@/db/eclipses';
 import { findLargestPlaces } from '@/db/gazetteer';
 import { WORLD_BOUNDS } from '@/db/gazetteerFormat';
-import { getLandmassRecordKey, type LandmassData, MAINLAND_ID, type SafeTownRow } from '@/db/safeTowns';
+import { getLandmassRecordKey, type LandmassData, MAINLAND_ID } from '@/db/landmasses';
+import type { SafeTownRow } from '@/db/safeTowns';
 
 import { findLandmassId, listLandNeighbours } from './destinations/landmasses';
 import { findSafeTownDurationS } from './destinations/safeTownRule';

@@ -1,7 +1,7 @@
 // The largest town of each time zone, from which Home finds an eclipse without a position.
 import moment from 'moment-timezone';
 
-import type { TimeZoneTown } from '@/db/eclipseOverviews';
+import type { TimeZoneTown } from '@/db/timeZoneTowns';
 
 import { writeGeneratedJson } from './generatedFiles';
 import { readGeoNamesRows } from './geoNames';

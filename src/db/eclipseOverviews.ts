@@ -1,7 +1,5 @@
 import memoize from 'memoize';
 
-import type { GeoPoint } from '@/utils/geodesy';
-
 /** The width and height of the coordinate space of a globe's paths. */
 export const GLOBE_SIZE = 320;
 
@@ -17,26 +15,10 @@ export interface EclipseOverview {
   globe: { land: string; shadow: string };
 }
 
-/** The largest town of a time zone. */
-export interface TimeZoneTown extends GeoPoint {
-  countryCode: string;
-  /** The name in the bundled UTC offsets, which can differ from the phone's name for the zone. */
-  timeZone: string;
-}
-
 const loadOverviews = memoize((): Record<string, EclipseOverview> =>
   require('../../data/generated/eclipseOverviews.json'),
 );
 
-const loadTimeZoneTowns = memoize((): Record<string, TimeZoneTown | undefined> =>
-  require('../../data/generated/timeZoneTowns.json'),
-);
-
 export function getEclipseOverview(eclipseId: string): EclipseOverview {
   return loadOverviews()[eclipseId];
-}
-
-/** Null for a zone without a town, such as `UTC`. */
-export function getTimeZoneTown(timeZone: string): TimeZoneTown | null {
-  return loadTimeZoneTowns()[timeZone] ?? null;
 }

@@ -1,12 +1,7 @@
 import tileLoaders from '../../data/generated/openViews';
 
+import type { Territory } from './landmasses';
 import { type EncodedTiles, SKYLINE_ECLIPSE_ID } from './skylineGrid';
-
-/** The part of one country that is on one landmass. */
-export interface Territory {
-  countryCode: string;
-  landmassId: number;
-}
 
 export function getTerritoryKey({ countryCode, landmassId }: Territory): string {
   return `${countryCode}_${landmassId}`;

@@ -8,7 +8,7 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 import { computeBounds, intersectsBounds, listPolygons } from '../buildPolygonIndex';
 import { readPackageJson } from '../geoNames';
 import type { GeoBounds } from '@/db/gazetteerFormat';
-import { MAINLAND_ID } from '@/db/safeTowns';
+import { MAINLAND_ID } from '@/db/landmasses';
 import { computeBearingDeg, computeDestination, computeDistanceKm, type GeoPoint, KM_PER_DEGREE } from '@/utils/geodesy';
 
 

@@ -1,7 +1,8 @@
 import { findLocation } from '../../../dev/sampleLocations';
 import { getEclipse, getEclipses } from '@/db/eclipses';
 import { findNearestPlace, getPlace } from '@/db/gazetteer';
-import { getSafeTownRows, getTownLandmassId } from '@/db/safeTowns';
+import { getTownLandmassId } from '@/db/landmasses';
+import { getSafeTownRows } from '@/db/safeTowns';
 
 
 import { findSafeTownDurationS } from './safeTownRule';

@@ -1,4 +1,5 @@
-import { getOpenViewTiles, type Territory } from '@/db/openViews';
+import type { Territory } from '@/db/landmasses';
+import { getOpenViewTiles } from '@/db/openViews';
 import {
   CELLS_PER_DEGREE,
   findGridCell,

@@ -1,9 +1,8 @@
 import memoize from 'memoize';
 
 import { findNearestPlace, getPlace } from '@/db/gazetteer';
+import { getLandNeighbours, getTownLandmassId, MAINLAND_ID, type Territory } from '@/db/landmasses';
 import type { ObserverLocation } from '@/db/observerLocation';
-import type { Territory } from '@/db/openViews';
-import { getLandNeighbours, getTownLandmassId, MAINLAND_ID } from '@/db/safeTowns';
 
 const MAX_TOWN_DISTANCE_KM = 500;
 

@@ -1,7 +1,8 @@
 import memoize from 'memoize';
 
-import { getEclipseOverview, getTimeZoneTown } from '@/db/eclipseOverviews';
+import { getEclipseOverview } from '@/db/eclipseOverviews';
 import type { Eclipse } from '@/db/eclipses';
+import { getTimeZoneTown } from '@/db/timeZoneTowns';
 
 import type { VerdictLocation } from './circumstances';
 import { findNotableEclipse } from './eclipseSchedule';
