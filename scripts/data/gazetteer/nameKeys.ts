@@ -5,7 +5,7 @@ import { removeLinkingWords } from '@/utils/nameVariants';
 
 import { PATH_COUNTRY_CODES } from './mergeExtracts';
 import { LATIN_KEY_PATTERN, listKeys } from './searchKeys';
-import { isPointOfInterest, type SourcePlace } from './sourcePlace';
+import { groupByKeys, isPointOfInterest, type SourcePlace } from './sourcePlace';
 
 /** GeoNames mixes airport codes and lowercase machine transliterations into its alternate names. */
 const NON_NAME_PATTERN = /^(?:[A-Z]{3,4}|[a-z][^A-Z]*)$/;
@@ -18,6 +18,9 @@ const MIN_POPULATION_FOR_ALL_SCRIPTS = 50_000;
 
 /** A former name of a city this large is well known: Bombay, Madras, Canton. */
 const MIN_POPULATION_FOR_ALL_HOMONYMS = 500_000;
+
+/** A town with this share of another's population is too well known to yield its name to it. */
+const MIN_RIVAL_POPULATION_RATIO = 0.1;
 
 const MIN_COMMON_SUBSTRING_LENGTH = 4;
 
@@ -32,7 +35,7 @@ export function listDisplayKeys({ name }: SourcePlace): string[] {
   return listKeys(Object.values(name));
 }
 
-/** These places keep every alternate name, and are also found by the later words of each. */
+/** These places keep their alternate names in every script, and are found by their later words. */
 export function hasAllAlternateNames(place: SourcePlace): boolean {
   return PATH_COUNTRY_CODES.includes(place.countryCode) || isPointOfInterest(place);
 }
@@ -45,34 +48,48 @@ function isSimilarKey(key: string, otherKey: string): boolean {
   return key[0] === otherKey[0] || substrings.some((substring) => otherKey.includes(substring));
 }
 
+/** For each display key, the population of the largest place that has it. */
+type PopulationByKey = Map<string, number>;
+
+function indexPopulations(places: SourcePlace[]): PopulationByKey {
+  return new Map(
+    [...groupByKeys(places, listDisplayKeys)].map(([key, homonyms]) => [
+      key,
+      Math.max(...homonyms.map(({ population }) => population)),
+    ]),
+  );
+}
+
 /**
  * True for a name unlike the town's own that would outrank a town that really has it: Tallahassee
- * has the alternate name "Villanueva". For US towns GeoNames lists so many former names that every
- * dissimilar one is omitted.
+ * has the alternate name "Villanueva", and Chattogram "Islamabad". For US towns GeoNames lists so
+ * many former names that every dissimilar one is omitted.
  */
-function isMisleadingKey(key: string, place: SourcePlace, allDisplayKeys: Set<string>): boolean {
+function isMisleadingKey(key: string, place: SourcePlace, populations: PopulationByKey): boolean {
+  const hasRival = (populations.get(key) ?? 0) > place.population * MIN_RIVAL_POPULATION_RATIO;
+  const isMinorTown =
+    !hasAllAlternateNames(place) && place.population < MIN_POPULATION_FOR_ALL_HOMONYMS;
   const isSuspect =
-    allDisplayKeys.has(key) || (place.countryCode === 'US' && LATIN_KEY_PATTERN.test(key));
+    populations.has(key) || (place.countryCode === 'US' && LATIN_KEY_PATTERN.test(key));
   return (
-    isSuspect &&
-    place.population < MIN_POPULATION_FOR_ALL_HOMONYMS &&
+    (hasRival || (isMinorTown && isSuspect)) &&
     !listDisplayKeys(place).some((displayKey) => isSimilarKey(key, displayKey))
   );
 }
 
-function listAlternateKeys(place: SourcePlace, allDisplayKeys: Set<string>): string[] {
+function listAlternateKeys(place: SourcePlace, populations: PopulationByKey): string[] {
   const keys = listKeys(
     place.alternateNames.filter(
       (name) => !NON_NAME_PATTERN.test(name) && !GENERIC_PREFIX_PATTERN.test(name),
     ),
   );
-  if (hasAllAlternateNames(place)) return keys;
+  if (isPointOfInterest(place)) return keys;
 
+  const hasAllScripts =
+    hasAllAlternateNames(place) || place.population >= MIN_POPULATION_FOR_ALL_SCRIPTS;
   return keys
-    .filter((key) => !isMisleadingKey(key, place, allDisplayKeys))
-    .filter(
-      (key) => place.population >= MIN_POPULATION_FOR_ALL_SCRIPTS || LATIN_KEY_PATTERN.test(key),
-    );
+    .filter((key) => !isMisleadingKey(key, place, populations))
+    .filter((key) => hasAllScripts || LATIN_KEY_PATTERN.test(key));
 }
 
 /** Assigns each row of search_aliases.csv to the first of `places` that it names. */
@@ -90,13 +107,13 @@ function matchAliases(places: SourcePlace[]): Map<SourcePlace, string[]> {
 
 /** Returns the normalised names by which each of `places` is found. */
 export function listNameKeys(places: SourcePlace[]): string[][] {
-  const allDisplayKeys = new Set(places.flatMap(listDisplayKeys));
+  const populations = indexPopulations(places);
   const aliasesByPlace = matchAliases(places);
   return places.map((place) => [
     ...new Set([
       ...listPrimaryKeys(place),
       ...listDisplayKeys(place),
-      ...listAlternateKeys(place, allDisplayKeys),
+      ...listAlternateKeys(place, populations),
       ...listKeys(aliasesByPlace.get(place) ?? []),
     ]),
   ]);

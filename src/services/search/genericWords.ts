@@ -22,7 +22,8 @@ const FILLER_WORDS = new Set(
     'governorate gouvernorat municipio province provincia region wilaya محافظه ولايه',
     'ile iles isla island islands islas oasis جزيره واحه',
     'bank east este nord norte north oeste ouest south sud sur west',
-    'camping estacion gare hotel marina port puerto station internacional international',
+    'apartamentos camping hostal hotel parador resort restaurant restaurante',
+    'estacion gare marina port puerto station internacional international',
     'a at cerca cp eclipse en in near pres في',
   ].flatMap((line) => line.split(' ')),
 );
