@@ -55,6 +55,7 @@ test.each([
   `https://www.google.com/url?q=${encodeURIComponent(`${GOOGLE}/place/36.0143,-5.6044`)}`,
   `https://l.facebook.com/l.php?u=${encodeURIComponent(`${GOOGLE}?q=36.0143,-5.6044`)}`,
   'https://plus.codes/8C8P297W+P6',
+  'https://mapy.com/en/zakladni?source=coor&id=-5.6044%2C36.0143&x=-5.9&y=36.2&z=12',
   'https://maps.apple.com/?ll=36.0143,-5.6044&q=Tarifa',
   'https://maps.apple.com/?q=36.0143,-5.6044&sll=36.2,-5.9',
   'https://maps.apple.com/place?address=Calle%20Mayor&coordinate=36.0143,-5.6044&name=Bar',
@@ -99,6 +100,7 @@ test.each([
   'https://www.bing.com/maps?cp=36.0143%7E-5.6044&lvl=15',
   'https://osmand.net/map#15/36.0143/-5.6044',
   'https://yandex.ru/maps/?ll=-5.6044%2C36.0143&z=12',
+  'https://mapy.com/en/zakladni?x=-5.6044&y=36.0143&z=12',
   'geo:36.0143,-5.6044?q=hotel',
   'https://example.org/map#12/36.0143/-5.6044',
 ])('%s has only a viewport', (link) => {
@@ -143,6 +145,7 @@ test.each([
   ['https://example.org/?x=-5.6044&y=36.0143', 'linkWithoutCoordinates'],
   ['https://maps.google.com/?q=36.0143,', 'malformedLink'],
   ['https://', 'malformedLink'],
+  ['geo:0,0', 'linkWithoutCoordinates'],
   ['geo:95,0', 'latitudeOutOfRange'],
   ['geo:36.0143,-5.60x44', 'malformedNumber'],
 ])('%s is rejected as %s', (link, reason) => {

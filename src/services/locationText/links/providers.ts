@@ -29,10 +29,10 @@ const BING_POINT_PATTERN = new RegExp(String.raw`^(?:pos\.|point\.)?${DEGREES}[_
 
 /** RFC 5870. Android adds `q`, and writes "0,0" where only `q` is known. */
 function readGeoUri(url: URL): LinkContent {
-  const position = decodeComponent(url.host || url.pathname).split(';')[0];
+  const [path] = decodeComponent(url.host || url.pathname).split(';');
+  const position = /^0(?:\.0+)?,0(?:\.0+)?$/.test(path) ? undefined : path;
   const query = getParameter(url, 'q');
-  if (query === undefined) return { pin: position };
-  return { query, viewport: /^0(?:\.0+)?,0(?:\.0+)?$/.test(position) ? undefined : position };
+  return query === undefined ? { pin: position } : { query, viewport: position };
 }
 
 /** `ll` is a pin when the link gives it a name, and else the centre of the map. */
@@ -139,6 +139,16 @@ function readYandexMapsLink(url: URL): LinkContent {
   };
 }
 
+/** `x` and `y` are the centre of the map. A dropped pin is "longitude,latitude" in `id`. */
+function readMapyLink(url: URL): LinkContent {
+  const pinId = getParameter(url, 'source') === 'coor' ? getParameter(url, 'id') : undefined;
+  const [longitude, latitude] = pinId?.split(',') ?? [];
+  return {
+    pin: joinAxes(latitude, longitude),
+    viewport: joinAxes(getParameter(url, 'y'), getParameter(url, 'x')),
+  };
+}
+
 function readHereLink(url: URL): LinkContent {
   const [action, ...stops] = getPathSegments(url);
   const lastStop = action === 'l' || action === 'r' ? stops.at(-1) : undefined;
@@ -193,6 +203,7 @@ const READERS: [RegExp, LinkReader][] = [
   [/(?:^|\.)timeanddate\.[a-z]+$/, readTimeAndDateLink],
   [/(?:^|\.)yandex(?:\.[a-z]{2,3}){1,2}$/, readYandexMapsLink],
   [/(?:^|\.)suncalc\.(?:org|net)$/, readSunCalcLink],
+  [/(?:^|\.)mapy\.(?:com|cz)$/, readMapyLink],
   [/(?:^|\.)here\.com$/, readHereLink],
   [/^plus\.codes$/, readPlusCodeLink],
   [/^geohack\.toolforge\.org$/, readGeoHackLink],
