@@ -7,6 +7,7 @@ import { Pill } from '@/components/ui/Pill';
 import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
 import type { Eclipse } from '@/db/eclipses';
 import { useFormatter } from '@/hooks/useFormatter';
+import { usePrimaryPlace } from '@/hooks/useUserData';
 import { formatLocalEclipseDate } from '@/services/i18n/labels';
 
 interface EclipseFilterProps {
@@ -18,7 +19,9 @@ interface EclipseFilterProps {
 /** Names the eclipse whose verdicts the rows show. */
 export function EclipseFilter({ eclipse, onClear }: EclipseFilterProps): ReactElement {
   const format = useFormatter();
-  const date = formatLocalEclipseDate(format, eclipse, null);
+  const primaryPlace = usePrimaryPlace();
+  // Home, where the eclipse was chosen, gives the date at the primary place.
+  const date = formatLocalEclipseDate(format, eclipse, primaryPlace?.location ?? null);
   if (!onClear) {
     return (
       <AppText variant="captionStrong" color="textSecondary" style={styles.filter}>

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { findLocation } from '../../../../dev/sampleLocations';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 import { searchFromHome, typeQuery } from '../../../../test/searchSteps';
 
@@ -48,6 +49,14 @@ describe('the eclipse filter', () => {
     await pressButton(/^2 Aug 2027/);
     await searchFromHome('tarifa');
     expect(screen.getByText('Eclipse of 2 Aug 2027')).toBeOnTheScreen();
+  });
+
+  test('has the local date of the primary place', async () => {
+    await renderApp({
+      savedPlaces: [{ location: findLocation('Anchorage') }],
+      routes: [{ name: 'Search', params: { eclipseId: '2029-06-12' } }],
+    });
+    expect(screen.getByText('Eclipse of 11 Jun 2029')).toBeOnTheScreen();
   });
 
   test('gives each row its verdict', async () => {
