@@ -162,6 +162,8 @@ export function formatReason(format: Formatter, { row, rival, reason }: Recommen
         percent: formatCloudFigure(format, row.cloud),
         rivalPercent: formatCloudFigure(format, rival.cloud),
       });
+    case 'view':
+      return t(`compare.reason.${row.summary.view === 'lowSun' ? 'unknownView' : 'view'}`, names);
     case 'onlyCentral':
     case 'centralOvercast':
       return t(`compare.reason.${reason}.${type}`, names);

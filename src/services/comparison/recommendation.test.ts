@@ -37,6 +37,13 @@ test.each<[Record<string, Weather>, string, string]>([
   expect(getHeadline(weatherByName)).toEqual([expectedTitle, expectedReason]);
 });
 
+test('a low Sun over an unknown skyline is not called an open view', () => {
+  expect(getHeadline({ Sóller: null, Ceuta: null }, '2028-01-26')).toEqual([
+    'Ceuta',
+    'Hills are in the way at Sóller. Here you need a clear horizon.',
+  ]);
+});
+
 test('an open view is the reason against a place behind hills', () => {
   expect(getHeadline({ Sóller: null, 'West Ibiza': null }, '2028-01-26')).toEqual([
     'West Ibiza',

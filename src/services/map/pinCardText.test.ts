@@ -10,6 +10,7 @@ import { getLocationSummary } from '@/services/verdict/locationSummary';
 import { formatPinCard, formatPinSubtitle } from './pinCardText';
 
 const format = new Formatter('en', true);
+const NORTH_MADRID = { latitude: 40.58, longitude: -3.76 };
 
 function replaceSpaces(text: string) {
   return text.replaceAll('\u00A0', ' ');
@@ -64,6 +65,20 @@ describe('formatPinCard', () => {
     expect(formatLines('2026-08-12', findLocation('Palma'))[1]).toMatch(
       /^You need a clear horizon/,
     );
+  });
+
+  it('warns of a low Sun on the limit', () => {
+    expect(formatLines('2026-08-12', findLocation('BIO'))).toEqual([
+      'On the limit',
+      expect.stringMatching(/\. You need a clear horizon\.$/),
+    ]);
+  });
+
+  it('warns of a low Sun in a mismatch', () => {
+    expect(formatLines('2026-08-12', resolveCoordinates(NORTH_MADRID))).toEqual([
+      'Madrid: Partial (official)',
+      expect.stringMatching(/inside the path.*\. You need a clear horizon$/),
+    ]);
   });
 
   it('gives the reason where the eclipse is not visible', () => {

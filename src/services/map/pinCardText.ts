@@ -51,8 +51,13 @@ export function formatPinCard(
 ): PinCardText {
   const text = formatLocationSummary(format, summary);
   const { headline, mismatch, explanation, view } = text;
-  if (mismatch)
-    return { kind: 'mismatch', official: mismatch.official, computed: mismatch.computed };
+  if (mismatch) {
+    const computed = view ? `${mismatch.computed}. ${view.title}` : mismatch.computed;
+    return { kind: 'mismatch', official: mismatch.official, computed };
+  }
+  if (summary.verdict === 'limit' && explanation && view) {
+    return { kind: 'verdict', headline, detail: `${explanation} ${view.title}.` };
+  }
 
   const isBehindHills = summary.view === 'hidden' || summary.view === 'partlyHidden';
   const openView =

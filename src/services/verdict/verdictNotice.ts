@@ -10,10 +10,10 @@ const NEAR_TOTAL_PERCENT = 90;
 export type VerdictNoticeKind =
   'view' | 'approximatePosition' | 'limbAbsent' | 'limbShort' | FilterNoticeKind;
 
-export type FilterNoticeKind = 'nearTotal' | 'alwaysFiltered';
+type FilterNoticeKind = 'nearTotal' | 'alwaysFiltered';
 
 /** Null for a listed totality, whose timeline states the filter rule. */
-export function selectFilterNotice({ circumstances }: LocationSummary): FilterNoticeKind | null {
+function selectFilterNotice({ circumstances }: LocationSummary): FilterNoticeKind | null {
   const { verdict, centralPhase, mismatch, visible, limit } = circumstances;
   if (!visible || centralPhase?.type === 'total') return null;
   const isNearTotal =
@@ -24,15 +24,26 @@ export function selectFilterNotice({ circumstances }: LocationSummary): FilterNo
   return isNearTotal ? 'nearTotal' : 'alwaysFiltered';
 }
 
-/** The one notice under Place Detail's verdict: whatever changes the answer most. */
-export function selectVerdictNotice(
+/** True where Place Detail lists the central phase second by second, with the filter rule. */
+export function hasTimeline({ circumstances, view }: LocationSummary): boolean {
+  return circumstances.centralPhase !== null && view !== 'hidden';
+}
+
+/** Place Detail's notices. The first changes the answer most, and stands under the verdict. */
+export function selectVerdictNotices(
   eclipse: Eclipse,
   summary: LocationSummary,
-): VerdictNoticeKind | null {
+): VerdictNoticeKind[] {
   const { location, view } = summary;
-  if (isViewObstructed(view)) return 'view';
-  if (isApproximateLocation(location)) return 'approximatePosition';
-  const limbShortfall = findLimbShortfall(eclipse, location);
-  if (limbShortfall) return limbShortfall === 'absent' ? 'limbAbsent' : 'limbShort';
-  return view === 'lowSun' ? 'view' : selectFilterNotice(summary);
+  // The limb is irrelevant to a central phase that is not seen.
+  const limbShortfall = view === 'hidden' ? null : findLimbShortfall(eclipse, location);
+  const kinds: VerdictNoticeKind[] = [];
+  if (isViewObstructed(view)) kinds.push('view');
+  if (isApproximateLocation(location)) kinds.push('approximatePosition');
+  if (limbShortfall) kinds.push(limbShortfall === 'absent' ? 'limbAbsent' : 'limbShort');
+  if (view === 'lowSun') kinds.push('view');
+
+  const filterKind = selectFilterNotice(summary);
+  const needsFilterNotice = kinds.length === 0 || !hasTimeline(summary);
+  return filterKind && needsFilterNotice ? [...kinds, filterKind] : kinds;
 }

@@ -14,7 +14,7 @@ import { useEclipseDaySite } from '@/hooks/useLiveGuide';
 import { getRelocationReason } from '@/services/destinations/relocationReason';
 import { getLocationSummary } from '@/services/verdict/locationSummary';
 import type { VisibleEclipse } from '@/services/verdict/types';
-import { selectFilterNotice, selectVerdictNotice } from '@/services/verdict/verdictNotice';
+import { hasTimeline, selectVerdictNotices } from '@/services/verdict/verdictNotice';
 
 import { DetailsSheet } from './DetailsSheet';
 import { LaterEclipseRow } from './LaterEclipseRow';
@@ -44,13 +44,10 @@ export function VisibleEclipseContent({
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
   const openDetails = (): void => setAreDetailsOpen(true);
   const summary = getLocationSummary(eclipse, location);
-  const noticeKind = selectVerdictNotice(eclipse, summary);
-  const filterKind = selectFilterNotice(summary);
+  const [mainNotice, ...otherNotices] = selectVerdictNotices(eclipse, summary).map((kind) => (
+    <VerdictNotice key={kind} kind={kind} summary={summary} onOpenMap={onOpenMap} />
+  ));
   const isUncertain = summary.symbolVerdict === 'limit';
-  const hasTimeline = summary.circumstances.centralPhase !== null && summary.view !== 'hidden';
-  const notice = noticeKind && (
-    <VerdictNotice kind={noticeKind} summary={summary} onOpenMap={onOpenMap} />
-  );
   const isGoodLocation = getRelocationReason(eclipse, location) === null;
   const destinations = <DestinationList eclipse={eclipse} location={location} />;
   // With the live banner, a small phone's first view has room for the verdict or the sky, not both.
@@ -73,17 +70,15 @@ export function VisibleEclipseContent({
           <LiveBanner location={location} />
           {!hasLiveBanner && skyCard}
           <VerdictBanner summary={summary} onOpenDetails={openDetails} />
-          {!isUncertain && notice}
+          {!isUncertain && mainNotice}
           <AlertProblemNotice />
         </View>
         {!isGoodLocation && destinations}
-        {isUncertain && notice}
+        {isUncertain && mainNotice}
         {hasLiveBanner && skyCard}
         <TimesSection eclipse={eclipse} location={location} visible={visible} />
-        {hasTimeline && <CentralPhaseTimeline eclipse={eclipse} location={location} />}
-        {filterKind && filterKind !== noticeKind && !hasTimeline && (
-          <VerdictNotice kind={filterKind} summary={summary} onOpenMap={onOpenMap} />
-        )}
+        {hasTimeline(summary) && <CentralPhaseTimeline eclipse={eclipse} location={location} />}
+        {otherNotices}
         {isGoodLocation && destinations}
         {summary.verdict === 'partial' && (
           <LaterEclipseRow

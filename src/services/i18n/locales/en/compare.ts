@@ -10,6 +10,7 @@ export const compare = {
     history: 'Clear on {{percent}} of past days, against {{rivalPercent}} at {{rival}}',
     forecast: '{{percent}} cloud forecast, against {{rivalPercent}} at {{rival}}',
     view: 'An open view, where {{rival}} has hills in the way',
+    unknownView: 'Hills are in the way at {{rival}}. Here you need a clear horizon.',
     onlyCentral: {
       total: 'The only one of your places that is sure of totality',
       annular: 'The only one of your places that is sure of the ring',

@@ -16,6 +16,7 @@ export const compare: typeof english = {
     history: 'Despejado el {{percent}} de los días; {{rival}} se queda en el {{rivalPercent}}',
     forecast: 'Se prevé un {{percent}} de nubes; {{rival}} llega al {{rivalPercent}}',
     view: 'Horizonte libre, mientras que {{rival}} tiene montes delante',
+    unknownView: '{{rival}} tiene montes delante. Aquí necesitas un horizonte despejado.',
     onlyCentral: {
       total: 'El único de tus lugares con la totalidad asegurada',
       annular: 'El único de tus lugares con el anillo asegurado',

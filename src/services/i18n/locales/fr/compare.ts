@@ -16,6 +16,7 @@ export const compare: typeof english = {
     history: '{{percent}} de jours dégagés par le passé, contre {{rivalPercent}} pour {{rival}}',
     forecast: '{{percent}} de nuages prévus, contre {{rivalPercent}} pour {{rival}}',
     view: 'Une vue dégagée, alors que le relief gêne pour {{rival}}',
+    unknownView: 'Le relief gêne pour {{rival}}. Ici, il faut un horizon dégagé.',
     onlyCentral: {
       total: 'Le seul de vos lieux où la totalité est certaine',
       annular: 'Le seul de vos lieux où l’anneau est certain',
