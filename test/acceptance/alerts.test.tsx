@@ -40,7 +40,7 @@ test('acceptance check 5: the five alerts are listed with their local dates and 
   expect(screen.getAllByText('Mon 2 Aug · UTC+2')).toHaveLength(4);
 });
 
-test('acceptance check 6: deleting the place leaves no place and no alert', async () => {
+test('acceptance check 6: deleting the place leaves no alert', async () => {
   const { alertScheduler } = await renderApp({ ...SAVED_TARIFA, routes: TARIFA_DETAIL });
   expect(alertScheduler.getScheduledAlerts()).toHaveLength(5);
 
@@ -48,6 +48,12 @@ test('acceptance check 6: deleting the place leaves no place and no alert', asyn
   await pressButton(/Remove from my places/);
   expect(alertScheduler.getScheduledAlerts()).toEqual([]);
   expect(screen.queryByText('The day before')).not.toBeOnTheScreen();
+});
+
+test('acceptance check 6: deleting the place removes it from Home', async () => {
+  await renderApp({ ...SAVED_TARIFA, routes: TARIFA_DETAIL });
+  await pressButton('Edit saved place');
+  await pressButton(/Remove from my places/);
   await pressButton('Back');
   expect(screen.getByText(/No places yet/)).toBeOnTheScreen();
 });
@@ -74,12 +80,18 @@ test('acceptance check 7: the banner opens the notification settings', async () 
 });
 
 describe('the notification permission', () => {
-  test('is not requested at start-up, and the notice can request it', async () => {
-    const { alertScheduler } = await renderApp({
-      ...SAVED_TARIFA,
-      scenario: { notificationPermission: 'undetermined' },
-    });
+  const undeterminedOptions: LaunchOptions = {
+    ...SAVED_TARIFA,
+    scenario: { notificationPermission: 'undetermined' },
+  };
+
+  test('is not requested at start-up', async () => {
+    const { alertScheduler } = await renderApp(undeterminedOptions);
     expect(await alertScheduler.getPermissionStatus()).toBe('undetermined');
+  });
+
+  test('is requested by the button of its notice', async () => {
+    const { alertScheduler } = await renderApp(undeterminedOptions);
     await pressButton('Allow notifications');
     expect(alertScheduler.getScheduledAlerts()).toHaveLength(5);
   });

@@ -68,11 +68,17 @@ describe('renderer switch', () => {
     expect(queryOfflineMapProps()).not.toBeNull();
   });
 
-  it('shows a retry in progress and then its result', async () => {
+  it('shows a retry in progress', async () => {
     const { map } = await renderMapScreen(undefined, { behaviour: 'fail' });
     map.behaviour = 'hang';
     await pressButton('Try again');
     expect(screen.getByText('Loading streets…')).toBeOnTheScreen();
+  });
+
+  it('shows the online map once a retry has loaded', async () => {
+    const { map } = await renderMapScreen(undefined, { behaviour: 'fail' });
+    map.behaviour = 'hang';
+    await pressButton('Try again');
     map.emitLoad();
     expect(queryOfflineMapProps()).toBeNull();
   });

@@ -294,10 +294,15 @@ describe('position', () => {
     expect(findMarker(map, 'pin')?.point).toMatchObject(position);
   });
 
-  it('shows the search for a fix and then its timeout', async () => {
+  it('shows the search for a fix', async () => {
     await renderMapScreen(undefined, { scenario: { position: null } });
     await pressButton('Go to my position');
     expect(screen.getByText('Finding your position…')).toBeOnTheScreen();
+  });
+
+  it('shows the timeout of a search for a fix', async () => {
+    await renderMapScreen(undefined, { scenario: { position: null } });
+    await pressButton('Go to my position');
     await advanceTime(60_000);
     expect(screen.getByText('No position yet')).toBeOnTheScreen();
   });
