@@ -11,7 +11,7 @@ const darkMapColors = {
   border: '#E3E7FA',
   road: '#FFFFFF',
   urbanArea: '#FFFFFF',
-  skyline: { clear: '#EC9760', partlyHidden: '#85564C', hidden: '#2E2B48' },
+  skyline: { clear: '#C07A4A', partlyHidden: '#714C4A', hidden: '#2E2B48' },
   townLabel: '#E4E6EE',
   labelHalo: '#0E1222',
   markerOutline: '#FFFFFF',
