@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, DenseText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { getEclipse } from '@/db/eclipses';
@@ -22,25 +22,28 @@ export function AlertRow({ alert }: { alert: PlaceAlert }): ReactElement {
   const interval =
     kind === 'totalityEnd' && getUnfilteredInterval(getEclipse(target.eclipseId), target.location);
   return (
-    <ListRow
-      title={t(`alerts.kind.${kind}`)}
-      subtitle={`${format.formatDate(fireAtMs, offsetMinutes, 'day')} · ${format.formatUtcOffset(offsetMinutes)}`}
-      footer={
-        interval && (
-          <AppText variant="caption" color="textSecondary">
-            {t('alerts.place.filtersOnAt', {
-              time: preventLineBreaks(format.formatTime(interval.endMs, offsetMinutes)),
-            })}
+    <DenseText>
+      {' '}
+      <ListRow
+        title={t(`alerts.kind.${kind}`)}
+        subtitle={`${format.formatDate(fireAtMs, offsetMinutes, 'day')} · ${format.formatUtcOffset(offsetMinutes)}`}
+        footer={
+          interval && (
+            <AppText variant="caption" color="textSecondary">
+              {t('alerts.place.filtersOnAt', {
+                time: preventLineBreaks(format.formatTime(interval.endMs, offsetMinutes)),
+              })}
+            </AppText>
+          )
+        }
+        leading={<Icon name={ALERT_KIND_ICONS[kind]} color="textSecondary" />}
+        trailing={
+          <AppText variant="button" style={styles.time}>
+            {format.formatTime(fireAtMs, offsetMinutes)}
           </AppText>
-        )
-      }
-      leading={<Icon name={ALERT_KIND_ICONS[kind]} color="textSecondary" />}
-      trailing={
-        <AppText variant="button" style={styles.time}>
-          {format.formatTime(fireAtMs, offsetMinutes)}
-        </AppText>
-      }
-    />
+        }
+      />
+    </DenseText>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, DenseText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -25,16 +25,18 @@ export function DetailsSheet({
       <Section title={t(`detail.source.${source}`)}>
         <AppText color="textSecondary">{t(`detail.details.method.${source}`)}</AppText>
       </Section>
-      <ListCard>
-        {formatDetailFigures(format, summary).map(({ label, meaning, value }) => (
-          <ListRow
-            key={label}
-            title={label}
-            subtitle={meaning}
-            trailing={<AppText variant="button">{value}</AppText>}
-          />
-        ))}
-      </ListCard>
+      <DenseText>
+        <ListCard>
+          {formatDetailFigures(format, summary).map(({ label, meaning, value }) => (
+            <ListRow
+              key={label}
+              title={label}
+              subtitle={meaning}
+              trailing={<AppText variant="button">{value}</AppText>}
+            />
+          ))}
+        </ListCard>
+      </DenseText>
     </Sheet>
   );
 }

@@ -117,7 +117,9 @@ export function VerdictBanner({ summary, onOpenDetails }: VerdictBannerProps): R
         <Headline summary={summary} text={text} />
       )}
       {explanation !== null && <AppText>{explanation}</AppText>}
-      <SourceLabel source={summary.circumstances.source} onPress={onOpenDetails} />
+      <DenseText>
+        <SourceLabel source={summary.circumstances.source} onPress={onOpenDetails} />
+      </DenseText>
     </View>
   );
 }

@@ -38,7 +38,7 @@ export const summary = {
     },
     clear: 'No hills are in the way.',
     withoutHills: 'without the hills',
-    lowSunNote: '{{note}} · low\u00A0Sun',
+    lowSunNote: '{{note}}, low\u00A0Sun',
     lowSun: 'The Sun is only {{altitude}}, to the {{direction}}.',
     sunOnHorizon: 'The Sun is on the horizon, to the {{direction}}.',
     hidden: 'The Sun goes behind them at about {{time}}, before the ring forms.',

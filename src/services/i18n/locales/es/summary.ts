@@ -40,7 +40,7 @@ export const summary: typeof english = {
     },
     clear: 'Ningún monte tapa la vista.',
     withoutHills: 'sin los montes',
-    lowSunNote: '{{note}} · Sol\u00A0bajo',
+    lowSunNote: '{{note}}, Sol\u00A0bajo',
     lowSun: 'El Sol está a solo {{altitude}}, hacia el {{direction}}.',
     sunOnHorizon: 'El Sol está en el horizonte, hacia el {{direction}}.',
     hidden: 'El Sol se oculta tras ellos hacia las {{time}}, antes de formarse el anillo.',

@@ -40,7 +40,7 @@ export const summary: typeof english = {
     },
     clear: 'Aucun relief ne gêne la vue.',
     withoutHills: 'sans le relief',
-    lowSunNote: '{{note}} · Soleil\u00A0bas',
+    lowSunNote: '{{note}}, Soleil\u00A0bas',
     lowSun: 'Le Soleil n’est qu’à {{altitude}}, vers {{direction}}.',
     sunOnHorizon: 'Le Soleil est sur l’horizon, vers {{direction}}.',
     hidden: 'Le Soleil disparaît vers {{time}}, avant que l’anneau se forme.',
