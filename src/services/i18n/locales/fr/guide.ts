@@ -181,7 +181,7 @@ export const guide: typeof english = {
   milestone: {
     unfilteredStart: 'Sans lunettes',
     unfilteredStartDetail: 'Juste après le dernier rayon',
-    unfilteredEnd: 'Remettez vos lunettes',
+    unfilteredEnd: 'Lunettes remises',
     unfilteredEndDetail: 'Alerte vocale 15\u00A0s avant',
   },
   safetyPanel: {

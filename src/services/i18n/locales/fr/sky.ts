@@ -20,9 +20,9 @@ export const sky: typeof english = {
     },
     unfilteredStart: {
       title: 'Sans lunettes',
-      details: 'Pendant {{duration}}, avec le guide en direct',
+      details: 'Pendant {{duration}}, avec le guide',
     },
-    unfilteredEnd: { title: 'Remettez vos lunettes', details: 'Alerte {{duration}} avant' },
+    unfilteredEnd: { title: 'Lunettes remises', details: 'Alerte {{duration}} avant' },
     totalityEnd: {
       title: 'Retour du Soleil',
       preview: 'Premiers grains',

@@ -30,7 +30,7 @@ export const summary: typeof english = {
       lowSun: 'Soleil bas',
     },
     headline: {
-      partlyHidden: '{{verdict}}, en partie derrière le relief',
+      partlyHidden: '{{verdict}}, en partie masquée',
       hidden: '{{verdict}}, mais derrière le relief',
     },
     title: {
