@@ -1,11 +1,14 @@
 import { useEffect, useMemo } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
+import { formatSkyReadout, type SkyReadout } from '@/services/i18n/skyText';
 import { createSkyTimelineStore, type SkyTimelineStore } from '@/services/stores/skyTimelineStore';
 import type { VisibleEclipse } from '@/services/verdict/types';
 
+import { useFormatter } from './useFormatter';
 import { useServices } from './useServices';
 
 /** The store of a sky drawing, and the position of its slider's thumb. The caller does not subscribe. */
@@ -22,12 +25,11 @@ export function useSkyTimeline(
   );
   const fraction = useSharedValue(timeline.getInitialState().position.fraction);
 
-  useEffect(() => {
-    const { position } = timeline.getState();
-    fraction.set(position.fraction);
-    // Computes the scene if the store started without one.
-    timeline.selectFraction(position.fraction);
-  }, [timeline, fraction]);
+  useEffect(() => fraction.set(timeline.getState().position.fraction), [timeline, fraction]);
 
   return { timeline, fraction };
+}
+
+export function useSkyReadout(timeline: SkyTimelineStore): SkyReadout {
+  return formatSkyReadout(useFormatter(), useStore(timeline));
 }

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Section } from '@/components/ui/Section';
 import { TimeRow } from '@/components/verdict/TimeRow';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
@@ -16,6 +15,7 @@ import { type CentralPhaseStep, listCentralPhaseSteps } from '@/services/verdict
 import { getCircumstances } from '@/services/verdict/circumstances';
 import { getLimbCorrectedPhase } from '@/services/verdict/limbCorrectedPhase';
 import { computeSkyScene } from '@/services/verdict/skyScene';
+import type { CentralPhase } from '@/services/verdict/types';
 
 import { BeadPreview } from './BeadPreview';
 
@@ -47,9 +47,19 @@ function RuleRow({ icon, text }: { icon: IconName; text: string }): ReactElement
   );
 }
 
+/** Precedes the timeline in an `IncrementalScrollView`, where it is often the last thing in view. */
+export function CentralPhaseTitle({ type }: { type: CentralPhase['type'] }): ReactElement {
+  const { t } = useFormatter();
+  return (
+    <AppText variant="heading" role="heading" style={styles.title}>
+      {t(`sky.timelineTitle.${type}`)}
+    </AppText>
+  );
+}
+
 /**
  * The central phase with the real Moon, and the filter rule that follows from it. Null where C2 and
- * C3 are not listed. Rendering it loads the limb profiles.
+ * C3 are not listed.
  */
 export function CentralPhaseTimeline(props: CentralPhaseTimelineProps): ReactElement | null {
   const { eclipse, location } = props;
@@ -71,7 +81,7 @@ export function CentralPhaseTimeline(props: CentralPhaseTimelineProps): ReactEle
   });
 
   return (
-    <Section title={t(`sky.timelineTitle.${phase.type}`)}>
+    <View style={styles.timeline}>
       <ListCard>
         {previews.length > 0 && (
           <View aria-hidden style={styles.previews}>
@@ -107,11 +117,14 @@ export function CentralPhaseTimeline(props: CentralPhaseTimelineProps): ReactEle
           {t('sky.filterRule')}
         </AppText>
       )}
-    </Section>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Halves the gap between two children of the scroll view.
+  title: { marginBottom: -8 },
+  timeline: { gap: 8 },
   previews: {
     flexDirection: 'row',
     overflow: 'hidden',

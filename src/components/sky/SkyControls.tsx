@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import { Slider, type SliderProps } from '@/components/ui/Slider';
 import { TEXT_STYLES } from '@/components/ui/typography';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useSkyReadout } from '@/hooks/useSkyTimeline';
 import { ThemeContext } from '@/hooks/useTheme';
-import { formatSkyCaption } from '@/services/i18n/skyText';
 import type { SkyTimelineStore } from '@/services/stores/skyTimelineStore';
 import { darkTheme, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
 import {
@@ -43,54 +42,72 @@ function getTrackMarks(
   };
 }
 
-/** The time of a sky drawing and its slider, for a dark background. */
-export function SkyControls({
+function Readout({ timeline }: { timeline: SkyTimelineStore }): ReactElement {
+  const { time, caption } = useSkyReadout(timeline);
+  return (
+    <>
+      <Text maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE} style={styles.time}>
+        {time}
+      </Text>
+      <Text
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
+        style={styles.caption}
+      >
+        {caption}
+      </Text>
+    </>
+  );
+}
+
+function TimeSlider({
   timeline,
   fraction,
   circumstances,
-  children,
-}: SkyControlsProps): ReactElement {
-  const format = useFormatter();
-  const { position, scene } = useStore(timeline);
+}: Omit<SkyControlsProps, 'children'>): ReactElement {
+  const { t } = useFormatter();
+  const { time, caption } = useSkyReadout(timeline);
   const { marks, highlight } = getTrackMarks(timeline.stops, circumstances.centralPhase);
-  const time = format.formatTime(position.timeMs, circumstances.utcOffsetMinutes);
-  const caption = formatSkyCaption(format, circumstances, position.event, scene);
 
   function selectAdjacentEvent(direction: 1 | -1): void {
+    const { position } = timeline.getState();
     const nextFraction = findAdjacentFraction(timeline.stops, position.fraction, direction);
     fraction.set(nextFraction);
     timeline.selectFraction(nextFraction);
   }
 
   return (
+    <Slider
+      fraction={fraction}
+      onFractionChange={timeline.selectFraction}
+      onStep={selectAdjacentEvent}
+      label={t('sky.timeSlider')}
+      valueText={`${time}, ${caption}`}
+      marks={marks}
+      highlight={highlight}
+      style={styles.slider}
+    />
+  );
+}
+
+/** The time of a sky drawing and its slider, for a dark background. A step renders only their text. */
+export function SkyControls({
+  timeline,
+  fraction,
+  circumstances,
+  children,
+}: SkyControlsProps): ReactElement {
+  return (
     <>
       <View style={styles.toolbar}>
         <View style={styles.readout} aria-hidden>
-          <Text maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE} style={styles.time}>
-            {time}
-          </Text>
-          <Text
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
-            style={styles.caption}
-          >
-            {caption}
-          </Text>
+          <Readout timeline={timeline} />
         </View>
         {children}
       </View>
       <ThemeContext value={darkTheme}>
-        <Slider
-          fraction={fraction}
-          onFractionChange={timeline.selectFraction}
-          onStep={selectAdjacentEvent}
-          label={format.t('sky.timeSlider')}
-          valueText={`${time}, ${caption}`}
-          marks={marks}
-          highlight={highlight}
-          style={styles.slider}
-        />
+        <TimeSlider timeline={timeline} fraction={fraction} circumstances={circumstances} />
       </ThemeContext>
     </>
   );

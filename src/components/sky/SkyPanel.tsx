@@ -21,9 +21,8 @@ interface SkyPanelProps {
 }
 
 /** Frames the Sun and the horizon at the time of `timeline` in a strip of the given `height`. */
-export function SkyPanel({ timeline, summary, height }: SkyPanelProps): ReactElement | null {
+export function SkyPanel({ timeline, summary, height }: SkyPanelProps): ReactElement {
   const { scene, position } = useStore(timeline);
-  if (!scene) return null;
   const { centralPhase } = summary.circumstances;
   const isObstructed = isViewObstructed(summary.view);
   const layout = isObstructed ? LAYOUTS.obstructed : LAYOUTS.open;

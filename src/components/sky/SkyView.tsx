@@ -39,17 +39,17 @@ export function SkyView({ scene, height, sunRadius, sunCentreY }: SkyViewProps):
     <View aria-hidden style={[styles.drawing, { height }]}>
       <View style={{ height: skyHeight }}>
         <SkyGradient light="totality" sunsetTint={sunsetTint} />
-        {daylightOpacity > 0 && (
-          <View style={[StyleSheet.absoluteFill, { opacity: daylightOpacity }]}>
-            <SkyGradient light="daylight" sunsetTint={sunsetTint} />
-          </View>
-        )}
         {coronaOpacity === 1 && (
           <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
             <Stars width={STAR_FIELD_WIDTH} height={STAR_FIELD_FRACTION * height} />
           </Svg>
         )}
       </View>
+      {daylightOpacity > 0 && (
+        <View style={[styles.daylight, { height: skyHeight, opacity: daylightOpacity }]}>
+          <SkyGradient light="daylight" sunsetTint={sunsetTint} />
+        </View>
+      )}
       <EclipsedSun scene={scene} sunRadius={sunRadius} centreY={sunCentreY} />
       {groundY < height + 2 * RIDGE_AMPLITUDE && (
         <View style={[styles.ground, { top: groundY }]}>{hasHills && <Ridge />}</View>
@@ -60,6 +60,7 @@ export function SkyView({ scene, height, sunRadius, sunCentreY }: SkyViewProps):
 
 const styles = StyleSheet.create({
   drawing: { overflow: 'hidden', pointerEvents: 'none' },
+  daylight: { position: 'absolute', width: '100%' },
   ground: {
     position: 'absolute',
     width: '100%',

@@ -1,5 +1,6 @@
 import { Children, type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN } from './metrics';
 
@@ -20,9 +21,10 @@ export function IncrementalScrollView({
   children,
 }: IncrementalScrollViewProps): ReactElement {
   const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const [mountedCount, setMountedCount] = useState(initialCount);
   const contentEndY = useRef(Infinity);
-  const requiredEndY = useRef(height - BARS_HEIGHT);
+  const requiredEndY = useRef(height - insets.top - insets.bottom - BARS_HEIGHT);
   const sections = Children.toArray(children);
 
   function mountNextSection(): void {

@@ -73,11 +73,11 @@ function Track({
 
   // The drag starts only horizontally, so a surrounding list still scrolls.
   const gesture = Gesture.Race(
+    Gesture.Tap().onStart(moveThumb),
     Gesture.Pan()
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .onUpdate(moveThumb)
       .withTestId('sliderPan'),
-    Gesture.Tap().onStart(moveThumb),
   );
 
   return (

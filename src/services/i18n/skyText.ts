@@ -1,27 +1,41 @@
 import { isBead } from '@/services/eclipse/bailysBeads';
 import { END_WARNING_LEAD_MS } from '@/services/safety/viewingGrant';
+import type { SkyTimelineState } from '@/services/stores/skyTimelineStore';
 import type { CentralPhaseStep, LimbContact } from '@/services/verdict/centralPhaseSteps';
 import type { LimbCorrectedPhase } from '@/services/verdict/limbCorrectedPhase';
 import type { SkyScene } from '@/services/verdict/skyScene';
 import type { Circumstances, VisibleEvent } from '@/services/verdict/types';
+import { memoizePair } from '@/utils/memoizePair';
 import { MS_PER_SECOND } from '@/utils/time';
 
 import type { Formatter } from './formatter';
 import { formatEventTitle } from './labels';
 
 /** The line under the sky drawing: the event, else the beads, else the Sun's position. */
-export function formatSkyCaption(
+function formatSkyCaption(
   format: Formatter,
   circumstances: Circumstances,
   event: VisibleEvent | null,
-  scene: SkyScene | null,
+  scene: SkyScene,
 ): string {
   if (event) return formatEventTitle(format, event, circumstances);
-  if (!scene) return '';
   if (scene.sunlightArcs?.some(isBead)) return format.t('sky.beads');
   const altitude = format.formatAltitude(Math.max(0, scene.sky.apparentAltitudeDeg));
   return `${altitude} · ${format.formatCompassPoint(scene.sky.azimuthDeg)}`;
 }
+
+export interface SkyReadout {
+  time: string;
+  caption: string;
+}
+
+/** The text under the drawing and the slider's spoken value share one result per state. */
+export const formatSkyReadout = memoizePair(
+  (format: Formatter, { circumstances, position, scene }: SkyTimelineState): SkyReadout => ({
+    time: format.formatTime(position.timeMs, circumstances.utcOffsetMinutes),
+    caption: formatSkyCaption(format, circumstances, position.event, scene),
+  }),
+);
 
 function formatOffset(format: Formatter, { name, offsetS }: LimbContact): string {
   const duration = format.formatDuration(Math.abs(offsetS));

@@ -12,13 +12,12 @@ import {
 } from '@/services/verdict/eventTimeline';
 import { getLocationSummary } from '@/services/verdict/locationSummary';
 import { computeSkyScene, type SkyScene } from '@/services/verdict/skyScene';
-import type { VisibleEclipse } from '@/services/verdict/types';
-import { isWithinInterval } from '@/utils/time';
+import type { Circumstances, VisibleEclipse } from '@/services/verdict/types';
 
 export interface SkyTimelineState {
+  circumstances: Circumstances;
   position: TimelinePosition;
-  /** Initially null if it needs the limb profiles, which a first render must not load. */
-  scene: SkyScene | null;
+  scene: SkyScene;
 }
 
 /** The time that one sky drawing shows. A change renders only the components that subscribe. */
@@ -43,17 +42,13 @@ export function createSkyTimelineStore(
 
   const store = createStore<SkyTimelineState>(() => {
     const position = resolveTimelinePosition(stops, getInitialFraction(stops, initialEvent));
-    const needsLimb = beadIntervals.some((interval) => isWithinInterval(position.timeMs, interval));
-    return {
-      position,
-      scene: needsLimb ? null : computeSkyScene(eclipse, location, position.timeMs),
-    };
+    return { circumstances, position, scene: computeSkyScene(eclipse, location, position.timeMs) };
   });
 
   function selectFraction(fraction: number): void {
     const previous = store.getState();
     const position = resolveTimelinePosition(stops, fraction);
-    if (previous.scene && position.timeMs === previous.position.timeMs) return;
+    if (position.timeMs === previous.position.timeMs) return;
     if (position.event && position.event !== previous.position.event) haptics.playTick();
     store.setState({ position, scene: computeSkyScene(eclipse, location, position.timeMs) });
   }

@@ -5,7 +5,7 @@ import { AlertProblemNotice } from '@/components/alerts/AlertProblemNotice';
 import { PlaceAlertsSection } from '@/components/alerts/PlaceAlertsSection';
 import { DestinationList } from '@/components/destinations/DestinationList';
 import { LiveBanner } from '@/components/guide/LiveBanner';
-import { CentralPhaseTimeline } from '@/components/sky/CentralPhaseTimeline';
+import { CentralPhaseTimeline, CentralPhaseTitle } from '@/components/sky/CentralPhaseTimeline';
 import { IncrementalScrollView } from '@/components/ui/IncrementalScrollView';
 import { EclipseSwitcher } from '@/components/verdict/EclipseSwitcher';
 import type { Eclipse } from '@/db/eclipses';
@@ -47,6 +47,7 @@ export function VisibleEclipseContent({
   const [mainNotice, ...otherNotices] = selectVerdictNotices(eclipse, summary).map((kind) => (
     <VerdictNotice key={kind} kind={kind} summary={summary} onOpenMap={onOpenMap} />
   ));
+  const timelineType = hasTimeline(summary) && summary.circumstances.centralPhase?.type;
   const isUncertain = summary.symbolVerdict === 'limit';
   const isGoodLocation = getRelocationReason(eclipse, location) === null;
   const destinations = <DestinationList eclipse={eclipse} location={location} />;
@@ -77,7 +78,8 @@ export function VisibleEclipseContent({
         {isUncertain && mainNotice}
         {hasLiveBanner && skyCard}
         <TimesSection eclipse={eclipse} location={location} visible={visible} />
-        {hasTimeline(summary) && <CentralPhaseTimeline eclipse={eclipse} location={location} />}
+        {timelineType && <CentralPhaseTitle type={timelineType} />}
+        {timelineType && <CentralPhaseTimeline eclipse={eclipse} location={location} />}
         {otherNotices}
         {isGoodLocation && destinations}
         {summary.verdict === 'partial' && (
