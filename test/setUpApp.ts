@@ -6,3 +6,7 @@ jest.mock(
 beforeEach(() => {
   jest.useFakeTimers();
 });
+
+// React Native has these two and Jest has not. Here the app is never idle, so it preloads nothing.
+globalThis.requestIdleCallback = jest.fn();
+globalThis.cancelIdleCallback = jest.fn();

@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { StoresContext } from '@/hooks/useStores';
 import type { Route } from '@/services/navigation/routes';
+import { loadHomeData, preloadDataWhileIdle } from '@/services/preload';
 import type { Stores } from '@/services/stores/createStores';
 
 import { AppNavigator } from './navigation/AppNavigator';
@@ -27,12 +28,17 @@ export function App({ pendingStores, initialRoutes = [] }: AppProps): ReactEleme
   const isReady = stores !== null && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void pendingStores.then(setStores);
+    void pendingStores.then((loadedStores) => {
+      loadHomeData(loadedStores);
+      setStores(loadedStores);
+    });
   }, [pendingStores]);
 
   useEffect(() => {
-    if (isReady) hideSplashScreen();
-  }, [isReady]);
+    if (!isReady) return;
+    hideSplashScreen();
+    return preloadDataWhileIdle(stores);
+  }, [isReady, stores]);
 
   if (!isReady) return null;
   return (

@@ -5,9 +5,7 @@ import { getLocalizedName, type PlaceName } from '@/utils/placeName';
 
 export type CountryData = Record<string, PlaceName>;
 
-export const loadCountries = memoize((): CountryData =>
-  require('../../data/generated/countries.json'),
-);
+const loadCountries = memoize((): CountryData => require('../../data/generated/countries.json'));
 
 /** Returns the name for an ISO 3166-1 alpha-2 code, or the code itself if it is unknown. */
 export function getCountryName(countryCode: string, language: Language): string {

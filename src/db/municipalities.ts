@@ -18,7 +18,7 @@ const loadMunicipalityPolygons = memoize((): PolygonIndex =>
 );
 
 /** `records` ascend, with a line break on both sides of each: a code, a space and a name. */
-export const loadMunicipalityNames = memoize((): { records: string } =>
+const loadMunicipalityNames = memoize((): { records: string } =>
   require('../../data/generated/municipalityNames.json'),
 );
 

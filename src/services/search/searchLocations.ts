@@ -1,8 +1,4 @@
-import { loadCountries } from '@/db/countries';
-import { loadGazetteer } from '@/db/gazetteer';
-import { loadMunicipalityNames } from '@/db/municipalities';
 import type { ObserverLocation } from '@/db/observerLocation';
-import { loadSearchIndex } from '@/db/searchIndex';
 import { resolveCoordinates } from '@/services/location/resolveLocation';
 import { parseLocationText } from '@/services/locationText/parseLocationText';
 import type { LocationTextError } from '@/services/locationText/types';
@@ -27,14 +23,6 @@ export type SearchResult =
   | CoordinatesResult
   | LocationTextError
   | { kind: 'invalid'; reason: 'tooLong'; value: string };
-
-/** Loads the data that the first search and its rows would otherwise wait for. */
-export function preloadSearchData(): void {
-  loadGazetteer();
-  loadSearchIndex();
-  loadCountries();
-  loadMunicipalityNames();
-}
 
 function searchName(query: string): SearchResult {
   if (query.length > MAX_QUERY_LENGTH) return { kind: 'invalid', reason: 'tooLong', value: query };
