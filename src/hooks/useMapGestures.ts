@@ -42,13 +42,12 @@ export interface MapGestureHandlers {
 }
 
 /** Pan with inertia, pinch, double-tap, tap and long-press, all handled on the UI thread. */
-export function useMapGestures(
+function createMapGestures(
   liveCamera: SharedValue<WorldCamera>,
+  hasPinched: SharedValue<boolean>,
   size: MapSize,
   { onSettle, onPress, onLongPress, onTapStart }: MapGestureHandlers,
 ): ComposedGesture {
-  const hasPinched = useSharedValue(false);
-
   const animateDeceleration = (target: WorldCamera, durationMs: number): void => {
     'worklet';
     const timing = { duration: durationMs, easing: Easing.out(Easing.cubic) };
@@ -121,4 +120,14 @@ export function useMapGestures(
     longPress,
     Gesture.Exclusive(doubleTap, tap),
   );
+}
+
+/** The result keeps its identity, so a render of the map does not update the native handlers. */
+export function useMapGestures(
+  liveCamera: SharedValue<WorldCamera>,
+  size: MapSize,
+  handlers: MapGestureHandlers,
+): ComposedGesture {
+  const hasPinched = useSharedValue(false);
+  return createMapGestures(liveCamera, hasPinched, size, handlers);
 }

@@ -1,7 +1,9 @@
+import { useShallow } from 'zustand/react/shallow';
+
 import { findTimeZone } from '@/db/timeZones';
 import type { PositionFix } from '@/services/adapters/locationProvider';
 import { canReceiveFixes } from '@/services/location/locationAccess';
-import { buildPositionMarker } from '@/services/map/mapContent';
+import { buildPositionMarker, type MarkedFix } from '@/services/map/mapContent';
 import type { MapMarker } from '@/services/map/mapView';
 import type { PositionState } from '@/services/stores/positionStore';
 
@@ -14,10 +16,15 @@ function selectShownFix({ access, fix }: PositionState): PositionFix | null {
   return canReceiveFixes(access) || access === 'serviceOff' ? fix : null;
 }
 
-/** Follows the phone's position while the screen has focus. It never prompts. */
+function selectMarkedFix(state: PositionState): MarkedFix | null {
+  const fix = selectShownFix(state);
+  return fix && { latitude: fix.latitude, longitude: fix.longitude, accuracyM: fix.accuracyM };
+}
+
+/** Follows the phone's position, without a prompt. A fix at the same point renders nothing. */
 export function usePositionMarker(): MapMarker | null {
   const { position } = useStores();
-  const fix = useFocusedStore(position, selectShownFix);
+  const fix = useFocusedStore(position, useShallow(selectMarkedFix));
   const isFixLive = useFocusedStore(position, (state) => state.isFixLive);
   usePositionWatch();
   return fix && buildPositionMarker(fix, isFixLive);

@@ -71,7 +71,9 @@ export function GuideSky({ sunAreaTop, sunAreaSize, ...moment }: GuideSkyProps):
 
   return (
     <View aria-hidden style={[styles.sky, { height }]}>
-      <SkyView scene={scene} height={height} sunRadius={sunRadius} sunCentreY={sunCentreY} />
+      <View style={styles.drawing}>
+        <SkyView scene={scene} height={height} sunRadius={sunRadius} sunCentreY={sunCentreY} />
+      </View>
       <Svg width={width} height={height + 1} style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={gradientId} x2={0} y2={1}>
@@ -93,4 +95,5 @@ export function GuideSky({ sunAreaTop, sunAreaSize, ...moment }: GuideSkyProps):
 
 const styles = StyleSheet.create({
   sky: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'none' },
+  drawing: { flex: 1, overflow: 'hidden' },
 });

@@ -9,10 +9,9 @@ interface CoronaProps {
   centreX: number;
   centreY: number;
   sunRadius: number;
-  opacity?: number;
 }
 
-export function Corona({ centreX, centreY, sunRadius, opacity = 1 }: CoronaProps): ReactElement {
+export function Corona({ centreX, centreY, sunRadius }: CoronaProps): ReactElement {
   const halfSize = CORONA_EXTENT * sunRadius;
   return (
     <Image
@@ -24,7 +23,6 @@ export function Corona({ centreX, centreY, sunRadius, opacity = 1 }: CoronaProps
         top: centreY - halfSize,
         width: 2 * halfSize,
         height: 2 * halfSize,
-        opacity,
       }}
     />
   );

@@ -7,7 +7,9 @@ import { SKY_COLORS } from '@/services/theme/skyColors';
 import type { SkyScene } from '@/services/verdict/skyScene';
 
 import { Corona } from './Corona';
+import { CORONA_EXTENT } from './coronaExtent';
 import { buildCrescentPath } from './crescentPath';
+import { FadingLayer } from './FadingLayer';
 import { Glow } from './Glow';
 import { buildBeadPath, buildSunlightArcPath, getLimbPoint } from './sunlightPaths';
 
@@ -22,15 +24,19 @@ const LOW_SUN_TINT = 0.5;
 /** Keeps sunlight visible where it is thinner than a pixel. */
 const SUNLIGHT_STROKE_WIDTH = 0.6;
 
-/** A square of half-width `extent` around the point `x`, `y`. */
-function getSquareStyle(extent: number, x = 0, y = 0): ViewStyle {
+/** A square of half-width `extent` around a point. `x` is measured from the parent's centre. */
+function getSquareStyle(extent: number, x: number, y: number): ViewStyle {
   return {
-    position: 'absolute',
-    left: x - extent,
+    left: '50%',
+    marginLeft: x - extent,
     top: y - extent,
     width: 2 * extent,
     height: 2 * extent,
   };
+}
+
+function getVisibleOpacity(opacity: number): number {
+  return opacity > MIN_VISIBLE_OPACITY ? opacity : 0;
 }
 
 function getViewBox(extent: number): string {
@@ -75,24 +81,31 @@ export function EclipsedSun({ scene, sunRadius, centreY }: EclipsedSunProps): Re
   };
   // The Moon is as bright as the sky around it until that sky goes dark.
   const moonOpacity = scene.sky.obscuration ** 30;
-  const [haloRadius, glareRadius] = [HALO_RADIUS * sunRadius, GLARE_RADIUS * sunRadius];
+  const [glareX, glareY] = glare ? getLimbPoint(moon, glare.angleRad) : [0, 0];
+  const haloRadius = HALO_RADIUS * sunRadius;
+  const coronaRadius = CORONA_EXTENT * sunRadius;
+  const glareRadius = GLARE_RADIUS * sunRadius;
   const discExtent = DISC_EXTENT * sunRadius;
 
   return (
-    <View style={[styles.origin, { top: centreY }]}>
-      {brightness > MIN_VISIBLE_OPACITY && (
-        <View style={[getSquareStyle(haloRadius), { opacity: brightness }]}>
-          <Halo radius={haloRadius} color={color} />
-        </View>
-      )}
-      {coronaOpacity > MIN_VISIBLE_OPACITY && (
-        <Corona centreX={0} centreY={0} sunRadius={sunRadius} opacity={coronaOpacity} />
-      )}
+    <>
+      <FadingLayer
+        opacity={getVisibleOpacity(brightness)}
+        style={getSquareStyle(haloRadius, 0, centreY)}
+      >
+        <Halo radius={haloRadius} color={color} />
+      </FadingLayer>
+      <FadingLayer
+        opacity={getVisibleOpacity(coronaOpacity)}
+        style={getSquareStyle(coronaRadius, 0, centreY)}
+      >
+        <Corona centreX={coronaRadius} centreY={coronaRadius} sunRadius={sunRadius} />
+      </FadingLayer>
       {moonOpacity > MIN_VISIBLE_OPACITY && (
         <View
           style={[
             styles.moon,
-            getSquareStyle(moon.radius, moon.x, moon.y),
+            getSquareStyle(moon.radius, moon.x, centreY + moon.y),
             { opacity: moonOpacity },
           ]}
         />
@@ -102,7 +115,7 @@ export function EclipsedSun({ scene, sunRadius, centreY }: EclipsedSunProps): Re
           width={2 * discExtent}
           height={2 * discExtent}
           viewBox={getViewBox(discExtent)}
-          style={getSquareStyle(discExtent)}
+          style={[styles.disc, getSquareStyle(discExtent, 0, centreY)]}
         >
           <Path
             d={buildCrescentPath(sunRadius, moon)}
@@ -125,21 +138,20 @@ export function EclipsedSun({ scene, sunRadius, centreY }: EclipsedSunProps): Re
           )}
         </Svg>
       )}
-      {glare && (
-        <View
-          style={[
-            getSquareStyle(glareRadius, ...getLimbPoint(moon, glare.angleRad)),
-            { opacity: glare.opacity, transform: [{ scale: glare.scale }] },
-          ]}
-        >
-          <GlareGlow radius={glareRadius} color={color} />
-        </View>
-      )}
-    </View>
+      <FadingLayer
+        opacity={glare?.opacity ?? 0}
+        style={{
+          ...getSquareStyle(glareRadius, glareX, centreY + glareY),
+          transform: [{ scale: glare?.scale ?? 1 }],
+        }}
+      >
+        <GlareGlow radius={glareRadius} color={color} />
+      </FadingLayer>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  origin: { position: 'absolute', left: '50%' },
-  moon: { borderRadius: '50%', backgroundColor: darkTheme.colors.moon },
+  disc: { position: 'absolute' },
+  moon: { position: 'absolute', borderRadius: '50%', backgroundColor: darkTheme.colors.moon },
 });

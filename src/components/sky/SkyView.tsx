@@ -7,6 +7,7 @@ import type { SkyScene } from '@/services/verdict/skyScene';
 import { clamp } from '@/utils/math';
 
 import { EclipsedSun } from './EclipsedSun';
+import { FadingLayer } from './FadingLayer';
 import { Ridge, RIDGE_AMPLITUDE } from './Ridge';
 import { SkyGradient } from './SkyGradient';
 import { Stars } from './Stars';
@@ -25,7 +26,10 @@ interface SkyViewProps {
   sunCentreY: number;
 }
 
-/** The sky of `scene`, with the horizon or the skyline at its true distance from the Sun. */
+/**
+ * The sky of `scene`, with the horizon or the skyline at its true distance from the Sun. Its parent
+ * has the given `height` and clips it.
+ */
 export function SkyView({ scene, height, sunRadius, sunCentreY }: SkyViewProps): ReactElement {
   const { brightness, coronaOpacity } = scene;
   const sunsetTint = Math.round(scene.sunsetTint * TINT_STEP_COUNT) / TINT_STEP_COUNT;
@@ -36,7 +40,7 @@ export function SkyView({ scene, height, sunRadius, sunCentreY }: SkyViewProps):
   const daylightOpacity = brightness ** (1 - scene.sunsetTint / 2);
 
   return (
-    <View aria-hidden style={[styles.drawing, { height }]}>
+    <>
       <View style={{ height: skyHeight }}>
         <SkyGradient light="totality" sunsetTint={sunsetTint} />
         {coronaOpacity === 1 && (
@@ -45,22 +49,18 @@ export function SkyView({ scene, height, sunRadius, sunCentreY }: SkyViewProps):
           </Svg>
         )}
       </View>
-      {daylightOpacity > 0 && (
-        <View style={[styles.daylight, { height: skyHeight, opacity: daylightOpacity }]}>
-          <SkyGradient light="daylight" sunsetTint={sunsetTint} />
-        </View>
-      )}
+      <FadingLayer opacity={daylightOpacity} style={{ width: '100%', height: skyHeight }}>
+        <SkyGradient light="daylight" sunsetTint={sunsetTint} />
+      </FadingLayer>
       <EclipsedSun scene={scene} sunRadius={sunRadius} centreY={sunCentreY} />
       {groundY < height + 2 * RIDGE_AMPLITUDE && (
         <View style={[styles.ground, { top: groundY }]}>{hasHills && <Ridge />}</View>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  drawing: { overflow: 'hidden', pointerEvents: 'none' },
-  daylight: { position: 'absolute', width: '100%' },
   ground: {
     position: 'absolute',
     width: '100%',

@@ -5,6 +5,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { ColorToken } from '@/services/theme/colors';
 
 import { AppText } from './AppText';
+import { getSurfaceStyles } from './colorStyles';
 import { Icon, type IconName } from './Icon';
 import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from './metrics';
 import { Touchable } from './Touchable';
@@ -36,12 +37,9 @@ export function Button({
   isBusy = false,
   style,
 }: ButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const theme = useTheme();
   const labelColor = LABEL_COLORS[variant];
-  const fillStyle =
-    variant === 'primary'
-      ? { backgroundColor: colors.accentFill, borderColor: colors.accentFill }
-      : { backgroundColor: colors.surface, borderColor: colors.border };
+  const fillStyle = getSurfaceStyles(theme)[variant === 'primary' ? 'accent' : 'surface'];
   return (
     <Touchable
       onPress={onPress}
@@ -49,7 +47,7 @@ export function Button({
       aria-label={label}
       style={[styles.button, variant !== 'text' && [styles.filled, fillStyle], style]}
     >
-      {isBusy && <ActivityIndicator size="small" color={colors[labelColor]} />}
+      {isBusy && <ActivityIndicator size="small" color={theme.colors[labelColor]} />}
       {!isBusy && icon && <Icon name={icon} size={18} color={labelColor} />}
       <AppText variant="button" color={labelColor} isCentered style={styles.label}>
         {label}

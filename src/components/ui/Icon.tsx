@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import memoize from 'memoize';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
@@ -15,6 +16,11 @@ interface IconProps {
   color?: ColorToken;
 }
 
+const getFontStyle = memoize(
+  (fontSize: number) =>
+    StyleSheet.create({ font: { fontFamily: Ionicons.getFontFamily(), fontSize } }).font,
+);
+
 /**
  * A decorative icon; the control around it carries the screen-reader label. `App` has loaded the
  * font, so the glyph needs neither of the two components in which `Ionicons` wraps it.
@@ -22,16 +28,8 @@ interface IconProps {
 export function Icon({ name, size = 22, color = 'textPrimary' }: IconProps): ReactElement {
   const colorStyles = getTextColorStyles(useTheme());
   return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={[styles.icon, colorStyles[color], { fontSize: size }]}
-    >
+    <Text aria-hidden allowFontScaling={false} style={[getFontStyle(size), colorStyles[color]]}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  icon: { fontFamily: Ionicons.getFontFamily() },
-});

@@ -16,6 +16,7 @@ export const getSurfaceStyles = memoize(({ colors }: Theme) =>
   StyleSheet.create({
     /** The fill and the border colour of a card, a bar or a control. */
     surface: { backgroundColor: colors.surface, borderColor: colors.border },
+    accent: { backgroundColor: colors.accentFill, borderColor: colors.accentFill },
     pressed: { backgroundColor: colors.surfacePressed },
     divider: { height: 1, backgroundColor: colors.border },
   }),

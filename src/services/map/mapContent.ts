@@ -19,6 +19,8 @@ import { findTappedPoint } from './screenFraming';
 /** A more accurate position has no circle. */
 const MIN_CIRCLE_ACCURACY_M = 100;
 
+export type MarkedFix = Pick<PositionFix, 'latitude' | 'longitude' | 'accuracyM'>;
+
 export interface MarkerSources {
   savedPlaces: SavedPlace[];
   pin: ObserverLocation | null;
@@ -80,7 +82,7 @@ export function buildMarkers(
   ];
 }
 
-export function buildPositionMarker(fix: PositionFix, isLive: boolean): MapMarker {
+export function buildPositionMarker(fix: MarkedFix, isLive: boolean): MapMarker {
   return {
     id: 'position',
     kind: isLive ? 'position' : 'lastKnownPosition',

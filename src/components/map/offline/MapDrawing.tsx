@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { MapFrame } from '@/services/map/offline/mapFrame';
@@ -18,11 +17,14 @@ export function MapDrawing({ frame, children }: MapDrawingProps): ReactElement {
   const width = Math.ceil(size.width + 2 * overscan);
   const height = Math.ceil(size.height + 2 * overscan);
   return (
-    <View style={{ position: 'absolute', left: -overscan, top: -overscan, width, height }}>
-      <Svg width={width} height={height} viewBox={`${-overscan} ${-overscan} ${width} ${height}`}>
-        <MapShapes frame={frame} />
-        {children}
-      </Svg>
-    </View>
+    <Svg
+      width={width}
+      height={height}
+      viewBox={`${-overscan} ${-overscan} ${width} ${height}`}
+      style={{ position: 'absolute', left: -overscan, top: -overscan }}
+    >
+      <MapShapes frame={frame} />
+      {children}
+    </Svg>
   );
 }

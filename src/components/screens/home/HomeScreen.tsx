@@ -19,6 +19,7 @@ import { useHomeEclipse } from '@/hooks/useHomeEclipse';
 import { useTheme } from '@/hooks/useTheme';
 import { useUserData, usePrimaryPlace } from '@/hooks/useUserData';
 import type { ScreenProps } from '@/services/navigation/routes';
+import { HOME_INITIAL_ROW_COUNT } from '@/services/preload';
 import { darkTheme } from '@/services/theme/colors';
 
 import { EclipseSummary } from './EclipseSummary';
@@ -81,7 +82,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <FlatList
         data={savedPlaces}
         bounces={false}
-        initialNumToRender={4}
+        initialNumToRender={HOME_INITIAL_ROW_COUNT}
+        windowSize={3}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         ListHeaderComponent={header}
         ListEmptyComponent={NoPlacesCard}

@@ -47,7 +47,7 @@ export function SkyCard({ eclipse, location, visible, children }: SkyCardProps):
   return (
     <Card style={styles.card}>
       <ThemeContext value={darkTheme}>
-        <View style={{ height }}>
+        <View aria-hidden style={[styles.sky, { height }]}>
           <SkyPanel timeline={timeline} summary={summary} height={height} />
         </View>
       </ThemeContext>
@@ -58,4 +58,7 @@ export function SkyCard({ eclipse, location, visible, children }: SkyCardProps):
   );
 }
 
-const styles = StyleSheet.create({ card: { backgroundColor: darkTheme.colors.background } });
+const styles = StyleSheet.create({
+  card: { backgroundColor: darkTheme.colors.background },
+  sky: { overflow: 'hidden', pointerEvents: 'none' },
+});
