@@ -4,14 +4,12 @@ import { preventLineBreaks } from '@/services/i18n/labels';
 import { formatLocationSummary } from '@/services/i18n/summaryText';
 import type { LocationSummary } from '@/services/verdict/locationSummary';
 import type { CentralPhase, Circumstances } from '@/services/verdict/types';
-import { LOW_SUN_ALTITUDE_DEG } from '@/services/verdict/verdictRules';
 import { computeDistanceKm } from '@/utils/geodesy';
+import { SECONDS_PER_MINUTE } from '@/utils/time';
 
 import type { ComparisonRow } from './comparison';
 import type { Recommendation } from './recommendation';
 import type { RowCloud } from './rowCloud';
-
-const SECONDS_PER_MINUTE = 60;
 
 /** The cells of one row. A null figure is shown as a dash. */
 export interface RowText {
@@ -63,19 +61,14 @@ function formatStart(
 }
 
 /** "4:39". A duration that depends on the skyline is rounded to the minute: "≈6 min". */
-function formatSeenDuration({ t }: Formatter, summary: LocationSummary): string | null {
+function formatSeenDuration(format: Formatter, summary: LocationSummary): string | null {
+  const { t } = format;
   if (summary.seenDurationS === 0 || summary.figure?.kind !== 'duration') return null;
   if (summary.view === 'partlyHidden') {
     const minutes = Math.round(summary.seenDurationS / SECONDS_PER_MINUTE);
     return minutes === 0 ? t('compare.underOneMinute') : t('compare.aboutMinutes', { minutes });
   }
-  const totalS = Math.round(summary.seenDurationS);
-  const seconds = String(totalS % SECONDS_PER_MINUTE).padStart(2, '0');
-  return `${Math.floor(totalS / SECONDS_PER_MINUTE)}:${seconds}`;
-}
-
-function formatDegrees(format: Formatter, altitudeDeg: number): string {
-  return `${format.formatNumber(altitudeDeg, altitudeDeg < LOW_SUN_ALTITUDE_DEG ? 1 : 0)}°`;
+  return format.formatMinutesAndSeconds(summary.seenDurationS);
 }
 
 /** The share of clear days for a history; the low and middle cloud for a forecast. */
@@ -108,7 +101,7 @@ export function formatRow(
     start: duration && formatStart(format, summary.circumstances, tableUtcOffsetMinutes),
     qualifier: qualifiers.filter(Boolean).join('. ') || null,
     duration,
-    altitude: visible && formatDegrees(format, visible.peak.altitudeDeg),
+    altitude: visible && `${format.formatAltitudeNumber(visible.peak.altitudeDeg)}°`,
     cloud: cloudFigure,
     totalCloud: cloud?.source === 'forecast' ? formatTotalCloudNote(format, cloud.forecast) : null,
     distance,

@@ -4,7 +4,8 @@ import { formatDestinationRoute } from '@/services/i18n/destinationText';
 import type { Formatter } from '@/services/i18n/formatter';
 import { formatLocationSubtitle, preventLineBreaks } from '@/services/i18n/labels';
 import { formatLocationSummary, type SummaryText } from '@/services/i18n/summaryText';
-import type { LocationSummary } from '@/services/verdict/locationSummary';
+import { isViewObstructed, type LocationSummary } from '@/services/verdict/locationSummary';
+import { METRES_PER_KM } from '@/utils/geodesy';
 
 import { selectCircleRadiusM } from './mapContent';
 
@@ -37,7 +38,7 @@ export function formatPinSubtitle(
   return [
     isAtSea && format.t('map.card.atSea'),
     formatLocationSubtitle(format, location),
-    radiusM && preventLineBreaks(`± ${format.formatDistance(radiusM / 1000)}`),
+    radiusM && preventLineBreaks(`± ${format.formatDistance(radiusM / METRES_PER_KM)}`),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -59,7 +60,7 @@ export function formatPinCard(
     return { kind: 'verdict', headline, detail: `${explanation} ${view.title}.` };
   }
 
-  const isBehindHills = summary.view === 'hidden' || summary.view === 'partlyHidden';
+  const isBehindHills = isViewObstructed(summary.view);
   const openView =
     isBehindHills && destinations.length > 0
       ? format.t('map.card.openView', { route: formatDestinationRoute(format, destinations[0]) })

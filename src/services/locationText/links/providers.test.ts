@@ -4,7 +4,7 @@ import { parseLink } from './parseLink';
 
 const GOOGLE = 'https://www.google.com/maps';
 
-function parse(link: string) {
+function parseLinkText(link: string) {
   return parseLink(link, (name) => (name.startsWith('Tarifa') ? TARIFA_POINT : null));
 }
 
@@ -35,7 +35,7 @@ test.each([
   'https://yandex.com/maps/?ll=-5.8,36.7&rtext=37.3886,-5.9823~36.0143,-5.6044',
   'https://share.here.com/r/37.3886,-5.9823,Sevilla/36.0143,-5.6044,Tarifa',
 ])('the destination of the route %s is read', (link) => {
-  expect(parse(link)).toEqual(createExpectedResult('link'));
+  expect(parseLinkText(link)).toEqual(createExpectedResult('link'));
 });
 
 test.each([
@@ -85,7 +85,7 @@ test.each([
   'https://geohack.toolforge.org/geohack.php?params=36_00_51.5_N_5_36_16_W_type:city',
   'https://example.org/eclipse?longitude=-5.6044&latitude=36.0143',
 ])('the pin of %s is read', (link) => {
-  expect(parse(link)).toEqual(createExpectedResult('link'));
+  expect(parseLinkText(link)).toEqual(createExpectedResult('link'));
 });
 
 test.each([
@@ -104,7 +104,7 @@ test.each([
   'geo:36.0143,-5.6044?q=hotel',
   'https://example.org/map#12/36.0143/-5.6044',
 ])('%s has only a viewport', (link) => {
-  expect(parse(link)).toEqual(createExpectedResult('viewport'));
+  expect(parseLinkText(link)).toEqual(createExpectedResult('viewport'));
 });
 
 test.each([
@@ -113,11 +113,11 @@ test.each([
   ['ge0://B4srhdHVVt', 64.5234, 12.1234],
   ['https://waze.com/ul/hu4pruydqq', 57.6491, 10.4074],
 ])('the encoded position of %s is %d, %d', (link, latitude, longitude) => {
-  expect(parse(link)).toEqual(createExpectedResult('link', { latitude, longitude }));
+  expect(parseLinkText(link)).toEqual(createExpectedResult('link', { latitude, longitude }));
 });
 
 test('a comma between two integers in a link separates the axes', () => {
-  expect(parse('geo:36,5')).toMatchObject({ point: { latitude: 36, longitude: 5 } });
+  expect(parseLinkText('geo:36,5')).toMatchObject({ point: { latitude: 36, longitude: 5 } });
 });
 
 test.each([
@@ -132,7 +132,7 @@ test.each([
   ['https://www.timeanddate.com/eclipse/in/spain/la-linea', 'la linea, spain'],
   ['geo:0,0?q=Tarifa', 'Tarifa'],
 ])('%s gives the name "%s" and not another position', (link, query) => {
-  expect(parse(link)).toEqual({ kind: 'placeQuery', query });
+  expect(parseLinkText(link)).toEqual({ kind: 'placeQuery', query });
 });
 
 test.each([
@@ -149,5 +149,5 @@ test.each([
   ['geo:95,0', 'latitudeOutOfRange'],
   ['geo:36.0143,-5.60x44', 'malformedNumber'],
 ])('%s is rejected as %s', (link, reason) => {
-  expect(parse(link)).toMatchObject({ kind: 'invalid', reason });
+  expect(parseLinkText(link)).toMatchObject({ kind: 'invalid', reason });
 });
