@@ -22,6 +22,11 @@ test('without places Home offers the next eclipse of the time zone', async () =>
   expect(screen.getByText('In Spain: 2 August 2027')).toBeOnTheScreen();
 });
 
+test('a country of the time zone keeps its English article', async () => {
+  await renderApp({ scenario: { timeZone: 'Europe/London' } });
+  expect(screen.getByText('In the United Kingdom: 2 August 2027')).toBeOnTheScreen();
+});
+
 test('a chosen eclipse hides the next eclipse of the time zone', async () => {
   await renderApp({ scenario: { timeZone: 'Europe/Madrid' } });
   await pressButton(/^26 Jan 2028/);

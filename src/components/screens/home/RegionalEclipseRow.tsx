@@ -12,6 +12,10 @@ import { useServices } from '@/hooks/useServices';
 import { formatLocalEclipseDate, preventLineBreaks } from '@/services/i18n/labels';
 import { findRegionalEclipse } from '@/services/verdict/regionalEclipse';
 
+/** "The United Kingdom", "the Netherlands", "the Faroe Islands". */
+const COUNTRY_CODES_WITH_ARTICLE =
+  'AE AX BQ BS CC CF CK DO FK FO GB GM IM KM KY MH MP MV NL PH PN PS SB SC TC US VG VI'.split(' ');
+
 /** "In Spain: 2 August 2027". */
 export function RegionalEclipseRow({ nowMs }: { nowMs: number }): ReactElement | null {
   const format = useFormatter();
@@ -22,11 +26,12 @@ export function RegionalEclipseRow({ nowMs }: { nowMs: number }): ReactElement |
 
   const { eclipse, location, isCentral } = regional;
   const type = isCentral ? eclipse.type : 'partial';
+  const hasArticle = COUNTRY_CODES_WITH_ARTICLE.includes(location.countryCode);
   return (
     <Card>
       <DenseText>
         <ListRow
-          title={t('home.regional.title', {
+          title={t(hasArticle ? 'home.regional.titleWithArticle' : 'home.regional.title', {
             country: getCountryName(location.countryCode, format.language),
             date: preventLineBreaks(formatLocalEclipseDate(format, eclipse, location, 'medium')),
           })}

@@ -8,6 +8,8 @@ export const home = {
   eclipses: 'All eclipses',
   regional: {
     title: 'In {{country}}: {{date}}',
+    /** For a country whose English name takes an article. */
+    titleWithArticle: 'In the {{country}}: {{date}}',
     total: 'Total in part of the country',
     annular: 'Annular in part of the country',
     hybrid: 'Total or annular in part of the country',

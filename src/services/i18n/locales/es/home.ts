@@ -10,6 +10,7 @@ export const home: typeof english = {
   eclipses: 'Todos los eclipses',
   regional: {
     title: 'En {{country}}: {{date}}',
+    titleWithArticle: 'En {{country}}: {{date}}',
     total: 'Total en parte del país',
     annular: 'Anular en parte del país',
     hybrid: 'Total o anular en parte del país',

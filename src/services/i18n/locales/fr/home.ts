@@ -11,6 +11,7 @@ export const home: typeof english = {
   eclipses: 'Toutes les éclipses',
   regional: {
     title: '{{country}}\u00A0: {{date}}',
+    titleWithArticle: '{{country}}\u00A0: {{date}}',
     total: 'Totale dans une partie du pays',
     annular: 'Annulaire dans une partie du pays',
     hybrid: 'Totale ou annulaire dans une partie du pays',
