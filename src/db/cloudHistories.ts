@@ -39,4 +39,5 @@ export const historyCollection: Collection<HistoryRecord> = {
   name: 'cloudHistories',
   version: 1,
   schema: historyRecordSchema,
+  isTransient: true,
 };

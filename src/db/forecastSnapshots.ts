@@ -43,4 +43,5 @@ export const forecastCollection: Collection<ForecastRecord> = {
   name: 'forecasts',
   version: 1,
   schema: forecastRecordSchema,
+  isTransient: true,
 };

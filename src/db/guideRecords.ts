@@ -63,10 +63,12 @@ export const guideCollection: Collection<GuideRecord> = {
   name: 'liveGuide',
   version: 1,
   schema: guideRecordSchema,
+  isTransient: true,
 };
 
 export const clockCollection: Collection<ClockRecord> = {
   name: 'clockEvidence',
   version: 1,
   schema: clockRecordSchema,
+  isTransient: true,
 };

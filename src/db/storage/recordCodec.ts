@@ -6,6 +6,8 @@ export interface Collection<Value> {
   /** The format version that this release writes. */
   version: number;
   schema: z.ZodType<Value>;
+  /** The app can do without these records and reads them once, so a failed read is not reported. */
+  isTransient?: boolean;
   /** For each earlier format version, a schema that converts it to `Value`. */
   migrations?: Record<number, z.ZodType<Value>>;
 }

@@ -17,7 +17,7 @@ export interface StorageStatus {
   corruptCopyCount: number;
   /** Records that a later release wrote. They are never changed. */
   newerRecordCount: number;
-  /** Reads that the storage rejected. Those records are not changed until a read succeeds. */
+  /** Failed reads, except of transient records. No record is changed until its read succeeds. */
   failedReadCount: number;
   /** Records whose latest change is not stored yet. */
   failedWriteCount: number;
@@ -33,7 +33,8 @@ export class RecordStorage {
   private readonly unacknowledgedKeys = new Set<string>();
   private readonly backupKeys = new Set<string>();
   private readonly newerKeys = new Set<string>();
-  private readonly unreadableKeys = new Set<string>();
+  /** The collection of each key, or key prefix, whose last read failed. */
+  private readonly unreadableKeys = new Map<string, Collection<unknown>>();
   /** The text that each key should hold; null for a deletion. */
   private readonly failedWrites = new Map<string, string | null>();
   private writeErrorCount = 0;
@@ -48,7 +49,8 @@ export class RecordStorage {
       corruptRecordCount: this.unacknowledgedKeys.size,
       corruptCopyCount: this.corruptTexts.size + this.backupKeys.size,
       newerRecordCount: this.newerKeys.size,
-      failedReadCount: this.unreadableKeys.size,
+      failedReadCount: [...this.unreadableKeys.values()].filter(({ isTransient }) => !isTransient)
+        .length,
       failedWriteCount: this.failedWrites.size,
       writeErrorCount: this.writeErrorCount,
     };
@@ -72,7 +74,7 @@ export class RecordStorage {
 
   readRecords<Value>(collection: Collection<Value>): Promise<Value[]> {
     return this.runInOrder(async () => {
-      const keys = await this.listKeys(getRecordKey(collection, ''));
+      const keys = await this.listKeys(collection);
       const values = await Promise.all(keys.map((key) => this.readKey(collection, key)));
       return values.filter((value) => value !== null);
     });
@@ -127,21 +129,22 @@ export class RecordStorage {
     });
   }
 
-  private async listKeys(prefix: string): Promise<string[]> {
+  private async listKeys<Value>(collection: Collection<Value>): Promise<string[]> {
+    const prefix = getRecordKey(collection, '');
     try {
       const keys = await this.storage.getAllKeys();
       this.unreadableKeys.delete(prefix);
       for (const key of keys) if (key.startsWith(BACKUP_PREFIX)) this.backupKeys.add(key);
       return keys.filter((key) => key.startsWith(prefix));
     } catch {
-      this.unreadableKeys.add(prefix);
+      this.unreadableKeys.set(prefix, collection);
       return [];
     }
   }
 
   private async readKey<Value>(collection: Collection<Value>, key: string): Promise<Value | null> {
     const text = await this.storage.getItem(key).catch(() => undefined);
-    if (text === undefined) this.unreadableKeys.add(key);
+    if (text === undefined) this.unreadableKeys.set(key, collection);
     else this.unreadableKeys.delete(key);
     if (typeof text !== 'string') return null;
 

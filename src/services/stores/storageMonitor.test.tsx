@@ -58,6 +58,34 @@ describe('a read that never settles', () => {
   );
 });
 
+describe('storage that answers no read', () => {
+  async function startWithStalledStorage() {
+    const storage = await createSeededStorage({ savedPlaces: [{ location: TARIFA }] });
+    const spies = (['getItem', 'getAllKeys'] as const).map((method) =>
+      jest.spyOn(storage, method).mockImplementation(createPendingPromise),
+    );
+    const startMs = Date.now();
+    const pendingFixture = createTestStores({}, { storage }).then((fixture) => ({
+      ...fixture,
+      startDelayMs: Date.now() - startMs,
+    }));
+    await jest.advanceTimersByTimeAsync(30_000);
+    return { ...(await pendingFixture), spies };
+  }
+
+  test('delays the start by at most 4 s', async () => {
+    const { startDelayMs } = await startWithStalledStorage();
+    expect(startDelayMs).toBeLessThanOrEqual(4000);
+  });
+
+  test('is no longer reported once it answers again', async () => {
+    const { spies, stores } = await startWithStalledStorage();
+    for (const spy of spies) spy.mockRestore();
+    await stores.userData.getState().retryFailedReads();
+    expect(stores.storage.getState().failedReadCount).toBe(0);
+  });
+});
+
 test('a repeated read does not restore a place whose deletion is still queued', async () => {
   const { stores } = await startWithStalledCall('getItem');
   const retry = stores.userData.getState().retryFailedReads();
