@@ -41,6 +41,17 @@ const MEASUREMENT_PATTERN =
 
 const ARABIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
 
+const HEMISPHERE_BY_ARABIC_WORD: Record<string, string> = {
+  شمال: 'N',
+  جنوب: 'S',
+  شرق: 'E',
+  غرب: 'W',
+};
+
+/** After a number, with or without the accusative ending. Before another word it starts a label. */
+const ARABIC_HEMISPHERE_PATTERN =
+  /(?<=\d[°'" ]*)(شمال|جنوب|شرق|غرب)[\u0627\u064B]{0,2}(?! ?[\p{L}\p{M}])/gu;
+
 function normalizeCharacters(text: string): string {
   return (
     text
@@ -64,6 +75,7 @@ function normalizeNotation(text: string): string {
     .replace(GEOMETRY_PATTERN, ' $2; $1')
     .replace(/[ ()[\]{}]+/g, ' ')
     .replace(/(\d) ?(?:DEG(?:REES)?|GRADOS)\b/g, '$1°') // 36 deg 30' N
+    .replace(ARABIC_HEMISPHERE_PATTERN, (_, word) => HEMISPHERE_BY_ARABIC_WORD[word])
     .replace(HEMISPHERE_WORD_PATTERN, (word) => word[0])
     .replace(/(\d)D ?(\d+)M ?([\d.]+)S/g, '$1°$2\'$3"') // 36d30m00sN
     .replace(/\b(\d+)-(\d\d)-(\d\d(?:\.\d+)? ?[NSEWO])/g, '$1 $2 $3') // 36-30-00N
