@@ -14,7 +14,7 @@ export const detail = {
   },
   alwaysFiltered: {
     title: 'There is no safe moment',
-    message: 'At this spot, keep certified ISO\u00A012312-2 filters on throughout.',
+    message: 'Keep certified ISO\u00A012312-2 filters on throughout at this spot.',
   },
   limbAbsent: {
     total: 'Sunlight may never quite vanish here',
