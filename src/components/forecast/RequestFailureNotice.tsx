@@ -7,12 +7,15 @@ import type { RequestFailure } from '@/services/forecast/requestLimit';
 
 interface RequestFailureNoticeProps {
   title: string;
+  /** Replaces the cause of `failure`, where `title` already states it. */
+  message?: string;
   failure: RequestFailure;
   retry: Retry;
 }
 
 export function RequestFailureNotice({
   title,
+  message,
   failure,
   retry,
 }: RequestFailureNoticeProps): ReactElement {
@@ -21,7 +24,7 @@ export function RequestFailureNotice({
     <Notice
       icon="cloud-offline-outline"
       title={title}
-      message={formatFailure(format, failure)}
+      message={message ?? formatFailure(format, failure)}
       action={getRetryAction(format, failure, retry)}
     />
   );

@@ -39,12 +39,13 @@ export function ForecastFailure({
   const { t } = format;
   const history = useKnownCloudHistory(eclipse, location);
   const title = t('forecast.needsConnection');
+  const message = formatFailureDetail(format, failure);
   if (!history) {
     return (
       <EmptyState
         icon="cloud-offline-outline"
         title={title}
-        message={formatFailureDetail(format, failure)}
+        message={message}
         action={getRetryAction(format, failure, retry) ?? backAction}
       />
     );
@@ -52,7 +53,7 @@ export function ForecastFailure({
   const { utcOffsetMinutes } = getCircumstances(eclipse, location);
   return (
     <>
-      <RequestFailureNotice title={title} failure={failure} retry={retry} />
+      <RequestFailureNotice title={title} message={message} failure={failure} retry={retry} />
       <Section title={t('forecast.history.title')}>
         <CloudHistoryCard history={history} utcOffsetMinutes={utcOffsetMinutes} />
       </Section>
