@@ -23,13 +23,13 @@ export function useSkyTimeline(
     () => createSkyTimelineStore(eclipse, location, visible, haptics),
     [eclipse, location, visible, haptics],
   );
-  const fraction = useSharedValue(timeline.getInitialState().position.fraction);
+  const fraction = useSharedValue(timeline.getInitialState().moment.position.fraction);
 
-  useEffect(() => fraction.set(timeline.getState().position.fraction), [timeline, fraction]);
+  useEffect(() => fraction.set(timeline.getState().moment.position.fraction), [timeline, fraction]);
 
   return { timeline, fraction };
 }
 
 export function useSkyReadout(timeline: SkyTimelineStore): SkyReadout {
-  return formatSkyReadout(useFormatter(), useStore(timeline));
+  return formatSkyReadout(useFormatter(), useStore(timeline, (state) => state.readoutMoment));
 }

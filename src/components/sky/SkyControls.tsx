@@ -71,7 +71,7 @@ function TimeSlider({
   const { marks, highlight } = getTrackMarks(timeline.stops, circumstances.centralPhase);
 
   function selectAdjacentEvent(direction: 1 | -1): void {
-    const { position } = timeline.getState();
+    const { position } = timeline.getState().moment;
     const nextFraction = findAdjacentFraction(timeline.stops, position.fraction, direction);
     fraction.set(nextFraction);
     timeline.selectFraction(nextFraction);

@@ -22,7 +22,7 @@ interface SkyPanelProps {
 
 /** Frames the Sun and the horizon at the time of `timeline` in a strip of the given `height`. */
 export function SkyPanel({ timeline, summary, height }: SkyPanelProps): ReactElement {
-  const { scene, position } = useStore(timeline);
+  const { scene, position } = useStore(timeline, (state) => state.moment);
   const { centralPhase } = summary.circumstances;
   const isObstructed = isViewObstructed(summary.view);
   const layout = isObstructed ? LAYOUTS.obstructed : LAYOUTS.open;

@@ -1,6 +1,6 @@
 import { isBead } from '@/services/eclipse/bailysBeads';
 import { END_WARNING_LEAD_MS } from '@/services/safety/viewingGrant';
-import type { SkyTimelineState } from '@/services/stores/skyTimelineStore';
+import type { TimelineMoment } from '@/services/stores/skyTimelineStore';
 import type { CentralPhaseStep, LimbContact } from '@/services/verdict/centralPhaseSteps';
 import type { LimbCorrectedPhase } from '@/services/verdict/limbCorrectedPhase';
 import type { SkyScene } from '@/services/verdict/skyScene';
@@ -29,9 +29,9 @@ export interface SkyReadout {
   caption: string;
 }
 
-/** The text under the drawing and the slider's spoken value share one result per state. */
+/** The text under the drawing and the slider's spoken value share one result per moment. */
 export const formatSkyReadout = memoizePair(
-  (format: Formatter, { circumstances, position, scene }: SkyTimelineState): SkyReadout => ({
+  (format: Formatter, { circumstances, position, scene }: TimelineMoment): SkyReadout => ({
     time: format.formatTime(position.timeMs, circumstances.utcOffsetMinutes),
     caption: formatSkyCaption(format, circumstances, position.event, scene),
   }),

@@ -14,10 +14,20 @@ import { getLocationSummary } from '@/services/verdict/locationSummary';
 import { computeSkyScene, type SkyScene } from '@/services/verdict/skyScene';
 import type { Circumstances, VisibleEclipse } from '@/services/verdict/types';
 
-export interface SkyTimelineState {
+/** Digits that change faster cannot be read, and each change lays out text. */
+const READOUT_INTERVAL_MS = 130;
+
+export interface TimelineMoment {
   circumstances: Circumstances;
   position: TimelinePosition;
   scene: SkyScene;
+}
+
+export interface SkyTimelineState {
+  /** What the drawing shows. */
+  moment: TimelineMoment;
+  /** What the text states. During a drag it follows `moment` at a lower rate, except at an event. */
+  readoutMoment: TimelineMoment;
 }
 
 /** The time that one sky drawing shows. A change renders only the components that subscribe. */
@@ -40,17 +50,34 @@ export function createSkyTimelineStore(
   const initialEvent =
     (view === 'partlyHidden' && events.find(({ name }) => name === 'c2')) || peak;
 
-  const store = createStore<SkyTimelineState>(() => {
-    const position = resolveTimelinePosition(stops, getInitialFraction(stops, initialEvent));
-    return { circumstances, position, scene: computeSkyScene(eclipse, location, position.timeMs) };
+  const computeMoment = (position: TimelinePosition): TimelineMoment => ({
+    circumstances,
+    position,
+    scene: computeSkyScene(eclipse, location, position.timeMs),
   });
+  const store = createStore<SkyTimelineState>(() => {
+    const moment = computeMoment(resolveTimelinePosition(stops, getInitialFraction(stops, initialEvent)));
+    return { moment, readoutMoment: moment };
+  });
+  let lastReadoutMs = -Infinity;
+  let readoutTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function publishReadout(): void {
+    lastReadoutMs = performance.now();
+    store.setState(({ moment }) => ({ readoutMoment: moment }));
+  }
 
   function selectFraction(fraction: number): void {
-    const previous = store.getState();
+    const previousPosition = store.getState().moment.position;
     const position = resolveTimelinePosition(stops, fraction);
-    if (position.timeMs === previous.position.timeMs) return;
-    if (position.event && position.event !== previous.position.event) haptics.playTick();
-    store.setState({ position, scene: computeSkyScene(eclipse, location, position.timeMs) });
+    if (position.timeMs === previousPosition.timeMs) return;
+    const isAtNewEvent = position.event !== null && position.event !== previousPosition.event;
+    if (isAtNewEvent) haptics.playTick();
+    store.setState({ moment: computeMoment(position) });
+
+    clearTimeout(readoutTimer);
+    if (isAtNewEvent || performance.now() - lastReadoutMs >= READOUT_INTERVAL_MS) publishReadout();
+    else readoutTimer = setTimeout(publishReadout, READOUT_INTERVAL_MS);
   }
 
   return { ...store, stops, selectFraction };
