@@ -183,10 +183,10 @@ export function findNearestElevationM(point: GeoPoint, maxDistanceKm: number): n
 }
 
 /**
- * Returns up to `count` towns in the viewport, most populous first, without city districts.
+ * Yields up to `count` towns in the viewport, most populous first, without city districts.
  * A viewport across the antimeridian has `west` greater than `east`, or a longitude beyond ±180.
  */
-export function findLargestPlaces(viewport: GeoBounds, count: number): Place[] {
+export function* iterateLargestPlaces(viewport: GeoBounds, count: number): Generator<Place> {
   const data = loadGazetteer();
   const spanDeg = viewport.east - viewport.west;
   const widthDeg = spanDeg < 0 ? normalizeDegrees(spanDeg) : spanDeg;
@@ -212,10 +212,17 @@ export function findLargestPlaces(viewport: GeoBounds, count: number): Place[] {
     }
   };
 
-  const places: Place[] = [];
-  for (let entry = queue.pop(); entry && places.length < count; entry = queue.pop()) {
-    if ('nodeId' in entry) expandNode(entry);
-    else places.push(getPlace(entry.id));
+  let remainingCount = count;
+  for (let entry = queue.pop(); entry && remainingCount > 0; entry = queue.pop()) {
+    if ('nodeId' in entry) {
+      expandNode(entry);
+    } else {
+      remainingCount -= 1;
+      yield getPlace(entry.id);
+    }
   }
-  return places;
+}
+
+export function findLargestPlaces(viewport: GeoBounds, count: number): Place[] {
+  return [...iterateLargestPlaces(viewport, count)];
 }

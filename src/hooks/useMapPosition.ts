@@ -18,10 +18,12 @@ function selectShownFix({ access, fix }: PositionState): PositionFix | null {
 
 function selectMarkedFix(state: PositionState): MarkedFix | null {
   const fix = selectShownFix(state);
-  return fix && { latitude: fix.latitude, longitude: fix.longitude, accuracyM: fix.accuracyM };
+  if (!fix) return null;
+  const { timeMs, ...markedFix } = fix;
+  return markedFix;
 }
 
-/** Follows the phone's position, without a prompt. A fix at the same point renders nothing. */
+/** Follows the phone's position, without a prompt. A fix that is only newer renders nothing. */
 export function usePositionMarker(): MapMarker | null {
   const { position } = useStores();
   const fix = useFocusedStore(position, useShallow(selectMarkedFix));

@@ -31,5 +31,8 @@ export function useSkyTimeline(
 }
 
 export function useSkyReadout(timeline: SkyTimelineStore): SkyReadout {
-  return formatSkyReadout(useFormatter(), useStore(timeline, (state) => state.readoutMoment));
+  return formatSkyReadout(
+    useFormatter(),
+    useStore(timeline, (state) => state.readoutMoment),
+  );
 }

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { type LayoutChangeEvent, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
-import { applyOpacity } from '@/services/theme/colors';
 
 import { AppText } from './AppText';
+import { getSurfaceStyles } from './colorStyles';
 import { Icon, type IconName } from './Icon';
 import { MIN_TOUCH_SIZE } from './metrics';
 import { Touchable } from './Touchable';
@@ -34,21 +34,14 @@ export function Pill({
   onLayout,
   style,
 }: PillProps): ReactElement {
-  const { colors } = useTheme();
+  const { selected, surface } = getSurfaceStyles(useTheme());
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-selected={isSelected}
       onPress={onPress}
       onLayout={onLayout}
-      style={[
-        styles.pill,
-        {
-          backgroundColor: isSelected ? applyOpacity(colors.accentFill, 0.14) : colors.surface,
-          borderColor: isSelected ? colors.accent : colors.border,
-        },
-        style,
-      ]}
+      style={[styles.pill, isSelected ? selected : surface, style]}
     >
       {leading}
       <AppText

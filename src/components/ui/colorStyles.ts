@@ -1,7 +1,7 @@
 import memoize from 'memoize';
 import { StyleSheet } from 'react-native';
 
-import type { ColorToken, Theme } from '@/services/theme/colors';
+import { applyOpacity, type ColorToken, type Theme } from '@/services/theme/colors';
 
 /** One constant style per colour of a theme, so that no text allocates its own. */
 export const getTextColorStyles = memoize(({ colors }: Theme) =>
@@ -17,6 +17,10 @@ export const getSurfaceStyles = memoize(({ colors }: Theme) =>
     /** The fill and the border colour of a card, a bar or a control. */
     surface: { backgroundColor: colors.surface, borderColor: colors.border },
     accent: { backgroundColor: colors.accentFill, borderColor: colors.accentFill },
+    selected: {
+      backgroundColor: applyOpacity(colors.accentFill, 0.14),
+      borderColor: colors.accent,
+    },
     pressed: { backgroundColor: colors.surfacePressed },
     divider: { height: 1, backgroundColor: colors.border },
   }),

@@ -19,7 +19,7 @@ import { findTappedPoint } from './screenFraming';
 /** A more accurate position has no circle. */
 const MIN_CIRCLE_ACCURACY_M = 100;
 
-export type MarkedFix = Pick<PositionFix, 'latitude' | 'longitude' | 'accuracyM'>;
+export type MarkedFix = Omit<PositionFix, 'timeMs'>;
 
 export interface MarkerSources {
   savedPlaces: SavedPlace[];

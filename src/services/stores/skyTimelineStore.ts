@@ -56,7 +56,9 @@ export function createSkyTimelineStore(
     scene: computeSkyScene(eclipse, location, position.timeMs),
   });
   const store = createStore<SkyTimelineState>(() => {
-    const moment = computeMoment(resolveTimelinePosition(stops, getInitialFraction(stops, initialEvent)));
+    const moment = computeMoment(
+      resolveTimelinePosition(stops, getInitialFraction(stops, initialEvent)),
+    );
     return { moment, readoutMoment: moment };
   });
   let lastReadoutMs = -Infinity;

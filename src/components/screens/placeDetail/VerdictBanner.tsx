@@ -76,7 +76,10 @@ function Headline({
         {text.figure && (
           <View
             accessible
-            onLayout={({ nativeEvent }) => setIsFigureWrapped(nativeEvent.layout.x === 0)}
+            onLayout={({ nativeEvent: { layout } }) => {
+              // A covered screen reports an empty layout.
+              if (layout.width > 0) setIsFigureWrapped(layout.x === 0);
+            }}
             style={[styles.figure, isFigureWrapped && styles.wrappedFigure]}
           >
             <AppText

@@ -1,12 +1,15 @@
-import type { BoundingBox } from 'lineclip';
+import type { BoundingBox, Point } from 'lineclip';
+import memoize from 'memoize';
 
 import {
   type BasemapLayer,
+  type BasemapTile,
   CUT_EDGE_COMMAND,
   getBasemapLevel,
   selectBasemapLevel,
 } from '@/db/basemap';
 
+import { computeBounds } from './screenGeometry';
 import { getWorldWindows, isOverlapping, type Viewport } from './viewport';
 import { getZoom } from './worldCamera';
 
@@ -42,6 +45,26 @@ function isOutline(shape: BasemapShape): shape is keyof typeof OUTLINED_LAYERS {
   return shape in OUTLINED_LAYERS;
 }
 
+/** Runs of this many tiles share one bounding box, so that a frame tests few of a level's thousands. */
+const TILES_PER_GROUP = 32;
+
+const groupTiles = memoize((tiles: BasemapTile[]) =>
+  Array.from({ length: Math.ceil(tiles.length / TILES_PER_GROUP) }, (_, index) => {
+    const members = tiles.slice(index * TILES_PER_GROUP, (index + 1) * TILES_PER_GROUP);
+    const corners = members.flatMap(({ bounds }): Point[] => [
+      [bounds[0], bounds[1]],
+      [bounds[2], bounds[3]],
+    ]);
+    return { members, bounds: computeBounds(corners) };
+  }),
+);
+
+function findOverlappingTiles(tiles: BasemapTile[], bounds: BoundingBox): BasemapTile[] {
+  return groupTiles(tiles)
+    .filter((group) => isOverlapping(group.bounds, bounds))
+    .flatMap(({ members }) => members.filter((tile) => isOverlapping(tile.bounds, bounds)));
+}
+
 function buildLevelFrame(viewport: Viewport, shapes: BasemapShape[], level: number): BasemapFrame {
   const { unitsPerWorld, tiles } = getBasemapLevel(level);
   const windows = getWorldWindows(viewport);
@@ -55,8 +78,8 @@ function buildLevelFrame(viewport: Viewport, shapes: BasemapShape[], level: numb
     let pathData = '';
     for (const { bounds, originX, originY } of windows) {
       const unitBounds = bounds.map((value) => value * unitsPerWorld) as BoundingBox;
-      for (const tile of tiles[isOutline(shape) ? OUTLINED_LAYERS[shape] : shape]) {
-        if (!isOverlapping(tile.bounds, unitBounds)) continue;
+      const layer = isOutline(shape) ? OUTLINED_LAYERS[shape] : shape;
+      for (const tile of findOverlappingTiles(tiles[layer], unitBounds)) {
         const left = (tile.bounds[0] - originX * unitsPerWorld).toFixed(2);
         const top = (tile.bounds[1] - originY * unitsPerWorld).toFixed(2);
         pathData += `M${left} ${top}${tile.pathData}`;

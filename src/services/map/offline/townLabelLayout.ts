@@ -1,6 +1,6 @@
 import type { BoundingBox } from 'lineclip';
 
-import { findLargestPlaces } from '@/db/gazetteer';
+import { iterateLargestPlaces } from '@/db/gazetteer';
 import { getMetresPerPoint } from '@/services/map/camera';
 import { unprojectPoint } from '@/services/map/mercator';
 import { METRES_PER_KM } from '@/utils/geodesy';
@@ -60,7 +60,7 @@ export function findTowns(viewport: Viewport, area: BoundingBox, language: Langu
   const labelArea = (area[2] - area[0]) * (area[3] - area[1]);
   const maxTownCount = Math.max(MIN_TOWN_COUNT, Math.round(labelArea / AREA_PER_TOWN));
   const towns: Town[] = [];
-  for (const place of findLargestPlaces(bounds, maxTownCount * CANDIDATES_PER_TOWN)) {
+  for (const place of iterateLargestPlaces(bounds, maxTownCount * CANDIDATES_PER_TOWN)) {
     if (towns.length === maxTownCount) break;
     // Villages of unknown population count as 0, and appear once the least is that of a village.
     const isTooSmall = place.population < minPopulation && minPopulation > VILLAGE_POPULATION;
