@@ -19,7 +19,7 @@ export interface EclipseFactsProps {
   location: ObserverLocation | null;
 }
 
-export function PlaceVerdict({
+function PlaceVerdict({
   eclipse,
   location,
 }: {

@@ -5,15 +5,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatTitleWithDate } from '@/services/i18n/labels';
 
-import { EclipseFacts, type EclipseFactsProps, PlaceVerdict } from './EclipseFacts';
+import { EclipseFacts, type EclipseFactsProps } from './EclipseFacts';
 import { Globe } from './Globe';
 
 const GLOBE_ROW_SIZE = 48;
 
 interface EclipseRowProps extends EclipseFactsProps {
   isSelected?: boolean;
-  /** Shows only the verdict of `location`, if given, under the title. */
-  isCompact?: boolean;
   onPress(): void;
 }
 
@@ -21,7 +19,6 @@ export function EclipseRow({
   eclipse,
   location,
   isSelected,
-  isCompact = false,
   onPress,
 }: EclipseRowProps): ReactElement {
   const format = useFormatter();
@@ -30,13 +27,7 @@ export function EclipseRow({
     <DenseText>
       <ListRow
         title={formatTitleWithDate(format, typeName, eclipse, location)}
-        footer={
-          isCompact && location ? (
-            <PlaceVerdict eclipse={eclipse} location={location} />
-          ) : (
-            <EclipseFacts eclipse={eclipse} location={location} />
-          )
-        }
+        footer={<EclipseFacts eclipse={eclipse} location={location} />}
         leading={<Globe eclipse={eclipse} size={GLOBE_ROW_SIZE} />}
         isSelected={isSelected}
         onPress={onPress}

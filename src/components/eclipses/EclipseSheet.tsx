@@ -38,7 +38,6 @@ export function EclipseSheet({
         key={eclipse.id}
         eclipse={eclipse}
         location={location}
-        isCompact={groups.visible.includes(eclipse)}
         isSelected={eclipse === selectedEclipse}
         onPress={() => {
           onClose();
