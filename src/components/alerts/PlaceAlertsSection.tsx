@@ -17,6 +17,7 @@ import { useUserData, useSavedPlace } from '@/hooks/useUserData';
 import { getPlaceAlertState } from '@/services/alerts/alertStatus';
 import { formatLocalEclipseDate } from '@/services/i18n/labels';
 import { findAlertOfferPlace } from '@/services/places/savedPlaceRules';
+import { getCircumstances } from '@/services/verdict/circumstances';
 import { MS_PER_SECOND } from '@/utils/time';
 
 import { AlertRow } from './AlertRow';
@@ -57,6 +58,8 @@ export function PlaceAlertsSection({ eclipse, location }: PlaceAlertsSectionProp
   const state = savedPlace?.alertsEnabled ? getPlaceAlertState(status, savedPlace, nowMs) : null;
   const alerts = state?.alerts ?? [];
   const alertEclipseId = alerts.at(0)?.target.eclipseId ?? eclipse.id;
+  const hasTotality =
+    getCircumstances(getEclipse(alertEclipseId), location).centralPhase?.type === 'total';
 
   function setAlertsEnabled(alertsEnabled: boolean): void {
     const place = savedPlace ?? savePlace(location);
@@ -80,7 +83,7 @@ export function PlaceAlertsSection({ eclipse, location }: PlaceAlertsSectionProp
           })}
         </AppText>
       )}
-      {alerts.length > 0 && status?.guideEclipseId === alertEclipseId && (
+      {alerts.length > 0 && hasTotality && status?.guideEclipseId === alertEclipseId && (
         <AppText variant="caption" color="textSecondary">
           {t('alerts.place.followsGuide')}
         </AppText>

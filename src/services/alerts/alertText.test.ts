@@ -32,7 +32,7 @@ test('the first alert explains a mismatch', () => {
   );
 });
 
-describe.each(['dayBefore', 'hourBefore'] as const)('the %s alert', (kind) => {
+describe.each(['dayBefore', 'hourBefore', 'tenMinBefore'] as const)('the %s alert', (kind) => {
   test('warns of the skyline', () => {
     expect(formatTexts('2028-01-26', BARCELONA)[kind].body).toContain('Hills hide the ring here.');
   });

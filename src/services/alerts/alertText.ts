@@ -49,7 +49,9 @@ export function formatAlertTexts(
     },
     tenMinBefore: {
       title: t('alerts.notification.tenMinBefore.title', values),
-      body: `${start} ${t(`alerts.notification.tenMinBefore.${filterRule}`)}`,
+      body: [start, t(`alerts.notification.tenMinBefore.${filterRule}`), view && `${view.title}.`]
+        .filter(Boolean)
+        .join(' '),
     },
     totalityStart: {
       title: t('alerts.notification.totalityStart.title', values),

@@ -83,3 +83,9 @@ test.each([
 ])('the start in %s names its moment', (name, start) => {
   expect(formatSummary(findLocation(name)).start).toEqual(start);
 });
+
+test('the note of a mismatch keeps the warning of a low Sun', () => {
+  expect(formatSummary(findLocation('40.55, -3.70'), '2026-08-12').note).toBe(
+    'Spot inside the path · Low Sun',
+  );
+});

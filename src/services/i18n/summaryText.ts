@@ -70,7 +70,12 @@ function formatFigureNote(format: Formatter, figure: HeadlineFigure): string {
 /** `SummaryText.note` alone, for a list row. */
 export function formatVerdictNote(format: Formatter, summary: LocationSummary): string | null {
   const { circumstances, figure, view } = summary;
-  if (circumstances.mismatch) return format.t(`summary.mismatchNote.${circumstances.mismatch}`);
+  if (circumstances.mismatch) {
+    const note = format.t(`summary.mismatchNote.${circumstances.mismatch}`);
+    return view === null || view === 'clear'
+      ? note
+      : `${note} · ${format.t(`summary.view.label.${view}`)}`;
+  }
   if (isViewObstructed(view)) return format.t(`summary.view.label.${view}`);
   if (!figure) return null;
   const note = formatFigureNote(format, figure);

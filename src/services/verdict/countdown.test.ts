@@ -34,3 +34,9 @@ test('an eclipse in progress after local midnight is still today', () => {
   const nowMs = Date.parse('2026-08-12T17:10:00Z');
   expect(getDaysUntilEclipse(getEclipse('2026-08-12'), location, nowMs)).toBe(0);
 });
+
+test('Madrid, which does not see the eclipse of 2035-03-09, dates it 10 March', () => {
+  expect(getLocalEclipseDateMs(getEclipse('2035-03-09'), findLocation('Madrid'))).toBe(
+    Date.parse('2035-03-10'),
+  );
+});

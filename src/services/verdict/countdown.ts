@@ -17,14 +17,14 @@ function getCalendarDayIndex(location: VerdictLocation | null, timeMs: number): 
 }
 
 /**
- * Midnight UTC of the date on which `location` first sees the eclipse. It is the catalogue date
- * without a location, and for a location that does not see the eclipse.
+ * Midnight UTC of the date on which `location` first sees the eclipse, or of its date at greatest
+ * eclipse if it sees none. It is the catalogue date without a location.
  */
 export function getLocalEclipseDateMs(eclipse: Eclipse, location: VerdictLocation | null): number {
-  const visible = location && getCircumstances(eclipse, location).visible;
-  return visible
-    ? getCalendarDayIndex(location, visible.interval.startMs) * MS_PER_DAY
-    : Date.parse(eclipse.id);
+  if (!location) return Date.parse(eclipse.id);
+  const timeMs =
+    getCircumstances(eclipse, location).visible?.interval.startMs ?? eclipse.greatest.timeMs;
+  return getCalendarDayIndex(location, timeMs) * MS_PER_DAY;
 }
 
 /** Calendar days at `location`: 1 is tomorrow, 0 is today or in progress, and -1 is yesterday. */

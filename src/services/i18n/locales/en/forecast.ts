@@ -78,7 +78,7 @@ export const forecast = {
     limitation:
       'From a model with 25\u00A0km cells, which cannot see sea mist, valley fog or cloud on one hill.',
     loading: 'Looking up the last 15 years…',
-    failed: 'Cloud history needs a connection',
+    failed: 'Cloud history did not load',
   },
   towns: {
     title: 'Where is it clearer?',

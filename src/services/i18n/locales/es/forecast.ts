@@ -85,7 +85,7 @@ export const forecast: typeof english = {
     limitation:
       'Según un modelo con celdas de 25\u00A0km, que no ve la bruma costera, la niebla de un valle ni la nube de un monte.',
     loading: 'Consultando los últimos 15 años…',
-    failed: 'El historial de nubes necesita conexión',
+    failed: 'El historial de nubes no se ha cargado',
   },
   towns: {
     title: '¿Dónde estará más despejado?',

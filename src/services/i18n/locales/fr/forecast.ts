@@ -85,7 +85,7 @@ export const forecast: typeof english = {
     limitation:
       'D’après un modèle à mailles de 25\u00A0km, qui ne voit ni la brume de mer, ni le brouillard de vallée, ni un nuage sur un sommet.',
     loading: 'Consultation des 15 dernières années…',
-    failed: 'L’historique demande une connexion',
+    failed: 'Historique des nuages non chargé',
   },
   towns: {
     title: 'Où le ciel est-il plus dégagé\u00A0?',
