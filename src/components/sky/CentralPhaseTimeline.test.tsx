@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { findLocation } from '../../../dev/sampleLocations';
+import { NEAR_LIMIT_2026_TEXT } from '../../../test/locations';
 import { renderWithStores } from '../../../test/renderWithStores';
 import { getEclipse } from '@/db/eclipses';
 
@@ -28,7 +29,7 @@ test('the first sunlight is compared with the listed C3', async () => {
 });
 
 test('a totality without an unfiltered interval says to keep filters on', async () => {
-  await renderTimeline('43.69, -3.7', '2026-08-12');
+  await renderTimeline(NEAR_LIMIT_2026_TEXT, '2026-08-12');
 
   expect(screen.getByText(/filters on throughout/)).toBeOnTheScreen();
   expect(screen.queryByText('Glasses off')).toBeNull();
@@ -41,7 +42,7 @@ test('an approximate position gets no time without filters', async () => {
   expect(screen.queryByText('Glasses off')).toBeNull();
 });
 
-test('an annular eclipse lists both ends of the unbroken ring', async () => {
+test('an annular eclipse lists both ends of limb-corrected annularity', async () => {
   await renderTimeline('Sevilla', '2028-01-26');
 
   expect(screen.getAllByText(/^Ring (closes|breaks)$/)).toHaveLength(2);
@@ -53,7 +54,7 @@ test('a contact after sunset is not listed', async () => {
   expect(screen.queryByText('Ring breaks')).toBeNull();
 });
 
-test('an absent ring is stated', async () => {
+test('absent annularity is stated', async () => {
   await renderTimeline('40.424, -3', '2028-01-26');
 
   expect(screen.getByText(/It never fully closes/)).toBeOnTheScreen();

@@ -6,7 +6,7 @@ import { SCREEN_MARGIN } from './metrics';
 
 /** The part of the window that a header and an action bar take. */
 const BARS_HEIGHT = 116;
-/** Once the user scrolls, sections are mounted this many windows ahead, so a fling never stalls. */
+/** Once the user scrolls, sections are mounted this many windows ahead, so that a fling reaches no unmounted section. */
 const PREFETCH_WINDOW_COUNT = 2.5;
 
 interface IncrementalScrollViewProps {
