@@ -1,9 +1,10 @@
+import { useState } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
   Easing,
+  makeMutable,
   type SharedValue,
-  useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -128,6 +129,7 @@ export function useMapGestures(
   size: MapSize,
   handlers: MapGestureHandlers,
 ): ComposedGesture {
-  const hasPinched = useSharedValue(false);
+  // React Compiler does not memoise a call that receives the result of `useSharedValue`.
+  const [hasPinched] = useState(() => makeMutable(false));
   return createMapGestures(liveCamera, hasPinched, size, handlers);
 }

@@ -65,6 +65,8 @@ export function createSkyTimelineStore(
   let readoutTimer: ReturnType<typeof setTimeout> | undefined;
 
   function publishReadout(): void {
+    clearTimeout(readoutTimer);
+    readoutTimer = undefined;
     lastReadoutMs = performance.now();
     store.setState(({ moment }) => ({ readoutMoment: moment }));
   }
@@ -76,10 +78,8 @@ export function createSkyTimelineStore(
     const isAtNewEvent = position.event !== null && position.event !== previousPosition.event;
     if (isAtNewEvent) haptics.playTick();
     store.setState({ moment: computeMoment(position) });
-
-    clearTimeout(readoutTimer);
     if (isAtNewEvent || performance.now() - lastReadoutMs >= READOUT_INTERVAL_MS) publishReadout();
-    else readoutTimer = setTimeout(publishReadout, READOUT_INTERVAL_MS);
+    else readoutTimer ??= setTimeout(publishReadout, READOUT_INTERVAL_MS);
   }
 
   return { ...store, stops, selectFraction };
