@@ -51,12 +51,27 @@ function Halo({ radius, color }: { radius: number; color: string }): ReactElemen
   );
 }
 
-function GlareGlow({ radius, color }: { radius: number; color: string }): ReactElement {
+interface GlareProps {
+  x: number;
+  y: number;
+  radius: number;
+  color: string;
+  opacity: number;
+  scale: number;
+}
+
+/** Its props are primitives, so no view renders again while there is no glare. */
+function Glare({ x, y, radius, color, opacity, scale }: GlareProps): ReactElement {
   return (
-    <Svg width={2 * radius} height={2 * radius} viewBox={getViewBox(radius)}>
-      <Glow radius={radius} color={color} opacity={1} />
-      <Glow radius={0.4 * radius} color={SKY_COLORS.bead} opacity={1} />
-    </Svg>
+    <FadingLayer
+      opacity={opacity}
+      style={{ ...getSquareStyle(radius, x, y), transform: [{ scale }] }}
+    >
+      <Svg width={2 * radius} height={2 * radius} viewBox={getViewBox(radius)}>
+        <Glow radius={radius} color={color} opacity={1} />
+        <Glow radius={0.4 * radius} color={SKY_COLORS.bead} opacity={1} />
+      </Svg>
+    </FadingLayer>
   );
 }
 
@@ -84,7 +99,6 @@ export function EclipsedSun({ scene, sunRadius, centreY }: EclipsedSunProps): Re
   const [glareX, glareY] = glare ? getLimbPoint(moon, glare.angleRad) : [0, 0];
   const haloRadius = HALO_RADIUS * sunRadius;
   const coronaRadius = CORONA_EXTENT * sunRadius;
-  const glareRadius = GLARE_RADIUS * sunRadius;
   const discExtent = DISC_EXTENT * sunRadius;
 
   return (
@@ -105,8 +119,7 @@ export function EclipsedSun({ scene, sunRadius, centreY }: EclipsedSunProps): Re
         <View
           style={[
             styles.moon,
-            getSquareStyle(moon.radius, moon.x, centreY + moon.y),
-            { opacity: moonOpacity },
+            { ...getSquareStyle(moon.radius, moon.x, centreY + moon.y), opacity: moonOpacity },
           ]}
         />
       )}
@@ -138,15 +151,14 @@ export function EclipsedSun({ scene, sunRadius, centreY }: EclipsedSunProps): Re
           )}
         </Svg>
       )}
-      <FadingLayer
+      <Glare
+        x={glareX}
+        y={centreY + glareY}
+        radius={GLARE_RADIUS * sunRadius}
+        color={color}
         opacity={glare?.opacity ?? 0}
-        style={{
-          ...getSquareStyle(glareRadius, glareX, centreY + glareY),
-          transform: [{ scale: glare?.scale ?? 1 }],
-        }}
-      >
-        <GlareGlow radius={glareRadius} color={color} />
-      </FadingLayer>
+        scale={glare?.scale ?? 1}
+      />
     </>
   );
 }

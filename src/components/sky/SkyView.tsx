@@ -31,7 +31,8 @@ interface SkyViewProps {
  * has the given `height` and clips it.
  */
 export function SkyView({ scene, height, sunRadius, sunCentreY }: SkyViewProps): ReactElement {
-  const { brightness, coronaOpacity } = scene;
+  const { brightness } = scene;
+  const hasStars = scene.coronaOpacity === 1;
   const sunsetTint = Math.round(scene.sunsetTint * TINT_STEP_COUNT) / TINT_STEP_COUNT;
   const hasHills = scene.skylineAltitudeDeg !== null;
   const groundY = sunCentreY + scene.horizonY * sunRadius + (hasHills ? RIDGE_AMPLITUDE : 0);
@@ -43,7 +44,7 @@ export function SkyView({ scene, height, sunRadius, sunCentreY }: SkyViewProps):
     <>
       <View style={{ height: skyHeight }}>
         <SkyGradient light="totality" sunsetTint={sunsetTint} />
-        {coronaOpacity === 1 && (
+        {hasStars && (
           <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
             <Stars width={STAR_FIELD_WIDTH} height={STAR_FIELD_FRACTION * height} />
           </Svg>
