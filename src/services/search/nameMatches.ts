@@ -1,4 +1,4 @@
-import { isInCentralPath } from '@/db/gazetteer';
+import { getPlaceKind, isInCentralPath } from '@/db/gazetteer';
 import { findLowestEntries, findRanges, type IndexEntry, type PrefixIndex } from '@/db/prefixIndex';
 import { loadSearchIndex, type NameIndex } from '@/db/searchIndex';
 import { expandAbbreviations, removeLinkingWords } from '@/utils/nameVariants';
@@ -68,6 +68,17 @@ function sortTier(towns: NameMatch[], points: NameMatch[]): NameMatch[] {
   ];
 }
 
+/** True for a match that the name of an area is unlikely to mean: the US town called Egypt. */
+function isMinorNamesake({ id }: NameMatch, areaMatches: NameMatch[]): boolean {
+  return (
+    areaMatches.length > 0 &&
+    id > areaMatches[0].id &&
+    !areaMatches.some((areaMatch) => areaMatch.id === id) &&
+    !isInCentralPath(id) &&
+    getPlaceKind(id) !== 'city'
+  );
+}
+
 function findSpellingMatches(spellings: string[], query: NameQuery): NameMatch[] {
   const { towns, pointsOfInterest, areaTowns } = loadSearchIndex();
   const matches: NameMatch[] = [];
@@ -75,32 +86,33 @@ function findSpellingMatches(spellings: string[], query: NameQuery): NameMatch[]
   const countMissing = (): number => MAX_RESULT_COUNT - matches.length;
 
   function addMatches(tierMatches: NameMatch[]): void {
-    for (const match of tierMatches.slice(0, countMissing())) {
+    const newMatches = tierMatches.filter(({ id }) => !matchedIds.has(id));
+    for (const match of newMatches.slice(0, countMissing())) {
       matches.push(match);
       matchedIds.add(match.id);
     }
   }
 
-  function createTierAdder(field: keyof NameIndex): (rangeType: RangeType) => void {
+  function createTierFinder(field: keyof NameIndex): (rangeType: RangeType) => NameMatch[] {
     const findTowns = createLookup(towns[field], spellings, query.filters);
     const findPoints = createLookup(pointsOfInterest[field], spellings, query.filters);
     return (rangeType) =>
-      addMatches(
-        sortTier(
-          findTowns(rangeType, countMissing(), matchedIds),
-          findPoints(rangeType, countMissing(), matchedIds),
-        ),
+      sortTier(
+        findTowns(rangeType, countMissing(), matchedIds),
+        findPoints(rangeType, countMissing(), matchedIds),
       );
   }
 
-  const addNameTier = createTierAdder('names');
-  addNameTier('exact');
-  if (query.isExactOnly) return matches;
-  addMatches(
-    createLookup(areaTowns, [query.name], query.filters)('exact', countMissing(), matchedIds),
-  );
-  addNameTier('prefix');
-  if (countMissing() > 0) createTierAdder('laterWords')('prefix');
+  const findNameTier = createTierFinder('names');
+  const exactMatches = findNameTier('exact');
+  if (query.isExactOnly) return exactMatches.slice(0, MAX_RESULT_COUNT);
+  const findAreaTowns = createLookup(areaTowns, [query.name], query.filters);
+  const areaMatches = findAreaTowns('exact', MAX_RESULT_COUNT, matchedIds);
+  addMatches(exactMatches.filter((match) => !isMinorNamesake(match, areaMatches)));
+  addMatches(areaMatches);
+  addMatches(exactMatches);
+  addMatches(findNameTier('prefix'));
+  if (countMissing() > 0) addMatches(createTierFinder('laterWords')('prefix'));
   return matches;
 }
 
@@ -113,7 +125,8 @@ function listLenientSpellings(name: string): string[] {
 
 /**
  * Returns the best matches for one name: exact matches, then the largest towns of an island,
- * region or country of that name, then prefixes of a name, then prefixes of a later word.
+ * region or country of that name and its minor namesakes, then prefixes of a name, then prefixes of
+ * a later word.
  */
 export function findNameMatches(query: NameQuery): NameMatch[] {
   const matches = findSpellingMatches(expandAbbreviations(query.name), query);

@@ -151,6 +151,31 @@ describe('order', () => {
     expect(listNames('playa Málaga').slice(0, 2)).toEqual(['Málaga', 'Playa de La Malagueta']);
   });
 
+  test('a beach query lists the coastal town and its beach before an inland namesake', () => {
+    expect(listNames('Playa de Zahara')).toEqual([
+      'Zahara de los Atunes',
+      'Playa de los Alemanes',
+      'Zahara',
+    ]);
+  });
+
+  test.each([
+    ['Egypt', 'Cairo'],
+    ['Morocco', 'Casablanca'],
+    ['Lebanon', 'Beirut'],
+    ['Andalucía', 'Sevilla'],
+  ])('the area %s lists %s before its small namesakes', (text, expectedName) => {
+    expect(listNames(text)[0]).toBe(expectedName);
+  });
+
+  test('a small namesake of a country follows the ten largest towns of that country', () => {
+    expect(listPlaces('Egypt')[10]).toMatchObject({ name: { en: 'Egypt' }, countryCode: 'US' });
+  });
+
+  test('a city precedes the country of the same name', () => {
+    expect(listPlaces('Armenia')[0].countryCode).toBe('CO');
+  });
+
   test('a common prefix lists the maximum number of distinct places', () => {
     expect(new Set(listPlaces('san').map(({ id }) => id)).size).toBe(20);
   });
