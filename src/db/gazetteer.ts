@@ -75,6 +75,10 @@ export function getRegionId(placeId: number): number {
   return readColumn(loadGazetteer().regionIds, placeId);
 }
 
+export function getPlaceTimeZone(id: number): string {
+  return loadGazetteer().regions[getRegionId(id)][1];
+}
+
 export function getPlaceKind(id: number): PlaceKind {
   return PLACE_KINDS[readColumn(loadGazetteer().kindCodes, id) % CENTRAL_PATH_KIND_OFFSET];
 }

@@ -46,6 +46,10 @@ test('there is no safe town for Seoul, whose country has none', () => {
   expect(findNearestPlace(SEOUL, '2035-09-02')).toBeNull();
 });
 
+test('there is no safe town for Kherson, because a front line divides its country', () => {
+  expect(findNearestPlace(findLocation('Kherson'), '2030-06-01')).toBeNull();
+});
+
 test('there is no safe town for a good location', () => {
   expect(findNearestPlace(TARIFA)).toBeNull();
 });

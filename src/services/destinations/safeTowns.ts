@@ -6,8 +6,8 @@ import { createPlaceLocation } from '@/services/location/resolveLocation';
 import { computeDistanceKm, type GeoPoint, KM_PER_DEGREE } from '@/utils/geodesy';
 import { memoizePair } from '@/utils/memoizePair';
 
-import { getRelocationReason } from './relocationReason';
-import { findTerritory, isBorderClosed, isReachableByLand } from './territory';
+import { getRelocationReason, type RelocationReason } from './relocationReason';
+import { findTerritory, isBorderClosed, isCountryDivided, isReachableByLand } from './territory';
 
 /** A safe town relative to a location. */
 export interface NearbySafeTown extends GeoPoint {
@@ -34,6 +34,7 @@ const listNearbySafeTowns = memoizePair(
       if (distanceKm > MAX_DISTANCE_KM) continue;
       const isAbroad = countryCode !== territory.countryCode;
       if (isAbroad && isBorderClosed(countryCode, territory.countryCode)) continue;
+      if (isCountryDivided(countryCode)) continue;
       towns.push({
         placeId,
         latitude,
@@ -72,6 +73,11 @@ export function findSafeTownsWithin(
   return listDomesticTowns(eclipse, location)
     .filter((town) => town.distanceKm <= radiusKm)
     .sort((first, second) => first.distanceKm - second.distanceKm);
+}
+
+/** The radius within which `findNearestSafeTown` searches. */
+export function getSafeTownRadiusKm(reason: RelocationReason): number {
+  return reason === 'limit' ? MAX_DISTANCE_FROM_LIMIT_KM : MAX_DISTANCE_KM;
 }
 
 /** Null for a good location. Only on the limit can the result be in another country. */

@@ -29,6 +29,12 @@ test('a location in Algeria is in Algeria although its nearest town is Figuig', 
   expect([location.place.countryCode, findTerritory(location).countryCode]).toEqual(['MA', 'DZ']);
 });
 
+test('a location in Congo is in Congo although every town near it is in Zambia', () => {
+  const location = resolveCoordinates({ latitude: -9, longitude: 28.5 });
+
+  expect(findTerritory(location).countryCode).toBe('CD');
+});
+
 test('the middle of the Pacific has no territory', () => {
   expect(findTerritory(resolveCoordinates({ latitude: -48, longitude: -123 }))).toBeNull();
 });

@@ -1,8 +1,9 @@
 import memoize from 'memoize';
 
-import { findNearestPlace, getPlace } from '@/db/gazetteer';
+import { findNearestPlace, getPlaceTimeZone, type Place } from '@/db/gazetteer';
 import { getLandNeighbours, getTownLandmassId, MAINLAND_ID, type Territory } from '@/db/landmasses';
 import type { ObserverLocation } from '@/db/observerLocation';
+import { getTimeZoneTown } from '@/db/timeZoneTowns';
 
 const MAX_TOWN_DISTANCE_KM = 500;
 
@@ -14,6 +15,9 @@ const BORDER_MARGIN_KM = 150;
 const CLOSED_BORDERS = ['CN-IN', 'DZ-MA', 'IN-PK', 'RU-UA'];
 const CLOSED_COUNTRY_CODES = ['KP'];
 
+/** No town of these countries is offered: a front line divides them, and no bundled data has it. */
+const DIVIDED_COUNTRY_CODES = ['UA'];
+
 export function isBorderClosed(firstCountryCode: string, secondCountryCode: string): boolean {
   const countryCodes = [firstCountryCode, secondCountryCode].sort();
   return (
@@ -21,6 +25,10 @@ export function isBorderClosed(firstCountryCode: string, secondCountryCode: stri
     (CLOSED_BORDERS.includes(countryCodes.join('-')) ||
       countryCodes.some((code) => CLOSED_COUNTRY_CODES.includes(code)))
   );
+}
+
+export function isCountryDivided(countryCode: string): boolean {
+  return DIVIDED_COUNTRY_CODES.includes(countryCode);
 }
 
 /** Abroad, only the mainland of a direct neighbour counts. `destination` has a safe town. */
@@ -33,21 +41,31 @@ export function isReachableByLand(origin: Territory, destination: Territory): bo
   );
 }
 
+function getTownTerritory({ id, countryCode }: Place): Territory {
+  return { countryCode, landmassId: getTownLandmassId(id) };
+}
+
 /**
  * The territory of the nearest town in the location's time zone, because the nearest town of all
- * can be across a border. Null far from any town.
+ * can be across a border. With no such town nearby, the zone alone gives the country. Null far from
+ * any town.
  */
 export const findTerritory = memoize(
   (location: Pick<ObserverLocation, 'latitude' | 'longitude' | 'timeZone'>): Territory | null => {
     const nearest = findNearestPlace(location, MAX_TOWN_DISTANCE_KM);
     if (!nearest) return null;
     const isInTimeZone = ({ id }: { id: number }): boolean =>
-      getPlace(id).timeZone === location.timeZone;
+      getPlaceTimeZone(id) === location.timeZone;
+    if (isInTimeZone(nearest.place)) return getTownTerritory(nearest.place);
+
     const radiusKm = BORDER_DISTANCE_FACTOR * nearest.distanceKm + BORDER_MARGIN_KM;
-    const { place } = isInTimeZone(nearest.place)
-      ? nearest
-      : (findNearestPlace(location, radiusKm, isInTimeZone) ?? nearest);
-    return { countryCode: place.countryCode, landmassId: getTownLandmassId(place.id) };
+    const nearestInZone = findNearestPlace(location, radiusKm, isInTimeZone);
+    if (nearestInZone) return getTownTerritory(nearestInZone.place);
+
+    const countryCode = getTimeZoneTown(location.timeZone)?.countryCode;
+    return countryCode === undefined || countryCode === nearest.place.countryCode
+      ? getTownTerritory(nearest.place)
+      : { countryCode, landmassId: MAINLAND_ID };
   },
   { cache: new WeakMap() },
 );
