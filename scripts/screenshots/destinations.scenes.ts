@@ -26,4 +26,11 @@ export const scenes: Scene[] = [
   createScene('partial', 'Madrid', '2028-01-26', 'centralPhase.annular'),
   createScene('across-water', 'Ciutadella', '2028-01-26', 'longerPhase.annular'),
   createScene('caveat-only', 'Sevilla', '2028-01-26'),
+  {
+    name: 'destinations-missing',
+    routes: [
+      { name: 'PlaceDetail', params: { location: findLocation('Palma'), eclipseId: '2027-08-02' } },
+    ],
+    runSteps: (page, t) => scrollToElement(page, page.getByText(t('destinations.openMap'))),
+  },
 ];

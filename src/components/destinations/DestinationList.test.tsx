@@ -29,3 +29,18 @@ test('there is no terrain caveat where the skyline is unknown', async () => {
   expect(screen.getByText('For a longer totality')).toBeOnTheScreen();
   expect(screen.queryByText(/terrain model/)).toBeNull();
 });
+
+test('a poor location without a destination says so', async () => {
+  await openPlace('Palma', '2027-08-02');
+
+  expect(
+    screen.getByText(/There is no town to recommend for totality in this country within 500\skm/),
+  ).toBeOnTheScreen();
+});
+
+test('the sentence about a missing destination opens the map', async () => {
+  await openPlace('Palma', '2027-08-02');
+  await pressButton(/See the path on the map/);
+
+  expect(screen.getByRole('button', { name: 'Show the whole path' })).toBeOnTheScreen();
+});

@@ -12,9 +12,14 @@ import { getSkylineAltitudeDeg } from '@/db/skyline';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { type Destination, findDestinations } from '@/services/destinations/findDestinations';
-import { formatDestination, formatDestinationListTitle } from '@/services/i18n/destinationText';
+import { findMissingDestination } from '@/services/destinations/missingDestination';
+import {
+  formatDestination,
+  formatDestinationListTitle,
+  formatMissingDestination,
+} from '@/services/i18n/destinationText';
 
-import { TerrainCaveat } from './TerrainCaveat';
+import { DestinationNote } from './DestinationNote';
 
 interface DestinationListProps {
   eclipse: Eclipse;
@@ -51,14 +56,35 @@ function DestinationRow({
   );
 }
 
-/** Where to go for a visible or longer central phase, and the caveat on any skyline shown. */
+/** Where to go for a visible or longer central phase, or why no town is listed, and any caveat. */
 export function DestinationList({ eclipse, location }: DestinationListProps): ReactElement | null {
   const format = useFormatter();
+  const navigation = useAppNavigation();
+  const params = { location, eclipseId: eclipse.id };
   const destinations = findDestinations(eclipse, location);
   const usesSkyline = [location, ...destinations.map((destination) => destination.location)].some(
     (point) => getSkylineAltitudeDeg(eclipse.id, point) !== null,
   );
-  const caveat = usesSkyline ? <TerrainCaveat eclipse={eclipse} location={location} /> : null;
+  const caveat = usesSkyline ? (
+    <DestinationNote
+      text={format.t('destinations.caveat')}
+      linkLabel={format.t('destinations.openCompass')}
+      onPress={() => navigation.push('Compass', params)}
+    />
+  ) : null;
+  const missingDestination = findMissingDestination(eclipse, location);
+  if (missingDestination) {
+    return (
+      <View>
+        <DestinationNote
+          text={formatMissingDestination(format, missingDestination)}
+          linkLabel={format.t('destinations.openMap')}
+          onPress={() => navigation.push('Map', params)}
+        />
+        {caveat}
+      </View>
+    );
+  }
   if (destinations.length === 0) return caveat;
 
   const [{ centralType }] = destinations;

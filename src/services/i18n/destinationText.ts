@@ -2,6 +2,7 @@ import { getCountryName } from '@/db/countries';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import type { Destination } from '@/services/destinations/findDestinations';
+import type { MissingDestination } from '@/services/destinations/missingDestination';
 import { getRelocationReason } from '@/services/destinations/relocationReason';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import { getLocationSummary } from '@/services/verdict/locationSummary';
@@ -67,6 +68,14 @@ export function formatDestinationListTitle(
     case 'obstructedView':
       return t('destinations.title.inView');
   }
+}
+
+export function formatMissingDestination(
+  format: Formatter,
+  { centralType, radiusKm }: MissingDestination,
+): string {
+  const distance = preventLineBreaks(format.formatDistance(radiusKm));
+  return format.t(`destinations.missing.${centralType}`, { distance });
 }
 
 function formatLowSun(

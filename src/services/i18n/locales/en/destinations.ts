@@ -11,6 +11,11 @@ export const destinations = {
   acrossWater: 'Across the water',
   sunAltitude: 'Sun {{degrees}}° high',
   sunOnHorizon: 'Sun on horizon',
+  missing: {
+    total: 'There is no town to recommend for totality in this country within {{distance}}.',
+    annular: 'There is no town to recommend for the ring in this country within {{distance}}.',
+  },
+  openMap: 'See the path on the map',
   caveat: 'The view is from a terrain model, without trees or buildings.',
   openCompass: 'Check it with the compass',
 };

@@ -13,6 +13,13 @@ export const destinations: typeof english = {
   acrossWater: 'Cruzando el mar',
   sunAltitude: 'Sol a {{degrees}}°',
   sunOnHorizon: 'Sol rasante',
+  missing: {
+    total:
+      'A menos de {{distance}} no hay en este país ninguna localidad recomendable para ver la totalidad.',
+    annular:
+      'A menos de {{distance}} no hay en este país ninguna localidad recomendable para ver el anillo.',
+  },
+  openMap: 'Ver la franja en el mapa',
   caveat: 'Vista según un modelo del terreno, sin árboles ni edificios.',
   openCompass: 'Compruébala con la brújula',
 };

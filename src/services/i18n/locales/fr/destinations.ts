@@ -13,6 +13,13 @@ export const destinations: typeof english = {
   acrossWater: 'Par-delà la mer',
   sunAltitude: 'Soleil à {{degrees}}°',
   sunOnHorizon: 'Soleil sur l’horizon',
+  missing: {
+    total:
+      'À moins de {{distance}}, aucune ville de ce pays n’est à conseiller pour voir la totalité.',
+    annular:
+      'À moins de {{distance}}, aucune ville de ce pays n’est à conseiller pour voir l’anneau.',
+  },
+  openMap: 'Voir la bande sur la carte',
   caveat: 'La vue vient d’un modèle du relief, sans arbres ni bâtiments.',
   openCompass: 'Vérifier avec la boussole',
 };
