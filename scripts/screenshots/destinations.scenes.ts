@@ -31,6 +31,7 @@ export const scenes: Scene[] = [
     routes: [
       { name: 'PlaceDetail', params: { location: findLocation('Palma'), eclipseId: '2027-08-02' } },
     ],
-    runSteps: (page, t) => scrollToElement(page, page.getByText(t('destinations.openMap'))),
+    runSteps: (page, t) =>
+      scrollToElement(page, page.getByRole('button', { name: t('destinations.openMap') })),
   },
 ];
