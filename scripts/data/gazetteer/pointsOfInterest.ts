@@ -25,6 +25,8 @@ interface OurAirportsRow {
   iata_code: string;
 }
 
+const POINT_FILE_NAMES = ['points_of_interest.csv', 'summits.csv'];
+
 const METRES_PER_FOOT = 0.3048;
 
 /** Farther from a town than this, a point could well be in another region. */
@@ -47,7 +49,7 @@ const pointSchema = z.object({
 });
 
 function readPoints(): SourcePoint[] {
-  return readSourceCsv('points_of_interest.csv', pointSchema).map((row) => ({
+  return POINT_FILE_NAMES.flatMap((fileName) => readSourceCsv(fileName, pointSchema)).map((row) => ({
     name: { en: row.name_en || row.name, es: row.name_es || row.name, fr: row.name_fr || row.name },
     alternateNames: [row.name, ...row.alternate_names.split('|')],
     kind: row.kind,

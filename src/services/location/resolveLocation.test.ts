@@ -80,8 +80,23 @@ describe('elevation', () => {
     });
   });
 
-  test('of a summit that the gazetteer lacks is marked as an estimate', () => {
-    expect(resolveCoordinates(PUIG_MAJOR).elevationSource).toBe('estimate');
+  test.each([
+    ['Puig Major', 1436],
+    ['Mulhacén', 3479],
+    ['Teide', 3718],
+    ['Toubkal', 4167],
+  ])('of the summit %s is its own %d m', (text, elevationM) => {
+    expect(createPlaceLocation(findPlace(text))).toMatchObject({
+      elevationM,
+      elevationSource: 'gazetteer',
+    });
+  });
+
+  test('of coordinates on a summit is marked as an estimate', () => {
+    expect(resolveCoordinates(PUIG_MAJOR)).toMatchObject({
+      elevationM: 1436,
+      elevationSource: 'estimate',
+    });
   });
 
   test('is the default of 0 with no place within 10 km', () => {
