@@ -8,6 +8,7 @@ const getLandmassId = (text) => findTerritory(findLocation(text)).landmassId;
 test.each([
   ['Cádiz', 'Madrid'],
   ['Palma', 'Sóller'],
+  ['Es Molinar', 'Palma'],
   ['Fukuoka', 'Tokyo'],
   ['Shosanbetsu', 'Sapporo'],
 ])('%s and %s are on one landmass', (first, second) => {

@@ -1,6 +1,6 @@
 import memoize from 'memoize';
 
-import { findNearestPlace, getPlaceTimeZone, type Place } from '@/db/gazetteer';
+import { findNearestPlace, getPlaceTimeZone, type Place, type PlaceRow } from '@/db/gazetteer';
 import { getLandNeighbours, getTownLandmassId, MAINLAND_ID, type Territory } from '@/db/landmasses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { getTimeZoneTown } from '@/db/timeZoneTowns';
@@ -52,14 +52,15 @@ function getTownTerritory({ id, countryCode }: Place): Territory {
  */
 export const findTerritory = memoize(
   (location: Pick<ObserverLocation, 'latitude' | 'longitude' | 'timeZone'>): Territory | null => {
-    const nearest = findNearestPlace(location, MAX_TOWN_DISTANCE_KM);
+    // City districts are skipped, because they have no landmass record.
+    const nearest = findNearestPlace(location, MAX_TOWN_DISTANCE_KM, (row) => !row.isDistrict);
     if (!nearest) return null;
-    const isInTimeZone = ({ id }: { id: number }): boolean =>
-      getPlaceTimeZone(id) === location.timeZone;
-    if (isInTimeZone(nearest.place)) return getTownTerritory(nearest.place);
+    const isTownInZone = ({ id, isDistrict }: PlaceRow): boolean =>
+      !isDistrict && getPlaceTimeZone(id) === location.timeZone;
+    if (isTownInZone(nearest.place)) return getTownTerritory(nearest.place);
 
     const radiusKm = BORDER_DISTANCE_FACTOR * nearest.distanceKm + BORDER_MARGIN_KM;
-    const nearestInZone = findNearestPlace(location, radiusKm, isInTimeZone);
+    const nearestInZone = findNearestPlace(location, radiusKm, isTownInZone);
     if (nearestInZone) return getTownTerritory(nearestInZone.place);
 
     const countryCode = getTimeZoneTown(location.timeZone)?.countryCode;
