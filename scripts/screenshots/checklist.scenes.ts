@@ -27,7 +27,12 @@ export const scenes: Scene[] = [
   },
   {
     name: 'checklist-wrong-clock-and-silent',
-    scenario: { time: DAY_BEFORE, isClockRunning: true, clockErrorS: 60, notificationSound: 'doNotDisturb' },
+    scenario: {
+      time: DAY_BEFORE,
+      isClockRunning: true,
+      clockErrorS: 60,
+      notificationSound: 'doNotDisturb',
+    },
     savedPlaces: [{ location: findLocation('Tarifa') }],
     routes,
     async runSteps(page, t) {

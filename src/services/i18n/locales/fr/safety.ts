@@ -3,8 +3,7 @@ import type { safety as english } from '@/services/i18n/locales/en/safety';
 export const safety: typeof english = {
   welcomeTitle: 'Bienvenue dans Umbrario',
   title: 'Protégez vos yeux',
-  intro:
-    'Six règles avant d’observer. Le Soleil peut brûler la rétine à vie, sans douleur.',
+  intro: 'Six règles avant d’observer. Le Soleil peut brûler la rétine à vie, sans douleur.',
   rules: {
     certifiedFilters: {
       title: 'Portez des lunettes spéciales éclipse',
