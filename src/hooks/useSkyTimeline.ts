@@ -6,17 +6,18 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { formatSkyReadout, type SkyReadout } from '@/services/i18n/skyText';
 import { createSkyTimelineStore, type SkyTimelineStore } from '@/services/stores/skyTimelineStore';
+import type { SkyScene } from '@/services/verdict/skyScene';
 import type { VisibleEclipse } from '@/services/verdict/types';
 
 import { useFormatter } from './useFormatter';
 import { useServices } from './useServices';
 
-/** The store of a sky drawing, and the position of its slider's thumb. The caller does not subscribe. */
+/** The store of a sky drawing, with its slider's thumb and its scene as shared values. The caller does not subscribe. */
 export function useSkyTimeline(
   eclipse: Eclipse,
   location: ObserverLocation,
   visible: VisibleEclipse,
-): { timeline: SkyTimelineStore; fraction: SharedValue<number> } {
+): { timeline: SkyTimelineStore; fraction: SharedValue<number>; liveScene: SharedValue<SkyScene> } {
   const { haptics } = useServices();
   // The store holds the selected time, so its identity is required and not an optimisation.
   const timeline = useMemo(
@@ -24,10 +25,16 @@ export function useSkyTimeline(
     [eclipse, location, visible, haptics],
   );
   const fraction = useSharedValue(timeline.getInitialState().moment.position.fraction);
+  const liveScene = useSharedValue(timeline.getInitialState().moment.scene);
 
-  useEffect(() => fraction.set(timeline.getState().moment.position.fraction), [timeline, fraction]);
+  useEffect(() => {
+    const { position, scene } = timeline.getState().moment;
+    fraction.set(position.fraction);
+    liveScene.set(scene);
+    return timeline.subscribe(({ moment }) => liveScene.set(moment.scene));
+  }, [timeline, fraction, liveScene]);
 
-  return { timeline, fraction };
+  return { timeline, fraction, liveScene };
 }
 
 export function useSkyReadout(timeline: SkyTimelineStore): SkyReadout {

@@ -1,5 +1,6 @@
 import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { SkyView } from '@/components/sky/SkyView';
@@ -69,10 +70,17 @@ export function GuideSky({ sunAreaTop, sunAreaSize, ...moment }: GuideSkyProps):
     ...createFadeStops(fadeStartY, height, 0, 1),
   ];
 
+  const liveScene = useDerivedValue(() => scene);
   return (
     <View aria-hidden style={[styles.sky, { height }]}>
       <View style={styles.drawing}>
-        <SkyView scene={scene} height={height} sunRadius={sunRadius} sunCentreY={sunCentreY} />
+        <SkyView
+          scene={scene}
+          liveScene={liveScene}
+          height={height}
+          sunRadius={sunRadius}
+          sunCentreY={sunCentreY}
+        />
       </View>
       <Svg width={width} height={height + 1} style={StyleSheet.absoluteFill}>
         <Defs>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
 import { darkTheme } from '@/services/theme/colors';
@@ -19,10 +20,13 @@ export function BeadPreview({
   scene: SkyScene;
   caption: string;
 }): ReactElement {
+  const darkScene = { ...scene, brightness: 0 };
+  const liveScene = useDerivedValue(() => darkScene);
   return (
     <View style={styles.preview}>
       <EclipsedSun
-        scene={{ ...scene, brightness: 0 }}
+        scene={darkScene}
+        liveScene={liveScene}
         sunRadius={SUN_RADIUS}
         centreY={SUN_CENTRE_Y}
       />

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { darkTheme } from '@/services/theme/colors';
 import { SKY_COLORS } from '@/services/theme/skyColors';
 import type { SkyScene } from '@/services/verdict/skyScene';
 
 import { Corona } from './Corona';
 import { CORONA_EXTENT } from './coronaExtent';
-import { buildCrescentPath } from './crescentPath';
-import { FadingLayer } from './FadingLayer';
+import { scaleMoonDisc } from './crescentPath';
+import { FadingLayer, LiveFadingLayer } from './FadingLayer';
 import { Glow } from './Glow';
+import { LiveCrescent, LiveMoon } from './LiveDiscs';
 import { buildBeadPath, buildSunlightArcPath, getLimbPoint } from './sunlightPaths';
 
 /** These three are in solar radii. */
@@ -36,7 +37,13 @@ function getSquareStyle(extent: number, x: number, y: number): ViewStyle {
 }
 
 function getVisibleOpacity(opacity: number): number {
+  'worklet';
   return opacity > MIN_VISIBLE_OPACITY ? opacity : 0;
+}
+
+function getHaloOpacity({ brightness }: SkyScene): number {
+  'worklet';
+  return getVisibleOpacity(brightness);
 }
 
 function getViewBox(extent: number): string {
@@ -77,6 +84,8 @@ function Glare({ x, y, radius, color, opacity, scale }: GlareProps): ReactElemen
 
 interface EclipsedSunProps {
   scene: SkyScene;
+  /** The Moon's position and the brightness, which can be newer than those of `scene`. */
+  liveScene: SharedValue<SkyScene>;
   sunRadius: number;
   /** Distance of the Sun's centre from the parent's top edge. It is centred horizontally. */
   centreY: number;
@@ -86,16 +95,15 @@ interface EclipsedSunProps {
  * The Sun and the Moon with their true sizes, overlap and orientation. The glows are constant
  * drawings inside views, so that a change of time redraws only the small disc.
  */
-export function EclipsedSun({ scene, sunRadius, centreY }: EclipsedSunProps): ReactElement {
-  const { brightness, coronaOpacity, glare, sunlightArcs } = scene;
+export function EclipsedSun({
+  scene,
+  liveScene,
+  sunRadius,
+  centreY,
+}: EclipsedSunProps): ReactElement {
+  const { coronaOpacity, glare, sunlightArcs } = scene;
   const color = scene.sunsetTint > LOW_SUN_TINT ? SKY_COLORS.lowSun : SKY_COLORS.highSun;
-  const moon = {
-    x: scene.moon.x * sunRadius,
-    y: scene.moon.y * sunRadius,
-    radius: scene.moon.radius * sunRadius,
-  };
-  // The Moon is as bright as the sky around it until that sky goes dark.
-  const moonOpacity = scene.sky.obscuration ** 30;
+  const moon = scaleMoonDisc(scene.moon, sunRadius);
   const [glareX, glareY] = glare ? getLimbPoint(moon, glare.angleRad) : [0, 0];
   const haloRadius = HALO_RADIUS * sunRadius;
   const coronaRadius = CORONA_EXTENT * sunRadius;
@@ -103,26 +111,25 @@ export function EclipsedSun({ scene, sunRadius, centreY }: EclipsedSunProps): Re
 
   return (
     <>
-      <FadingLayer
-        opacity={getVisibleOpacity(brightness)}
+      <LiveFadingLayer
+        scene={scene}
+        liveScene={liveScene}
+        getOpacity={getHaloOpacity}
         style={getSquareStyle(haloRadius, 0, centreY)}
       >
         <Halo radius={haloRadius} color={color} />
-      </FadingLayer>
+      </LiveFadingLayer>
       <FadingLayer
         opacity={getVisibleOpacity(coronaOpacity)}
         style={getSquareStyle(coronaRadius, 0, centreY)}
       >
         <Corona centreX={coronaRadius} centreY={coronaRadius} sunRadius={sunRadius} />
       </FadingLayer>
-      {moonOpacity > MIN_VISIBLE_OPACITY && (
-        <View
-          style={[
-            styles.moon,
-            { ...getSquareStyle(moon.radius, moon.x, centreY + moon.y), opacity: moonOpacity },
-          ]}
-        />
-      )}
+      <LiveMoon
+        liveScene={liveScene}
+        sunRadius={sunRadius}
+        style={getSquareStyle(sunRadius, 0, centreY)}
+      />
       {coronaOpacity < 1 && (
         <Svg
           width={2 * discExtent}
@@ -130,10 +137,10 @@ export function EclipsedSun({ scene, sunRadius, centreY }: EclipsedSunProps): Re
           viewBox={getViewBox(discExtent)}
           style={[styles.disc, getSquareStyle(discExtent, 0, centreY)]}
         >
-          <Path
-            d={buildCrescentPath(sunRadius, moon)}
+          <LiveCrescent
+            liveScene={liveScene}
+            sunRadius={sunRadius}
             fill={color}
-            fillRule="evenodd"
             stroke={color}
             strokeWidth={sunlightArcs ? 0 : SUNLIGHT_STROKE_WIDTH}
             strokeLinejoin="round"
@@ -165,5 +172,4 @@ export function EclipsedSun({ scene, sunRadius, centreY }: EclipsedSunProps): Re
 
 const styles = StyleSheet.create({
   disc: { position: 'absolute' },
-  moon: { position: 'absolute', borderRadius: '50%', backgroundColor: darkTheme.colors.moon },
 });

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import type { SkyTimelineStore } from '@/services/stores/skyTimelineStore';
 import { isViewObstructed, type LocationSummary } from '@/services/verdict/locationSummary';
+import type { SkyScene } from '@/services/verdict/skyScene';
 import { isWithinInterval } from '@/utils/time';
 
 import { HiddenSunOverlay } from './HiddenSunOverlay';
@@ -16,13 +18,14 @@ const LAYOUTS = {
 
 interface SkyPanelProps {
   timeline: SkyTimelineStore;
+  liveScene: SharedValue<SkyScene>;
   summary: LocationSummary;
   height: number;
 }
 
 /** Frames the Sun and the horizon at the time of `timeline` in a strip of the given `height`. */
-export function SkyPanel({ timeline, summary, height }: SkyPanelProps): ReactElement {
-  const { scene, position } = useStore(timeline, (state) => state.moment);
+export function SkyPanel({ timeline, liveScene, summary, height }: SkyPanelProps): ReactElement {
+  const { scene, position } = useStore(timeline, (state) => state.layoutMoment);
   const { centralPhase } = summary.circumstances;
   const isObstructed = isViewObstructed(summary.view);
   const layout = isObstructed ? LAYOUTS.obstructed : LAYOUTS.open;
@@ -34,7 +37,7 @@ export function SkyPanel({ timeline, summary, height }: SkyPanelProps): ReactEle
   const drawingProps = { scene, height, sunRadius, sunCentreY };
   return (
     <>
-      <SkyView {...drawingProps} />
+      <SkyView {...drawingProps} liveScene={liveScene} />
       {isObstructed && (
         <HiddenSunOverlay
           {...drawingProps}

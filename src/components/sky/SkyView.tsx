@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import { darkTheme } from '@/services/theme/colors';
@@ -7,7 +8,7 @@ import type { SkyScene } from '@/services/verdict/skyScene';
 import { clamp } from '@/utils/math';
 
 import { EclipsedSun } from './EclipsedSun';
-import { FadingLayer } from './FadingLayer';
+import { LiveFadingLayer } from './FadingLayer';
 import { Ridge, RIDGE_AMPLITUDE } from './Ridge';
 import { SkyGradient } from './SkyGradient';
 import { Stars } from './Stars';
@@ -20,25 +21,36 @@ const STAR_FIELD_FRACTION = 0.8;
 
 interface SkyViewProps {
   scene: SkyScene;
+  /** The Moon's position and the brightness, which can be newer than those of `scene`. */
+  liveScene: SharedValue<SkyScene>;
   height: number;
   sunRadius: number;
   /** Distance of the Sun's centre from the top edge. */
   sunCentreY: number;
 }
 
+/** The glow of a low Sun outlasts the daylight overhead. */
+function getDaylightOpacity({ brightness, sunsetTint }: SkyScene): number {
+  'worklet';
+  return brightness ** (1 - sunsetTint / 2);
+}
+
 /**
  * The sky of `scene`, with the horizon or the skyline at its true distance from the Sun. Its parent
  * has the given `height` and clips it.
  */
-export function SkyView({ scene, height, sunRadius, sunCentreY }: SkyViewProps): ReactElement {
-  const { brightness } = scene;
+export function SkyView({
+  scene,
+  liveScene,
+  height,
+  sunRadius,
+  sunCentreY,
+}: SkyViewProps): ReactElement {
   const hasStars = scene.coronaOpacity === 1;
   const sunsetTint = Math.round(scene.sunsetTint * TINT_STEP_COUNT) / TINT_STEP_COUNT;
   const hasHills = scene.skylineAltitudeDeg !== null;
   const groundY = sunCentreY + scene.horizonY * sunRadius + (hasHills ? RIDGE_AMPLITUDE : 0);
   const skyHeight = clamp(groundY, 0, height);
-  // The glow of a low Sun outlasts the daylight overhead.
-  const daylightOpacity = brightness ** (1 - scene.sunsetTint / 2);
 
   return (
     <>
@@ -50,10 +62,15 @@ export function SkyView({ scene, height, sunRadius, sunCentreY }: SkyViewProps):
           </Svg>
         )}
       </View>
-      <FadingLayer opacity={daylightOpacity} style={{ width: '100%', height: skyHeight }}>
+      <LiveFadingLayer
+        scene={scene}
+        liveScene={liveScene}
+        getOpacity={getDaylightOpacity}
+        style={{ width: '100%', height: skyHeight }}
+      >
         <SkyGradient light="daylight" sunsetTint={sunsetTint} />
-      </FadingLayer>
-      <EclipsedSun scene={scene} sunRadius={sunRadius} centreY={sunCentreY} />
+      </LiveFadingLayer>
+      <EclipsedSun scene={scene} liveScene={liveScene} sunRadius={sunRadius} centreY={sunCentreY} />
       {groundY < height + 2 * RIDGE_AMPLITUDE && (
         <View style={[styles.ground, { top: groundY }]}>{hasHills && <Ridge />}</View>
       )}

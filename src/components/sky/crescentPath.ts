@@ -5,13 +5,20 @@ export interface MoonDisc {
   radius: number;
 }
 
+export function scaleMoonDisc({ x, y, radius }: MoonDisc, factor: number): MoonDisc {
+  'worklet';
+  return { x: x * factor, y: y * factor, radius: radius * factor };
+}
+
 export function buildCirclePath(x: number, y: number, radius: number): string {
+  'worklet';
   const arc = `A${radius} ${radius} 0 1 0`;
   return `M${x - radius} ${y}${arc} ${x + radius} ${y}${arc} ${x - radius} ${y}Z`;
 }
 
 /** The SVG path (even-odd fill) of the part of the Sun that the Moon leaves uncovered. */
 export function buildCrescentPath(sunRadius: number, moon: MoonDisc): string {
+  'worklet';
   const separation = Math.hypot(moon.x, moon.y);
   if (separation >= sunRadius + moon.radius) return buildCirclePath(0, 0, sunRadius);
   if (separation <= moon.radius - sunRadius) return '';

@@ -47,3 +47,28 @@ test('the text names an event at once', () => {
 
   expect(timeline.getState().readoutMoment.position.event.name).toBe('c1');
 });
+
+test('a step within the partial phase keeps the layout', () => {
+  const timeline = startDrag();
+
+  timeline.selectFraction(0.15);
+
+  expect(timeline.getState().layoutMoment.position.fraction).toBe(0.1);
+});
+
+test('a step into totality changes the layout', () => {
+  const timeline = startDrag();
+
+  timeline.selectFraction(0.5);
+
+  expect(timeline.getState().layoutMoment.scene.coronaOpacity).toBe(1);
+});
+
+test('a step out of totality removes the corona from the layout', () => {
+  const timeline = startDrag();
+
+  timeline.selectFraction(0.5);
+  timeline.selectFraction(0.9);
+
+  expect(timeline.getState().layoutMoment.scene.coronaOpacity).toBe(0);
+});

@@ -26,6 +26,8 @@ export interface TimelineMoment {
 export interface SkyTimelineState {
   /** What the drawing shows. */
   moment: TimelineMoment;
+  /** The last moment that differs from its predecessor in more than the Moon's position and the brightness. */
+  layoutMoment: TimelineMoment;
   /** What the text states. During a drag it follows `moment` at a lower rate, except at an event. */
   readoutMoment: TimelineMoment;
 }
@@ -34,6 +36,17 @@ export interface SkyTimelineState {
 export interface SkyTimelineStore extends Omit<StoreApi<SkyTimelineState>, 'setState'> {
   stops: TimelinePosition[];
   selectFraction(fraction: number): void;
+}
+
+/** A crescent or a full corona on a high sky, without a horizon, sunset colours, glare or beads. */
+function isPlainScene({ sunsetTint, skylineAltitudeDeg, glare, sunlightArcs }: SkyScene): boolean {
+  return sunsetTint === 0 && skylineAltitudeDeg === null && !glare && !sunlightArcs?.length;
+}
+
+function hasSameLayout(first: SkyScene, second: SkyScene): boolean {
+  return (
+    isPlainScene(first) && isPlainScene(second) && first.coronaOpacity === second.coronaOpacity
+  );
 }
 
 /** It starts at the deepest visible moment, or at C2 where the skyline hides the rest. */
@@ -59,7 +72,7 @@ export function createSkyTimelineStore(
     const moment = computeMoment(
       resolveTimelinePosition(stops, getInitialFraction(stops, initialEvent)),
     );
-    return { moment, readoutMoment: moment };
+    return { moment, layoutMoment: moment, readoutMoment: moment };
   });
   let lastReadoutMs = -Infinity;
   let readoutTimer: ReturnType<typeof setTimeout> | undefined;
@@ -77,7 +90,10 @@ export function createSkyTimelineStore(
     if (position.timeMs === previousPosition.timeMs) return;
     const isAtNewEvent = position.event !== null && position.event !== previousPosition.event;
     if (isAtNewEvent) haptics.playTick();
-    store.setState({ moment: computeMoment(position) });
+    const moment = computeMoment(position);
+    const { layoutMoment } = store.getState();
+    const isLayoutValid = hasSameLayout(moment.scene, layoutMoment.scene);
+    store.setState({ moment, layoutMoment: isLayoutValid ? layoutMoment : moment });
     if (isAtNewEvent || performance.now() - lastReadoutMs >= READOUT_INTERVAL_MS) publishReadout();
     else readoutTimer ??= setTimeout(publishReadout, READOUT_INTERVAL_MS);
   }

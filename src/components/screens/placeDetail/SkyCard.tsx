@@ -41,14 +41,14 @@ function selectSkyHeight(windowHeight: number, { symbolVerdict, view }: Location
 /** The sky drawing with its time slider. */
 export function SkyCard({ eclipse, location, visible, children }: SkyCardProps): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
-  const { timeline, fraction } = useSkyTimeline(eclipse, location, visible);
+  const { timeline, fraction, liveScene } = useSkyTimeline(eclipse, location, visible);
   const summary = getLocationSummary(eclipse, location);
   const height = selectSkyHeight(windowHeight, summary);
   return (
     <Card style={styles.card}>
       <ThemeContext value={darkTheme}>
         <View aria-hidden style={[styles.sky, { height }]}>
-          <SkyPanel timeline={timeline} summary={summary} height={height} />
+          <SkyPanel timeline={timeline} liveScene={liveScene} summary={summary} height={height} />
         </View>
       </ThemeContext>
       <SkyControls timeline={timeline} fraction={fraction} circumstances={summary.circumstances}>
