@@ -16,7 +16,7 @@ import {
 } from '@/services/verdict/locationSummary';
 import type { VisibleEclipse } from '@/services/verdict/types';
 
-const SKY_HEIGHTS = { regular: 160, compact: 112, nearLimit: 72 };
+const SKY_HEIGHTS = { regular: 160, compact: 112, minimal: 72 };
 const MAX_COMPACT_WINDOW_HEIGHT = 700;
 
 interface SkyCardProps {
@@ -29,12 +29,12 @@ interface SkyCardProps {
 
 /**
  * On a short screen the sky shrinks, so that the verdict and its notice fit in the first view. It
- * shrinks further near a limit, where the verdict needs an explanation and a safer town.
+ * shrinks further where a sentence follows the verdict: near a limit, and for a clear skyline.
  */
 function selectSkyHeight(windowHeight: number, { symbolVerdict, view }: LocationSummary): number {
   if (windowHeight > MAX_COMPACT_WINDOW_HEIGHT) return SKY_HEIGHTS.regular;
-  return symbolVerdict === 'limit' && !isViewObstructed(view)
-    ? SKY_HEIGHTS.nearLimit
+  return view === 'clear' || (symbolVerdict === 'limit' && !isViewObstructed(view))
+    ? SKY_HEIGHTS.minimal
     : SKY_HEIGHTS.compact;
 }
 
