@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { type FakeWidgetPublisher, findWidgetEntry } from '../standIns/fakeWidgetPublisher';
 import { AppText } from '@/components/ui/AppText';
 import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
+import { useElementSize } from '@/hooks/useElementSize';
 import type { WidgetEntry } from '@/services/adapters/widgetPublisher';
 import { darkTheme, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
 import { MS_PER_SECOND } from '@/utils/time';
@@ -14,6 +15,7 @@ const WIDGET_HEIGHT = 155;
 const MEDIUM_WIDTH = 329;
 const PADDING = 14;
 const MAX_VALUE_FONT_SIZE = 46;
+const VALUE_LINE_HEIGHT = 1.15;
 /** The widest mean width of a character of the display font, as a fraction of its size. */
 const CHARACTER_WIDTH = 0.64;
 
@@ -34,7 +36,13 @@ function WidgetTile({ entry, timeMs, isSmall }: WidgetTileProps): ReactElement {
   const value =
     countdownEndMs === undefined ? entry.value : formatCountdown(countdownEndMs - timeMs);
   const textWidth = (isSmall ? WIDGET_HEIGHT : MEDIUM_WIDTH - 120) - 2 * PADDING;
-  const fontSize = Math.min(MAX_VALUE_FONT_SIZE, textWidth / (value.length * CHARACTER_WIDTH));
+  // Both systems shrink the value to the space that the other lines leave.
+  const [valueAreaSize, handleValueAreaLayout] = useElementSize();
+  const fontSize = Math.min(
+    MAX_VALUE_FONT_SIZE,
+    textWidth / (value.length * CHARACTER_WIDTH),
+    (valueAreaSize?.height ?? WIDGET_HEIGHT) / VALUE_LINE_HEIGHT,
+  );
   return (
     <View style={[styles.tile, { maxWidth: isSmall ? WIDGET_HEIGHT : MEDIUM_WIDTH }]}>
       <View style={styles.text}>
@@ -44,9 +52,11 @@ function WidgetTile({ entry, timeMs, isSmall }: WidgetTileProps): ReactElement {
           </AppText>
           {isSmall && <VerdictGlyph verdict={glyph} size={26} />}
         </View>
-        <AppText variant="display" style={{ fontSize, lineHeight: fontSize * 1.15 }}>
-          {value}
-        </AppText>
+        <View onLayout={handleValueAreaLayout} style={styles.valueArea}>
+          <AppText variant="display" style={{ fontSize, lineHeight: fontSize * VALUE_LINE_HEIGHT }}>
+            {value}
+          </AppText>
+        </View>
         <AppText variant="captionStrong">{caption}</AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={3} style={styles.detail}>
           {detail}
@@ -102,7 +112,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginBottom: 'auto',
   },
-  detail: { fontSize: 12, lineHeight: 15, letterSpacing: -0.2 },
+  valueArea: { flex: 1, justifyContent: 'flex-end' },
+  /** The letter spacing narrows Inter to about the width of the systems' fonts. */
+  detail: { fontSize: 12, lineHeight: 15, letterSpacing: -0.3 },
 });

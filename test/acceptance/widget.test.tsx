@@ -2,6 +2,7 @@ import { findWidgetEntry } from '../../dev/standIns/fakeWidgetPublisher';
 import { TARIFA } from '../alertFixtures';
 import { pressButton, renderApp } from '../renderApp';
 import { getEclipse } from '@/db/eclipses';
+import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { getCircumstances } from '@/services/verdict/circumstances';
 
 test('acceptance check 12: the widget names the next contact and changes after each', async () => {
@@ -9,8 +10,13 @@ test('acceptance check 12: the widget names the next contact and changes after e
     savedPlaces: [{ location: TARIFA }],
     scenario: { time: '2027-08-02T05:00:00Z' },
   });
-  const { events } = getCircumstances(getEclipse('2027-08-02'), TARIFA).visible!;
-  const contactTimesMs = events.map(({ timeMs }) => Math.round(timeMs));
+  const eclipse = getEclipse('2027-08-02');
+  const { interval } = getCircumstances(eclipse, TARIFA).visible!;
+  // For eye safety, the bounds of the unfiltered interval replace C2 and C3.
+  const totality = getUnfilteredInterval(eclipse, TARIFA)!;
+  const contactTimesMs = [interval.startMs, totality.startMs, totality.endMs, interval.endMs].map(
+    Math.round,
+  );
 
   const shownEntries = [clock.getTimeMs(), ...contactTimesMs].map((timeMs) =>
     findWidgetEntry(widgetPublisher.timeline.getState(), timeMs),
@@ -18,9 +24,8 @@ test('acceptance check 12: the widget names the next contact and changes after e
   expect(shownEntries).toMatchObject([
     { title: 'Tarifa', caption: 'Eclipse begins', countdownEndMs: contactTimesMs[0] },
     { caption: 'Totality begins', countdownEndMs: contactTimesMs[1] },
-    { caption: 'Maximum', countdownEndMs: contactTimesMs[2] },
-    { caption: 'Totality ends', countdownEndMs: contactTimesMs[3] },
-    { caption: 'Eclipse ends', countdownEndMs: contactTimesMs[4] },
+    { caption: 'Totality ends', countdownEndMs: contactTimesMs[2] },
+    { caption: 'Eclipse ends', countdownEndMs: contactTimesMs[3] },
     { value: 'Ended' },
   ]);
 });

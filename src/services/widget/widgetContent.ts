@@ -1,16 +1,33 @@
 import type { Eclipse } from '@/db/eclipses';
 import type { SavedPlace } from '@/db/savedPlaces';
 import type { WidgetContent } from '@/services/adapters/widgetPublisher';
+import { listMilestones, type Milestone } from '@/services/guide/milestones';
 import type { Formatter } from '@/services/i18n/formatter';
 import { formatEventTitle, formatLocalEclipseDate } from '@/services/i18n/labels';
 import { formatLocationSummary } from '@/services/i18n/summaryText';
 import { formatSavedPlaceTitle } from '@/services/places/placeTitle';
 import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { getLocationSummary, type LocationSummary } from '@/services/verdict/locationSummary';
-import type { VisibleEvent } from '@/services/verdict/types';
+import type { Circumstances } from '@/services/verdict/types';
 
+type CountdownContent = WidgetContent & { countdownEndMs: number };
+
+/** A small widget truncates after three lines, so `lines` must be in order of importance. */
 function joinLines(...lines: (string | null)[]): string {
   return lines.filter((line) => line !== null).join('\n');
+}
+
+function formatMilestoneCaption(
+  format: Formatter,
+  milestone: Milestone,
+  circumstances: Circumstances,
+): string {
+  if ('event' in milestone) return formatEventTitle(format, milestone.event, circumstances);
+  return format.t(
+    milestone.kind === 'unfilteredStart'
+      ? 'common.event.totalityStart'
+      : 'common.event.totalityEnd',
+  );
 }
 
 /** One eclipse as the widget presents it. */
@@ -38,7 +55,9 @@ export class WidgetEclipse {
     this.common = {
       glyph: this.summary?.symbolVerdict ?? (eclipse.type === 'hybrid' ? 'total' : eclipse.type),
       title: place ? formatSavedPlaceTitle(format, place) : t('widget.noPlace'),
-      detail: joinLines(`${this.verdict} · ${this.date}`, this.qualifier),
+      detail: this.qualifier
+        ? joinLines(this.verdict, this.qualifier, this.date)
+        : `${this.verdict} · ${this.date}`,
     };
     this.dayCaptions = { one: t('widget.dayToGo'), other: t('widget.daysToGo') };
   }
@@ -65,15 +84,28 @@ export class WidgetEclipse {
     return { ...this.common, value: t('widget.today'), caption };
   }
 
-  createCountdownContent(event: VisibleEvent, summary: LocationSummary): WidgetContent {
-    const { circumstances } = summary;
-    return {
-      ...this.common,
-      value: this.format.formatShortTime(event.timeMs, circumstances.utcOffsetMinutes),
-      countdownEndMs: Math.round(event.timeMs),
-      caption: formatEventTitle(this.format, event, circumstances),
-      detail: this.formatEventDetail(event, summary),
-    };
+  /** The live guide's countdowns. Sunlight can return before C3, so none runs to it. */
+  listCountdownContents({ location, circumstances }: LocationSummary): CountdownContent[] {
+    const { format } = this;
+    const { utcOffsetMinutes } = circumstances;
+    const interval = getUnfilteredInterval(this.eclipse, location);
+    const filterRule = format.t(`widget.filterRule.${interval ? 'filtered' : 'throughout'}`);
+    return listMilestones(circumstances, interval)
+      .filter(({ kind }) => kind !== 'totalityEnd')
+      .map((milestone) => {
+        const { kind, timeMs } = milestone;
+        const time = `${format.formatTime(timeMs, utcOffsetMinutes)} · ${format.formatUtcOffset(utcOffsetMinutes)}`;
+        return {
+          ...this.common,
+          value: format.formatShortTime(timeMs, utcOffsetMinutes),
+          countdownEndMs: Math.round(timeMs),
+          caption: formatMilestoneCaption(format, milestone, circumstances),
+          detail:
+            kind === 'unfilteredEnd'
+              ? format.t('widget.filterRule.interval')
+              : joinLines(filterRule, this.qualifier, time),
+        };
+      });
   }
 
   createEndedContent(following: WidgetEclipse | undefined): WidgetContent {
@@ -84,19 +116,6 @@ export class WidgetEclipse {
       caption: t(following ? 'widget.nextEclipse' : 'widget.noEclipse'),
       detail: following?.common.detail ?? '',
     };
-  }
-
-  /** Sunlight can return before C3, so a countdown in totality carries the filter rule. */
-  private formatEventDetail({ timeMs }: VisibleEvent, summary: LocationSummary): string {
-    const { format } = this;
-    const { centralPhase, utcOffsetMinutes } = summary.circumstances;
-    const time = `${format.formatTime(timeMs, utcOffsetMinutes)} · ${format.formatUtcOffset(utcOffsetMinutes)}`;
-    if (!centralPhase || !getUnfilteredInterval(this.eclipse, summary.location)) {
-      return joinLines(time, format.t('widget.filterRule.throughout'), this.qualifier);
-    }
-    return timeMs > centralPhase.startMs && timeMs <= centralPhase.endMs
-      ? format.t('widget.filterRule.interval')
-      : joinLines(time, this.qualifier);
   }
 }
 

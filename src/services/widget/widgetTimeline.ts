@@ -69,14 +69,10 @@ function buildEclipseDayEntries(
 
   const entries: WidgetEntry[] = [];
   let entryStartMs = startMs;
-  for (const event of summary.circumstances.visible.events) {
-    const eventTimeMs = Math.round(event.timeMs);
-    if (eventTimeMs <= entryStartMs) continue;
-    entries.push({
-      startMs: entryStartMs,
-      ...current.createCountdownContent(event, summary),
-    });
-    entryStartMs = eventTimeMs;
+  for (const content of current.listCountdownContents(summary)) {
+    if (content.countdownEndMs <= entryStartMs) continue;
+    entries.push({ startMs: entryStartMs, ...content });
+    entryStartMs = content.countdownEndMs;
   }
   return [...entries, { startMs: entryStartMs, ...current.createEndedContent(following) }];
 }
@@ -123,7 +119,7 @@ function listNextEclipses(
 
 /**
  * Everything that the widget shows from `nowMs` until the eclipse after next is past: the days to
- * go, then a countdown to each visible contact at the primary place. The result is in time order,
+ * go, then a countdown to each milestone at the primary place. The result is in time order,
  * starts at `nowMs`, and ends with an entry that never goes out of date.
  */
 export function buildWidgetTimeline(request: WidgetTimelineRequest): WidgetEntry[] {

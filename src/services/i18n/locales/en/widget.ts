@@ -11,6 +11,7 @@ export const widget = {
   openApp: 'Open the app to see it',
   updateApp: 'Update the app',
   filterRule: {
+    filtered: 'Glasses on',
     interval: 'Glasses on before totality ends',
     throughout: 'Glasses on throughout',
   },

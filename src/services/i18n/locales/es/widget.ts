@@ -13,6 +13,7 @@ export const widget: typeof english = {
   openApp: 'Abre la app para verlo',
   updateApp: 'Actualiza la app',
   filterRule: {
+    filtered: 'Gafas puestas',
     interval: 'Ponte las gafas antes de que acabe',
     throughout: 'Gafas siempre puestas',
   },

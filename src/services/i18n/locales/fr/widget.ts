@@ -13,7 +13,8 @@ export const widget: typeof english = {
   openApp: 'À voir dans l’appli',
   updateApp: 'Mettez l’appli à jour',
   filterRule: {
-    interval: 'Lunettes avant la fin de la totalité',
-    throughout: 'Gardez vos lunettes',
+    filtered: 'Portez vos lunettes',
+    interval: 'Remettez vos lunettes avant la fin',
+    throughout: 'Lunettes en permanence',
   },
 };
