@@ -95,6 +95,15 @@ export const scenes: Scene[] = [
     name: 'guide-no-exact-alarms',
     ...createGuideLaunch(tarifa, approachMs, { hasExactAlarmPermission: false }),
   },
+  {
+    name: 'guide-muted',
+    ...createGuideLaunch(tarifa, approachMs),
+    runSteps: (page, t) => page.getByRole('button', { name: t('guide.voice.mute') }).click(),
+  },
+  {
+    name: 'guide-safety-panel-ring',
+    ...createGuideLaunch(seville, seville.startMs - 42 * MS_PER_SECOND),
+  },
   { name: 'guide-unavailable', ...createGuideLaunch(tarifa, rehearsalDayMs) },
   {
     name: 'guide-no-notifications',
@@ -132,6 +141,13 @@ export const scenes: Scene[] = [
     name: 'guide-bar-map',
     ...createGuideLaunch(tarifa, tarifa.peakMs),
     routes: [{ name: 'Map', params: { location: tarifa.location } }],
+  },
+  {
+    name: 'guide-bar-urgent',
+    ...createGuideLaunch(tarifa, endMs - 4 * MS_PER_SECOND),
+    routes: [
+      { name: 'Compass', params: { location: tarifa.location, eclipseId: tarifa.eclipseId } },
+    ],
   },
   { name: 'rehearsal-ready', ...createGuideLaunch(tarifa, rehearsalDayMs, {}, 'Rehearsal') },
   createRehearsalScene('rehearsal-totality', 55),

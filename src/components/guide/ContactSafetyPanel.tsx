@@ -119,9 +119,10 @@ export function ContactSafetyPanel({
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', inset: 0 },
+  backdrop: { flexGrow: 1, flexShrink: 1 },
   panel: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
     borderWidth: 1,

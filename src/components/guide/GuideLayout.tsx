@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DenseText } from '@/components/ui/AppText';
 import { SCREEN_MARGIN } from '@/components/ui/metrics';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useElementSize } from '@/hooks/useElementSize';
@@ -19,6 +20,8 @@ export const FIXED_TEXT_SCALE = 1.25;
 const DETAILS_HEIGHT_FRACTION = 0.235;
 /** A pinned prompt takes this much from the details and the rest from the sky. */
 const PROMPT_ALLOWANCE = 16;
+/** In less, the Sun is a dot and the horizon crosses the countdown, so no sky is drawn. */
+const MIN_SUN_AREA_HEIGHT = 32;
 
 interface GuideLayoutProps {
   title: string;
@@ -31,11 +34,11 @@ interface GuideLayoutProps {
   instruction: ReactNode;
   /** Always visible, below the instruction. */
   prompt?: ReactNode;
-  /** Covers `children` and nothing else. */
+  /** Covers `children` and nothing else. It takes from the sky any further height that it needs. */
   overlay?: ReactNode;
   /** Sizes the details to `children` instead of to a fraction of the window. */
   areDetailsCompact?: boolean;
-  /** The details, which scroll. */
+  /** The details, which scroll. Their text scale is limited, so that the instruction stays largest. */
   children: ReactNode;
 }
 
@@ -50,13 +53,14 @@ export function GuideLayout(props: GuideLayoutProps): ReactElement {
   const [sunAreaSize, handleSunAreaLayout] = useElementSize();
   const detailsHeight =
     windowHeight * DETAILS_HEIGHT_FRACTION + insets.bottom - (prompt ? PROMPT_ALLOWANCE : 0);
+  const detailsStyle = overlay ? { minHeight: detailsHeight } : { height: detailsHeight };
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       {isFocused && <StatusBar style="light" />}
       <ThemeContext value={guideSkyTheme}>
         <View style={[styles.skyArea, !isDark && styles.roundedSkyArea]}>
-          {headerSize && sunAreaSize && (
+          {headerSize && sunAreaSize && sunAreaSize.height >= MIN_SUN_AREA_HEIGHT && (
             <GuideSky
               {...sky}
               sunAreaTop={insets.top + headerSize.height}
@@ -74,13 +78,14 @@ export function GuideLayout(props: GuideLayoutProps): ReactElement {
       </ThemeContext>
       <View style={styles.pinned}>
         {instruction}
-        {prompt}
+        <DenseText>{prompt}</DenseText>
       </View>
-      <View style={[styles.details, !props.areDetailsCompact && { height: detailsHeight }]}>
+      <View style={[styles.details, !props.areDetailsCompact && detailsStyle]}>
         <ScrollView
+          style={!props.areDetailsCompact && StyleSheet.absoluteFill}
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
         >
-          {children}
+          <DenseText>{children}</DenseText>
         </ScrollView>
         {overlay}
       </View>

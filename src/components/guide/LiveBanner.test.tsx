@@ -45,6 +45,14 @@ it('asks for the position where only that is missing', async () => {
   expect(getBanner()).toHaveTextContent(/Tap to confirm it/);
 });
 
+it('offers no confirmation where only a fix can give an interval', async () => {
+  const nearLimit = createGuideSample('34.67, -5.5');
+  await renderApp(
+    createGuideLaunch(nearLimit, nearLimit.peakMs, { position: null }, 'PlaceDetail'),
+  );
+  expect(getBanner()).toHaveTextContent(/only GPS can confirm a safe moment\.$/);
+});
+
 it('prompts for no permission', async () => {
   const app = await openPlaceDetail(tarifa.peakMs, {
     locationPermission: 'undetermined',

@@ -16,7 +16,6 @@ import {
   useInstruction,
   useLiveGuide,
   useNeedsForeground,
-  useNeedsPosition,
 } from '@/hooks/useLiveGuide';
 import { useOpenGuide } from '@/hooks/useOpenGuide';
 import { useStores } from '@/hooks/useStores';
@@ -45,14 +44,14 @@ function BannerCard({
   const countdown = useGuideCountdown();
   const { signal, title, message: reason } = useInstruction();
   const needsForeground = useNeedsForeground();
-  const needsPosition = useNeedsPosition();
+  const isUnconfirmed = useLiveGuide(({ guide }) => guide?.state.instruction === 'unconfirmed');
   if (!countdown) return null;
 
   const hasBegun = phase !== 'early' && phase !== 'before';
   const message = [
     reason,
     needsForeground && t('guide.background.advice'),
-    needsPosition && t('guide.banner.setPosition'),
+    isUnconfirmed && t('guide.banner.setPosition'),
   ]
     .filter(Boolean)
     .join(' ');
@@ -107,10 +106,14 @@ function BannerCard({
         <View style={[styles.instruction, { backgroundColor, borderColor: theme.colors.border }]}>
           <InstructionIcon name={icon} size={26} color={titleColor} />
           <View style={styles.fill}>
-            <AppText variant="heading" color={titleColor}>
+            <AppText variant="heading" color={titleColor} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
               {title}
             </AppText>
-            <AppText variant="caption" color={messageColor}>
+            <AppText
+              variant="caption"
+              color={messageColor}
+              maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+            >
               {message}
             </AppText>
           </View>
