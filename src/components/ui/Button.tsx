@@ -49,7 +49,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator size="small" color={theme.colors[labelColor]} />}
       {!isBusy && icon && <Icon name={icon} size={18} color={labelColor} />}
-      <AppText variant="button" color={labelColor} isCentered style={styles.label}>
+      <AppText
+        variant="button"
+        color={labelColor}
+        isCentered={variant !== 'text'}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -10,7 +10,7 @@ import type { ColorToken } from '@/services/theme/colors';
 import type { VisibleEvent } from '@/services/verdict/types';
 
 /** The second line does not wrap, so that the dial does not jump as it changes. */
-const MAX_SUBTITLE_FONT_SCALE = 1.15;
+const MAX_SUBTITLE_FONT_SCALE = 1.1;
 
 interface HeadlineProps {
   title: string;
@@ -40,6 +40,8 @@ function Headline({
       <AppText
         color={subtitleColor}
         isCentered
+        numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_SUBTITLE_FONT_SCALE}
         style={styles.subtitle}
       >

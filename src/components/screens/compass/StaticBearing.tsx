@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, DenseText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -45,12 +45,14 @@ export function StaticBearing({
         >
           {format.formatSunAzimuth(target)}
         </AppText>
-        <AppText color="textSecondary" isCentered>
-          {t('compass.trueBearing')}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {t('compass.magneticBearing', { degrees: magneticBearingDeg })}
-        </AppText>
+        <DenseText>
+          <AppText color="textSecondary" isCentered>
+            {t('compass.trueBearing')}
+          </AppText>
+          <AppText color="textSecondary" isCentered>
+            {t('compass.magneticBearing', { degrees: magneticBearingDeg })}
+          </AppText>
+        </DenseText>
       </View>
       <AltitudeCard summary={summary} target={target} />
       <Notice
