@@ -216,7 +216,7 @@ describe('a French speaker in Tangier on eclipse day, offline', () => {
     await expectTexts('Jour J', 'Lundi 2 août 2027');
 
     await page.getByTestId('live-banner').filter({ visible: true }).tap();
-    await expectTexts('En direct · Confirmé par GPS', 'Portez vos lunettes');
+    await expectTexts('Position confirmée par GPS', 'Portez vos lunettes');
 
     await page.clock.setSystemTime(Date.now() + 26 * MS_PER_MINUTE);
     await expectTexts('Sans lunettes');

@@ -174,7 +174,7 @@ export const guide = {
     unfilteredStart: 'Glasses off',
     unfilteredStartDetail: 'Just after the last sunlight',
     unfilteredEnd: 'Glasses back on',
-    unfilteredEndDetail: 'Spoken warning 15 s before',
+    unfilteredEndDetail: 'Spoken warning 15\u00A0s before',
   },
   safetyPanel: {
     title: 'Protect your eyes',

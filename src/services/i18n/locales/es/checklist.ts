@@ -10,7 +10,7 @@ export const checklist: typeof english = {
   notReady: 'Pendiente',
   filters: {
     message:
-      'Unas por persona, con la marca ISO\u00A012312-2 y sin arañazos, pliegues ni agujeros.',
+      'Un par por persona, con la marca ISO\u00A012312-2 y sin arañazos, pliegues ni agujeros.',
     unchecked: { title: 'Revisa tus gafas de eclipse', action: 'Ya las he revisado' },
     checked: { title: 'Gafas de eclipse revisadas', action: 'Leer las normas de seguridad' },
   },

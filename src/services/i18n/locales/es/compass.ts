@@ -13,8 +13,8 @@ export const compass: typeof english = {
     sunrise: 'Amanecer',
     sunset: 'Ocaso',
   },
-  turnLeft: 'Gira {{degrees}}° a la izquierda',
-  turnRight: 'Gira {{degrees}}° a la derecha',
+  turnLeft: '{{degrees}}° a la izquierda',
+  turnRight: '{{degrees}}° a la derecha',
   aligned: 'Justo enfrente',
   bearings: 'Rumbo {{heading}} · Sol al {{azimuth}}',
   sunBearing: 'Sol al {{azimuth}}',
@@ -52,8 +52,7 @@ export const compass: typeof english = {
   access: {
     undetermined: {
       title: 'Activa la brújula',
-      message:
-        'Usa los sensores de movimiento para saber hacia dónde te orientas. Nada sale de este móvil.',
+      message: 'Usa los sensores de movimiento para orientarte. Nada sale de este móvil.',
     },
     denied: {
       title: 'Sin acceso a los sensores',

@@ -4,9 +4,9 @@ export const guide: typeof english = {
   title: 'Guía en directo',
   localTime: 'Hora local, {{offset}}',
   subtitle: {
-    positionFix: 'En directo · Confirmado por GPS',
-    userConfirmation: 'En directo · Confirmado por ti',
-    assumed: 'En directo · Posición sin confirmar',
+    positionFix: 'Posición confirmada por GPS',
+    userConfirmation: 'Posición confirmada por ti',
+    assumed: 'Posición sin confirmar',
   },
   phase: {
     notVisible: 'No se ve desde aquí',
@@ -174,7 +174,7 @@ export const guide: typeof english = {
     unfilteredStart: 'Gafas fuera',
     unfilteredStartDetail: 'Tras el último destello',
     unfilteredEnd: 'Ponte las gafas',
-    unfilteredEndDetail: 'Aviso de voz 15 s antes',
+    unfilteredEndDetail: 'Aviso de voz 15\u00A0s antes',
   },
   safetyPanel: {
     title: 'Protege tus ojos',

@@ -9,7 +9,7 @@ export const checklist: typeof english = {
   ready: 'Prêt',
   notReady: 'Pas prêt',
   filters: {
-    message: 'Une paire par personne, marquée CE et ISO\u00A012312-2, sans rayure, pli ni trou.',
+    message: 'Marquées CE et ISO\u00A012312-2, sans rayure, pli ni trou. Une paire chacun.',
     unchecked: { title: 'Vérifiez vos lunettes d’éclipse', action: 'Je les ai vérifiées' },
     checked: { title: 'Lunettes d’éclipse vérifiées', action: 'Lire les règles de sécurité' },
   },

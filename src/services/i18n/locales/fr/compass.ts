@@ -30,8 +30,8 @@ export const compass: typeof english = {
     },
   },
   dial: 'Cadran de la boussole. La flèche indique {{azimuth}}.',
-  fists_one: 'environ {{count}} poing,\nbras tendu',
-  fists_other: 'environ {{count}} poings,\nbras tendu',
+  fists_one: 'environ {{count}} poing, bras\u00A0tendu',
+  fists_other: 'environ {{count}} poings, bras\u00A0tendu',
   horizon: 'Horizon',
   overhead: 'Zénith',
   skyline: 'Relief à {{altitude}}',
@@ -52,17 +52,16 @@ export const compass: typeof english = {
     },
   },
   arcHint: 'L’arc doré est la course du Soleil pendant l’éclipse.',
-  trueBearing: 'Depuis le nord géographique, sens horaire',
+  trueBearing: 'Depuis le nord géographique',
   magneticBearing: '{{degrees}}° sur une boussole à aiguille',
   access: {
     undetermined: {
       title: 'Activez la boussole',
-      message:
-        'Elle utilise les capteurs de mouvement pour savoir vers où vous regardez. Rien ne quitte ce téléphone.',
+      message: 'Elle utilise les capteurs de mouvement. Rien ne quitte ce téléphone.',
     },
     denied: {
-      title: 'L’accès aux mouvements est désactivé',
-      message: 'Autorisez-le dans les réglages du téléphone pour utiliser la boussole.',
+      title: 'Capteurs non autorisés',
+      message: 'La boussole en a besoin. Autorisez-les dans les réglages du téléphone.',
     },
     timedOut: {
       title: 'La boussole ne répond pas',
@@ -75,10 +74,10 @@ export const compass: typeof english = {
   },
   allowMotion: 'Autoriser les capteurs',
   remote: 'Vous êtes à {{distance}} de ce point.\nVérifiez l’horizon une fois sur place.',
-  safety: 'Ne regardez jamais le Soleil à l’œil nu.',
+  safety: 'Ne regardez jamais le Soleil sans filtre certifié.',
   notVisible: {
     title: 'Non visible d’ici',
-    message: 'Il n’y a aucune direction à vérifier. Choisissez une autre éclipse ou un autre lieu.',
+    message: 'Aucune direction à vérifier. Choisissez une autre éclipse ou un autre lieu.',
     action: 'Retour au lieu',
   },
 };

@@ -4,9 +4,9 @@ export const guide: typeof english = {
   title: 'Guide en direct',
   localTime: 'Heure locale, {{offset}}',
   subtitle: {
-    positionFix: 'En direct · Confirmé par GPS',
-    userConfirmation: 'En direct · Confirmé par vous',
-    assumed: 'En direct · Position non confirmée',
+    positionFix: 'Position confirmée par GPS',
+    userConfirmation: 'Position confirmée par vous',
+    assumed: 'Position non confirmée',
   },
   phase: {
     notVisible: 'Non visible d’ici',
@@ -92,7 +92,7 @@ export const guide: typeof english = {
         'Le verdict officiel vaut pour le centre-ville. Ici, une partie du Soleil reste visible du début à la fin.',
     },
     locationInsidePath: {
-      title: 'Officiellement, une éclipse partielle',
+      title: 'Officiellement partielle',
       message:
         'D’après le calcul, ce point est tout juste dans la bande, mais le verdict officiel de la commune prime.',
     },
@@ -119,7 +119,7 @@ export const guide: typeof english = {
   nextEclipse: 'Prochaine\u00A0: {{date}}',
   presence: {
     question: 'Êtes-vous à ce point exact\u00A0?',
-    waitingForFix: 'En attente du GPS. Placez-vous à ciel ouvert.',
+    waitingForFix: 'GPS en attente. Restez à ciel ouvert.',
     ruledOut:
       'Votre dernière position GPS est trop loin d’ici. En attente d’une nouvelle position.',
     confirm: 'J’y suis',
@@ -127,10 +127,9 @@ export const guide: typeof english = {
     confirmedMessage: 'Cela vaut trois heures, ou jusqu’à ce que le GPS vous localise.',
     undo: 'Je n’y suis pas',
   },
-  /** The duration follows a colon, because "de" would be elided before "une minute". */
   clock: {
-    fast: 'L’horloge du téléphone avance\u00A0: {{duration}}',
-    slow: 'L’horloge du téléphone retarde\u00A0: {{duration}}',
+    fast: 'L’horloge a {{duration}} d’avance',
+    slow: 'L’horloge a {{duration}} de retard',
     message: 'Activez la date et l’heure automatiques dans les réglages du téléphone.',
     clear: 'J’ai corrigé l’heure',
   },
@@ -181,7 +180,7 @@ export const guide: typeof english = {
   milestone: {
     unfilteredStart: 'Sans lunettes',
     unfilteredStartDetail: 'Juste après le dernier rayon',
-    unfilteredEnd: 'Lunettes remises',
+    unfilteredEnd: 'Lunettes à remettre',
     unfilteredEndDetail: 'Alerte vocale 15\u00A0s avant',
   },
   safetyPanel: {
@@ -252,13 +251,13 @@ export const guide: typeof english = {
     spokenStep: 'Répétition. {{step}}',
     spokenIntro: 'Ceci est une répétition. Ne regardez pas le Soleil.',
     step: {
-      ready: 'Découvrez chaque son et chaque vibration, pour les reconnaître le jour\u00A0J.',
-      intro: 'C’est ici que vous mettriez vos lunettes d’éclipse.',
+      ready: 'Écoutez et ressentez chaque signal pour le reconnaître le jour\u00A0J.',
+      intro: 'À cet instant, vous mettriez vos lunettes d’éclipse.',
       partial: 'La Lune avance sur le Soleil. Vous garderiez vos lunettes.',
       approach: 'Les dernières secondes. Vous auriez encore vos lunettes.',
-      unfiltered: 'Le Soleil est entièrement caché. C’est ici que vous les enlèveriez.',
+      unfiltered: 'Le Soleil est entièrement caché. À cet instant, vous les enlèveriez.',
       endWarning: 'Voici l’alerte. Vous prépareriez vos lunettes.',
-      filtered: 'C’est ici que vous les remettriez, sans attendre.',
+      filtered: 'À cet instant, vous les remettriez sans attendre.',
       annularity: 'L’anneau. Jamais à l’œil nu\u00A0: vous les garderiez.',
       peak: 'Le maximum. Jamais à l’œil nu\u00A0: vous les garderiez.',
       closing: 'La Lune s’éloigne. Vous les garderiez jusqu’à la fin.',
