@@ -13,7 +13,8 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 }));
 const toolingZone = { target: ['./src', './index.ts'], from: ['./dev', './test', './scripts'] };
 
-const NON_TEXT_PARENT = ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/])';
+const NON_TEXT_PARENT =
+  ':matches(JSXFragment, JSXElement[openingElement.name.name!=/^(App)?Text$/])';
 const bareStringRestrictions = ['JSXText[value=/\\S/]', 'JSXExpressionContainer > Literal'].map(
   (child) => ({
     selector: `${NON_TEXT_PARENT} > ${child}`,

@@ -3,6 +3,7 @@ import { scrollToElement } from '../browser/appPage';
 
 import type { Scene } from './scene';
 
+const madrid = findLocation('Madrid');
 const tarifa = findLocation('Tarifa');
 const savedTarifa = [{ location: tarifa, alertsEnabled: true }];
 const tarifaDetail: Scene['routes'] = [{ name: 'PlaceDetail', params: { location: tarifa } }];
@@ -43,6 +44,19 @@ export const scenes: Scene[] = [
     runSteps: scrollToAlerts,
   },
   {
+    name: 'alerts-denied-below-notice',
+    savedPlaces: [{ location: madrid, alertsEnabled: true }],
+    scenario: { notificationPermission: 'denied' },
+    routes: [{ name: 'PlaceDetail', params: { location: madrid } }],
+  },
+  {
+    name: 'alerts-inexact-section',
+    savedPlaces: savedTarifa,
+    scenario: { hasExactAlarmPermission: false },
+    routes: tarifaDetail,
+    runSteps: scrollToAlerts,
+  },
+  {
     name: 'alerts-not-asked',
     savedPlaces: savedTarifa,
     scenario: { notificationPermission: 'undetermined' },
@@ -58,7 +72,6 @@ export const scenes: Scene[] = [
       location: findLocation(town),
       alertsEnabled: true,
     })),
-    routes: tarifaDetail,
   },
   {
     name: 'alerts-silent',

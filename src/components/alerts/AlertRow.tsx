@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, DenseText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { TimeRow } from '@/components/verdict/TimeRow';
 import { getEclipse } from '@/db/eclipses';
-import { getUtcOffsetMinutes } from '@/db/utcOffsets';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PlaceAlert } from '@/services/alerts/placeAlert';
 import { preventLineBreaks } from '@/services/i18n/labels';
@@ -13,38 +11,37 @@ import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 
 import { ALERT_KIND_ICONS } from './alertKindIcons';
 
-/** A scheduled alert. The end alert is a warning, so its row also has the time that it warns of. */
-export function AlertRow({ alert }: { alert: PlaceAlert }): ReactElement {
+interface AlertRowProps {
+  alert: PlaceAlert;
+  /** The offset that the list's heading names. */
+  utcOffsetMinutes: number;
+}
+
+/** A scheduled alert. The end alert is a warning, so its row has the time that it warns of. */
+export function AlertRow({ alert, utcOffsetMinutes }: AlertRowProps): ReactElement {
   const format = useFormatter();
   const { t } = format;
   const { kind, fireAtMs, target } = alert;
-  const offsetMinutes = getUtcOffsetMinutes(target.location.timeZone, fireAtMs);
   const interval =
     kind === 'totalityEnd' && getUnfilteredInterval(getEclipse(target.eclipseId), target.location);
+  const details = interval
+    ? t('alerts.place.filtersOnAt', {
+        time: preventLineBreaks(format.formatTime(interval.endMs, utcOffsetMinutes)),
+      })
+    : format.formatDate(fireAtMs, utcOffsetMinutes, 'day');
   return (
-    <DenseText>
-      {' '}
-      <ListRow
-        title={t(`alerts.kind.${kind}`)}
-        subtitle={`${format.formatDate(fireAtMs, offsetMinutes, 'day')} · ${format.formatUtcOffset(offsetMinutes)}`}
-        footer={
-          interval && (
-            <AppText variant="caption" color="textSecondary">
-              {t('alerts.place.filtersOnAt', {
-                time: preventLineBreaks(format.formatTime(interval.endMs, offsetMinutes)),
-              })}
-            </AppText>
-          )
-        }
-        leading={<Icon name={ALERT_KIND_ICONS[kind]} color="textSecondary" />}
-        trailing={
-          <AppText variant="button" style={styles.time}>
-            {format.formatTime(fireAtMs, offsetMinutes)}
-          </AppText>
-        }
-      />
-    </DenseText>
+    <TimeRow
+      glyph={
+        <View style={styles.glyph}>
+          <Icon name={ALERT_KIND_ICONS[kind]} color="textSecondary" />
+        </View>
+      }
+      title={t(`alerts.kind.${kind}`)}
+      details={details}
+      time={format.formatTime(fireAtMs, utcOffsetMinutes)}
+      timeColor="textPrimary"
+    />
   );
 }
 
-const styles = StyleSheet.create({ time: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({ glyph: { width: 32, alignItems: 'center' } });

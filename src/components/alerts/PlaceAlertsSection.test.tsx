@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { findLocation } from '../../../dev/sampleLocations';
 import { TARIFA } from '../../../test/alertFixtures';
-import { advanceTime, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
 import type { Route } from '@/services/navigation/routes';
 
 const savedPlaces = [{ location: TARIFA, alertsEnabled: true }];
@@ -12,7 +12,7 @@ test('the end alert is listed as a warning, 15 s before the glasses go back on',
   await renderApp({ savedPlaces, routes });
   expect(screen.getByText('Totality is ending')).toBeOnTheScreen();
   expect(screen.getByText('10:49:27')).toBeOnTheScreen();
-  expect(screen.getByText('Glasses on at 10:49:42')).toBeOnTheScreen();
+  expect(screen.getByText('Glasses back on at 10:49:42')).toBeOnTheScreen();
 });
 
 test('it says so when the totality alerts follow the live guide elsewhere', async () => {
@@ -34,4 +34,11 @@ test('a silent alarm channel has a notice', async () => {
 test('Do Not Disturb has no notice outside the checklist and the guide', async () => {
   await renderApp({ savedPlaces, scenario: { notificationSound: 'doNotDisturb' } });
   expect(screen.queryByText('Do Not Disturb is on')).toBeNull();
+});
+
+test('the list offers the action for a delivery problem', async () => {
+  const scenario = { hasExactAlarmPermission: false };
+  const { alertScheduler } = await renderApp({ savedPlaces, routes, scenario });
+  await pressButton(/Alarms & reminders/);
+  expect(alertScheduler.openedSettingsPages).toEqual(['exactAlarms']);
 });

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { type Eclipse, getEclipse } from '@/db/eclipses';
@@ -12,32 +11,19 @@ import { useAlertStatus } from '@/hooks/useAlertStatus';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSavePlace } from '@/hooks/useSavePlace';
-import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
 import { useUserData, useSavedPlace } from '@/hooks/useUserData';
-import { getPlaceAlertState } from '@/services/alerts/alertStatus';
+import { findPlaceDeliveryProblem, getPlaceAlertState } from '@/services/alerts/alertStatus';
 import { formatLocalEclipseDate } from '@/services/i18n/labels';
 import { findAlertOfferPlace } from '@/services/places/savedPlaceRules';
 import { getCircumstances } from '@/services/verdict/circumstances';
 import { MS_PER_SECOND } from '@/utils/time';
 
 import { AlertRow } from './AlertRow';
+import { DeliveryProblemRow } from './DeliveryProblemNotice';
 import { TestAlertRow } from './TestAlertRow';
 
 /** A fired alert leaves the list within this time. */
 const REFRESH_INTERVAL_MS = 15 * MS_PER_SECOND;
-
-/** The notice that offers the same action is at the top of the screen, out of view. */
-function SystemSettingsRow(): ReactElement {
-  const { t } = useFormatter();
-  return (
-    <ListRow
-      title={t('alerts.place.allowInSettings')}
-      titleColor="accent"
-      leading={<Icon name="settings-outline" color="accent" />}
-      onPress={useSystemSettingsAction('notifications').onPress}
-    />
-  );
-}
 
 interface PlaceAlertsSectionProps {
   /** The eclipse on screen. The alerts are always for the place's next eclipse. */
@@ -58,8 +44,9 @@ export function PlaceAlertsSection({ eclipse, location }: PlaceAlertsSectionProp
   const state = savedPlace?.alertsEnabled ? getPlaceAlertState(status, savedPlace, nowMs) : null;
   const alerts = state?.alerts ?? [];
   const alertEclipseId = alerts.at(0)?.target.eclipseId ?? eclipse.id;
-  const hasTotality =
-    getCircumstances(getEclipse(alertEclipseId), location).centralPhase?.type === 'total';
+  const { centralPhase, utcOffsetMinutes } = getCircumstances(getEclipse(alertEclipseId), location);
+  const hasTotality = centralPhase?.type === 'total';
+  const problem = findPlaceDeliveryProblem(status, location);
 
   function setAlertsEnabled(alertsEnabled: boolean): void {
     const place = savedPlace ?? savePlace(location);
@@ -75,7 +62,16 @@ export function PlaceAlertsSection({ eclipse, location }: PlaceAlertsSectionProp
   }
 
   return (
-    <Section title={t('alerts.title')}>
+    <Section
+      title={t('alerts.title')}
+      accessory={
+        alerts.length > 0 && (
+          <AppText variant="caption" color="textSecondary">
+            {t('alerts.place.localTime', { offset: format.formatUtcOffset(utcOffsetMinutes) })}
+          </AppText>
+        )
+      }
+    >
       {alertEclipseId !== eclipse.id && (
         <AppText variant="caption" color="textSecondary">
           {t('alerts.place.otherEclipse', {
@@ -102,13 +98,11 @@ export function PlaceAlertsSection({ eclipse, location }: PlaceAlertsSectionProp
           value={state !== null}
           onValueChange={setAlertsEnabled}
         />
+        {problem && <DeliveryProblemRow problem={problem} />}
         {alerts.map((alert) => (
-          <AlertRow key={alert.id} alert={alert} />
+          <AlertRow key={alert.id} alert={alert} utcOffsetMinutes={utcOffsetMinutes} />
         ))}
         {alerts.length > 0 && <TestAlertRow />}
-        {state?.emptyReason === 'permission' && status?.deliveryProblem === 'denied' && (
-          <SystemSettingsRow />
-        )}
       </ListCard>
     </Section>
   );

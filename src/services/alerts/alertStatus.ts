@@ -1,5 +1,6 @@
 import type { SavedPlace } from '@/db/savedPlaces';
 import { findSavedPlace } from '@/services/places/savedPlaceRules';
+import type { GeoPoint } from '@/utils/geodesy';
 
 import type { OmissionReason } from './alertSelection';
 import {
@@ -53,6 +54,17 @@ export function listAlertProblems(status: AlertStatus): AlertProblem[] {
   if (status.hasFailure) problems.unshift({ type: 'failed' });
   if (savedPlaces.length > 0) problems.push({ type: 'overLimit', savedPlaces });
   return problems;
+}
+
+/** The most serious delivery problem, if a place with alerts turned on is saved at `point`. */
+export function findPlaceDeliveryProblem(
+  status: AlertStatus | null,
+  point: GeoPoint,
+): DeliveryProblem | null {
+  const savedPlaces = status?.places.map(({ savedPlace }) => savedPlace) ?? [];
+  if (!status || !findSavedPlace(savedPlaces, point)) return null;
+  const problem = listAlertProblems(status).at(0);
+  return problem && problem.type !== 'overLimit' ? problem.type : null;
 }
 
 /**

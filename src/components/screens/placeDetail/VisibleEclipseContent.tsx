@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AlertProblemNotice } from '@/components/alerts/AlertProblemNotice';
+import { PlaceAlertNotice } from '@/components/alerts/PlaceAlertNotice';
 import { PlaceAlertsSection } from '@/components/alerts/PlaceAlertsSection';
 import { DestinationList } from '@/components/destinations/DestinationList';
 import { LiveBanner } from '@/components/guide/LiveBanner';
@@ -72,7 +72,7 @@ export function VisibleEclipseContent({
           {!hasLiveBanner && skyCard}
           <VerdictBanner summary={summary} onOpenDetails={openDetails} />
           {!isUncertain && mainNotice}
-          <AlertProblemNotice />
+          <PlaceAlertNotice location={location} isCompact={mainNotice !== undefined} />
         </View>
         {!isGoodLocation && destinations}
         {isUncertain && mainNotice}

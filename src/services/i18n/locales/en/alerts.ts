@@ -17,13 +17,13 @@ export const alerts = {
   place: {
     switch: 'Alerts for this place',
     isOn: 'Alerts on',
-    filtersOnAt: 'Glasses on at {{time}}',
-    followsGuide: 'Totality alerts now follow the live guide, for where you are.',
+    filtersOnAt: 'Glasses back on at {{time}}',
+    followsGuide: 'Totality alerts are now for where you are, as in the live guide.',
     unsaved: 'Saves this place too',
     off: 'They need no signal',
     scheduled_one: '{{count}} alert scheduled',
     scheduled_other: '{{count}} alerts scheduled',
-    allowInSettings: 'Allow them in phone settings',
+    localTime: 'Local time, {{offset}}',
     otherEclipse: 'For the next eclipse here, on {{date}}.',
     reason: {
       scheduling: 'Scheduling…',
@@ -50,11 +50,11 @@ export const alerts = {
     settingsUnavailable: 'Open your phone’s Settings app and choose Umbrario.',
     denied: {
       title: 'Notifications are off',
-      message: 'No eclipse alerts are scheduled until you allow notifications.',
+      message: 'You get no eclipse alerts until you allow notifications.',
     },
     undetermined: {
       title: 'Alerts need your permission',
-      message: 'No eclipse alerts are scheduled until you allow notifications.',
+      message: 'You get no eclipse alerts until you allow notifications.',
       action: 'Allow notifications',
     },
     inexact: {

@@ -20,13 +20,14 @@ export const alerts: typeof english = {
   place: {
     switch: 'Avisos de este lugar',
     isOn: 'Avisos activados',
-    filtersOnAt: 'Gafas a las {{time}}',
-    followsGuide: 'Los avisos de la totalidad siguen ahora a la guía, para donde estás.',
+    filtersOnAt: 'Ponte las gafas a las {{time}}',
+    followsGuide:
+      'Los avisos de la totalidad son ahora los del lugar donde estás, como en la guía.',
     unsaved: 'Se guardará el lugar',
     off: 'No necesitan conexión',
     scheduled_one: '{{count}} aviso programado',
     scheduled_other: '{{count}} avisos programados',
-    allowInSettings: 'Permitirlas en los ajustes',
+    localTime: 'Hora local, {{offset}}',
     otherEclipse: 'Para el próximo eclipse aquí, el {{date}}.',
     reason: {
       scheduling: 'Programando…',
@@ -53,11 +54,11 @@ export const alerts: typeof english = {
     settingsUnavailable: 'Abre los ajustes del móvil y elige Umbrario.',
     denied: {
       title: 'Notificaciones desactivadas',
-      message: 'No hay ningún aviso programado. Se programarán en cuanto las permitas.',
+      message: 'No recibirás avisos hasta que permitas las notificaciones.',
     },
     undetermined: {
       title: 'Los avisos necesitan tu permiso',
-      message: 'No se programará ningún aviso hasta que permitas las notificaciones.',
+      message: 'No recibirás avisos hasta que permitas las notificaciones.',
       action: 'Permitir notificaciones',
     },
     inexact: {
@@ -83,8 +84,7 @@ export const alerts: typeof english = {
     overLimit: {
       title_one: 'No caben los avisos de {{count}} lugar',
       title_other: 'No caben los avisos de {{count}} lugares',
-      message:
-        'Sin avisos: {{places}}. El móvil admite un número limitado. Desactiva los de otro lugar para hacer sitio.',
+      message: 'Sin avisos: {{places}}. El móvil limita su número: desactiva los de otro lugar.',
       more: '{{places}} y {{count}} más',
     },
   },

@@ -13,7 +13,7 @@ export const alerts: typeof english = {
     totalityEnd: 'La totalité s’achève',
   },
   kindHint: {
-    totalityStart: 'Seulement là où elle est totale',
+    totalityStart: 'Là où l’éclipse est totale',
     totalityEnd: '15 secondes avant de remettre les lunettes',
   },
   settingsNote:
@@ -21,22 +21,22 @@ export const alerts: typeof english = {
   place: {
     switch: 'Alertes pour ce lieu',
     isOn: 'Alertes activées',
-    filtersOnAt: 'Lunettes à {{time}}',
+    filtersOnAt: 'Lunettes remises à {{time}}',
     followsGuide: 'Les alertes de totalité suivent maintenant le guide en direct, là où vous êtes.',
     unsaved: 'Enregistre aussi ce lieu',
     off: 'Elles fonctionnent sans réseau',
     scheduled_one: '{{count}} alerte programmée',
     scheduled_other: '{{count}} alertes programmées',
-    allowInSettings: 'Les autoriser dans les réglages',
+    localTime: 'Heure locale, {{offset}}',
     otherEclipse: 'Pour la prochaine éclipse ici, le {{date}}.',
     reason: {
       scheduling: 'Programmation…',
       permission: 'Notifications non autorisées',
-      overLimit: 'Plus de place\u00A0: trop de lieux ont des alertes',
+      overLimit: 'Trop de lieux ont des alertes',
       failed: 'Impossible de les programmer',
       kindsDisabled: 'Les alertes à venir sont désactivées dans les réglages',
       replacedByGuide: 'Les alertes de totalité suivent le guide en direct',
-      allElapsed: 'Plus d’alerte pour cette éclipse',
+      allElapsed: 'Il ne reste aucune alerte pour cette éclipse',
       noEclipse: 'Aucune éclipse à venir n’est visible d’ici',
     },
   },
@@ -53,18 +53,17 @@ export const alerts: typeof english = {
   problem: {
     settingsUnavailable: 'Ouvrez les réglages de votre téléphone et choisissez Umbrario.',
     denied: {
-      title: 'Les notifications sont désactivées',
-      message: 'Aucune alerte n’est programmée tant que vous n’autorisez pas les notifications.',
+      title: 'Notifications désactivées',
+      message: 'Autorisez les notifications pour recevoir les alertes d’éclipse.',
     },
     undetermined: {
-      title: 'Les alertes demandent votre accord',
-      message: 'Aucune alerte n’est programmée tant que vous n’autorisez pas les notifications.',
+      title: 'Les alertes sont à autoriser',
+      message: 'Autorisez les notifications pour recevoir les alertes d’éclipse.',
       action: 'Autoriser les notifications',
     },
     inexact: {
-      title: 'Les alertes risquent d’arriver en retard',
-      message:
-        'Autorisez «\u00A0Alarmes et rappels\u00A0» pour que votre téléphone ne les retarde pas.',
+      title: 'Les alertes peuvent tarder',
+      message: 'Autorisez «\u00A0Alarmes et rappels\u00A0» pour les recevoir à l’heure.',
     },
     soundOff: {
       title: 'Les alertes ne sonnent pas',
@@ -84,10 +83,10 @@ export const alerts: typeof english = {
       message: 'Votre téléphone a refusé la modification\u00A0: il peut en manquer.',
     },
     overLimit: {
-      title_one: 'Plus de place pour les alertes d’un lieu',
-      title_other: 'Plus de place pour les alertes de {{count}} lieux',
+      title_one: 'Un lieu reste sans alertes',
+      title_other: '{{count}} lieux restent sans alertes',
       message:
-        'Sans alertes\u00A0: {{places}}. Votre téléphone en limite le nombre. Désactivez celles d’un autre lieu.',
+        '{{places}}\u00A0: votre téléphone limite le nombre d’alertes. Désactivez celles d’un autre lieu.',
       more: '{{places}} et {{count}} de plus',
     },
   },
