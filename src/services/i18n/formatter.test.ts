@@ -15,6 +15,22 @@ test('the 12-hour clock adds the day period', () => {
   expect(new Formatter('en', false).formatTime(TIME_MS, 600)).toBe('6:45:26 PM');
 });
 
+test.each([
+  ['2027-08-02T21:59:59.5Z', 120, '00:00:00'],
+  ['2027-08-02T01:05:09Z', -210, '21:35:09'],
+  ['2027-08-02T03:20:00Z', 345, '09:05:00'],
+])('%s at an offset of %d min reads %s', (time, utcOffsetMinutes, expectedText) => {
+  expect(english.formatTime(Date.parse(time), utcOffsetMinutes)).toBe(expectedText);
+});
+
+test.each([
+  ['2027-08-02T00:05Z', '12:05 AM'],
+  ['2027-08-02T11:59Z', '11:59 AM'],
+  ['2027-08-02T12:00Z', '12:00 PM'],
+])('%s reads %s on the 12-hour clock', (time, expectedText) => {
+  expect(new Formatter('en', false).formatShortTime(Date.parse(time), 0)).toBe(expectedText);
+});
+
 test('a Spanish long date is written in Spanish', () => {
   expect(spanish.formatEclipseDate('2027-08-02', 'long')).toBe('lunes, 2 de agosto de 2027');
 });

@@ -20,8 +20,18 @@ function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-function roundToSecond(timeMs: number): number {
-  return Math.round(timeMs / MS_PER_SECOND) * MS_PER_SECOND;
+/** Rounded to the second. It uses no `Date`, so the phone's time zone cannot affect it. */
+function getTimeOfDay(
+  timeMs: number,
+  utcOffsetMinutes: number,
+): { hours: number; minutes: number; seconds: number } {
+  const epochSeconds = Math.round(timeMs / MS_PER_SECOND);
+  const localMinutes = Math.floor(epochSeconds / SECONDS_PER_MINUTE) + utcOffsetMinutes;
+  return {
+    hours: Math.floor(localMinutes / 60) % 24,
+    minutes: localMinutes % 60,
+    seconds: epochSeconds % SECONDS_PER_MINUTE,
+  };
 }
 
 /** `names` divide the circle evenly, clockwise from north. */
@@ -67,18 +77,20 @@ export class Formatter {
 
   /** "10:45:26", rounded to the nearest second. */
   formatTime(timeMs: number, utcOffsetMinutes: number): string {
-    const pattern = this.use24h ? 'HH:mm:ss' : 'h:mm:ss a';
-    return this.formatPattern(roundToSecond(timeMs), utcOffsetMinutes, pattern);
+    const { hours, minutes, seconds } = getTimeOfDay(timeMs, utcOffsetMinutes);
+    return this.formatClock(hours, `${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`);
   }
 
   /** "10:45": the minute that `formatTime` shows. */
   formatShortTime(timeMs: number, utcOffsetMinutes: number): string {
-    const pattern = this.use24h ? 'HH:mm' : 'h:mm a';
-    return this.formatPattern(roundToSecond(timeMs), utcOffsetMinutes, pattern);
+    const { hours, minutes } = getTimeOfDay(timeMs, utcOffsetMinutes);
+    return this.formatClock(hours, padTwoDigits(minutes));
   }
 
   formatDate(timeMs: number, utcOffsetMinutes: number, style: DateStyle): string {
-    return this.formatPattern(timeMs, utcOffsetMinutes, this.t(`common.datePattern.${style}`));
+    const localDate = new UTCDateMini(timeMs + utcOffsetMinutes * MS_PER_MINUTE);
+    const pattern = this.t(`common.datePattern.${style}`);
+    return format(localDate, pattern, { locale: DATE_LOCALES[this.language] });
   }
 
   /** The catalogue (UTC) date. Beside a place, use `formatLocalEclipseDate`. */
@@ -159,8 +171,9 @@ export class Formatter {
     return `${formatAxis(latitude, latitude < 0 ? 180 : 0)}, ${formatAxis(longitude, longitude < 0 ? 270 : 90)}`;
   }
 
-  private formatPattern(timeMs: number, utcOffsetMinutes: number, pattern: string): string {
-    const localDate = new UTCDateMini(timeMs + utcOffsetMinutes * MS_PER_MINUTE);
-    return format(localDate, pattern, { locale: DATE_LOCALES[this.language] });
+  /** `hours` is 0 to 23, and `minutesText` is "45" or "45:26". */
+  private formatClock(hours: number, minutesText: string): string {
+    if (this.use24h) return `${padTwoDigits(hours)}:${minutesText}`;
+    return `${hours % 12 || 12}:${minutesText} ${hours < 12 ? 'AM' : 'PM'}`;
   }
 }
