@@ -35,20 +35,22 @@ export function Pill({
   style,
 }: PillProps): ReactElement {
   const { selected, surface } = getSurfaceStyles(useTheme());
+  // Two icons leave a long label too little width on a small phone.
+  const isCompact = Boolean(leading && trailingIcon);
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-selected={isSelected}
       onPress={onPress}
       onLayout={onLayout}
-      style={[styles.pill, isSelected ? selected : surface, style]}
+      style={[styles.pill, isCompact && styles.compactPill, isSelected ? selected : surface, style]}
     >
       {leading}
       <AppText
         color={isSelected ? 'accent' : 'textPrimary'}
         numberOfLines={maxLineCount}
         maxFontSizeMultiplier={1.3}
-        style={styles.label}
+        style={[styles.label, isCompact && styles.compactLabel]}
       >
         {label}
       </AppText>
@@ -69,4 +71,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { flexShrink: 1, fontFamily: FONTS.medium, fontSize: 14 },
+  compactPill: { gap: 4, paddingStart: 8, paddingEnd: 10 },
+  compactLabel: { fontSize: 13, lineHeight: 18 },
 });
