@@ -87,6 +87,12 @@ export const scenes: Scene[] = [
     runSteps: (page, t) => tapButton(page, t('map.legend.title')),
   },
   {
+    name: 'map-legend-partial-offline',
+    scenario: { hasMapToken: true },
+    routes: createRoutes('2029-01-14'),
+    runSteps: (page, t) => tapButton(page, t('map.legend.title')),
+  },
+  {
     name: 'map-position',
     routes: createRoutes('2027-08-02'),
     runSteps: (page, t) => tapButton(page, t('map.myPosition')),

@@ -23,7 +23,10 @@ export function SkylineKey(): ReactElement {
           <View
             style={[
               styles.swatch,
-              { backgroundColor: getMapColors(theme).skyline[view], borderColor: colors.track },
+              {
+                backgroundColor: getMapColors(theme).skyline[view],
+                borderColor: colors.textSecondary,
+              },
             ]}
           />
           <AppText variant="captionStrong" maxFontSizeMultiplier={1.2} style={styles.text}>

@@ -24,7 +24,7 @@ function formatStart(
   return format.t('map.card.start', {
     caption: start.caption,
     time: preventLineBreaks(start.time),
-    altitude: preventLineBreaks(format.formatAltitude(startEvent.altitudeDeg)),
+    degrees: format.formatAltitudeNumber(startEvent.altitudeDeg),
   });
 }
 

@@ -19,6 +19,9 @@ const CENTRE_X = WIDTH / 2;
 const CENTRE_Y = HEIGHT / 2;
 const STRIP_HEIGHT = 20;
 
+/** At the map's own opacity, a contour of this length is almost invisible. */
+const CONTOUR_OPACITY = 0.8;
+
 export type LegendSampleKind =
   | MapLayer
   | 'band'
@@ -114,9 +117,13 @@ function renderSample(kind: LegendSampleKind, theme: Theme): ReactElement | Reac
         />
       ));
     case 'durationContours':
-      return contourRows.map((y) => renderLine(style.durationContour, y));
+      return contourRows.map((y) =>
+        renderLine({ ...style.durationContour, opacity: CONTOUR_OPACITY }, y),
+      );
     case 'obscurationContours':
-      return contourRows.map((y) => renderLine(style.obscurationContour, y));
+      return contourRows.map((y) =>
+        renderLine({ ...style.obscurationContour, opacity: CONTOUR_OPACITY }, y),
+      );
     case 'timeMarks':
       return (
         <>

@@ -32,7 +32,7 @@ export const map = {
     openPlace: 'See this spot',
     removePin: 'Remove the pin',
     atSea: 'At sea',
-    start: '{{caption}} at {{time}} · Sun\u00A0{{altitude}}',
+    start: '{{caption}} at {{time}} · Sun\u00A0{{degrees}}°\u00A0high',
     openView: 'Nearest open view: {{route}}',
   },
   legend: {

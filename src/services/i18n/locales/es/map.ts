@@ -34,8 +34,8 @@ export const map: typeof english = {
     openPlace: 'Ver este lugar',
     removePin: 'Quitar el marcador',
     atSea: 'En el mar',
-    start: '{{caption}}: {{time}} · {{altitude}}',
-    openView: 'Vista despejada más cercana: {{route}}',
+    start: '{{caption}}: {{time}} · Sol\u00A0a\u00A0{{degrees}}°',
+    openView: 'Vista libre más cercana: {{route}}',
   },
   legend: {
     title: 'Leyenda y capas',
