@@ -40,6 +40,9 @@ export const scenes: Scene[] = [
     scenario: { time: FINAL_WEEK_TIME, connectivity: 'offline' },
   }),
   createScene('skyline', '2028-01-26', SUNSET_LOCATIONS),
+  createScene('skyline-final-week', '2028-01-26', SUNSET_LOCATIONS, {
+    scenario: { time: '2028-01-24T10:00:00Z' },
+  }),
   createScene('qualifiers', '2027-08-02', AWKWARD_LOCATIONS),
   createScene('no-winner', '2027-08-02', AWKWARD_LOCATIONS.slice(0, 4), {
     settings: { use24h: false },

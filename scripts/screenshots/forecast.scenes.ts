@@ -1,6 +1,7 @@
 import { createStoredForecast, createStoredHistory } from '../../dev/sampleForecasts';
 import { findLocation } from '../../dev/sampleLocations';
 import type { Scenario } from '../../dev/scenario';
+import { scrollToElement } from '../browser/appPage';
 import type { ForecastHour } from '@/db/forecastSnapshots';
 
 import type { Scene } from './scene';
@@ -57,6 +58,11 @@ export const scenes: Scene[] = [
       ? { ...hour, totalPercent: null, lowPercent: null }
       : hour,
   ),
+  createOfflineScene('overcast', '2027-07-28T09:48:00Z', (hour) => ({
+    ...hour,
+    totalPercent: 100,
+    lowPercent: 100,
+  })),
   createScene('loading', { connectivity: 'timeout' }),
   createScene('offline', { connectivity: 'offline' }),
   createScene('refused', { connectivity: 'error' }),
@@ -71,5 +77,11 @@ export const scenes: Scene[] = [
   createScene('history-offline', { time: PLANNING_TIME, connectivity: 'offline' }),
   createScene('past', { time: '2027-08-03T12:00:00Z' }),
   createScene('not-visible', { time: '2027-02-02T12:00:00Z' }, madrid, '2027-02-06'),
-  { name: 'forecast-on-home', scenario: { time: FINAL_WEEK_TIME }, savedPlaces },
+  {
+    name: 'forecast-on-home',
+    scenario: { time: FINAL_WEEK_TIME },
+    savedPlaces,
+    runSteps: (page, t) =>
+      scrollToElement(page, page.getByRole('button', { name: t('compare.title'), exact: true })),
+  },
 ];

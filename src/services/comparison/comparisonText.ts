@@ -1,4 +1,4 @@
-import { formatTotalCloudNote } from '@/services/forecast/forecastLabels';
+import { formatHighCloudNote } from '@/services/forecast/forecastLabels';
 import type { Formatter } from '@/services/i18n/formatter';
 import { preventLineBreaks } from '@/services/i18n/labels';
 import { formatLocationSummary } from '@/services/i18n/summaryText';
@@ -22,8 +22,8 @@ export interface RowText {
   duration: string | null;
   altitude: string | null;
   cloud: string | null;
-  /** The total cloud, where high cloud adds to the figure. */
-  totalCloud: string | null;
+  /** What high cloud adds to the `cloud` figure of a forecast. */
+  highCloud: string | null;
   distance: string | null;
   /** The whole row as sentences, for a screen reader. */
   description: string;
@@ -103,7 +103,7 @@ export function formatRow(
     duration,
     altitude: visible && `${format.formatAltitudeNumber(visible.peak.altitudeDeg)}°`,
     cloud: cloudFigure,
-    totalCloud: cloud?.source === 'forecast' ? formatTotalCloudNote(format, cloud.forecast) : null,
+    highCloud: cloud?.source === 'forecast' ? formatHighCloudNote(format, cloud.forecast) : null,
     distance,
     description: [
       row.title,
@@ -121,15 +121,10 @@ export function formatRow(
   };
 }
 
-export function formatRowName(format: Formatter, row: ComparisonRow): string {
-  if (!row.isTitleAmbiguous) return row.title;
-  return `${row.title} (${preventLineBreaks(format.formatCoordinates(row.summary.location))})`;
-}
-
 /** The sentence under the headline. */
 export function formatReason(format: Formatter, { row, rival, reason }: Recommendation): string {
   const { t } = format;
-  const names = { name: formatRowName(format, row), rival: formatRowName(format, rival) };
+  const names = { name: row.title, rival: rival.title };
   const type = getCentralType([row, rival]) ?? 'total';
   const formatObscuration = ({ summary }: ComparisonRow): string =>
     format.formatObscuration(summary.circumstances.visible?.obscurationPercent ?? 0);
@@ -157,6 +152,8 @@ export function formatReason(format: Formatter, { row, rival, reason }: Recommen
       });
     case 'view':
       return t(`compare.reason.${row.summary.view === 'lowSun' ? 'unknownView' : 'view'}`, names);
+    case 'tie':
+      return t(`compare.reason.${row.title === rival.title ? 'tieWithSameTitle' : 'tie'}`, names);
     case 'onlyCentral':
     case 'centralOvercast':
       return t(`compare.reason.${reason}.${type}`, names);

@@ -1,7 +1,8 @@
 import { Formatter } from '@/services/i18n/formatter';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
 
-import { formatHistoryHeadline, formatSnapshotAge } from './forecastLabels';
+import { formatHighCloudNote, formatHistoryHeadline, formatSnapshotAge } from './forecastLabels';
+import type { PeakCloud } from './forecastState';
 import type { HistorySummary } from './historySummary';
 
 test.each([
@@ -25,3 +26,14 @@ test.each([
   const history = { clearPercent } as HistorySummary;
   expect(formatHistoryHeadline(new Formatter('en', true), history)).toBe(expectedText);
 });
+
+test.each([
+  [27, '+23 high'],
+  [4, null],
+])(
+  '%d%% total cloud over 4%% low and middle cloud has the note %j',
+  (totalPercent, expectedNote) => {
+    const cloud = { totalPercent, blockingPercent: 4 } as PeakCloud;
+    expect(formatHighCloudNote(new Formatter('en', true), cloud)).toBe(expectedNote);
+  },
+);

@@ -8,7 +8,7 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time';
 
 import type { PeakCloud } from './forecastState';
 import type { HistorySummary } from './historySummary';
-import { findClearerTown, type TownCloud } from './nearbyTowns';
+import type { TownCloud } from './nearbyTowns';
 import type { RequestFailure } from './requestLimit';
 
 /** Stands for a missing value, which is never shown as 0. */
@@ -52,13 +52,6 @@ export function formatFailure({ t }: Formatter, { reason, retryDelayMs }: Reques
   const cause = t(`forecast.failure.${reason}`);
   if (retryDelayMs === 0) return cause;
   return `${cause} ${t('forecast.nextTry', { count: Math.ceil(retryDelayMs / MS_PER_MINUTE) })}`;
-}
-
-/** For a state whose title already says that a connection is needed. */
-export function formatFailureDetail(format: Formatter, failure: RequestFailure): string {
-  return failure.reason === 'offline'
-    ? format.t('forecast.worksOffline')
-    : formatFailure(format, failure);
 }
 
 export interface Retry {
@@ -109,10 +102,11 @@ export function formatHistoryPeriod(
   });
 }
 
-/** "27% total", where high cloud adds to the low and middle cloud. */
-export function formatTotalCloudNote(format: Formatter, cloud: PeakCloud): string | null {
-  if (cloud.totalPercent === cloud.blockingPercent) return null;
-  return format.t('forecast.totalNote', { percent: format.formatPercent(cloud.totalPercent, 0) });
+/** "+23 high": the percentage points that high cloud adds to the low and middle cloud. */
+export function formatHighCloudNote(format: Formatter, cloud: PeakCloud): string | null {
+  const addedPercent = cloud.totalPercent - cloud.blockingPercent;
+  if (addedPercent === 0) return null;
+  return format.t('forecast.highCloudNote', { percent: format.formatNumber(addedPercent) });
 }
 
 /** "3 min 37 s · 41 km WSW". */
@@ -121,13 +115,12 @@ export function formatTownDetails(format: Formatter, town: TownCloud): string {
   return `${duration} · ${formatDestinationRoute(format, town)}`;
 }
 
-/** Names the result of `findClearerTown`, or says that there is none. */
+/** `town` is the result of `findClearerTown`. */
 export function formatClearerTown(
   format: Formatter,
-  towns: TownCloud[],
+  town: TownCloud | null,
   ownCloud: PeakCloud,
 ): string {
-  const town = findClearerTown(towns, ownCloud);
   if (!town) return format.t('forecast.towns.noneClearer');
   return format.t('forecast.towns.clearer', {
     name: formatLocationTitle(format, town.location),

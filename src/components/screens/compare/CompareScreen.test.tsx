@@ -49,6 +49,13 @@ test('two places with one title show their coordinates', async () => {
   expect(screen.getByText('36.0200° N, 5.5800° W')).toBeOnTheScreen();
 });
 
+test('a tie between two places with one title does not repeat the title', async () => {
+  await renderCompare(['36.03, -5.62', '36.02, -5.58']);
+  expect(
+    screen.getByText('Your two best places are about as good as each other'),
+  ).toBeOnTheScreen();
+});
+
 test('a header sorts the rows', async () => {
   await renderCompare(['Madrid', 'Tarifa']);
   await pressButton('Sort by: Away');
@@ -69,6 +76,12 @@ test('the history request fills the cloud column', async () => {
   await renderCompare(['Cádiz', 'Tarifa']);
   await pressButton('Check cloud in past years');
   expect(screen.getAllByRole('button', { name: /Clear on \d+% of past days/ })).toHaveLength(2);
+});
+
+test('with one place the only action is to add another', async () => {
+  await renderCompare(['Tarifa']);
+  expect(screen.getByRole('button', { name: 'Add a place' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Check cloud in past years' })).not.toBeOnTheScreen();
 });
 
 test('a failed history request says why', async () => {

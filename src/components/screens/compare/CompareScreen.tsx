@@ -59,7 +59,7 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>): Re
   const header = (
     <ScreenHeader
       title={t('compare.title')}
-      subtitle={t('compare.placeCount', { count: placeCount })}
+      subtitle={placeCount > 0 ? t('compare.placeCount', { count: placeCount }) : undefined}
     >
       <View style={styles.switcher}>
         <EclipseSwitcher

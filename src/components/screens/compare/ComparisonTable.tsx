@@ -13,11 +13,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import type { ComparisonRow } from '@/services/comparison/comparison';
-import {
-  formatRowName,
-  getCentralType,
-  getTableUtcOffsetMinutes,
-} from '@/services/comparison/comparisonText';
+import { getCentralType, getTableUtcOffsetMinutes } from '@/services/comparison/comparisonText';
 import { recommendPlace } from '@/services/comparison/recommendation';
 import {
   type Column,
@@ -47,7 +43,7 @@ function BestPlaceHistory({ row }: { row: ComparisonRow }): ReactElement | null 
   const format = useFormatter();
   if (row.cloud?.source !== 'history') return null;
   return (
-    <Section title={format.t('compare.historyTitle', { name: formatRowName(format, row) })}>
+    <Section title={format.t('compare.historyTitle', { name: row.title })}>
       <CloudHistoryCard
         history={row.cloud.history}
         utcOffsetMinutes={row.summary.circumstances.utcOffsetMinutes}
@@ -121,9 +117,13 @@ export function ComparisonTable({
       }
       ListFooterComponent={
         <View style={styles.footer}>
-          {isShort && <CloudStatus cloudColumn={cloudColumn} />}
+          {isShort && recommendation && <CloudStatus cloudColumn={cloudColumn} />}
           <BestPlaceHistory row={rows[0]} />
-          <Button variant="secondary" icon="add" {...addPlaceAction} />
+          <Button
+            variant={recommendation ? 'secondary' : 'primary'}
+            icon="add"
+            {...addPlaceAction}
+          />
           <TableLegend rows={rows} />
         </View>
       }

@@ -113,9 +113,9 @@ export function TableRow({
             value={text.cloud}
             color={isStale ? 'textSecondary' : undefined}
           >
-            {text.totalCloud && (
-              <AppText color="textSecondary" maxFontSizeMultiplier={1} style={styles.totalCloud}>
-                {text.totalCloud}
+            {text.highCloud && (
+              <AppText color="textSecondary" maxFontSizeMultiplier={1} style={styles.highCloud}>
+                {text.highCloud}
               </AppText>
             )}
           </FigureCell>
@@ -151,6 +151,6 @@ const styles = StyleSheet.create({
   note: { fontSize: 12, lineHeight: 16 },
   figureCell: { alignItems: 'flex-end' },
   figure: { fontSize: 14, lineHeight: 19, fontVariant: ['tabular-nums'], textAlign: 'right' },
-  totalCloud: { fontSize: 11, lineHeight: 16 },
+  highCloud: { fontSize: 11, lineHeight: 16, textAlign: 'right' },
   bar: { height: BAR_HEIGHT, marginTop: 6, borderRadius: BAR_HEIGHT / 2 },
 });

@@ -14,12 +14,12 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
 import {
   formatClearerTown,
+  formatHighCloudNote,
   formatOldestAge,
-  formatTotalCloudNote,
   formatTownDetails,
 } from '@/services/forecast/forecastLabels';
 import { getPeakCloud, type ReadyForecast } from '@/services/forecast/forecastState';
-import type { TownCloud } from '@/services/forecast/nearbyTowns';
+import { findClearerTown, type TownCloud } from '@/services/forecast/nearbyTowns';
 import { formatLocationTitle } from '@/services/i18n/labels';
 
 interface ClearerTownsProps {
@@ -33,7 +33,7 @@ function TownRow({ town, eclipseId }: { town: TownCloud; eclipseId: string }): R
   const format = useFormatter();
   const navigation = useAppNavigation();
   const { location, cloud } = town;
-  const totalNote = formatTotalCloudNote(format, cloud);
+  const highCloudNote = formatHighCloudNote(format, cloud);
   return (
     <ListRow
       title={formatLocationTitle(format, location)}
@@ -45,9 +45,9 @@ function TownRow({ town, eclipseId }: { town: TownCloud; eclipseId: string }): R
               percent: format.formatPercent(cloud.blockingPercent, 0),
             })}
           </AppText>
-          {totalNote && (
+          {highCloudNote && (
             <AppText variant="caption" color="textSecondary">
-              {totalNote}
+              {highCloudNote}
             </AppText>
           )}
         </View>
@@ -69,26 +69,29 @@ export function ClearerTowns({
   const hasTowns = !isLoading && towns.length > 0;
   const clouds = towns.map(({ cloud }) => cloud);
   const ownCloud = getPeakCloud(forecast);
+  const clearerTown = ownCloud && findClearerTown(towns, ownCloud);
+  const listedTowns = clearerTown
+    ? [clearerTown, ...towns.filter((town) => town !== clearerTown)]
+    : towns;
   // The report's own notice already explains a failure.
   if (forecast.failure && !hasTowns) return null;
+  // No safe town is within range.
+  if (!isLoading && !hasTowns && !failure) return null;
   return (
     <Section
       title={t('forecast.towns.title')}
       accessory={isLoading && <ActivityIndicator color={colors.accent} />}
     >
       {isLoading && <AppText color="textSecondary">{t('forecast.towns.loading')}</AppText>}
-      {!isLoading && !hasTowns && !failure && (
-        <AppText color="textSecondary">{t('forecast.towns.noTowns')}</AppText>
-      )}
       {!isLoading && !hasTowns && failure && (
         <RequestFailureNotice title={t('forecast.towns.failed')} failure={failure} retry={retry} />
       )}
       {hasTowns && (
         <>
-          {ownCloud && <AppText>{formatClearerTown(format, towns, ownCloud)}</AppText>}
+          {ownCloud && <AppText>{formatClearerTown(format, clearerTown, ownCloud)}</AppText>}
           <DenseText>
             <ListCard>
-              {towns.map((town) => (
+              {listedTowns.map((town) => (
                 <TownRow key={town.distanceKm} town={town} eclipseId={eclipse.id} />
               ))}
             </ListCard>

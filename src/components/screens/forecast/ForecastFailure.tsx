@@ -8,11 +8,7 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useKnownCloudHistory } from '@/hooks/useCloudHistory';
 import { useFormatter } from '@/hooks/useFormatter';
-import {
-  formatFailureDetail,
-  getRetryAction,
-  type Retry,
-} from '@/services/forecast/forecastLabels';
+import { formatFailure, getRetryAction, type Retry } from '@/services/forecast/forecastLabels';
 import type { RequestFailure } from '@/services/forecast/requestLimit';
 import type { Action } from '@/services/stores/toastStore';
 import { getCircumstances } from '@/services/verdict/circumstances';
@@ -39,7 +35,8 @@ export function ForecastFailure({
   const { t } = format;
   const history = useKnownCloudHistory(eclipse, location);
   const title = t('forecast.needsConnection');
-  const message = formatFailureDetail(format, failure);
+  const message =
+    failure.reason === 'offline' ? t('forecast.worksOffline') : formatFailure(format, failure);
   if (!history) {
     return (
       <EmptyState

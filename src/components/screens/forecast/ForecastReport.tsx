@@ -46,10 +46,9 @@ function ForecastHeadline({ forecast, circumstances }: HeadlineProps): ReactElem
       </View>
       <AppText color="textSecondary">
         {peakHour.totalPercent === null
-          ? format.t('forecast.peakCloudMissing', { time, peak })
+          ? format.t('forecast.peakCloudMissing', { time })
           : format.t('forecast.peakCloud', {
               percent: format.formatPercent(peakHour.totalPercent, 0),
-              time,
               peak,
             })}
       </AppText>

@@ -25,7 +25,7 @@ function renderForecast(
 test('the headline describes the local hour nearest to totality', async () => {
   await renderForecast();
   expect(screen.getByRole('heading', { name: 'Mostly clear' })).toBeOnTheScreen();
-  expect(screen.getByText('14% cloud at 11:00, near totality')).toBeOnTheScreen();
+  expect(screen.getByText('14% cloud at the time of totality')).toBeOnTheScreen();
 });
 
 test('the chart marks the eclipse in local time', async () => {
@@ -134,6 +134,15 @@ describe('nearby towns', () => {
     return app;
   }
 
+  async function renderFinalWeekAt(townName: string) {
+    const params = { location: findLocation(townName), eclipseId: ECLIPSE_ID };
+    await renderApp({
+      scenario: { time: '2027-07-28T10:00:00Z' },
+      routes: [{ name: 'Forecast', params }],
+    });
+    await advanceTime(1);
+  }
+
   test('come from one request', async () => {
     const { forecastClient } = await renderTowns(0);
     expect(screen.getAllByText(TOWN_ROW_NAME).length).toBeGreaterThan(3);
@@ -146,6 +155,18 @@ describe('nearby towns', () => {
   ])('with %d%% cloud here read %s', async (percent, expectedText) => {
     await renderTowns(percent);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('start with the suggested town, although a farther one is clearer', async () => {
+    await renderFinalWeekAt('Marbella');
+    expect(screen.getByText(/^Benalmádena looks clearer/)).toBeOnTheScreen();
+    expect(screen.getAllByText(TOWN_ROW_NAME)[0]).toHaveTextContent(/29 km ENE/);
+  });
+
+  test('have no section far from the path', async () => {
+    await renderFinalWeekAt('Madrid');
+    expect(screen.getByText('Cloud by height')).toBeOnTheScreen();
+    expect(screen.queryByText('Where is it clearer?')).not.toBeOnTheScreen();
   });
 
   test('open Place Detail', async () => {
@@ -183,6 +204,11 @@ describe('the cloud history', () => {
   test('shows as loading until its request ends', async () => {
     await renderForecast({ time, connectivity: 'timeout' });
     expect(screen.getByText('Looking up the last 15 years…')).toBeOnTheScreen();
+  });
+
+  test('names the cause when there is no connection', async () => {
+    await renderForecast({ time, connectivity: 'offline' });
+    expect(screen.getByText('There is no connection.')).toBeOnTheScreen();
   });
 
   test('loads on "Try again" after a failure', async () => {

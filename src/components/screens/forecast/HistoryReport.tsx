@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { CloudHistoryCard } from '@/components/forecast/CloudHistoryCard';
+import { RequestFailureNotice } from '@/components/forecast/RequestFailureNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
@@ -13,7 +13,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCloudHistory } from '@/hooks/useCloudHistory';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
-import { formatFailureDetail, getRetryAction } from '@/services/forecast/forecastLabels';
 import { preventLineBreaks } from '@/services/i18n/labels';
 import { getCircumstances } from '@/services/verdict/circumstances';
 
@@ -57,22 +56,17 @@ export function HistoryReport({ eclipse, location, opensAtMs }: HistoryReportPro
         </AppText>
         <AppText color="textSecondary">{t('forecast.notOpen.message')}</AppText>
       </View>
-      {failure ? (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title={t('forecast.history.failed')}
-          message={formatFailureDetail(format, failure)}
-          action={getRetryAction(format, failure, retry)}
-        />
-      ) : (
-        <Section title={t('forecast.history.title')}>
-          {history ? (
-            <CloudHistoryCard history={history} utcOffsetMinutes={utcOffsetMinutes} />
-          ) : (
-            <HistorySkeleton />
-          )}
-        </Section>
-      )}
+      <Section title={t('forecast.history.title')}>
+        {history && <CloudHistoryCard history={history} utcOffsetMinutes={utcOffsetMinutes} />}
+        {!history && !failure && <HistorySkeleton />}
+        {!history && failure && (
+          <RequestFailureNotice
+            title={t('forecast.history.failed')}
+            failure={failure}
+            retry={retry}
+          />
+        )}
+      </Section>
       <Button
         variant="secondary"
         icon="compass-outline"

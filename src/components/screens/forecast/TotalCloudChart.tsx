@@ -13,6 +13,7 @@ import {
   MISSING_VALUE_MARK,
 } from '@/services/forecast/forecastLabels';
 import type { ReadyForecast } from '@/services/forecast/forecastState';
+import { preventLineBreaks } from '@/services/i18n/labels';
 import { applyOpacity } from '@/services/theme/colors';
 import type { Circumstances } from '@/services/verdict/types';
 
@@ -121,8 +122,8 @@ export function TotalCloudChart({ forecast, circumstances }: TotalCloudChartProp
         <EclipseBand style={styles.swatch} />
         <AppText variant="caption" color="textSecondary" style={styles.legendText}>
           {format.t('forecast.eclipseInterval', {
-            start: formatTime(visible.interval.startMs),
-            end: formatTime(visible.interval.endMs),
+            start: preventLineBreaks(formatTime(visible.interval.startMs)),
+            end: preventLineBreaks(formatTime(visible.interval.endMs)),
           })}
         </AppText>
       </View>

@@ -17,6 +17,7 @@ export const compare = {
     },
     onlyVisible: 'The only one of your places that sees this eclipse',
     tie: '{{name}} and {{rival}} are about as good as each other',
+    tieWithSameTitle: 'Your two best places are about as good as each other',
     nearLimit: '{{name}} comes closest, but is too near the edge of the path to be sure',
     centralOvercast: {
       total: '{{rival}} has totality, but thick cloud is forecast there',
@@ -59,14 +60,14 @@ export const compare = {
     primary: 'Your primary place',
   },
   legend: {
-    total: 'Totality: minutes and seconds. Start times are {{offset}}.',
-    annular: 'Ring: minutes and seconds. Start times are {{offset}}.',
+    total: 'Totality: minutes and seconds. Times in {{offset}}.',
+    annular: 'Ring: minutes and seconds. Times in {{offset}}.',
     view: 'View: the Sun’s height.',
     viewWithSkyline: 'View: the Sun’s height, with an eye for an open view.',
     history: 'Clear: the share of clear days in past years.',
     forecast:
-      'Cloud: the forecast of low and middle cloud. The total adds high cloud, which the Sun usually shines through.',
-    distance: 'Away: in a straight line from your primary place.',
+      'Cloud: the forecast of low and middle cloud. The Sun usually shines through high cloud.',
+    distance: 'Away: in a straight line from your primary place\u00A0★.',
   },
   addHistory: 'Check cloud in past years',
   historyTitle: '{{name}} in past years',

@@ -9,8 +9,8 @@ export const forecast = {
     highCloud: 'High cloud',
     unknown: 'No figure yet',
   },
-  peakCloud: '{{percent}} cloud at {{time}}, near {{peak}}',
-  peakCloudMissing: 'No value for {{time}}, near {{peak}}',
+  peakCloud: '{{percent}} cloud at the time of {{peak}}',
+  peakCloudMissing: 'The forecast has no value for {{time}}',
   peakName: {
     total: 'totality',
     annular: 'the ring',
@@ -85,8 +85,7 @@ export const forecast = {
     clearer:
       '{{name}} looks clearer: {{percent}} low and middle cloud, against {{ownPercent}} here.',
     noneClearer: 'None of these towns looks much clearer than here.',
-    noTowns: 'No other town within 100\u00A0km is safely inside the path.',
-    note: 'Low and middle cloud at maximum eclipse, in towns safely inside the path. The total adds high cloud, which the Sun usually shines through.',
+    note: 'Low and middle cloud at maximum eclipse, in towns safely inside the path. The Sun usually shines through high cloud.',
     loading: 'Checking towns within 100\u00A0km…',
     failed: 'Nearby towns not updated',
   },
@@ -99,6 +98,6 @@ export const forecast = {
   rowLabel: '{{percent}} cloud at maximum',
   staleRowLabel: '{{percent}} cloud at maximum, out of date',
   cloud: '{{percent}} cloud',
-  totalNote: '{{percent}}\u00A0total',
+  highCloudNote: '+{{percent}} high',
   staleCloud: '{{percent}} cloud · old',
 };

@@ -11,8 +11,8 @@ export const forecast: typeof english = {
     highCloud: 'Nubes altas',
     unknown: 'Aún sin dato',
   },
-  peakCloud: '{{percent}} de nubes a las {{time}}, cerca {{peak}}',
-  peakCloudMissing: 'Sin dato a las {{time}}, cerca {{peak}}',
+  peakCloud: '{{percent}} de nubes a la hora {{peak}}',
+  peakCloudMissing: 'La previsión no incluye las {{time}}',
   peakName: {
     total: 'de la totalidad',
     annular: 'del anillo',
@@ -48,7 +48,7 @@ export const forecast: typeof english = {
   },
   privacy: 'Para {{coordinates}}. Tu posición exacta no sale de este móvil.',
   credit: 'Datos meteorológicos de Open-Meteo.com',
-  stale: 'Previsión desactualizada',
+  stale: 'Previsión antigua',
   lastForecast: 'Última previsión disponible',
   failure: {
     offline: 'Sin conexión.',
@@ -85,15 +85,14 @@ export const forecast: typeof english = {
     limitation:
       'Según un modelo con celdas de 25\u00A0km, que no ve la bruma costera, la niebla de un valle ni la nube de un monte.',
     loading: 'Consultando los últimos 15 años…',
-    failed: 'El historial de nubes no se ha cargado',
+    failed: 'No se ha cargado el historial',
   },
   towns: {
     title: '¿Dónde estará más despejado?',
     clearer:
       '{{name}} pinta mejor: {{percent}} de nubes bajas y medias, frente al {{ownPercent}} de aquí.',
     noneClearer: 'Ninguna de estas localidades pinta mucho mejor que este lugar.',
-    noTowns: 'No hay otra localidad bien dentro de la franja a menos de 100\u00A0km.',
-    note: 'Nubes bajas y medias en el máximo del eclipse, en localidades bien dentro de la franja. El total suma las altas, que suelen dejar ver el Sol.',
+    note: 'Nubes bajas y medias en el máximo del eclipse, en localidades bien dentro de la franja. Las altas suelen dejar ver el Sol.',
     loading: 'Consultando localidades a menos de 100\u00A0km…',
     failed: 'Localidades cercanas sin actualizar',
   },
@@ -109,6 +108,6 @@ export const forecast: typeof english = {
   rowLabel: '{{percent}} de nubes en el máximo',
   staleRowLabel: '{{percent}} de nubes en el máximo, dato desactualizado',
   cloud: '{{percent}} de nubes',
-  totalNote: '{{percent}}\u00A0total',
+  highCloudNote: '+{{percent}} altas',
   staleCloud: '{{percent}} de nubes · antiguo',
 };

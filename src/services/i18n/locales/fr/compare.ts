@@ -11,7 +11,7 @@ export const compare: typeof english = {
   },
   noWinner: 'Aucun ne se détache',
   reason: {
-    duration: '{{duration}} de plus que pour {{rival}} (à\u00A0{{distance}})',
+    duration: '{{duration}} de plus que pour {{rival}}, à\u00A0{{distance}}',
     obscuration: 'Soleil caché à {{percent}}, contre {{rivalPercent}} pour {{rival}}',
     history: '{{percent}} de jours dégagés par le passé, contre {{rivalPercent}} pour {{rival}}',
     forecast: '{{percent}} de nuages prévus, contre {{rivalPercent}} pour {{rival}}',
@@ -23,6 +23,7 @@ export const compare: typeof english = {
     },
     onlyVisible: 'Le seul de vos lieux d’où cette éclipse est visible',
     tie: '{{name}} et {{rival}} se valent à peu près',
+    tieWithSameTitle: 'Vos deux meilleurs lieux se valent à peu près',
     nearLimit: '{{name}} arrive en tête, mais trop près du bord de la bande pour en être sûr',
     centralOvercast: {
       total: '{{rival}} a la totalité, mais d’épais nuages y sont prévus',
@@ -46,7 +47,7 @@ export const compare: typeof english = {
     annular: 'Anneau',
     duration: 'Durée',
     view: 'Vue',
-    history: 'Dégagé',
+    history: 'Beau',
     forecast: 'Nuages',
     distance: 'Dist.',
   },
@@ -66,20 +67,20 @@ export const compare: typeof english = {
     primary: 'Votre lieu principal',
   },
   legend: {
-    total: 'Totalité\u00A0: minutes et secondes. Heures de début en {{offset}}.',
-    annular: 'Anneau\u00A0: minutes et secondes. Heures de début en {{offset}}.',
+    total: 'Totalité\u00A0: minutes et secondes. Heures en {{offset}}.',
+    annular: 'Anneau\u00A0: minutes et secondes. Heures en {{offset}}.',
     view: 'Vue\u00A0: la hauteur du Soleil.',
     viewWithSkyline: 'Vue\u00A0: la hauteur du Soleil. Un œil signale une vue dégagée.',
-    history: 'Dégagé\u00A0: la part de jours dégagés les années passées.',
+    history: 'Beau\u00A0: la part de jours dégagés les années passées.',
     forecast:
-      'Nuages\u00A0: la prévision de nuages bas et moyens. Le total y ajoute les nuages élevés, que le Soleil traverse en général.',
-    distance: 'Dist.\u00A0: à vol d’oiseau depuis votre lieu principal.',
+      'Nuages\u00A0: la prévision de nuages bas et moyens. Le Soleil traverse en général les nuages hauts.',
+    distance: 'Dist.\u00A0: à vol d’oiseau depuis votre lieu principal\u00A0★.',
   },
   addHistory: 'Nuages des années passées',
   historyTitle: '{{name}}, les années passées',
   addPlace: 'Ajouter un lieu',
   empty: {
-    title: 'Rien à comparer pour l’instant',
+    title: 'Encore rien à comparer',
     message: 'Enregistrez au moins deux lieux pour voir lequel offre la meilleure vue.',
   },
 };
