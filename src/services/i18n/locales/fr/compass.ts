@@ -57,7 +57,7 @@ export const compass: typeof english = {
   access: {
     undetermined: {
       title: 'Activez la boussole',
-      message: 'Elle utilise les capteurs de mouvement. Rien ne quitte ce téléphone.',
+      message: 'Elle utilise les capteurs. Rien ne quitte ce téléphone.',
     },
     denied: {
       title: 'Capteurs non autorisés',

@@ -6,7 +6,7 @@ export const widget: typeof english = {
   today: 'Jour\u00A0J',
   ended: 'Terminée',
   nextEclipse: 'Prochaine éclipse',
-  noPlace: 'Aucun lieu enregistré',
+  noPlace: 'Aucun lieu',
   addPlace: 'Ajoutez un lieu',
   notVisible: 'Non visible d’ici',
   noEclipse: 'Aucune autre éclipse',
@@ -15,6 +15,6 @@ export const widget: typeof english = {
   filterRule: {
     filtered: 'Portez vos lunettes',
     interval: 'Remettez vos lunettes avant la fin',
-    throughout: 'Lunettes en permanence',
+    throughout: 'Lunettes tout du long',
   },
 };
