@@ -7,7 +7,7 @@ import { VerdictGlyph } from '@/components/verdict/VerdictGlyph';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { GuideSite } from '@/services/guide/guideSite';
-import { formatLocalEclipseDate } from '@/services/i18n/labels';
+import { formatLocalEclipseDate, preventLineBreaks } from '@/services/i18n/labels';
 import { formatLocationSummary } from '@/services/i18n/summaryText';
 import { findNotableEclipse, getEclipseExpiryMs } from '@/services/verdict/eclipseSchedule';
 import { getLocationSummary } from '@/services/verdict/locationSummary';
@@ -23,7 +23,7 @@ export function NextEclipseRow({ site }: { site: GuideSite }): ReactElement | nu
   if (!eclipse) return null;
 
   const summary = getLocationSummary(eclipse, location);
-  const date = formatLocalEclipseDate(format, eclipse, location);
+  const date = preventLineBreaks(formatLocalEclipseDate(format, eclipse, location));
   return (
     <Card>
       <ListRow

@@ -41,5 +41,10 @@ export function ItemRow({ isReady, title, message, action, isBusy }: ItemRowProp
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, paddingHorizontal: 16, paddingTop: 14, paddingBottom: 2 },
   text: { flex: 1, gap: 1, paddingTop: 1 },
-  action: { alignSelf: 'flex-start', justifyContent: 'flex-start', marginTop: -4 },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    marginTop: -4,
+    paddingVertical: 8,
+  },
 });
