@@ -3,6 +3,7 @@ import { getPlace, getPlacePoint, getRegionId, type Place } from '@/db/gazetteer
 import { findLowestEntries, findRanges, listIds } from '@/db/prefixIndex';
 import { loadSearchIndex } from '@/db/searchIndex';
 import { computeDistanceKm, type GeoPoint, KM_PER_DEGREE } from '@/utils/geodesy';
+import { normalizeSearchText } from '@/utils/normalizeSearchText';
 
 import type { PlaceFilter } from './nameMatches';
 
@@ -38,15 +39,21 @@ function findTowns(phrase: string): Place[] {
   );
 }
 
+/** Looks the region up by name, because coasts and islands divide it into several region ids. */
+function findNamesakeRegionFilter({ name, regionName }: Place): PlaceFilter | null {
+  const townKey = normalizeSearchText(name.en);
+  const isNamesake = regionName && normalizeSearchText(regionName.en) === townKey;
+  return isNamesake ? findAreaFilter(townKey, 'exact') : null;
+}
+
 /** Every name of a town, in any language, also stands for the region that is named after it. */
 function createTownFilter(towns: Place[]): PlaceFilter {
-  const regionIds = towns
-    .filter(({ name, regionName }) => name.en === regionName?.en)
-    .map(({ id }) => getRegionId(id));
+  const regionFilters = towns.flatMap((town) => findNamesakeRegionFilter(town) ?? []);
   return (placeId) => {
     const point = getPlacePoint(placeId);
     return (
-      towns.some((town) => isNearTown(point, town)) || regionIds.includes(getRegionId(placeId))
+      towns.some((town) => isNearTown(point, town)) ||
+      regionFilters.some((filter) => filter(placeId))
     );
   };
 }

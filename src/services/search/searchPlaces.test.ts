@@ -98,6 +98,13 @@ describe('a region or country after the name', () => {
     expect(listPlaces('Ronda, Cádiz')).toEqual([]);
   });
 
+  test.each([
+    ['Orihuela, Alacant/Alicante', '03099'],
+    ['Requena, València/Valencia', '46213'],
+  ])('in two languages, as in "%s", covers the whole province', (text, expectedCode) => {
+    expect(listPlaces(text)[0].municipalityCode).toBe(expectedCode);
+  });
+
   test('excludes a namesake elsewhere', () => {
     expect(listNames('Bolonia, Cádiz')).not.toContain('Bologna');
   });
