@@ -23,5 +23,7 @@ export const scenes: Scene[] = [
   createScene('postcode', '11380'),
   createScene('coordinates', '36°00\'51"N 5°36\'16"O'),
   createScene('out-of-range', '96.5, -5.6'),
+  createScene('wrong-region', 'Ronda, Cádiz'),
+  createScene('too-long', 'Tarifa '.repeat(15)),
   createScene('no-match', 'qqqzzz'),
 ];

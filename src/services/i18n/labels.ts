@@ -43,7 +43,7 @@ export function formatDateLine(format: Formatter, dateMs: number): string {
 }
 
 /** "Cádiz, Spain" for Tarifa. A region with the place's name in any language is omitted. */
-function formatRegion(format: Formatter, place: PlaceNames): string {
+export function formatRegion(format: Formatter, place: PlaceNames): string {
   const countryName = getCountryName(place.countryCode, format.language);
   const regionName = place.regionName && getLocalizedName(place.regionName, format.language);
   return regionName && !Object.values(place.name).includes(regionName)

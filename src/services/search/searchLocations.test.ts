@@ -15,6 +15,23 @@ test('blank text gives no places', () => {
   expect(searchLocations('   ')).toEqual({ kind: 'places', matches: [] });
 });
 
+test.each([
+  ['Ronda, Cádiz', 'Ronda'],
+  ['ronda cadiz españa', 'Ronda'],
+  ['Calle Mayor 3, Ronda, Italia', 'Ronda'],
+  ['Francia Tarifa', 'Tarifa'],
+  ['Toledo, Sevilla', 'Toledo'],
+])('"%s" has no match and names %s as outside its area', (text, expectedName) => {
+  expect(searchLocations(text)).toMatchObject({
+    matches: [],
+    placeOutsideArea: { name: { en: expectedName } },
+  });
+});
+
+test('unknown words name no place outside an area', () => {
+  expect(searchLocations('qqqzzz xxxwww')).toEqual({ kind: 'places', matches: [] });
+});
+
 test('coordinates give a point', () => {
   expect(findFirstLocation('36,0143 -5,6044')).toMatchObject(TARIFA_POINT);
 });

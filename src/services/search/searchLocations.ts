@@ -1,10 +1,11 @@
+import type { Place } from '@/db/gazetteer';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { resolveCoordinates } from '@/services/location/resolveLocation';
 import { parseLocationText } from '@/services/locationText/parseLocationText';
 import type { LocationTextError } from '@/services/locationText/types';
 import { resolveLinkedLocation } from '@/services/sharing/linkedLocation';
 
-import { findPlace, type PlaceMatch, searchPlaces } from './searchPlaces';
+import { findPlace, findPlaceOutsideArea, type PlaceMatch, searchPlaces } from './searchPlaces';
 
 /** For a name or an address. Links and coordinates have their own limit. */
 export const MAX_QUERY_LENGTH = 100;
@@ -18,15 +19,24 @@ export interface CoordinatesResult {
   eclipseId?: string;
 }
 
+interface PlacesResult {
+  kind: 'places';
+  matches: PlaceMatch[];
+  /** The place that only the query's region or country excluded: Ronda for "Ronda, Cádiz". */
+  placeOutsideArea?: Place;
+}
+
 export type SearchResult =
-  | { kind: 'places'; matches: PlaceMatch[] }
+  | PlacesResult
   | CoordinatesResult
   | LocationTextError
   | { kind: 'invalid'; reason: 'tooLong'; value: string };
 
 function searchName(query: string): SearchResult {
   if (query.length > MAX_QUERY_LENGTH) return { kind: 'invalid', reason: 'tooLong', value: query };
-  return { kind: 'places', matches: searchPlaces(query) };
+  const matches = searchPlaces(query);
+  const placeOutsideArea = matches.length === 0 ? findPlaceOutsideArea(query) : null;
+  return { kind: 'places', matches, placeOutsideArea: placeOutsideArea ?? undefined };
 }
 
 function searchLinkedName(query: string): SearchResult {

@@ -5,6 +5,7 @@ import { type Interpretation, iterateInterpretations } from './interpretations';
 import { findKindMatches } from './kindMatches';
 import { findAirportCodeMatches, findNameMatches, MAX_RESULT_COUNT } from './nameMatches';
 import { findPartialInterpretation } from './partialInterpretation';
+import { findAreaFilter } from './qualifiers';
 import { moveTrailingArticle, removeStreet, type Segment, splitSegments } from './queryWords';
 import { listCorrections } from './spellingCorrection';
 
@@ -139,6 +140,25 @@ export function searchPlaces(text: string): PlaceMatch[] {
   const matches = searchNames(text);
   const code = text.trim();
   return removeDuplicates(IATA_CODE_PATTERN.test(code) ? insertAirport(matches, code) : matches);
+}
+
+/** For a query with no match: the place that it names exactly once its qualifiers are ignored. */
+export function findPlaceOutsideArea(text: string): Place | null {
+  const segments = splitSegments(text);
+  const nameSegments = removeStreet(segments) ?? segments;
+  const words = nameSegments.flat();
+  if (words.length < 2) return null;
+  // A name that is also an area is the last resort: "Francia Tarifa" is not the village of Francia.
+  let areaNamesake: Place | null = null;
+  let interpretationCount = 0;
+  for (const { name, filters } of iterateInterpretations(words, nameSegments[0].length)) {
+    if (filters.length === 0) continue;
+    const match = findNameMatches({ name, filters: [], isExactOnly: true }).at(0);
+    if (match && !findAreaFilter(name, 'exact')) return getPlace(match.id);
+    if (match) areaNamesake ??= getPlace(match.id);
+    if (++interpretationCount === MAX_INTERPRETATION_COUNT) break;
+  }
+  return areaNamesake;
 }
 
 /** Returns the best match for `text`, unless that needs a spelling correction. */

@@ -35,7 +35,7 @@ export function SearchField({ store }: { store: SearchStore }): ReactElement {
           selectTextOnFocus
           autoCorrect={false}
           autoComplete="off"
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.3}
           style={[styles.input, { color: colors.textPrimary }]}
         />
         {text !== '' && (
@@ -63,7 +63,6 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
     paddingStart: 14,
     borderRadius: CONTROL_RADIUS,
     borderWidth: 1,
@@ -71,6 +70,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minHeight: 48,
+    marginHorizontal: 8,
     fontFamily: FONTS.regular,
     fontSize: 16,
   },

@@ -92,6 +92,17 @@ test('a query without a match is quoted', async () => {
   expect(screen.getByText(/Nothing matches “qqqzzz”/)).toBeOnTheScreen();
 });
 
+test('a town with the wrong province is named with its own', async () => {
+  await renderSearch('Ronda, Cádiz');
+  expect(screen.getByText(/Did you mean Ronda \(Málaga, Spain\)\?$/)).toBeOnTheScreen();
+});
+
+test('a town with the wrong province can be searched without it', async () => {
+  await renderSearch('Ronda, Cádiz');
+  await pressButton('Search for Ronda');
+  expect(screen.getByText('Town · Málaga, Spain')).toBeOnTheScreen();
+});
+
 test('with no match the user can pick on the map', async () => {
   await renderSearch('qqqzzz');
   await pressButton('Pick on the map');

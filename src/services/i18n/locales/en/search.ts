@@ -34,6 +34,11 @@ export const search = {
     title: 'No place by that name',
     message: 'Nothing matches “{{query}}”. Try a town nearby, or pick the spot on the map.',
   },
+  outsideArea: {
+    title: 'Not in that region',
+    message: 'Nothing matches “{{query}}”. Did you mean {{name}} ({{region}})?',
+    action: 'Search for {{name}}',
+  },
   tooLong: {
     title: 'That is too long',
     message: 'A search can have up to {{limit}} characters.',

@@ -37,6 +37,11 @@ export const search: typeof english = {
     message:
       'Ningún lugar coincide con «{{query}}». Prueba con un pueblo cercano o elige el punto en\u00A0el\u00A0mapa.',
   },
+  outsideArea: {
+    title: 'No está en esa zona',
+    message: 'Ningún lugar coincide con «{{query}}». ¿Buscas {{name}} ({{region}})?',
+    action: 'Buscar {{name}}',
+  },
   tooLong: {
     title: 'Texto demasiado largo',
     message: 'La búsqueda admite hasta {{limit}} caracteres.',

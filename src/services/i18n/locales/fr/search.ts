@@ -37,6 +37,12 @@ export const search: typeof english = {
     message:
       'Aucun résultat pour «\u00A0{{query}}\u00A0». Essayez une ville voisine, ou choisissez le point sur la carte.',
   },
+  outsideArea: {
+    title: 'Pas dans cette région',
+    message:
+      'Aucun résultat pour «\u00A0{{query}}\u00A0». Cherchez-vous {{name}} ({{region}})\u00A0?',
+    action: 'Chercher {{name}}',
+  },
   tooLong: {
     title: 'C’est trop long',
     message: 'Une recherche peut compter jusqu’à {{limit}} caractères.',
