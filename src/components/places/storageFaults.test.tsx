@@ -65,10 +65,38 @@ test('corrupt settings are still reported after the first-launch sheet replaces 
 test('settings from a newer version are reported and left intact', async () => {
   const app = await renderApp({ storageItems: { 'settings/current': NEWER_TEXT } });
 
-  await pressButton('I understand');
-
   expect(screen.getByText('Some data needs a newer Umbrario')).toBeOnTheScreen();
   expect(await app.storage.getItem('settings/current')).toBe(NEWER_TEXT);
+});
+
+describe('the first-launch sheet', () => {
+  async function renderWithUnreadableSettings(items: Record<string, string>) {
+    const storage = createFaultyStorage(items);
+    storage.unreadableKeys.add('settings/current');
+    await renderApp({}, { storage });
+    return storage;
+  }
+
+  test('stays closed when the settings cannot be read', async () => {
+    await renderWithUnreadableSettings(version1Items);
+
+    expect(screen.queryByText('Welcome to Umbrario')).toBeNull();
+  });
+
+  test('stays closed when the settings are from a newer version', async () => {
+    await renderApp({ storageItems: { 'settings/current': NEWER_TEXT } });
+
+    expect(screen.queryByText('Welcome to Umbrario')).toBeNull();
+  });
+
+  test('opens once a retried read finds no settings', async () => {
+    const storage = await renderWithUnreadableSettings({});
+    storage.unreadableKeys.clear();
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Welcome to Umbrario')).toBeOnTheScreen();
+  });
 });
 
 test('a failed read is reported', async () => {

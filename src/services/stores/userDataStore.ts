@@ -9,12 +9,20 @@ import { createSavedPlaceActions, type SavedPlaceActions } from './savedPlaceAct
 
 /** The user's data. Each action changes the state at once and queues its write. */
 export interface UserDataState extends UserData, SavedPlaceActions {
+  /** `settings` are defaults that replace an unreadable or newer record, and are never stored. */
+  areSettingsTemporary: boolean;
   updateSettings(changes: Partial<Settings>): void;
   /** Loads the settings and places whose read failed. Changes to those settings are discarded. */
   retryFailedReads(): Promise<void>;
 }
 
 export type UserDataStore = StoreApi<UserDataState>;
+
+/** A corrupt record is unusable too, but the next write replaces it. */
+function isSettingsRecordProtected(records: RecordStorage): boolean {
+  const { failedReadCount, newerRecordCount } = records.getStatus();
+  return areSettingsUnusable(records) && failedReadCount + newerRecordCount > 0;
+}
 
 export async function loadUserDataStore(
   services: Pick<Services, 'clock' | 'createId'>,
@@ -25,6 +33,7 @@ export async function loadUserDataStore(
   const knownPlaceIds = new Set<string>();
   const store = createStore<UserDataState>((setState, getState) => ({
     ...userData,
+    areSettingsTemporary: isSettingsRecordProtected(records),
     ...createSavedPlaceActions(services, records, { getState, setState }),
     updateSettings(changes) {
       const settings = { ...getState().settings, ...changes };
@@ -39,6 +48,7 @@ export async function loadUserDataStore(
       setState(({ settings, savedPlaces }) => ({
         settings:
           wereSettingsUnusable && !areSettingsUnusable(records) ? stored.settings : settings,
+        areSettingsTemporary: isSettingsRecordProtected(records),
         savedPlaces: sortSavedPlaces([...savedPlaces, ...newPlaces]),
       }));
     },
