@@ -9,12 +9,11 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { groupEclipses } from '@/services/verdict/eclipseSchedule';
 import { MS_PER_MINUTE } from '@/utils/time';
 
-import type { EclipseFactsProps } from './EclipseFacts';
-import { EclipseRow } from './EclipseRow';
+import { type EclipseAtLocation, EclipseRow } from './EclipseRow';
 
 const COLLAPSIBLE_GROUPS = ['notVisible', 'past'] as const;
 
-interface EclipseSheetProps extends EclipseFactsProps {
+interface EclipseSheetProps extends EclipseAtLocation {
   onEclipseChange(eclipse: Eclipse): void;
   onClose(): void;
 }

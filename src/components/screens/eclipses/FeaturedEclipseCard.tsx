@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { EclipseFacts, type EclipseFactsProps } from '@/components/eclipses/EclipseFacts';
+import type { EclipseAtLocation } from '@/components/eclipses/EclipseRow';
 import { Globe } from '@/components/eclipses/Globe';
+import { PlaceVerdict } from '@/components/eclipses/PlaceVerdict';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SCREEN_MARGIN } from '@/components/ui/metrics';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
+import { formatEclipseCountries, formatLongestDuration } from '@/services/i18n/eclipseText';
 import { formatTitleWithDate } from '@/services/i18n/labels';
 import { getEclipseColorToken } from '@/services/theme/colors';
 
@@ -18,11 +20,12 @@ export function FeaturedEclipseCard({
   eclipse,
   location,
   onPress,
-}: EclipseFactsProps & { onPress(): void }): ReactElement {
+}: EclipseAtLocation & { onPress(): void }): ReactElement {
   const format = useFormatter();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const colorToken = getEclipseColorToken(eclipse.type);
+  const facts = [formatLongestDuration(format, eclipse), formatEclipseCountries(format, eclipse)];
   return (
     <Touchable onPress={onPress}>
       <Card style={[styles.card, { borderColor: colors[colorToken] }]}>
@@ -37,7 +40,10 @@ export function FeaturedEclipseCard({
             location,
           )}
         </AppText>
-        <EclipseFacts eclipse={eclipse} location={location} />
+        {location && <PlaceVerdict eclipse={eclipse} location={location} />}
+        <AppText variant="caption" color="textSecondary">
+          {facts.filter((fact) => fact !== null).join(' · ')}
+        </AppText>
       </Card>
     </Touchable>
   );

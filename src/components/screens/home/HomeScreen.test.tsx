@@ -59,6 +59,12 @@ describe('the Eclipses screen', () => {
     expect(screen.getByText('Tarifa: Total · 4 min 39 s')).toBeOnTheScreen();
   });
 
+  test('gives the longest duration and the main countries in one text', async () => {
+    await renderApp({ savedPlaces });
+    await pressButton('All eclipses');
+    expect(screen.getByText('Up to 5 min 10 s · Australia, New Zealand…')).toBeOnTheScreen();
+  });
+
   test('opens the map of a row', async () => {
     await renderApp({ savedPlaces });
     await pressButton('All eclipses');

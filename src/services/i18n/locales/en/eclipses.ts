@@ -2,7 +2,7 @@ export const eclipses = {
   title: 'Eclipses',
   years: '{{firstYear}} to {{lastYear}}',
   openOcean: 'Over the open ocean',
-  moreCountries: '{{countries}} and {{omittedCount}}\u00A0more',
+  moreCountries: '{{countries}} and\u00A0{{omittedCount}}\u00A0more',
   longestDuration: 'Up\u00A0to\u00A0{{duration}}',
   placeVerdict: '{{title}}: {{headline}}',
   switcher: {

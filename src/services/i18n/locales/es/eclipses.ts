@@ -4,7 +4,7 @@ export const eclipses: typeof english = {
   title: 'Eclipses',
   years: 'De {{firstYear}} a {{lastYear}}',
   openOcean: 'En mar abierto',
-  moreCountries: '{{countries}} y {{omittedCount}}\u00A0más',
+  moreCountries: '{{countries}} y\u00A0{{omittedCount}}\u00A0más',
   longestDuration: 'Hasta\u00A0{{duration}}',
   placeVerdict: '{{title}}: {{headline}}',
   switcher: {

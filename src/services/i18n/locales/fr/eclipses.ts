@@ -4,7 +4,7 @@ export const eclipses: typeof english = {
   title: 'Éclipses',
   years: 'De {{firstYear}} à {{lastYear}}',
   openOcean: 'En plein océan',
-  moreCountries: '{{countries}} et {{omittedCount}}\u00A0autres',
+  moreCountries: '{{countries}} et\u00A0{{omittedCount}}\u00A0autres',
   longestDuration: 'Jusqu’à\u00A0{{duration}}',
   placeVerdict: '{{title}}\u00A0: {{headline}}',
   switcher: {
