@@ -66,6 +66,12 @@ export const scenes: Scene[] = [
       await page.getByText(t('position.timeout.title')).waitFor();
     },
   },
+  {
+    name: 'home-places-list',
+    savedPlaces,
+    scenario: { time: '2027-07-28T10:00:00Z' },
+    runSteps: (page, t) => page.getByText(t('common.verdict.limit')).scrollIntoViewIfNeeded(),
+  },
   { name: 'home-distant-eclipse', savedPlaces: [{ location: findLocation('Tokyo') }] },
   { name: 'home-location-denied', scenario: { locationPermission: 'denied' } },
 ];

@@ -65,6 +65,16 @@ export const scenes: Scene[] = [
     runSteps: (page, t) => clickButton(page, t('places.save')),
   },
   {
+    ...tarifaDetail,
+    name: 'storage-failed-write-home',
+    scenario: { time: TIME, isStorageWritable: false },
+    savedPlaces: [],
+    async runSteps(page, t) {
+      await clickButton(page, t('places.save'));
+      await clickButton(page, t('common.back'));
+    },
+  },
+  {
     name: 'storage-corrupt',
     scenario: { time: TIME },
     savedPlaces: savedPlaces.slice(0, 2),
@@ -75,6 +85,11 @@ export const scenes: Scene[] = [
     ...settings,
     name: 'settings-delete-all',
     runSteps: (page, t) => clickButton(page, t('settings.deleteAll.title')),
+  },
+  {
+    ...settings,
+    name: 'settings-safety',
+    runSteps: (page, t) => clickButton(page, t('safety.title')),
   },
   { name: 'about', routes: [{ name: 'About' }] },
   {

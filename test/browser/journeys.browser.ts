@@ -209,7 +209,7 @@ describe('a French speaker in Tangier on eclipse day, offline', () => {
         position: { latitude, longitude, elevationM: 20, accuracyM: 8 },
       },
     });
-    await tapButtons('Chercher une ville');
+    await tapButtons('Rechercher');
     await openSearchResult('tanger', /^Tanger Ville/);
     await expectTexts(/Maroc$/, 'Totale', 'Début de la totalité');
     await tapButtons('Enregistrer le lieu', 'Retour', 'Retour');

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/hooks/useTheme';
 
-import { AppText } from './AppText';
+import { AppText, DenseText } from './AppText';
 import { Icon } from './Icon';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from './metrics';
 import { Touchable } from './Touchable';
@@ -70,9 +70,11 @@ export function SheetContent({
             },
           ]}
         >
-          <AppText variant="button" color="accent">
-            {overflowLabel}
-          </AppText>
+          <DenseText>
+            <AppText variant="button" color="accent">
+              {overflowLabel}
+            </AppText>
+          </DenseText>
           <Icon name="chevron-down" size={18} color="accent" />
         </Touchable>
       )}

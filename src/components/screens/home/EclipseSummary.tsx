@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LiveBanner } from '@/components/guide/LiveBanner';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, DenseText } from '@/components/ui/AppText';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { HomeEclipse } from '@/hooks/useHomeEclipse';
@@ -52,10 +52,12 @@ export function EclipseSummary({
       <AppText variant="headline" role="heading">
         {t(`common.eclipseName.${eclipse.type}`)}
       </AppText>
-      <AppText>{formatDateLine(format, getLocalEclipseDateMs(eclipse, primaryLocation))}</AppText>
-      <AppText variant="caption" color="textSecondary" style={styles.countries}>
-        {formatEclipseCountries(format, eclipse)}
-      </AppText>
+      <DenseText>
+        <AppText>{formatDateLine(format, getLocalEclipseDateMs(eclipse, primaryLocation))}</AppText>
+        <AppText variant="caption" color="textSecondary" style={styles.countries}>
+          {formatEclipseCountries(format, eclipse)}
+        </AppText>
+      </DenseText>
       <EclipseStrip
         location={primaryLocation}
         eclipses={upcomingEclipses}

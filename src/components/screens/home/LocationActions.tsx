@@ -90,5 +90,5 @@ export function LocationActions({ chosenEclipseId }: { chosenEclipseId?: string 
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, gap: 6, paddingHorizontal: 10 },
+  button: { flexGrow: 1, gap: 6, paddingHorizontal: 4 },
 });

@@ -28,7 +28,7 @@ export const position = {
     title: 'No position yet',
     message: 'Step outside with a clear view of the sky and try again, or search a town.',
   },
-  slowFix: 'The first position can take a minute. It is quickest under open sky.',
+  slowFix: 'This can take a minute, or less under open sky.',
   deniedHint: 'Location access is off. Search, or use the map.',
   settingsUnavailable: 'Your phone’s settings could not be opened.',
 };

@@ -29,7 +29,7 @@ export const position: typeof english = {
     title: 'Aún no hay señal GPS',
     message: 'Sal a cielo abierto y vuelve a intentarlo, o busca una localidad.',
   },
-  slowFix: 'La primera posición puede tardar un minuto. Es más rápido a cielo abierto.',
+  slowFix: 'Puede tardar un minuto; menos a cielo abierto.',
   deniedHint: 'Sin acceso a tu ubicación. Busca una localidad o usa el mapa.',
   settingsUnavailable: 'No se han podido abrir los ajustes del móvil.',
 };

@@ -23,7 +23,7 @@ export const about: typeof english = {
     title: 'Verdicts officiels',
     derivation: {
       title: 'Lus au centre-ville',
-      text: 'Pour les éclipses d’août 2026, d’août 2027 et de janvier 2028, le verdict de chaque commune espagnole est tiré des cartes de l’Institut géographique national espagnol (IGN), lues au centre-ville. Celles de 2027 et de 2028 sont précises à environ 1\u00A0km près.',
+      text: 'Pour les éclipses d’août 2026, d’août 2027 et de janvier 2028, le verdict de chaque commune espagnole est tiré des cartes de l’Institut géographique national espagnol (IGN), lues au centre-ville. Celles de 2027 et de 2028 sont précises à 1\u00A0km près environ.',
     },
     precedence: {
       title: 'Quand votre point diffère',

@@ -24,7 +24,7 @@ export const home: typeof english = {
     partial: 'Là où le Soleil est en partie caché',
     open: 'Ouvrir la carte',
   },
-  search: 'Chercher une ville',
+  search: 'Rechercher',
   useLocation: 'Me localiser',
   locating: 'Localisation…',
   places: 'Vos lieux',

@@ -28,7 +28,7 @@ export const places: typeof english = {
     failedWrite: {
       title: 'Vos dernières modifications ne sont pas enregistrées',
       message: 'Votre téléphone manque peut-être d’espace. Libérez-en avant de fermer Umbrario.',
-      toast: 'Impossible d’enregistrer cette modification sur ce téléphone.',
+      toast: 'Impossible d’enregistrer cette modification.',
     },
     failedRead: {
       title: 'Certaines données n’ont pas pu être chargées',

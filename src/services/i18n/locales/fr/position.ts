@@ -32,7 +32,7 @@ export const position: typeof english = {
     title: 'Pas encore de position',
     message: 'Sortez à ciel ouvert et réessayez, ou cherchez une ville.',
   },
-  slowFix: 'La première position peut prendre une minute. C’est plus rapide à ciel ouvert.',
-  deniedHint: 'La localisation est désactivée. Utilisez la recherche ou la carte.',
+  slowFix: 'Comptez une minute, moins à ciel ouvert.',
+  deniedHint: 'Localisation non autorisée. Utilisez la recherche ou la carte.',
   settingsUnavailable: 'Impossible d’ouvrir les réglages du téléphone.',
 };

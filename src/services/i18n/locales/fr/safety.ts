@@ -30,6 +30,6 @@ export const safety: typeof english = {
       message: 'Restez avec eux et vérifiez que leurs lunettes tiennent bien.',
     },
   },
-  moreRules: 'D’autres règles plus bas',
+  moreRules: 'Règles suivantes',
   acknowledge: 'J’ai compris',
 };
