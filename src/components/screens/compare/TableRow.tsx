@@ -80,7 +80,7 @@ export function TableRow({
       <View style={styles.cells}>
         <View style={[columnStyles.place, styles.placeCell]}>
           <AppText
-            numberOfLines={3}
+            numberOfLines={4}
             maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
             style={styles.title}
           >
@@ -140,14 +140,14 @@ const figureStyles = StyleSheet.create({
   duration: { fontFamily: FONTS.semiBold },
   view: {},
   cloud: {},
-  distance: { fontSize: 12 },
+  distance: { fontSize: 12, fontVariant: ['proportional-nums'] },
 });
 
 const styles = StyleSheet.create({
   row: { minHeight: 54, paddingHorizontal: TABLE_PADDING, paddingVertical: 9 },
   cells: { flexDirection: 'row' },
   placeCell: { paddingEnd: 2 },
-  title: { fontFamily: FONTS.semiBold, fontSize: 14, lineHeight: 19 },
+  title: { marginEnd: 4, fontFamily: FONTS.semiBold, fontSize: 14, lineHeight: 19 },
   note: { fontSize: 12, lineHeight: 16 },
   figureCell: { alignItems: 'flex-end' },
   figure: { fontSize: 14, lineHeight: 19, fontVariant: ['tabular-nums'], textAlign: 'right' },

@@ -19,13 +19,16 @@ import type { Circumstances } from '@/services/verdict/types';
 
 import { ChartTitle } from './ChartTitle';
 import { EclipseBand } from './EclipseBand';
-import { HourAxis, MAX_COLUMN_FONT_SCALE } from './HourAxis';
+import { HourAxis } from './HourAxis';
 
 const FULL_BAR_HEIGHT = 108;
 const MIN_BAR_HEIGHT = 2;
 const PLOT_HEIGHT = FULL_BAR_HEIGHT + 36;
 const MARKER_WIDTH = 200;
 const GLYPH_SIZE = 24;
+
+/** "100 %" fills its column on a small phone. */
+const MAX_VALUE_FONT_SCALE = 1;
 
 interface TotalCloudChartProps {
   forecast: ReadyForecast;
@@ -53,7 +56,7 @@ function CloudBar({ time, percent, isPeak }: CloudBarProps): ReactElement {
     >
       <AppText
         color={percent === null ? 'textSecondary' : 'textPrimary'}
-        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
         style={styles.value}
       >
         {percent === null ? MISSING_VALUE_MARK : format.formatPercent(percent, 0)}

@@ -3,11 +3,13 @@ import Svg, { Circle, Ellipse, Line, Rect } from 'react-native-svg';
 
 import {
   type FillStyle,
-  getMapStyle,
+  getEclipseMapStyle,
   getMarkerStyle,
   type LineStyle,
+  type MapStyle,
   type MarkerStyle,
 } from '@/components/map/mapStyle';
+import type { Eclipse } from '@/db/eclipses';
 import type { MapLayer } from '@/db/settings';
 import { useTheme } from '@/hooks/useTheme';
 import type { Theme } from '@/services/theme/colors';
@@ -66,8 +68,11 @@ function renderMarker(marker: MarkerStyle, x = CENTRE_X): ReactElement {
   );
 }
 
-function renderSample(kind: LegendSampleKind, theme: Theme): ReactElement | ReactElement[] {
-  const style = getMapStyle(theme);
+function renderSample(
+  kind: LegendSampleKind,
+  theme: Theme,
+  style: MapStyle,
+): ReactElement | ReactElement[] {
   const edges = [CENTRE_Y - STRIP_HEIGHT / 2, CENTRE_Y + STRIP_HEIGHT / 2];
   const contourRows = [CENTRE_Y - 8, CENTRE_Y, CENTRE_Y + 8];
   switch (kind) {
@@ -146,13 +151,19 @@ function renderSample(kind: LegendSampleKind, theme: Theme): ReactElement | Reac
   }
 }
 
+interface LegendSampleProps {
+  kind: LegendSampleKind;
+  eclipse: Eclipse;
+}
+
 /** One layer on a patch of land, in the map's own paint. */
-export function LegendSample({ kind }: { kind: LegendSampleKind }): ReactElement {
+export function LegendSample({ kind, eclipse }: LegendSampleProps): ReactElement {
   const theme = useTheme();
+  const style = getEclipseMapStyle(theme, eclipse);
   return (
     <Svg width={WIDTH} height={HEIGHT} aria-hidden>
-      <Rect width={WIDTH} height={HEIGHT} rx={8} fill={getMapStyle(theme).land} />
-      {renderSample(kind, theme)}
+      <Rect width={WIDTH} height={HEIGHT} rx={8} fill={style.land} />
+      {renderSample(kind, theme, style)}
     </Svg>
   );
 }

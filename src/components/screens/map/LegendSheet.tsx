@@ -37,10 +37,6 @@ interface LegendSheetProps {
   onClose(): void;
 }
 
-function renderEntry(kind: LegendSampleKind, title: string, subtitle?: string): ReactElement {
-  return <ListRow title={title} subtitle={subtitle} leading={<LegendSample kind={kind} />} />;
-}
-
 export function LegendSheet({
   eclipse,
   utcOffsetMinutes,
@@ -53,6 +49,17 @@ export function LegendSheet({
   const { t } = format;
   const { type } = eclipse;
   const hasPath = type !== 'partial';
+
+  function renderEntry(kind: LegendSampleKind, title: string, subtitle?: string): ReactElement {
+    return (
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        leading={<LegendSample kind={kind} eclipse={eclipse} />}
+      />
+    );
+  }
+
   return (
     <Sheet title={t('map.legend.title')} onClose={onClose}>
       <DenseText>
@@ -64,7 +71,7 @@ export function LegendSheet({
               subtitle={t(`map.legend.${name}Detail`, {
                 offset: format.formatUtcOffset(utcOffsetMinutes),
               })}
-              leading={<LegendSample kind={name} />}
+              leading={<LegendSample kind={name} eclipse={eclipse} />}
               value={layers[name]}
               onValueChange={(isVisible) => onLayerChange(name, isVisible)}
             />

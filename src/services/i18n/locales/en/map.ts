@@ -48,7 +48,7 @@ export const map = {
     shadow: 'The Moon’s shadow',
     shadowDetail: 'Press play to watch it cross the map',
     position: 'Your position',
-    positionDetail: 'Grey when it is only the last known one',
+    positionDetail: 'Grey if it is the last known one',
     sunLine: 'Direction of the Sun',
     sunLineDetail: 'From the pin, at maximum',
     destination: 'A better spot',

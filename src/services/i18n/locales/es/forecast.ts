@@ -94,7 +94,7 @@ export const forecast: typeof english = {
     noneClearer: 'Ninguna de estas localidades pinta mucho mejor que este lugar.',
     note: 'Nubes bajas y medias en el máximo del eclipse, en localidades bien dentro de la franja. Las altas suelen dejar ver el Sol.',
     loading: 'Consultando localidades a menos de 100\u00A0km…',
-    failed: 'Localidades cercanas sin actualizar',
+    failed: 'Localidades sin actualizar',
   },
   past: {
     title: 'Este eclipse ya ha pasado',

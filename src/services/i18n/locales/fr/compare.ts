@@ -73,7 +73,7 @@ export const compare: typeof english = {
     viewWithSkyline: 'Vue\u00A0: la hauteur du Soleil. Un œil signale une vue dégagée.',
     history: 'Beau\u00A0: la part de jours dégagés les années passées.',
     forecast:
-      'Nuages\u00A0: la prévision de nuages bas et moyens. Le Soleil traverse en général les nuages hauts.',
+      'Nuages\u00A0: la prévision de nuages bas et moyens. Le Soleil traverse en général le voile de nuages hauts.',
     distance: 'Dist.\u00A0: à vol d’oiseau depuis votre lieu principal\u00A0★.',
   },
   addHistory: 'Nuages des années passées',

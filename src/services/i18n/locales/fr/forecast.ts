@@ -92,7 +92,7 @@ export const forecast: typeof english = {
     clearer:
       '{{name}} s’annonce mieux\u00A0: {{percent}} de nuages bas et moyens, contre {{ownPercent}} ici.',
     noneClearer: 'Aucune de ces villes ne s’annonce nettement plus dégagée.',
-    note: 'Nuages bas et moyens au maximum de l’éclipse, dans des villes bien à l’intérieur de la bande. Le Soleil traverse en général les nuages hauts.',
+    note: 'Nuages bas et moyens au maximum de l’éclipse, dans des villes bien à l’intérieur de la bande. Le Soleil traverse en général le voile de nuages hauts.',
     loading: 'Recherche des villes à moins de 100\u00A0km…',
     failed: 'Villes voisines non actualisées',
   },
@@ -108,6 +108,6 @@ export const forecast: typeof english = {
   rowLabel: '{{percent}} de nuages au maximum de l’éclipse',
   staleRowLabel: '{{percent}} de nuages au maximum de l’éclipse, prévision périmée',
   cloud: '{{percent}} de nuages',
-  highCloudNote: '+{{percent}} hauts',
+  highCloudNote: '+{{percent}} voile',
   staleCloud: '{{percent}} de nuages · périmé',
 };
