@@ -93,16 +93,26 @@ function decodeNameLine(nameLine: string): PlaceName {
   return { en, es: es || en, ...(fr && { fr }) };
 }
 
+export function getPlaceName(id: number): PlaceName {
+  const nameBlock = loadGazetteer().nameBlocks[Math.floor(id / NAMES_PER_BLOCK)];
+  const lineIndex = id % NAMES_PER_BLOCK;
+  return decodeNameLine(nameBlock.split('\n', lineIndex + 1)[lineIndex]);
+}
+
 export function getPlace(id: number): Place {
   const data = loadGazetteer();
-  const nameBlock = data.nameBlocks[Math.floor(id / NAMES_PER_BLOCK)];
   const [countryCode, timeZone, regionNameLine] = data.regions[readColumn(data.regionIds, id)];
   const elevationM = readColumn(data.elevationsM, id);
   const municipalityCode = readDictionaryColumn(data.municipalityCodes, id);
+  const { latitude, longitude, population, isDistrict } = readRow(data, id);
   return {
-    ...readRow(data, id),
+    id,
+    latitude,
+    longitude,
+    population,
+    isDistrict,
     kind: getPlaceKind(id),
-    name: decodeNameLine(nameBlock.split('\n')[id % NAMES_PER_BLOCK]),
+    name: getPlaceName(id),
     regionName: regionNameLine === null ? null : decodeNameLine(regionNameLine),
     countryCode,
     elevationM: elevationM === UNKNOWN_ELEVATION_M ? null : elevationM,
@@ -190,7 +200,7 @@ export function findNearestElevationM(point: GeoPoint, maxDistanceKm: number): n
  * Yields up to `count` towns in the viewport, most populous first, without city districts.
  * A viewport across the antimeridian has `west` greater than `east`, or a longitude beyond ±180.
  */
-export function* iterateLargestPlaces(viewport: GeoBounds, count: number): Generator<Place> {
+export function* iterateLargestPlaces(viewport: GeoBounds, count: number): Generator<PlaceRow> {
   const data = loadGazetteer();
   const spanDeg = viewport.east - viewport.west;
   const widthDeg = spanDeg < 0 ? normalizeDegrees(spanDeg) : spanDeg;
@@ -222,11 +232,11 @@ export function* iterateLargestPlaces(viewport: GeoBounds, count: number): Gener
       expandNode(entry);
     } else {
       remainingCount -= 1;
-      yield getPlace(entry.id);
+      yield entry;
     }
   }
 }
 
 export function findLargestPlaces(viewport: GeoBounds, count: number): Place[] {
-  return [...iterateLargestPlaces(viewport, count)];
+  return Array.from(iterateLargestPlaces(viewport, count), ({ id }) => getPlace(id));
 }

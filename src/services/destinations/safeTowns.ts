@@ -22,32 +22,35 @@ const MAX_DISTANCE_KM = 500;
 const MAX_DISTANCE_FROM_LIMIT_KM = 300;
 
 /** The safe towns within `MAX_DISTANCE_KM` and behind no closed border, in no particular order. */
-const listNearbySafeTowns = memoizePair(
-  (eclipse: Eclipse, location: ObserverLocation): NearbySafeTown[] => {
-    const territory = findTerritory(location);
-    if (!territory) return [];
-    const towns: NearbySafeTown[] = [];
-    for (const row of getSafeTownRows(eclipse.id)) {
-      if (Math.abs(row[1] - location.latitude) * KM_PER_DEGREE > MAX_DISTANCE_KM) continue;
-      const [placeId, latitude, longitude, centralDurationS, countryCode, landmassId] = row;
-      const distanceKm = computeDistanceKm(location, { latitude, longitude });
-      if (distanceKm > MAX_DISTANCE_KM) continue;
-      const isAbroad = countryCode !== territory.countryCode;
-      if (isAbroad && isBorderClosed(countryCode, territory.countryCode)) continue;
-      if (isCountryDivided(countryCode)) continue;
-      towns.push({
-        placeId,
-        latitude,
-        longitude,
-        distanceKm,
-        centralDurationS,
-        isAbroad,
-        isReachableByLand: isReachableByLand(territory, { countryCode, landmassId }),
-      });
-    }
-    return towns;
-  },
-);
+function listNearbySafeTowns(
+  eclipse: Eclipse,
+  location: ObserverLocation,
+  scope: 'domestic' | 'international',
+): NearbySafeTown[] {
+  const territory = findTerritory(location);
+  if (!territory) return [];
+  const towns: NearbySafeTown[] = [];
+  for (const row of getSafeTownRows(eclipse.id)) {
+    const isAbroad = row[4] !== territory.countryCode;
+    if (isAbroad && scope === 'domestic') continue;
+    if (Math.abs(row[1] - location.latitude) * KM_PER_DEGREE > MAX_DISTANCE_KM) continue;
+    const [placeId, latitude, longitude, centralDurationS, countryCode, landmassId] = row;
+    const distanceKm = computeDistanceKm(location, { latitude, longitude });
+    if (distanceKm > MAX_DISTANCE_KM) continue;
+    if (isAbroad && isBorderClosed(countryCode, territory.countryCode)) continue;
+    if (isCountryDivided(countryCode)) continue;
+    towns.push({
+      placeId,
+      latitude,
+      longitude,
+      distanceKm,
+      centralDurationS,
+      isAbroad,
+      isReachableByLand: isReachableByLand(territory, { countryCode, landmassId }),
+    });
+  }
+  return towns;
+}
 
 /** Keeps only the towns that are reachable by land, if there are any. */
 function preferReachableByLand(towns: NearbySafeTown[]): NearbySafeTown[] {
@@ -55,11 +58,17 @@ function preferReachableByLand(towns: NearbySafeTown[]): NearbySafeTown[] {
   return reachableTowns.length > 0 ? reachableTowns : towns;
 }
 
-function listDomesticTowns(eclipse: Eclipse, location: ObserverLocation): NearbySafeTown[] {
-  return preferReachableByLand(
-    listNearbySafeTowns(eclipse, location).filter((town) => !town.isAbroad),
-  );
-}
+const listDomesticTowns = memoizePair((eclipse: Eclipse, location: ObserverLocation) =>
+  preferReachableByLand(listNearbySafeTowns(eclipse, location, 'domestic')),
+);
+
+const listTownsNearLimit = memoizePair((eclipse: Eclipse, location: ObserverLocation) =>
+  preferReachableByLand(
+    listNearbySafeTowns(eclipse, location, 'international').filter(
+      (town) => town.distanceKm <= MAX_DISTANCE_FROM_LIMIT_KM,
+    ),
+  ),
+);
 
 /**
  * The safe towns of the location's country within `radiusKm` (at most 500), nearest first. Towns
@@ -89,11 +98,7 @@ export function findNearestSafeTown(
   if (reason === null) return null;
   const towns =
     reason === 'limit'
-      ? preferReachableByLand(
-          listNearbySafeTowns(eclipse, location).filter(
-            (town) => town.distanceKm <= MAX_DISTANCE_FROM_LIMIT_KM,
-          ),
-        )
+      ? listTownsNearLimit(eclipse, location)
       : listDomesticTowns(eclipse, location);
   return towns.reduce<NearbySafeTown | null>(
     (nearest, town) => (nearest && nearest.distanceKm <= town.distanceKm ? nearest : town),
