@@ -64,19 +64,19 @@ function RunningGuideBar({ bottomInset }: { bottomInset: number }): ReactElement
   return site ? <GuideBar site={site} bottomInset={bottomInset} /> : null;
 }
 
-/** Wraps a screen, and puts the instruction below it for as long as the guide runs. */
+/** Puts the instruction below a screen for as long as the guide runs. The screen has `flex: 1`. */
 export function RunningGuideFrame({ children }: { children: ReactNode }): ReactElement {
   const { liveGuide } = useStores();
   const insets = useSafeAreaInsets();
   // A covered screen is notified too, so that its layout is right before a swipe back shows it.
   const isRunning = useSyncExternalStore(liveGuide.subscribe, () => liveGuide.getState().isRunning);
   return (
-    <View style={styles.fill}>
+    <>
       <SafeAreaInsetsContext value={isRunning ? { ...insets, bottom: 0 } : insets}>
-        <View style={styles.fill}>{children}</View>
+        {children}
       </SafeAreaInsetsContext>
       {isRunning && <RunningGuideBar bottomInset={insets.bottom} />}
-    </View>
+    </>
   );
 }
 
