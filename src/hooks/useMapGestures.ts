@@ -38,7 +38,7 @@ export interface MapGestureHandlers {
   onSettle(camera: WorldCamera): void;
   onPress(point: GeoPoint): void;
   onLongPress(point: GeoPoint): void;
-  /** A worklet, called as soon as the pointer of a tap is released. */
+  /** Called as soon as the pointer of a tap is released. */
   onTapStart(point: ScreenPoint): void;
 }
 
@@ -107,7 +107,7 @@ function createMapGestures(
   const tap = Gesture.Tap()
     .withTestId('mapTap')
     .maxDistance(TOUCH_SLOP)
-    .onTouchesUp(({ changedTouches: [{ x, y }] }) => onTapStart({ x, y }))
+    .onTouchesUp(({ changedTouches: [{ x, y }] }) => scheduleOnRN(onTapStart, { x, y }))
     .onStart((event) => scheduleOnRN(onPress, getGeoPoint(event)));
 
   const longPress = Gesture.LongPress()

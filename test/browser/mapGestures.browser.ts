@@ -37,9 +37,10 @@ async function openMap(start: GeoPoint, eclipseId = '2027-08-02') {
 }
 
 async function getMarkerPoint(kind: 'pin' | 'savedPlace'): Promise<TouchPoint> {
-  const box = await page.getByTestId(`map-marker-${kind}`).boundingBox();
+  const box = await page.getByTestId(`map-marker-${kind}`).last().boundingBox();
   assert.ok(box, `The map has no ${kind} marker`);
-  return { x: box.x, y: box.y };
+  // The pin's box starts at its tip; a disc's is centred on its point.
+  return kind === 'pin' ? box : { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
 async function getPointsPerDegree(): Promise<number> {

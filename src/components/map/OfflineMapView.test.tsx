@@ -124,6 +124,38 @@ describe('OfflineMapView', () => {
     expect(layOutFrameLabels).not.toHaveBeenCalled();
   });
 
+  it('mounts no view for a position outside the frame', async () => {
+    const { changeProps } = await renderMap();
+    await changeProps({
+      positionMarker: { id: 'position', kind: 'position', point: { latitude: 48, longitude: 2 } },
+    });
+    expect(screen.queryByTestId('map-marker-position')).toBeNull();
+  });
+
+  it('shows a position outside the frame whose accuracy circle reaches into it', async () => {
+    const { changeProps } = await renderMap();
+    const point = { latitude: 48, longitude: 2 };
+    await changeProps({
+      positionMarker: { id: 'position', kind: 'position', point, accuracyM: 1_500_000 },
+    });
+    expect(screen.getByTestId('map-accuracy-circle')).toBeOnTheScreen();
+  });
+
+  it('draws 200 saved places of one verdict as two paths', async () => {
+    const { changeProps } = await renderMap();
+    const countPaths = () => findSvgElements().filter(({ type }) => type === 'RNSVGPath').length;
+    const pathCount = countPaths();
+    await changeProps({
+      markers: Array.from({ length: 200 }, (_, index) => ({
+        id: `place-${index}`,
+        kind: 'savedPlace',
+        verdict: 'total',
+        point: { latitude: 36, longitude: -6 + index / 200 },
+      })),
+    });
+    expect(countPaths() - pathCount).toBe(2);
+  });
+
   it('keeps the backdrop opaque while a new frame fades in', async () => {
     const { changeProps } = await renderMap();
     await changeProps({ camera: { ...STRAIT_CAMERA, zoom: 7 } });

@@ -9,6 +9,8 @@ import { useMapGestures } from '@/hooks/useMapGestures';
 import { useScaleReports } from '@/hooks/useScaleReports';
 import type { MapViewProps } from '@/services/map/mapView';
 import { planCameraTransition } from '@/services/map/offline/cameraTransition';
+import { INTERACTIVE_OVERSCAN } from '@/services/map/offline/mapFrame';
+import { isMarkerInViewport } from '@/services/map/offline/viewport';
 import {
   constrainCamera,
   isSameCamera,
@@ -31,7 +33,7 @@ export function OfflineMapView(map: MapViewProps): ReactElement {
   const { t } = useFormatter();
   const [initialCamera] = useState(() => constrainCamera(projectCamera(map.camera), size));
   const liveCamera = useSharedValue(initialCamera);
-  const tapPoint = useSharedValue<ScreenPoint | null>(null);
+  const [tapPoint, setTapPoint] = useState<ScreenPoint | null>(null);
   const { frames, requestFrame, handleFrameShown } = useFrameQueue(liveCamera, initialCamera);
   useScaleReports(liveCamera, map.onCameraMove);
 
@@ -68,46 +70,45 @@ export function OfflineMapView(map: MapViewProps): ReactElement {
     },
     onPress: (point: GeoPoint) => mapRef.current.onPress(point),
     onLongPress: (point: GeoPoint) => mapRef.current.onLongPress(point),
-    onTapStart: (point: ScreenPoint) => {
-      'worklet';
-      tapPoint.set(point);
-    },
+    onTapStart: setTapPoint,
   });
+
+  const pinMarker = markers.find(({ kind }) => kind === 'pin');
+  const viewport = {
+    camera: frames[frames.length - 1].camera,
+    size,
+    overscan: INTERACTIVE_OVERSCAN,
+  };
 
   return (
     <View testID="offline-map" accessible role="img" aria-label={t('map.title')} style={styles.map}>
+      <MapFrames
+        eclipse={eclipse}
+        size={size}
+        layers={layers}
+        markers={markers}
+        sunLine={sunLine}
+        shadowStore={map.shadowStore}
+        coveredInsets={coveredInsets}
+        utcOffsetMinutes={map.utcOffsetMinutes}
+        frames={frames}
+        liveCamera={liveCamera}
+        handleFrameShown={handleFrameShown}
+      />
+      {tapPoint && <TapRipple point={tapPoint} />}
+      {positionMarker && isMarkerInViewport(positionMarker, viewport) && (
+        <LiveMarker marker={positionMarker} liveCamera={liveCamera} size={size} />
+      )}
+      {pinMarker && <LiveMarker marker={pinMarker} liveCamera={liveCamera} size={size} />}
+      <MapCredit bottomInset={coveredInsets.bottom} />
+      {/* Layers are replaced during a gesture, so a view above them all takes the touches. */}
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>
-      <View style={styles.layers}>
-        <MapFrames
-          eclipse={eclipse}
-          size={size}
-          layers={layers}
-          markers={markers}
-          sunLine={sunLine}
-          shadowStore={map.shadowStore}
-          coveredInsets={coveredInsets}
-          utcOffsetMinutes={map.utcOffsetMinutes}
-          frames={frames}
-          liveCamera={liveCamera}
-          handleFrameShown={handleFrameShown}
-        />
-        <TapRipple tapPoint={tapPoint} />
-        {positionMarker && (
-          <LiveMarker marker={positionMarker} liveCamera={liveCamera} size={size} />
-        )}
-        {markers.map((marker) => (
-          <LiveMarker key={marker.id} marker={marker} liveCamera={liveCamera} size={size} />
-        ))}
-        <MapCredit bottomInset={coveredInsets.bottom} />
-      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   map: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  // Layers are replaced during a gesture, so touches pass through them to the detector's view.
-  layers: { flex: 1, pointerEvents: 'none' },
 });

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EclipseSheet } from '@/components/eclipses/EclipseSheet';
 import { Pill } from '@/components/ui/Pill';
@@ -49,6 +50,7 @@ export function EclipseSwitcher({
           leading={showsType && <VerdictGlyph verdict={type} size={22} />}
           trailingIcon="chevron-down"
           onPress={() => setIsOpen(true)}
+          style={showsType && styles.shrinking}
         />
       </ThemeContext>
       {isOpen && (
@@ -62,3 +64,5 @@ export function EclipseSwitcher({
     </>
   );
 }
+
+const styles = StyleSheet.create({ shrinking: { flexShrink: 1 } });

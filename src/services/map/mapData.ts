@@ -1,11 +1,10 @@
 import memoize from 'memoize';
 
-import { getBandCores } from '@/db/bandCores';
 import { getBasemapLevel, MAX_BASEMAP_LEVEL } from '@/db/basemap';
-import { getEclipsePath } from '@/db/eclipsePaths';
 import { loadGazetteer } from '@/db/gazetteer';
 import { loadSkylineImages } from '@/db/skylineImages';
 
+import { preparePathGeometry } from './offline/pathFrame';
 import { hasSkylineLayer } from './skylineTiles';
 
 /** `preview` has no towns, no skyline and a coarser basemap, so that Home loads less. */
@@ -13,11 +12,10 @@ export type MapDetail = 'preview' | 'full';
 
 export const MAX_PREVIEW_LEVEL = MAX_BASEMAP_LEVEL - 1;
 
-/** Loads every data set that a map of `eclipseId` reads. */
+/** Loads every data set that a map of `eclipseId` reads, and projects its path. */
 export const loadMapData = memoize(
   (eclipseId: string, detail: MapDetail): void => {
-    getEclipsePath(eclipseId);
-    getBandCores(eclipseId);
+    preparePathGeometry(eclipseId);
     for (let level = 0; level <= MAX_PREVIEW_LEVEL; level++) getBasemapLevel(level);
     if (detail === 'preview') return;
     getBasemapLevel(MAX_BASEMAP_LEVEL);

@@ -12,6 +12,7 @@ import type { Viewport } from '@/services/map/offline/viewport';
 
 import { MapDrawing } from './MapDrawing';
 import { MapLabels } from './MapLabels';
+import { MarkerDiscs } from './MarkerDiscs';
 import { getStrokeProps } from './svgPaint';
 
 interface Annotations extends Pick<MapViewProps, 'markers' | 'sunLine'> {
@@ -48,6 +49,7 @@ function FrameAnnotations(props: { frame: MapFrame; annotations: Annotations }):
     <>
       {sunLine && <Path d={formatPathData(sunLine.lines)} {...getStrokeProps(style.sunLine)} />}
       <MapLabels labels={labels} />
+      <MarkerDiscs markers={annotations.markers} viewport={frame.viewport} />
     </>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import Svg from 'react-native-svg';
 
+import { getMapStyle } from '@/components/map/mapStyle';
+import { useTheme } from '@/hooks/useTheme';
 import type { MapFrame } from '@/services/map/offline/mapFrame';
 
 import { MapShapes } from './MapShapes';
@@ -13,6 +15,7 @@ interface MapDrawingProps {
 
 /** One SVG for a frame. Its overscan extends beyond the parent on every side. */
 export function MapDrawing({ frame, children }: MapDrawingProps): ReactElement {
+  const { land } = getMapStyle(useTheme());
   const { size, overscan } = frame.viewport;
   const width = Math.ceil(size.width + 2 * overscan);
   const height = Math.ceil(size.height + 2 * overscan);
@@ -21,7 +24,7 @@ export function MapDrawing({ frame, children }: MapDrawingProps): ReactElement {
       width={width}
       height={height}
       viewBox={`${-overscan} ${-overscan} ${width} ${height}`}
-      style={{ position: 'absolute', left: -overscan, top: -overscan }}
+      style={{ position: 'absolute', left: -overscan, top: -overscan, backgroundColor: land }}
     >
       <MapShapes frame={frame} />
       {children}

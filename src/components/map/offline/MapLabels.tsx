@@ -31,11 +31,29 @@ function renderText({ kind, text, x, y, angleRad }: MapLabel, index: number): Re
   );
 }
 
+interface LabelGroup {
+  key: string;
+  /** One of the kinds in `members`, which share its font and colour. */
+  kind: LabelKind;
+  members: MapLabel[];
+}
+
+function groupByPaint(labels: MapLabel[], labelColors: Record<LabelKind, string>): LabelGroup[] {
+  const groups = new Map<string, LabelGroup>();
+  for (const label of labels) {
+    const { kind } = label;
+    const key = `${LABEL_FONTS[kind].weight} ${LABEL_FONTS[kind].size} ${labelColors[kind]}`;
+    const group = groups.get(key) ?? { key, kind, members: [] };
+    group.members.push(label);
+    groups.set(key, group);
+  }
+  return [...groups.values()];
+}
+
 /** The halos are a stroked `Use` of the texts, because the native renderers have no `paintOrder`. */
 export function MapLabels({ labels }: { labels: MapLabel[] }): ReactElement {
   const { labelColors, labelHalo } = getMapStyle(useTheme());
   const textsId = useId();
-  const kinds = [...new Set(labels.map(({ kind }) => kind))];
   const halo = { stroke: labelHalo.color, strokeOpacity: labelHalo.opacity };
   return (
     <>
@@ -51,16 +69,15 @@ export function MapLabels({ labels }: { labels: MapLabel[] }): ReactElement {
         strokeLinejoin="round"
         {...halo}
       />
-      <G id={textsId}>
-        {kinds.map((kind) => (
+      <G id={textsId} textAnchor="middle">
+        {groupByPaint(labels, labelColors).map(({ key, kind, members }) => (
           <G
-            key={kind}
+            key={key}
             fill={labelColors[kind]}
             fontFamily={FONTS[LABEL_FONTS[kind].weight]}
             fontSize={LABEL_FONTS[kind].size}
-            textAnchor="middle"
           >
-            {labels.filter((label) => label.kind === kind).map(renderText)}
+            {members.map(renderText)}
           </G>
         ))}
       </G>

@@ -1,5 +1,5 @@
 import { type ReactElement, useId } from 'react';
-import { ClipPath, Defs, G, Path, type PathProps, Rect } from 'react-native-svg';
+import { ClipPath, Defs, G, Path, type PathProps, Use } from 'react-native-svg';
 
 import {
   getEclipseMapStyle,
@@ -30,24 +30,16 @@ function drawShapes<Shape extends string>(
 export function MapShapes({ frame }: { frame: MapFrame }): ReactElement {
   const style = getEclipseMapStyle(useTheme(), getEclipse(frame.eclipseId));
   const { basemap, path, viewport } = frame;
-  const { size, overscan } = viewport;
   const zoom = getZoom(viewport.camera);
   const getBasemapStroke = (line: LineStyle, widthFactor = 1): PathProps =>
     getStrokeProps({ ...line, width: line.width * widthFactor }, basemap.scale);
   const bandId = useId();
+  const seaId = useId();
   const { band } = path.pathData;
   const basemapTransform = `scale(${basemap.scale})`;
-  const blueWater: PathProps = { fill: style.bandSea, fillRule: 'evenodd' };
 
   return (
     <>
-      <Rect
-        x={-overscan}
-        y={-overscan}
-        width={size.width + 2 * overscan}
-        height={size.height + 2 * overscan}
-        fill={style.land}
-      />
       {band && <Path d={band} fill={path.corePathData ? style.bandLand : style.bandCore.color} />}
       {path.corePathData?.map((pathData, index) => (
         <Path key={index} d={pathData} {...getFillProps(style.bandCore)} />
@@ -61,13 +53,14 @@ export function MapShapes({ frame }: { frame: MapFrame }): ReactElement {
         />
       )}
       <SkylineImages frame={frame} />
-      <G transform={basemapTransform}>
+      {/* The sea's path inherits its fill, so that the band's `Use` of it can set another. */}
+      <G transform={basemapTransform} fill={style.sea}>
         {drawShapes<BasemapShape>(basemap.pathData, [
           ['minorRoads', getBasemapStroke(style.minorRoad, getRoadWidthFactor(zoom))],
           ['majorRoads', getBasemapStroke(style.majorRoad, getRoadWidthFactor(zoom))],
           ['borders', getBasemapStroke(style.border)],
           ['disputedBorders', getBasemapStroke(style.disputedBorder)],
-          ['sea', { fill: style.sea, fillRule: 'evenodd' }],
+          ['sea', { id: seaId, fillRule: 'evenodd' }],
         ])}
       </G>
       {band && basemap.pathData.sea && (
@@ -78,14 +71,14 @@ export function MapShapes({ frame }: { frame: MapFrame }): ReactElement {
             </ClipPath>
           </Defs>
           <G clipPath={`url(#${bandId})`}>
-            <Path d={basemap.pathData.sea} transform={basemapTransform} {...blueWater} />
+            <Use href={`#${seaId}`} transform={basemapTransform} fill={style.bandSea} />
           </G>
         </>
       )}
       <G transform={basemapTransform}>
         {drawShapes<BasemapShape>(basemap.pathData, [
           ['rivers', getBasemapStroke(style.river, getRoadWidthFactor(zoom))],
-          ['lakes', blueWater],
+          ['lakes', { fill: style.bandSea, fillRule: 'evenodd' }],
           ['lakeShores', getBasemapStroke(style.lakeShore)],
           ['coast', getBasemapStroke(style.coast)],
         ])}

@@ -8,6 +8,7 @@ import { getScreenPoint } from '@/services/map/offline/viewport';
 
 import { MapDrawing } from './MapDrawing';
 import { MapLabels } from './MapLabels';
+import { MarkerDiscs } from './MarkerDiscs';
 
 interface StaticMapProps extends StaticFrame {
   markers: MapMarker[];
@@ -15,17 +16,19 @@ interface StaticMapProps extends StaticFrame {
 
 /** A map that does not move. It fills its parent, which takes the touches and the label. */
 export function StaticMap({ frame, labels, markers }: StaticMapProps): ReactElement {
+  const pin = markers.find(({ kind }) => kind === 'pin');
+  const pinPoint = pin && getScreenPoint(frame.viewport, pin.point);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.map]}>
-      <MapDrawing frame={frame}>{labels.length > 0 && <MapLabels labels={labels} />}</MapDrawing>
-      {markers.map((marker) => {
-        const { x, y } = getScreenPoint(frame.viewport, marker.point);
-        return (
-          <View key={marker.id} style={{ position: 'absolute', left: x, top: y }}>
-            <MarkerSymbol kind={marker.kind} verdict={marker.verdict} />
-          </View>
-        );
-      })}
+      <MapDrawing frame={frame}>
+        {labels.length > 0 && <MapLabels labels={labels} />}
+        <MarkerDiscs markers={markers} viewport={frame.viewport} />
+      </MapDrawing>
+      {pinPoint && (
+        <View style={{ position: 'absolute', left: pinPoint.x, top: pinPoint.y }}>
+          <MarkerSymbol kind="pin" verdict={pin.verdict} />
+        </View>
+      )}
     </View>
   );
 }

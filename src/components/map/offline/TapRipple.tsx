@@ -1,8 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import Animated, {
   Easing,
-  type SharedValue,
-  useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -18,28 +16,20 @@ const DURATION_MS = 420;
 const START_OPACITY = 0.6;
 const START_SCALE = 0.3;
 
-/** Spreads from each new value of `tapPoint`, without a render. */
-export function TapRipple({
-  tapPoint,
-}: {
-  tapPoint: SharedValue<ScreenPoint | null>;
-}): ReactElement {
+/** Spreads once from each new `point`. */
+export function TapRipple({ point }: { point: ScreenPoint }): ReactElement {
   const { colors } = useTheme();
-  const progress = useSharedValue(1);
+  const progress = useSharedValue(0);
 
-  useAnimatedReaction(
-    () => tapPoint.get(),
-    (point, previousPoint) => {
-      if (!point || point === previousPoint) return;
-      progress.set(0);
-      progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.out(Easing.quad) }));
-    },
-  );
+  useEffect(() => {
+    progress.set(0);
+    progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.out(Easing.quad) }));
+  }, [point, progress]);
   const rippleStyle = useAnimatedStyle(() => ({
     opacity: START_OPACITY * (1 - progress.get()),
     transform: [
-      { translateX: tapPoint.get()?.x ?? 0 },
-      { translateY: tapPoint.get()?.y ?? 0 },
+      { translateX: point.x },
+      { translateY: point.y },
       { scale: interpolateLinear(START_SCALE, 1, progress.get()) },
     ],
   }));

@@ -38,31 +38,19 @@ export function MapControls({
   return (
     <View style={styles.controls}>
       <ScaleBar cameraStore={cameraStore} viewport={viewport} utcOffsetMinutes={utcOffsetMinutes} />
-      <View style={styles.buttons}>
-        {onPlay && (
-          <IconButton icon="play" label={t('map.playback.open')} hasBackground onPress={onPlay} />
-        )}
-        <IconButton
-          icon="layers-outline"
-          label={t('map.legend.title')}
-          hasBackground
-          onPress={onOpenLegend}
-        />
-        <IconButton
-          icon="scan"
-          label={t('map.wholePath')}
-          hasBackground
-          onPress={onShowWholePath}
-        />
-        {canLocate && (
-          <IconButton
-            icon="navigate"
-            label={t('map.myPosition')}
-            hasBackground
-            onPress={onLocate}
-          />
-        )}
-      </View>
+      {onPlay && (
+        <IconButton icon="play" label={t('map.playback.open')} hasBackground onPress={onPlay} />
+      )}
+      <IconButton
+        icon="layers-outline"
+        label={t('map.legend.title')}
+        hasBackground
+        onPress={onOpenLegend}
+      />
+      <IconButton icon="scan" label={t('map.wholePath')} hasBackground onPress={onShowWholePath} />
+      {canLocate && (
+        <IconButton icon="navigate" label={t('map.myPosition')} hasBackground onPress={onLocate} />
+      )}
     </View>
   );
 }
@@ -73,9 +61,8 @@ const styles = StyleSheet.create({
     height: FLOATING_CONTROLS_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-start',
-    justifyContent: 'space-between',
+    gap: 6,
     paddingHorizontal: CONTROL_MARGIN,
     pointerEvents: 'box-none',
   },
-  buttons: { flexDirection: 'row', gap: 6, pointerEvents: 'box-none' },
 });

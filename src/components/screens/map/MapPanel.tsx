@@ -6,6 +6,7 @@ import { SCREEN_MARGIN } from '@/components/ui/metrics';
 import { usePanelBottomPadding } from '@/hooks/useMapLayout';
 import { useTheme } from '@/hooks/useTheme';
 
+export const PANEL_GAP = 10;
 const TOP_PADDING = 14;
 const CORNER_RADIUS = 24;
 
@@ -31,7 +32,7 @@ export function MapPanel({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   panel: {
-    gap: 10,
+    gap: PANEL_GAP,
     // The side borders lie off screen, so only the top edge and its corners are drawn.
     marginHorizontal: -1,
     paddingTop: TOP_PADDING,

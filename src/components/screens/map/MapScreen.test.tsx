@@ -269,7 +269,7 @@ describe('framing', () => {
   it('updates the scale bar during a gesture', async () => {
     const { map } = await renderMapScreen();
     map.emitCameraMove({ ...NEAR_BARBATE, zoom: 11 });
-    expect(screen.getByLabelText('Scale: 2 km')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Scale: 2 km. Times in UTC+2')).toBeOnTheScreen();
   });
 });
 

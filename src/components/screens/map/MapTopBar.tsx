@@ -22,14 +22,12 @@ export function MapTopBar(props: MapTopBarProps): ReactElement {
   return (
     <View onLayout={onLayout} style={styles.bar}>
       <BackButton hasBackground />
-      <View style={styles.switcher}>
-        <EclipseSwitcher
-          showsType
-          eclipse={eclipse}
-          location={pin}
-          onEclipseChange={onEclipseChange}
-        />
-      </View>
+      <EclipseSwitcher
+        showsType
+        eclipse={eclipse}
+        location={pin}
+        onEclipseChange={onEclipseChange}
+      />
       <IconButton icon="search" label={t('map.search')} hasBackground onPress={onSearch} />
     </View>
   );
@@ -44,5 +42,4 @@ const styles = StyleSheet.create({
     paddingTop: 8,
     pointerEvents: 'box-none',
   },
-  switcher: { flexShrink: 1 },
 });

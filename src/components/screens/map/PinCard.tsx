@@ -17,7 +17,7 @@ import { formatPinCard, formatPinSubtitle } from '@/services/map/pinCardText';
 import { type ColorToken, VERDICT_COLOR_TOKENS } from '@/services/theme/colors';
 import { getLocationSummary } from '@/services/verdict/locationSummary';
 
-import { MapPanel } from './MapPanel';
+import { MapPanel, PANEL_GAP } from './MapPanel';
 
 interface PinCardProps {
   eclipse: Eclipse;
@@ -79,14 +79,14 @@ export function PinCard(props: PinCardProps): ReactElement {
           <MismatchLine icon="location" color="verdictLimit" text={text.computed} />
         </View>
       ) : (
-        <View>
+        <>
           <AppText variant="title" color={verdictColor}>
             {text.headline}
           </AppText>
           <AppText variant="caption" color="textSecondary" style={styles.detail}>
             {text.detail}
           </AppText>
-        </View>
+        </>
       )}
       <Button
         label={t(summary.verdict === 'none' ? 'map.card.openPlace' : 'map.card.seeTimes')}
@@ -100,7 +100,7 @@ export function PinCard(props: PinCardProps): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginEnd: -10, marginBottom: -4 },
   fill: { flex: 1 },
-  detail: { fontSize: 14, lineHeight: 20 },
+  detail: { marginTop: -PANEL_GAP, fontSize: 14, lineHeight: 20 },
   mismatch: { gap: 4 },
   mismatchLine: { flexDirection: 'row', gap: 8 },
   openButton: { minHeight: MIN_TOUCH_SIZE + 4 },

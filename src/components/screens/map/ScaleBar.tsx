@@ -26,28 +26,19 @@ export function ScaleBar({ cameraStore, viewport, utcOffsetMinutes }: ScaleBarPr
   const { colors } = useTheme();
   const scale = computeScaleBar(useStore(cameraStore), viewport, MAX_BAR_WIDTH);
   const offset = format.formatUtcOffset(utcOffsetMinutes);
+  const timesLabel = t('map.timesIn', { offset });
   return (
     <View style={[styles.container, { backgroundColor: applyOpacity(colors.surface, 0.9) }]}>
-      <View style={styles.labels}>
-        {scale && (
-          <AppText
-            aria-label={t('map.scale', { distance: scale.label })}
-            variant="captionStrong"
-            maxFontSizeMultiplier={1.2}
-            style={styles.text}
-          >
-            {scale.label}
-          </AppText>
-        )}
-        <AppText
-          aria-label={t('map.timesIn', { offset })}
-          color="textSecondary"
-          maxFontSizeMultiplier={1.2}
-          style={styles.text}
-        >
-          {offset}
-        </AppText>
-      </View>
+      <AppText
+        aria-label={
+          scale ? `${t('map.scale', { distance: scale.label })}. ${timesLabel}` : timesLabel
+        }
+        variant="captionStrong"
+        maxFontSizeMultiplier={1.2}
+        style={styles.text}
+      >
+        {scale ? `${scale.label} · ${offset}` : offset}
+      </AppText>
       {scale && (
         <View style={[styles.bar, { width: scale.width, borderColor: colors.textSecondary }]} />
       )}
@@ -57,12 +48,12 @@ export function ScaleBar({ cameraStore, viewport, utcOffsetMinutes }: ScaleBarPr
 
 const styles = StyleSheet.create({
   container: {
+    marginEnd: 'auto',
     paddingHorizontal: 8,
     paddingVertical: 4,
     borderRadius: 8,
     pointerEvents: 'none',
   },
-  labels: { flexDirection: 'row', justifyContent: 'space-between', gap: 10 },
   text: { fontSize: 11, lineHeight: 16 },
   bar: { height: 5, marginBottom: 2, borderWidth: 1.5, borderTopWidth: 0 },
 });

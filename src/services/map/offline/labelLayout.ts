@@ -78,8 +78,8 @@ export function isCoveringDot(
   dots: ScreenPoint[],
 ): boolean {
   const { width, height } = measureLabel(kind, text);
-  return computeCoveringBoxes(position, width, height).some((box) =>
-    dots.some((dot) => isOverlapping(box, getSquareAround(dot, DOT_RADIUS))),
+  return computeCoveringBoxes(position, width + 2 * DOT_RADIUS, height + 2 * DOT_RADIUS).some(
+    (box) => dots.some(({ x, y }) => x > box[0] && x < box[2] && y > box[1] && y < box[3]),
   );
 }
 
@@ -99,6 +99,14 @@ export function listPositionsAround(
     { x, y: y + offsetY, angleRad: 0 },
     { x, y: y - offsetY, angleRad: 0 },
   ];
+}
+
+/** Lazy, because a layout reads `positions` only up to the first that fits. */
+export function* filterPositions(
+  positions: Iterable<LabelPosition>,
+  isAllowed: (position: LabelPosition) => boolean,
+): Generator<LabelPosition> {
+  for (const position of positions) if (isAllowed(position)) yield position;
 }
 
 /** Collects labels in order of priority, and rejects each that would overlap an earlier one. */

@@ -14,6 +14,7 @@ import {
   clipRings,
   countVertices,
   formatPathData,
+  prepareGeometry,
   type ScreenLine,
 } from './screenGeometry';
 import type { Viewport } from './viewport';
@@ -49,7 +50,6 @@ function selectShape(
   camera: WorldCamera,
   layers: MapLayerVisibility,
 ): PathShape | null {
-  const zoom = getZoom(camera);
   switch (kind) {
     case 'pathPolygon':
       return 'band';
@@ -59,9 +59,9 @@ function selectShape(
     case 'centreLine':
       return getGroundZoom(camera) >= MIN_ZOOM_BY_LAYER[kind] ? kind : null;
     case 'limitStrip':
-      return zoom >= MIN_ZOOM_BY_LAYER[kind] ? kind : null;
+      return getZoom(camera) >= MIN_ZOOM_BY_LAYER[kind] ? kind : null;
     case 'durationContour':
-      return layers.durationContours && zoom >= MIN_ZOOM_BY_LAYER[kind] ? kind : null;
+      return layers.durationContours && getZoom(camera) >= MIN_ZOOM_BY_LAYER[kind] ? kind : null;
     case 'obscurationContour':
       return layers.obscurationContours ? kind : null;
     case 'timeMark':
@@ -90,6 +90,14 @@ function assembleFrame(features: VisibleFeature[], cores: ScreenLine[][] | null)
     frame.vertexCount += countVertices(lines) * (shape === 'band' ? 2 : 1);
   }
   return frame;
+}
+
+/** Loads and projects the geometry of an eclipse, so that its first frame does neither. */
+export function preparePathGeometry(eclipseId: string): void {
+  for (const { geometry } of getEclipsePath(eclipseId).features) {
+    if (geometry.type !== 'Point') prepareGeometry(geometry);
+  }
+  getBandCores(eclipseId).forEach(prepareGeometry);
 }
 
 /** The band and the lines of an eclipse that are in view. Time marks are drawn as labels. */

@@ -1,7 +1,10 @@
+import memoize from 'memoize';
+
 import { getEclipsePath, getPathFeatures, type PathFeatureProperties } from '@/db/eclipsePaths';
 import { LIMIT_ZONE_KM } from '@/services/eclipse/pathDistance';
 import type { Formatter } from '@/services/i18n/formatter';
 import { getMetresPerPoint } from '@/services/map/camera';
+import { projectPoint } from '@/services/map/mercator';
 import { formatPathLabel } from '@/services/map/pathLabels';
 import { getTimeMarkIntervalMinutes, MIN_ZOOM_BY_LAYER } from '@/services/map/zoomThresholds';
 import { METRES_PER_KM } from '@/utils/geodesy';
@@ -10,6 +13,7 @@ import { MS_PER_MINUTE } from '@/utils/time';
 
 import {
   DOT_RADIUS,
+  filterPositions,
   getSquareAround,
   type LabelKind,
   type LabelLayout,
@@ -19,8 +23,12 @@ import { createLineObstacles, isCrossingLine } from './lineObstacles';
 import { generateLinePositions } from './linePositions';
 import type { MapFrame } from './mapFrame';
 import type { LabelPosition, ScreenLine } from './screenGeometry';
-import { getScreenPoint } from './viewport';
-import { getGroundZoom, type ScreenPoint, unprojectCamera } from './worldCamera';
+import {
+  convertWorldToScreen,
+  getGroundZoom,
+  type ScreenPoint,
+  unprojectCamera,
+} from './worldCamera';
 
 /** From a line to the centre of a label beside it. */
 const LINE_OFFSET = 11;
@@ -30,7 +38,7 @@ const MIN_TIME_MARK_SPACING = 100;
 /** From the centre line to the nearest corner of a time. */
 const TIME_MARK_GAP = 7;
 /** The duration contours crowd towards the limits, so only the longest in view are labelled. */
-const MAX_LABELLED_CONTOUR_COUNTS = { durationContour: 3, obscurationContour: Infinity };
+const MAX_LABELLED_CONTOUR_COUNTS = { durationContour: 2, obscurationContour: Infinity };
 
 /** Returns whether the label fits. Each of `offsets` is a distance to the left of the line's direction. */
 export function addLineLabel(
@@ -85,13 +93,6 @@ const getContourText = memoizePair(
     formatPathLabel(format, properties, 0) ?? '',
 );
 
-function* filterPositions(
-  positions: Iterable<LabelPosition>,
-  isAllowed: (position: LabelPosition) => boolean,
-): Generator<LabelPosition> {
-  for (const position of positions) if (isAllowed(position)) yield position;
-}
-
 /**
  * Labels each contour once, highest level first. A label never intersects
  * an adjacent contour, which would make it ambiguous.
@@ -133,6 +134,13 @@ function listTimeMarkPositions(
     .sort((first, second) => second.y - first.y);
 }
 
+const getTimeMarks = memoize((eclipseId: string) =>
+  getPathFeatures(getEclipsePath(eclipseId), 'timeMark').map(({ properties, geometry }) => {
+    const [longitude, latitude] = geometry.coordinates;
+    return { properties, worldPoint: projectPoint({ latitude, longitude }) };
+  }),
+);
+
 export function addTimeMarks(
   layout: LabelLayout,
   { eclipseId, viewport }: MapFrame,
@@ -140,13 +148,12 @@ export function addTimeMarks(
   utcOffsetMinutes: number,
 ): void {
   const intervalMinutes = getTimeMarkIntervalMinutes(getGroundZoom(viewport.camera));
-  const timeMarks = getPathFeatures(getEclipsePath(eclipseId), 'timeMark');
-  const getDot = (index: number): ScreenPoint => {
-    const [longitude, latitude] = timeMarks[index].geometry.coordinates;
-    return getScreenPoint(viewport, { latitude, longitude });
-  };
+  const timeMarks = getTimeMarks(eclipseId);
+  const getDot = (index: number): ScreenPoint =>
+    convertWorldToScreen(viewport.camera, viewport.size, timeMarks[index].worldPoint);
   let previousDot: ScreenPoint | null = null;
-  for (const [index, { properties }] of timeMarks.entries()) {
+  for (let index = 0; index < timeMarks.length; index++) {
+    const { properties } = timeMarks[index];
     if ((properties.timeMs / MS_PER_MINUTE + utcOffsetMinutes) % intervalMinutes !== 0) continue;
     const dot = getDot(index);
     const spacing = previousDot

@@ -95,6 +95,11 @@ const getLineDecimator = memoize(
 
 const getOutline = memoize(traceOutline, { cache: new WeakMap() });
 
+/** Projects `geometry` ahead of its first clipping. */
+export function prepareGeometry(geometry: Geometry): void {
+  getLineDecimator(geometry);
+}
+
 function getWorldLines(geometry: Geometry, { camera }: Viewport): WorldLine[] {
   return getLineDecimator(geometry)(Math.min(Math.round(getZoom(camera)), MAX_DECIMATED_ZOOM + 1));
 }
@@ -113,8 +118,13 @@ function pruneLine(line: WorldLine, box: BoundingBox): Point[] {
 }
 
 function clipStroke(line: WorldLine, box: BoundingBox): Point[][] {
-  if (!line.some(({ bounds }) => isOverlapping(bounds, box))) return [];
-  return lineclip.polyline(pruneLine(line, box), box);
+  const sections = line.filter(({ bounds }) => isOverlapping(bounds, box));
+  if (sections.length === 0) return [];
+  const span = line.slice(
+    line.indexOf(sections[0]),
+    line.indexOf(sections[sections.length - 1]) + 1,
+  );
+  return lineclip.polyline(pruneLine(span, box), box);
 }
 
 function clipFill(line: WorldLine, box: BoundingBox): Point[][] {

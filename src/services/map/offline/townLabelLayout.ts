@@ -1,13 +1,19 @@
 import type { BoundingBox } from 'lineclip';
 
-import { iterateLargestPlaces } from '@/db/gazetteer';
+import { getPlaceName, iterateLargestPlaces } from '@/db/gazetteer';
 import { getMetresPerPoint } from '@/services/map/camera';
 import { unprojectPoint } from '@/services/map/mercator';
 import { METRES_PER_KM } from '@/utils/geodesy';
 import type { Language } from '@/utils/language';
 import { getLocalizedName } from '@/utils/placeName';
 
-import { DOT_RADIUS, isCoveringDot, type LabelLayout, listPositionsAround } from './labelLayout';
+import {
+  DOT_RADIUS,
+  filterPositions,
+  isCoveringDot,
+  type LabelLayout,
+  listPositionsAround,
+} from './labelLayout';
 import { getScreenPoint, type Viewport } from './viewport';
 import { convertScreenToWorld, type ScreenPoint, unprojectCamera } from './worldCamera';
 
@@ -73,7 +79,7 @@ export function findTowns(viewport: Viewport, area: BoundingBox, language: Langu
       return Math.hypot(town.x - x, town.y - y) < (isPeer ? MIN_PEER_SPACING : MIN_SPACING);
     };
     if (towns.some(isTooNear)) continue;
-    const name = getLocalizedName(place.name, language);
+    const name = getLocalizedName(getPlaceName(place.id), language);
     towns.push({ x, y, kind, name, population: place.population });
   }
   return towns;
@@ -98,7 +104,8 @@ export function addTownLabels(
     const peers = cities.filter(
       ({ population }) => population >= town.population * MIN_PEER_POPULATION_RATIO,
     );
-    const clearPositions = positions.filter(
+    const clearPositions = filterPositions(
+      positions,
       (position) => !isCoveringDot(kind, name, position, peers),
     );
     const dot = marker ? undefined : { x, y };

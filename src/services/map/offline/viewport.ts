@@ -1,6 +1,7 @@
 import type { BoundingBox } from 'lineclip';
 
-import type { MapSize } from '@/services/map/mapView';
+import { convertMetresToWorld } from '@/services/map/camera';
+import type { MapMarker, MapSize } from '@/services/map/mapView';
 import { projectPoint } from '@/services/map/mercator';
 import type { GeoPoint } from '@/utils/geodesy';
 
@@ -27,6 +28,17 @@ const CLIP_MARGIN = 4;
 
 export function getScreenPoint({ camera, size }: Viewport, point: GeoPoint): ScreenPoint {
   return convertWorldToScreen(camera, size, projectPoint(point));
+}
+
+/** Whether the marker's point or its accuracy circle lies in the drawing, overscan included. */
+export function isMarkerInViewport(
+  { point, accuracyM = 0 }: MapMarker,
+  viewport: Viewport,
+): boolean {
+  const { camera, size, overscan } = viewport;
+  const { x, y } = getScreenPoint(viewport, point);
+  const margin = overscan + convertMetresToWorld(accuracyM, point) / camera.resolution;
+  return isContained([x, y, x, y], [-margin, -margin, size.width + margin, size.height + margin]);
 }
 
 export function getWorldWindows({ camera, size, overscan }: Viewport): WorldWindow[] {
