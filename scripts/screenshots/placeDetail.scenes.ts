@@ -42,6 +42,9 @@ export const scenes: Scene[] = [
   createScene('partial-sunset', 'Maó', '2028-01-26'),
   createScene('sunrise', 'Madrid', '2030-06-01'),
   createScene('not-visible', 'Madrid', '2027-02-06'),
+  createScene('below-horizon', 'Honolulu'),
+  createScene('not-visible-later-central', 'Luxor', '2027-02-06'),
+  createScene('computed', 'Tangier'),
   createScene('approximate', '36.52, -6.28', '2027-08-02', 3000),
   {
     ...createScene('saved', 'Cádiz'),

@@ -40,10 +40,9 @@ export const scenes: Scene[] = [
   createSliderScene('diamond-ring', 'Cádiz', '2027-08-02', 0.25),
   createSliderScene('beads', 'Cádiz', '2027-08-02', 0.31),
   createSliderScene('broken-ring', 'Sevilla', '2028-01-26', 0.315),
-  createScene('hidden', 'Barcelona', '2028-01-26'),
   createSliderScene('setting', 'Barcelona', '2028-01-26', 0.38),
-  createScene('partly-hidden', 'Castellón', '2028-01-26'),
   createTimelineScene('total', 'Cádiz', '2027-08-02'),
   createTimelineScene('near-limit', '43.69, -3.7', '2026-08-12'),
   createTimelineScene('annular', 'Sevilla', '2028-01-26'),
+  createTimelineScene('limb-absent', '40.424, -3', '2028-01-26'),
 ];

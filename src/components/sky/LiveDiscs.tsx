@@ -41,7 +41,7 @@ export function LiveMoon({
     const { moon, sky } = liveScene.get();
     return {
       // The Moon is as bright as the sky around it until that sky goes dark.
-      opacity: sky.obscuration ** 30,
+      opacity: sky.obscuration ** 200,
       transform: [
         { translateX: moon.x * sunRadius },
         { translateY: moon.y * sunRadius },

@@ -11,7 +11,7 @@ import { MS_PER_SECOND } from '@/utils/time';
 import type { Formatter } from './formatter';
 import { formatEventTitle } from './labels';
 
-/** The line under the sky drawing: the event, else the beads, else the Sun's position. */
+/** The line under the sky drawing: the event, else the visible beads, else the Sun's position. */
 function formatSkyCaption(
   format: Formatter,
   circumstances: Circumstances,
@@ -19,7 +19,8 @@ function formatSkyCaption(
   scene: SkyScene,
 ): string {
   if (event) return formatEventTitle(format, event, circumstances);
-  if (scene.sunlightArcs?.some(isBead)) return format.t('sky.beads');
+  const isSunHidden = scene.horizonY <= -1;
+  if (!isSunHidden && scene.sunlightArcs?.some(isBead)) return format.t('sky.beads');
   const altitude = format.formatAltitude(Math.max(0, scene.sky.apparentAltitudeDeg));
   return `${altitude} · ${format.formatCompassPoint(scene.sky.azimuthDeg)}`;
 }

@@ -124,7 +124,8 @@ export function computeSkyScene(
     skylineAltitudeDeg,
     sunlightArcs,
     glare: hasGlare ? computeGlare(sky, sunlightArcs, diamondRingProgress) : null,
-    brightness: Math.sqrt(1 - sky.obscuration) * twilightFactor,
+    // Perceived lightness is about the cube root of the luminance.
+    brightness: Math.cbrt(1 - sky.obscuration) * twilightFactor,
     sunsetTint: clamp(1 - sky.apparentAltitudeDeg / SUNSET_COLOR_ALTITUDE_DEG, 0, 1),
     coronaOpacity: isSunCovered ? 1 : sunlitCoronaOpacity,
   };

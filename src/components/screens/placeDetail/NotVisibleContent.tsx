@@ -8,7 +8,7 @@ import type { Eclipse } from '@/db/eclipses';
 import type { ObserverLocation } from '@/db/observerLocation';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useFormatter';
-import { formatLocalEclipseDate } from '@/services/i18n/labels';
+import { formatLocalEclipseDate, preventLineBreaks } from '@/services/i18n/labels';
 import { formatLocationSummary } from '@/services/i18n/summaryText';
 import { findNotableEclipse } from '@/services/verdict/eclipseSchedule';
 import { getLocationSummary } from '@/services/verdict/locationSummary';
@@ -31,7 +31,7 @@ export function NotVisibleContent(props: NotVisibleContentProps): ReactElement {
   const nextEclipse = findNotableEclipse(location, useCurrentTimeMs(MS_PER_MINUTE));
   const action = nextEclipse && {
     label: format.t('detail.nextEclipse', {
-      date: formatLocalEclipseDate(format, nextEclipse, location),
+      date: preventLineBreaks(formatLocalEclipseDate(format, nextEclipse, location)),
     }),
     onPress: () => onEclipseChange(nextEclipse),
   };

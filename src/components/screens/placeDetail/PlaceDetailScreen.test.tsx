@@ -8,6 +8,11 @@ import {
 } from '../../../../test/locations';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 
+/** The texts that match `pattern`, from the top of the screen down. */
+function listTexts(pattern) {
+  return screen.getAllByText(pattern).map(({ props }) => props.children);
+}
+
 function openPlace(text, eclipseId?, options = {}) {
   return renderApp({
     ...options,
@@ -143,4 +148,18 @@ test('a hidden ring has the filter notice instead of its timeline', async () => 
   await openPlace('Barcelona', '2028-01-26');
   expect(screen.queryByText('The ring, second by second')).not.toBeOnTheScreen();
   expect(screen.getByText('There is no safe moment')).toBeOnTheScreen();
+});
+
+test('where the limb prevents the ring, the destinations precede the times', async () => {
+  await openPlace('40.424, -3', '2028-01-26');
+  expect(listTexts(/^(Times|For a longer ring)$/)).toEqual(['For a longer ring', 'Times']);
+});
+
+test('where an approximate position crosses a limit, its action precedes the destinations', async () => {
+  const location = { ...findLocation('36.765, -4.42'), accuracyM: 5000 };
+  await renderApp({ routes: [{ name: 'PlaceDetail', params: { location } }] });
+  expect(listTexts(/^(Safely inside|Pick your spot)/)).toEqual([
+    'Pick your spot on the map',
+    'Safely inside the path',
+  ]);
 });

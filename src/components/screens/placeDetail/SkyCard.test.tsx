@@ -49,3 +49,9 @@ test('annularity behind the skyline is labelled as hidden', async () => {
 
   expect(screen.getByText('The ring, hidden', { includeHiddenElements: true })).toBeOnTheScreen();
 });
+
+test('beads behind the skyline are not named', async () => {
+  await renderSkyCard('Vilamalla', '2028-01-26');
+
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /° high · WSW$/ });
+});

@@ -117,7 +117,7 @@ export function VerdictBanner({ summary, onOpenDetails }: VerdictBannerProps): R
           <MismatchPart verdict="limit" text={text.mismatch.computed} />
         </ListCard>
       ) : (
-        <Headline summary={summary} text={text} />
+        <Headline key={text.headline} summary={summary} text={text} />
       )}
       {explanation !== null && <AppText>{explanation}</AppText>}
       <DenseText>
@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
   figure: { flexShrink: 1, alignItems: 'flex-end' },
   // "Annular" and "10 min 30 s" must share a line of a 360-point screen.
   figureValue: { fontSize: 24, lineHeight: 30 },
-  wrappedFigure: { alignItems: 'flex-start' },
+  wrappedFigure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   source: { flexDirection: 'row', gap: 6 },
   fill: { flex: 1 },
   mismatchPart: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },

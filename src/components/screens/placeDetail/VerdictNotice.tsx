@@ -51,7 +51,7 @@ export function VerdictNotice({
   switch (kind) {
     case 'view': {
       const warning = formatViewWarning(format, summary);
-      const icon = summary.view === 'lowSun' ? 'trail-sign-outline' : 'eye-off-outline';
+      const icon = summary.view === 'lowSun' ? 'sunny-outline' : 'eye-off-outline';
       return (
         warning && (
           <Notice

@@ -44,12 +44,16 @@ export function VisibleEclipseContent({
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
   const openDetails = (): void => setAreDetailsOpen(true);
   const summary = getLocationSummary(eclipse, location);
-  const [mainNotice, ...otherNotices] = selectVerdictNotices(eclipse, summary).map((kind) => (
+  const noticeKinds = selectVerdictNotices(eclipse, summary);
+  const [mainNotice, ...otherNotices] = noticeKinds.map((kind) => (
     <VerdictNotice key={kind} kind={kind} summary={summary} onOpenMap={onOpenMap} />
   ));
   const timelineType = hasTimeline(summary) && summary.circumstances.centralPhase?.type;
-  const isUncertain = summary.symbolVerdict === 'limit';
-  const isGoodLocation = getRelocationReason(eclipse, location) === null;
+  // Near a limit the destinations matter most, unless a better position could settle the verdict.
+  const isNoticeAfterDestinations =
+    summary.symbolVerdict === 'limit' && noticeKinds[0] !== 'approximatePosition';
+  const hasLimbShortfall = noticeKinds.includes('limbAbsent') || noticeKinds.includes('limbShort');
+  const isGoodLocation = getRelocationReason(eclipse, location) === null && !hasLimbShortfall;
   const destinations = <DestinationList eclipse={eclipse} location={location} />;
   // With the live banner, a small phone's first view has room for the verdict or the sky, not both.
   const hasLiveBanner = useEclipseDaySite() !== null;
@@ -71,11 +75,11 @@ export function VisibleEclipseContent({
           <LiveBanner location={location} />
           {!hasLiveBanner && skyCard}
           <VerdictBanner summary={summary} onOpenDetails={openDetails} />
-          {!isUncertain && mainNotice}
+          {!isNoticeAfterDestinations && mainNotice}
           <PlaceAlertNotice location={location} isCompact={mainNotice !== undefined} />
         </View>
         {!isGoodLocation && destinations}
-        {isUncertain && mainNotice}
+        {isNoticeAfterDestinations && mainNotice}
         {hasLiveBanner && skyCard}
         <TimesSection eclipse={eclipse} location={location} visible={visible} />
         {timelineType && <CentralPhaseTitle type={timelineType} />}

@@ -16,6 +16,6 @@ export const destinations = {
     annular: 'There is no town to recommend for the ring in this country within {{distance}}.',
   },
   openMap: 'See the path on the map',
-  caveat: 'The view is from a terrain model, without trees or buildings.',
-  openCompass: 'Check it with the compass',
+  caveat: 'Hills come from a terrain model, without trees or buildings.',
+  openCompass: 'Check the view with the compass',
 };

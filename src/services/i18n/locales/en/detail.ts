@@ -10,11 +10,11 @@ export const detail = {
   nearTotal: {
     title: '{{percent}} is not totality',
     message:
-      'The last sliver of Sun still dazzles: no darkness, no corona, no safe moment. Keep ISO\u00A012312-2 filters on.',
+      'The last sliver of Sun still dazzles: no darkness, no corona. Look only through eclipse glasses (ISO\u00A012312-2).',
   },
   alwaysFiltered: {
     title: 'There is no safe moment',
-    message: 'Keep certified ISO\u00A012312-2 filters on throughout at this spot.',
+    message: 'At this spot, look only through eclipse glasses (ISO\u00A012312-2).',
   },
   limbAbsent: {
     total: 'Sunlight may never quite vanish here',

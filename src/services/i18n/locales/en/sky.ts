@@ -49,12 +49,13 @@ export const sky = {
     },
   },
   filterRule:
-    'For this exact spot. At any other time, and whenever you see sunlight, use certified ISO\u00A012312-2 filters.',
+    'For this exact spot. At any other time, and whenever you see sunlight, wear eclipse glasses (ISO\u00A012312-2).',
   noUnfilteredInterval: {
     approximate:
-      'Use certified ISO\u00A012312-2 filters whenever you see sunlight. The time without them depends on your exact position.',
+      'Wear eclipse glasses (ISO\u00A012312-2) whenever you see sunlight. The time without them depends on your exact position.',
     total:
-      'Totality here is too short or too uncertain to take your glasses off. Keep certified ISO\u00A012312-2 filters on throughout.',
-    annular: 'The ring is direct sunlight. Keep certified ISO\u00A012312-2 filters on throughout.',
+      'Totality here is too short or too uncertain. Keep your eclipse glasses (ISO\u00A012312-2) on throughout.',
+    annular:
+      'The ring is direct sunlight. Keep your eclipse glasses (ISO\u00A012312-2) on throughout.',
   },
 };

@@ -84,8 +84,10 @@ export const summary = {
     accuracy:
       'Your position may be off by {{accuracy}}, and the edge of the path is {{distance}} away.',
     limit: {
-      total: 'This spot is {{position}}. That is too close to say whether you will see totality.',
-      annular: 'This spot is {{position}}. That is too close to say whether the ring will close.',
+      total:
+        'This spot is {{position}} of the path. That is too close to say whether you will see totality.',
+      annular:
+        'This spot is {{position}} of the path. That is too close to say whether the ring will close.',
     },
     officialLimit:
       'The edge of the path runs through this municipality. That is too close to say which side you will be on.',

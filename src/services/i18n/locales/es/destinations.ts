@@ -5,12 +5,15 @@ export const destinations: typeof english = {
     inView: 'Dónde puedes verlo',
     insidePath: 'Bien dentro de la franja',
     centralPhase: { total: 'Dónde ver la totalidad', annular: 'Dónde ver el anillo' },
-    longerPhase: { total: 'Para una totalidad más larga', annular: 'Para un anillo más largo' },
+    longerPhase: {
+      total: 'Para una totalidad más larga',
+      annular: 'Para ver el anillo más tiempo',
+    },
   },
   openView: 'Vista libre cerca de {{name}}',
   abroad: '{{name}}, {{country}}',
   route: '{{distance}} al {{direction}}',
-  acrossWater: 'Cruzando el mar',
+  acrossWater: 'Hay que cruzar el mar',
   sunAltitude: 'Sol a {{degrees}}°',
   sunOnHorizon: 'Sol rasante',
   missing: {
@@ -20,6 +23,6 @@ export const destinations: typeof english = {
       'A menos de {{distance}} no hay en este país ninguna localidad recomendable para ver el anillo.',
   },
   openMap: 'Ver la franja en el mapa',
-  caveat: 'Vista según un modelo del terreno, sin árboles ni edificios.',
-  openCompass: 'Compruébala con la brújula',
+  caveat: 'Los montes salen de un modelo del terreno, sin árboles ni edificios.',
+  openCompass: 'Comprobar con la brújula',
 };

@@ -12,11 +12,11 @@ export const detail: typeof english = {
   nearTotal: {
     title: 'Un {{percent}} no es totalidad',
     message:
-      'Lo que queda de Sol aún deslumbra: ni oscuridad, ni corona, ni momento seguro. Usa filtros con certificado ISO\u00A012312-2.',
+      'El Sol aún deslumbra: no oscurece ni se ve la corona. Mira solo con gafas de eclipse (ISO\u00A012312-2).',
   },
   alwaysFiltered: {
     title: 'No hay ningún momento seguro',
-    message: 'Aquí, usa todo el tiempo filtros con certificado ISO\u00A012312-2.',
+    message: 'Aquí, mira al Sol solo con gafas de eclipse (ISO\u00A012312-2).',
   },
   limbAbsent: {
     total: 'Aquí puede que el Sol no se tape del todo',

@@ -69,8 +69,8 @@ export const summary: typeof english = {
   phase: { total: 'totalidad', annular: 'anillo' },
   limitName: { north: 'límite norte', south: 'límite sur' },
   limitDistance: {
-    inside: 'a {{distance}} del {{limit}}, por dentro',
-    outside: 'a {{distance}} del {{limit}}, por fuera',
+    inside: 'dentro, a {{distance}} del {{limit}}',
+    outside: 'fuera, a {{distance}} del {{limit}}',
   },
   mismatch: {
     advice: 'Cuenta con un eclipse parcial y adéntrate en la franja para asegurarte.',
@@ -88,9 +88,9 @@ export const summary: typeof english = {
       'Tu posición tiene un margen de {{accuracy}} y el borde de la franja está a {{distance}}.',
     limit: {
       total:
-        'Este punto queda {{position}}. Está demasiado cerca para saber si verás la totalidad.',
+        'Este punto queda {{position}} de la franja: demasiado cerca para saber si verás la totalidad.',
       annular:
-        'Este punto queda {{position}}. Está demasiado cerca para saber si el anillo llegará a cerrarse.',
+        'Este punto queda {{position}} de la franja: demasiado cerca para saber si el anillo llegará a cerrarse.',
     },
     officialLimit:
       'El borde de la franja cruza este municipio. No se puede asegurar de qué lado quedarás.',

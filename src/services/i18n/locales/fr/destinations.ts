@@ -2,15 +2,18 @@ import type { destinations as english } from '@/services/i18n/locales/en/destina
 
 export const destinations: typeof english = {
   title: {
-    inView: 'Où la voir',
+    inView: 'D’où voir l’éclipse',
     insidePath: 'Bien à l’intérieur de la bande',
     centralPhase: { total: 'Où voir la totalité', annular: 'Où voir l’anneau' },
-    longerPhase: { total: 'Pour une totalité plus longue', annular: 'Pour un anneau plus long' },
+    longerPhase: {
+      total: 'Pour une totalité plus longue',
+      annular: 'Pour voir l’anneau plus longtemps',
+    },
   },
   openView: 'Vue dégagée, secteur {{name}}',
   abroad: '{{name}}, {{country}}',
   route: '{{distance}} {{direction}}',
-  acrossWater: 'Par-delà la mer',
+  acrossWater: 'Accès par la mer',
   sunAltitude: 'Soleil à {{degrees}}°',
   sunOnHorizon: 'Soleil sur l’horizon',
   missing: {
@@ -20,6 +23,6 @@ export const destinations: typeof english = {
       'À moins de {{distance}}, aucune ville de ce pays n’est à conseiller pour voir l’anneau.',
   },
   openMap: 'Voir la bande sur la carte',
-  caveat: 'La vue vient d’un modèle du relief, sans arbres ni bâtiments.',
+  caveat: 'Le relief vient d’un modèle de terrain, sans arbres ni bâtiments.',
   openCompass: 'Vérifier avec la boussole',
 };

@@ -16,20 +16,20 @@ export const detail: typeof english = {
   },
   alwaysFiltered: {
     title: 'Jamais à l’œil nu',
-    message: 'Ici, gardez vos lunettes spéciales éclipse (ISO\u00A012312-2) du début à la fin.',
+    message: 'Ici, gardez toujours vos lunettes spéciales éclipse (ISO\u00A012312-2).',
   },
   limbAbsent: {
-    total: 'Ici, le Soleil pourrait ne jamais disparaître tout à fait',
-    annular: 'Ici, l’anneau pourrait ne jamais se fermer',
+    total: 'Ici, la totalité est incertaine',
+    annular: 'L’anneau peut ne pas se fermer',
   },
   limbShort: {
     total: 'Ici, la vraie totalité est bien plus courte',
-    annular: 'Ici, l’anneau complet dure bien moins longtemps',
+    annular: 'Ici, l’anneau complet est bien plus bref',
   },
   limbMessage:
     'Si près du bord, tout dépend des montagnes et des vallées de la Lune. Avancez dans la bande.',
   approximate: {
-    title: 'Position à {{accuracy}} près',
+    title: 'Position connue à {{accuracy}} près',
     openMap: 'Choisir le point sur la carte',
   },
   laterEclipse: 'Plus tard ici\u00A0: {{date}}',
@@ -54,6 +54,6 @@ export const detail: typeof english = {
     },
     about: 'environ {{value}}',
   },
-  nextEclipse: 'La prochaine ici\u00A0: {{date}}',
+  nextEclipse: 'Prochaine éclipse ici\u00A0: {{date}}',
   action: { compass: 'Boussole', forecast: 'Nuages', map: 'Carte' },
 };

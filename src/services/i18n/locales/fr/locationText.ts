@@ -83,7 +83,7 @@ export const locationText: typeof english = {
   },
   malformedLink: {
     title: 'Ce lien est endommagé',
-    message: 'Il est incomplet ou endommagé. Redemandez-le, ou cherchez le lieu par son nom.',
+    message: 'Le lien est incomplet ou endommagé. Redemandez-le, ou cherchez le lieu.',
   },
   unknownEclipse: {
     title: 'Éclipse inconnue',

@@ -5,7 +5,7 @@ export const sharing: typeof english = {
   directions: 'Itinéraire',
   addToCalendar: 'Ajouter à l’agenda',
   copyCoordinates: 'Copier les coordonnées',
-  search: 'Rechercher',
+  search: 'Chercher',
   shareFailed: 'Impossible d’ouvrir le menu de partage.',
   directionsFailed: 'Impossible d’ouvrir une application de cartes.',
   message: {

@@ -63,8 +63,8 @@ export const sky: typeof english = {
     approximate:
       'Portez des lunettes spéciales éclipse (ISO\u00A012312-2) dès que le Soleil brille. Le moment de les enlever dépend de votre position exacte.',
     total:
-      'Ici, la totalité est trop courte ou trop incertaine pour regarder à l’œil nu. Gardez vos lunettes spéciales éclipse (ISO\u00A012312-2) du début à la fin.',
+      'Ici, la totalité est trop courte ou trop incertaine pour regarder à l’œil nu. Gardez toujours vos lunettes spéciales éclipse (ISO\u00A012312-2).',
     annular:
-      'L’anneau, c’est la lumière directe du Soleil. Gardez vos lunettes spéciales éclipse (ISO\u00A012312-2) du début à la fin.',
+      'L’anneau, c’est la lumière directe du Soleil. Gardez toujours vos lunettes spéciales éclipse (ISO\u00A012312-2).',
   },
 };

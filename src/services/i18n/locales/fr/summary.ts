@@ -19,7 +19,7 @@ export const summary: typeof english = {
     },
     annular: {
       afterSunrise: 'Le Soleil se lève quand l’anneau se rompt.',
-      beforeSunset: 'Le Soleil se couche quand l’anneau se forme.',
+      beforeSunset: 'L’anneau se forme au coucher du Soleil.',
     },
   },
   view: {
@@ -71,11 +71,11 @@ export const summary: typeof english = {
   phase: { total: 'de totalité', annular: 'd’anneau' },
   limitName: { north: 'limite nord', south: 'limite sud' },
   limitDistance: {
-    inside: '{{distance}} à l’intérieur de la {{limit}}',
+    inside: '{{distance}} en deçà de la {{limit}}',
     outside: '{{distance}} au-delà de la {{limit}}',
   },
   mismatch: {
-    advice: 'Considérez-la comme partielle, et avancez dans la bande pour ne pas la manquer.',
+    advice: 'Comptez sur une éclipse partielle, et avancez dans la bande par précaution.',
     official: '{{municipality}}\u00A0: {{verdict}} (officiel)',
     outside: 'Ce point est hors de la bande\u00A0: pas\u00A0{{phase}} ici',
     outsideBy:
@@ -90,9 +90,9 @@ export const summary: typeof english = {
       'Votre position n’est connue qu’à {{accuracy}} près, et le bord de la bande est à {{distance}}.',
     limit: {
       total:
-        'Ce point se trouve {{position}}. C’est trop près pour savoir si vous verrez la totalité.',
+        'Ce point est à {{position}} de la bande\u00A0: trop près pour savoir si vous verrez la totalité.',
       annular:
-        'Ce point se trouve {{position}}. C’est trop près pour savoir si l’anneau se fermera.',
+        'Ce point est à {{position}} de la bande\u00A0: trop près pour savoir si l’anneau se fermera.',
     },
     officialLimit:
       'Le bord de la bande traverse cette commune. Impossible de dire de quel côté vous serez.',
