@@ -42,8 +42,8 @@ export const scenes: Scene[] = [
   createScene('partial-sunset', 'Maó', '2028-01-26'),
   createScene('sunrise', 'Madrid', '2030-06-01'),
   createScene('not-visible', 'Madrid', '2027-02-06'),
-  createScene('below-horizon', 'Honolulu'),
-  createScene('not-visible-later-central', 'Luxor', '2027-02-06'),
+  createScene('below-horizon', 'Luxor', '2027-02-06'),
+  createScene('not-visible-later-central', 'Athens', '2027-02-06'),
   createScene('computed', 'Tangier'),
   createScene('approximate', '36.52, -6.28', '2027-08-02', 3000),
   {

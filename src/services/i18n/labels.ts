@@ -97,7 +97,7 @@ export function formatEventDetails(
   { visible }: Circumstances,
 ): string {
   const { name, altitudeDeg } = event;
-  const azimuth = format.formatSunAzimuth(event);
+  const azimuth = preventLineBreaks(format.formatSunAzimuth(event));
   if (name !== 'sunrise' && name !== 'sunset') {
     const sunPosition = `${format.formatAltitude(altitudeDeg)} · ${azimuth}`;
     return name === 'max' ? sunPosition : `${format.t(`common.contact.${name}`)} · ${sunPosition}`;

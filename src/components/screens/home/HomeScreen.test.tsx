@@ -118,7 +118,7 @@ describe('Use my location', () => {
   test('labels an approximate fix with its accuracy', async () => {
     await renderApp({ scenario: { position: SAMPLE_POSITIONS.approximate } });
     await pressButton('Use my location');
-    expect(screen.getByText('Approximate position, within 3.0 km')).toBeOnTheScreen();
+    expect(screen.getByText('Approximate position (±3.0 km)')).toBeOnTheScreen();
   });
 
   test('times out without reception', async () => {

@@ -10,7 +10,7 @@ import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatLocalEclipseDate, preventLineBreaks } from '@/services/i18n/labels';
 import { formatLocationSummary } from '@/services/i18n/summaryText';
-import { findNotableEclipse } from '@/services/verdict/eclipseSchedule';
+import { findLaterCentralEclipse, findNotableEclipse } from '@/services/verdict/eclipseSchedule';
 import { getLocationSummary } from '@/services/verdict/locationSummary';
 import { MS_PER_MINUTE } from '@/utils/time';
 
@@ -28,7 +28,9 @@ export function NotVisibleContent(props: NotVisibleContentProps): ReactElement {
   const format = useFormatter();
   const summary = getLocationSummary(eclipse, location);
   const { verdict, explanation } = formatLocationSummary(format, summary);
-  const nextEclipse = findNotableEclipse(location, useCurrentTimeMs(MS_PER_MINUTE));
+  const nowMs = useCurrentTimeMs(MS_PER_MINUTE);
+  const nextEclipse = findNotableEclipse(location, nowMs);
+  const laterCentralEclipse = findLaterCentralEclipse(eclipse, location, nowMs);
   const action = nextEclipse && {
     label: format.t('detail.nextEclipse', {
       date: preventLineBreaks(formatLocalEclipseDate(format, nextEclipse, location)),
@@ -46,7 +48,7 @@ export function NotVisibleContent(props: NotVisibleContentProps): ReactElement {
         message={explanation ?? ''}
         action={action ?? undefined}
       />
-      <LaterEclipseRow {...props} />
+      {laterCentralEclipse !== nextEclipse && <LaterEclipseRow {...props} />}
     </ScrollView>
   );
 }

@@ -102,6 +102,11 @@ test('an eclipse that is not visible leads to the next one that is', async () =>
   expect(screen.getByRole('heading', { name: 'Partial' })).toBeOnTheScreen();
 });
 
+test('an eclipse that is not visible links once to a next one that is central', async () => {
+  await openPlace('Luxor', '2027-02-06');
+  expect(screen.getAllByRole('button', { name: /2\sAug\s2027/ })).toHaveLength(1);
+});
+
 test('a location on the limit states its distance to the limit once', async () => {
   await openPlace(NORTHERN_LIMIT_TEXT);
   expect(screen.getAllByText(/inside the northern limit/)).toHaveLength(1);

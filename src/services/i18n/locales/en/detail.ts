@@ -10,7 +10,7 @@ export const detail = {
   nearTotal: {
     title: '{{percent}} is not totality',
     message:
-      'The last sliver of Sun still dazzles: no darkness, no corona. Look only through eclipse glasses (ISO\u00A012312-2).',
+      'The Sun still dazzles: no darkness, no corona. Never look without eclipse glasses (ISO\u00A012312-2).',
   },
   alwaysFiltered: {
     title: 'There is no safe moment',
@@ -27,7 +27,7 @@ export const detail = {
   limbMessage:
     'This close to the edge, the Moon’s mountains and valleys decide. Move further into the path.',
   approximate: {
-    title: 'Approximate position, within {{accuracy}}',
+    title: 'Approximate position (±{{accuracy}})',
     openMap: 'Pick your spot on the map',
   },
   laterEclipse: 'Later here: {{date}}',

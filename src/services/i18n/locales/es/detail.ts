@@ -12,7 +12,7 @@ export const detail: typeof english = {
   nearTotal: {
     title: 'Un {{percent}} no es totalidad',
     message:
-      'El Sol aún deslumbra: no oscurece ni se ve la corona. Mira solo con gafas de eclipse (ISO\u00A012312-2).',
+      'El Sol aún deslumbra: ni oscuridad ni corona. No mires nunca sin gafas de eclipse (ISO\u00A012312-2).',
   },
   alwaysFiltered: {
     title: 'No hay ningún momento seguro',
