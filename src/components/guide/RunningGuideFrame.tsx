@@ -38,21 +38,14 @@ function GuideBar({ site, bottomInset }: { site: GuideSite; bottomInset: number 
         <AppText variant="heading" color={titleColor} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
           {title}
         </AppText>
-        <AppText variant="caption" color={messageColor} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
-          {countdown?.label}
-        </AppText>
-      </View>
-      <View style={styles.status}>
-        <AppText
-          variant="captionStrong"
-          color={titleColor}
-          maxFontSizeMultiplier={FIXED_TEXT_SCALE}
-        >
-          {t('guide.title')}
-        </AppText>
-        <AppText variant="figure" color={messageColor} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
-          {countdown?.value}
-        </AppText>
+        <View style={styles.countdownLine}>
+          <AppText variant="caption" color={messageColor} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+            {countdown?.label}
+          </AppText>
+          <AppText variant="figure" color={messageColor} allowFontScaling={false}>
+            {countdown?.value}
+          </AppText>
+        </View>
       </View>
       <Icon name="chevron-forward" size={18} color={titleColor} />
     </Touchable>
@@ -82,7 +75,7 @@ export function RunningGuideFrame({ children }: { children: ReactNode }): ReactE
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  status: { alignItems: 'flex-end' },
+  countdownLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
