@@ -18,7 +18,7 @@ export function FirstLaunchSheet(): ReactElement | null {
   return (
     <SafetyRulesSheet
       title={t('safety.welcomeTitle')}
-      isDismissible={false}
+      isFirstLaunch
       onClose={() => updateSettings({ hasCompletedFirstLaunch: true })}
     />
   );

@@ -28,15 +28,15 @@ const DRAWING_HEIGHT_FRACTION = 0.135;
 
 interface SafetyRulesSheetProps {
   title: string;
-  /** False leaves the acknowledge button as the only way to close the sheet. */
-  isDismissible?: boolean;
+  /** Adds the usage-report switch, and leaves the acknowledge button as the only way to close. */
+  isFirstLaunch?: boolean;
   onClose(): void;
 }
 
 /** The usage-report switch is in the fixed footer, so that it is seen without scrolling. */
 export function SafetyRulesSheet({
   title,
-  isDismissible = true,
+  isFirstLaunch = false,
   onClose,
 }: SafetyRulesSheetProps): ReactElement {
   const { t } = useFormatter();
@@ -45,15 +45,17 @@ export function SafetyRulesSheet({
   return (
     <Sheet
       title={title}
-      onClose={isDismissible ? onClose : undefined}
+      onClose={isFirstLaunch ? undefined : onClose}
       overflowLabel={t('safety.moreRules')}
       footer={
         <>
-          <Card>
-            <DenseText>
-              <UsageReportSwitch />
-            </DenseText>
-          </Card>
+          {isFirstLaunch && (
+            <Card>
+              <DenseText>
+                <UsageReportSwitch />
+              </DenseText>
+            </Card>
+          )}
           <Button label={t('safety.acknowledge')} onPress={onClose} />
         </>
       }
