@@ -50,12 +50,7 @@ export function SavedPlaceRow({
             footer={
               <>
                 <View style={styles.details}>
-                  <AppText
-                    variant="caption"
-                    color="textSecondary"
-                    numberOfLines={1}
-                    style={styles.subtitle}
-                  >
+                  <AppText variant="caption" color="textSecondary" style={styles.subtitle}>
                     {formatLocationSubtitle(format, location)}
                   </AppText>
                   <VerdictNote summary={summary} />
@@ -77,6 +72,12 @@ const styles = StyleSheet.create({
   // The row's end padding overlaps the button's own.
   place: { flex: 1, marginEnd: -16 },
   chip: { marginStart: 'auto' },
-  details: { flexDirection: 'row', gap: 12, marginTop: 1 },
-  subtitle: { flex: 1 },
+  // A long note takes its own line, because truncated coordinates read as other ones.
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 12,
+    marginTop: 1,
+  },
+  subtitle: { flexGrow: 1, flexShrink: 1 },
 });

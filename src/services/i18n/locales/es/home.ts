@@ -9,8 +9,8 @@ export const home: typeof english = {
   yesterday: 'Ayer',
   eclipses: 'Todos los eclipses',
   regional: {
-    title: '{{country}}: {{date}}',
-    titleWithArticle: '{{country}}: {{date}}',
+    title: 'En {{country}}: {{date}}',
+    titleWithArticle: 'En {{country}}: {{date}}',
     total: 'Total en parte del país',
     annular: 'Anular en parte del país',
     hybrid: 'Total o anular en parte del país',
