@@ -34,7 +34,7 @@ export function formatLongestDuration(format: Formatter, eclipse: Eclipse): stri
   });
 }
 
-/** "Up to 6 min 23 s · Morocco, Spain, Algeria…", for a list row. */
+/** "Up to 6 min 23 s · Morocco, Spain, Algeria…". */
 export function formatEclipseOverview(format: Formatter, eclipse: Eclipse): string {
   const { countryCodes, mainCountryCodes } = getEclipseOverview(eclipse.id);
   const ellipsis = mainCountryCodes.length < countryCodes.length ? '…' : '';

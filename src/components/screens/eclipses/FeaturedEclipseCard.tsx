@@ -10,11 +10,12 @@ import { SCREEN_MARGIN } from '@/components/ui/metrics';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
-import { formatEclipseCountries, formatLongestDuration } from '@/services/i18n/eclipseText';
+import { formatEclipseOverview } from '@/services/i18n/eclipseText';
 import { formatTitleWithDate } from '@/services/i18n/labels';
 import { getEclipseColorToken } from '@/services/theme/colors';
 
 const GLOBE_HEIGHT_RATIO = 0.28;
+const MAX_GLOBE_SIZE = 280;
 
 export function FeaturedEclipseCard({
   eclipse,
@@ -25,12 +26,11 @@ export function FeaturedEclipseCard({
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const colorToken = getEclipseColorToken(eclipse.type);
-  const facts = [formatLongestDuration(format, eclipse), formatEclipseCountries(format, eclipse)];
   return (
     <Touchable onPress={onPress}>
       <Card style={[styles.card, { borderColor: colors[colorToken] }]}>
         <View style={styles.globe}>
-          <Globe eclipse={eclipse} size={height * GLOBE_HEIGHT_RATIO} />
+          <Globe eclipse={eclipse} size={Math.min(height * GLOBE_HEIGHT_RATIO, MAX_GLOBE_SIZE)} />
         </View>
         <AppText variant="title" color={colorToken}>
           {formatTitleWithDate(
@@ -42,7 +42,7 @@ export function FeaturedEclipseCard({
         </AppText>
         {location && <PlaceVerdict eclipse={eclipse} location={location} />}
         <AppText variant="caption" color="textSecondary">
-          {facts.filter((fact) => fact !== null).join(' · ')}
+          {formatEclipseOverview(format, eclipse)}
         </AppText>
       </Card>
     </Touchable>
