@@ -1,4 +1,3 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
@@ -88,9 +87,11 @@ export class Formatter {
   }
 
   formatDate(timeMs: number, utcOffsetMinutes: number, style: DateStyle): string {
-    const localDate = new UTCDateMini(timeMs + utcOffsetMinutes * MS_PER_MINUTE);
+    const date = new Date(timeMs + utcOffsetMinutes * MS_PER_MINUTE);
+    // date-fns reads a date in the phone's zone, where every calendar day has a noon.
+    const noon = new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), 12);
     const pattern = this.t(`common.datePattern.${style}`);
-    return format(localDate, pattern, { locale: DATE_LOCALES[this.language] });
+    return format(noon, pattern, { locale: DATE_LOCALES[this.language] });
   }
 
   /** The catalogue (UTC) date. Beside a place, use `formatLocalEclipseDate`. */
