@@ -104,7 +104,7 @@ function createMapStyle(theme: Theme): MapStyle {
       limit: colors.accent,
       centreLine: colors.textPrimary,
       limitStrip: colors.verdictLimit,
-      durationContour: colors.accent,
+      durationContour: colors.textPrimary,
       obscurationContour: colors.verdictPartial,
       timeMark: colors.textPrimary,
       sunLine: colors.textPrimary,

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 
 import { findLocation } from '../../../dev/sampleLocations';
+import { NORTH_MALAGA_TEXT, NORTHERN_LIMIT_TEXT } from '../../../test/locations';
 import { getEclipse, getEclipses } from '@/db/eclipses';
+import { resolveCoordinates } from '@/services/location/resolveLocation';
 
 import { REGIONAL_ZOOM } from './camera';
 import {
@@ -44,7 +46,7 @@ describe('getPinCamera', () => {
   it('keeps the pin in view', () => {
     fc.assert(
       fc.property(fc.constantFrom(...getEclipses()), cameraArbitrary, (eclipse, point) => {
-        const camera = getPinCamera(eclipse, point, VIEWPORT);
+        const camera = getPinCamera(eclipse, resolveCoordinates(point), VIEWPORT);
         expect(isPointInView(point, camera, VIEWPORT)).toBe(true);
       }),
     );
@@ -53,6 +55,8 @@ describe('getPinCamera', () => {
   it.each([
     ['2027-08-02', 'Tarifa', 6.2],
     ['2028-01-26', 'Barcelona', 7.9],
+    ['2027-08-02', NORTHERN_LIMIT_TEXT, 8.9],
+    ['2027-08-02', NORTH_MALAGA_TEXT, 8.9],
   ])('opens %s at %s with zoom %d', (eclipseId, name, expected) => {
     expect(getPinCamera(getEclipse(eclipseId), findLocation(name), VIEWPORT).zoom).toBe(expected);
   });

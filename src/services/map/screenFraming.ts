@@ -1,6 +1,8 @@
 import type { Eclipse } from '@/db/eclipses';
+import type { ObserverLocation } from '@/db/observerLocation';
 import { getSkylineAltitudeDeg } from '@/db/skyline';
 import { findCoarseLinePoint } from '@/services/eclipse/coarseLinePoint';
+import { getLocationSummary } from '@/services/verdict/locationSummary';
 import { computeDistanceKm, type GeoPoint } from '@/utils/geodesy';
 import { clamp } from '@/utils/math';
 
@@ -29,6 +31,8 @@ const MARKER_HIT_RADIUS = 22;
 const MAX_MARKER_HIT_DISTANCE_KM = 30;
 /** About 100 km across a phone, at which single ridges can be told apart. */
 const SKYLINE_ZOOM = 7.9;
+/** About 50 km across a phone, at which the strip along a limit is drawn. */
+const LIMIT_ZOOM = 8.9;
 /** Beyond it, one view cannot show both a location and the band's width. */
 const MAX_NEAR_PATH_DISTANCE_KM = 800;
 /** Shows several obscuration contours, which are all that a partial eclipse has. */
@@ -83,7 +87,7 @@ export function isNearPath(eclipse: Eclipse, point: GeoPoint): boolean {
  * Frames `point` with its surroundings where the skyline is known, else with the nearest part of
  * the centre line, at regional zoom or less.
  */
-export function getPinCamera(eclipse: Eclipse, point: GeoPoint, viewport: MapViewport): MapCamera {
+function getRegionCamera(eclipse: Eclipse, point: GeoPoint, viewport: MapViewport): MapCamera {
   const { size, insets } = viewport;
   if (getSkylineAltitudeDeg(eclipse.id, point) !== null) {
     return fitCamera([point], size, insets, SKYLINE_ZOOM);
@@ -101,6 +105,17 @@ export function getPinCamera(eclipse: Eclipse, point: GeoPoint, viewport: MapVie
   return panPointIntoView(point, camera, viewport);
 }
 
+/** Frames a pin: closely where it matters which side of a limit it is on, else with its region. */
+export function getPinCamera(
+  eclipse: Eclipse,
+  pin: ObserverLocation,
+  viewport: MapViewport,
+): MapCamera {
+  return getLocationSummary(eclipse, pin).symbolVerdict === 'limit'
+    ? fitCamera([pin], viewport.size, viewport.insets, LIMIT_ZOOM)
+    : getRegionCamera(eclipse, pin, viewport);
+}
+
 /** The first view without a pin. */
 export function getOpeningCamera(
   eclipse: Eclipse,
@@ -108,7 +123,7 @@ export function getOpeningCamera(
   viewport: MapViewport,
 ): MapCamera {
   return primaryPoint && isNearPath(eclipse, primaryPoint)
-    ? getPinCamera(eclipse, primaryPoint, viewport)
+    ? getRegionCamera(eclipse, primaryPoint, viewport)
     : getPopulatedPathCamera(eclipse, viewport.size, viewport.insets);
 }
 

@@ -79,6 +79,17 @@ describe('layOutFrameLabels', () => {
     expect(getTexts(layOutLabels(ECLIPSE_ID, viewport))).toContain('Cádiz');
   });
 
+  it('keeps the label of the 99% contour away from Sevilla, which sees 98%', () => {
+    const labels = layOutLabels(
+      ECLIPSE_ID,
+      createViewport({ latitude: 36.3, longitude: -5.6 }, 6.2),
+    );
+    const [contour, town] = ['99%', 'Sevilla'].map((text) =>
+      labels.find((label) => label.text === text),
+    );
+    expect(Math.abs(contour.x - town.dot.x)).toBeGreaterThan(70);
+  });
+
   it('keeps the name of Jerez off the dot of Cádiz', () => {
     const viewport = createViewport({ latitude: 35.9, longitude: -6.2 }, 6.1);
     expect(getTexts(layOutLabels(ECLIPSE_ID, viewport))).toEqual(

@@ -78,7 +78,7 @@ export function layOutFrameLabels(frame: MapFrame, options: LabelOptions): MapLa
     addTimeMarks(layout, frame, format, timeMarkUtcOffsetMinutes);
   }
   addPathLineLabels(layout, frame, format);
-  addContourLabels(layout, frame, format);
+  addContourLabels(layout, frame, format, [...discs, ...towns]);
   addTownLabels(layout, towns.slice(priorityTownCount), discs, cities);
   return layout.labels;
 }

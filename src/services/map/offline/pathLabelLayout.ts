@@ -37,6 +37,8 @@ const MIN_LABELLED_STRIP_WIDTH = 22;
 const MIN_TIME_MARK_SPACING = 100;
 /** From the centre line to the nearest corner of a time. */
 const TIME_MARK_GAP = 7;
+/** Nearer to a place's point, a contour's label reads as that place's own figure. */
+const PLACE_CLEARANCE = { x: 70, y: 34 };
 /** The duration contours crowd towards the limits, so only the longest in view are labelled. */
 const MAX_LABELLED_CONTOUR_COUNTS = { durationContour: 2, obscurationContour: Infinity };
 
@@ -95,9 +97,19 @@ const getContourText = memoizePair(
 
 /**
  * Labels each contour once, highest level first. A label never intersects
- * an adjacent contour, which would make it ambiguous.
+ * an adjacent contour or stands beside one of `placePoints`, which would make it ambiguous.
  */
-export function addContourLabels(layout: LabelLayout, frame: MapFrame, format: Formatter): void {
+export function addContourLabels(
+  layout: LabelLayout,
+  frame: MapFrame,
+  format: Formatter,
+  placePoints: ScreenPoint[],
+): void {
+  const isBesidePlace = ({ x, y }: ScreenPoint): boolean =>
+    placePoints.some(
+      (point) =>
+        Math.abs(point.x - x) < PLACE_CLEARANCE.x && Math.abs(point.y - y) < PLACE_CLEARANCE.y,
+    );
   for (const kind of ['durationContour', 'obscurationContour'] as const) {
     const contours = frame.path.features
       .filter(({ shape, lines }) => shape === kind && lines.length > 0)
@@ -112,7 +124,8 @@ export function addContourLabels(layout: LabelLayout, frame: MapFrame, format: F
       const neighbours = [index - 1, index + 1].flatMap((other) => obstacles[other] ?? []);
       const positions = filterPositions(
         generateLinePositions(lines, frame.viewport, layout.area, width, [0]),
-        (position) => !isCrossingLine(position, width, height, neighbours),
+        (position) =>
+          !isBesidePlace(position) && !isCrossingLine(position, width, height, neighbours),
       );
       layout.addLabel(kind, text, positions);
     }
