@@ -19,10 +19,18 @@ import {
 } from './skylineGrid';
 
 /** Each file holds the tiles of one square degree. */
+function loadTiles(cell: GridCell): EncodedTiles | undefined {
+  const fileKey = getCellKey(getSquareOrigin(cell, CELLS_PER_DEGREE));
+  return tileLoaders.get(fileKey)?.() as EncodedTiles | undefined;
+}
+
+/** Loads the file that a lookup of `point` reads, and decompresses nothing. */
+export function loadSkylineFile(eclipseId: string, point: GeoPoint): void {
+  if (eclipseId === SKYLINE_ECLIPSE_ID) loadTiles(findGridCell(point));
+}
+
 const readTile = memoize((tileKey: string): Uint8Array | null => {
-  const fileKey = getCellKey(getSquareOrigin(parseCellKey(tileKey), CELLS_PER_DEGREE));
-  const tiles = tileLoaders.get(fileKey)?.() as EncodedTiles | undefined;
-  const encodedTile = tiles?.[tileKey];
+  const encodedTile = loadTiles(parseCellKey(tileKey))?.[tileKey];
   if (!encodedTile) return null;
   // Each byte is stored as its difference from the byte before it, modulo 256.
   const tile = inflateTile(encodedTile);

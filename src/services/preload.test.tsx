@@ -1,8 +1,12 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
+import { screen } from '@testing-library/react-native';
+
 const DATA_DIRECTORY = path.join(__dirname, '../../data/generated');
 const loadedFileNames: string[] = [];
+const fileNamesLoadedInRender: string[] = [];
+Error.stackTraceLimit = Infinity;
 
 /** Records the first evaluation of each bundled file. It must precede the app's modules. */
 function recordDataLoads() {
@@ -11,6 +15,7 @@ function recordDataLoads() {
     const filePath = path.join(DATA_DIRECTORY, fileName);
     jest.doMock(filePath, () => {
       loadedFileNames.push(fileName);
+      if (new Error().stack.includes('renderWithHooks')) fileNamesLoadedInRender.push(fileName);
       return jest.requireActual(filePath);
     });
   }
@@ -19,6 +24,7 @@ function recordDataLoads() {
 
 const dataFileNames = recordDataLoads();
 const { renderApp } = jest.requireActual('../../test/renderApp');
+const { findLocation } = jest.requireActual('../../dev/sampleLocations');
 
 /** Runs each idle callback, and those that it requests. */
 function runIdleCallbacks() {
@@ -33,6 +39,14 @@ test('Home opens without the large data sets', async () => {
   expect(loadedFileNames).toContain('eclipses.json');
   expect(loadedFileNames).not.toContain('gazetteer.json');
   expect(loadedFileNames).not.toContain('searchIndex.json');
+});
+
+test('a screen that opens before the preloading loads no file while it renders', async () => {
+  const params = { location: findLocation('Barcelona'), eclipseId: '2028-01-26' };
+  await renderApp({ routes: [{ name: 'PlaceDetail', params }] });
+
+  expect(screen.getByText('Annular')).toBeOnTheScreen();
+  expect(fileNamesLoadedInRender).toEqual([]);
 });
 
 test('an idle app loads every file except those that a map loads for its own eclipse', async () => {

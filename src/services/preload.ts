@@ -1,15 +1,14 @@
+import memoize from 'memoize';
+
 import { getBasemapLevel, MAX_BASEMAP_LEVEL } from '@/db/basemap';
 import { type DataLoader, HOME_DATA_LOADERS, SCREEN_DATA_LOADERS } from '@/db/dataSets';
 import type { Eclipse } from '@/db/eclipses';
+import { loadSkylineFile } from '@/db/skyline';
 
 import { loadMapData } from './map/mapData';
 import { getPrimaryPlace } from './places/savedPlaceRules';
 import type { Stores } from './stores/createStores';
 import { selectEclipse } from './verdict/eclipseSchedule';
-import { getLocationSummary } from './verdict/locationSummary';
-
-/** How many saved places Home renders in its first frame. */
-export const HOME_INITIAL_ROW_COUNT = 4;
 
 /** An idle callback starts no further file after this long. */
 const TIME_SLICE_MS = 4;
@@ -19,24 +18,29 @@ function selectHomeEclipse({ services, userData }: Stores): Eclipse {
   return selectEclipse(undefined, primaryLocation, services.clock.getTimeMs());
 }
 
-/** Loads what Home's first frame reads, and no more. It runs while the fonts load. */
+/** Loads what Home reads, and no more. It runs while the fonts load. */
 export function loadHomeData(stores: Stores): void {
   for (const loadData of HOME_DATA_LOADERS) loadData();
   const eclipse = selectHomeEclipse(stores);
-  // A summary loads the skyline tile of its location.
-  for (const { location } of stores.userData
-    .getState()
-    .savedPlaces.slice(0, HOME_INITIAL_ROW_COUNT))
-    getLocationSummary(eclipse, location);
+  for (const { location } of stores.userData.getState().savedPlaces) {
+    loadSkylineFile(eclipse.id, location);
+  }
 }
 
+/** Loads the files of the screens other than Home at once. */
+export const loadScreenData = memoize((): void => {
+  for (const loadData of SCREEN_DATA_LOADERS) loadData();
+});
+
 /**
- * Loads the data of the other screens, a few files per idle callback, so that no render has to. A
- * screen that opens sooner loads what it lacks. Returns a function that cancels the rest.
+ * Loads the data of the other screens, a few files per idle callback, so that no tap waits for it.
+ * Returns a function that cancels the rest.
  */
 export function preloadDataWhileIdle(stores: Stores): () => void {
   const pendingLoaders: DataLoader[] = [
     ...SCREEN_DATA_LOADERS,
+    // Records that the files above are loaded.
+    loadScreenData,
     ...Array.from({ length: MAX_BASEMAP_LEVEL + 1 }, (_, level) => () => getBasemapLevel(level)),
     () => loadMapData(selectHomeEclipse(stores).id, 'full'),
   ];

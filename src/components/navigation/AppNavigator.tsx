@@ -23,6 +23,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { Route, RouteParams } from '@/services/navigation/routes';
 
 import { AppLinkHandler } from './AppLinkHandler';
+import { ScreenDataGate } from './ScreenDataGate';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -36,9 +37,11 @@ export function AppNavigator({ initialRoutes }: { initialRoutes: Route[] }): Rea
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-        screenLayout={({ route, children }) =>
-          route.name === 'Guide' ? children : <RunningGuideFrame>{children}</RunningGuideFrame>
-        }
+        screenLayout={({ route, children }) => {
+          const screen =
+            route.name === 'Home' ? children : <ScreenDataGate>{children}</ScreenDataGate>;
+          return route.name === 'Guide' ? screen : <RunningGuideFrame>{screen}</RunningGuideFrame>;
+        }}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />

@@ -4,6 +4,7 @@ import type { LaunchOptions } from '../../../dev/launchOptions';
 import { findLocation } from '../../../dev/sampleLocations';
 import { createSchedulerFixture } from '../../../test/alertFixtures';
 import { pressButton, renderApp } from '../../../test/renderApp';
+import { loadScreenData } from '@/services/preload';
 
 /** Starts the app with a service that throws once, while the navigator mounts. */
 function renderCrashingApp(options: LaunchOptions = {}) {
@@ -33,6 +34,8 @@ test('a crash is reported once, without its message', async () => {
 });
 
 test('a crash before the usage reporter mounts is still reported', async () => {
+  // The screen then renders in the first commit.
+  loadScreenData();
   const app = await renderApp({ routes: [{ name: 'Compare', params: { eclipseId: 'unknown' } }] });
 
   expect(app.telemetry.deliveredReports).toMatchObject([{ kind: 'error' }]);

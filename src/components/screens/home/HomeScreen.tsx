@@ -19,7 +19,6 @@ import { useHomeEclipse } from '@/hooks/useHomeEclipse';
 import { useTheme } from '@/hooks/useTheme';
 import { useUserData, usePrimaryPlace } from '@/hooks/useUserData';
 import type { ScreenProps } from '@/services/navigation/routes';
-import { HOME_INITIAL_ROW_COUNT } from '@/services/preload';
 import { darkTheme } from '@/services/theme/colors';
 
 import { EclipseSummary } from './EclipseSummary';
@@ -28,6 +27,8 @@ import { LocationActions } from './LocationActions';
 import { NoPlacesCard } from './NoPlacesCard';
 import { RegionalEclipseRow } from './RegionalEclipseRow';
 import { SavedPlaceRow } from './SavedPlaceRow';
+
+const INITIAL_ROW_COUNT = 4;
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useFormatter();
@@ -82,7 +83,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <FlatList
         data={savedPlaces}
         bounces={false}
-        initialNumToRender={HOME_INITIAL_ROW_COUNT}
+        initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={3}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         ListHeaderComponent={header}
