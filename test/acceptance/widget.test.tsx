@@ -11,11 +11,11 @@ test('acceptance check 12: the widget names the next contact and changes after e
     scenario: { time: '2027-08-02T05:00:00Z' },
   });
   const eclipse = getEclipse('2027-08-02');
-  const { interval } = getCircumstances(eclipse, TARIFA).visible!;
-  // For eye safety, the bounds of the unfiltered interval replace C2 and C3.
-  const totality = getUnfilteredInterval(eclipse, TARIFA)!;
-  const contactTimesMs = [interval.startMs, totality.startMs, totality.endMs, interval.endMs].map(
-    Math.round,
+  const { events } = getCircumstances(eclipse, TARIFA).visible!;
+  // Sunlight can return before C3, so the end of the unfiltered interval replaces it.
+  const { endMs } = getUnfilteredInterval(eclipse, TARIFA)!;
+  const contactTimesMs = events.map(({ name, timeMs }) =>
+    Math.round(name === 'c3' ? endMs : timeMs),
   );
 
   const shownEntries = [clock.getTimeMs(), ...contactTimesMs].map((timeMs) =>
@@ -24,8 +24,9 @@ test('acceptance check 12: the widget names the next contact and changes after e
   expect(shownEntries).toMatchObject([
     { title: 'Tarifa', caption: 'Eclipse begins', countdownEndMs: contactTimesMs[0] },
     { caption: 'Totality begins', countdownEndMs: contactTimesMs[1] },
-    { caption: 'Totality ends', countdownEndMs: contactTimesMs[2] },
-    { caption: 'Eclipse ends', countdownEndMs: contactTimesMs[3] },
+    { caption: 'Maximum', countdownEndMs: contactTimesMs[2] },
+    { caption: 'Glasses back on', countdownEndMs: contactTimesMs[3] },
+    { caption: 'Eclipse ends', countdownEndMs: contactTimesMs[4] },
     { value: 'Ended' },
   ]);
 });

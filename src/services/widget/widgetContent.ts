@@ -1,33 +1,18 @@
 import type { Eclipse } from '@/db/eclipses';
 import type { SavedPlace } from '@/db/savedPlaces';
 import type { WidgetContent } from '@/services/adapters/widgetPublisher';
-import { listMilestones, type Milestone } from '@/services/guide/milestones';
 import type { Formatter } from '@/services/i18n/formatter';
 import { formatEventTitle, formatLocalEclipseDate } from '@/services/i18n/labels';
 import { formatLocationSummary } from '@/services/i18n/summaryText';
 import { formatSavedPlaceTitle } from '@/services/places/placeTitle';
 import { getUnfilteredInterval } from '@/services/safety/unfilteredInterval';
 import { getLocationSummary, type LocationSummary } from '@/services/verdict/locationSummary';
-import type { Circumstances } from '@/services/verdict/types';
 
 type CountdownContent = WidgetContent & { countdownEndMs: number };
 
 /** A small widget truncates after three lines, so `lines` must be in order of importance. */
 function joinLines(...lines: (string | null)[]): string {
   return lines.filter((line) => line !== null).join('\n');
-}
-
-function formatMilestoneCaption(
-  format: Formatter,
-  milestone: Milestone,
-  circumstances: Circumstances,
-): string {
-  if ('event' in milestone) return formatEventTitle(format, milestone.event, circumstances);
-  return format.t(
-    milestone.kind === 'unfilteredStart'
-      ? 'common.event.totalityStart'
-      : 'common.event.totalityEnd',
-  );
 }
 
 /** One eclipse as the widget presents it. */
@@ -84,26 +69,34 @@ export class WidgetEclipse {
     return { ...this.common, value: t('widget.today'), caption };
   }
 
-  /** The live guide's countdowns. Sunlight can return before C3, so none runs to it. */
+  /** One for each visible contact. Sunlight can return before C3, so the interval's end replaces it. */
   listCountdownContents({ location, circumstances }: LocationSummary): CountdownContent[] {
     const { format } = this;
-    const { utcOffsetMinutes } = circumstances;
+    const { utcOffsetMinutes, visible } = circumstances;
     const interval = getUnfilteredInterval(this.eclipse, location);
+    const targets = (visible?.events ?? [])
+      .filter(({ name }) => !(interval && name === 'c3'))
+      .map((event) => ({
+        timeMs: event.timeMs,
+        caption: formatEventTitle(format, event, circumstances),
+      }));
+    if (interval)
+      targets.push({ timeMs: interval.endMs, caption: format.t('guide.milestone.unfilteredEnd') });
     const filterRule = format.t(`widget.filterRule.${interval ? 'filtered' : 'throughout'}`);
-    return listMilestones(circumstances, interval)
-      .filter(({ kind }) => kind !== 'totalityEnd')
-      .map((milestone) => {
-        const { kind, timeMs } = milestone;
+
+    return targets
+      .sort((first, second) => first.timeMs - second.timeMs)
+      .map(({ timeMs, caption }) => {
         const time = `${format.formatTime(timeMs, utcOffsetMinutes)} · ${format.formatUtcOffset(utcOffsetMinutes)}`;
+        const isInInterval = interval && timeMs > interval.startMs && timeMs <= interval.endMs;
         return {
           ...this.common,
           value: format.formatShortTime(timeMs, utcOffsetMinutes),
           countdownEndMs: Math.round(timeMs),
-          caption: formatMilestoneCaption(format, milestone, circumstances),
-          detail:
-            kind === 'unfilteredEnd'
-              ? format.t('widget.filterRule.interval')
-              : joinLines(filterRule, this.qualifier, time),
+          caption,
+          detail: isInInterval
+            ? format.t('widget.filterRule.interval')
+            : joinLines(filterRule, this.qualifier, time),
         };
       });
   }
