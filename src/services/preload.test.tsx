@@ -58,3 +58,15 @@ test('an idle app loads every file except those that a map loads for its own ecl
   const unloadedFileNames = dataFileNames.filter((name) => !loadedFileNames.includes(name));
   expect(unloadedFileNames.filter((name) => !isMapFile(name))).toEqual([]);
 });
+
+test('an idle app loads the paths of the next three eclipses', async () => {
+  await renderApp();
+
+  runIdleCallbacks();
+
+  expect(loadedFileNames.filter((name) => name.startsWith('paths')).sort()).toEqual([
+    'paths/2027-02-06.json',
+    'paths/2027-08-02.json',
+    'paths/2028-01-26.json',
+  ]);
+});

@@ -8,10 +8,12 @@ import { loadSkylineFile } from '@/db/skyline';
 import { loadMapData } from './map/mapData';
 import { getPrimaryPlace } from './places/savedPlaceRules';
 import type { Stores } from './stores/createStores';
-import { selectEclipse } from './verdict/eclipseSchedule';
+import { getUpcomingEclipses, selectEclipse } from './verdict/eclipseSchedule';
 
 /** An idle callback starts no further file after this long. */
 const TIME_SLICE_MS = 4;
+/** A searched place opens on its own next eclipse, which is often not Home's. */
+const PRELOADED_MAP_COUNT = 3;
 
 function selectHomeEclipse({ services, userData }: Stores): Eclipse {
   const primaryLocation = getPrimaryPlace(userData.getState())?.location ?? null;
@@ -37,12 +39,21 @@ export const loadScreenData = memoize((): void => {
  * Returns a function that cancels the rest.
  */
 export function preloadDataWhileIdle(stores: Stores): () => void {
+  const upcomingEclipses = getUpcomingEclipses(stores.services.clock.getTimeMs());
+  const mapEclipses = [
+    selectHomeEclipse(stores),
+    ...upcomingEclipses.slice(0, PRELOADED_MAP_COUNT),
+  ];
   const pendingLoaders: DataLoader[] = [
     ...SCREEN_DATA_LOADERS,
     // Records that the files above are loaded.
     loadScreenData,
     ...Array.from({ length: MAX_BASEMAP_LEVEL + 1 }, (_, level) => () => getBasemapLevel(level)),
-    () => loadMapData(selectHomeEclipse(stores).id, 'full'),
+    ...mapEclipses.map(
+      ({ id }) =>
+        () =>
+          loadMapData(id, 'full'),
+    ),
   ];
   let callbackId = requestIdleCallback(runLoaders);
 
