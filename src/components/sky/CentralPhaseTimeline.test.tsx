@@ -31,7 +31,7 @@ test('the first sunlight is compared with the listed C3', async () => {
 test('a totality without an unfiltered interval says to keep filters on', async () => {
   await renderTimeline(NEAR_LIMIT_2026_TEXT, '2026-08-12');
 
-  expect(screen.getByText(/eclipse glasses .+ on throughout/)).toBeOnTheScreen();
+  expect(screen.getByText(/certified .+ glasses on throughout/)).toBeOnTheScreen();
   expect(screen.queryByText('Glasses off')).toBeNull();
 });
 

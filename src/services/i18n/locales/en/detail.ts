@@ -10,11 +10,11 @@ export const detail = {
   nearTotal: {
     title: '{{percent}} is not totality',
     message:
-      'The Sun still dazzles: no darkness, no corona. Never look without eclipse glasses (ISO\u00A012312-2).',
+      'The Sun still dazzles: no darkness, no corona. Never look without certified ISO\u00A012312-2 glasses.',
   },
   alwaysFiltered: {
     title: 'There is no safe moment',
-    message: 'At this spot, look only through eclipse glasses (ISO\u00A012312-2).',
+    message: 'At this spot, look only through certified ISO\u00A012312-2 glasses.',
   },
   limbAbsent: {
     total: 'Sunlight may never quite vanish here',

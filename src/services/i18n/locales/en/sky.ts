@@ -49,13 +49,12 @@ export const sky = {
     },
   },
   filterRule:
-    'For this exact spot. At any other time, and whenever you see sunlight, wear eclipse glasses (ISO\u00A012312-2).',
+    'For this exact spot. At any other time, and whenever you see sunlight, wear certified ISO\u00A012312-2 glasses.',
   noUnfilteredInterval: {
     approximate:
-      'Wear eclipse glasses (ISO\u00A012312-2) whenever you see sunlight. The time without them depends on your exact position.',
+      'Wear certified ISO\u00A012312-2 glasses whenever you see sunlight. The time without them depends on your exact position.',
     total:
-      'Totality here is too short or too uncertain. Keep your eclipse glasses (ISO\u00A012312-2) on throughout.',
-    annular:
-      'The ring is direct sunlight. Keep your eclipse glasses (ISO\u00A012312-2) on throughout.',
+      'Totality here is too short or too uncertain to take your glasses off. Keep certified ISO\u00A012312-2 glasses on throughout.',
+    annular: 'The ring is direct sunlight. Keep certified ISO\u00A012312-2 glasses on throughout.',
   },
 };

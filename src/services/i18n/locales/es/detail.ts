@@ -12,11 +12,11 @@ export const detail: typeof english = {
   nearTotal: {
     title: 'Un {{percent}} no es totalidad',
     message:
-      'El Sol aún deslumbra: ni oscuridad ni corona. No mires nunca sin gafas de eclipse (ISO\u00A012312-2).',
+      'El Sol aún deslumbra: ni oscuridad ni corona. No mires nunca sin gafas certificadas ISO\u00A012312-2.',
   },
   alwaysFiltered: {
     title: 'No hay ningún momento seguro',
-    message: 'Aquí, mira al Sol solo con gafas de eclipse (ISO\u00A012312-2).',
+    message: 'Aquí, mira al Sol solo con gafas certificadas ISO\u00A012312-2.',
   },
   limbAbsent: {
     total: 'Aquí puede que el Sol no se tape del todo',

@@ -54,13 +54,13 @@ export const sky: typeof english = {
     },
   },
   filterRule:
-    'Para este punto exacto. En cualquier otro momento, y siempre que veas luz del Sol, usa gafas de eclipse (ISO\u00A012312-2).',
+    'Para este punto exacto. En cualquier otro momento, y siempre que veas luz del Sol, usa gafas certificadas ISO\u00A012312-2.',
   noUnfilteredInterval: {
     approximate:
-      'Usa gafas de eclipse (ISO\u00A012312-2) siempre que veas luz del Sol. El tiempo sin ellas depende de tu posición exacta.',
+      'Usa gafas certificadas ISO\u00A012312-2 siempre que veas luz del Sol. El tiempo sin ellas depende de tu posición exacta.',
     total:
-      'Aquí la totalidad es demasiado corta o incierta. Usa gafas de eclipse (ISO\u00A012312-2) todo el tiempo.',
+      'Aquí la totalidad es demasiado corta o incierta para mirar a simple vista. Usa gafas certificadas ISO\u00A012312-2 todo el tiempo.',
     annular:
-      'El anillo es luz directa del Sol. Usa gafas de eclipse (ISO\u00A012312-2) todo el tiempo.',
+      'El anillo es luz directa del Sol. Usa gafas certificadas ISO\u00A012312-2 todo el tiempo.',
   },
 };

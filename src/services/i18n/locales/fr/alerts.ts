@@ -21,7 +21,7 @@ export const alerts: typeof english = {
   place: {
     switch: 'Alertes pour ce lieu',
     isOn: 'Alertes activées',
-    filtersOnAt: 'Lunettes remises à {{time}}',
+    filtersOnAt: 'Lunettes à remettre à {{time}}',
     followsGuide: 'Les alertes de totalité suivent maintenant le guide en direct, là où vous êtes.',
     unsaved: 'Enregistre aussi ce lieu',
     off: 'Elles fonctionnent sans réseau',

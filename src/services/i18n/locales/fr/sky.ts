@@ -22,7 +22,7 @@ export const sky: typeof english = {
       title: 'Sans lunettes',
       details: 'Pendant {{duration}}, avec le guide',
     },
-    unfilteredEnd: { title: 'Lunettes remises', details: 'Alerte {{duration}} avant' },
+    unfilteredEnd: { title: 'Lunettes à remettre', details: 'Alerte {{duration}} avant' },
     totalityEnd: {
       title: 'Retour du Soleil',
       preview: 'Premiers grains',

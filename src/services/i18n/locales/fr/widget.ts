@@ -14,7 +14,7 @@ export const widget: typeof english = {
   updateApp: 'Mettez l’appli à jour',
   filterRule: {
     filtered: 'Portez vos lunettes',
-    interval: 'Remettez vos lunettes avant la fin',
-    throughout: 'Lunettes tout du long',
+    interval: 'Lunettes avant la fin de la totalité',
+    throughout: 'Gardez vos lunettes',
   },
 };
