@@ -22,6 +22,11 @@ export function areSettingsUnusable(records: RecordStorage): boolean {
   return records.isRecordUnusable(settingsCollection, SETTINGS_RECORD_ID);
 }
 
+/** False for a corrupt record, which the next write replaces. */
+export function areSettingsUnread(records: RecordStorage): boolean {
+  return records.isRecordUnread(settingsCollection, SETTINGS_RECORD_ID);
+}
+
 async function loadSettings(records: RecordStorage, createId: () => string): Promise<Settings> {
   const settings = await records.readRecord(settingsCollection, SETTINGS_RECORD_ID);
   if (settings) return settings;

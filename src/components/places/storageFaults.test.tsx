@@ -89,6 +89,12 @@ describe('the first-launch sheet', () => {
     expect(screen.queryByText('Welcome to Umbrario')).toBeNull();
   });
 
+  test('opens for corrupt settings beside a place from a newer version', async () => {
+    await renderApp({ storageItems: { 'settings/current': '{', 'savedPlaces/newer': NEWER_TEXT } });
+
+    expect(screen.getByText('Welcome to Umbrario')).toBeOnTheScreen();
+  });
+
   test('opens once a retried read finds no settings', async () => {
     const storage = await renderWithUnreadableSettings({});
     storage.unreadableKeys.clear();

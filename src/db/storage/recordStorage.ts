@@ -58,9 +58,15 @@ export class RecordStorage {
 
   /** True when a read of this record returned null although the record may exist. */
   isRecordUnusable<Value>(collection: Collection<Value>, id: string): boolean {
-    const key = getRecordKey(collection, id);
+    return (
+      this.corruptTexts.has(getRecordKey(collection, id)) || this.isRecordUnread(collection, id)
+    );
+  }
+
+  /** True when this record may be intact but was not read: its read failed, or its version is newer. */
+  isRecordUnread<Value>(collection: Collection<Value>, id: string): boolean {
     const isListUnreadable = this.unreadableKeys.has(getRecordKey(collection, ''));
-    return isListUnreadable || this.corruptTexts.has(key) || this.isKeyProtected(key);
+    return isListUnreadable || this.isKeyProtected(getRecordKey(collection, id));
   }
 
   /** True while the latest change of this record is not stored. */

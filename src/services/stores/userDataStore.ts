@@ -2,7 +2,13 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { type Settings, SETTINGS_RECORD_ID, settingsCollection } from '@/db/settings';
 import type { RecordStorage } from '@/db/storage/recordStorage';
-import { areSettingsUnusable, loadUserData, sortSavedPlaces, type UserData } from '@/db/userData';
+import {
+  areSettingsUnread,
+  areSettingsUnusable,
+  loadUserData,
+  sortSavedPlaces,
+  type UserData,
+} from '@/db/userData';
 import type { Services } from '@/services/services';
 
 import { createSavedPlaceActions, type SavedPlaceActions } from './savedPlaceActions';
@@ -18,12 +24,6 @@ export interface UserDataState extends UserData, SavedPlaceActions {
 
 export type UserDataStore = StoreApi<UserDataState>;
 
-/** A corrupt record is unusable too, but the next write replaces it. */
-function isSettingsRecordProtected(records: RecordStorage): boolean {
-  const { failedReadCount, newerRecordCount } = records.getStatus();
-  return areSettingsUnusable(records) && failedReadCount + newerRecordCount > 0;
-}
-
 export async function loadUserDataStore(
   services: Pick<Services, 'clock' | 'createId'>,
   records: RecordStorage,
@@ -33,7 +33,7 @@ export async function loadUserDataStore(
   const knownPlaceIds = new Set<string>();
   const store = createStore<UserDataState>((setState, getState) => ({
     ...userData,
-    areSettingsTemporary: isSettingsRecordProtected(records),
+    areSettingsTemporary: areSettingsUnread(records),
     ...createSavedPlaceActions(services, records, { getState, setState }),
     updateSettings(changes) {
       const settings = { ...getState().settings, ...changes };
@@ -48,7 +48,7 @@ export async function loadUserDataStore(
       setState(({ settings, savedPlaces }) => ({
         settings:
           wereSettingsUnusable && !areSettingsUnusable(records) ? stored.settings : settings,
-        areSettingsTemporary: isSettingsRecordProtected(records),
+        areSettingsTemporary: areSettingsUnread(records),
         savedPlaces: sortSavedPlaces([...savedPlaces, ...newPlaces]),
       }));
     },
