@@ -124,7 +124,9 @@ export function formatRow(
 /** The sentence under the headline. */
 export function formatReason(format: Formatter, { row, rival, reason }: Recommendation): string {
   const { t } = format;
-  const names = { name: row.title, rival: rival.title };
+  const isSameTitle = row.title === rival.title;
+  const rivalName = isSameTitle ? format.formatCoordinates(rival.summary.location) : rival.title;
+  const names = { name: row.title, rival: rivalName };
   const type = getCentralType([row, rival]) ?? 'total';
   const formatObscuration = ({ summary }: ComparisonRow): string =>
     format.formatObscuration(summary.circumstances.visible?.obscurationPercent ?? 0);
@@ -153,7 +155,7 @@ export function formatReason(format: Formatter, { row, rival, reason }: Recommen
     case 'view':
       return t(`compare.reason.${row.summary.view === 'lowSun' ? 'unknownView' : 'view'}`, names);
     case 'tie':
-      return t(`compare.reason.${row.title === rival.title ? 'tieWithSameTitle' : 'tie'}`, names);
+      return t(`compare.reason.${isSameTitle ? 'tieWithSameTitle' : 'tie'}`, names);
     case 'onlyCentral':
     case 'centralOvercast':
       return t(`compare.reason.${reason}.${type}`, names);

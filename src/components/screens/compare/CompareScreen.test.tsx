@@ -56,6 +56,11 @@ test('a tie between two places with one title does not repeat the title', async 
   ).toBeOnTheScreen();
 });
 
+test("a rival with the winner's title is named by its coordinates", async () => {
+  await renderCompare(['36.7, -5.16', '36.76, -5.17']);
+  expect(screen.getByText(/more than 36\.7600° N, 5\.1700° W/)).toBeOnTheScreen();
+});
+
 test('a header sorts the rows', async () => {
   await renderCompare(['Madrid', 'Tarifa']);
   await pressButton('Sort by: Away');
