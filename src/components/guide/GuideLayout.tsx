@@ -20,7 +20,7 @@ export const FIXED_TEXT_SCALE = 1.25;
 const DETAILS_HEIGHT_FRACTION = 0.235;
 /** A pinned prompt takes this much from the details and the rest from the sky. */
 const PROMPT_ALLOWANCE = 16;
-/** In less, the Sun is a dot and the horizon crosses the countdown, so no sky is drawn. */
+/** Below this height of the Sun's area, the horizon would overlap the countdown, so no sky is drawn. */
 const MIN_SUN_AREA_HEIGHT = 32;
 
 interface GuideLayoutProps {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import Svg from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 
 import { getMapStyle } from '@/components/map/mapStyle';
 import { useTheme } from '@/hooks/useTheme';
@@ -24,8 +24,10 @@ export function MapDrawing({ frame, children }: MapDrawingProps): ReactElement {
       width={width}
       height={height}
       viewBox={`${-overscan} ${-overscan} ${width} ${height}`}
-      style={{ position: 'absolute', left: -overscan, top: -overscan, backgroundColor: land }}
+      style={{ position: 'absolute', left: -overscan, top: -overscan }}
     >
+      {/* Not the view's background, which Android would fade separately from the drawing. */}
+      <Rect x={-overscan} y={-overscan} width={width} height={height} fill={land} />
       <MapShapes frame={frame} />
       {children}
     </Svg>
